@@ -1,0 +1,26 @@
+import { assetsErrorMessages } from './errors/assets';
+import { assistantErrorMessages } from './errors/assistant';
+import { deviceErrorMessages } from './errors/device';
+import { editorErrorMessages } from './errors/editor';
+import { exportErrorMessages } from './errors/export';
+import { generalErrorMessages } from './errors/general';
+import { gitErrorMessages } from './errors/git';
+import { playerErrorMessages } from './errors/player';
+import { projectErrorMessages } from './errors/project';
+import { storeErrorMessages } from './errors/store';
+import { toolsErrorMessages } from './errors/tools';
+
+/** The text of every `AppError` code. Each area prefixes its codes, as in `git.pushRejected`. */
+export const errorMessages = {
+  ...generalErrorMessages,
+  ...assetsErrorMessages,
+  ...assistantErrorMessages,
+  ...deviceErrorMessages,
+  ...editorErrorMessages,
+  ...exportErrorMessages,
+  ...gitErrorMessages,
+  ...playerErrorMessages,
+  ...projectErrorMessages,
+  ...storeErrorMessages,
+  ...toolsErrorMessages,
+};
