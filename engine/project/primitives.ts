@@ -1,3 +1,7 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { strToU8 } from 'fflate';
+import { generateKeyBetween } from 'fractional-indexing';
 import { z } from 'zod';
 
 export const DIMENSIONS = ['2d', '3d'] as const;
@@ -36,4 +40,28 @@ export function createId(): string {
     const digit = Math.floor(Math.random() * 16);
     return (placeholder === 'x' ? digit : 8 + (digit % 4)).toString(16);
   });
+}
+
+/** Returns the same UUID for the same text. It identifies records that are stored as plain files. */
+export function deriveId(text: string): string {
+  const digest = bytesToHex(sha256(strToU8(text)));
+  return digest.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+}
+
+/** A fractional index: siblings sort by this string, so moving one rewrites no other. */
+export const orderSchema = z.string().regex(/^[0-9A-Za-z]{2,}$/);
+
+export function compareOrder(
+  first: { id: string; order: string },
+  second: { id: string; order: string },
+): number {
+  if (first.order !== second.order) return first.order < second.order ? -1 : 1;
+  return first.id < second.id ? -1 : 1;
+}
+
+/** Returns an order between two neighbours. Equal neighbours, which a merge can produce, tie. */
+export function createOrderBetween(previous: string | undefined, next: string | undefined): string {
+  return previous !== undefined && previous === next
+    ? previous
+    : generateKeyBetween(previous, next);
 }

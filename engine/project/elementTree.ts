@@ -1,0 +1,35 @@
+import { createOrderBetween } from './primitives';
+import type { ProjectReader } from './ProjectReader';
+import type { ElementRecord } from './records/element';
+
+/** Lists the descendants of an element, or all elements of a scene or prefab, in tree order. */
+export function listDescendants(
+  reader: ProjectReader,
+  parentOrContainerId: string,
+): ElementRecord[] {
+  const descendants: ElementRecord[] = [];
+  function visitChildren(parentId: string): void {
+    for (const childId of reader.listChildIds(parentId)) {
+      descendants.push(reader.getRecord('element', childId));
+      visitChildren(childId);
+    }
+  }
+  visitChildren(parentOrContainerId);
+  return descendants;
+}
+
+export function listSubtree(reader: ProjectReader, elementId: string): ElementRecord[] {
+  return [reader.getRecord('element', elementId), ...listDescendants(reader, elementId)];
+}
+
+/** Lists the parent first and the root last. */
+export function listAncestors(reader: ProjectReader, element: ElementRecord): ElementRecord[] {
+  const parent = reader.findRecord('element', element.parentId);
+  return parent ? [parent, ...listAncestors(reader, parent)] : [];
+}
+
+/** Returns the order that puts an element after all current children. */
+export function createLastChildOrder(reader: ProjectReader, parentOrContainerId: string): string {
+  const lastChildId = reader.listChildIds(parentOrContainerId).at(-1) ?? null;
+  return createOrderBetween(reader.findRecord('element', lastChildId)?.order, undefined);
+}

@@ -1,0 +1,162 @@
+import isDeepEqual from 'fast-deep-equal';
+
+import type { JsonObject } from '../primitives';
+import type {
+  BehaviorInstance,
+  ElementAnimation,
+  ElementContent,
+  PhysicsBody,
+  ScriptAttachment,
+  Transform,
+} from './element';
+import { DEFAULT_ANIMATION, DEFAULT_BODY } from './element';
+
+interface Attachment {
+  id: string;
+  enabled: boolean;
+  params: JsonObject;
+}
+
+/** A whole attachment that the base lacks, the changed fields of one that it has, or a removal. */
+export type AttachmentOverride<Item extends Attachment> = Partial<Item> & {
+  id: string;
+  isRemoved?: true;
+};
+
+/** How an element differs from a base: its template element, or the defaults of its kind. */
+export interface ElementOverrides<Props = Record<string, unknown>> {
+  name?: string;
+  layer?: number;
+  visible?: boolean;
+  locked?: boolean;
+  tags?: readonly string[];
+  transform?: Partial<Transform>;
+  props?: Partial<Props>;
+  body?: Partial<PhysicsBody> | null;
+  animation?: Partial<ElementAnimation> | null;
+  behaviors?: readonly AttachmentOverride<BehaviorInstance>[];
+  scripts?: readonly AttachmentOverride<ScriptAttachment>[];
+}
+
+/** Returns undefined if no field differs. */
+function diffFields<Fields extends object>(
+  base: Fields,
+  value: Fields,
+): Partial<Fields> | undefined {
+  if (base === value) return undefined;
+  let changedFields: Partial<Fields> | undefined;
+  for (const key in value) {
+    if (base[key] === value[key] || isDeepEqual(base[key], value[key])) continue;
+    changedFields ??= {};
+    changedFields[key] = value[key];
+  }
+  return changedFields;
+}
+
+function diffSection<Section extends object>(
+  base: Section | null,
+  value: Section | null,
+  defaults: Section,
+): Partial<Section> | null | undefined {
+  if (value === null) return base === null ? undefined : null;
+  return base === null ? (diffFields(defaults, value) ?? {}) : diffFields(base, value);
+}
+
+function diffAttachments<Item extends Attachment>(
+  baseItems: readonly Item[],
+  items: readonly Item[],
+): AttachmentOverride<Item>[] | undefined {
+  if (baseItems === items) return undefined;
+  const overrides: AttachmentOverride<Item>[] = [];
+  for (const { id } of baseItems) {
+    if (!items.some((item) => item.id === id))
+      overrides.push({ id, isRemoved: true } as AttachmentOverride<Item>);
+  }
+  for (const item of items) {
+    const baseItem = baseItems.find(({ id }) => id === item.id);
+    const changedFields = baseItem && diffFields(baseItem, item);
+    if (!baseItem) overrides.push(item);
+    else if (changedFields)
+      overrides.push({
+        ...changedFields,
+        id: item.id,
+        params: diffFields(baseItem.params, item.params) ?? {},
+      });
+  }
+  return overrides.length > 0 ? overrides : undefined;
+}
+
+export function diffElement(base: ElementContent, element: ElementContent): ElementOverrides {
+  const overrides: ElementOverrides = {
+    name: base.name === element.name ? undefined : element.name,
+    layer: base.layer === element.layer ? undefined : element.layer,
+    visible: base.visible === element.visible ? undefined : element.visible,
+    locked: base.locked === element.locked ? undefined : element.locked,
+    tags: isDeepEqual(base.tags, element.tags) ? undefined : element.tags,
+    transform: diffFields(base.transform, element.transform),
+    props: diffFields(base.props, element.props),
+    body: diffSection(base.body, element.body, DEFAULT_BODY),
+    animation: diffSection(base.animation, element.animation, DEFAULT_ANIMATION),
+    behaviors: diffAttachments(base.behaviors, element.behaviors),
+    scripts: diffAttachments(base.scripts, element.scripts),
+  };
+  return Object.fromEntries(Object.entries(overrides).filter(([, value]) => value !== undefined));
+}
+
+function mergeFields<Fields extends object>(
+  base: Fields,
+  override: Partial<Fields> | undefined,
+): Fields {
+  return override ? { ...base, ...override } : base;
+}
+
+function mergeSection<Section extends object>(
+  base: Section | null,
+  override: Partial<Section> | null | undefined,
+  defaults: Section,
+): Section | null {
+  if (override === undefined) return base;
+  return override && mergeFields(base ?? defaults, override);
+}
+
+function mergeAttachments<Item extends Attachment>(
+  baseItems: readonly Item[],
+  overrides: readonly AttachmentOverride<Item>[] | undefined,
+  identifyingField: keyof Item,
+): readonly Item[] {
+  if (!overrides) return baseItems;
+  const itemsById = new Map(baseItems.map((item) => [item.id, item]));
+  for (const override of overrides) {
+    const baseItem = itemsById.get(override.id);
+    if (override.isRemoved) itemsById.delete(override.id);
+    // Changed fields of an attachment that the base no longer has are dropped.
+    else if (baseItem || override[identifyingField] !== undefined) {
+      const params = { ...baseItem?.params, ...override.params };
+      itemsById.set(override.id, {
+        enabled: true,
+        ...baseItem,
+        ...override,
+        params,
+      } as unknown as Item);
+    }
+  }
+  return [...itemsById.values()];
+}
+
+/** The inverse of `diffElement`. Values that are not overridden keep their identity. */
+export function applyOverrides(base: ElementContent, overrides: ElementOverrides): ElementContent {
+  return {
+    kind: base.kind,
+    name: overrides.name ?? base.name,
+    layer: overrides.layer ?? base.layer,
+    visible: overrides.visible ?? base.visible,
+    locked: overrides.locked ?? base.locked,
+    tags: overrides.tags ?? base.tags,
+    transform: mergeFields(base.transform, overrides.transform),
+    props: mergeFields(base.props, overrides.props),
+    body: mergeSection(base.body, overrides.body, DEFAULT_BODY),
+    animation: mergeSection(base.animation, overrides.animation, DEFAULT_ANIMATION),
+    behaviors: mergeAttachments(base.behaviors, overrides.behaviors, 'behaviorKey'),
+    scripts: mergeAttachments(base.scripts, overrides.scripts, 'path'),
+  };
+}

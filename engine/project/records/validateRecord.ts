@@ -1,0 +1,48 @@
+import type { z } from 'zod';
+
+import { AppError } from '../../errors/AppError';
+import { assetSchema } from './asset';
+import { customBlockSchema, eventBlockSchema } from './blocks';
+import { getDefaultContent } from './element';
+import { uiThemeSchema } from './interfaceStyles';
+import { jointSchema } from './joint';
+import { projectSchema } from './project';
+import type { AnyRecord } from './recordTypes';
+import { prefabSchema, sceneSchema } from './scene';
+import { storedElementSchema, toStoredElement } from './storedElement';
+import { scriptSchema, workflowSchema } from './textFiles';
+import { variableSchema } from './variable';
+
+const SCHEMA_BY_TYPE = {
+  project: projectSchema,
+  scene: sceneSchema,
+  prefab: prefabSchema,
+  joint: jointSchema,
+  variable: variableSchema,
+  eventBlock: eventBlockSchema,
+  customBlock: customBlockSchema,
+  script: scriptSchema,
+  workflow: workflowSchema,
+  asset: assetSchema,
+  uiTheme: uiThemeSchema,
+};
+
+export function formatSchemaError(error: z.ZodError): string {
+  const [{ path, message }] = error.issues;
+  return path.length > 0 ? `${path.join('.')}: ${message}` : message;
+}
+
+function findSchemaError(record: AnyRecord, previous: AnyRecord | null): z.ZodError | undefined {
+  if (record.recordType !== 'element')
+    return SCHEMA_BY_TYPE[record.recordType].safeParse(record).error;
+  // Only the values that changed are parsed.
+  const isSameKind = previous?.recordType === 'element' && previous.kind === record.kind;
+  const base = isSameKind ? previous : getDefaultContent(record.kind);
+  return storedElementSchema.safeParse(toStoredElement(record, base)).error;
+}
+
+/** Throws `project.invalidValue` if a file that held `record` would not load. */
+export function validateRecord(record: AnyRecord, previous: AnyRecord | null): void {
+  const error = findSchemaError(record, previous);
+  if (error) throw new AppError('project.invalidValue', { detail: formatSchemaError(error) });
+}
