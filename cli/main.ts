@@ -1,0 +1,36 @@
+import { AppError } from '@glowsmith/engine/errors/AppError';
+import { describeError } from '@glowsmith/engine/errors/describeError';
+import { Command } from 'commander';
+
+// Each command's module loads when it runs, so that a command starts without the others' libraries.
+const program = new Command('glowsmith').description(
+  'Commands over a Glowsmith project directory.',
+);
+
+program
+  .command('list-templates')
+  .description('print the project templates as JSON')
+  .action(async () => (await import('./commands/listTemplates')).listTemplates());
+
+program
+  .command('create-project')
+  .description('create a project from a template')
+  .argument('<directory>')
+  .requiredOption('--template <key>', 'a key from list-templates')
+  .option('--script-mode <mode>', 'blocks, csharp, java or cpp')
+  .action(async (directory, options) =>
+    (await import('./commands/createProject')).createProject(directory, options),
+  );
+
+program
+  .command('check-project')
+  .description('validate and compile a project')
+  .argument('<directory>')
+  .action(async (directory) => (await import('./commands/checkProject')).checkProject(directory));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof AppError ? describeError(error, 'en') : (error as Error).message);
+  process.exitCode = 1;
+}

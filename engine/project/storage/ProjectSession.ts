@@ -1,0 +1,150 @@
+import { AppError } from '../../errors/AppError';
+import type { FileSystem } from '../../files/FileSystem';
+import { joinPath } from '../../files/paths';
+import { squashChanges } from '../changeSet';
+import { parseProject } from '../format/parseProject';
+import { ProjectHistory } from '../ProjectHistory';
+import type { ProjectStore } from '../ProjectStore';
+import type { FileAsset } from '../records/asset';
+import { updateLastGoodCopy } from './lastGoodCopy';
+import { LOCAL_LAYOUT } from './localLayout';
+import { readProjectTexts } from './projectDirectory';
+import { ProjectWriter } from './ProjectWriter';
+
+export const AUTOSAVE_DELAY_MILLISECONDS = 600;
+
+export type SaveState = 'saved' | 'saving' | 'failed';
+
+/** An open project: its records, its undo history and its autosave. */
+export class ProjectSession {
+  readonly history: ProjectHistory;
+  /** The Git working tree. */
+  readonly filesDirectory: string;
+  /** For device-local state, which stays out of Git and exports. */
+  readonly localDirectory: string;
+  saveState: SaveState = 'saved';
+
+  private readonly writer: ProjectWriter;
+  private readonly saveStateListeners = new Set<() => void>();
+  private autosaveTimer: ReturnType<typeof setTimeout> | undefined;
+  private lastTask: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly fileSystem: FileSystem,
+    private readonly directory: string,
+    readonly localId: string,
+    readonly store: ProjectStore,
+    /** What was repaired while the project opened. */
+    readonly notices: readonly AppError[],
+  ) {
+    this.filesDirectory = joinPath(directory, LOCAL_LAYOUT.files);
+    this.localDirectory = joinPath(directory, LOCAL_LAYOUT.local);
+    this.history = new ProjectHistory(store);
+    this.writer = new ProjectWriter(fileSystem, directory, store);
+    store.subscribe((changes) => this.writer.markChanged(changes));
+    this.history.subscribe(() => this.scheduleAutosave());
+  }
+
+  subscribeToSaveState = (listener: () => void): (() => void) => {
+    this.saveStateListeners.add(listener);
+    return () => this.saveStateListeners.delete(listener);
+  };
+
+  /** Writes all changes now. Rejects with `project.saveFailed`, and keeps them for a retry. */
+  save(): Promise<void> {
+    clearTimeout(this.autosaveTimer);
+    return this.enqueueTask(async () => {
+      try {
+        if (this.writer.hasChanges) await this.writer.writeChanges();
+      } catch (error) {
+        this.setSaveState('failed');
+        throw new AppError('project.saveFailed', {}, { cause: error });
+      }
+      this.setSaveState(this.writer.hasChanges ? 'saving' : 'saved');
+    });
+  }
+
+  /** Call this before the edit that adds an asset record with `contentHash`. */
+  addAssetContent(contentHash: string, bytes: Uint8Array): Promise<void> {
+    return this.writer.assetContents.addBlob(contentHash, (path) =>
+      this.fileSystem.writeBytes(path, bytes),
+    );
+  }
+
+  /** Like `addAssetContent`, and copies a file without reading it into memory. */
+  addAssetFile(contentHash: string, sourcePath: string): Promise<void> {
+    return this.writer.assetContents.addBlob(contentHash, (path) =>
+      this.fileSystem.copyFile(sourcePath, path),
+    );
+  }
+
+  /** Rejects with `project.fileMissing`. A blob's path has no file extension. */
+  async getAssetContentPath(asset: FileAsset): Promise<string> {
+    const path = await this.writer.assetContents.findContentPath(asset.contentHash);
+    if (!path) throw new AppError('project.fileMissing', { path: asset.path });
+    return path;
+  }
+
+  async readAssetContent(asset: FileAsset): Promise<Uint8Array> {
+    return this.fileSystem.readBytes(await this.getAssetContentPath(asset));
+  }
+
+  saveThumbnail(pngBytes: Uint8Array): Promise<void> {
+    const path = joinPath(this.directory, LOCAL_LAYOUT.thumbnail);
+    return this.enqueueTask(() => this.fileSystem.writeBytes(path, pngBytes));
+  }
+
+  /**
+   * Rereads the files after Git changed them, and clears the history. Call `save` before Git
+   * runs. Throws as `parseProject` does, and then leaves the open project as it is.
+   */
+  reload(): Promise<void> {
+    return this.enqueueTask(async () => {
+      const textByPath = await readProjectTexts(this.fileSystem, this.filesDirectory);
+      const additions = parseProject(textByPath).map((after) => ({
+        id: after.id,
+        before: null,
+        after,
+      }));
+      const removals = this.store
+        .listAllRecords()
+        .map((before) => ({ id: before.id, before, after: null }));
+      this.store.applyChanges(squashChanges([...removals, ...additions]));
+      this.writer.markAllSaved();
+      this.history.clear();
+      this.setSaveState('saved');
+      await updateLastGoodCopy(this.fileSystem, this.directory, textByPath);
+    });
+  }
+
+  /** Saves and clears the history. If the save fails, it rejects and the session stays usable. */
+  async close(): Promise<void> {
+    this.history.commitGesture();
+    do await this.save();
+    while (this.writer.hasChanges);
+    this.history.clear();
+    await this.writer.assetContents.removeBlobs();
+  }
+
+  private scheduleAutosave(): void {
+    if (!this.writer.hasChanges) return;
+    if (this.saveState === 'saved') this.setSaveState('saving');
+    clearTimeout(this.autosaveTimer);
+    this.autosaveTimer = setTimeout(() => {
+      // The end of the gesture schedules the save again. `saveState` reports a failure.
+      if (!this.history.isGestureActive) this.save().catch(() => undefined);
+    }, AUTOSAVE_DELAY_MILLISECONDS);
+  }
+
+  private enqueueTask(task: () => Promise<void>): Promise<void> {
+    const result = this.lastTask.then(task, task);
+    this.lastTask = result;
+    return result;
+  }
+
+  private setSaveState(saveState: SaveState): void {
+    if (saveState === this.saveState) return;
+    this.saveState = saveState;
+    for (const listener of [...this.saveStateListeners]) listener();
+  }
+}

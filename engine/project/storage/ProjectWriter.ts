@@ -1,0 +1,91 @@
+import type { FileSystem } from '../../files/FileSystem';
+import type { ChangeSet } from '../changeSet';
+import { findRecordFilePath, listChangedRecords } from '../format/filePaths';
+import { serializeProjectFile } from '../format/serializeProject';
+import type { ProjectReader } from '../ProjectReader';
+import type { FileAsset } from '../records/asset';
+import { isFileAsset } from '../records/asset';
+import type { AnyRecord } from '../records/recordTypes';
+import { AssetContentStore } from './AssetContentStore';
+import { Journal } from './Journal';
+import { createTextOperation } from './lastGoodCopy';
+import { LOCAL_LAYOUT } from './localLayout';
+
+function asFileAsset(record: AnyRecord | null): FileAsset | undefined {
+  return record?.recordType === 'asset' && isFileAsset(record) ? record : undefined;
+}
+
+/** Tracks which files the edits have outdated, and writes those files in one commit. */
+export class ProjectWriter {
+  readonly assetContents: AssetContentStore;
+  private readonly journal: Journal;
+  private changedTextPaths = new Set<string>();
+  private changedAssetPaths = new Set<string>();
+
+  constructor(
+    fileSystem: FileSystem,
+    directory: string,
+    private readonly reader: ProjectReader,
+  ) {
+    this.journal = new Journal(fileSystem, directory);
+    this.assetContents = new AssetContentStore(fileSystem, directory);
+    this.markAllSaved();
+  }
+
+  get hasChanges(): boolean {
+    return this.changedTextPaths.size > 0;
+  }
+
+  markAllSaved(): void {
+    this.changedTextPaths.clear();
+    this.changedAssetPaths.clear();
+    this.assetContents.setSavedAssets(this.listFileAssets());
+  }
+
+  markChanged(changes: ChangeSet): void {
+    for (const record of listChangedRecords(changes)) {
+      const path = findRecordFilePath(this.reader, record);
+      if (path) this.changedTextPaths.add(path);
+    }
+    for (const change of changes) {
+      const before = asFileAsset(change.before);
+      const after = asFileAsset(change.after);
+      if (before?.path === after?.path && before?.contentHash === after?.contentHash) continue;
+      if (before) this.changedAssetPaths.add(before.path);
+      if (after) this.changedAssetPaths.add(after.path);
+    }
+  }
+
+  /** If it fails, the same files are written by the next call. Calls must not overlap. */
+  async writeChanges(): Promise<void> {
+    const textPaths = this.changedTextPaths;
+    const assetPaths = this.changedAssetPaths;
+    this.changedTextPaths = new Set();
+    this.changedAssetPaths = new Set();
+    try {
+      // Everything is read from the project before the first await, so the files agree.
+      const assets = this.listFileAssets();
+      const textOperations = [...textPaths].flatMap((path) => {
+        const text = serializeProjectFile(this.reader, path);
+        return [LOCAL_LAYOUT.files, LOCAL_LAYOUT.lastGood].map((directory) =>
+          createTextOperation(directory, path, text),
+        );
+      });
+      await this.journal.recover();
+      await this.journal.commit([
+        ...(await this.assetContents.prepareOperations(assets, assetPaths)),
+        ...textOperations,
+        { path: LOCAL_LAYOUT.lastEdit, content: { text: String(Date.now()) } },
+      ]);
+      this.assetContents.setSavedAssets(assets);
+    } catch (error) {
+      for (const path of textPaths) this.changedTextPaths.add(path);
+      for (const path of assetPaths) this.changedAssetPaths.add(path);
+      throw error;
+    }
+  }
+
+  private listFileAssets(): FileAsset[] {
+    return this.reader.listRecords('asset').filter(isFileAsset);
+  }
+}
