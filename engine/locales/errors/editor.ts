@@ -1,3 +1,60 @@
 import { defineMessages } from '../../i18n/messages';
 
-export const editorErrorMessages = defineMessages({});
+export const editorErrorMessages = defineMessages({
+  'editor.prefabCycle': {
+    en: '“%{name}” cannot go here, because the prefab would contain itself.',
+    es: '«%{name}» no puede ir aquí, porque el prefab se contendría a sí mismo.',
+    fr: '« %{name} » ne peut pas aller ici, car le préfabriqué se contiendrait lui-même.',
+    pt: '“%{name}” não pode ficar aqui, porque o prefab conteria a si mesmo.',
+    ru: '«%{name}» нельзя поместить сюда: префаб содержал бы сам себя.',
+    ar: 'لا يمكن وضع «%{name}» هنا لأن القالب الجاهز سيحتوي على نفسه.',
+  },
+  'editor.prefabPart': {
+    en: '“%{name}” is part of a prefab. Unpack the prefab first.',
+    es: '«%{name}» forma parte de un prefab. Desempaquétalo primero.',
+    fr: '« %{name} » fait partie d’un préfabriqué. Décomposez-le d’abord.',
+    pt: '“%{name}” faz parte de um prefab. Desempacote-o primeiro.',
+    ru: '«%{name}» входит в префаб. Сначала распакуйте префаб.',
+    ar: '«%{name}» جزء من قالب جاهز. فكّ القالب أولًا.',
+  },
+  'editor.prefabRoot': {
+    en: 'A prefab keeps its top element. Change the elements inside it instead.',
+    es: 'Un prefab conserva su elemento principal. Cambia los elementos que contiene.',
+    fr: 'Un préfabriqué garde son élément principal. Modifiez plutôt les éléments qu’il contient.',
+    pt: 'Um prefab mantém o elemento principal. Altere os elementos dentro dele.',
+    ru: 'Верхний элемент префаба должен остаться. Измените элементы внутри него.',
+    ar: 'يحتفظ القالب الجاهز بعنصره الرئيسي. عدّل العناصر التي بداخله.',
+  },
+  'editor.parentCycle': {
+    en: '“%{name}” cannot go inside itself.',
+    es: '«%{name}» no puede ir dentro de sí mismo.',
+    fr: '« %{name} » ne peut pas aller dans lui-même.',
+    pt: '“%{name}” não pode ficar dentro de si mesmo.',
+    ru: '«%{name}» нельзя вложить в самого себя.',
+    ar: 'لا يمكن وضع «%{name}» داخل نفسه.',
+  },
+  'editor.parentScaleZero': {
+    en: '“%{name}” has a scale of 0. Give it a size first.',
+    es: '«%{name}» tiene escala 0. Dale un tamaño primero.',
+    fr: '« %{name} » a une échelle de 0. Donnez-lui d’abord une taille.',
+    pt: '“%{name}” tem escala 0. Dê um tamanho a ele primeiro.',
+    ru: 'Масштаб «%{name}» равен 0. Сначала задайте размер.',
+    ar: 'مقياس «%{name}» يساوي 0. حدّد له حجمًا أولًا.',
+  },
+  'editor.lastScene': {
+    en: 'A project needs at least one scene.',
+    es: 'Un proyecto necesita al menos una escena.',
+    fr: 'Un projet a besoin d’au moins une scène.',
+    pt: 'Um projeto precisa de pelo menos uma cena.',
+    ru: 'В проекте должна быть хотя бы одна сцена.',
+    ar: 'يحتاج المشروع إلى مشهد واحد على الأقل.',
+  },
+  'editor.nameTaken': {
+    en: 'This name is already in use.',
+    es: 'Este nombre ya está en uso.',
+    fr: 'Ce nom est déjà utilisé.',
+    pt: 'Este nome já está em uso.',
+    ru: 'Это название уже занято.',
+    ar: 'هذا الاسم مستخدم بالفعل.',
+  },
+});

@@ -1,0 +1,131 @@
+import { listSubtree } from '../elementTree';
+import { findInstanceRoot } from '../prefabs/instances';
+import {
+  assertNoPrefabCycle,
+  assertNotTemplateRoot,
+  getDefaultParentId,
+  listPartsOfOuterInstances,
+} from '../prefabs/prefabRules';
+import { unpackInstance } from '../prefabs/unpackInstance';
+import type { ProjectReader, Transaction } from '../ProjectReader';
+import type { ProjectStore } from '../ProjectStore';
+import type { ElementRecord } from '../records/element';
+import { convertTransform } from '../worldTransform';
+import type { DependentRecord } from './dependentRecords';
+import { listDependentRecords } from './dependentRecords';
+import type { TreePosition } from './hierarchyEdits';
+import { createOrderAt, findNextSiblingId, listTopmostElements } from './hierarchyEdits';
+import { assignNewIds, remapIds } from './remapIds';
+
+/** Copied subtrees. The value stays valid when the originals change or are removed. */
+export interface ElementClipboard {
+  /** The copied roots as they were, each with its transform in world space. */
+  roots: { element: ElementRecord; worldTransform: ElementRecord['transform'] }[];
+  descendants: ElementRecord[];
+  dependents: DependentRecord[];
+}
+
+function findOuterInstanceRoot(
+  reader: ProjectReader,
+  elementId: string,
+): ElementRecord | undefined {
+  const [part] = listPartsOfOuterInstances(reader, elementId);
+  return part && findInstanceRoot(reader, part);
+}
+
+/** A part of a prefab instance is copied as an ordinary element, with what it shared with its template. */
+export function copyElements(store: ProjectStore, elementIds: readonly string[]): ElementClipboard {
+  return store.previewEdit((transaction) => {
+    for (const { id } of listTopmostElements(transaction, elementIds)) {
+      for (let root; (root = findOuterInstanceRoot(transaction, id));)
+        unpackInstance(transaction, root.id);
+    }
+    const subtrees = listTopmostElements(transaction, elementIds).map(({ id }) =>
+      listSubtree(transaction, id),
+    );
+    return {
+      roots: subtrees.map(([element]) => ({
+        element,
+        worldTransform: convertTransform(transaction, element.transform, element.parentId, null),
+      })),
+      descendants: subtrees.flatMap((subtree) => subtree.slice(1)),
+      dependents: listDependentRecords(transaction, subtrees.flat()),
+    };
+  }).result;
+}
+
+type RootPlacement = TreePosition & Pick<ElementRecord, 'transform'>;
+
+function insertCopies(
+  transaction: Transaction,
+  { roots, descendants, dependents }: ElementClipboard,
+  containerId: string,
+  getPlacement: (root: ElementClipboard['roots'][number]) => RootPlacement,
+): string[] {
+  const idMap = assignNewIds([
+    ...roots.map(({ element }) => element),
+    ...descendants,
+    ...dependents,
+  ]);
+  function putElement(element: ElementRecord): void {
+    // The template can have been removed since the copy was made.
+    const hasTemplate = transaction.findRecord('element', element.templateElementId) !== undefined;
+    if (hasTemplate && element.prefabId)
+      assertNoPrefabCycle(transaction, element.prefabId, containerId);
+    transaction.putRecord({
+      ...element,
+      containerId,
+      ...(hasTemplate ? {} : { prefabId: null, templateElementId: null }),
+    });
+  }
+  const rootIds = roots.map((root) => {
+    const { transform, ...position } = getPlacement(root);
+    const order = createOrderAt(transaction, containerId, position);
+    const copy = {
+      ...remapIds(root.element, idMap),
+      parentId: position.parentId,
+      order,
+      transform,
+    };
+    putElement(copy);
+    return copy.id;
+  });
+  for (const element of descendants) putElement(remapIds(element, idMap));
+  for (const record of dependents)
+    transaction.putRecord({ ...remapIds(record, idMap), containerId });
+  return rootIds;
+}
+
+/**
+ * Adds copies at the originals' world transforms, and returns the ids of their roots. References
+ * among the copied records point to the copies, and references to other records are kept.
+ */
+export function pasteElements(
+  transaction: Transaction,
+  clipboard: ElementClipboard,
+  containerId: string,
+): string[] {
+  const parentId = getDefaultParentId(transaction, containerId);
+  return insertCopies(transaction, clipboard, containerId, ({ worldTransform }) => ({
+    parentId,
+    nextSiblingId: null,
+    transform: convertTransform(transaction, worldTransform, null, parentId),
+  }));
+}
+
+/** Like `pasteElements`, but each copy directly follows its original, which must still exist. */
+export function duplicateElements(transaction: Transaction, clipboard: ElementClipboard): string[] {
+  return insertCopies(
+    transaction,
+    clipboard,
+    clipboard.roots[0].element.containerId,
+    ({ element }) => {
+      assertNotTemplateRoot(transaction, element);
+      return {
+        parentId: element.parentId,
+        nextSiblingId: findNextSiblingId(transaction, element),
+        transform: element.transform,
+      };
+    },
+  );
+}

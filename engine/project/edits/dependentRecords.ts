@@ -1,0 +1,30 @@
+import type { ProjectReader } from '../ProjectReader';
+import type { EventBlockRecord } from '../records/blocks';
+import type { ElementRecord } from '../records/element';
+import type { JointRecord } from '../records/joint';
+import type { VariableRecord } from '../records/variable';
+
+export type DependentRecord = JointRecord | VariableRecord | EventBlockRecord;
+
+/** Lists the variables and event blocks of `elements`, and the joints that have both ends among them. */
+export function listDependentRecords(
+  reader: ProjectReader,
+  elements: readonly ElementRecord[],
+): DependentRecord[] {
+  const elementIds = new Set(elements.map(({ id }) => id));
+  return elements.flatMap(({ id }) => [
+    ...reader.listOwnedBy('variable', id),
+    ...reader.listOwnedBy('eventBlock', id),
+    ...reader.listJointsOf(id).filter(({ aId, bId }) => aId === id && elementIds.has(bId)),
+  ]);
+}
+
+/** Lists the elements, joints, variables and event blocks of a scene or a prefab. */
+export function listContainedRecords(
+  reader: ProjectReader,
+  containerId: string,
+): (ElementRecord | DependentRecord)[] {
+  return (['element', 'joint', 'variable', 'eventBlock'] as const).flatMap((type) =>
+    reader.listInContainer(type, containerId),
+  );
+}

@@ -1,0 +1,164 @@
+import { AppError } from '../../errors/AppError';
+import { listAncestors } from '../elementTree';
+import { findInstanceRoot } from '../prefabs/instances';
+import {
+  assertNotTemplateRoot,
+  getDefaultParentId,
+  listPartsOfOuterInstances,
+} from '../prefabs/prefabRules';
+import type { Vector3 } from '../primitives';
+import { compareOrder, createOrderBetween } from '../primitives';
+import type { ProjectReader, Transaction } from '../ProjectReader';
+import type { ElementRecord } from '../records/element';
+import { convertTransform } from '../worldTransform';
+import { addElement, removeElement, updateElement } from './elementEdits';
+import { parseName } from './recordNames';
+
+/** A position in the tree: below `parentId`, before the sibling `nextSiblingId` or, if null, last. */
+export interface TreePosition {
+  parentId: string | null;
+  nextSiblingId: string | null;
+}
+
+function comparePaths(first: ElementRecord[], second: ElementRecord[]): number {
+  const index = first.findIndex((element, depth) => element !== second[depth]);
+  return compareOrder(first[index], second[index]);
+}
+
+/** Lists, in tree order, the existing elements of `elementIds` that have no ancestor among them. */
+export function listTopmostElements(
+  reader: ProjectReader,
+  elementIds: readonly string[],
+): ElementRecord[] {
+  const idSet = new Set(elementIds);
+  const paths: ElementRecord[][] = [];
+  for (const id of idSet) {
+    const element = reader.findRecord('element', id);
+    const ancestors = element ? listAncestors(reader, element) : [];
+    if (element && !ancestors.some((ancestor) => idSet.has(ancestor.id)))
+      paths.push([...ancestors.reverse(), element]);
+  }
+  return paths.sort(comparePaths).map((path) => path[path.length - 1]);
+}
+
+export function findNextSiblingId(reader: ProjectReader, element: ElementRecord): string | null {
+  const siblingIds = reader.listChildIds(element.parentId ?? element.containerId);
+  return siblingIds[siblingIds.lastIndexOf(element.id) + 1] ?? null;
+}
+
+/** Returns the order that puts an element at `position`. */
+export function createOrderAt(
+  reader: ProjectReader,
+  containerId: string,
+  { parentId, nextSiblingId }: TreePosition,
+): string {
+  const siblingIds = reader.listChildIds(parentId ?? containerId);
+  const index = nextSiblingId ? siblingIds.lastIndexOf(nextSiblingId) : siblingIds.length;
+  return createOrderBetween(
+    reader.findRecord('element', siblingIds[index - 1] ?? null)?.order,
+    reader.findRecord('element', nextSiblingId)?.order,
+  );
+}
+
+function assertCanReparent(
+  reader: ProjectReader,
+  element: ElementRecord,
+  parentId: string | null,
+): void {
+  assertNotTemplateRoot(reader, element);
+  const parent = reader.findRecord('element', parentId);
+  const ancestorIds = parent ? [parent, ...listAncestors(reader, parent)].map(({ id }) => id) : [];
+  if (ancestorIds.includes(element.id))
+    throw new AppError('editor.parentCycle', { name: element.name });
+  for (const part of listPartsOfOuterInstances(reader, element.id)) {
+    if (!ancestorIds.includes(findInstanceRoot(reader, part)?.id ?? '')) {
+      throw new AppError('editor.prefabPart', { name: part.name });
+    }
+  }
+}
+
+/**
+ * Reorders or reparents elements, which keep their world transforms and their relative order.
+ * Throws if an element would be its own ancestor or would leave its prefab instance.
+ */
+export function moveElements(
+  transaction: Transaction,
+  elementIds: readonly string[],
+  position: TreePosition,
+): void {
+  const elements = listTopmostElements(transaction, elementIds);
+  let { nextSiblingId } = position;
+  while (nextSiblingId && elementIds.includes(nextSiblingId)) {
+    nextSiblingId = findNextSiblingId(transaction, transaction.getRecord('element', nextSiblingId));
+  }
+  for (const element of elements) {
+    const parentId = position.parentId ?? getDefaultParentId(transaction, element.containerId);
+    assertCanReparent(transaction, element, parentId);
+    transaction.putRecord({
+      ...element,
+      parentId,
+      order: createOrderAt(transaction, element.containerId, {
+        parentId,
+        nextSiblingId: parentId === position.parentId ? nextSiblingId : null,
+      }),
+      transform: convertTransform(transaction, element.transform, element.parentId, parentId),
+    });
+  }
+}
+
+function getAveragePosition(
+  reader: ProjectReader,
+  elements: ElementRecord[],
+  parentId: string | null,
+): Vector3 {
+  const positions = elements.map(
+    (element) => convertTransform(reader, element.transform, element.parentId, parentId).pos,
+  );
+  const getAverage = (axis: keyof Vector3): number =>
+    positions.reduce((sum, position) => sum + position[axis], 0) / positions.length;
+  return { x: getAverage('x'), y: getAverage('y'), z: getAverage('z') };
+}
+
+/** Puts elements below a new empty element, at their centre and at the first one's tree position. */
+export function groupElements(
+  transaction: Transaction,
+  elementIds: readonly string[],
+  name: string,
+): ElementRecord {
+  const elements = listTopmostElements(transaction, elementIds);
+  const [{ id: firstId, containerId, parentId }] = elements;
+  const pos = getAveragePosition(transaction, elements, parentId);
+  const { id } = addElement(transaction, {
+    kind: 'empty',
+    name,
+    containerId,
+    parentId,
+    transform: { pos },
+  });
+  const order = createOrderAt(transaction, containerId, { parentId, nextSiblingId: firstId });
+  transaction.putRecord({ ...transaction.getRecord('element', id), order });
+  moveElements(transaction, elementIds, { parentId: id, nextSiblingId: null });
+  return transaction.getRecord('element', id);
+}
+
+/** Replaces an element by its children, and returns their ids. */
+export function ungroupElement(transaction: Transaction, groupId: string): readonly string[] {
+  const group = transaction.getRecord('element', groupId);
+  assertNotTemplateRoot(transaction, group);
+  const childIds = transaction.listChildIds(groupId);
+  moveElements(transaction, childIds, { parentId: group.parentId, nextSiblingId: groupId });
+  removeElement(transaction, groupId);
+  return childIds;
+}
+
+export function renameElement(transaction: Transaction, elementId: string, name: string): void {
+  updateElement(transaction, elementId, { name: parseName(name) });
+}
+
+/** Throws if one of the elements is the root of a prefab's template. */
+export function removeElements(transaction: Transaction, elementIds: readonly string[]): void {
+  for (const element of listTopmostElements(transaction, elementIds)) {
+    assertNotTemplateRoot(transaction, element);
+    removeElement(transaction, element.id);
+  }
+}
