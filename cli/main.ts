@@ -28,6 +28,12 @@ program
   .argument('<directory>')
   .action(async (directory) => (await import('./commands/checkProject')).checkProject(directory));
 
+program
+  .command('inspect-asset')
+  .description('run the importer on a file and print what it found as JSON')
+  .argument('<file>')
+  .action(async (file) => (await import('./commands/inspectAsset')).inspectAsset(file));
+
 try {
   await program.parseAsync();
 } catch (error) {

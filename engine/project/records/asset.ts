@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
 import { isSafeRelativePath } from '../../files/paths';
-import { idSchema, vector3Schema } from '../primitives';
+import { idSchema, jsonValueSchema, vector3Schema } from '../primitives';
 import { fontStyleSchema } from './interfaceStyles';
+
+export const COLLIDER_SHAPES = ['box', 'circle', 'capsule', 'mesh'] as const;
+export type ColliderShape = (typeof COLLIDER_SHAPES)[number];
 
 const pixelCountSchema = z.number().min(0);
 
@@ -42,6 +45,8 @@ const commonShape = {
     ),
   sizeBytes: z.int().min(0),
   storeListingId: z.string().nullable(),
+  /** Set on an asset that one of the app's tools made, so that the tool can open it again. */
+  recipe: z.strictObject({ tool: z.string(), settings: jsonValueSchema }).optional(),
 };
 
 /** SHA-256 of the file at `path`, in lower-case hexadecimal. */
@@ -67,6 +72,8 @@ export const assetSchema = z.discriminatedUnion('type', [
     clips: z.array(z.strictObject({ name: z.string(), durationSeconds: z.number().min(0) })),
     /** The scale that a newly placed element gets. */
     defaultScale: z.number().positive(),
+    /** A newly placed element gets a static body of this shape. `circle` is a sphere. */
+    colliderShape: z.enum(COLLIDER_SHAPES).optional(),
   }),
   z.strictObject({
     ...commonShape,

@@ -1,0 +1,125 @@
+import { AppError } from '../../errors/AppError';
+import { getExtension, getFileStem } from '../../files/paths';
+import type { SheetClip, SheetFrame } from '../../project/records/asset';
+import type { ImportableType } from '../assetFormats';
+import { findImportableType } from '../assetFormats';
+import { BYTES_PER_MEGABYTE, MAX_ASSET_SIZE_BYTES } from '../assetLimits';
+import type { ImageResizer } from '../images/ImageResizer';
+import type { ImageSize } from '../images/imageSize';
+import type { NormalizedImage } from '../images/normalizeImage';
+import { normalizeImage } from '../images/normalizeImage';
+import { checkModelStructure } from '../models/checkModelStructure';
+import type {
+  ModelConversion,
+  ModelConversionRequest,
+  ModelSummary,
+} from '../models/modelConversion';
+import { listExternalUris, readGlbContainer } from '../models/readGlbContainer';
+import { parseJsonBytes } from '../parseJsonBytes';
+import { readSheetClips } from '../sheets/readSheetClips';
+import { readSheetFrames } from '../sheets/readSheetFrames';
+import { parseSheetFile } from '../sheets/sheetFileSchema';
+import type { SoundHeader } from '../sounds/readSoundHeader';
+import { readSoundHeader } from '../sounds/readSoundHeader';
+import type { SourceFile } from './SourceFile';
+
+/** The steps that need WebAssembly or a JIT. The app runs them in the worker page. */
+export interface AssetConverter {
+  convertModel(request: ModelConversionRequest): Promise<ModelConversion>;
+  resizeImage: ImageResizer;
+}
+
+/** Finds the files that another file names. Paths are relative to it, and separated by `/`. */
+export interface DependencyResolver<Image extends ImageSize> {
+  readModelFile(path: string): Promise<Uint8Array>;
+  resolveSheetImage(path: string): Promise<Image>;
+}
+
+export type DecodedAsset<Image extends ImageSize> =
+  | ({ type: 'image' } & NormalizedImage)
+  | ({ type: 'sound'; bytes: Uint8Array } & SoundHeader)
+  | { type: 'glb'; extension: 'glb'; bytes: Uint8Array; summary: ModelSummary }
+  | {
+      type: 'animation';
+      extension: 'json';
+      image: Image;
+      frames: SheetFrame[];
+      clips: SheetClip[];
+    };
+
+export function getImportableType(path: string): ImportableType {
+  const type = findImportableType(path);
+  if (!type) throw new AppError('assets.unsupportedType');
+  return type;
+}
+
+export function checkFileSize(sizeBytes: number, limitBytes: number): void {
+  if (sizeBytes > limitBytes)
+    throw new AppError('assets.fileTooLarge', { limit: limitBytes / BYTES_PER_MEGABYTE });
+}
+
+/** Refuses a file over the size limit before it is read, and an empty one. */
+export async function readSourceFile(file: SourceFile): Promise<Uint8Array> {
+  checkFileSize(file.sizeBytes, MAX_ASSET_SIZE_BYTES);
+  const bytes = await file.readBytes();
+  // A document provider may report a wrong size.
+  checkFileSize(bytes.length, MAX_ASSET_SIZE_BYTES);
+  if (bytes.length === 0) throw new AppError('assets.emptyFile');
+  return bytes;
+}
+
+function normalizeSeparators(path: string): string {
+  return path.replace(/\\/g, '/');
+}
+
+/** Some exporters leave a literal `%` unescaped, so a URI that does not decode is a plain path. */
+function decodeUri(uri: string): string {
+  try {
+    return decodeURIComponent(uri);
+  } catch {
+    return uri;
+  }
+}
+
+async function decodeModel(
+  bytes: Uint8Array,
+  converter: AssetConverter,
+  resolver: DependencyResolver<ImageSize>,
+): Promise<{ bytes: Uint8Array; summary: ModelSummary }> {
+  const container = readGlbContainer(bytes);
+  checkModelStructure(container);
+  const externalFiles = [];
+  for (const uri of listExternalUris(container.json))
+    externalFiles.push({
+      uri,
+      bytes: await resolver.readModelFile(normalizeSeparators(decodeUri(uri))),
+    });
+  const { convertedBytes, summary } = await converter.convertModel({ bytes, externalFiles });
+  return { bytes: convertedBytes ?? bytes, summary };
+}
+
+/** Validates one file and returns what a project stores for it. A user's mistake is an `AppError`. */
+export async function decodeAssetFile<Image extends ImageSize>(
+  file: SourceFile,
+  converter: AssetConverter,
+  resolver: DependencyResolver<Image>,
+): Promise<DecodedAsset<Image>> {
+  const type = getImportableType(file.path);
+  const bytes = await readSourceFile(file);
+  const expectedFormat = getExtension(file.path).toUpperCase();
+  switch (type) {
+    case 'image':
+      return { type, ...(await normalizeImage(bytes, expectedFormat, converter.resizeImage)) };
+    case 'sound':
+      return { type, bytes, ...readSoundHeader(bytes, expectedFormat) };
+    case 'glb':
+      return { type, extension: 'glb', ...(await decodeModel(bytes, converter, resolver)) };
+    case 'animation': {
+      const sheet = parseSheetFile(parseJsonBytes(bytes));
+      const clips = readSheetClips(sheet);
+      const imagePath = sheet.meta?.image || `${getFileStem(file.path)}.png`;
+      const image = await resolver.resolveSheetImage(normalizeSeparators(imagePath));
+      return { type, extension: 'json', image, frames: readSheetFrames(sheet, image), clips };
+    }
+  }
+}

@@ -1,0 +1,27 @@
+import { AppError } from '@glowsmith/engine/errors/AppError';
+import type {
+  BackgroundTaskName,
+  WorkerTaskHandlers,
+} from '@glowsmith/engine/worker/workerProtocol';
+
+import { assetTaskHandlers } from './assetTaskHandlers';
+import type { TaskReply, TaskRequest } from './taskMessages';
+
+const handlers: WorkerTaskHandlers<BackgroundTaskName> = { ...assetTaskHandlers };
+
+async function runTask({ name, parameters }: TaskRequest): Promise<TaskReply> {
+  try {
+    return { type: 'result', value: await handlers[name](parameters as never) };
+  } catch (error) {
+    return error instanceof AppError
+      ? { type: 'appError', code: error.code, parameters: error.parameters }
+      : { type: 'error', message: String(error) };
+  }
+}
+
+self.addEventListener(
+  'message',
+  async ({ data, ports: [replyPort] }: MessageEvent<TaskRequest>) => {
+    replyPort.postMessage(await runTask(data));
+  },
+);
