@@ -11,9 +11,6 @@ import type {
   RequestResult,
 } from './protocol';
 
-/** After this many chunks the sender yields to its event loop, so that the interface stays responsive. */
-const CHUNKS_PER_TASK = 4;
-
 export interface ChannelOptions<
   Local extends EndpointDeclaration,
   Remote extends EndpointDeclaration,
@@ -126,12 +123,12 @@ export class Channel<Local extends EndpointDeclaration, Remote extends EndpointD
   }
 
   private flushOutbox(): void {
-    let chunkCount = 0;
     while (this.outbox.length > 0) {
       const { done, value } = this.outbox[0].next();
       if (done) this.outbox.shift();
       else this.options.postText(value.text);
-      if (value?.isChunk && ++chunkCount === CHUNKS_PER_TASK) {
+      // Encoding is slow without a JIT, so the interface gets a turn after each full chunk.
+      if (value?.isFullChunk) {
         setTimeout(() => this.flushOutbox(), 0);
         return;
       }

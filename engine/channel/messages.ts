@@ -43,13 +43,13 @@ function findByteArrays(value: unknown, byteArrays: Uint8Array[]): Uint8Array[] 
 /** Yields the base64 chunks of each byte array in `message`, then its JSON. */
 export function* encodeMessage(
   message: ChannelMessage,
-): Generator<{ text: string; isChunk: boolean }> {
+): Generator<{ text: string; isFullChunk: boolean }> {
   const byteArrays = findByteArrays(message, []);
   for (const bytes of byteArrays) {
     for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
       yield {
         text: CHUNK_PREFIX + fromByteArray(bytes.subarray(start, start + CHUNK_BYTE_COUNT)),
-        isChunk: true,
+        isFullChunk: start + CHUNK_BYTE_COUNT <= bytes.length,
       };
     }
   }
@@ -60,7 +60,7 @@ export function* encodeMessage(
   }
   yield {
     text: byteArrays.length > 0 ? JSON.stringify(message, replaceBytes) : JSON.stringify(message),
-    isChunk: false,
+    isFullChunk: false,
   };
 }
 

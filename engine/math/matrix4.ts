@@ -66,11 +66,14 @@ export function multiplyMatrices(
 }
 
 /** Negative for a matrix that mirrors, and 0 for one that flattens. */
-export function getDeterminant(matrix: Matrix4): number {
+export function getDeterminant(matrix: Matrix4, offset = 0): number {
   return (
-    matrix[0] * (matrix[5] * matrix[10] - matrix[6] * matrix[9]) +
-    matrix[1] * (matrix[6] * matrix[8] - matrix[4] * matrix[10]) +
-    matrix[2] * (matrix[4] * matrix[9] - matrix[5] * matrix[8])
+    matrix[offset] *
+      (matrix[offset + 5] * matrix[offset + 10] - matrix[offset + 6] * matrix[offset + 9]) +
+    matrix[offset + 1] *
+      (matrix[offset + 6] * matrix[offset + 8] - matrix[offset + 4] * matrix[offset + 10]) +
+    matrix[offset + 2] *
+      (matrix[offset + 4] * matrix[offset + 9] - matrix[offset + 5] * matrix[offset + 8])
   );
 }
 

@@ -16,7 +16,7 @@ export function connectToApp<Protocol extends PageProtocol>(
   handlers: EndpointHandlers<Protocol['page']>,
 ): PageChannel<Protocol> {
   const postText = (text: string): void => window.ReactNativeWebView.postMessage(text);
-  const channel: PageChannel<Protocol> = new Channel({
+  const channel = new Channel<Protocol['page'], Protocol['app']>({
     local: protocol.page,
     remote: protocol.app,
     handlers,

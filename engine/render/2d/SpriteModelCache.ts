@@ -1,0 +1,44 @@
+import type { LineMeasurer } from '../../math/textMetrics';
+import type { ProjectReader } from '../../project/ProjectReader';
+import { findAsset } from '../findAsset';
+import type { SpriteProps } from './spriteGeometry';
+import type { SpriteAssets } from './SpriteModel';
+import { SpriteModel } from './SpriteModel';
+
+const MAX_GROUP_COUNT = 1024;
+const MAX_MODELS_PER_GROUP = 8;
+
+/** Gives sprites that look alike the same model. A lookup that succeeds allocates nothing. */
+export class SpriteModelCache {
+  private readonly modelsByGroup = new Map<string, SpriteModel[]>();
+  private readonly assets: SpriteAssets = { image: undefined, sheet: undefined, font: undefined };
+
+  constructor(
+    readonly reader: ProjectReader,
+    private readonly measureLine: LineMeasurer,
+  ) {}
+
+  /** `currentModel` is returned if it still matches, even after it has left the cache. */
+  getModel(props: SpriteProps, currentModel?: SpriteModel): SpriteModel {
+    const { reader, assets } = this;
+    const { appearance } = props;
+    assets.sheet = appearance === 'sheet' ? findAsset(reader, 'animation', props.sheet) : undefined;
+    assets.image = findAsset(
+      reader,
+      'image',
+      appearance === 'image' ? props.image : (assets.sheet?.imageId ?? null),
+    );
+    assets.font = appearance === 'text' ? findAsset(reader, 'font', props.font) : undefined;
+    if (currentModel?.matchesSprite(props, assets)) return currentModel;
+
+    const group = assets.image?.id ?? (appearance === 'text' ? props.text : props.shape);
+    const models = this.modelsByGroup.get(group) ?? [];
+    for (const model of models) if (model.matchesSprite(props, assets)) return model;
+
+    if (this.modelsByGroup.size === MAX_GROUP_COUNT) this.modelsByGroup.clear();
+    if (models.length === MAX_MODELS_PER_GROUP) models.pop();
+    models.unshift(new SpriteModel(props, assets, this.measureLine));
+    this.modelsByGroup.set(group, models);
+    return models[0];
+  }
+}

@@ -1,0 +1,75 @@
+import type { Color, Material, SkinnedMesh } from 'three';
+import { Group, Matrix4, PropertyBinding } from 'three';
+import { clone as cloneWithSkeletons } from 'three/addons/utils/SkeletonUtils.js';
+
+import { addAmbientReflection } from './ambientReflection';
+import type { Model } from './loadModel';
+import { listMeshes } from './loadModel';
+import type { ModelPose } from './ModelAnimator';
+import { ModelAnimator } from './ModelAnimator';
+
+type ColoredMaterial = Material & { color: Color };
+
+const scratchMatrix = new Matrix4();
+
+/** A model with its own nodes and materials, for an element that cannot be drawn as an instance. */
+export class ModelCopy {
+  readonly object = new Group();
+  private readonly materials: { original: ColoredMaterial; copy: ColoredMaterial }[] = [];
+  private readonly animator: ModelAnimator;
+
+  constructor({ root, clips }: Model, shadows: { castShadow: boolean; receiveShadow: boolean }) {
+    const rootCopy = cloneWithSkeletons(root);
+    for (const mesh of listMeshes(rootCopy)) {
+      Object.assign(mesh, shadows);
+      mesh.material = Array.isArray(mesh.material)
+        ? mesh.material.map((material) => this.copyMaterial(material))
+        : this.copyMaterial(mesh.material);
+    }
+    this.object.add(rootCopy);
+    this.animator = new ModelAnimator(rootCopy, clips);
+  }
+
+  setTint(tint: Color, opacity: number): void {
+    for (const { original, copy } of this.materials) {
+      const isTransparent = original.transparent || opacity < 1;
+      if (copy.transparent !== isTransparent) copy.needsUpdate = true;
+      copy.transparent = isTransparent;
+      copy.opacity = original.opacity * opacity;
+      copy.alphaTest = original.alphaTest * opacity;
+      copy.color.copy(original.color).multiply(tint);
+    }
+  }
+
+  applyPose(pose: ModelPose): void {
+    this.animator.applyPose(pose);
+  }
+
+  /** Writes the posed matrix of a node in the model's space. Returns false if there is no such node. */
+  readNodeMatrix(nodeName: string, target: Float64Array): boolean {
+    let node =
+      this.object.getObjectByName(nodeName) ??
+      this.object.getObjectByName(PropertyBinding.sanitizeNodeName(nodeName));
+    if (!node) return false;
+    for (scratchMatrix.identity(); node !== this.object; node = node.parent!) {
+      node.updateMatrix();
+      scratchMatrix.premultiply(node.matrix);
+    }
+    target.set(scratchMatrix.elements);
+    return true;
+  }
+
+  dispose(): void {
+    this.object.removeFromParent();
+    for (const { copy } of this.materials) copy.dispose();
+    for (const mesh of listMeshes(this.object)) (mesh as Partial<SkinnedMesh>).skeleton?.dispose();
+  }
+
+  private copyMaterial(material: Material): Material {
+    const original = material as ColoredMaterial;
+    const copy = this.materials.find((entry) => entry.original === original)?.copy;
+    if (copy) return copy;
+    this.materials.push({ original, copy: addAmbientReflection(original.clone()) });
+    return this.materials.at(-1)!.copy;
+  }
+}
