@@ -1,0 +1,122 @@
+import type { ElementClipboard } from '../../project/edits/clipboardEdits';
+import { copyElements, duplicateElements, pasteElements } from '../../project/edits/clipboardEdits';
+import { updateElement } from '../../project/edits/elementEdits';
+import {
+  groupElements,
+  listTopmostElements,
+  removeElements,
+  ungroupElement,
+} from '../../project/edits/hierarchyEdits';
+import type { Vector3 } from '../../project/primitives';
+import type { Transaction } from '../../project/ProjectReader';
+import type { ElementOverrides } from '../../project/records/elementOverrides';
+import { getBoundsSize } from '../geometry/boxes';
+import { scaleVector, ZERO_VECTOR } from '../geometry/vectors';
+import { listMovableRoots } from '../gizmos/selectionFrame';
+import { snapValue } from '../gizmos/snapping';
+import type { SceneEntry } from '../scene/SceneIndex';
+import { getSubtreeBounds, listSubtreeEntries } from '../scene/subtreeBounds';
+import type { SceneEditor } from '../SceneEditor';
+import { transformElements } from '../tools/transformDrag';
+import { getSupportHeight } from './surfacePlacement';
+
+// Each command is one undo entry, and throws an AppError without changing anything if it is refused.
+
+/** In metres, while snapping is off. */
+const FINE_NUDGE_STEP = 0.05;
+/** The fraction of the visible width beyond which a duplicate is not placed beside its original. */
+const MAX_ADJACENT_FRACTION = 0.6;
+
+function moveEntries(
+  editor: SceneEditor,
+  transaction: Transaction,
+  entries: readonly SceneEntry[],
+  offset: Vector3,
+): void {
+  const elements = entries.map(({ id }) => transaction.getRecord('element', id));
+  transformElements(transaction, editor.index, elements, { type: 'move', offset });
+}
+
+/** A copy touches its original's right side, so that repeated duplicates build a row. */
+function getDuplicateOffset(editor: SceneEditor): Vector3 {
+  const roots = editor.listSelectedRoots();
+  const { gridStep, isSnapping, camera, viewportSize } = editor.state.getState();
+  const width = roots.length > 0 ? getBoundsSize(getSubtreeBounds(editor.index, roots)).x : 0;
+  const fitsBeside =
+    width > 0 && width * camera.pixelsPerMeter < viewportSize.width * MAX_ADJACENT_FRACTION;
+  if (!fitsBeside) return { ...ZERO_VECTOR, x: gridStep };
+  return { ...ZERO_VECTOR, x: isSnapping ? Math.max(gridStep, snapValue(width, gridStep)) : width };
+}
+
+export function duplicateSelection(editor: SceneEditor): void {
+  const clipboard = copyElements(editor.store, editor.selection.getIds());
+  const offset = getDuplicateOffset(editor);
+  const copyIds = editor.history.applyEdit((transaction) => {
+    const ids = duplicateElements(transaction, clipboard);
+    const copies = listTopmostElements(transaction, ids).filter(({ kind }) => kind !== 'ui');
+    transformElements(transaction, editor.index, copies, { type: 'move', offset });
+    return ids;
+  });
+  editor.selection.setIds(copyIds);
+}
+
+export function pasteClipboard(
+  { history, selection, containerId }: SceneEditor,
+  clipboard: ElementClipboard,
+): void {
+  selection.setIds(
+    history.applyEdit((transaction) => pasteElements(transaction, clipboard, containerId)),
+  );
+}
+
+export function removeSelection({ history, selection }: SceneEditor): void {
+  history.applyEdit((transaction) => removeElements(transaction, selection.getIds()));
+  selection.setIds([]);
+}
+
+export function groupSelection({ history, selection }: SceneEditor, name: string): void {
+  selection.setIds([
+    history.applyEdit((transaction) => groupElements(transaction, selection.getIds(), name)).id,
+  ]);
+}
+
+export function ungroupSelection({ history, selection }: SceneEditor): void {
+  selection.setIds(
+    history.applyEdit((transaction) =>
+      selection.getIds().flatMap((id) => ungroupElement(transaction, id)),
+    ),
+  );
+}
+
+export function updateSelection(
+  { history, selection }: SceneEditor,
+  overrides: ElementOverrides,
+): void {
+  history.applyEdit((transaction) => {
+    for (const id of selection.getIds()) updateElement(transaction, id, overrides);
+  });
+}
+
+/** Moves the selection along the unit vector `direction`: by one grid step while snapping, else by a fine step. */
+export function nudgeSelection(editor: SceneEditor, direction: Vector3): void {
+  const { isSnapping, gridStep } = editor.state.getState();
+  const offset = scaleVector(direction, isSnapping ? gridStep : FINE_NUDGE_STEP);
+  editor.history.applyEdit((transaction) =>
+    moveEntries(editor, transaction, listMovableRoots(editor), offset),
+  );
+}
+
+/** Rests each selected element on the surface below it, or on the ground plane if there is none. */
+export function dropSelectionToSurface(editor: SceneEditor): void {
+  const roots = listMovableRoots(editor);
+  const ignoredIds = new Set(listSubtreeEntries(editor.index, roots).map(({ id }) => id));
+  editor.history.applyEdit((transaction) => {
+    for (const root of roots) {
+      const bounds = getSubtreeBounds(editor.index, [root]);
+      moveEntries(editor, transaction, [root], {
+        ...ZERO_VECTOR,
+        y: getSupportHeight(editor, bounds, ignoredIds) - bounds.min.y,
+      });
+    }
+  });
+}

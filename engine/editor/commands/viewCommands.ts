@@ -1,0 +1,98 @@
+import type { Bounds } from '../../math/elementBounds';
+import { createBounds, getBoundsCenter, getLongestSide, mergeBounds } from '../geometry/boxes';
+import type { ScreenRectangle } from '../geometry/screenPoints';
+import { getRectangleCenter } from '../geometry/screenPoints';
+import { ZERO_VECTOR } from '../geometry/vectors';
+import { getGameCameraView, listViewCorners } from '../scene/gameCamera';
+import type { SceneIndex } from '../scene/SceneIndex';
+import { getSubtreeBounds } from '../scene/subtreeBounds';
+import type { SceneEditor } from '../SceneEditor';
+import type { ViewOrientation } from '../viewport/cameraMoves';
+import { applyPinch, frameBounds, revealBounds, VIEW_ORIENTATIONS } from '../viewport/cameraMoves';
+import type { ViewportCamera } from '../viewport/Projection';
+import { Projection } from '../viewport/Projection';
+
+// These functions return a camera and change nothing, so that the caller can animate to it.
+
+const MAX_FRAMING_PIXELS_PER_METER = 110;
+/** In dp. Revealing a selection also makes room for its gizmo, where the area allows. */
+const GIZMO_MARGIN = 64;
+
+export function findContentBounds(index: SceneIndex): Bounds | null {
+  const roots = index.listEntries(index.reader.listChildIds(index.containerId));
+  return roots.length > 0 ? getSubtreeBounds(index, roots) : null;
+}
+
+export function getGameViewBounds(index: SceneIndex): Bounds {
+  return listViewCorners(getGameCameraView(index), 0)
+    .map((corner) => createBounds(corner, ZERO_VECTOR))
+    .reduce(mergeBounds);
+}
+
+function findSelectionBounds(editor: SceneEditor): Bounds | null {
+  const roots = editor.listSelectedRoots();
+  return roots.length > 0 ? getSubtreeBounds(editor.index, roots) : null;
+}
+
+/** Frames the selection or, if nothing is selected, the whole scene. */
+export function getFocusCamera(editor: SceneEditor): ViewportCamera {
+  const { projection, visibleArea, index } = editor;
+  const bounds =
+    findSelectionBounds(editor) ??
+    findContentBounds(index) ??
+    createBounds(ZERO_VECTOR, ZERO_VECTOR);
+  // A tiny element is enlarged beyond the usual limit, to a size that a finger can work on.
+  const longestSide = getLongestSide(bounds);
+  const maxScale = MAX_FRAMING_PIXELS_PER_METER / (longestSide > 0 ? Math.min(longestSide, 1) : 2);
+  return frameBounds(projection, bounds, visibleArea, maxScale);
+}
+
+/** A 2D scene opens on what its game camera shows. A 3D scene or a prefab opens on all of its content. */
+export function getOpeningCamera(editor: SceneEditor): ViewportCamera {
+  const { projection, visibleArea, index, store, dimension } = editor;
+  const isScene = store.findRecord('scene', index.containerId) !== undefined;
+  if (isScene && dimension === '2d')
+    return frameBounds(projection, getGameViewBounds(index), visibleArea);
+  const bounds = findContentBounds(index) ?? createBounds(ZERO_VECTOR, ZERO_VECTOR);
+  return frameBounds(
+    projection,
+    bounds,
+    visibleArea,
+    isScene ? projection.camera.pixelsPerMeter : MAX_FRAMING_PIXELS_PER_METER,
+  );
+}
+
+function getGizmoArea({ left, top, right, bottom }: ScreenRectangle): ScreenRectangle {
+  const marginY = Math.min(GIZMO_MARGIN, (bottom - top) / 4);
+  return {
+    left,
+    top: top + marginY / 2,
+    right: right - Math.min(GIZMO_MARGIN, (right - left) / 4) / 2,
+    bottom,
+  };
+}
+
+/** Pans just enough to show the selection beside the panels. */
+export function getRevealCamera(editor: SceneEditor): ViewportCamera {
+  const bounds = findSelectionBounds(editor);
+  return bounds
+    ? revealBounds(editor.projection, bounds, getGizmoArea(editor.visibleArea))
+    : editor.projection.camera;
+}
+
+/** Turns the camera around the selection or, without one, around the centre of the visible area. */
+export function getOrientedCamera(
+  editor: SceneEditor,
+  orientation: ViewOrientation,
+): ViewportCamera {
+  const { camera, size } = editor.projection;
+  const areaCenter = getRectangleCenter(editor.visibleArea);
+  const bounds = findSelectionBounds(editor);
+  const target = bounds ? getBoundsCenter(bounds) : editor.projection.unprojectPoint(areaCenter);
+  const projection = new Projection({ ...camera, ...VIEW_ORIENTATIONS[orientation], target }, size);
+  return applyPinch(projection, {
+    from: { x: size.width / 2, y: size.height / 2 },
+    to: areaCenter,
+    zoomFactor: 1,
+  });
+}

@@ -1,0 +1,82 @@
+import type { Dimension, Vector3 } from '../../project/primitives';
+
+export const AXES = ['x', 'y', 'z'] as const;
+export type Axis = (typeof AXES)[number];
+
+export const ZERO_VECTOR: Vector3 = { x: 0, y: 0, z: 0 };
+export const UNIT_VECTORS: Record<Axis, Vector3> = {
+  x: { x: 1, y: 0, z: 0 },
+  y: { x: 0, y: 1, z: 0 },
+  z: { x: 0, y: 0, z: 1 },
+};
+
+export function listAxes(dimension: Dimension): readonly Axis[] {
+  return dimension === '2d' ? AXES.slice(0, 2) : AXES;
+}
+
+export function mapAxes(getComponent: (axis: Axis) => number): Vector3 {
+  return { x: getComponent('x'), y: getComponent('y'), z: getComponent('z') };
+}
+
+/** Returns `first + second * factor`. */
+export function addVectors(first: Vector3, second: Vector3, factor = 1): Vector3 {
+  return {
+    x: first.x + second.x * factor,
+    y: first.y + second.y * factor,
+    z: first.z + second.z * factor,
+  };
+}
+
+export function subtractVectors(first: Vector3, second: Vector3): Vector3 {
+  return addVectors(first, second, -1);
+}
+
+export function scaleVector(vector: Vector3, factor: number): Vector3 {
+  return addVectors(ZERO_VECTOR, vector, factor);
+}
+
+export function interpolateVectors(start: Vector3, end: Vector3, fraction: number): Vector3 {
+  return addVectors(start, subtractVectors(end, start), fraction);
+}
+
+export function getDotProduct(first: Vector3, second: Vector3): number {
+  return first.x * second.x + first.y * second.y + first.z * second.z;
+}
+
+export function getCrossProduct(first: Vector3, second: Vector3): Vector3 {
+  return {
+    x: first.y * second.z - first.z * second.y,
+    y: first.z * second.x - first.x * second.z,
+    z: first.x * second.y - first.y * second.x,
+  };
+}
+
+export function getLength(vector: Vector3): number {
+  return Math.sqrt(getDotProduct(vector, vector));
+}
+
+/** The zero vector stays zero. */
+export function normalizeVector(vector: Vector3): Vector3 {
+  return scaleVector(vector, 1 / (getLength(vector) || 1));
+}
+
+/** Returns the two other axes, in the order that turns counter-clockwise around `axis`. */
+export function getPlaneAxes(axis: Axis): [Axis, Axis] {
+  const index = AXES.indexOf(axis);
+  return [AXES[(index + 1) % 3], AXES[(index + 2) % 3]];
+}
+
+const CIRCLE_SEGMENT_COUNT = 48;
+
+/** Lists the points of a circle that is perpendicular to `axis`. The last point repeats the first. */
+export function listCirclePoints(center: Vector3, axis: Axis, radius: number): Vector3[] {
+  const [first, second] = getPlaneAxes(axis);
+  return Array.from({ length: CIRCLE_SEGMENT_COUNT + 1 }, (_, index) => {
+    const angle = (2 * Math.PI * index) / CIRCLE_SEGMENT_COUNT;
+    return {
+      ...center,
+      [first]: center[first] + radius * Math.cos(angle),
+      [second]: center[second] + radius * Math.sin(angle),
+    };
+  });
+}

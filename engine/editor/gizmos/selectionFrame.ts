@@ -1,0 +1,42 @@
+import { createIdentityMatrix, invertMatrix, transformDirection } from '../../math/matrix4';
+import { getBoundsCenter, getLongestSide, createBounds } from '../geometry/boxes';
+import { AXES, getLength, normalizeVector, UNIT_VECTORS, ZERO_VECTOR } from '../geometry/vectors';
+import type { SceneEntry } from '../scene/SceneIndex';
+import { getWorldPosition } from '../scene/SceneIndex';
+import { getSubtreeBounds } from '../scene/subtreeBounds';
+import type { SceneEditor } from '../SceneEditor';
+import type { GizmoFrame } from './gizmoHandles';
+
+function getEntryAxes({ worldMatrix }: SceneEntry): GizmoFrame['axes'] {
+  const [x, y, z] = AXES.map((axis) =>
+    normalizeVector(transformDirection(worldMatrix, UNIT_VECTORS[axis])),
+  );
+  return [x, y, z].some((axis) => getLength(axis) === 0) ? UNIT_VECTORS : { x, y, z };
+}
+
+/** One element has a frame at its own origin and axes, and several have one at their centre. `roots` must not be empty. */
+export function createGizmoFrame(
+  { index, dimension }: Pick<SceneEditor, 'index' | 'dimension'>,
+  roots: readonly SceneEntry[],
+): GizmoFrame {
+  const isSingle = roots.length === 1;
+  const origin = isSingle
+    ? getWorldPosition(roots[0])
+    : getBoundsCenter(getSubtreeBounds(index, roots));
+  const axes = isSingle ? getEntryAxes(roots[0]) : UNIT_VECTORS;
+  const frameMatrix = createIdentityMatrix();
+  [axes.x, axes.y, axes.z, origin].forEach(({ x, y, z }, column) =>
+    frameMatrix.splice(column * 4, 3, x, y, z),
+  );
+  const bounds = getSubtreeBounds(index, roots, invertMatrix(frameMatrix));
+  const extents =
+    getLongestSide(bounds) > 1e-9
+      ? bounds
+      : createBounds(ZERO_VECTOR, { x: 1, y: 1, z: dimension === '2d' ? 0 : 1 });
+  return { dimension, origin, axes, extents, canStretch: isSingle };
+}
+
+/** Lists the selected roots that the canvas may transform. */
+export function listMovableRoots(editor: SceneEditor): SceneEntry[] {
+  return editor.listSelectedRoots().filter(({ isLocked }) => !isLocked);
+}

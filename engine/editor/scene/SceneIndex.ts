@@ -1,0 +1,208 @@
+import type { Bounds } from '../../math/elementBounds';
+import { getLocalBounds, transformBounds } from '../../math/elementBounds';
+import type { Matrix4 } from '../../math/matrix4';
+import { composeTransform, multiplyMatrices } from '../../math/matrix4';
+import type { LineMeasurer } from '../../math/textMetrics';
+import type { ChangeSet } from '../../project/changeSet';
+import { getChangedRecord } from '../../project/changeSet';
+import { listAncestors } from '../../project/elementTree';
+import type { Vector3 } from '../../project/primitives';
+import type { ProjectReader } from '../../project/ProjectReader';
+import type { ElementRecord } from '../../project/records/element';
+import { applyOverrides } from '../../project/records/elementOverrides';
+import type { PreviewPose } from '../canvasRequests';
+import { LooseOctree } from '../geometry/LooseOctree';
+import { ZERO_VECTOR } from '../geometry/vectors';
+
+/** An element with what it inherits from its ancestors. An entry is replaced whenever any of it changes. */
+export interface SceneEntry {
+  id: string;
+  /** The record, with the preview pose applied. */
+  element: ElementRecord;
+  worldMatrix: Matrix4;
+  /** False for a light, camera, emitter or empty element, whose bounds are a point and which shows as an icon. */
+  hasSurface: boolean;
+  localBounds: Bounds;
+  worldBounds: Bounds;
+  isVisible: boolean;
+  isLocked: boolean;
+  /** Sorts as a string in tree order. */
+  treeKey: string;
+}
+
+const POINT_BOUNDS: Bounds = { min: ZERO_VECTOR, max: ZERO_VECTOR };
+
+/** Higher layers come later, and then tree order applies. */
+export function compareDrawOrder(first: SceneEntry, second: SceneEntry): number {
+  return first.element.layer - second.element.layer || (first.treeKey < second.treeKey ? -1 : 1);
+}
+
+export function getWorldPosition({ worldMatrix }: SceneEntry): Vector3 {
+  return { x: worldMatrix[12], y: worldMatrix[13], z: worldMatrix[14] };
+}
+
+export function applyPose(
+  element: ElementRecord,
+  { transform, opacity, tint }: PreviewPose,
+): ElementRecord {
+  const props = Object.fromEntries(
+    Object.entries({ opacity, tint }).filter(
+      ([key, value]) => value !== undefined && key in element.props,
+    ),
+  );
+  return { ...element, ...applyOverrides(element, { transform, props }) } as ElementRecord;
+}
+
+function affectsChildren(previous: SceneEntry | undefined, entry: SceneEntry): boolean {
+  return (
+    previous?.element.transform !== entry.element.transform ||
+    previous.treeKey !== entry.treeKey ||
+    previous.isVisible !== entry.isVisible ||
+    previous.isLocked !== entry.isLocked
+  );
+}
+
+/**
+ * The world-space state of a scene or prefab, without its interface widgets. An update costs in
+ * proportion to the elements that it affects.
+ */
+export class SceneIndex {
+  private readonly entriesById = new Map<string, SceneEntry>();
+  private readonly surfaceTree = new LooseOctree<string>();
+  private readonly iconTree = new LooseOctree<string>();
+  private readonly cameraIds = new Set<string>();
+  private pose: PreviewPose | null = null;
+
+  constructor(
+    readonly reader: ProjectReader,
+    readonly containerId: string,
+    private readonly measureLine?: LineMeasurer,
+  ) {
+    for (const id of reader.listChildIds(containerId)) this.refreshEntry(id, true, new Set());
+  }
+
+  findEntry(id: string | null): SceneEntry | undefined {
+    return id === null ? undefined : this.entriesById.get(id);
+  }
+
+  /** Skips the ids that have no entry. */
+  listEntries(ids: readonly string[]): SceneEntry[] {
+    return ids.flatMap((id) => this.entriesById.get(id) ?? []);
+  }
+
+  listCameras(): SceneEntry[] {
+    return this.listEntries([...this.cameraIds]);
+  }
+
+  /** Lists the visible sprites, meshes and tile maps whose world bounds pass `intersects`. */
+  querySurfaces(intersects: (bounds: Bounds) => boolean): SceneEntry[] {
+    return this.listEntries(this.surfaceTree.queryItems(intersects));
+  }
+
+  /** Like `querySurfaces`, for the other kinds. A group has no icon, because its children show it. */
+  queryIcons(intersects: (bounds: Bounds) => boolean): SceneEntry[] {
+    return this.listEntries(this.iconTree.queryItems(intersects)).filter(
+      ({ id, element }) => element.kind !== 'empty' || this.reader.listChildIds(id).length === 0,
+    );
+  }
+
+  /** Call it after the store has applied `changes`. Returns the ids of the entries that were added, replaced or removed. */
+  applyChanges(changes: ChangeSet): Set<string> {
+    const updatedIds = new Set<string>();
+    const elements: ElementRecord[] = [];
+    for (const change of changes) {
+      const record = getChangedRecord(change);
+      if (record.recordType === 'asset') elements.push(...this.listAssetUsers(record.id));
+      if (record.recordType !== 'element' || record.containerId !== this.containerId) continue;
+      if (change.after) elements.push(record);
+      else this.removeEntry(record.id, updatedIds);
+    }
+    // A parent's entry must be current before its child's is computed.
+    const depths = new Map(
+      elements.map((element) => [element.id, listAncestors(this.reader, element).length]),
+    );
+    for (const [id] of [...depths].sort((first, second) => first[1] - second[1])) {
+      if (!updatedIds.has(id)) this.refreshEntry(id, false, updatedIds);
+    }
+    return updatedIds;
+  }
+
+  /** Returns the ids of the entries that were replaced. */
+  setPose(pose: PreviewPose | null): Set<string> {
+    const updatedIds = new Set<string>();
+    const posedIds = [this.pose, pose].flatMap((item) => item?.elementId ?? []);
+    this.pose = pose;
+    for (const { id } of this.listEntries(posedIds)) this.refreshEntry(id, false, updatedIds);
+    return updatedIds;
+  }
+
+  private listAssetUsers(assetId: string): ElementRecord[] {
+    return this.reader
+      .listInContainer('element', this.containerId)
+      .filter(({ props }) => Object.values(props).includes(assetId));
+  }
+
+  private removeEntry(id: string, updatedIds: Set<string>): void {
+    if (!this.entriesById.delete(id)) return;
+    this.surfaceTree.removeItem(id);
+    this.iconTree.removeItem(id);
+    this.cameraIds.delete(id);
+    updatedIds.add(id);
+  }
+
+  private refreshEntry(id: string, hasParentChanged: boolean, updatedIds: Set<string>): void {
+    const record = this.reader.getRecord('element', id);
+    const parent = this.findEntry(record.parentId);
+    const previous = this.entriesById.get(id);
+    const isWidget = record.kind === 'ui' || (record.parentId !== null && !parent);
+    const entry = isWidget ? null : this.createEntry(record, parent, previous);
+    if (entry) {
+      const tree = entry.hasSurface ? this.surfaceTree : this.iconTree;
+      if (entry.isVisible) tree.setItem(id, entry.worldBounds);
+      else tree.removeItem(id);
+      if (record.kind === 'camera') this.cameraIds.add(id);
+      this.entriesById.set(id, entry);
+      updatedIds.add(id);
+    } else {
+      this.removeEntry(id, updatedIds);
+    }
+    if (hasParentChanged || !entry || affectsChildren(previous, entry)) {
+      for (const childId of this.reader.listChildIds(id))
+        this.refreshEntry(childId, true, updatedIds);
+    }
+  }
+
+  private createEntry(
+    record: ElementRecord,
+    parent: SceneEntry | undefined,
+    previous: SceneEntry | undefined,
+  ): SceneEntry {
+    const element = this.pose?.elementId === record.id ? applyPose(record, this.pose) : record;
+    const localMatrix = composeTransform(element.transform);
+    const worldMatrix = parent
+      ? multiplyMatrices(parent.worldMatrix, localMatrix, localMatrix)
+      : localMatrix;
+    const hasSurface =
+      element.kind === 'sprite' || element.kind === 'mesh' || element.kind === 'tilemap';
+    // A tile map's bounds take long to compute, and depend on no other record.
+    const reusedBounds =
+      element.kind === 'tilemap' && previous?.element.props === element.props
+        ? previous.localBounds
+        : undefined;
+    const localBounds =
+      reusedBounds ??
+      (hasSurface ? getLocalBounds(this.reader, element, this.measureLine) : POINT_BOUNDS);
+    return {
+      id: element.id,
+      element,
+      worldMatrix,
+      hasSurface,
+      localBounds,
+      worldBounds: transformBounds(worldMatrix, localBounds),
+      isVisible: element.visible && (parent?.isVisible ?? true),
+      isLocked: element.locked || (parent?.isLocked ?? false),
+      // A space sorts before every character of an order.
+      treeKey: `${parent?.treeKey ?? ''}${element.order} ${element.id} `,
+    };
+  }
+}

@@ -1,0 +1,43 @@
+import { CameraView } from '../../math/CameraView';
+import { transformPoint } from '../../math/matrix4';
+import type { Vector3 } from '../../project/primitives';
+import type { SceneEntry, SceneIndex } from './SceneIndex';
+
+/** Returns the view of a camera element or, without one, of the default camera. */
+export function createCameraView(
+  { reader }: SceneIndex,
+  entry: SceneEntry | undefined,
+): CameraView {
+  const view = new CameraView(reader.getProject());
+  if (entry?.element.kind === 'camera') view.setCamera(entry.element.props, entry.worldMatrix);
+  return view;
+}
+
+/** Returns the view that play starts with: that of the first active camera in tree order. */
+export function getGameCameraView(index: SceneIndex): CameraView {
+  const activeCameras = index
+    .listCameras()
+    .filter(({ element }) => element.kind === 'camera' && element.props.isActive);
+  return createCameraView(
+    index,
+    activeCameras.sort((first, second) => (first.treeKey < second.treeKey ? -1 : 1))[0],
+  );
+}
+
+/** Returns the closed outline of what `view` shows at `depth` metres in front of it. */
+export function listViewCorners(view: CameraView, depth: number): Vector3[] {
+  const scale = view.isPerspective ? depth : 1;
+  return [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+    [-1, -1],
+  ].map(([signX, signY]) =>
+    transformPoint(view.worldMatrix, {
+      x: signX * view.halfWidth * scale,
+      y: signY * view.halfHeight * scale,
+      z: -depth,
+    }),
+  );
+}
