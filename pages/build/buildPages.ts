@@ -29,15 +29,14 @@ async function listPages(): Promise<{ config: PageConfig; directory: string }[]>
 
 async function writePage(config: PageConfig, directory: string): Promise<void> {
   const html = strToU8(await bundlePage(config, directory));
-  const archive = zipSync({ 'index.html': html }, { mtime: ARCHIVE_TIME });
+  // Stored, because inflating megabytes would block the app's JavaScript thread for seconds.
+  const archive = zipSync({ 'index.html': html }, { level: 0, mtime: ARCHIVE_TIME });
   const outputPath = path.join(OUTPUT_DIRECTORY, `${config.name}.zip`);
   // Metro watches the directory, and must never read half of a file.
   const temporaryPath = `${outputPath}.${process.pid}.tmp`;
   await writeFile(temporaryPath, archive);
   await rename(temporaryPath, outputPath);
-  console.log(
-    `${config.name}: ${Math.round(html.length / 1024)} KiB, ${Math.round(archive.length / 1024)} KiB zipped`,
-  );
+  console.log(`${config.name}: ${Math.round(html.length / 1024)} KiB`);
 }
 
 const requestedNames = process.argv.slice(2);

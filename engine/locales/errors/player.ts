@@ -1,3 +1,76 @@
 import { defineMessages } from '../../i18n/messages';
 
-export const playerErrorMessages = defineMessages({});
+export const playerErrorMessages = defineMessages({
+  'page.crashed': {
+    en: 'The system closed this view, probably because memory ran low. Your project is safe.',
+    es: 'El sistema cerró esta vista, probablemente por falta de memoria. Tu proyecto está a salvo.',
+    fr: 'Le système a fermé cette vue, sans doute par manque de mémoire. Votre projet est intact.',
+    pt: 'O sistema fechou esta tela, provavelmente por falta de memória. Seu projeto está seguro.',
+    ru: 'Система закрыла это окно, вероятно из-за нехватки памяти. Проект не пострадал.',
+    ar: 'أغلق النظام هذه الشاشة، ربما بسبب نقص الذاكرة. مشروعك سليم.',
+  },
+  'page.loadFailed': {
+    en: 'This view did not load. Update your system’s web view, then try again.',
+    es: 'Esta vista no se cargó. Actualiza la vista web del sistema e inténtalo de nuevo.',
+    fr: 'Cette vue ne s’est pas chargée. Mettez à jour la vue web du système, puis réessayez.',
+    pt: 'Esta tela não carregou. Atualize o WebView do sistema e tente novamente.',
+    ru: 'Окно не загрузилось. Обновите системный WebView и попробуйте ещё раз.',
+    ar: 'تعذّر تحميل هذه الشاشة. حدّث عارض الويب في النظام ثم حاول مرة أخرى.',
+  },
+  'player.unresponsive': {
+    en: 'The game stopped responding. Try fewer elements or less work in each frame.',
+    es: 'El juego dejó de responder. Prueba con menos elementos o menos trabajo por fotograma.',
+    fr: 'Le jeu ne répond plus. Essayez avec moins d’éléments ou moins de travail par image.',
+    pt: 'O jogo parou de responder. Tente usar menos elementos ou menos trabalho por quadro.',
+    ru: 'Игра перестала отвечать. Уменьшите число элементов или объём работы в каждом кадре.',
+    ar: 'توقفت اللعبة عن الاستجابة. جرّب عناصر أقل أو عملاً أقل في كل إطار.',
+  },
+  'player.contextLost': {
+    en: 'The device reset its graphics. Close other apps and start the game again.',
+    es: 'El dispositivo reinició sus gráficos. Cierra otras apps y vuelve a iniciar el juego.',
+    fr: 'L’appareil a réinitialisé son affichage. Fermez d’autres applis et relancez le jeu.',
+    pt: 'O dispositivo reiniciou os gráficos. Feche outros apps e inicie o jogo de novo.',
+    ru: 'Устройство сбросило графику. Закройте другие приложения и запустите игру снова.',
+    ar: 'أعاد الجهاز ضبط الرسوميات. أغلق التطبيقات الأخرى وشغّل اللعبة من جديد.',
+  },
+  'player.webGlUnavailable': {
+    en: 'Games need WebGL 2, which is not available here. Update your system or its web view.',
+    es: 'Los juegos necesitan WebGL 2, que no está disponible. Actualiza el sistema o su vista web.',
+    fr: 'Les jeux ont besoin de WebGL 2, indisponible ici. Mettez à jour le système ou sa vue web.',
+    pt: 'Os jogos precisam de WebGL 2, que não está disponível. Atualize o sistema ou o WebView.',
+    ru: 'Играм нужен WebGL 2, но он недоступен. Обновите систему или WebView.',
+    ar: 'تحتاج الألعاب إلى WebGL 2 وهو غير متاح هنا. حدّث النظام أو عارض الويب.',
+  },
+  'player.webAssemblyUnavailable': {
+    en: 'Games need WebAssembly, which is not available here. Update your system or its web view, and turn off Lockdown Mode.',
+    es: 'Los juegos necesitan WebAssembly, que no está disponible. Actualiza el sistema o su vista web y desactiva el modo de aislamiento.',
+    fr: 'Les jeux ont besoin de WebAssembly, indisponible ici. Mettez à jour le système ou sa vue web et désactivez le mode Isolement.',
+    pt: 'Os jogos precisam de WebAssembly, que não está disponível. Atualize o sistema ou o WebView e desative o Modo de Bloqueio.',
+    ru: 'Играм нужен WebAssembly, но он недоступен. Обновите систему или WebView и отключите режим блокировки.',
+    ar: 'تحتاج الألعاب إلى WebAssembly وهو غير متاح هنا. حدّث النظام أو عارض الويب وأوقف نمط المنع.',
+  },
+  'player.gameFailed': {
+    en: 'The game ran into a problem and had to stop.',
+    es: 'El juego tuvo un problema y se detuvo.',
+    fr: 'Le jeu a rencontré un problème et s’est arrêté.',
+    pt: 'O jogo teve um problema e precisou parar.',
+    ru: 'В игре произошла ошибка, и она остановилась.',
+    ar: 'واجهت اللعبة مشكلة وتوقفت.',
+  },
+  'player.assetUnavailable': {
+    en: '%{path} is missing or damaged. Import it again in Files.',
+    es: '%{path} falta o está dañado. Vuelve a importarlo en Archivos.',
+    fr: '%{path} est absent ou endommagé. Réimportez-le dans Fichiers.',
+    pt: '%{path} está ausente ou danificado. Importe-o de novo em Arquivos.',
+    ru: 'Файл %{path} отсутствует или повреждён. Импортируйте его снова в разделе «Файлы».',
+    ar: 'الملف %{path} مفقود أو تالف. استورده مجددًا من الملفات.',
+  },
+  'player.assetDeleted': {
+    en: '“%{name}” uses a file that was deleted. Choose another in the inspector.',
+    es: '«%{name}» usa un archivo eliminado. Elige otro en el inspector.',
+    fr: '« %{name} » utilise un fichier supprimé. Choisissez-en un autre dans l’inspecteur.',
+    pt: '“%{name}” usa um arquivo excluído. Escolha outro no inspetor.',
+    ru: '«%{name}» использует удалённый файл. Выберите другой в инспекторе.',
+    ar: 'يستخدم «%{name}» ملفًا محذوفًا. اختر ملفًا آخر من لوحة الخصائص.',
+  },
+});
