@@ -34,6 +34,12 @@ program
   .argument('<file>')
   .action(async (file) => (await import('./commands/inspectAsset')).inspectAsset(file));
 
+program
+  .command('run-script')
+  .description('compile and run a C#, Java or C++ console program')
+  .argument('<file>')
+  .action(async (file) => (await import('./commands/runScript')).runScript(file));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -33,6 +33,8 @@ export interface ProgramHost {
   findElement(elementId: string, owner: ElementHandle | null): ElementHandle | null;
   /** Runs `task` from the next frame on, until it ends or `instance` stops. */
   startTask(instance: ScriptInstance, task: ScriptTask): void;
+  /** The simulation's seeded generator, from 0 up to 1. Without it, scripts use `Math.random`. */
+  getRandom?(): number;
   /** Receives console output, one line per call. */
   log(level: 'info' | 'error', message: string): void;
 }

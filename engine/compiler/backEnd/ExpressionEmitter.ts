@@ -1,0 +1,210 @@
+import type { ArrayStorage, Expression, IrFunction, Place, Variable } from '../ir/nodes';
+import { emitArithmetic, emitConversion, emitUnary } from './emitArithmetic';
+import { emitLiteral } from './emitLiteral';
+import type { ProgramSymbols } from './ProgramSymbols';
+import { checkExternalName } from './ProgramSymbols';
+
+type ExpressionOf<Kind> = Extract<Expression, { kind: Kind }>;
+
+const TYPED_ARRAY_NAMES: Record<Exclude<ArrayStorage, 'any'>, string> = {
+  int8: 'Int8Array',
+  uint8: 'Uint8Array',
+  int16: 'Int16Array',
+  uint16: 'Uint16Array',
+  int32: 'Int32Array',
+  uint32: 'Uint32Array',
+  int64: 'BigInt64Array',
+  uint64: 'BigUint64Array',
+  float32: 'Float32Array',
+  float64: 'Float64Array',
+};
+
+/** Emits the expressions of one function. Each result is safe as an operand of any operator. */
+export class ExpressionEmitter {
+  /** The identifiers that the function must declare at its start. */
+  readonly temporaryNames = new Set<string>();
+  readonly callees = new Set<IrFunction>();
+  hasIndirectCall = false;
+
+  constructor(
+    private readonly symbols: ProgramSymbols,
+    private readonly emitClosure: (target: IrFunction) => string,
+  ) {}
+
+  emit(node: Expression): string {
+    const { symbols } = this;
+    switch (node.kind) {
+      case 'constant':
+        return emitLiteral(node.value);
+      case 'variable':
+      case 'field':
+        return this.emitTarget(node);
+      case 'element':
+        return this.emitElementRead(node);
+      case 'assign':
+        return `(${this.emitTarget(node.target)}=${this.emit(node.value)})`;
+      case 'reference':
+        return this.emitReference(node.target);
+      case 'arithmetic':
+        return emitArithmetic(
+          node.operator,
+          node.type,
+          this.emit(node.left),
+          this.emit(node.right),
+          symbols.getLibraryName,
+        );
+      case 'unary':
+        return emitUnary(node.operator, node.type, this.emit(node.operand));
+      case 'convert':
+        return emitConversion(node.from, node.to, this.emit(node.operand), symbols.getLibraryName);
+      case 'compare': {
+        const isEquality = node.operator === '==' || node.operator === '!=';
+        return `(${this.emit(node.left)}${node.operator}${isEquality ? '=' : ''}${this.emit(node.right)})`;
+      }
+      case 'logical':
+        return `(${this.emit(node.left)}${node.operator}${this.emit(node.right)})`;
+      case 'not':
+        return `(!${this.emit(node.operand)})`;
+      case 'concatenate':
+        return `(${node.parts.map((part) => this.emit(part)).join('+') || '""'})`;
+      case 'conditional':
+        return `(${this.emit(node.condition)}?${this.emit(node.whenTrue)}:${this.emit(node.whenFalse)})`;
+      case 'sequence':
+        return `(${this.emitList([...node.effects, node.result])})`;
+      case 'call':
+        this.callees.add(node.target);
+        return `${symbols.functions.getName(node.target)}(${this.emitList(node.arguments)})`;
+      case 'callClosure':
+        this.hasIndirectCall = true;
+        return `(0,${this.emit(node.callee)})(${this.emitList(node.arguments)})`;
+      case 'callVirtual':
+        return this.emitVirtualCall(node);
+      case 'callLibrary':
+        return `${symbols.getLibraryName(node.name)}(${this.emitList(node.arguments)})`;
+      case 'callExternal':
+        return `${this.emitObject(node.receiver)}.${checkExternalName(node.name)}(${this.emitList(node.arguments)})`;
+      case 'callGameplay':
+        return `${symbols.gameplayFunctions.getName(node.key)}(${this.emitList(node.arguments)})`;
+      case 'closure':
+        return `(${this.emitClosure(node.target)})`;
+      case 'functionValue':
+        return symbols.functions.getName(node.target);
+      case 'newObject':
+        return `new ${symbols.classes.getName(node.class)}()`;
+      case 'copy':
+        return `${symbols.copiedClasses.getName(node.class)}(${this.emit(node.operand)})`;
+      case 'classValue':
+        return `${symbols.classes.getName(node.class)}.prototype`;
+      case 'isInstance': {
+        const operand = this.emitObject(node.operand);
+        const holder = node.mayBeNative
+          ? `${symbols.getLibraryName('getClassOf')}(${operand})`
+          : operand;
+        return `(${holder}?.${symbols.classMarkers.getName(node.class)}===true)`;
+      }
+      case 'record':
+        return `({${node.fields.map(({ member, value }) => `${symbols.getMemberName(member)}:${this.emit(value)}`).join(',')}})`;
+      case 'arrayLiteral': {
+        const elements = `[${this.emitList(node.elements)}]`;
+        return node.storage === 'any'
+          ? elements
+          : `new ${TYPED_ARRAY_NAMES[node.storage]}(${elements})`;
+      }
+      case 'newArray':
+        return this.emitNewArray(node);
+      case 'yield':
+        return `(yield${node.isDelegated ? '*' : ''} ${this.emit(node.operand)})`;
+      case 'throw':
+        return `${symbols.getLibraryName('throwValue')}(${this.emit(node.operand)})`;
+    }
+  }
+
+  /** Returns the identifier of a variable, which names its cell if its address is taken. */
+  getVariableName(variable: Variable): string {
+    if (variable.storage === 'global') return this.symbols.globals.getName(variable);
+    const name = this.symbols.locals.getName(variable);
+    if (variable.storage === 'temporary')
+      this.temporaryNames.add(variable.isAddressTaken ? `${name}={value:null}` : name);
+    return name;
+  }
+
+  private emitList(nodes: Expression[]): string {
+    return nodes.map((node) => this.emit(node)).join(',');
+  }
+
+  private emitObject(node: Expression): string {
+    const code = this.emit(node);
+    return /^\d/.test(code) ? `(${code})` : code;
+  }
+
+  private createTemporaryName(): string {
+    const name = `t${this.temporaryNames.size}`;
+    this.temporaryNames.add(name);
+    return name;
+  }
+
+  /** Returns the code that evaluates `node`, and the code that gives the same value again. */
+  private emitReusable(node: Expression): [first: string, later: string] {
+    const code = this.emitObject(node);
+    if (node.kind === 'constant' || node.kind === 'variable') return [code, code];
+    const name = this.createTemporaryName();
+    return [`(${name}=${code})`, name];
+  }
+
+  private emitTarget(place: Place): string {
+    if (place.kind === 'variable') {
+      const name = this.getVariableName(place.variable);
+      return place.variable.isAddressTaken ? `${name}.value` : name;
+    }
+    if (place.kind === 'field')
+      return `${this.emitObject(place.object)}.${this.symbols.getMemberName(place.member)}`;
+    const [array, index] = this.emitElementOperands(place);
+    return `${array}[${index}]`;
+  }
+
+  private emitElementOperands(node: ExpressionOf<'element'>): [array: string, index: string] {
+    if (node.isUnchecked) return [this.emitObject(node.array), this.emit(node.index)];
+    const [array, sameArray] = this.emitReusable(node.array);
+    const [index, sameIndex] = this.emitReusable(node.index);
+    const fail = `${this.symbols.getLibraryName('throwIndexOutOfRange')}(${sameIndex},${sameArray}.length)`;
+    return [array, `${index}>=0&&${sameIndex}<${sameArray}.length?${sameIndex}:${fail}`];
+  }
+
+  /** A read outside the array gives `undefined`, so the engine's own bounds check is the only one. */
+  private emitElementRead(node: ExpressionOf<'element'>): string {
+    if (node.isUnchecked) return this.emitTarget(node);
+    const [array, sameArray] = this.emitReusable(node.array);
+    const [index, sameIndex] = this.emitReusable(node.index);
+    const value = this.createTemporaryName();
+    const fail = `${this.symbols.getLibraryName('throwIndexOutOfRange')}(${sameIndex},${sameArray}.length)`;
+    return `((${value}=${array}[${index}])!==undefined?${value}:${fail})`;
+  }
+
+  private emitReference(place: Place): string {
+    if (place.kind === 'variable') return this.getVariableName(place.variable);
+    const operands =
+      place.kind === 'field'
+        ? [this.emit(place.object), emitLiteral(this.symbols.getMemberName(place.member))]
+        : this.emitElementOperands(place);
+    return `${this.symbols.getLibraryName('createSlotReference')}(${operands.join(',')})`;
+  }
+
+  private emitVirtualCall(node: ExpressionOf<'callVirtual'>): string {
+    this.hasIndirectCall = true;
+    const [receiver, sameReceiver] = this.emitReusable(node.receiver);
+    const name = this.symbols.getMemberName(node.selector);
+    const method = node.mayBeNative
+      ? `(${receiver}.${name}??${this.symbols.getLibraryName('getClassOf')}(${sameReceiver}).${name})`
+      : `${receiver}.${name}`;
+    return `${method}(${[sameReceiver, ...node.arguments.map((value) => this.emit(value))].join(',')})`;
+  }
+
+  private emitNewArray({ storage, length, fill }: ExpressionOf<'newArray'>): string {
+    const { getLibraryName } = this.symbols;
+    const count = `${getLibraryName('checkArrayLength')}(${this.emit(length)})`;
+    if (storage !== 'any') return `new ${TYPED_ARRAY_NAMES[storage]}(${count})`;
+    return !fill || fill.kind === 'constant'
+      ? `new Array(${count}).fill(${emitLiteral(fill?.value ?? null)})`
+      : `${getLibraryName('generateArray')}(${count},${this.emitClosure({ parameters: [], body: [{ kind: 'return', value: fill }] })})`;
+  }
+}

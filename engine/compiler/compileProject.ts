@@ -1,0 +1,56 @@
+import type { ProjectReader } from '../project/ProjectReader';
+import type { ScriptRecord } from '../project/records/textFiles';
+import { emitProgram } from './backEnd/emitProgram';
+import type { Problem } from './diagnostics/DiagnosticList';
+import { hasErrors } from './diagnostics/DiagnosticList';
+import { SourceFile } from './diagnostics/SourceFile';
+import type { CompilationOutput, SharedFunction } from './languageFrontEnd';
+import { loadFrontEnd } from './loadFrontEnd';
+import type { ProgramCode } from './programInterface';
+
+export interface ProjectCompilation {
+  /** Null if any problem is an error. */
+  code: ProgramCode | null;
+  problems: Problem[];
+}
+
+/** A project has one code language: its scripting mode, or else that of its first file. */
+async function compileCode(
+  reader: ProjectReader,
+  customBlocks: readonly SharedFunction[],
+): Promise<CompilationOutput> {
+  const scripts = reader
+    .listRecords('script')
+    .sort((first, second) => (first.path < second.path ? -1 : 1));
+  if (scripts.length === 0)
+    return { diagnostics: [], program: { scripts: [] }, exportedFunctions: [] };
+  const { scriptMode } = reader.getProject();
+  const { language } = scripts.find((script) => script.language === scriptMode) ?? scripts[0];
+  const isInLanguage = (script: ScriptRecord) => script.language === language;
+
+  const frontEnd = await loadFrontEnd(language);
+  const output = frontEnd.compile({
+    files: scripts.filter(isInLanguage),
+    target: 'game',
+    customBlocks,
+  });
+  for (const script of scripts.filter((candidate) => !isInLanguage(candidate))) {
+    const location = new SourceFile(script).getRange({ start: 0, end: 0 });
+    output.diagnostics.push({
+      severity: 'error',
+      code: 'mixedLanguages',
+      parameters: {},
+      location,
+    });
+  }
+  return output;
+}
+
+/** Compiles a project's code and blocks into one program for `instantiateProgram`. */
+export async function compileProject(reader: ProjectReader): Promise<ProjectCompilation> {
+  const { diagnostics, program } = await compileCode(reader, []);
+  return {
+    code: program && !hasErrors(diagnostics) ? emitProgram(program) : null,
+    problems: diagnostics,
+  };
+}

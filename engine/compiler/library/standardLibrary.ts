@@ -1,0 +1,18 @@
+import * as arrays from './arrays';
+import * as faults from './faults';
+import { createHashTable } from './HashTable';
+import * as numbers from './numbers';
+import * as objects from './objects';
+import { createSortedTable } from './SortedTable';
+import * as strings from './strings';
+
+/** The stateless functions that `callLibrary` can name. Names are unique across the modules. */
+export const standardLibrary: Readonly<Record<string, unknown>> = {
+  ...arrays,
+  ...faults,
+  ...numbers,
+  ...objects,
+  ...strings,
+  createHashTable,
+  createSortedTable,
+};

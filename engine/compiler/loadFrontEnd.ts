@@ -1,0 +1,11 @@
+import type { ScriptLanguage } from '../project/primitives';
+import type { LanguageFrontEnd } from './languageFrontEnd';
+
+const LOADERS: Partial<Record<ScriptLanguage, () => Promise<LanguageFrontEnd>>> = {};
+
+/** Loads a language's compiler on first use. */
+export async function loadFrontEnd(language: ScriptLanguage): Promise<LanguageFrontEnd> {
+  const load = LOADERS[language];
+  if (!load) throw new Error(`No front end is registered for language: ${language}`);
+  return load();
+}

@@ -1,0 +1,78 @@
+import type { Span } from '../diagnostics/SourceFile';
+import type { TokenCursor } from './TokenCursor';
+
+/** The statements that C#, Java and C++ write alike. An empty statement is an empty block. */
+export type CommonStatement<Expression, Statement> = Span &
+  (
+    | { kind: 'block'; statements: Statement[] }
+    | { kind: 'if'; condition: Expression; whenTrue: Statement; whenFalse: Statement | null }
+    | { kind: 'while' | 'do'; condition: Expression; body: Statement }
+    | { kind: 'break' | 'continue'; label: string | null }
+    | { kind: 'return'; value: Expression | null }
+  );
+
+export interface StatementGrammar<Expression, Statement> {
+  parseExpression(): Expression;
+  parseStatement(): Statement;
+  /** Parses the body of a branch or loop. The default is `parseStatement`. */
+  parseEmbeddedStatement?(): Statement;
+  hasLabeledJumps?: boolean;
+}
+
+export function parseParenthesized<Node>(cursor: TokenCursor, parse: () => Node): Node {
+  cursor.require('(');
+  const node = parse();
+  cursor.expect(')');
+  return node;
+}
+
+/** Returns null, without moving the cursor, if the statement is not a common one. */
+export function parseCommonStatement<Expression, Statement>(
+  cursor: TokenCursor,
+  grammar: StatementGrammar<Expression, Statement>,
+): CommonStatement<Expression, Statement> | null {
+  const { start, kind, text } = cursor.current;
+  if (kind !== 'keyword' && kind !== 'punctuator') return null;
+  const parseCondition = () => parseParenthesized(cursor, () => grammar.parseExpression());
+  const parseBody = () => grammar.parseEmbeddedStatement?.() ?? grammar.parseStatement();
+  const getSpan = () => cursor.getSpanFrom(start);
+  const finishWithSemicolon = () => {
+    cursor.expect(';');
+    return getSpan();
+  };
+
+  if (text === '{')
+    return {
+      kind: 'block',
+      statements: cursor.parseBraced(() => grammar.parseStatement()),
+      ...getSpan(),
+    };
+  if (cursor.accept(';')) return { kind: 'block', statements: [], ...getSpan() };
+  if (cursor.accept('if')) {
+    return {
+      kind: 'if',
+      condition: parseCondition(),
+      whenTrue: parseBody(),
+      whenFalse: cursor.accept('else') ? parseBody() : null,
+      ...getSpan(),
+    };
+  }
+  if (cursor.accept('while'))
+    return { kind: 'while', condition: parseCondition(), body: parseBody(), ...getSpan() };
+  if (cursor.accept('do')) {
+    const body = parseBody();
+    cursor.require('while');
+    return { kind: 'do', body, condition: parseCondition(), ...finishWithSemicolon() };
+  }
+  if (text === 'break' || text === 'continue') {
+    cursor.advance();
+    const hasLabel = grammar.hasLabeledJumps && cursor.current.kind === 'identifier';
+    return { kind: text, label: hasLabel ? cursor.advance().text : null, ...finishWithSemicolon() };
+  }
+  if (!cursor.accept('return')) return null;
+  return {
+    kind: 'return',
+    value: cursor.isAt(';') ? null : grammar.parseExpression(),
+    ...finishWithSemicolon(),
+  };
+}

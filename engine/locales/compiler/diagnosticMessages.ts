@@ -1,0 +1,10 @@
+import { declarationMessages } from './declarationMessages';
+import { syntaxMessages } from './syntaxMessages';
+import { typeCheckMessages } from './typeCheckMessages';
+
+/** The text of every `DiagnosticCode`. */
+export const diagnosticMessages = {
+  ...syntaxMessages,
+  ...declarationMessages,
+  ...typeCheckMessages,
+};
