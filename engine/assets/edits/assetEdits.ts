@@ -17,6 +17,7 @@ import {
   parseAssetName,
   reserveAssetPath,
 } from '../assetPaths';
+import { updateScriptReferences } from '../scriptReferences';
 
 function requireUnusedPath(reader: ProjectReader, path: string, currentPath = ''): void {
   const key = normalizePathCase(path);
@@ -42,9 +43,18 @@ export function listAssetsBelow(reader: ProjectReader, directory: string): Asset
   return reader.listRecords('asset').filter(({ path }) => isInsideDirectory(path, directory));
 }
 
+/** Records refer to an asset by its id, and scripts by its name or path. */
+function relocateAsset(transaction: Transaction, asset: AssetRecord, path: string): void {
+  transaction.putRecord({ ...asset, path });
+  for (const script of transaction.listRecords('script')) {
+    const source = updateScriptReferences(script.source, asset, path);
+    if (source !== script.source) transaction.putRecord({ ...script, source });
+  }
+}
+
 function setAssetPath(transaction: Transaction, asset: AssetRecord, path: string): void {
   requireUnusedPath(transaction, path, asset.path);
-  transaction.putRecord({ ...asset, path });
+  relocateAsset(transaction, asset, path);
 }
 
 /** Keeps the extension, whether or not `name` repeats it. */
@@ -123,7 +133,7 @@ function setDirectoryPath(transaction: Transaction, directory: string, newDirect
   const rebasePath = (path: string): string =>
     isInsideDirectory(`${path}/`, directory) ? newDirectory + path.slice(directory.length) : path;
   for (const asset of listAssetsBelow(transaction, directory))
-    transaction.putRecord({ ...asset, path: rebasePath(asset.path) });
+    relocateAsset(transaction, asset, rebasePath(asset.path));
   updateDirectories(transaction, (directories) => directories.map(rebasePath));
 }
 

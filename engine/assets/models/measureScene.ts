@@ -1,6 +1,9 @@
 import type { Accessor, Node, Primitive, Scene } from '@gltf-transform/core';
 import type { InstancedMesh } from '@gltf-transform/extensions';
-import { Box3, Matrix4, Quaternion, Vector3 } from 'three';
+import { Box3 } from 'three/src/math/Box3.js';
+import { Matrix4 } from 'three/src/math/Matrix4.js';
+import { Quaternion } from 'three/src/math/Quaternion.js';
+import { Vector3 } from 'three/src/math/Vector3.js';
 
 import type { ModelBounds } from './modelConversion';
 

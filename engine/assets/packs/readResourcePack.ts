@@ -1,6 +1,7 @@
-import { unzipSync } from 'fflate';
-
 import { AppError } from '../../errors/AppError';
+import type { ExportWorker } from '../../export/ExportWorker';
+import { ZipReader } from '../../export/zip/ZipReader';
+import type { FileSystem } from '../../files/FileSystem';
 import { joinPath } from '../../files/paths';
 import { MAX_PACK_SIZE_BYTES } from '../assetLimits';
 import { ASSET_ROOT, sanitizeName } from '../assetPaths';
@@ -17,32 +18,33 @@ export interface ResourcePack {
   unlistedFiles: SourceFile[];
 }
 
-function unzip(
-  bytes: Uint8Array,
-  filter: (entry: { name: string; originalSize: number }) => boolean,
-): Record<string, Uint8Array> {
-  try {
-    return unzipSync(bytes, { filter });
-  } catch (cause) {
-    throw new AppError('assets.damagedFile', { format: 'ZIP' }, { cause });
-  }
-}
+export type PackWorker = Pick<ExportWorker, 'computeCrc32' | 'inflateEntry'>;
 
-function listZipFiles(bytes: Uint8Array): Map<string, SourceFile> {
-  const fileByPath = new Map<string, SourceFile>();
-  unzip(bytes, ({ name: path, originalSize }) => {
-    const readBytes = async (): Promise<Uint8Array> =>
-      unzip(bytes, ({ name }) => name === path)[path];
-    fileByPath.set(path, { path, sizeBytes: originalSize, readBytes });
-    return false;
-  });
-  return fileByPath;
+async function listZipFiles(
+  bytes: Uint8Array,
+  worker: PackWorker,
+): Promise<Map<string, SourceFile>> {
+  const archive: Pick<FileSystem, 'getStatus' | 'readByteRange'> = {
+    getStatus: async () => ({ isDirectory: false, sizeBytes: bytes.length, modifiedAt: 0 }),
+    readByteRange: async (_path, offset, length) => bytes.slice(offset, offset + length),
+  };
+  const reader = new ZipReader(archive, worker, '');
+  const entries = await reader.listEntries();
+  return new Map(
+    entries.map((entry) => [
+      entry.path,
+      { path: entry.path, sizeBytes: entry.sizeBytes, readBytes: () => reader.readEntry(entry) },
+    ]),
+  );
 }
 
 /** Reads the manifest of a pack. An entry is unpacked only when its `readBytes` is called. */
-export async function readResourcePack(bytes: Uint8Array): Promise<ResourcePack> {
+export async function readResourcePack(
+  bytes: Uint8Array,
+  worker: PackWorker,
+): Promise<ResourcePack> {
   checkFileSize(bytes.length, MAX_PACK_SIZE_BYTES);
-  const fileByPath = listZipFiles(bytes);
+  const fileByPath = await listZipFiles(bytes, worker);
   const manifestFile = fileByPath.get(PACK_MANIFEST_PATH);
   if (!manifestFile) throw new AppError('assets.invalidPack', { location: PACK_MANIFEST_PATH });
   const manifest = parsePackManifest(await readSourceFile(manifestFile));

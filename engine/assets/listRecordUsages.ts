@@ -1,0 +1,32 @@
+import type { ProjectReader } from '../project/ProjectReader';
+import type { AnyRecord } from '../project/records/recordTypes';
+import { hasScriptReference } from './scriptReferences';
+
+/** These say where a record is, which is not a use of its scene, parent or owner. */
+const LOCATION_KEYS = new Set(['id', 'containerId', 'parentId', 'ownerId']);
+
+function containsId(value: unknown, ids: ReadonlySet<string>): boolean {
+  if (typeof value === 'string') return ids.has(value);
+  if (typeof value !== 'object' || value === null) return false;
+  return Object.entries(value).some(
+    ([key, child]) => !LOCATION_KEYS.has(key) && containsId(child, ids),
+  );
+}
+
+/**
+ * Lists the other records that refer to one of `recordIds`: elements, blocks, animations and so on,
+ * and the scripts that name an asset. It reads the whole project, so call it only on request.
+ */
+export function listRecordUsages(
+  reader: ProjectReader,
+  recordIds: string | readonly string[],
+): AnyRecord[] {
+  const ids = new Set([recordIds].flat());
+  const assets = [...ids].flatMap((id) => reader.findRecord('asset', id) ?? []);
+  return reader.listAllRecords().filter((record) => {
+    if (ids.has(record.id)) return false;
+    return record.recordType === 'script'
+      ? assets.some((asset) => hasScriptReference(record.source, asset))
+      : containsId(record, ids);
+  });
+}
