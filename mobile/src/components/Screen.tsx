@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { CircuitTraces } from '~/atoms/CircuitTraces';
+import { MAX_CONTENT_WIDTH } from '~/theme/theme';
+import { createThemedStyles } from '~/theme/ThemeContext';
+
+import type { ScreenHeaderProps } from './ScreenHeader';
+import { ScreenHeader } from './ScreenHeader';
+import { ScrollContent } from './ScrollContent';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** False when the children scroll themselves, as a FlashList does. */
+  isScrollable?: boolean;
+  /** Stays visible below the content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a stack screen: safe areas, header, scrolling and keyboard avoidance. */
+export function Screen({
+  isScrollable = true,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <CircuitTraces pattern="corner" style={styles.traces} />
+      <SafeAreaView style={styles.fill}>
+        <ScreenHeader {...headerProps} />
+        {isScrollable ? (
+          <ScrollContent>{children}</ScrollContent>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  fill: { flex: 1 },
+  traces: { top: -14, end: -48, opacity: 0.3 },
+  footer: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
+}));

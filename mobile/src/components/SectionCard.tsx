@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '~/atoms/AppText';
+import { Card } from '~/atoms/Card';
+import type { IconName } from '~/atoms/Icon';
+import { Icon } from '~/atoms/Icon';
+import { Touchable } from '~/atoms/Touchable';
+
+interface SectionCardProps {
+  title: string;
+  icon: IconName;
+  /** Controls in the header, such as a switch or a menu button. */
+  trailing?: ReactNode;
+  isInitiallyExpanded?: boolean;
+  children: ReactNode;
+}
+
+/** A card whose header collapses it. Collapsed children are not mounted. */
+export function SectionCard({
+  title,
+  icon,
+  trailing,
+  isInitiallyExpanded = true,
+  children,
+}: SectionCardProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  return (
+    <Card isFlush>
+      <View style={styles.header}>
+        <Touchable
+          accessibilityLabel={title}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        >
+          <Icon name={icon} size={18} color="accent" />
+          <AppText variant="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} size={18} color="mutedText" />
+        </Touchable>
+        {trailing}
+      </View>
+      {isExpanded && <View style={styles.content}>{children}</View>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  toggle: {
+    flex: 1,
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+  },
+  title: { flex: 1, fontSize: 14 },
+  content: { gap: 8, paddingHorizontal: 12, paddingBottom: 12 },
+});

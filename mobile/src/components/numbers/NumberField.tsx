@@ -1,0 +1,141 @@
+import type { ReactElement } from 'react';
+import { useState } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { AppText } from '~/atoms/AppText';
+import { DirectionView } from '~/atoms/DirectionView';
+import { Touchable } from '~/atoms/Touchable';
+import { useDialogs } from '~/contexts/DialogContext';
+import { useToast } from '~/contexts/ToastContext';
+import type { ColorName } from '~/theme/theme';
+import { MIN_TOUCH_SIZE, RADII } from '~/theme/theme';
+import { createThemedStyles } from '~/theme/ThemeContext';
+
+import type { NumberLimits } from './numberLimits';
+import { offsetNumber } from './numberLimits';
+import { formatNumberText } from './numberText';
+
+/** Horizontal movement, in dp, that changes the value by one step. */
+const SCRUB_DISTANCE_PER_STEP = 6;
+
+export interface NumberFieldProps extends NumberLimits {
+  /** Names the field for screen readers, and titles the keypad. */
+  label: string;
+  /** Null shows a dash, as for a selection with mixed values. */
+  value: number | null;
+  /** May throw an `AppError` to refuse the value; the user then sees its text. */
+  onChange(value: number): void;
+  /** Called around a scrub. A typed value calls `onChange` alone. */
+  onGestureBegin?(): void;
+  onGestureCommit?(): void;
+  step?: number;
+  unit?: string;
+  /** A short mark before the value, such as an axis letter. */
+  prefix?: string;
+  prefixColor?: ColorName;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Drag sideways to scrub the value, or tap to type it on the keypad. */
+export function NumberField({
+  label,
+  value,
+  onChange,
+  onGestureBegin,
+  onGestureCommit,
+  min,
+  max,
+  isInteger,
+  step = isInteger ? 1 : 0.1,
+  unit,
+  prefix,
+  prefixColor = 'mutedText',
+  style,
+}: NumberFieldProps): ReactElement {
+  const styles = useStyles();
+  const { promptNumber } = useDialogs();
+  const { showError } = useToast();
+  const [scrubStartValue, setScrubStartValue] = useState<number | null>(null);
+  const limits = { min, max, isInteger };
+  const text = value === null ? '—' : formatNumberText(value, Math.abs(value) < 1 ? 4 : 2);
+  const openKeypad = (): void =>
+    void promptNumber({ ...limits, title: label, value, unit, onSubmit: onChange });
+
+  const scrubGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-8, 8])
+    .failOffsetY([-12, 12])
+    .onStart(() => {
+      setScrubStartValue(value ?? 0);
+      onGestureBegin?.();
+    })
+    .onUpdate(({ translationX }) => {
+      const scrubbedValue = offsetNumber(
+        scrubStartValue ?? value ?? 0,
+        translationX / SCRUB_DISTANCE_PER_STEP,
+        step,
+        limits,
+      );
+      try {
+        if (scrubbedValue !== value) onChange(scrubbedValue);
+      } catch (error) {
+        showError(error);
+      }
+    })
+    .onEnd(() => {
+      setScrubStartValue(null);
+      onGestureCommit?.();
+    });
+
+  return (
+    <GestureDetector gesture={scrubGesture} touchAction="pan-y">
+      <View collapsable={false} style={style}>
+        <Touchable accessibilityLabel={label} aria-valuetext={text} onPress={openKeypad}>
+          <DirectionView
+            direction="ltr"
+            style={[styles.field, scrubStartValue !== null && styles.scrubbedField]}
+          >
+            {!!prefix && (
+              <AppText variant="captionStrong" color={prefixColor}>
+                {prefix}
+              </AppText>
+            )}
+            <AppText
+              variant="mono"
+              align="end"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.value}
+            >
+              {text}
+            </AppText>
+            {!!unit && (
+              <AppText variant="caption" color="mutedText">
+                {unit}
+              </AppText>
+            )}
+          </DirectionView>
+        </Touchable>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: {
+    minWidth: 60,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 9,
+    borderRadius: RADII.control - 2,
+    borderWidth: 1,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+  },
+  scrubbedField: { borderColor: colors.accent },
+  value: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useEffect } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '~/hooks/useBackButton';
+import { createThemedStyles } from '~/theme/ThemeContext';
+
+interface ModalLayerProps {
+  accessibilityLabel: string;
+  placement: 'bottom' | 'center';
+  onClose(): void;
+  children: ReactNode;
+}
+
+/**
+ * Covers the app with a scrim. It uses a portal because iOS cannot present a native modal, such as
+ * the file picker, while another is closing. Its children see only the contexts of the app's root.
+ */
+export function ModalLayer(props: ModalLayerProps): ReactElement {
+  useBackButton(true, props.onClose);
+  return (
+    <Portal>
+      <ModalContent {...props} />
+    </Portal>
+  );
+}
+
+function ModalContent({
+  accessibilityLabel,
+  placement,
+  onClose,
+  children,
+}: ModalLayerProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const progress = useSharedValue(0);
+  useEffect(() => progress.set(withTiming(1, { duration: 160 })), [progress]);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * 32 }],
+  }));
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={accessibilityLabel}
+      onAccessibilityEscape={onClose}
+      style={[styles.scrim, fadeStyle]}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+        <Animated.View
+          style={[
+            styles.passThrough,
+            styles[placement],
+            { paddingTop: insets.top + 12, paddingLeft: insets.left, paddingRight: insets.right },
+            slideStyle,
+          ]}
+        >
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'auto',
+    backgroundColor: colors.scrim,
+  },
+  passThrough: { flex: 1, pointerEvents: 'box-none' },
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  center: { alignItems: 'center', justifyContent: 'center', paddingBottom: 12 },
+}));

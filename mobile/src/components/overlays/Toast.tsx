@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { BannerProps } from '~/components/Banner';
+import { Banner } from '~/components/Banner';
+import { useIsLandscape } from '~/hooks/useIsLandscape';
+import { RADII } from '~/theme/theme';
+import { createThemedStyles } from '~/theme/ThemeContext';
+
+const MAX_TOAST_WIDTH = 480;
+/** Clears the tab bar and a screen's primary button. */
+const PORTRAIT_BOTTOM_OFFSET = 84;
+
+export function Toast({
+  action,
+  onClose,
+  ...bannerProps
+}: BannerProps & { onClose(): void }): ReactElement {
+  const styles = useStyles();
+  const width = Math.min(useWindowDimensions().width - 24, MAX_TOAST_WIDTH);
+  const marginBottom =
+    useSafeAreaInsets().bottom + (useIsLandscape() ? 12 : PORTRAIT_BOTTOM_OFFSET);
+  const closingAction = action && {
+    label: action.label,
+    onPress() {
+      onClose();
+      action.onPress();
+    },
+  };
+  return (
+    <View style={[styles.toast, !action && styles.passThrough, { width, marginBottom }]}>
+      <Banner {...bannerProps} action={closingAction} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ elevation }) => ({
+  toast: { borderRadius: RADII.control, boxShadow: elevation },
+  passThrough: { pointerEvents: 'none' },
+}));

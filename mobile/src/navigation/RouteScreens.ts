@@ -1,0 +1,11 @@
+import type { ComponentType } from 'react';
+
+/** The props of the screen for route `Name`. */
+export interface RouteProps<Params, Name extends keyof Params> {
+  route: { params: Params[Name] };
+}
+
+/** One screen for each route of a feature. Wrap a heavy screen in `React.lazy`. */
+export type RouteScreens<Params> = {
+  [Name in keyof Params]: ComponentType<RouteProps<Params, Name>>;
+};

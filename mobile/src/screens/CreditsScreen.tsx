@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '~/atoms/AppText';
+import { Card } from '~/atoms/Card';
+import { ListRow } from '~/components/ListRow';
+import { Screen } from '~/components/Screen';
+import { Section } from '~/components/Section';
+import { useTranslator } from '~/hooks/useTranslator';
+import { settingsMessages } from '~/locales/settings';
+import { CREDITS } from '~/views/settings/credits';
+
+export function CreditsScreen(): ReactElement {
+  const translate = useTranslator(settingsMessages);
+  return (
+    <Screen title={translate('credits')}>
+      <AppText color="mutedText">{translate('creditsIntroduction')}</AppText>
+      {(Object.keys(CREDITS) as (keyof typeof CREDITS)[]).map((sectionKey) => (
+        <Section key={sectionKey} title={translate(sectionKey)}>
+          <Card isFlush>
+            {CREDITS[sectionKey].map(([name, license]) => (
+              <ListRow key={name} title={name} valueText={license} />
+            ))}
+          </Card>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ComponentType, ReactElement } from 'react';
+import { Suspense, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { LoadingState } from '~/components/LoadingState';
+import { useEditorState } from '~/contexts/EditorStateContext';
+import { ProjectContext, useCurrentProject } from '~/contexts/ProjectContext';
+import { useIsLandscape } from '~/hooks/useIsLandscape';
+import type { EditorTab } from '~/state/editorState';
+import { EditorTabBar } from '~/views/editor/EditorTabBar';
+import { MoreTab } from '~/views/editor/MoreTab';
+import { useCloseOnLeave } from '~/views/editor/useCloseOnLeave';
+import { useEditorLifecycle } from '~/views/editor/useEditorLifecycle';
+import { FilesTab } from '~/views/files/FilesTab';
+import { InterfaceTab } from '~/views/interface/InterfaceTab';
+import { LogicTab } from '~/views/logic/LogicTab';
+import { PlayerHost } from '~/views/play/PlayerHost';
+import { SceneTab } from '~/views/scene/SceneTab';
+
+const TAB_COMPONENTS: Record<EditorTab, ComponentType> = {
+  scene: SceneTab,
+  logic: LogicTab,
+  interface: InterfaceTab,
+  files: FilesTab,
+  more: MoreTab,
+};
+
+export function EditorScreen(): ReactElement {
+  // The screen keeps its project while it animates away, even if another has opened by then.
+  const [project] = useState(useCurrentProject());
+  return (
+    <ProjectContext value={project}>
+      <PlayerHost>
+        <EditorShell />
+      </PlayerHost>
+    </ProjectContext>
+  );
+}
+
+function EditorShell(): ReactElement {
+  const isLandscape = useIsLandscape();
+  const TabComponent = TAB_COMPONENTS[useEditorState((state) => state.tab)];
+  const setLayoutMode = useEditorState((state) => state.setLayoutMode);
+  useEditorLifecycle();
+  useCloseOnLeave();
+  useEffect(() => setLayoutMode('auto'), [isLandscape, setLayoutMode]);
+
+  return (
+    <SafeAreaView style={[styles.fill, isLandscape && styles.landscape]}>
+      <View style={styles.tab}>
+        <Suspense fallback={<LoadingState />}>
+          <TabComponent />
+        </Suspense>
+      </View>
+      <EditorTabBar isRail={isLandscape} />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  landscape: { flexDirection: 'row-reverse' },
+  tab: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Button } from '~/atoms/Button';
+import { CircuitTraces } from '~/atoms/CircuitTraces';
+import { EmptyState } from '~/components/EmptyState';
+import { ErrorState } from '~/components/ErrorState';
+import { LoadingState } from '~/components/LoadingState';
+import { ScrollContent } from '~/components/ScrollContent';
+import { useIsLandscape } from '~/hooks/useIsLandscape';
+import { useProjectList } from '~/hooks/useProjectList';
+import { useTranslator } from '~/hooks/useTranslator';
+import { homeMessages } from '~/locales/home';
+import { MAX_CONTENT_WIDTH } from '~/theme/theme';
+import { ImportProjectButtons } from '~/views/export/ImportProjectButtons';
+import { HomeHeader } from '~/views/home/HomeHeader';
+import { ProjectList } from '~/views/home/ProjectList';
+import { filterProjects } from '~/views/home/projectNames';
+import { RecentProjectCard } from '~/views/home/RecentProjectCard';
+import { useProjectActions } from '~/views/home/useProjectActions';
+
+export function HomeScreen(): ReactElement {
+  const translate = useTranslator(homeMessages);
+  const navigation = useNavigation();
+  const isLandscape = useIsLandscape();
+  const { height } = useWindowDimensions();
+  const { data: summaries = [], error, isPending, refetch } = useProjectList();
+  const actions = useProjectActions(summaries);
+  const [query, setQuery] = useState<string | null>(null);
+
+  const recentSummary = summaries.find((summary) => summary.error === null);
+  const recentCard = recentSummary && (
+    <RecentProjectCard
+      summary={recentSummary}
+      actions={actions}
+      thumbnailHeight={Math.round(height * (isLandscape ? 0.44 : 0.21))}
+    />
+  );
+  const otherSummaries = summaries.filter((summary) => summary !== recentSummary);
+  const listedSummaries = query === null ? otherSummaries : filterProjects(summaries, query);
+
+  function renderContent(): ReactElement {
+    if (isPending) return <LoadingState />;
+    if (error)
+      return (
+        <ScrollContent>
+          <ErrorState error={error} onRetry={refetch} />
+        </ScrollContent>
+      );
+    if (summaries.length === 0)
+      return (
+        <ScrollView contentContainerStyle={styles.emptyContent}>
+          <EmptyState
+            icon="gamepad-2"
+            title={translate('emptyTitle')}
+            message={translate('emptyMessage')}
+          />
+          {!isLandscape && <ImportProjectButtons />}
+        </ScrollView>
+      );
+    const header = isLandscape ? (
+      <ImportProjectButtons />
+    ) : (
+      <>
+        {recentCard}
+        <ImportProjectButtons />
+      </>
+    );
+    return (
+      <ProjectList
+        summaries={listedSummaries}
+        actions={actions}
+        query={query}
+        onQueryChange={setQuery}
+        header={header}
+      />
+    );
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <CircuitTraces pattern="corner" style={styles.traces} />
+      <SafeAreaView style={styles.fill}>
+        <HomeHeader />
+        <View style={styles.columns}>
+          {isLandscape && recentCard && <View style={styles.recentColumn}>{recentCard}</View>}
+          <View style={styles.listColumn}>
+            <View style={styles.fill}>{renderContent()}</View>
+            {query === null && (
+              <View style={styles.footer}>
+                {isLandscape && summaries.length === 0 && <ImportProjectButtons />}
+                <Button
+                  variant="primary"
+                  icon="plus"
+                  label={translate('newProject')}
+                  onPress={() => navigation.navigate('NewProject')}
+                />
+              </View>
+            )}
+          </View>
+        </View>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  traces: { top: -16, end: 0 },
+  columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  recentColumn: { flex: 1, maxWidth: MAX_CONTENT_WIDTH, paddingStart: 16 },
+  listColumn: { flex: 1, maxWidth: MAX_CONTENT_WIDTH },
+  emptyContent: { flexGrow: 1, paddingHorizontal: 16 },
+  footer: { gap: 10, padding: 16, paddingTop: 10 },
+});

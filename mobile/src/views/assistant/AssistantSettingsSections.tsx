@@ -1,0 +1,3 @@
+export function AssistantSettingsSections(): null {
+  return null;
+}

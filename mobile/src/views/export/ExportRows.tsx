@@ -1,0 +1,3 @@
+export function ExportRows(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ImportProjectButtons(): null {
+  return null;
+}

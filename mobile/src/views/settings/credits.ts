@@ -1,0 +1,34 @@
+type Credit = [name: string, license: string];
+
+/** The open-source work that ships in the app, by section, with SPDX license identifiers. */
+export const CREDITS: Record<'engineCredits' | 'appCredits' | 'artCredits', Credit[]> = {
+  engineCredits: [
+    ['Box2D', 'MIT'],
+    ['box2d3-wasm', 'MIT'],
+    ['Rapier', 'Apache-2.0'],
+    ['three.js', 'MIT'],
+    ['glTF Transform', 'MIT'],
+    ['Earcut', 'ISC'],
+  ],
+  appCredits: [
+    ['React Native', 'MIT'],
+    ['Expo', 'MIT'],
+    ['React Navigation', 'MIT'],
+    ['Skia', 'BSD-3-Clause'],
+    ['Reanimated', 'MIT'],
+    ['React Native Paper', 'MIT'],
+    ['TanStack Query', 'MIT'],
+    ['CodeMirror', 'MIT'],
+    ['isomorphic-git', 'MIT'],
+    ['Forge', 'BSD-3-Clause'],
+    ['fflate', 'MIT'],
+    ['Zod', 'MIT'],
+  ],
+  artCredits: [
+    ['Lucide', 'ISC'],
+    ['Orbitron', 'OFL-1.1'],
+    ['Poppins', 'OFL-1.1'],
+    ['Rubik', 'OFL-1.1'],
+    ['JetBrains Mono', 'OFL-1.1'],
+  ],
+};

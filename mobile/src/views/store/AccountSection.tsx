@@ -1,0 +1,3 @@
+export function AccountSection(): null {
+  return null;
+}

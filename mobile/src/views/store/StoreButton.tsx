@@ -1,0 +1,3 @@
+export function StoreButton(): null {
+  return null;
+}

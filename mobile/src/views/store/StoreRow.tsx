@@ -1,0 +1,3 @@
+export function StoreRow(): null {
+  return null;
+}

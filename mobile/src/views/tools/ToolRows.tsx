@@ -1,0 +1,3 @@
+export function ToolRows(): null {
+  return null;
+}

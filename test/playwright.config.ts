@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+
+import { CHROMIUM_OPTIONS, PHONE_CONTEXT_OPTIONS } from './support/chromium';
+
+export default defineConfig({
+  testDir: 'acceptance',
+  outputDir: process.env.TEST_OUTPUT_DIRECTORY ?? 'test-results',
+  globalSetup: './support/previewServer.ts',
+  workers: 1,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  use: {
+    ...PHONE_CONTEXT_OPTIONS,
+    launchOptions: CHROMIUM_OPTIONS,
+    actionTimeout: 10_000,
+    screenshot: 'only-on-failure',
+  },
+});
