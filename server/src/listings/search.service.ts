@@ -40,16 +40,17 @@ const ORDERINGS: Record<ListingSortOrder, Ordering> = {
   },
 };
 
+function selectMatchingRows({ q, category }: SearchQuery): SQL | undefined {
+  if (q) return sql`${listings.searchTerms} @@ ${buildSearchQuery(q, category)}::tsquery`;
+  return category ? eq(listings.category, category) : undefined;
+}
+
 @Injectable()
 export class SearchService {
   constructor(private readonly database: DatabaseService) {}
 
   searchListings(query: SearchQuery): Promise<ListingPage> {
-    const filter = and(
-      eq(listings.status, 'published'),
-      query.category ? eq(listings.category, query.category) : undefined,
-      query.q ? sql`${listings.searchTerms} @@ ${buildSearchQuery(query.q)}::tsquery` : undefined,
-    );
+    const filter = and(eq(listings.status, 'published'), selectMatchingRows(query));
     return this.readPage(filter, ORDERINGS[query.sort], query);
   }
 

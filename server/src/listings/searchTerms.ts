@@ -1,3 +1,5 @@
+import type { Category } from '@glowsmith/engine/store/listingRules';
+
 const MAX_TERM_LENGTH = 40;
 const MAX_QUERY_TERM_COUNT = 8;
 
@@ -26,17 +28,36 @@ function splitTerms(text: string): string[] {
   return words.map((word) => [...word].slice(0, MAX_TERM_LENGTH).join(''));
 }
 
-/** Returns a `tsvector` literal. It depends on no database extension, dictionary or locale. */
-export function buildSearchVector(listing: { title: string; description: string }): string {
-  const terms = splitTerms(`${listing.title} ${listing.description}`);
-  const termsWithoutArticle = terms.map((term) => term.replace(ARABIC_ARTICLE_PATTERN, ''));
-  return [...new Set([...terms, ...termsWithoutArticle])].join(' ');
+function listPrefixes(term: string): string[] {
+  return [...term].map((_character, index, characters) => characters.slice(0, index + 1).join(''));
 }
 
-/** Returns a `tsquery` literal that requires each word of `query` as a prefix, or '' for no words. */
-export function buildSearchQuery(query: string): string {
-  return splitTerms(query)
+/** No word contains `#`, so a category's lexeme matches no text. */
+function getCategoryLexeme(category: Category): string {
+  return `#${category}`;
+}
+
+/**
+ * Returns a `tsvector` literal that depends on no database extension, dictionary or locale.
+ * It lists every prefix of every word: a GIN index skips through the rows of exact lexemes, but
+ * reads every row of a `prefix:*` match.
+ */
+export function buildSearchVector(listing: {
+  title: string;
+  description: string;
+  category: Category;
+}): string {
+  const terms = splitTerms(`${listing.title} ${listing.description}`);
+  const termsWithoutArticle = terms.map((term) => term.replace(ARABIC_ARTICLE_PATTERN, ''));
+  const prefixes = [...new Set([...terms, ...termsWithoutArticle])].flatMap(listPrefixes);
+  return [...new Set(prefixes), getCategoryLexeme(listing.category)].join(' ');
+}
+
+/** Returns a `tsquery` literal that requires each word of `query`. With no word it matches nothing. */
+export function buildSearchQuery(query: string, category: Category | ''): string {
+  const lexemes = splitTerms(query)
     .slice(0, MAX_QUERY_TERM_COUNT)
-    .map((term) => `${term.replace(ARABIC_ARTICLE_PATTERN, '')}:*`)
-    .join(' & ');
+    .map((term) => term.replace(ARABIC_ARTICLE_PATTERN, ''));
+  if (lexemes.length > 0 && category) lexemes.push(getCategoryLexeme(category));
+  return lexemes.join(' & ');
 }
