@@ -1,4 +1,5 @@
 import { environmentProperties } from '../catalog/elements/environment';
+import { sceneProperties } from '../catalog/elements/scene';
 import { getDefaultValues } from '../catalog/propertyDeclarations';
 import { AppError } from '../errors/AppError';
 import type { Dimension, Orientation, ScriptMode } from './primitives';
@@ -61,8 +62,7 @@ export function createSceneRecord(name: string, previousOrder?: string): SceneRe
     id: createId(),
     name,
     order: createOrderBetween(previousOrder, undefined),
-    gravity: { x: 0, y: -9.81, z: 0 },
-    backgroundColor: '#1B2A3A',
+    ...getDefaultValues(sceneProperties),
     environment: getDefaultValues(environmentProperties),
   };
 }

@@ -121,4 +121,21 @@ export const projectErrorMessages = defineMessages({
     ru: 'Файл проекта был повреждён. Открыта его последняя исправная версия.',
     ar: 'كان أحد ملفات المشروع تالفًا. فُتحت آخر نسخة سليمة منه.',
   },
+
+  'project.variableNameInvalid': {
+    en: 'Use Latin letters, digits and _, and do not start with a digit.',
+    es: 'Usa letras latinas sin tildes, dígitos y _, y no empieces por un dígito.',
+    fr: 'Utilisez des lettres latines sans accent, des chiffres et _, sans commencer par un chiffre.',
+    pt: 'Use letras latinas sem acento, dígitos e _, sem começar por um dígito.',
+    ru: 'Используйте латинские буквы, цифры и _ и не начинайте с цифры.',
+    ar: 'استخدم حروفًا لاتينية وأرقامًا و_ ولا تبدأ برقم.',
+  },
+  'project.variableNameTaken': {
+    en: 'There is already a variable named %{name} here.',
+    es: 'Aquí ya hay una variable llamada %{name}.',
+    fr: 'Il y a déjà ici une variable nommée %{name}.',
+    pt: 'Já existe aqui uma variável chamada %{name}.',
+    ru: 'Здесь уже есть переменная %{name}.',
+    ar: 'يوجد هنا متغير باسم %{name} بالفعل.',
+  },
 });

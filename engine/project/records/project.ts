@@ -6,6 +6,9 @@ export const MAX_PROJECT_NAME_LENGTH = 60;
 export const MAX_COLLISION_GROUP_COUNT = 16;
 /** Design pixels in one metre, for a camera at zoom 1. */
 export const DESIGN_PIXELS_PER_METER = 100;
+export const DESIGN_LENGTH_LIMITS = { min: 16, max: 8192 };
+/** On another aspect ratio: show more of the world, add bars, or crop. */
+export const SCALING_MODES = ['expand', 'letterbox', 'crop'] as const;
 
 const keyCodesSchema = z.array(z.string());
 
@@ -35,7 +38,7 @@ export const inputActionSchema = z.discriminatedUnion('type', [
 ]);
 export type InputAction = z.infer<typeof inputActionSchema>;
 
-const designLengthSchema = z.int().min(16).max(8192);
+const designLengthSchema = z.int().min(DESIGN_LENGTH_LIMITS.min).max(DESIGN_LENGTH_LIMITS.max);
 const collisionGroupIndexSchema = z
   .int()
   .min(0)
@@ -51,8 +54,7 @@ export const projectSchema = z.strictObject({
   mainSceneId: idSchema,
   createdAt: z.iso.datetime(),
   designResolution: z.strictObject({ width: designLengthSchema, height: designLengthSchema }),
-  /** On another aspect ratio: show more of the world, add bars, or crop. */
-  scalingMode: z.enum(['expand', 'letterbox', 'crop']),
+  scalingMode: z.enum(SCALING_MODES),
   inputActions: z.array(inputActionSchema),
   tags: z.array(z.string().min(1)),
   collisionGroups: z.array(z.string().min(1)).min(1).max(MAX_COLLISION_GROUP_COUNT),

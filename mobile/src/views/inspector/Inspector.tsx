@@ -1,0 +1,92 @@
+import { transformProperties } from '@glowsmith/engine/catalog/elements/transform';
+import type { ReactElement } from 'react';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { findCommonValue } from '~/components/properties/propertyControl';
+import { useEditorState } from '~/contexts/EditorStateContext';
+import { useProjectSelector } from '~/hooks/useProjectSelector';
+import { useTranslator } from '~/hooks/useTranslator';
+import { variableMessages } from '~/locales/variables';
+import { VariablesCard } from '~/views/variables/VariablesCard';
+
+import { AddSectionButtons } from './AddSectionButtons';
+import { AnimationCard } from './AnimationCard';
+import { BodyCard } from './BodyCard';
+import { ElementProperties } from './ElementProperties';
+import { createFieldSection } from './elementSections';
+import { GeneralCard } from './GeneralCard';
+import { InspectorCard } from './InspectorCard';
+import { JointCard } from './JointCard';
+import { KindCard } from './KindCard';
+import { OverridesBanner } from './OverridesBanner';
+import { SceneSettings } from './SceneSettings';
+
+const TRANSFORM_SECTION = createFieldSection('transform');
+
+/** The sections that all selected elements have, or the scene's settings if none is selected. */
+export const Inspector = memo(function Inspector(): ReactElement {
+  const containerId = useEditorState((state) => state.containerId);
+  const selectedIds = useEditorState((state) => state.selectedElementIds);
+  const elementIds = useProjectSelector((store) =>
+    selectedIds.filter((id) => store.findRecord('element', id)),
+  );
+  return (
+    <ScrollView key={elementIds[0]} contentContainerStyle={styles.content}>
+      {elementIds.length > 0 ? (
+        <SelectionSections elementIds={elementIds} />
+      ) : (
+        <SceneSettings containerId={containerId} />
+      )}
+    </ScrollView>
+  );
+});
+
+function SelectionSections({ elementIds }: { elementIds: readonly string[] }): ReactElement {
+  const translateVariable = useTranslator(variableMessages);
+  const singleId = elementIds.length === 1 ? elementIds[0] : null;
+  const joints = useProjectSelector((store) => (singleId ? store.listJointsOf(singleId) : []));
+  const { kind, hasBody, hasAnimation, hasWidget } = useProjectSelector((store) => {
+    const elements = elementIds.map((id) => store.findRecord('element', id));
+    return {
+      kind: findCommonValue(elements.map((element) => element?.kind)),
+      hasBody: elements.every((element) => element?.body),
+      hasAnimation: elements.every((element) => element?.animation),
+      hasWidget: elements.some((element) => element?.kind === 'ui'),
+    };
+  });
+  return (
+    <>
+      {singleId && <OverridesBanner elementId={singleId} />}
+      {!hasWidget && (
+        <InspectorCard propertySet={transformProperties}>
+          <ElementProperties
+            elementIds={elementIds}
+            propertySet={transformProperties}
+            section={TRANSFORM_SECTION}
+          />
+        </InspectorCard>
+      )}
+      <AddSectionButtons
+        elementIds={elementIds}
+        canAddBody={!hasBody && !hasWidget}
+        canAddAnimation={!hasAnimation}
+        canAddJoint={!!singleId && hasBody}
+      />
+      {hasBody && <BodyCard elementIds={elementIds} />}
+      {singleId &&
+        joints.map((joint) => <JointCard key={joint.id} joint={joint} elementId={singleId} />)}
+      {hasAnimation && <AnimationCard elementIds={elementIds} />}
+      {kind && kind !== 'empty' && <KindCard elementIds={elementIds} kind={kind} />}
+      <GeneralCard elementIds={elementIds} />
+      {singleId && (
+        <VariablesCard scope="element" ownerId={singleId} title={translateVariable('variables')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 8, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 24 },
+});
