@@ -5,9 +5,13 @@ import type {
 } from '@glowsmith/engine/worker/workerProtocol';
 
 import { assetTaskHandlers } from './assetTaskHandlers';
+import { exportTaskHandlers } from './exportTaskHandlers';
 import type { TaskReply, TaskRequest } from './taskMessages';
 
-const handlers: WorkerTaskHandlers<BackgroundTaskName> = { ...assetTaskHandlers };
+const handlers: WorkerTaskHandlers<BackgroundTaskName> = {
+  ...assetTaskHandlers,
+  ...exportTaskHandlers,
+};
 
 async function runTask({ name, parameters }: TaskRequest): Promise<TaskReply> {
   try {
