@@ -1,0 +1,160 @@
+import { strFromU8, strToU8 } from 'fflate';
+import * as git from 'isomorphic-git';
+
+import { AppError } from '../../errors/AppError';
+import type { FileSystem } from '../../files/FileSystem';
+import { isSafeRelativePath, joinPath } from '../../files/paths';
+import type { GitAuthor, GitRemote } from '../GitClient';
+import { createGitFileSystem } from './createGitFileSystem';
+import { type FileTree, REGULAR_FILE_MODE, type TreeFile } from './FileTree';
+
+export const REMOTE_NAME = 'origin';
+const REMOTE_URL_KEY = `remote.${REMOTE_NAME}.url`;
+const DIRECTORY_MODE = '040000';
+const SUBMODULE_MODE = '160000';
+const MAX_LOG_LENGTH = 200;
+
+export const getBranchRef = (branch: string): string => `refs/heads/${branch}`;
+export const getTrackingRef = (branch: string): string => `refs/remotes/${REMOTE_NAME}/${branch}`;
+
+/** The objects, refs and configuration in a `.git` directory. It keeps no Git index. */
+export class Repository {
+  readonly gitDirectory: string;
+  /** What every isomorphic-git call takes. The cache holds opened packfiles. */
+  readonly gitOptions: { fs: git.PromiseFsClient; dir: string; cache: object };
+
+  constructor(
+    private readonly fileSystem: FileSystem,
+    filesDirectory: string,
+  ) {
+    this.gitDirectory = joinPath(filesDirectory, '.git');
+    this.gitOptions = { fs: createGitFileSystem(fileSystem), dir: filesDirectory, cache: {} };
+  }
+
+  async isInitialized(): Promise<boolean> {
+    return (await this.fileSystem.getStatus(joinPath(this.gitDirectory, 'HEAD'))) !== null;
+  }
+
+  async initialize({ url, branch }: GitRemote): Promise<void> {
+    await git.init({ ...this.gitOptions, defaultBranch: branch });
+    await this.setRemoteUrl(url);
+  }
+
+  async getRemote(): Promise<GitRemote> {
+    return {
+      url: (await git.getConfig({ ...this.gitOptions, path: REMOTE_URL_KEY })) ?? '',
+      branch: (await git.currentBranch(this.gitOptions)) as string,
+    };
+  }
+
+  /** Also forgets what the previous remote held. */
+  async setRemoteUrl(url: string): Promise<void> {
+    await this.fileSystem.remove(joinPath(this.gitDirectory, 'refs/remotes'));
+    if (url === '') await git.deleteRemote({ ...this.gitOptions, remote: REMOTE_NAME });
+    else await git.addRemote({ ...this.gitOptions, remote: REMOTE_NAME, url, force: true });
+  }
+
+  /** Returns null for a ref without a commit. */
+  async findCommit(ref: string): Promise<string | null> {
+    return (await this.listCommits(ref, 1))[0]?.oid ?? null;
+  }
+
+  async listCommits(ref: string, depth = MAX_LOG_LENGTH): Promise<git.ReadCommitResult[]> {
+    try {
+      return await git.log({ ...this.gitOptions, ref, depth });
+    } catch (error) {
+      if (error instanceof git.Errors.NotFoundError) return [];
+      throw error;
+    }
+  }
+
+  async findMergeBase(firstOid: string, secondOid: string): Promise<string | null> {
+    const [baseOid] = await git.findMergeBase({ ...this.gitOptions, oids: [firstOid, secondOid] });
+    return baseOid ?? null;
+  }
+
+  /** Returns an empty tree for null. Throws `git.unsafePath` for a path that escapes the project. */
+  async readFileTree(commitOid: string | null): Promise<FileTree> {
+    const files: FileTree = new Map();
+    const addDirectory = async (directory: string, treeOid: string): Promise<void> => {
+      for (const { path: name, type, oid, mode } of await this.readTreeEntries(treeOid)) {
+        const path = joinPath(directory, name);
+        if (!isSafeRelativePath(path)) throw new AppError('git.unsafePath', { path });
+        if (type === 'tree') await addDirectory(path, oid);
+        else files.set(path, { oid, mode });
+      }
+    };
+    if (commitOid) await addDirectory('', commitOid);
+    return files;
+  }
+
+  async readBytes(file: TreeFile): Promise<Uint8Array> {
+    const { blob } = await git.readBlob({ ...this.gitOptions, oid: file.oid });
+    return new Uint8Array(blob.buffer, blob.byteOffset, blob.length);
+  }
+
+  async readText(file: TreeFile): Promise<string> {
+    return strFromU8(await this.readBytes(file));
+  }
+
+  async writeFile(content: Uint8Array | string, mode = REGULAR_FILE_MODE): Promise<TreeFile> {
+    const blob = typeof content === 'string' ? strToU8(content) : content;
+    return { oid: await git.writeBlob({ ...this.gitOptions, blob }), mode };
+  }
+
+  /** Returns the new commit's id, and moves no ref. */
+  async writeCommit(
+    files: FileTree,
+    parentOids: string[],
+    message: string,
+    author: GitAuthor,
+  ): Promise<string> {
+    const signature = {
+      ...author,
+      timestamp: Math.floor(Date.now() / 1000),
+      timezoneOffset: new Date().getTimezoneOffset(),
+    };
+    const commit = {
+      tree: await this.writeFileTree(files),
+      parent: parentOids,
+      message: `${message}\n`,
+      author: signature,
+      committer: signature,
+    };
+    return git.writeCommit({ ...this.gitOptions, commit });
+  }
+
+  private async readTreeEntries(oid: string): Promise<git.TreeObject> {
+    try {
+      return (await git.readTree({ ...this.gitOptions, oid })).tree;
+    } catch (error) {
+      if (error instanceof git.Errors.UnsafeFilepathError)
+        throw new AppError('git.unsafePath', { path: error.data.filepath });
+      throw error;
+    }
+  }
+
+  private async writeFileTree(files: FileTree): Promise<string> {
+    const entries: git.TreeObject = [];
+    const subdirectories = new Map<string, FileTree>();
+    for (const [path, file] of files) {
+      const [name, ...otherSegments] = path.split('/');
+      if (otherSegments.length === 0)
+        entries.push({ ...file, path, type: file.mode === SUBMODULE_MODE ? 'commit' : 'blob' });
+      else
+        subdirectories.set(
+          name,
+          (subdirectories.get(name) ?? new Map()).set(otherSegments.join('/'), file),
+        );
+    }
+    for (const [name, subdirectory] of subdirectories) {
+      entries.push({
+        path: name,
+        type: 'tree',
+        mode: DIRECTORY_MODE,
+        oid: await this.writeFileTree(subdirectory),
+      });
+    }
+    return git.writeTree({ ...this.gitOptions, tree: entries });
+  }
+}

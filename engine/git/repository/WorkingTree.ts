@@ -1,0 +1,153 @@
+import { isIgnored } from 'isomorphic-git';
+
+import { AppError, hasErrorCode } from '../../errors/AppError';
+import { isKeystorePath } from '../../export/keystore/keystoreRules';
+import type { FileSystem } from '../../files/FileSystem';
+import { listFiles } from '../../files/listFiles';
+import { getParentPath, joinPath } from '../../files/paths';
+import { isProjectTextPath } from '../../project/format/filePaths';
+import { parseProject } from '../../project/format/parseProject';
+import { type FileOperation, Journal } from '../../project/storage/Journal';
+import { LOCAL_LAYOUT } from '../../project/storage/localLayout';
+import { readProjectTexts } from '../../project/storage/projectDirectory';
+import type { RepositoryLocation } from '../GitClient';
+import { computeBlobIds } from './computeBlobIds';
+import { type FileTree, isRegularFile, listChangedPaths, REGULAR_FILE_MODE } from './FileTree';
+import { getBranchRef, type Repository } from './Repository';
+
+const CHECKOUT_DIRECTORY_NAME = 'git-checkout';
+
+/** The commit that the current branch is to point at. */
+export interface BranchHead {
+  branch: string;
+  oid: string;
+}
+
+/** The project's files. Every change to them and to the branch is one journal commit. */
+export class WorkingTree {
+  private readonly journal: Journal;
+
+  constructor(
+    private readonly fileSystem: FileSystem,
+    private readonly location: RepositoryLocation,
+    private readonly repository: Repository,
+  ) {
+    this.journal = new Journal(fileSystem, getParentPath(location.filesDirectory));
+  }
+
+  readBytes(path: string): Promise<Uint8Array> {
+    return this.fileSystem.readBytes(joinPath(this.location.filesDirectory, path));
+  }
+
+  /** Returns the tree that a commit on top of `headFiles` would have. */
+  async readFileTree(headFiles: FileTree): Promise<FileTree> {
+    const paths: string[] = [];
+    for (const path of await this.listPaths()) {
+      if (headFiles.has(path) || !(await this.isExcluded(path))) paths.push(path);
+    }
+    const blobIds = await computeBlobIds(this.fileSystem, this.location, paths);
+    const files: FileTree = new Map([...headFiles].filter(([, file]) => !isRegularFile(file)));
+    paths.forEach((path, index) => {
+      const headFile = headFiles.get(path);
+      files.set(path, {
+        oid: blobIds[index],
+        mode: headFile && isRegularFile(headFile) ? headFile.mode : REGULAR_FILE_MODE,
+      });
+    });
+    return files;
+  }
+
+  /**
+   * Moves to `head` and keeps uncommitted changes. Throws `git.uncommittedChanges`, before any
+   * write, if that would replace one of them.
+   */
+  async checkOut(head: BranchHead): Promise<void> {
+    const currentFiles = await this.repository.readFileTree(
+      await this.repository.findCommit('HEAD'),
+    );
+    const targetFiles = await this.repository.readFileTree(head.oid);
+    const workingFiles = await this.readFileTree(currentFiles);
+    const ignoredPaths = (await this.listPaths()).filter((path) => !workingFiles.has(path));
+    const uncommittedPaths = [...listChangedPaths(currentFiles, workingFiles), ...ignoredPaths];
+    const incomingPaths = listChangedPaths(currentFiles, targetFiles).filter(
+      (path) => workingFiles.get(path)?.oid !== targetFiles.get(path)?.oid,
+    );
+    if (
+      uncommittedPaths.some((path) =>
+        incomingPaths.some((incomingPath) => doPathsOverlap(path, incomingPath)),
+      )
+    ) {
+      throw new AppError('git.uncommittedChanges');
+    }
+    await this.restoreFiles(targetFiles, incomingPaths, head);
+  }
+
+  /** Makes `paths` match `files`. Throws `git.resultInvalid` if the project would no longer open. */
+  async restoreFiles(files: FileTree, paths: string[], head?: BranchHead): Promise<void> {
+    await this.requireValidProject(files, paths);
+    const checkoutDirectory = joinPath(this.location.localDirectory, CHECKOUT_DIRECTORY_NAME);
+    await this.fileSystem.makeDirectory(checkoutDirectory);
+    try {
+      const operations = head ? listRefOperations(head) : [];
+      for (const [index, path] of paths.entries()) {
+        const file = files.get(path);
+        const content =
+          file && isRegularFile(file)
+            ? { sourcePath: joinPath(checkoutDirectory, String(index)) }
+            : null;
+        if (file && content)
+          await this.fileSystem.writeBytes(
+            content.sourcePath,
+            await this.repository.readBytes(file),
+          );
+        operations.push({ path: joinPath(LOCAL_LAYOUT.files, path), content });
+      }
+      await this.journal.commit(operations);
+    } finally {
+      await this.fileSystem.remove(checkoutDirectory);
+    }
+  }
+
+  /** Moves the branch without touching a file. */
+  setHead(head: BranchHead): Promise<void> {
+    return this.journal.commit(listRefOperations(head));
+  }
+
+  private async isExcluded(path: string): Promise<boolean> {
+    return isKeystorePath(path) || isIgnored({ ...this.repository.gitOptions, filepath: path });
+  }
+
+  private listPaths(): Promise<string[]> {
+    return listFiles(this.fileSystem, this.location.filesDirectory, ['.git']);
+  }
+
+  private async requireValidProject(files: FileTree, paths: string[]): Promise<void> {
+    const textByPath = await readProjectTexts(this.fileSystem, this.location.filesDirectory);
+    for (const path of paths.filter(isProjectTextPath)) {
+      const file = files.get(path);
+      if (file && isRegularFile(file)) textByPath.set(path, await this.repository.readText(file));
+      else textByPath.delete(path);
+    }
+    try {
+      parseProject(textByPath);
+    } catch (cause) {
+      const isFileError =
+        hasErrorCode(cause, 'project.fileDamaged') || hasErrorCode(cause, 'project.fileMissing');
+      throw isFileError ? new AppError('git.resultInvalid', cause.parameters, { cause }) : cause;
+    }
+  }
+}
+
+/** Whether the paths name the same file, or one lies inside the other. Phones ignore case. */
+function doPathsOverlap(firstPath: string, secondPath: string): boolean {
+  const [first, second] = [firstPath, secondPath].map((path) => `${path.toLowerCase()}/`);
+  return first.startsWith(second) || second.startsWith(first);
+}
+
+function listRefOperations({ branch, oid }: BranchHead): FileOperation[] {
+  const gitDirectory = joinPath(LOCAL_LAYOUT.files, '.git');
+  return [
+    { path: joinPath(gitDirectory, getBranchRef(branch)), content: { text: `${oid}\n` } },
+    { path: joinPath(gitDirectory, 'HEAD'), content: { text: `ref: ${getBranchRef(branch)}\n` } },
+  ];
+}
