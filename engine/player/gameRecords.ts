@@ -26,3 +26,14 @@ export function listGameFiles(reader: ProjectReader): FileAsset[] {
 export function getPlayerPageName(dimension: Dimension): string {
   return `player${dimension}`;
 }
+
+/** Whether a game may read the tilt sensor, which costs battery and on iOS Safari asks for permission. */
+export function usesTilt(reader: ProjectReader, code: string): boolean {
+  return (
+    /tilt/i.test(code) ||
+    reader.getProject().inputActions.some((action) => action.type === 'stick' && action.usesTilt) ||
+    reader
+      .listRecords('element')
+      .some(({ behaviors }) => behaviors.some(({ behaviorKey }) => behaviorKey === 'tiltControl'))
+  );
+}

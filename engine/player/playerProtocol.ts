@@ -55,15 +55,15 @@ const statusSchema = z.object({
   framesPerSecond: z.number(),
   /** Those since the previous report. */
   logEntries: z.array(logEntrySchema),
-  /** Empty unless `reportsVariables` is set. */
-  variables: z.array(variableSnapshotSchema),
+  /** Null unless `reportsVariables` is set. */
+  variables: z.array(variableSnapshotSchema).nullable(),
 });
 export type PlayerStatus = z.infer<typeof statusSchema>;
 
 export const playerProtocol = definePageProtocol({
   page: {
     requests: {
-      /** Returns the content hashes of the project's files that the page does not hold. */
+      /** Returns those content hashes of `records` whose files the page does not hold. */
       updateRecords: {
         parameters: z.object({ records: z.array(recordSchema), removedIds: z.array(z.string()) }),
         result: z.array(z.string()),

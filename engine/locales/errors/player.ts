@@ -57,6 +57,14 @@ export const playerErrorMessages = defineMessages({
     ru: 'В игре произошла ошибка, и она остановилась.',
     ar: 'واجهت اللعبة مشكلة وتوقفت.',
   },
+  'player.saveFailed': {
+    en: 'The game’s saved data could not be written. Free some storage space.',
+    es: 'No se pudieron guardar los datos del juego. Libera espacio de almacenamiento.',
+    fr: 'Les données du jeu n’ont pas pu être enregistrées. Libérez de l’espace de stockage.',
+    pt: 'Não foi possível salvar os dados do jogo. Libere espaço de armazenamento.',
+    ru: 'Не удалось записать сохранение игры. Освободите место на устройстве.',
+    ar: 'تعذّر حفظ بيانات اللعبة. أفرغ بعض مساحة التخزين.',
+  },
   'player.assetUnavailable': {
     en: '%{path} is missing or damaged. Import it again in Files.',
     es: '%{path} falta o está dañado. Vuelve a importarlo en Archivos.',

@@ -1,0 +1,11 @@
+import type { Problem } from '@glowsmith/engine/compiler/diagnostics/DiagnosticList';
+import { useSyncExternalStore } from 'react';
+
+import { useProjectSession } from '~/contexts/ProjectContext';
+import { getProjectCompiler } from '~/services/play/ProjectCompiler';
+
+/** Returns the open project's errors and warnings. They follow an edit after a short delay, and never during a gesture. */
+export function useCompileProblems(): readonly Problem[] {
+  const compiler = getProjectCompiler(useProjectSession());
+  return useSyncExternalStore(compiler.subscribe, compiler.getProblems);
+}
