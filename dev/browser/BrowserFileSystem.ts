@@ -41,7 +41,7 @@ export class BrowserFileSystem implements FileSystem {
   }
 
   async readText(path: string): Promise<string> {
-    // A phone keeps a byte order mark, which `Blob.text` would remove.
+    // Android keeps a byte order mark, which `Blob.text` would remove.
     return new TextDecoder('utf-8', { ignoreBOM: true }).decode(await this.readBytes(path));
   }
 

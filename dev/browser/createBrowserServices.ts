@@ -15,6 +15,7 @@ import { createBrowserAudio, createBrowserFilePicker, createBrowserSharing } fro
 import { BrowserFileSystem } from './BrowserFileSystem';
 import { BrowserGlView } from './BrowserGlView';
 import { BrowserWebPage } from './BrowserWebPage';
+import { createOffscreenGlContext } from './createOffscreenGlContext';
 import {
   CACHE_DIRECTORY,
   DOCUMENT_DIRECTORY,
@@ -57,6 +58,7 @@ export async function createBrowserServices(): Promise<DeviceServices> {
     secureStore: createLocalStorageStore(SECURE_STORE_PREFIX, /^[\w.-]+$/),
     WebPage: BrowserWebPage,
     GlView: BrowserGlView,
+    createOffscreenGlContext,
     filePicker: createBrowserFilePicker(fileSystem),
     sharing: createBrowserSharing(fileSystem),
     screen: browserScreen,

@@ -1,13 +1,27 @@
+import { parseArgs } from 'node:util';
+
 import { METRO_PORT, SERVER_PORT } from '../ports';
 import { startAndReportDevelopmentServer } from '../server/startDevelopmentServer';
 import { buildPreviewAssets, spawnExpo } from './expoCommands';
 
+// Usage: npm run dev [-- --phone]
+
 async function startDevelopment(): Promise<void> {
+  const { phone: isForPhone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;
   buildPreviewAssets();
-  const metro = spawnExpo('dev', ['start', '--port', String(METRO_PORT)]);
+  const metro = spawnExpo(isForPhone ? 'dev/phone' : 'dev', [
+    'start',
+    '--port',
+    String(METRO_PORT),
+  ]);
   metro.on('exit', (exitCode) => process.exit(exitCode ?? 0));
+  process.on('SIGTERM', () => metro.kill());
   await startAndReportDevelopmentServer({ port: SERVER_PORT });
-  console.log(`Preview: http://localhost:${METRO_PORT}`);
+  console.log(
+    isForPhone
+      ? `Open Glowsmith Dev on the phone, and connect to port ${METRO_PORT} of this computer.`
+      : `Preview: http://localhost:${METRO_PORT}`,
+  );
 }
 
 startDevelopment();

@@ -7,7 +7,7 @@ import { useLanguage } from '~/contexts/SettingsContext';
 import type { ColorName } from '~/theme/theme';
 import { useTheme } from '~/theme/ThemeContext';
 import type { TextVariant } from '~/theme/typography';
-import { MAX_FONT_SCALE, TEXT_STYLES } from '~/theme/typography';
+import { getTextStyle, MAX_FONT_SCALE } from '~/theme/typography';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -30,7 +30,11 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[TEXT_STYLES[language][variant], { color: colors[color], textAlign }, style]}
+      style={[
+        getTextStyle(variant, language, props.children),
+        { color: colors[color], textAlign },
+        style,
+      ]}
     />
   );
 }

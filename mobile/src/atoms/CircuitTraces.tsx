@@ -13,12 +13,11 @@ type Trace = [x: number, y: number, commands: string];
 const PATTERNS: Record<'corner' | 'radial', { width: number; height: number; traces: Trace[] }> = {
   corner: {
     width: 230,
-    height: 120,
+    height: 80,
     traces: [
       [10, 26, 'h50l16-16v-10'],
-      [50, 48, 'h62l22-22h96'],
-      [84, 68, 'h34l22-22h90'],
-      [176, 108, 'h20l12-12h22'],
+      [50, 48, 'h44l22-22h114'],
+      [84, 62, 'h22l12 12h112'],
     ],
   },
   radial: {

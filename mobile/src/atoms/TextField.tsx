@@ -6,7 +6,7 @@ import { TextInput, View } from 'react-native';
 import { useLanguage } from '~/contexts/SettingsContext';
 import { RADII } from '~/theme/theme';
 import { createThemedStyles, useTheme } from '~/theme/ThemeContext';
-import { MAX_FONT_SCALE, MONOSPACE_FONT, TEXT_STYLES } from '~/theme/typography';
+import { getTextStyle, MAX_FONT_SCALE, MONOSPACE_FONT } from '~/theme/typography';
 
 import { AppText } from './AppText';
 import { useIsRightToLeft } from './DirectionView';
@@ -52,7 +52,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
-  const { fontFamily } = TEXT_STYLES[useLanguage()].body;
+  const { fontFamily } = getTextStyle('body', useLanguage(), value);
   const textAlign = useIsRightToLeft() && !isCode ? 'right' : 'left';
   const [isFocused, setIsFocused] = useState(false);
   // Inside a portal `value` arrives one commit after the keystroke. Showing the old value for that

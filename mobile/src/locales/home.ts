@@ -113,4 +113,13 @@ export const homeMessages = defineMessages({
     ru: 'Его сцены, скрипты и файлы будут удалены с устройства. Это нельзя отменить.',
     ar: 'ستُزال مشاهده ونصوصه البرمجية وملفاته من هذا الجهاز. لا يمكن التراجع عن ذلك.',
   },
+
+  damagedHint: {
+    en: 'Its main file is damaged or missing. Tap for details.',
+    es: 'Su archivo principal está dañado o falta. Toca para ver detalles.',
+    fr: 'Son fichier principal est endommagé ou absent. Touchez pour en savoir plus.',
+    pt: 'O arquivo principal está danificado ou ausente. Toque para ver detalhes.',
+    ru: 'Главный файл повреждён или отсутствует. Нажмите, чтобы узнать больше.',
+    ar: 'ملفه الرئيسي تالف أو مفقود. اضغط لعرض التفاصيل.',
+  },
 });

@@ -11,6 +11,7 @@ import { ProjectContext, ProjectSetterContext } from '~/contexts/ProjectContext'
 import { useLanguage } from '~/contexts/SettingsContext';
 import { ToastProvider } from '~/contexts/ToastContext';
 import { RecoveryBoundary } from '~/screens/RecoveryBoundary';
+import { WorkerTasksProvider } from '~/services/worker/workerTasks';
 import type { OpenProject } from '~/state/openProject';
 import { createThemedStyles, useTheme } from '~/theme/ThemeContext';
 
@@ -48,11 +49,13 @@ export function AppFrame({
               initialState={project ? EDITOR_STATE : undefined}
               documentTitle={{ enabled: false }}
             >
-              <ToastProvider>
-                <DialogProvider>
-                  <RootNavigator />
-                </DialogProvider>
-              </ToastProvider>
+              <WorkerTasksProvider>
+                <ToastProvider>
+                  <DialogProvider>
+                    <RootNavigator />
+                  </DialogProvider>
+                </ToastProvider>
+              </WorkerTasksProvider>
             </NavigationContainer>
           </RecoveryBoundary>
         </ProjectContext>

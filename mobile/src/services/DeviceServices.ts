@@ -7,7 +7,7 @@ import type { ClipboardService } from './ClipboardService';
 import type { Cryptography } from './Cryptography';
 import type { FilePicker } from './FilePicker';
 import type { FileSharing } from './FileSharing';
-import type { GlViewProps } from './GlView';
+import type { GlContext, GlViewProps } from './GlView';
 import type { Haptics } from './Haptics';
 import type { KeyValueStore } from './KeyValueStore';
 import type { NetworkMonitor } from './NetworkMonitor';
@@ -32,6 +32,8 @@ export interface DeviceServices {
   secureStore: KeyValueStore;
   WebPage: ComponentType<WebPageProps>;
   GlView: ComponentType<GlViewProps>;
+  /** The context has no screen: it can only draw to render targets. */
+  createOffscreenGlContext(): Promise<GlContext>;
   filePicker: FilePicker;
   sharing: FileSharing;
   screen: ScreenControl;

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 
-const generatedAssets = require.context('../../assets/generated', false, /\.zip$/);
+const generatedAssets = require.context('../../assets/generated', true, /\.zip$/);
 
 /** Returns the asset for a ZIP file that `npm run build:pages` wrote to `assets/generated/`. */
 export function resolveBundledAsset(fileName: string): Asset {

@@ -65,3 +65,14 @@ export const TEXT_STYLES: Record<Language, Record<TextVariant, TextStyle>> = {
   ru: createTextStyles(RUBIK_FONTS, 1),
   ar: createTextStyles(RUBIK_FONTS, 0),
 };
+
+/** Russian or Arabic `content`, such as a project's name, gets its own font in any interface language. */
+export function getTextStyle(
+  variant: TextVariant,
+  language: Language,
+  content: unknown,
+): TextStyle {
+  const isNonLatin = typeof content === 'string' && /[\u0400-\u04FF\u0620-\u064A]/.test(content);
+  const styles = TEXT_STYLES[language];
+  return (isNonLatin && styles === LATIN_STYLES ? TEXT_STYLES.ar : styles)[variant];
+}

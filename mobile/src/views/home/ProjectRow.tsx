@@ -1,3 +1,4 @@
+import type { AppError } from '@glowsmith/engine/errors/AppError';
 import type { ProjectSummary } from '@glowsmith/engine/project/storage/projectSummary';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,6 +32,9 @@ export function ProjectRow({
   const language = useLanguage();
   const { project, error, localId, updatedAt } = summary;
   const name = project?.name ?? translate('damagedProject');
+  // Opening a damaged project shows the full error, which names the file.
+  const describeDamage = (cause: AppError): string =>
+    cause.code === 'project.formatTooNew' ? getErrorText(cause) : translate('damagedHint');
   return (
     <Card isFlush style={styles.card}>
       <Touchable
@@ -52,7 +56,7 @@ export function ProjectRow({
           )}
           <AppText variant="caption" color={error ? 'error' : 'mutedText'}>
             {error
-              ? getErrorText(error)
+              ? describeDamage(error)
               : translate('edited', { time: formatRelativeTime(updatedAt, language) })}
           </AppText>
         </View>

@@ -20,21 +20,25 @@ export function ProjectThumbnail({
   style: StyleProp<ViewStyle>;
 }): ReactElement {
   const styles = useStyles();
-  const { getFileUri } = useServices();
+  const { fileSystem, getFileUri } = useServices();
   const { project, thumbnailPath, updatedAt } = summary;
-  const { data: uri } = useQuery({
+  const { data: image } = useQuery({
     queryKey: [...PROJECT_LIST_QUERY_KEY, 'thumbnail', thumbnailPath, updatedAt],
-    queryFn: () => thumbnailPath && getFileUri(thumbnailPath),
+    queryFn: async () =>
+      thumbnailPath && {
+        uri: await getFileUri(thumbnailPath),
+        status: await fileSystem.getStatus(thumbnailPath),
+      },
   });
   return (
     <View style={[styles.frame, !project && styles.damagedFrame, style]}>
       {!project && <Icon name="file-x" size={28} color="error" />}
       {project && !thumbnailPath && <DimensionArtwork dimension={project.dimension} />}
       {/* The path stays the same when the picture changes, so a cached copy would be stale. */}
-      {project && uri && (
+      {project && !!image && (
         <Image
-          key={updatedAt}
-          source={uri}
+          key={image.status?.modifiedAt}
+          source={image.uri}
           cachePolicy="none"
           contentFit="cover"
           style={StyleSheet.absoluteFill}

@@ -1,0 +1,9 @@
+// react-native-fs takes plain paths. Expo's modules take and return percent-encoded URIs.
+
+export function convertPathToUri(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+export function convertUriToPath(uri: string): string {
+  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
+}
