@@ -7,6 +7,7 @@ import { generalErrorMessages } from './errors/general';
 import { gitErrorMessages } from './errors/git';
 import { playerErrorMessages } from './errors/player';
 import { projectErrorMessages } from './errors/project';
+import { runtimeErrorMessages } from './errors/runtime';
 import { storeErrorMessages } from './errors/store';
 import { toolsErrorMessages } from './errors/tools';
 
@@ -21,6 +22,7 @@ export const errorMessages = {
   ...gitErrorMessages,
   ...playerErrorMessages,
   ...projectErrorMessages,
+  ...runtimeErrorMessages,
   ...storeErrorMessages,
   ...toolsErrorMessages,
 };

@@ -1,12 +1,14 @@
+import {
+  capitalize,
+  listBehaviorEvents,
+  listBehaviorFunctions,
+} from '../../behaviors/behaviorDeclarations';
+import { BEHAVIORS } from '../../behaviors/behaviorRegistry';
 import type { EventDeclaration, FunctionDeclaration } from '../gameplayDeclarations';
 import type { EventSignature } from './coreEvents';
 import { coreEvents } from './coreEvents';
 import { CORE_FUNCTION_GROUPS } from './coreFunctions';
 import { listGroupFunctions } from './functionGroups';
-
-function capitalize(name: string): string {
-  return name[0].toUpperCase() + name.slice(1);
-}
 
 function createEventDeclaration([key, signature]: [string, EventSignature]): EventDeclaration {
   return {
@@ -19,11 +21,15 @@ function createEventDeclaration([key, signature]: [string, EventSignature]): Eve
   };
 }
 
-export const GAMEPLAY_FUNCTIONS: readonly FunctionDeclaration[] =
-  CORE_FUNCTION_GROUPS.flatMap(listGroupFunctions);
+export const GAMEPLAY_FUNCTIONS: readonly FunctionDeclaration[] = [
+  ...CORE_FUNCTION_GROUPS.flatMap(listGroupFunctions),
+  ...BEHAVIORS.flatMap(listBehaviorFunctions),
+];
 
-export const GAMEPLAY_EVENTS: readonly EventDeclaration[] =
-  Object.entries(coreEvents).map(createEventDeclaration);
+export const GAMEPLAY_EVENTS: readonly EventDeclaration[] = [
+  ...Object.entries(coreEvents).map(createEventDeclaration),
+  ...BEHAVIORS.flatMap(listBehaviorEvents),
+];
 
 const functionsByKey = new Map(
   GAMEPLAY_FUNCTIONS.map((declaration) => [declaration.key, declaration]),

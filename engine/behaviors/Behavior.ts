@@ -1,0 +1,89 @@
+import type { FunctionSignatures } from '../catalog/gameplay/functionGroups';
+import type { PropertyValues } from '../catalog/propertyDeclarations';
+import type { Vector3 } from '../project/primitives';
+import type { Implementations } from '../runtime/api/implementationTypes';
+import type { Pointer } from '../runtime/input/PointerTracker';
+import type { Variable } from '../runtime/Variable';
+import type { Entity } from '../runtime/world/Entity';
+import type { World } from '../runtime/world/World';
+import type { BehaviorDeclaration } from './behaviorDeclarations';
+
+export interface BehaviorClass<Instance extends Behavior = Behavior> {
+  readonly declaration: BehaviorDeclaration;
+  new (entity: Entity, params: never, isEnabled: boolean): Instance;
+}
+
+/** The methods that a declaration's `functions` require of its class. */
+export type BehaviorFunctions<Declaration extends { functions: FunctionSignatures }> =
+  Implementations<Declaration['functions']>;
+
+/**
+ * One behavior on one entity. A subclass has a static `declaration` and implements the hooks that
+ * it needs. Hooks other than `start` and `stop` run only while the behavior and its entity are enabled.
+ */
+export abstract class Behavior<Declaration extends BehaviorDeclaration = BehaviorDeclaration> {
+  isStarted = false;
+
+  /** Read `params` when they are needed: scripts can change them. */
+  constructor(
+    readonly entity: Entity,
+    public params: Readonly<PropertyValues<Declaration>>,
+    public isEnabled: boolean,
+  ) {}
+
+  /** Runs once, when the behavior is first enabled and every entity of its scene or prefab exists. */
+  start?(): void;
+  /** Runs when it is disabled, or its entity is removed. */
+  stop?(): void;
+  /** Runs when it is enabled again. */
+  resume?(): void;
+  /** Runs before physics in each step. */
+  update?(deltaSeconds: number): void;
+  /** Runs after physics and scripts in each step. */
+  lateUpdate?(deltaSeconds: number): void;
+  /** A collision or overlap began. `normal` points at this entity, and is zero for an overlap. */
+  onTouch?(other: Entity, normal: Vector3, impulse: number): void;
+  onPress?(pointer: Pointer): void;
+  onRelease?(pointer: Pointer): void;
+  /** Receives the events of its entity and the broadcast ones, with the first value of the payload. */
+  onEvent?(eventKey: string, subject: unknown): void;
+
+  get world(): World {
+    return this.entity.world;
+  }
+
+  get declaration(): BehaviorDeclaration {
+    return (this.constructor as BehaviorClass).declaration;
+  }
+
+  isRunning(): boolean {
+    return this.isStarted && this.isEnabled && this.entity.isActive;
+  }
+
+  /** Whether a press on the entity should pick it. */
+  acceptsPointers(): boolean {
+    return this.onPress !== undefined;
+  }
+
+  setParameter(name: string, value: unknown): void {
+    this.params = { ...this.params, [name]: value };
+  }
+
+  protected raiseEvent(
+    name: Declaration extends { events: infer Events } ? keyof Events & string : never,
+    first?: unknown,
+    second?: unknown,
+  ): void {
+    this.world.events.raise(`${this.declaration.key}.${name}`, this.entity, first, second);
+  }
+
+  /** Resolves an element parameter. Returns null if the element is absent or disabled. */
+  protected findElement(elementId: string | null): Entity | null {
+    const entity = this.entity.scope.findEntity(elementId);
+    return entity?.isActive ? entity : null;
+  }
+
+  protected findVariable(variableId: string | null): Variable | undefined {
+    return this.world.variables.findVariable(variableId, this.entity);
+  }
+}

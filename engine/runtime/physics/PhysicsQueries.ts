@@ -1,0 +1,150 @@
+import type { Vector3 } from '../../project/primitives';
+import {
+  addVector,
+  copyVector,
+  createVector,
+  DOWN,
+  getLength,
+  isFiniteVector,
+  setLength,
+  setVector,
+} from '../vectorMath';
+import type { Entity } from '../world/Entity';
+import type { Body } from './Body';
+import type { CastHit, CastQuery } from './physicsBackend';
+import type { PhysicsSystem } from './PhysicsSystem';
+
+const MAX_CAST_DISTANCE = 1e5;
+/** The ground probe is thinner than the body, so that a wall beside the body does not count. */
+const PROBE_RADIUS_FRACTION = 0.9;
+
+export type BodyHit = CastHit & { body: Body };
+
+export interface CastFilter {
+  /** Its own subtree, and the collision groups that its body ignores, are never hit. */
+  source: Entity | null;
+  /** Only bodies with this tag are hit. Empty means every solid body. */
+  tag?: string;
+  accepts?(body: Body): boolean;
+}
+
+const position = createVector();
+
+/** Casts and overlap tests. A returned hit is reused by the next query. */
+export class PhysicsQueries {
+  private readonly hit: CastHit = {
+    body: null,
+    distance: 0,
+    point: createVector(),
+    normal: createVector(),
+  };
+  private readonly groundHit: CastHit = {
+    body: null,
+    distance: 0,
+    point: createVector(),
+    normal: createVector(),
+  };
+  private filter: CastFilter = { source: null };
+  private readonly groundFilter: CastFilter = { source: null };
+  private readonly query: CastQuery = {
+    origin: createVector(),
+    direction: createVector(),
+    maxDistance: 0,
+    radius: 0,
+    accepts: (body) => this.accepts(body),
+  };
+
+  constructor(private readonly physics: PhysicsSystem) {}
+
+  /** Sweeps a sphere, or a ray if `radius` is 0. `direction` need not have unit length. */
+  cast(
+    origin: Vector3,
+    direction: Vector3,
+    maxDistance: number,
+    radius: number,
+    filter: CastFilter,
+  ): BodyHit | null {
+    const { query, hit } = this;
+    copyVector(query.direction, direction);
+    if (this.physics.is2d) query.direction.z = 0;
+    if (
+      this.physics.bodyCount === 0 ||
+      !isFiniteVector(origin) ||
+      !isFiniteVector(direction) ||
+      !(getLength(query.direction) * maxDistance > 0)
+    )
+      return null;
+    copyVector(query.origin, origin);
+    setLength(query.direction, 1);
+    query.maxDistance = Math.min(maxDistance, MAX_CAST_DISTANCE);
+    query.radius = radius;
+    this.filter = filter;
+    this.physics.getPhysicsWorld().cast(query, hit);
+    return hit.body ? (hit as BodyHit) : null;
+  }
+
+  /** Lists each matching body that touches the sphere once. */
+  listBodiesInSphere(center: Vector3, radius: number, filter: CastFilter): Body[] {
+    const bodies = new Set<Body>();
+    this.filter = filter;
+    if (this.physics.bodyCount > 0)
+      this.physics
+        .getPhysicsWorld()
+        .visitBodiesInSphere(center, radius, (body) => this.accepts(body) && bodies.add(body));
+    return [...bodies];
+  }
+
+  /**
+   * Finds the surface within `maxGap` below an upright body whose normal has a y of at least
+   * `minNormalY`. The hit's `distance` is the gap.
+   */
+  findGround(body: Body, maxGap: number, minNormalY: number): BodyHit | null {
+    const { center, halfSize } = body.box;
+    const radius = Math.min(
+      this.physics.is2d ? halfSize.x : Math.max(halfSize.x, halfSize.z),
+      halfSize.y,
+    );
+    const inset = radius * (1 - PROBE_RADIUS_FRACTION);
+    // A wide body can rest on either end.
+    const reach = halfSize.x > radius ? halfSize.x - radius : 0;
+    const { groundHit } = this;
+    groundHit.body = null;
+    this.groundFilter.source = body.entity;
+    for (let side = reach > 0 ? -1 : 0; side <= (reach > 0 ? 1 : 0); side += 1) {
+      addVector(body.entity.getPosition(position), center);
+      setVector(position, position.x + side * reach, position.y - halfSize.y + radius, position.z);
+      const hit = this.cast(
+        position,
+        DOWN,
+        maxGap + inset / minNormalY,
+        radius - inset,
+        this.groundFilter,
+      );
+      if (!hit || hit.normal.y < minNormalY) continue;
+      const gap = hit.distance - inset / hit.normal.y;
+      if (gap > maxGap || (groundHit.body && gap >= groundHit.distance)) continue;
+      if (
+        hit.body.definition.isOneWay &&
+        !hit.body.blocksAsPlatform(body, hit.point.y, hit.normal.y)
+      )
+        continue;
+      groundHit.body = hit.body;
+      groundHit.distance = gap;
+      copyVector(groundHit.point, hit.point);
+      copyVector(groundHit.normal, hit.normal);
+    }
+    return groundHit.body ? (groundHit as BodyHit) : null;
+  }
+
+  private accepts(body: Body): boolean {
+    const { source, tag } = this.filter;
+    if (!body.entity.isActive || (source && body.entity.isWithin(source))) return false;
+    if (
+      source?.body &&
+      (source.body.definition.collisionMask & (1 << body.settings.collisionGroup)) === 0
+    )
+      return false;
+    if (this.filter.accepts) return this.filter.accepts(body);
+    return tag ? body.entity.matchesTag(tag) : !body.settings.sensor;
+  }
+}

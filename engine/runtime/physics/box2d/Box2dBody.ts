@@ -1,0 +1,204 @@
+import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '../../../math/angles';
+import type { Vector3 } from '../../../project/primitives';
+import { copyVector, createVector, setVector, subtractVector, wrapDegrees } from '../../vectorMath';
+import type { Body } from '../Body';
+import type { BackendBody, BodyDefinition, ColliderShape, Pose } from '../physicsBackend';
+import { getPlanarAngle } from '../poses';
+import type { Box2dBodyId, Box2dContext, Box2dModule, Box2dShapeId } from './box2dModule';
+import { getShapeKey, QUERY_CATEGORY, useAndDelete } from './box2dModule';
+import type { Box2dWorld } from './Box2dWorld';
+
+const displacement = createVector();
+
+function getBodyType(
+  box2d: Box2dModule,
+  { settings }: BodyDefinition,
+): Box2dContext['bodyDefinition']['type'] {
+  return box2d.b2BodyType[`b2_${settings.type}Body`];
+}
+
+export class Box2dBody implements BackendBody {
+  readonly id: Box2dBodyId;
+  private shapeIds: Box2dShapeId[] = [];
+  private readonly context: Box2dContext;
+  private readonly box2d: Box2dModule;
+
+  constructor(
+    private readonly world: Box2dWorld,
+    readonly owner: Body,
+    pose: Pose,
+    definition: BodyDefinition,
+  ) {
+    const context = (this.context = world.context);
+    this.box2d = context.box2d;
+    context.bodyDefinition.type = getBodyType(this.box2d, definition);
+    context.bodyDefinition.position = context.convertVector(pose.position);
+    context.bodyDefinition.rotation = context.convertAngle(getPlanarAngle(pose));
+    this.id = this.box2d.b2CreateBody(world.id, context.bodyDefinition);
+    this.configure(definition);
+  }
+
+  configure(definition: BodyDefinition): void {
+    const { box2d, id, context } = this;
+    const { settings } = definition;
+    for (const shapeId of this.shapeIds) box2d.b2DestroyShape(shapeId, false);
+    this.releaseShapeKeys();
+    box2d.b2Body_SetType(id, getBodyType(box2d, definition));
+    context.motionLocks.angularZ = settings.locksRotation && settings.type === 'dynamic';
+    box2d.b2Body_SetMotionLocks(id, context.motionLocks);
+    box2d.b2Body_SetLinearDamping(id, settings.type === 'dynamic' ? settings.linearDamping : 0);
+    box2d.b2Body_SetAngularDamping(id, settings.type === 'dynamic' ? settings.angularDamping : 0);
+    box2d.b2Body_SetGravityScale(id, settings.gravityScale);
+    box2d.b2Body_SetBullet(id, settings.isContinuous);
+    this.prepareShapeDefinition(definition);
+    this.shapeIds = definition.shapes.flatMap((shape) => this.createShape(shape) ?? []);
+    for (const shapeId of this.shapeIds)
+      this.world.colliderOwners.add(getShapeKey(shapeId), this.owner);
+    box2d.b2Body_ApplyMassFromShapes(id);
+    if (settings.type === 'dynamic') this.scaleMassTo(settings.mass);
+    this.wake();
+  }
+
+  wake(): void {
+    this.box2d.b2Body_SetAwake(this.id, true);
+  }
+
+  setPose(pose: Pose): void {
+    this.box2d.b2Body_SetTransform(
+      this.id,
+      this.context.convertVector(pose.position),
+      this.context.convertAngle(getPlanarAngle(pose)),
+    );
+    this.wake();
+  }
+
+  setKinematicMotion(start: Pose, end: Pose, deltaSeconds: number): void {
+    // Starting from the exact pose keeps integration error from accumulating.
+    this.setPose(start);
+    subtractVector(copyVector(displacement, end.position), start.position);
+    const turn =
+      wrapDegrees((getPlanarAngle(end) - getPlanarAngle(start)) * DEGREES_PER_RADIAN) *
+      RADIANS_PER_DEGREE;
+    this.box2d.b2Body_SetLinearVelocity(
+      this.id,
+      this.context.convertVector(displacement, 1 / deltaSeconds),
+    );
+    this.box2d.b2Body_SetAngularVelocity(this.id, turn / deltaSeconds);
+  }
+
+  getVelocity(result: Vector3): Vector3 {
+    const velocity = this.box2d.b2Body_GetLinearVelocity(this.id);
+    setVector(result, velocity.x, velocity.y, 0);
+    velocity.delete();
+    return result;
+  }
+
+  setVelocity(velocity: Vector3): void {
+    this.box2d.b2Body_SetLinearVelocity(this.id, this.context.convertVector(velocity));
+  }
+
+  getAngularVelocity(result: Vector3): Vector3 {
+    return setVector(result, 0, 0, this.box2d.b2Body_GetAngularVelocity(this.id));
+  }
+
+  setAngularVelocity({ z }: Vector3): void {
+    this.box2d.b2Body_SetAngularVelocity(this.id, z);
+  }
+
+  applyImpulse(impulse: Vector3): void {
+    this.box2d.b2Body_ApplyLinearImpulseToCenter(
+      this.id,
+      this.context.convertVector(impulse),
+      true,
+    );
+  }
+
+  applyAngularImpulse({ z }: Vector3): void {
+    this.box2d.b2Body_ApplyAngularImpulse(this.id, z, true);
+  }
+
+  setGravityScale(scale: number): void {
+    if (Math.fround(scale) === this.box2d.b2Body_GetGravityScale(this.id)) return;
+    this.box2d.b2Body_SetGravityScale(this.id, scale);
+    this.wake();
+  }
+
+  setEnabled(isEnabled: boolean): void {
+    if (isEnabled) this.box2d.b2Body_Enable(this.id);
+    else this.box2d.b2Body_Disable(this.id);
+  }
+
+  destroy(): void {
+    this.releaseShapeKeys();
+    this.world.bodiesByIndex[this.id.index1] = undefined;
+    this.box2d.b2DestroyBody(this.id);
+  }
+
+  private releaseShapeKeys(): void {
+    for (const shapeId of this.shapeIds) this.world.colliderOwners.remove(getShapeKey(shapeId));
+  }
+
+  private prepareShapeDefinition({
+    settings,
+    collisionMask,
+    reportsContacts,
+    isOneWay,
+  }: BodyDefinition): void {
+    const { shapeDefinition } = this.context;
+    const { filter, material } = shapeDefinition;
+    filter.categoryBits = 1 << settings.collisionGroup;
+    filter.maskBits = collisionMask | QUERY_CATEGORY;
+    material.friction = settings.friction;
+    material.restitution = settings.restitution;
+    shapeDefinition.isSensor = settings.sensor;
+    shapeDefinition.enableSensorEvents = true;
+    shapeDefinition.enableContactEvents = reportsContacts;
+    shapeDefinition.enablePreSolveEvents = isOneWay;
+    shapeDefinition.updateBodyMass = false;
+  }
+
+  /** Returns null for a hull that is too small or flat to be a polygon. */
+  private createShape(shape: ColliderShape): Box2dShapeId | null {
+    const { box2d, id, context } = this;
+    const { shapeDefinition } = context;
+    if (shape.type === 'sphere') {
+      const circle = new box2d.b2Circle();
+      circle.center = context.convertVector(shape.center);
+      circle.radius = shape.radius;
+      return useAndDelete(circle, () => box2d.b2CreateCircleShape(id, shapeDefinition, circle));
+    }
+    if (shape.type === 'capsule') {
+      const { center, axis, halfLength } = shape;
+      const capsule = new box2d.b2Capsule();
+      capsule.center1 = context.convertVector({ ...center, [axis]: center[axis] - halfLength });
+      capsule.center2 = context.convertVector({ ...center, [axis]: center[axis] + halfLength });
+      capsule.radius = shape.radius;
+      return useAndDelete(capsule, () => box2d.b2CreateCapsuleShape(id, shapeDefinition, capsule));
+    }
+    const polygon =
+      shape.type === 'box'
+        ? box2d.b2MakeOffsetBox(
+            shape.halfSize.x,
+            shape.halfSize.y,
+            context.convertVector(shape.center),
+            context.convertAngle(0),
+          )
+        : useAndDelete(box2d.b2ComputeHull(shape.type === 'hull' ? shape.points : []), (hull) =>
+            hull.count > 0 ? box2d.b2MakePolygon(hull, 0) : null,
+          );
+    return (
+      polygon &&
+      useAndDelete(polygon, () => box2d.b2CreatePolygonShape(id, shapeDefinition, polygon))
+    );
+  }
+
+  /** The shapes have a density of 1, so their inertia scales with the mass. */
+  private scaleMassTo(mass: number): void {
+    useAndDelete(this.box2d.b2Body_GetMassData(this.id), (massData) => {
+      massData.rotationalInertia =
+        massData.mass > 0 ? (massData.rotationalInertia * mass) / massData.mass : mass;
+      massData.mass = mass;
+      this.box2d.b2Body_SetMassData(this.id, massData);
+    });
+  }
+}

@@ -1,0 +1,72 @@
+import type createBox2dModule from 'box2d3-wasm';
+
+export type Box2dModule = Awaited<ReturnType<typeof createBox2dModule>>;
+export type Box2dWorldId = ReturnType<Box2dModule['b2CreateWorld']>;
+export type Box2dBodyId = ReturnType<Box2dModule['b2CreateBody']>;
+export type Box2dShapeId = ReturnType<Box2dModule['b2CreateCircleShape']>;
+export type Box2dJointId = ReturnType<Box2dModule['b2CreateWeldJoint']>;
+export type Box2dVector = InstanceType<Box2dModule['b2Vec2']>;
+export type Box2dTransform = InstanceType<Box2dModule['b2Transform']>;
+
+/** The category of queries. It is above the collision groups, and every shape's mask has it. */
+export const QUERY_CATEGORY = 1 << 16;
+
+/**
+ * The structures that calls take, created once. The binding allocates each structure that a call
+ * returns or passes to a callback on the WebAssembly heap, and the receiver must `delete` it.
+ */
+export class Box2dContext {
+  readonly firstVector: Box2dVector;
+  readonly secondVector: Box2dVector;
+  readonly rotation: InstanceType<Box2dModule['b2Rot']>;
+  readonly bodyDefinition: ReturnType<Box2dModule['b2DefaultBodyDef']>;
+  readonly shapeDefinition: ReturnType<Box2dModule['b2DefaultShapeDef']>;
+  readonly motionLocks: InstanceType<Box2dModule['b2MotionLocks']>;
+  readonly queryFilter: ReturnType<Box2dModule['b2DefaultQueryFilter']>;
+  readonly proxy: InstanceType<Box2dModule['b2ShapeProxy']>;
+
+  constructor(readonly box2d: Box2dModule) {
+    this.firstVector = new box2d.b2Vec2();
+    this.secondVector = new box2d.b2Vec2();
+    this.rotation = new box2d.b2Rot();
+    this.bodyDefinition = box2d.b2DefaultBodyDef();
+    this.shapeDefinition = box2d.b2DefaultShapeDef();
+    this.motionLocks = new box2d.b2MotionLocks();
+    this.motionLocks.linearX = this.motionLocks.linearY = false;
+    this.queryFilter = box2d.b2DefaultQueryFilter();
+    this.queryFilter.categoryBits = QUERY_CATEGORY;
+    this.proxy = new box2d.b2ShapeProxy();
+    this.proxy.count = 1;
+  }
+
+  /** Writes and returns `target`. */
+  convertVector(
+    { x, y }: { x: number; y: number },
+    factor = 1,
+    target = this.firstVector,
+  ): Box2dVector {
+    target.x = x * factor;
+    target.y = y * factor;
+    return target;
+  }
+
+  convertAngle(radians: number): Box2dContext['rotation'] {
+    this.rotation.c = Math.cos(radians);
+    this.rotation.s = Math.sin(radians);
+    return this.rotation;
+  }
+}
+
+/** Indices are reused, so the key includes the generation. */
+export function getShapeKey({ index1, generation }: Box2dShapeId): number {
+  return index1 * 2 ** 16 + generation;
+}
+
+export function useAndDelete<Structure extends { delete(): void }, Result>(
+  structure: Structure,
+  use: (structure: Structure) => Result,
+): Result {
+  const result = use(structure);
+  structure.delete();
+  return result;
+}

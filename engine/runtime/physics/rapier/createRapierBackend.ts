@@ -1,0 +1,8 @@
+import type { PhysicsBackend } from '../physicsBackend';
+import type { RapierModule } from './RapierWorld';
+import { RapierWorld } from './RapierWorld';
+
+/** `rapier` is the module of @dimforge/rapier3d-simd-compat, after its `init()`. */
+export function createRapierBackend(rapier: RapierModule): PhysicsBackend {
+  return { createWorld: (gravity, listener) => new RapierWorld(rapier, gravity, listener) };
+}

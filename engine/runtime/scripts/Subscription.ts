@@ -1,0 +1,62 @@
+import type { EventHandlerDefinition, ScriptInstance } from '../../compiler/programInterface';
+import { normalizeKeyCode } from '../input/keyCodes';
+import type { Variable } from '../Variable';
+import type { Entity } from '../world/Entity';
+
+export interface RunningScript {
+  readonly instance: ScriptInstance;
+  /** Null for a scene's blocks. */
+  readonly entity: Entity | null;
+  isStopped: boolean;
+}
+
+/** One handler of one running script. */
+export class Subscription {
+  /** The value of the event's filter, or undefined if every occurrence matches. */
+  readonly filter: unknown;
+  /** How many runs of the handler are waiting now. */
+  waitingCount = 0;
+  /** What a polled event remembers between steps: the time, the variable's value or whether it was in view. */
+  elapsedSeconds = 0;
+  wasInView = false;
+  watchedVariables: { variable: Variable; lastValue: unknown }[] | null = null;
+
+  constructor(
+    readonly script: RunningScript,
+    readonly handler: EventHandlerDefinition,
+  ) {
+    const [filter] = Object.values(handler.filters);
+    const isWildcard =
+      filter === null || filter === '' || (handler.eventKey === 'swipe' && filter === 'any');
+    this.filter = isWildcard ? undefined : filter;
+  }
+
+  isListening(): boolean {
+    const { isStopped, entity } = this.script;
+    return !isStopped && (entity === null || entity.isActive);
+  }
+
+  /** `subject` is the first value of the event's payload. */
+  matchesFilter(subject: unknown): boolean {
+    const { filter } = this;
+    const { entity } = this.script;
+    switch (this.handler.eventKey) {
+      case 'collisionBegin':
+      case 'collisionEnd':
+      case 'overlapBegin':
+      case 'overlapEnd':
+        return filter === undefined || (subject as Entity).matchesTag(filter as string);
+      case 'buttonClick':
+      case 'widgetChange': {
+        const widget = subject as Entity;
+        if (filter === undefined) return entity?.kind !== 'ui' || widget.isWithin(entity);
+        return (entity?.scope ?? widget.world.scope).findEntity(filter as string) === widget;
+      }
+      case 'keyDown':
+      case 'keyUp':
+        return filter === undefined || normalizeKeyCode(filter as string) === subject;
+      default:
+        return filter === undefined || filter === subject;
+    }
+  }
+}

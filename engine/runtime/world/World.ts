@@ -1,0 +1,242 @@
+import type { ElementKind, ElementProps } from '../../catalog/elements/elementKinds';
+import { createIdentityMatrix } from '../../math/matrix4';
+import { getTemplateRoot } from '../../project/prefabs/instances';
+import type { Dimension, Vector3 } from '../../project/primitives';
+import type { ElementRecord } from '../../project/records/element';
+import { getDefaultContent } from '../../project/records/element';
+import type { ElementOverrides } from '../../project/records/elementOverrides';
+import { applyOverrides } from '../../project/records/elementOverrides';
+import type { SceneRecord } from '../../project/records/scene';
+import { AnimationSystem } from '../animation/AnimationSystem';
+import { TweenSystem } from '../animation/TweenSystem';
+import { retainItems } from '../arrays';
+import type { Game } from '../Game';
+import { MAX_BODY_COUNT, MAX_ENTITY_COUNT } from '../limits';
+import { PhysicsSystem } from '../physics/PhysicsSystem';
+import { EventDispatcher } from '../scripts/EventDispatcher';
+import { ScriptSystem } from '../scripts/ScriptSystem';
+import { TimerSystem } from '../scripts/TimerSystem';
+import { BehaviorSystem } from './BehaviorSystem';
+import type { Entity, EntityOfKind } from './Entity';
+import { EntityTree } from './EntityTree';
+import { GameCamera } from './GameCamera';
+import { Instantiation } from './Instantiation';
+import { ReferenceScope } from './ReferenceScope';
+import { TagIndex } from './TagIndex';
+import { REMOVED_INDEX, TransformStore } from './TransformStore';
+import { VariableResolver } from './VariableResolver';
+
+/** Tells a renderer what changed, as it happens. Transforms are not reported. */
+export interface WorldListener {
+  onAdd(entity: Entity): void;
+  onRemove(entity: Entity): void;
+  /** A prop, `isShown` or `repeat` changed. */
+  onAppearanceChange(entity: Entity): void;
+  /** The layer, `sortKey` or the parent changed. */
+  onOrderChange(entity: Entity): void;
+}
+
+const emitterMatrix = createIdentityMatrix();
+
+/** One run of one scene. */
+export class World {
+  listener: WorldListener | null = null;
+  /** Game time since the scene started. */
+  elapsedSeconds = 0;
+  /** By `Entity.index`. */
+  readonly entities: (Entity | undefined)[] = [undefined];
+  readonly dimension: Dimension;
+  readonly scope: ReferenceScope;
+  readonly transforms: TransformStore;
+  readonly tree = new EntityTree();
+  readonly tags = new TagIndex();
+  readonly variables: VariableResolver;
+  readonly physics: PhysicsSystem;
+  readonly camera: GameCamera;
+  readonly scripts: ScriptSystem;
+  readonly events = new EventDispatcher(this);
+  readonly behaviors = new BehaviorSystem();
+  readonly animations = new AnimationSystem();
+  readonly tweens = new TweenSystem();
+  readonly timers = new TimerSystem(this);
+
+  private entityCount = 0;
+  private readonly emitters: EntityOfKind<'particles'>[] = [];
+  private unstartedEntities: Entity[] = [];
+  private readonly destroyedEntities: Entity[] = [];
+
+  constructor(
+    readonly game: Game,
+    readonly scene: SceneRecord,
+  ) {
+    this.dimension = game.settings.dimension;
+    this.scope = new ReferenceScope(scene.id, null);
+    this.transforms = new TransformStore(this.dimension);
+    this.variables = new VariableResolver(this);
+    this.physics = new PhysicsSystem(this);
+    this.camera = new GameCamera(this);
+    this.scripts = new ScriptSystem(this);
+  }
+
+  /** Creates the scene's entities and runs their start handlers. */
+  start(): void {
+    const { project } = this.game;
+    const instantiation = new Instantiation(this, this.scope);
+    for (const id of project.listChildIds(this.scene.id))
+      instantiation.addSubtree(project.getRecord('element', id), null);
+    instantiation.complete();
+    this.scripts.attachSceneScripts();
+    this.physics.prepareQueries();
+    this.camera.updateView();
+    this.events.raise('start', null);
+    this.startEntities();
+    this.events.broadcast('sceneStart');
+    this.completeChanges();
+    this.camera.updateView();
+    this.transforms.savePrevious();
+  }
+
+  step(deltaSeconds: number): void {
+    this.transforms.savePrevious();
+    this.elapsedSeconds += deltaSeconds;
+    this.behaviors.update(deltaSeconds);
+    this.scripts.broadcast('fixedUpdate', deltaSeconds);
+    this.tweens.update(deltaSeconds);
+    this.animations.update(deltaSeconds);
+    this.startEntities();
+    this.physics.step(deltaSeconds);
+    this.scripts.resumeTasks(deltaSeconds);
+    this.scripts.broadcast('update', deltaSeconds);
+    this.timers.update(deltaSeconds);
+    this.behaviors.lateUpdate(deltaSeconds);
+    this.camera.update(deltaSeconds);
+    this.events.pollViewExits();
+    this.completeChanges();
+    this.updateEmitters(deltaSeconds);
+  }
+
+  /** Finishes what handlers deferred. It runs while the game is paused too. */
+  completeChanges(): void {
+    this.startEntities();
+    this.events.deliverMessages();
+    this.events.pollVariables();
+    this.removeDestroyedEntities();
+  }
+
+  dispose(): void {
+    this.scripts.stopAll();
+    this.physics.dispose();
+  }
+
+  listInTreeOrder(): readonly Entity[] {
+    return this.tree.listInOrder();
+  }
+
+  /** Returns the root of a new copy, or null with a warning. It starts before the step ends. */
+  spawnPrefab(prefabReference: string | null, position: Vector3): Entity | null {
+    const prefabId = this.game.lookup.findId('prefab', prefabReference);
+    if (prefabId === null || !this.hasCapacity()) return null;
+    const instantiation = new Instantiation(this, new ReferenceScope(prefabId, this.scope));
+    const root = instantiation.addSubtree(getTemplateRoot(this.game.project, prefabId), null);
+    root.teleport(position);
+    instantiation.complete();
+    return root;
+  }
+
+  /** Creates an entity that has no record in the project, such as a marker that a behavior shows. */
+  spawnElement<Kind extends ElementKind>(
+    kind: Kind,
+    overrides: ElementOverrides<ElementProps<Kind>>,
+    parent: Entity | null = null,
+  ): EntityOfKind<Kind> {
+    const record = {
+      ...applyOverrides(getDefaultContent(kind), overrides as ElementOverrides),
+      recordType: 'element',
+      id: '',
+      containerId: '',
+      parentId: null,
+      order: '',
+      prefabId: null,
+      templateElementId: null,
+    } as ElementRecord;
+    return new Instantiation(this, this.scope).addSubtree(record, parent) as EntityOfKind<Kind>;
+  }
+
+  addEntity(entity: Entity, parent: Entity | null): void {
+    this.entities[entity.index] = entity;
+    this.entityCount += 1;
+    entity.isActive = parent?.isActive ?? true;
+    entity.isShown = entity.visible && (parent?.isShown ?? true);
+    this.tree.attach(entity, parent);
+    this.tags.addEntity(entity);
+    this.unstartedEntities.push(entity);
+    if (entity.is('particles')) this.emitters.push(entity);
+    if (entity.is('camera')) this.camera.markCamerasChanged();
+    this.listener?.onAdd(entity);
+  }
+
+  /** The subtree stops acting at once. Its state stays readable until the end of the step. */
+  destroyEntity(entity: Entity): void {
+    if (entity.isDestroyed) return;
+    entity.isDestroyed = true;
+    this.events.raise('destroyed', entity);
+    this.destroyedEntities.push(entity);
+    entity.updateInheritedState();
+    for (const child of [...entity.children]) this.destroyEntity(child);
+  }
+
+  private hasCapacity(): boolean {
+    if (this.entityCount >= MAX_ENTITY_COUNT)
+      this.game.log.warn('runtime.elementLimit', { max: MAX_ENTITY_COUNT });
+    else if (this.physics.bodyCount >= MAX_BODY_COUNT)
+      this.game.log.warn('runtime.bodyLimit', { max: MAX_BODY_COUNT });
+    else return true;
+    return false;
+  }
+
+  /** What these entities spawn starts in the next call, so a prefab that spawns itself cannot hang a step. */
+  private startEntities(): void {
+    const entities = this.unstartedEntities;
+    if (entities.length === 0) return;
+    this.unstartedEntities = [];
+    for (const entity of entities) if (!entity.isDestroyed) this.behaviors.startBehaviors(entity);
+    for (const entity of entities) {
+      if (entity.isDestroyed) continue;
+      this.scripts.startScripts(entity);
+      this.transforms.resetInterpolation(entity.index);
+    }
+  }
+
+  private updateEmitters(deltaSeconds: number): void {
+    for (let index = 0; index < this.emitters.length; index += 1) {
+      const entity = this.emitters[index];
+      if (entity.isShown)
+        entity.emitter?.step(entity.props, entity.getWorldMatrix(emitterMatrix), deltaSeconds);
+    }
+  }
+
+  private removeDestroyedEntities(): void {
+    const entities = this.destroyedEntities;
+    if (entities.length === 0) return;
+    // A behavior that stops can destroy more entities, which this loop then reaches too.
+    for (const entity of entities) {
+      this.behaviors.stopBehaviors(entity);
+      this.scripts.stopScripts(entity);
+      this.physics.detachBody(entity);
+      this.tags.removeEntity(entity);
+    }
+    this.tree.detachDestroyed(entities);
+    for (const entity of entities) {
+      this.listener?.onRemove(entity);
+      this.entities[entity.index] = undefined;
+      this.transforms.releaseSlot(entity.index);
+      entity.index = REMOVED_INDEX;
+      entity.parent = null;
+    }
+    this.entityCount -= entities.length;
+    entities.length = 0;
+    retainItems(this.emitters, ({ isDestroyed }) => !isDestroyed);
+    this.behaviors.removeStopped();
+    this.scripts.removeStopped();
+  }
+}
