@@ -4,6 +4,7 @@ import { resolveBundledAsset } from '~/services/resolveBundledAsset';
 import type { TextDirectionSupport } from '~/services/TextDirectionSupport';
 import { formatHex } from '~/utils/formatHex';
 
+import { createFakeBilling, FAKE_PAYMENT_QUESTION } from '../fakeBilling';
 import { SERVER_PORT } from '../ports';
 import {
   browserLifecycle,
@@ -54,6 +55,8 @@ export async function createBrowserServices(): Promise<DeviceServices> {
     cacheDirectory: CACHE_DIRECTORY,
     getFileUri: async (path) => URL.createObjectURL(fileSystem.getBlob(path)),
     loadBundledFile,
+    createFormFile: (path, fileName) => new File([fileSystem.getBlob(path)], fileName),
+    billing: createFakeBilling(async () => confirm(FAKE_PAYMENT_QUESTION)),
     preferences: createLocalStorageStore(PREFERENCE_PREFIX, /./),
     secureStore: createLocalStorageStore(SECURE_STORE_PREFIX, /^[\w.-]+$/),
     WebPage: BrowserWebPage,

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioPlayback } from './AudioPlayback';
+import type { Billing } from './Billing';
 import type { ClipboardService } from './ClipboardService';
 import type { Cryptography } from './Cryptography';
 import type { FilePicker } from './FilePicker';
@@ -27,6 +28,10 @@ export interface DeviceServices {
   getFileUri(path: string): Promise<string>;
   /** Returns the bytes of `assets/generated/<fileName>`, for example `player2d.zip`. */
   loadBundledFile(fileName: string): Promise<Uint8Array>;
+  /** Returns what `FormData.append` takes to upload the file at `path` under `fileName`. */
+  createFormFile(path: string, fileName: string): Blob;
+  /** Null in a build that has no billing library. */
+  billing: Billing | null;
   preferences: KeyValueStore;
   /** Keys match `[A-Za-z0-9._-]+`. */
   secureStore: KeyValueStore;

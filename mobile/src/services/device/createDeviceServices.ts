@@ -22,6 +22,10 @@ export function createDeviceServices(serverUrl: string | null): DeviceServices {
     cacheDirectory: CachesDirectoryPath,
     getFileUri: async (path) => convertPathToUri(path),
     loadBundledFile,
+    // React Native streams a part that has a `uri` from disk. It has no Blob for a file.
+    createFormFile: (path, name) =>
+      ({ uri: convertPathToUri(path), name, type: 'application/octet-stream' }) as unknown as Blob,
+    billing: null,
     preferences: AsyncStorage,
     secureStore: deviceSecureStore,
     WebPage: DeviceWebPage,
