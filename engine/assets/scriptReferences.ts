@@ -1,4 +1,4 @@
-import { GAMEPLAY_FUNCTIONS } from '../catalog/gameplay/gameplayCatalog';
+import { createCallPatternSource } from '../project/edits/codeReferences';
 import type { AssetRecord } from '../project/records/asset';
 import { listAssetAliases } from './assetAliases';
 
@@ -6,14 +6,10 @@ const STRING_LITERAL_PATTERN = /"((?:[^"\\\n]|\\.)*)"/g;
 const CALL_CONTEXT_LENGTH = 80;
 
 /** Matches source that ends where the asset argument of a call such as `Audio.Play(` begins. */
-function createCallPattern(asset: AssetRecord): RegExp | null {
-  const callees = GAMEPLAY_FUNCTIONS.filter(({ parameters }) =>
-    parameters.some(({ type }) => type === asset.type),
-  ).map(({ className, memberName }) => {
-    const member = memberName.replace(/[A-Z]/g, '_?$&');
-    return className === 'Element' ? member : `${className}(?:\\.|::)${member}`;
-  });
-  return callees.length > 0 ? new RegExp(`\\b(?:${callees.join('|')})\\s*\\(\\s*$`, 'i') : null;
+function createCallPattern({ type }: AssetRecord): RegExp | null {
+  return type === 'sound' || type === 'image'
+    ? new RegExp(`${createCallPatternSource(type)}$`, 'i')
+    : null;
 }
 
 /**

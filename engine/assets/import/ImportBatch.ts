@@ -7,7 +7,8 @@ import {
   joinPath,
   normalizePathCase,
 } from '../../files/paths';
-import type { AssetOfType } from '../../project/records/asset';
+import type { ProjectReader } from '../../project/ProjectReader';
+import type { AssetOfType, FileAsset } from '../../project/records/asset';
 import { findImportableType } from '../assetFormats';
 import { MAX_TEXTURE_SIZE } from '../assetLimits';
 import { ASSET_ROOT, sanitizeName } from '../assetPaths';
@@ -15,10 +16,17 @@ import type { DecodedProjectAsset } from './createAssetRecord';
 import { createAssetRecord } from './createAssetRecord';
 import { decodeAssetFile, readSourceFile } from './decodeAssetFile';
 import { findDependencies } from './findDependencies';
-import type { ImportedFile, ImportNotice, ImportOptions, ImportTarget } from './importContract';
+import type { ImportedFile, ImportNotice, ImportOptions } from './importContract';
 import type { SourceFile } from './SourceFile';
 
 type ImageAsset = AssetOfType<'image'>;
+
+/** Where a batch finds existing images and puts new contents. */
+export interface BatchStorage {
+  reader: ProjectReader;
+  readContent(asset: FileAsset): Promise<Uint8Array>;
+  storeContent(asset: FileAsset, bytes: Uint8Array): Promise<unknown>;
+}
 
 function listDecodingNotices(decoded: DecodedProjectAsset): ImportNotice[] {
   if (decoded.type === 'image' && decoded.isScaledDown)
@@ -40,7 +48,7 @@ export class ImportBatch {
   private readonly answerByMissingName = new Map<string, SourceFile | null>();
 
   constructor(
-    private readonly target: ImportTarget,
+    private readonly storage: BatchStorage,
     files: readonly SourceFile[],
     private readonly options: ImportOptions,
   ) {
@@ -63,11 +71,8 @@ export class ImportBatch {
     });
     throwIfCancelled(signal);
 
-    let contentHash = '';
-    if (decoded.type !== 'animation') {
-      contentHash = await hashBytes(decoded.bytes);
-      await this.target.addAssetContent(contentHash, decoded.bytes);
-    }
+    const bytes = 'bytes' in decoded ? decoded.bytes : null;
+    const contentHash = bytes ? await hashBytes(bytes) : '';
     const path = `${this.getTargetStem(file)}.${decoded.extension}`;
     const asset = createAssetRecord(decoded, {
       path,
@@ -75,6 +80,7 @@ export class ImportBatch {
       storeListingId,
       settings: file.settings,
     });
+    if (bytes) await this.storage.storeContent(asset as FileAsset, bytes);
     notices.push(...listDecodingNotices(decoded));
     if (asset.type === 'glb' && asset.defaultScale !== 1 && !file.settings?.defaultScale)
       notices.push({ code: 'modelScaled', scale: asset.defaultScale });
@@ -95,7 +101,7 @@ export class ImportBatch {
     notices: ImportNotice[],
   ): Promise<Uint8Array> {
     const dependency = await this.findDependency(referrer, path, notices);
-    if ('recordType' in dependency) return this.target.readAssetContent(dependency);
+    if ('recordType' in dependency) return this.storage.readContent(dependency);
     this.embeddedFiles.add(dependency);
     return readSourceFile(dependency);
   }
@@ -120,7 +126,9 @@ export class ImportBatch {
     const [availableFile] = findDependencies(this.availableFiles, referrer.path, path);
     if (availableFile) return availableFile;
 
-    const images = this.target.store.listRecords('asset').filter((asset) => asset.type === 'image');
+    const images = this.storage.reader
+      .listRecords('asset')
+      .filter((asset) => asset.type === 'image');
     const matches = findDependencies(images, this.getTargetStem(referrer), path);
     // Different images with one name belong to different kits, and only the user knows which fits.
     if (new Set(matches.map(({ contentHash }) => contentHash)).size === 1) {

@@ -3,6 +3,7 @@ import { getFileName } from '../../files/paths';
 import type { Transaction } from '../../project/ProjectReader';
 import { findImportableType } from '../assetFormats';
 import { collectUsedPaths, reserveAssetPath } from '../assetPaths';
+import type { BatchStorage } from './ImportBatch';
 import { ImportBatch } from './ImportBatch';
 import type { ImportedFile, ImportOptions, ImportReport, ImportTarget } from './importContract';
 import type { SourceFile } from './SourceFile';
@@ -37,7 +38,12 @@ export async function importFiles(
   files: readonly SourceFile[],
   options: ImportOptions,
 ): Promise<ImportReport> {
-  const batch = new ImportBatch(target, files, options);
+  const storage: BatchStorage = {
+    reader: target.store,
+    readContent: (asset) => target.readAssetContent(asset),
+    storeContent: (asset, bytes) => target.addAssetContent(asset.contentHash, bytes),
+  };
+  const batch = new ImportBatch(storage, files, options);
   const failures: { file: SourceFile; error: unknown }[] = [];
   for (const [index, file] of files.entries()) {
     options.onProgress?.({

@@ -1,15 +1,10 @@
 import type { SheetClip } from '../../project/records/asset';
-import { findUnusedName } from '../uniqueNames';
 import { DEFAULT_FRAME_DURATION_SECONDS } from './readSheetClips';
 
-/** Returns a clip that plays `frameIndices` at the default rate, with a name that no other clip has. */
-export function createClip(
-  name: string,
-  frameIndices: readonly number[],
-  otherClips: readonly SheetClip[],
-): SheetClip {
+/** Returns a clip that plays `frameIndices` at the default rate. */
+export function createClip(name: string, frameIndices: readonly number[]): SheetClip {
   return {
-    name: findUnusedName(name, (candidate) => otherClips.some((clip) => clip.name === candidate)),
+    name,
     frames: frameIndices.map((index) => ({
       index,
       durationSeconds: DEFAULT_FRAME_DURATION_SECONDS,

@@ -38,12 +38,26 @@ export function sliceSheet(
   }));
 }
 
-/** Returns a first guess: square frames for a strip, and 4 by 4 for any other image. */
-export function suggestSheetGrid({ width, height }: ImageSize): SheetGrid {
-  const isStrip = width !== height && Math.max(width, height) % Math.min(width, height) === 0;
+/** Returns the grid that `frames` lie on, or undefined if they are packed in another way. */
+function findGrid(frames: readonly SheetFrame[]): SheetGrid | undefined {
+  const [first, second] = frames;
+  const columnCount = new Set(frames.map(({ x }) => x)).size;
+  const rowCount = new Set(frames.map(({ y }) => y)).size;
+  if (!second || columnCount * rowCount !== frames.length) return undefined;
+  const spacing =
+    columnCount > 1 ? second.x - first.x - first.width : second.y - first.y - first.height;
+  return { columnCount, rowCount, margin: first.x, spacing: Math.max(0, spacing) };
+}
+
+/** Returns the grid of `currentFrames`; else square frames for a strip, and 4 by 4 for another image. */
+export function suggestSheetGrid(
+  { width, height }: ImageSize,
+  currentFrames: readonly SheetFrame[] = [],
+): SheetGrid {
   const frameLength = Math.min(width, height);
+  const isStrip = width !== height && Math.max(width, height) % frameLength === 0;
   const [columnCount, rowCount] = isStrip
     ? [width / frameLength, height / frameLength]
     : [Math.min(4, width), Math.min(4, height)];
-  return { columnCount, rowCount, margin: 0, spacing: 0 };
+  return findGrid(currentFrames) ?? { columnCount, rowCount, margin: 0, spacing: 0 };
 }

@@ -22,5 +22,6 @@ export const widgetProperties = definePropertySet({
         'minimap',
       ],
     },
+    image: { type: 'asset', assetType: 'image', default: null, visibleWhen: { widget: ['image'] } },
   },
 });

@@ -1,0 +1,36 @@
+import type { ProjectTree, TreeEntry } from '@glowsmith/engine/assets/projectTree';
+import type { ReactElement } from 'react';
+
+import { FileTile, MIN_FILE_TILE_WIDTH } from '../thumbnails/FileTile';
+import { TileGrid } from '../thumbnails/TileGrid';
+import { EntryThumbnail } from './EntryThumbnail';
+import { useEntryActions } from './useEntryActions';
+import { getEntryIcon, useEntryLabels } from './useEntryLabels';
+
+export function EntryGrid({
+  tree,
+  entries,
+}: {
+  tree: ProjectTree;
+  entries: readonly TreeEntry[];
+}): ReactElement {
+  const getLabels = useEntryLabels(tree);
+  const { openEntry, showEntryMenu } = useEntryActions();
+  return (
+    <TileGrid
+      items={entries}
+      minTileWidth={MIN_FILE_TILE_WIDTH}
+      getKey={({ key }) => key}
+      renderTile={(entry, width) => (
+        <FileTile
+          {...getLabels(entry)}
+          width={width}
+          captionIcon={entry.record ? getEntryIcon(entry) : undefined}
+          renderPicture={(size) => <EntryThumbnail key={entry.key} entry={entry} size={size} />}
+          onPress={() => openEntry(entry)}
+          onLongPress={() => showEntryMenu(entry)}
+        />
+      )}
+    />
+  );
+}

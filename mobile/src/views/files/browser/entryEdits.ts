@@ -1,0 +1,44 @@
+import {
+  listAssetsBelow,
+  moveAsset,
+  moveAssetDirectory,
+  removeAssetDirectory,
+  removeAssets,
+  renameAsset,
+  renameAssetDirectory,
+} from '@glowsmith/engine/assets/edits/assetEdits';
+import type { TreeEntry } from '@glowsmith/engine/assets/projectTree';
+import { removeScene, renameScene } from '@glowsmith/engine/project/edits/sceneEdits';
+import { removePrefab, renamePrefab } from '@glowsmith/engine/project/prefabs/prefabEdits';
+import type { ProjectReader, Transaction } from '@glowsmith/engine/project/ProjectReader';
+
+/** `key` is the key of a tree entry. */
+export interface EntryEdits {
+  rename(transaction: Transaction, key: string, name: string): void;
+  remove(transaction: Transaction, key: string): void;
+  move?(transaction: Transaction, key: string, directory: string): void;
+}
+
+const EDITS_BY_KIND: Record<string, EntryEdits | undefined> = {
+  directory: {
+    rename: renameAssetDirectory,
+    remove: removeAssetDirectory,
+    move: moveAssetDirectory,
+  },
+  asset: {
+    rename: renameAsset,
+    remove: (transaction, id) => removeAssets(transaction, [id]),
+    move: moveAsset,
+  },
+  scene: { rename: renameScene, remove: removeScene },
+  prefab: { rename: renamePrefab, remove: removePrefab },
+};
+
+/** Returns undefined for a script, which the code editor renames and deletes. */
+export function findEntryEdits({ record }: TreeEntry): EntryEdits | undefined {
+  return EDITS_BY_KIND[record?.recordType ?? 'directory'];
+}
+
+export function listEntryRecordIds(reader: ProjectReader, { key, record }: TreeEntry): string[] {
+  return record ? [record.id] : listAssetsBelow(reader, key).map(({ id }) => id);
+}
