@@ -1,3 +1,4 @@
+import { findBehavior } from '../../behaviors/behaviorRegistry';
 import { propertiesByKind } from '../../catalog/elements/elementKinds';
 import { findEvent, findFunction } from '../../catalog/gameplay/gameplayCatalog';
 import type { PropertySet } from '../../catalog/propertyDeclarations';
@@ -55,6 +56,10 @@ export function renameNamedReferences(transaction: Transaction, renaming: Renami
     updateElement(transaction, element.id, {
       tags: element.tags.map((tag) => (type === 'tag' && tag === oldName ? newName : tag)),
       props: getRenamedValues(propertiesByKind[element.kind], element.props, renaming),
+      behaviors: element.behaviors.map(({ id, behaviorKey, params }) => ({
+        id,
+        params: getRenamedValues(findBehavior(behaviorKey), params, renaming),
+      })),
     });
   }
   for (const event of transaction.listRecords('eventBlock'))

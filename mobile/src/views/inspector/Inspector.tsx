@@ -13,6 +13,8 @@ import { VariablesCard } from '~/views/variables/VariablesCard';
 
 import { AddSectionButtons } from './AddSectionButtons';
 import { AnimationCard } from './AnimationCard';
+import { AddBehaviorButton } from './behaviors/AddBehaviorButton';
+import { BehaviorCard } from './behaviors/BehaviorCard';
 import { BodyCard } from './BodyCard';
 import { ElementProperties } from './ElementProperties';
 import { createFieldSection } from './elementSections';
@@ -47,6 +49,7 @@ function SelectionSections({ elementIds }: { elementIds: readonly string[] }): R
   const translateVariable = useTranslator(variableMessages);
   const singleId = elementIds.length === 1 ? elementIds[0] : null;
   const joints = useProjectSelector((store) => (singleId ? store.listJointsOf(singleId) : []));
+  const behaviors = useProjectSelector((store) => store.findRecord('element', singleId)?.behaviors);
   const { kind, hasBody, hasAnimation, hasWidget } = useProjectSelector((store) => {
     const elements = elementIds.map((id) => store.findRecord('element', id));
     return {
@@ -68,6 +71,11 @@ function SelectionSections({ elementIds }: { elementIds: readonly string[] }): R
           />
         </InspectorCard>
       )}
+      {singleId &&
+        behaviors?.map((behavior) => (
+          <BehaviorCard key={behavior.id} elementId={singleId} behavior={behavior} />
+        ))}
+      <AddBehaviorButton elementIds={elementIds} />
       <AddSectionButtons
         elementIds={elementIds}
         canAddBody={!hasBody && !hasWidget}

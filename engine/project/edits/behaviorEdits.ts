@@ -1,0 +1,46 @@
+import type { BehaviorDeclaration } from '../../behaviors/behaviorDeclarations';
+import { findBehavior } from '../../behaviors/behaviorRegistry';
+import type { JsonObject } from '../primitives';
+import { createId } from '../primitives';
+import type { Transaction } from '../ProjectReader';
+import type { ElementRecord } from '../records/element';
+import { updateElement } from './elementEdits';
+
+/** Adds a behavior with its defaults, and returns the id of the instance. */
+export function addBehavior(
+  transaction: Transaction,
+  elementId: string,
+  behaviorKey: string,
+  params: JsonObject = {},
+): string {
+  const id = createId();
+  updateElement(transaction, elementId, { behaviors: [{ id, behaviorKey, params }] });
+  return id;
+}
+
+export function isBodyMissing(element: ElementRecord, declaration: BehaviorDeclaration): boolean {
+  return !!declaration.body && !element.body;
+}
+
+/** Adds what a behavior needs to be playable, unless the element or its scene has it already. */
+export function addBehaviorRequirements(
+  transaction: Transaction,
+  elementId: string,
+  declaration: BehaviorDeclaration,
+): void {
+  if (isBodyMissing(transaction.getRecord('element', elementId), declaration))
+    updateElement(transaction, elementId, { body: declaration.body });
+}
+
+/** Returns an enabled behavior of the element that writes the position as `declaration` does. */
+export function findPositionConflict(
+  element: ElementRecord,
+  declaration: BehaviorDeclaration,
+  ownInstanceId?: string,
+): BehaviorDeclaration | undefined {
+  if (!declaration.writesPosition) return undefined;
+  return element.behaviors
+    .filter(({ id, enabled }) => enabled && id !== ownInstanceId)
+    .map(({ behaviorKey }) => findBehavior(behaviorKey))
+    .find((other) => other?.writesPosition);
+}

@@ -1,0 +1,11 @@
+import { useEffect, useState } from 'react';
+
+/** Returns `value` once it has stayed the same for `delayMilliseconds`. */
+export function useDebouncedValue<Value>(value: Value, delayMilliseconds: number): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMilliseconds);
+    return () => clearTimeout(timer);
+  }, [value, delayMilliseconds]);
+  return debouncedValue;
+}

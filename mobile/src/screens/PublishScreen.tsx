@@ -1,0 +1,159 @@
+import { getAssetName } from '@glowsmith/engine/assets/assetPaths';
+import { hasErrorCode } from '@glowsmith/engine/errors/AppError';
+import type { AssetRecord } from '@glowsmith/engine/project/records/asset';
+import type { Category } from '@glowsmith/engine/store/listingRules';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { AppText } from '~/atoms/AppText';
+import { Button } from '~/atoms/Button';
+import { Banner } from '~/components/Banner';
+import { EmptyState } from '~/components/EmptyState';
+import { LoadingState } from '~/components/LoadingState';
+import { Screen } from '~/components/Screen';
+import { Section } from '~/components/Section';
+import { useProjectSession } from '~/contexts/ProjectContext';
+import { useServices } from '~/contexts/ServicesContext';
+import { useToast } from '~/contexts/ToastContext';
+import { useRefreshStore } from '~/hooks/store/storeQueries';
+import { useTransfer } from '~/hooks/store/useTransfer';
+import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
+import { useErrorText } from '~/hooks/useErrorText';
+import { useProjectSelector } from '~/hooks/useProjectSelector';
+import { useTranslator } from '~/hooks/useTranslator';
+import { commonMessages } from '~/locales/common';
+import { storeMessages } from '~/locales/store';
+import { readPreference } from '~/services/storedPreferences';
+import { AssetChecklist } from '~/views/store/AssetChecklist';
+import { ListingFields } from '~/views/store/ListingFields';
+import type { PublishDraft } from '~/views/store/publishDraft';
+import { createDraftPreference } from '~/views/store/publishDraft';
+import { TransferProgress } from '~/views/store/TransferProgress';
+import { usePublishListing } from '~/views/store/usePublishListing';
+
+function suggestCategory(assets: readonly AssetRecord[]): Category {
+  const categories = new Set(
+    assets.map(({ type }): Category =>
+      type === 'glb' ? 'models' : type === 'sound' ? 'sounds' : 'sprites',
+    ),
+  );
+  return categories.size === 1 ? [...categories][0] : 'packs';
+}
+
+export function PublishScreen(): ReactElement {
+  const translate = useTranslator(storeMessages);
+  const { preferences } = useServices();
+  const { localId } = useProjectSession();
+  const assets = useProjectSelector((store) =>
+    store.listRecords('asset').filter(({ type }) => type !== 'font'),
+  );
+  const { data: draft } = useQuery({
+    queryKey: ['publishDraft', localId],
+    queryFn: () => readPreference(preferences, createDraftPreference(localId)),
+    gcTime: 0,
+    staleTime: Infinity,
+  });
+  if (draft && assets.length > 0) return <PublishForm initialDraft={draft} assets={assets} />;
+  return (
+    <Screen title={translate('publishAsset')}>
+      {draft ? (
+        <EmptyState
+          icon="package-open"
+          title={translate('noAssets')}
+          message={translate('noAssetsHint')}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}
+
+function PublishForm({
+  initialDraft,
+  assets,
+}: {
+  initialDraft: PublishDraft;
+  assets: readonly AssetRecord[];
+}): ReactElement {
+  const translate = useTranslator(storeMessages);
+  const translateCommon = useTranslator(commonMessages);
+  const getErrorText = useErrorText();
+  const navigation = useNavigation();
+  const publishListing = usePublishListing();
+  const refreshStore = useRefreshStore();
+  const transfer = useTransfer();
+  const { showToast } = useToast();
+  const { control, handleSubmit, setValue, reset, formState } = useForm({
+    defaultValues: initialDraft.fields,
+  });
+  const [assetIds, setAssetIds] = useState(initialDraft.assetIds);
+  const [uploadError, setUploadError] = useState<unknown>(null);
+  const { dirtyFields, isDirty, isSubmitting } = formState;
+  useDiscardConfirmation(isDirty && !isSubmitting);
+
+  function selectAssets(selectedIds: string[]): void {
+    const selectedAssets = assets.filter(({ id }) => selectedIds.includes(id));
+    setAssetIds(selectedIds);
+    if (!dirtyFields.category) setValue('category', suggestCategory(selectedAssets));
+    if (!dirtyFields.title && !formState.defaultValues?.title && selectedAssets.length === 1)
+      setValue('title', getAssetName(selectedAssets[0]));
+  }
+
+  const submitForm = handleSubmit(async (fields) => {
+    setUploadError(null);
+    try {
+      const listing = await transfer.runTransfer((options) =>
+        publishListing({ ...initialDraft, fields, assetIds }, options),
+      );
+      void refreshStore();
+      showToast({ message: translate('published'), tone: 'success' });
+      navigation.dispatch(StackActions.replace('Listing', { listingId: listing.id }));
+    } catch (error) {
+      // The draft is stored now, so leaving the screen loses nothing.
+      reset(fields);
+      if (!hasErrorCode(error, 'cancelled')) setUploadError(error);
+    }
+  });
+
+  const footer =
+    transfer.progress === null ? (
+      <>
+        {!!uploadError && (
+          <Banner
+            tone="error"
+            message={`${translate('uploadFailed')}\n${getErrorText(uploadError)}`}
+          />
+        )}
+        <Button
+          variant="primary"
+          label={uploadError ? translateCommon('retry') : translate('publish')}
+          isDisabled={assetIds.length === 0}
+          onPress={submitForm}
+        />
+      </>
+    ) : (
+      <TransferProgress
+        label={translate('uploading')}
+        progress={transfer.progress}
+        onCancel={transfer.cancelTransfer}
+      />
+    );
+
+  return (
+    <Screen title={translate('publishAsset')} footer={footer}>
+      <Section title={translate('whatToPublish')}>
+        <AppText variant="caption" color="mutedText">
+          {translate('whatToPublishHint')}
+        </AppText>
+        <AssetChecklist assets={assets} selectedIds={assetIds} onChange={selectAssets} />
+      </Section>
+      <Section title={translate('details')}>
+        <ListingFields control={control} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  createPng,
+  createTriangleGlb,
+  createWav,
+} from '@glowsmith/engine/assets/testing/sampleFiles';
+
+import { accountMessages } from '../../../mobile/src/locales/account';
+import { commonMessages } from '../../../mobile/src/locales/common';
+import { storeMessages } from '../../../mobile/src/locales/store';
+import { goOffline, setServerUrl, tapButton } from '../../support/app';
+import { createImportedProject } from '../../support/importedProject';
+import { startTestServer } from '../../support/server';
+import type { Scenario } from '../Scenario';
+
+const EMAIL = 'creator@example.com';
+
+export const captureStore: Scenario = async ({ page, openApp, capture, getTranslator }) => {
+  const translate = getTranslator({ ...commonMessages, ...accountMessages, ...storeMessages });
+  const openPage = (key) => page.getByRole('radio', { name: translate(key) }).tap();
+  const server = await startTestServer();
+  try {
+    await setServerUrl(page, server.url);
+    await openApp({
+      tab: 'more',
+      project: await createImportedProject({
+        'sail.glb': createTriangleGlb(),
+        'sky.png': createPng(64, 64, 160),
+        'jump.wav': createWav(),
+      }),
+    });
+    await tapButton(page, translate('store'));
+    await page.waitForLoadState('networkidle');
+    await capture('store');
+    await openPage('uploads');
+    await capture('store-signed-out');
+    await tapButton(page, translate('signIn'));
+    await page.getByRole('textbox').fill(EMAIL);
+    await capture('sign-in-email');
+    await tapButton(page, translate('sendCode'));
+    await page
+      .getByRole('textbox', { name: translate('code') })
+      .fill(await server.inbox.waitForCode(EMAIL));
+    await capture('sign-in-code');
+    await tapButton(page, translate('signIn'));
+    await page.getByText(translate('noListings')).waitFor();
+    await capture('store-uploads-empty');
+    await tapButton(page, translate('publishAsset'));
+    for (const name of ['sail', 'sky', 'jump']) await page.getByRole('checkbox', { name }).tap();
+    await page.getByRole('textbox').last().fill('0,50');
+    await tapButton(page, translate('publish'));
+    await capture('store-publish-error');
+    await page.getByRole('textbox').last().fill('1,99');
+    await tapButton(page, translate('publish'));
+    await page.getByText(translate('published')).waitFor({ timeout: 30_000 });
+    await capture('store-listing');
+    await tapButton(page, translate('back'));
+    await capture('store-uploads');
+    await goOffline(page);
+    await openPage('browse');
+    await page.getByText(translate('offlineMessage')).waitFor();
+    await capture('store-offline');
+  } finally {
+    await server.stop();
+  }
+};
