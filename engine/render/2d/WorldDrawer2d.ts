@@ -1,0 +1,165 @@
+import type { CameraView } from '../../math/CameraView';
+import { packColor } from '../../math/color';
+import { MATRIX_LENGTH } from '../../math/matrix4';
+import type { Game } from '../../runtime/Game';
+import type { Entity } from '../../runtime/world/Entity';
+import type { World } from '../../runtime/world/World';
+import { createGradientTexture, getBackgroundColors } from '../background';
+import { WorldMirror } from '../WorldMirror';
+import type { DrawList, DrawStyle } from './DrawList';
+import { DrawOrder } from './DrawOrder';
+import { drawParticles } from './drawParticles';
+import { Lighting } from './Lighting';
+import type { QuadGeometry } from './quadGeometry';
+import { createQuad, createQuadGeometry, WHOLE_TEXTURE } from './quadGeometry';
+import { SpriteDrawable } from './SpriteDrawable';
+import type { SpriteModelCache } from './SpriteModelCache';
+import { TilemapDrawable } from './TilemapDrawable';
+
+const BACKGROUND_STYLE: DrawStyle = {
+  color: packColor(1, 1, 1, 1),
+  isAdditive: false,
+  isLit: false,
+};
+/** The most copies of a repeating element along one axis. */
+const MAX_REPEAT_COUNT = 64;
+
+const backgroundMatrix = new Float32Array(MATRIX_LENGTH);
+
+function setSlot<Value>(values: (Value | null)[], index: number, value: Value | null): void {
+  // An array without holes stays fast to read.
+  while (values.length <= index) values.push(null);
+  values[index] = value;
+}
+
+/** Fills a draw list from a running 2D world. */
+export class WorldDrawer2d extends WorldMirror {
+  readonly lighting = new Lighting();
+  private readonly order = new DrawOrder();
+  /** By slot: the sprites that are drawn once, which is nearly everything in a large scene. */
+  private readonly singleSprites: (SpriteDrawable | null)[] = [];
+  private readonly drawables: (SpriteDrawable | TilemapDrawable | null)[] = [];
+  private readonly background: QuadGeometry;
+
+  constructor(
+    world: World,
+    private readonly spriteModels: SpriteModelCache,
+  ) {
+    super(world);
+    const texture = createGradientTexture(...getBackgroundColors(world.scene));
+    this.background = createQuadGeometry(
+      texture,
+      createQuad({ x: -1, y: -1, width: 2, height: 2 }, WHOLE_TEXTURE),
+    );
+  }
+
+  /** Moves `view` to the game's camera, and replaces the content of `list` and `lighting`. */
+  drawWorld(list: DrawList, game: Game, view: CameraView, pixelRatio: number): void {
+    this.synchronize(game, view);
+    if (this.hasOrderChanged) this.order.update(this.world.listInTreeOrder());
+    this.hasOrderChanged = false;
+    this.beginFrame(list, view, pixelRatio);
+
+    const { singleSprites, matrices } = this;
+    const { slots, count } = this.order;
+    for (let index = 0; index < count; index += 1) {
+      const slot = slots[index];
+      const sprite = singleSprites[slot];
+      if (sprite) sprite.draw(list, matrices, slot * MATRIX_LENGTH);
+      else this.drawEntity(list, this.world.entities[slot]!);
+    }
+  }
+
+  protected updateSlot(entity: Entity): void {
+    const { spriteModels } = this;
+    let drawable = this.drawables[entity.index] ?? null;
+    if (entity.is('sprite')) {
+      if (drawable instanceof SpriteDrawable) drawable.update(spriteModels, entity.props);
+      else drawable = new SpriteDrawable(spriteModels, entity.props);
+    } else if (entity.is('tilemap')) {
+      if (drawable instanceof TilemapDrawable) drawable.update(spriteModels.reader, entity.props);
+      else drawable = new TilemapDrawable(spriteModels.reader, entity.props);
+    }
+    setSlot(this.drawables, entity.index, drawable);
+    setSlot(
+      this.singleSprites,
+      entity.index,
+      drawable instanceof SpriteDrawable && !entity.repeat ? drawable : null,
+    );
+  }
+
+  protected removeSlot(index: number): void {
+    setSlot(this.drawables, index, null);
+    setSlot(this.singleSprites, index, null);
+  }
+
+  private beginFrame(
+    list: DrawList,
+    { worldMatrix, halfWidth, halfHeight, viewport }: CameraView,
+    pixelRatio: number,
+  ): void {
+    const matrix = backgroundMatrix;
+    matrix[0] = worldMatrix[0] * halfWidth;
+    matrix[1] = worldMatrix[1] * halfWidth;
+    matrix[4] = worldMatrix[4] * halfHeight;
+    matrix[5] = worldMatrix[5] * halfHeight;
+    list.view.centerX = matrix[12] = worldMatrix[12];
+    list.view.centerY = matrix[13] = worldMatrix[13];
+    list.view.halfWidth = Math.abs(matrix[0]) + Math.abs(matrix[4]);
+    list.view.halfHeight = Math.abs(matrix[1]) + Math.abs(matrix[5]);
+    list.view.pixelsPerUnit = (viewport.height * pixelRatio) / (2 * halfHeight);
+    list.clear();
+    list.addGeometry(this.background, BACKGROUND_STYLE, matrix, 0);
+    this.lighting.reset(this.world.scene.environment);
+  }
+
+  private drawEntity(list: DrawList, entity: Entity): void {
+    if (!entity.isShown) return;
+    const { matrices } = this;
+    const offset = entity.index * MATRIX_LENGTH;
+    const drawable = this.drawables[entity.index];
+    if (drawable && entity.repeat) this.drawCopies(list, drawable, offset, entity.repeat);
+    else if (drawable) drawable.draw(list, matrices, offset);
+    else if (entity.is('particles') && entity.emitter)
+      drawParticles(list, this.spriteModels.reader, entity.props, entity.emitter, matrices, offset);
+    else if (entity.is('light')) {
+      const { centerX, centerY, halfWidth, halfHeight } = list.view;
+      const gap = Math.max(
+        Math.abs(matrices[offset + 12] - centerX) - halfWidth,
+        Math.abs(matrices[offset + 13] - centerY) - halfHeight,
+      );
+      if (gap < entity.props.range) this.lighting.addLight(entity.props, matrices, offset);
+    }
+  }
+
+  /** It moves the entity's matrix, which is written afresh for each frame. */
+  private drawCopies(
+    list: DrawList,
+    drawable: SpriteDrawable | TilemapDrawable,
+    offset: number,
+    spacing: { x: number; y: number },
+  ): void {
+    const { matrices } = this;
+    const { centerX, centerY, halfWidth, halfHeight } = list.view;
+    // Two more on each side cover any pivot. The draw list culls those that do not show.
+    const columnReach =
+      spacing.x > 0 ? Math.min(Math.ceil(halfWidth / spacing.x) + 2, MAX_REPEAT_COUNT / 2) : 0;
+    const rowReach =
+      spacing.y > 0 ? Math.min(Math.ceil(halfHeight / spacing.y) + 2, MAX_REPEAT_COUNT / 2) : 0;
+    const x = matrices[offset + 12];
+    const y = matrices[offset + 13];
+    const centerColumn = spacing.x > 0 ? Math.round((centerX - x) / spacing.x) : 0;
+    const centerRow = spacing.y > 0 ? Math.round((centerY - y) / spacing.y) : 0;
+    for (let row = centerRow - rowReach; row <= centerRow + rowReach; row += 1) {
+      for (
+        let column = centerColumn - columnReach;
+        column <= centerColumn + columnReach;
+        column += 1
+      ) {
+        matrices[offset + 12] = x + column * spacing.x;
+        matrices[offset + 13] = y + row * spacing.y;
+        drawable.draw(list, matrices, offset);
+      }
+    }
+  }
+}

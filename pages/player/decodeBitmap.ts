@@ -1,0 +1,9 @@
+export function decodeBitmap(
+  bytes: Uint8Array,
+  premultiplyAlpha: 'premultiply' | 'none',
+): Promise<ImageBitmap> {
+  return createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>]), {
+    premultiplyAlpha,
+    colorSpaceConversion: 'none',
+  });
+}
