@@ -1,10 +1,14 @@
+import { compareOrder } from '../project/primitives';
 import type { ProjectReader } from '../project/ProjectReader';
 import type { ScriptRecord } from '../project/records/textFiles';
 import { emitProgram } from './backEnd/emitProgram';
+import { BlockLinker } from './blocks/BlockLinker';
+import type { CheckedBlocks } from './blocks/checkBlocks';
+import { checkBlocks } from './blocks/checkBlocks';
 import type { Problem } from './diagnostics/DiagnosticList';
 import { hasErrors } from './diagnostics/DiagnosticList';
 import { SourceFile } from './diagnostics/SourceFile';
-import type { CompilationOutput, SharedFunction } from './languageFrontEnd';
+import type { CompilationOutput, SharedFunction, SharedSignature } from './languageFrontEnd';
 import { loadFrontEnd } from './loadFrontEnd';
 import type { ProgramCode } from './programInterface';
 
@@ -46,11 +50,42 @@ async function compileCode(
   return output;
 }
 
+function listValueTypes({ parameters, returns }: SharedSignature): string {
+  return [...parameters.map(({ type }) => type), returns].join();
+}
+
+/** Reports each block that calls a function which the code no longer has, or has with other types. */
+function checkCodeCalls(
+  { codeCalls }: CheckedBlocks,
+  exportedFunctions: readonly SharedFunction[],
+): Problem[] {
+  const typesByName = new Map(
+    exportedFunctions.map((signature) => [signature.name, listValueTypes(signature)]),
+  );
+  return codeCalls
+    .filter(({ signature }) => typesByName.get(signature.name) !== listValueTypes(signature))
+    .map(({ blockId, signature }) => ({
+      severity: 'error',
+      code: 'blockFunctionMissing',
+      parameters: { name: signature.name },
+      location: { blockId },
+    }));
+}
+
 /** Compiles a project's code and blocks into one program for `instantiateProgram`. */
 export async function compileProject(reader: ProjectReader): Promise<ProjectCompilation> {
-  const { diagnostics, program } = await compileCode(reader, []);
-  return {
-    code: program && !hasErrors(diagnostics) ? emitProgram(program) : null,
-    problems: diagnostics,
-  };
+  const blocks = checkBlocks(reader, reader.listRecords('eventBlock').sort(compareOrder));
+  const linker = new BlockLinker(blocks);
+  const { diagnostics, program, exportedFunctions } = await compileCode(
+    reader,
+    linker.customBlocks,
+  );
+  const problems = [
+    ...diagnostics,
+    ...blocks.problems,
+    ...(program ? checkCodeCalls(blocks, exportedFunctions) : []),
+  ];
+  if (!program || hasErrors(problems)) return { code: null, problems };
+  const scripts = [...program.scripts, ...linker.lowerScripts(exportedFunctions)];
+  return { code: emitProgram({ ...program, scripts }), problems };
 }

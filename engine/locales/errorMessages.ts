@@ -1,5 +1,6 @@
 import { assetsErrorMessages } from './errors/assets';
 import { assistantErrorMessages } from './errors/assistant';
+import { blocksErrorMessages } from './errors/blocks';
 import { deviceErrorMessages } from './errors/device';
 import { editorErrorMessages } from './errors/editor';
 import { exportErrorMessages } from './errors/export';
@@ -16,6 +17,7 @@ export const errorMessages = {
   ...generalErrorMessages,
   ...assetsErrorMessages,
   ...assistantErrorMessages,
+  ...blocksErrorMessages,
   ...deviceErrorMessages,
   ...editorErrorMessages,
   ...exportErrorMessages,

@@ -9,6 +9,7 @@ import { motionFunctions } from './motionFunctions';
 import { physicsFunctions } from './physicsFunctions';
 import { randomFunctions } from './randomFunctions';
 import { soundFunctions } from './soundFunctions';
+import { conversionFunctions, mathFunctions } from './valueFunctions';
 
 /** Every function that does not belong to a behavior, in palette order. */
 export const CORE_FUNCTION_GROUPS = [
@@ -23,4 +24,6 @@ export const CORE_FUNCTION_GROUPS = [
   interfaceFunctions,
   dataFunctions,
   randomFunctions,
+  mathFunctions,
+  conversionFunctions,
 ] as const;

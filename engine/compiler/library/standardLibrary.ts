@@ -1,3 +1,4 @@
+import * as blockLists from '../blocks/library/lists';
 import * as arrays from './arrays';
 import * as faults from './faults';
 import { createHashTable } from './HashTable';
@@ -9,6 +10,7 @@ import * as strings from './strings';
 /** The stateless functions that `callLibrary` can name. Names are unique across the modules. */
 export const standardLibrary: Readonly<Record<string, unknown>> = {
   ...arrays,
+  ...blockLists,
   ...faults,
   ...numbers,
   ...objects,

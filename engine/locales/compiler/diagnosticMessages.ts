@@ -1,3 +1,4 @@
+import { blockProblemMessages } from '../blocks/problemMessages';
 import { declarationMessages } from './declarationMessages';
 import { syntaxMessages } from './syntaxMessages';
 import { typeCheckMessages } from './typeCheckMessages';
@@ -7,4 +8,5 @@ export const diagnosticMessages = {
   ...syntaxMessages,
   ...declarationMessages,
   ...typeCheckMessages,
+  ...blockProblemMessages,
 };

@@ -8,7 +8,7 @@ export type BlockArgument = { value: JsonValue } | { block: Block };
 
 export interface Block {
   id: string;
-  /** A key of the gameplay catalog or of a control block. */
+  /** The key of a `BlockDeclaration`. */
   type: string;
   args: Record<string, BlockArgument>;
   children: Block[];
@@ -43,16 +43,18 @@ export const eventBlockSchema = z.strictObject({
 });
 export type EventBlockRecord = z.infer<typeof eventBlockSchema>;
 
-const customValueTypeSchema = z.enum(['number', 'text', 'boolean', 'list', 'vector', 'element']);
+export const CUSTOM_RETURN_TYPES = ['number', 'text', 'boolean', 'vector', 'element'] as const;
+export const CUSTOM_PARAMETER_TYPES = [...CUSTOM_RETURN_TYPES, 'list'] as const;
 
 export const customBlockSchema = z.strictObject({
   recordType: z.literal('customBlock'),
   id: idSchema,
   name: z.string().min(1),
   params: z.array(
-    z.strictObject({ id: idSchema, name: z.string().min(1), type: customValueTypeSchema }),
+    z.strictObject({ id: idSchema, name: z.string().min(1), type: z.enum(CUSTOM_PARAMETER_TYPES) }),
   ),
-  returnType: customValueTypeSchema.nullable(),
+  returnType: z.enum(CUSTOM_RETURN_TYPES).nullable(),
   body: z.array(blockSchema),
 });
 export type CustomBlockRecord = z.infer<typeof customBlockSchema>;
+export type CustomParameter = CustomBlockRecord['params'][number];

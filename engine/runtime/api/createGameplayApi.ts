@@ -17,6 +17,7 @@ import { createInputApi } from './inputApi';
 import { createInterfaceApi } from './interfaceApi';
 import { createMotionApi } from './motionApi';
 import { createPhysicsApi } from './physicsApi';
+import { conversionApi, mathApi } from './valueApi';
 
 type UntypedFunction = (...values: unknown[]) => unknown;
 
@@ -101,6 +102,8 @@ export function createGameplayApi(game: Game): Record<string, GameplayFunction> 
     ...createInterfaceApi(),
     ...createDataApi(game),
     ...createRandomApi(game),
+    ...mathApi,
+    ...conversionApi,
   };
   for (const behaviorClass of BEHAVIOR_CLASSES) {
     for (const declaration of listBehaviorFunctions(behaviorClass.declaration))
