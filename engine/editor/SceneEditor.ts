@@ -49,9 +49,9 @@ interface SceneEditorEvents {
   contextMenu: () => void;
 }
 
-/** In dp. Framing keeps clear of the viewport's edges and of the tools that float at its top. */
-const FRAMING_MARGIN = 24;
-const TOOLBAR_HEIGHT = 56;
+/** In dp. Framing keeps clear of the viewport's edges and of the tools that float at its top and bottom. */
+const FRAMING_MARGIN = 20;
+const TOOLBAR_HEIGHT = 68;
 
 /** Everything behind one scene canvas, with no user interface: a view forwards pointer events and draws. */
 export class SceneEditor {
@@ -110,13 +110,12 @@ export class SceneEditor {
   /** The part of the viewport that no panel or toolbar covers. */
   get visibleArea(): ScreenRectangle {
     const { viewportSize, coveredHeight } = this.state.getState();
-    const top = TOOLBAR_HEIGHT + FRAMING_MARGIN;
-    return {
-      left: FRAMING_MARGIN,
-      top,
-      right: viewportSize.width - FRAMING_MARGIN,
-      bottom: Math.max(top, viewportSize.height - coveredHeight - FRAMING_MARGIN),
-    };
+    const right = Math.max(viewportSize.width - FRAMING_MARGIN, FRAMING_MARGIN + 1);
+    const bottom = Math.max(
+      viewportSize.height - coveredHeight - TOOLBAR_HEIGHT,
+      TOOLBAR_HEIGHT + 1,
+    );
+    return { left: FRAMING_MARGIN, top: TOOLBAR_HEIGHT, right, bottom };
   }
 
   get snapSteps(): SnapSteps {
@@ -129,6 +128,11 @@ export class SceneEditor {
     return this.index.listEntries(
       listTopmostElements(this.store, this.selection.getIds()).map(({ id }) => id),
     );
+  }
+
+  /** Without one, a model is picked by its box. */
+  setModelRaycaster(raycastModel: ModelRaycaster): void {
+    this.raycastModel = raycastModel;
   }
 
   dispose(): void {

@@ -9,6 +9,7 @@ import { getSubtreeBounds } from '../scene/subtreeBounds';
 import type { SceneEditor } from '../SceneEditor';
 import type { ViewOrientation } from '../viewport/cameraMoves';
 import { applyPinch, frameBounds, revealBounds, VIEW_ORIENTATIONS } from '../viewport/cameraMoves';
+import { createFrustumTest } from '../viewport/createFrustumTest';
 import type { ViewportCamera } from '../viewport/Projection';
 import { Projection } from '../viewport/Projection';
 
@@ -78,6 +79,12 @@ export function getRevealCamera(editor: SceneEditor): ViewportCamera {
   return bounds
     ? revealBounds(editor.projection, bounds, getGizmoArea(editor.visibleArea))
     : editor.projection.camera;
+}
+
+/** Whether some part of the selection, if there is one, shows clear of the edges and the floating tools. */
+export function isSelectionInView(editor: SceneEditor): boolean {
+  const bounds = findSelectionBounds(editor);
+  return !bounds || createFrustumTest(editor.projection, editor.visibleArea)(bounds);
 }
 
 /** Turns the camera around the selection or, without one, around the centre of the visible area. */

@@ -60,9 +60,10 @@ function listRoundOutlines(
       listCirclePoints(ZERO_VECTOR, axis, radius),
     );
   } else {
+    const width = dimension === '2d' ? size.x : Math.min(Math.max(size.x, size.z), size.y);
     const profile = createShapeOutline({
       shape,
-      size: { x: Math.max(size.x, size.z), y: size.y },
+      size: { x: width, y: size.y },
       cornerRadius: 0,
     });
     const closedProfile = [...profile, profile[0]];

@@ -27,7 +27,12 @@ function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
-/** A search ignores case and accents, and matches names and tags. */
+/** Ignores case, accents and spaces around `query`. */
+export function matchesSearch(text: string, query: string): boolean {
+  return normalizeSearchText(text).includes(normalizeSearchText(query.trim()));
+}
+
+/** A search matches names and tags. */
 export function listHierarchyRows(
   reader: ProjectReader,
   containerId: string,
@@ -37,11 +42,10 @@ export function listHierarchyRows(
     .listChildIds(containerId)
     .map((id) => reader.getRecord('element', id))
     .filter(options.includesRoot);
-  const query = normalizeSearchText(options.query.trim());
-  if (query) {
+  if (options.query.trim()) {
     return roots
       .flatMap((root) => [root, ...listDescendants(reader, root.id)])
-      .filter(({ name, tags }) => normalizeSearchText([name, ...tags].join('\n')).includes(query))
+      .filter(({ name, tags }) => matchesSearch([name, ...tags].join('\n'), options.query))
       .map(({ id }) => ({ id, depth: 0, hasChildren: false, isExpanded: false }));
   }
   const rows: HierarchyRow[] = [];

@@ -15,6 +15,8 @@ export type LineRole =
   | 'grid'
   | 'gridAxis';
 
+export type HandleRole = Exclude<LineRole, 'grid' | 'gridAxis'>;
+
 export type OverlayIcon = 'light' | 'sun' | 'camera' | 'particles' | 'empty';
 
 /** What the canvas draws over the scene. Points are in dp from the viewport's top left corner. */
@@ -23,7 +25,7 @@ export type OverlayShape =
   | { type: 'arrow'; role: Axis; start: Vector2; end: Vector2 }
   | {
       type: 'handle';
-      role: LineRole;
+      role: HandleRole;
       center: Vector2;
       form: 'circle' | 'square' | 'plus' | 'dot';
       isActive?: boolean;

@@ -70,7 +70,7 @@ export class SceneIndex {
   private readonly entriesById = new Map<string, SceneEntry>();
   private readonly surfaceTree = new LooseOctree<string>();
   private readonly iconTree = new LooseOctree<string>();
-  private readonly cameraIds = new Set<string>();
+  private readonly idsByKind = { camera: new Set<string>(), light: new Set<string>() };
   private pose: PreviewPose | null = null;
 
   constructor(
@@ -85,13 +85,20 @@ export class SceneIndex {
     return id === null ? undefined : this.entriesById.get(id);
   }
 
+  listAllIds(): string[] {
+    return [...this.entriesById.keys()];
+  }
+
   /** Skips the ids that have no entry. */
   listEntries(ids: readonly string[]): SceneEntry[] {
     return ids.flatMap((id) => this.entriesById.get(id) ?? []);
   }
 
-  listCameras(): SceneEntry[] {
-    return this.listEntries([...this.cameraIds]);
+  /** In tree order, hidden ones included. */
+  listEntriesOfKind(kind: 'camera' | 'light'): SceneEntry[] {
+    return this.listEntries([...this.idsByKind[kind]]).sort((first, second) =>
+      first.treeKey < second.treeKey ? -1 : 1,
+    );
   }
 
   /** Lists the visible sprites, meshes and tile maps whose world bounds pass `intersects`. */
@@ -109,10 +116,9 @@ export class SceneIndex {
   /** Call it after the store has applied `changes`. Returns the ids of the entries that were added, replaced or removed. */
   applyChanges(changes: ChangeSet): Set<string> {
     const updatedIds = new Set<string>();
-    const elements: ElementRecord[] = [];
+    const elements = this.listAssetUsers(changes);
     for (const change of changes) {
       const record = getChangedRecord(change);
-      if (record.recordType === 'asset') elements.push(...this.listAssetUsers(record.id));
       if (record.recordType !== 'element' || record.containerId !== this.containerId) continue;
       if (change.after) elements.push(record);
       else this.removeEntry(record.id, updatedIds);
@@ -136,22 +142,35 @@ export class SceneIndex {
     return updatedIds;
   }
 
-  private listAssetUsers(assetId: string): ElementRecord[] {
+  /** Lists the elements that show a changed asset, or a sheet whose image is one. */
+  private listAssetUsers(changes: ChangeSet): ElementRecord[] {
+    const assetIds = new Set<unknown>(
+      changes
+        .filter((change) => getChangedRecord(change).recordType === 'asset')
+        .map(({ id }) => id),
+    );
+    if (assetIds.size === 0) return [];
+    for (const asset of this.reader.listRecords('asset')) {
+      if (asset.type === 'animation' && assetIds.has(asset.imageId)) assetIds.add(asset.id);
+    }
     return this.reader
       .listInContainer('element', this.containerId)
-      .filter(({ props }) => Object.values(props).includes(assetId));
+      .filter(({ props }) => Object.values(props).some((value) => assetIds.has(value)));
   }
 
   private removeEntry(id: string, updatedIds: Set<string>): void {
     if (!this.entriesById.delete(id)) return;
     this.surfaceTree.removeItem(id);
     this.iconTree.removeItem(id);
-    this.cameraIds.delete(id);
+    this.idsByKind.camera.delete(id);
+    this.idsByKind.light.delete(id);
     updatedIds.add(id);
   }
 
   private refreshEntry(id: string, hasParentChanged: boolean, updatedIds: Set<string>): void {
-    const record = this.reader.getRecord('element', id);
+    const record = this.reader.findRecord('element', id);
+    // A pose can end while the store is still notifying its listeners of the element's removal.
+    if (!record) return;
     const parent = this.findEntry(record.parentId);
     const previous = this.entriesById.get(id);
     const isWidget = record.kind === 'ui' || (record.parentId !== null && !parent);
@@ -160,7 +179,7 @@ export class SceneIndex {
       const tree = entry.hasSurface ? this.surfaceTree : this.iconTree;
       if (entry.isVisible) tree.setItem(id, entry.worldBounds);
       else tree.removeItem(id);
-      if (record.kind === 'camera') this.cameraIds.add(id);
+      if (record.kind === 'camera' || record.kind === 'light') this.idsByKind[record.kind].add(id);
       this.entriesById.set(id, entry);
       updatedIds.add(id);
     } else {

@@ -15,12 +15,10 @@ export function createCameraView(
 
 /** Returns the view that play starts with: that of the first active camera in tree order. */
 export function getGameCameraView(index: SceneIndex): CameraView {
-  const activeCameras = index
-    .listCameras()
-    .filter(({ element }) => element.kind === 'camera' && element.props.isActive);
+  const cameras = index.listEntriesOfKind('camera');
   return createCameraView(
     index,
-    activeCameras.sort((first, second) => (first.treeKey < second.treeKey ? -1 : 1))[0],
+    cameras.find(({ element }) => element.kind === 'camera' && element.props.isActive),
   );
 }
 

@@ -162,3 +162,16 @@ export function removeElements(transaction: Transaction, elementIds: readonly st
     removeElement(transaction, element.id);
   }
 }
+
+/** Swaps an element with its previous (`direction` -1) or next (1) sibling, which must exist. */
+export function moveAmongSiblings(
+  transaction: Transaction,
+  elementId: string,
+  direction: -1 | 1,
+): void {
+  const { parentId, containerId } = transaction.getRecord('element', elementId);
+  const siblingIds = transaction.listChildIds(parentId ?? containerId);
+  const nextSiblingId =
+    siblingIds[siblingIds.indexOf(elementId) + (direction < 0 ? -1 : 2)] ?? null;
+  moveElements(transaction, [elementId], { parentId, nextSiblingId });
+}

@@ -1,0 +1,141 @@
+import type { EditorState } from '@glowsmith/engine/editor/editorState';
+import { createEditorState } from '@glowsmith/engine/editor/editorState';
+import { getOpeningCamera } from '@glowsmith/engine/editor/commands/viewCommands';
+import { SceneEditor } from '@glowsmith/engine/editor/SceneEditor';
+import { createDefaultCamera } from '@glowsmith/engine/editor/viewport/cameraMoves';
+import type { ViewportCamera, ViewportSize } from '@glowsmith/engine/editor/viewport/Projection';
+import type { ElementClipboard } from '@glowsmith/engine/project/edits/clipboardEdits';
+import { use } from 'react';
+import type { StoreApi } from 'zustand';
+import { createStore, useStore } from 'zustand';
+
+import type { SheetDetent } from '~/components/overlays/sheetDetents';
+import { useCurrentProject } from '~/contexts/ProjectContext';
+import { loadProjectTextures } from '~/graphics/skia/loadProjectTextures';
+import type { TextureCache } from '~/graphics/skia/TextureCache';
+import type { OpenProject } from '~/state/openProject';
+
+import { useCanvasRequests } from './canvasRequests';
+
+export type AddPage = 'elements' | 'assets' | 'prefabs';
+
+export interface WorkspaceState {
+  /** The editor of the open scene or prefab. */
+  editor: SceneEditor;
+  clipboard: ElementClipboard | null;
+  panelTab: 'inspector' | 'hierarchy';
+  /** Null until the user sizes the sheet. Until then it opens for a selection. */
+  chosenDetent: SheetDetent | null;
+  /** The Add sheet reopens on this page, so that placing many prefabs takes two taps each. */
+  addPage: AddPage;
+  isNudging: boolean;
+  collapsedIds: ReadonlySet<string>;
+  hierarchyQuery: string;
+}
+
+/** The scene editor's state for one open project. It outlives the Scene tab and any layout. */
+export class SceneWorkspace {
+  readonly state: StoreApi<WorkspaceState>;
+  private readonly editorState: StoreApi<EditorState>;
+  private readonly camerasByContainerId = new Map<string, ViewportCamera>();
+  private needsOpeningCamera = true;
+
+  constructor(
+    private readonly project: OpenProject,
+    readonly textures: TextureCache,
+  ) {
+    this.editorState = createStore(() =>
+      createEditorState(project.session.store.getProject().dimension),
+    );
+    this.state = createStore<WorkspaceState>(() => ({
+      editor: this.createEditor(),
+      clipboard: null,
+      panelTab: 'inspector',
+      chosenDetent: null,
+      addPage: 'elements',
+      isNudging: false,
+      collapsedIds: new Set(),
+      hierarchyQuery: '',
+    }));
+    project.editorStore.subscribe(({ containerId }) => {
+      if (containerId !== this.editor.containerId) this.replaceEditor();
+    });
+  }
+
+  get editor(): SceneEditor {
+    return this.state.getState().editor;
+  }
+
+  setViewport(viewportSize: ViewportSize, coveredHeight: number): void {
+    this.editorState.setState({ viewportSize, coveredHeight });
+    this.applyOpeningCamera();
+  }
+
+  private createEditor(): SceneEditor {
+    const { session, editorStore } = this.project;
+    return new SceneEditor({
+      store: session.store,
+      history: session.history,
+      containerId: editorStore.getState().containerId,
+      state: this.editorState,
+      requests: useCanvasRequests,
+      measureLine: this.textures.textRasterizer.measureLine,
+      selection: {
+        getIds: () => editorStore.getState().selectedElementIds,
+        setIds: (ids) => editorStore.getState().selectElements(ids),
+        subscribe: (listener) =>
+          editorStore.subscribe((state, previous) => {
+            if (state.selectedElementIds !== previous.selectedElementIds) listener();
+          }),
+      },
+    });
+  }
+
+  private replaceEditor(): void {
+    if (!this.needsOpeningCamera)
+      this.camerasByContainerId.set(this.editor.containerId, this.editorState.getState().camera);
+    this.editor.dispose();
+    const editor = this.createEditor();
+    const camera = this.camerasByContainerId.get(editor.containerId);
+    this.needsOpeningCamera = !camera;
+    this.editorState.setState({
+      camera: camera ?? createDefaultCamera(editor.dimension),
+      isMultiSelecting: false,
+    });
+    this.state.setState({ editor, hierarchyQuery: '' });
+    this.applyOpeningCamera();
+  }
+
+  /** Framing needs the viewport's size, which a layout pass gives. */
+  private applyOpeningCamera(): void {
+    if (!this.needsOpeningCamera || this.editorState.getState().viewportSize.width === 0) return;
+    this.needsOpeningCamera = false;
+    this.editorState.setState({ camera: getOpeningCamera(this.editor) });
+  }
+}
+
+const workspacesByProject = new WeakMap<OpenProject, Promise<SceneWorkspace>>();
+
+/** Creates the project's workspace on first use, once the game fonts, which size text elements, have loaded. */
+export function loadSceneWorkspace(project: OpenProject): Promise<SceneWorkspace> {
+  const workspace =
+    workspacesByProject.get(project) ??
+    loadProjectTextures(project.session).then((textures) => new SceneWorkspace(project, textures));
+  workspacesByProject.set(project, workspace);
+  return workspace;
+}
+
+/** Suspends until the workspace has loaded. */
+export function useSceneWorkspace(): SceneWorkspace {
+  return use(loadSceneWorkspace(useCurrentProject()));
+}
+
+export function useWorkspaceState<Selection>(
+  selector: (state: WorkspaceState) => Selection,
+): Selection {
+  return useStore(useSceneWorkspace().state, selector);
+}
+
+export function useSceneEditor(): SceneEditor {
+  return useWorkspaceState((state) => state.editor);
+}

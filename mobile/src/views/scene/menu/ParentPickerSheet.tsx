@@ -1,0 +1,74 @@
+import { listHierarchyRows } from '@glowsmith/engine/editor/hierarchy/hierarchyRows';
+import { moveElements } from '@glowsmith/engine/project/edits/hierarchyEdits';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SearchField } from '~/atoms/SearchField';
+import { ListRow } from '~/components/ListRow';
+import { ModalSheet } from '~/components/overlays/ModalSheet';
+import { useApplyEdit } from '~/hooks/useApplyEdit';
+import { useTranslator } from '~/hooks/useTranslator';
+import { sceneMessages } from '~/locales/scene';
+
+import { getIndent } from '../hierarchy/rowMetrics';
+import { useSceneEditor } from '../SceneWorkspace';
+import { ElementThumbnail } from '../thumbnails/ElementThumbnail';
+
+/** Reparents elements by taps, as a drag in the hierarchy does. */
+export function ParentPickerSheet({
+  elementIds,
+  onClose,
+}: {
+  elementIds: readonly string[];
+  onClose(): void;
+}): ReactElement {
+  const translate = useTranslator(sceneMessages);
+  const applyEdit = useApplyEdit();
+  const { store, containerId } = useSceneEditor();
+  const [query, setQuery] = useState('');
+  const movesWidgets = store.findRecord('element', elementIds[0])?.kind === 'ui';
+  const rows = listHierarchyRows(store, containerId, {
+    query,
+    collapsedIds: new Set(elementIds),
+    includesRoot: ({ kind }) => (kind === 'ui') === movesWidgets,
+  });
+
+  function chooseParent(parentId: string | null): void {
+    onClose();
+    applyEdit((transaction) =>
+      moveElements(transaction, elementIds, { parentId, nextSiblingId: null }),
+    );
+  }
+  return (
+    <ModalSheet layout="fill" title={translate('moveInto')} onClose={onClose}>
+      <View style={styles.search}>
+        <SearchField label={translate('searchElements')} value={query} onChangeText={setQuery} />
+      </View>
+      <FlashList
+        data={rows.filter(({ id }) => !elementIds.includes(id))}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <ListRow
+            icon="arrow-up-to-line"
+            title={translate('topLevel')}
+            onPress={() => chooseParent(null)}
+          />
+        }
+        renderItem={({ item: { id, depth } }) => (
+          <View style={{ paddingStart: getIndent(depth) }}>
+            <ListRow
+              leading={<ElementThumbnail elementId={id} size={32} />}
+              title={store.findRecord('element', id)?.name ?? ''}
+              onPress={() => chooseParent(id)}
+            />
+          </View>
+        )}
+      />
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: 16, paddingVertical: 6 } });

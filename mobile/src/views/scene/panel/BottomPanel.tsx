@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { PanelSheet } from '~/components/overlays/PanelSheet';
+import type { SheetDetent, SheetHeights } from '~/components/overlays/sheetDetents';
+import { useEditorState } from '~/contexts/EditorStateContext';
+import { useBackButton } from '~/hooks/useBackButton';
+
+import { useSceneWorkspace, useWorkspaceState } from '../SceneWorkspace';
+import { TilePaletteHeader } from '../tiles/TilePaletteHeader';
+import { PanelContent, usePaintedTilemapId } from './PanelContent';
+import { SelectionHeader } from './SelectionHeader';
+
+/** Until the user sizes the sheet, it is open exactly while it has a selection or the hierarchy to show. */
+export function useSheetDetent(): SheetDetent {
+  const chosenDetent = useWorkspaceState((state) => state.chosenDetent);
+  const showsHierarchy = useWorkspaceState((state) => state.panelTab === 'hierarchy');
+  const hasSelection = useEditorState((state) => state.selectedElementIds.length > 0);
+  return chosenDetent ?? (hasSelection || showsHierarchy ? 'half' : 'collapsed');
+}
+
+export function BottomPanel({
+  heights,
+  detent,
+}: {
+  heights: SheetHeights;
+  detent: SheetDetent;
+}): ReactElement {
+  const { state } = useSceneWorkspace();
+  const tilemapId = usePaintedTilemapId();
+  const setDetent = (chosenDetent: SheetDetent): void => state.setState({ chosenDetent });
+  useBackButton(detent === 'full', () => setDetent('half'));
+
+  function handleHeaderPress(): void {
+    const showsInspector = detent !== 'collapsed' && state.getState().panelTab === 'inspector';
+    state.setState(
+      showsInspector
+        ? { chosenDetent: 'collapsed' }
+        : { panelTab: 'inspector', chosenDetent: detent === 'full' ? 'full' : 'half' },
+    );
+  }
+  return (
+    <PanelSheet
+      heights={heights}
+      detent={detent}
+      onDetentChange={setDetent}
+      header={
+        tilemapId ? (
+          <TilePaletteHeader elementId={tilemapId} onPress={handleHeaderPress} />
+        ) : (
+          <SelectionHeader isWide onPress={handleHeaderPress} />
+        )
+      }
+    >
+      <PanelContent />
+    </PanelSheet>
+  );
+}

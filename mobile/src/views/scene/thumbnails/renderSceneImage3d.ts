@@ -1,0 +1,36 @@
+import { listShownAssets } from '@glowsmith/engine/editor/scene/thumbnailSubjects';
+import type { SkImage } from '@shopify/react-native-skia';
+
+import { getProjectAssets3d } from '~/graphics/gl/getProjectAssets3d';
+import { getOffscreenRenderer, renderOffscreen } from '~/graphics/gl/renderOffscreen';
+import { withDisposal } from '~/graphics/skia/skiaImages';
+import type { TextRasterizer } from '~/graphics/skia/TextRasterizer';
+
+import { ScenePainter3d } from '../canvas/ScenePainter3d';
+import type { SceneImageRequest } from './renderSceneImage';
+
+export async function renderSceneImage3d(
+  { services, session, index, projection, hasBackground }: SceneImageRequest,
+  textRasterizer: TextRasterizer,
+): Promise<SkImage> {
+  const { cache } = getProjectAssets3d(session, textRasterizer);
+  const assets = listShownAssets(
+    index.reader,
+    index.listEntries(index.listAllIds()).map(({ element }) => element),
+  );
+  await Promise.all(
+    assets.map(
+      (asset) => (asset.type === 'glb' || asset.type === 'image') && cache.loadAsset(asset),
+    ),
+  );
+  const renderer = await getOffscreenRenderer(services);
+  return withDisposal(new ScenePainter3d(index, cache), (painter) => {
+    const camera = painter.prepareFrame(projection);
+    if (!hasBackground) painter.scene.background = null;
+    // Shadows add little to a picture of one element, and their map is most of its cost.
+    painter.scene.traverse(
+      (object) => (object.castShadow &&= hasBackground || !('isLight' in object)),
+    );
+    return renderOffscreen(renderer, painter.scene, camera, projection.size);
+  });
+}
