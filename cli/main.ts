@@ -29,6 +29,16 @@ program
   .action(async (directory) => (await import('./commands/checkProject')).checkProject(directory));
 
 program
+  .command('simulate-project')
+  .description('run a project without a display and print its final state as JSON')
+  .argument('<directory>')
+  .requiredOption('--frames <count>', 'the number of frames to run, at 60 a second')
+  .option('--input <replay.json>', 'recorded input to replay')
+  .action(async (directory, options) =>
+    (await import('./commands/simulateProject')).simulateProject(directory, options),
+  );
+
+program
   .command('inspect-asset')
   .description('run the importer on a file and print what it found as JSON')
   .argument('<file>')
