@@ -50,6 +50,18 @@ program
   .argument('<file>')
   .action(async (file) => (await import('./commands/runScript')).runScript(file));
 
+program
+  .command('export-project')
+  .description('export a project; an APK or AAB reads KEYSTORE_PASSWORD and KEY_PASSWORD')
+  .argument('<directory>')
+  .requiredOption('--format <format>', 'project-zip, web-zip, apk, aab or desktop')
+  .requiredOption('--output <file>')
+  .option('--keystore <file>', 'a PKCS#12 or JKS file, for an APK or AAB')
+  .option('--key-alias <alias>', 'needed only if the keystore has several keys')
+  .action(async (directory, options) =>
+    (await import('./commands/exportProject')).exportProject(directory, options),
+  );
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,6 +1,6 @@
 import { BYTES_PER_MEGABYTE } from '../assets/assetLimits';
 import { compileProject } from '../compiler/compileProject';
-import { formatProblem } from '../compiler/diagnostics/describeProblem';
+import { describeProblem, formatProblem } from '../compiler/diagnostics/describeProblem';
 import { AppError } from '../errors/AppError';
 import { throwIfCancelled } from '../errors/cancellation';
 import type { FileSystem } from '../files/FileSystem';
@@ -124,7 +124,9 @@ export class ProjectBuilder implements Builder {
     const { code, problems } = await compileProject(reader);
     if (code === null) {
       const [firstError] = problems.filter(({ severity }) => severity === 'error');
-      throw new AppError('export.compileFailed', { problem: formatProblem(firstError, language) });
+      // A block or an element has only an id, which means nothing to a creator.
+      const describeError = 'path' in firstError.location ? formatProblem : describeProblem;
+      throw new AppError('export.compileFailed', { problem: describeError(firstError, language) });
     }
     const existingPaths = new Set(await listFiles(fileSystem, filesDirectory, ['.git']));
     const missingAsset = reader

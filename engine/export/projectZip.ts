@@ -26,7 +26,7 @@ const SYSTEM_ENTRY_PATTERN =
 
 export interface ExtractionRequest {
   fileSystem: FileSystem;
-  worker: ExportWorker;
+  worker: Pick<ExportWorker, 'computeCrc32' | 'inflateEntry'>;
   archivePath: string;
   /** An empty directory. */
   filesDirectory: string;

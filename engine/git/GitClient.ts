@@ -49,8 +49,14 @@ export interface TransferProgress {
   fraction: number | null;
 }
 
+/** The part of `AbortSignal` that lets a request end at once. */
+export interface TransferSignal extends CancellationSignal {
+  addEventListener(type: 'abort', listener: () => void): void;
+  removeEventListener(type: 'abort', listener: () => void): void;
+}
+
 export interface TransferOptions {
-  signal?: CancellationSignal;
+  signal?: TransferSignal;
   onProgress?(progress: TransferProgress): void;
 }
 

@@ -5,6 +5,7 @@ import { addElement, updateElement } from '../../project/edits/elementEdits';
 import { createScriptRecord } from '../../project/records/textFiles';
 import { ProjectLibrary } from '../../project/storage/ProjectLibrary';
 import { addSoundAsset, openTestSession } from '../../project/testing/openTestSession';
+import { GitSession } from '../GitSession';
 import { IsomorphicGitClient } from '../IsomorphicGitClient';
 import { GIT_TOKEN } from './startGitServer';
 
@@ -26,16 +27,9 @@ function createCreator(fileSystem, session, transport) {
   const applyEdit = (edit) => session.history.applyEdit(edit);
   const findElement = (name) =>
     session.store.listRecords('element').find((element) => element.name === name);
-  async function commit(message = 'Change') {
-    await session.save();
-    await client.commit(message, AUTHOR);
-  }
-  async function runAndReload(operation) {
-    await session.save();
-    const result = await operation();
-    await session.reload();
-    return result;
-  }
+  const git = new GitSession(session, client);
+  const commit = (message = 'Change') => git.run(() => client.commit(message, AUTHOR));
+  const runAndReload = (operation) => git.runAndReload(operation);
   return {
     fileSystem,
     session,
@@ -57,7 +51,7 @@ function createCreator(fileSystem, session, transport) {
     writeScript: (source) =>
       applyEdit((transaction) => transaction.putRecord(createScriptRecord(SCRIPT_PATH, source))),
     readText: (path) => fileSystem.readText(`${session.filesDirectory}/${path}`),
-    pull: () => runAndReload(() => client.pull(AUTHOR)),
+    pull: () => git.pull(AUTHOR),
     async commitAndPush(message) {
       await commit(message);
       await client.push();

@@ -1,0 +1,25 @@
+import { MemoryFileSystem } from '@glowsmith/engine/files/testing/MemoryFileSystem';
+import { Buffer } from 'buffer';
+
+const AUTHOR = { name: 'Zoë', email: 'zoe@example.com' };
+
+/** Commits three versions of a script, merges them, and returns the merged file. */
+export async function run() {
+  // As in the app, isomorphic-git finds Buffer in the global scope.
+  globalThis.Buffer ??= Buffer;
+  const { Repository } = await import('@glowsmith/engine/git/repository/Repository');
+  const { mergeTrees } = await import('@glowsmith/engine/git/merge/mergeTrees');
+  const repository = new Repository(new MemoryFileSystem(), '/project');
+  await repository.initialize({ url: 'https://example.com/game.git', branch: 'main' });
+  async function commitScript(source) {
+    const files = new Map([['scripts/Héros.cs', await repository.writeFile(source)]]);
+    return repository.readFileTree(await repository.writeCommit(files, [], 'Edit', AUTHOR));
+  }
+  const trees = {
+    base: await commitScript('a\nb\nc\n'),
+    mine: await commitScript('é\nb\nc\n'),
+    theirs: await commitScript('a\nb\nя\n'),
+  };
+  const [[path, file]] = (await mergeTrees(repository, trees, new Map())).files;
+  return { path, oid: file.oid, text: await repository.readText(file) };
+}
