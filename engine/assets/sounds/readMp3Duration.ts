@@ -82,19 +82,24 @@ export function readMp3Duration(reader: ByteReader): number | undefined {
   if (offset === undefined) return undefined;
   const declaredFrameCount = findDeclaredFrameCount(reader, offset);
 
+  // A file has few distinct headers, and parsing each of its frames would stall Hermes.
+  const frameByHeader = new Map<number, Frame>();
+  const { bytes } = reader;
   let frameCount = 0;
   let durationSeconds = 0;
   while (offset !== undefined) {
-    const frame = findFrameAt(reader, offset);
+    const header = (bytes[offset] << 16) | (bytes[offset + 1] << 8) | bytes[offset + 2];
+    const frame: Frame | undefined = frameByHeader.get(header) ?? findFrameAt(reader, offset);
     if (!frame) {
       offset = findNextFrameOffset(reader, offset);
       continue;
     }
+    frameByHeader.set(header, frame);
     const isHeaderFrame = frameCount === 0 && declaredFrameCount !== undefined;
     if (!isHeaderFrame) durationSeconds += frame.durationSeconds;
     frameCount += 1;
     offset += frame.length;
-    reader.requireLength(offset);
+    if (offset > bytes.length) throw new AppError('assets.truncatedFile');
   }
   if (frameCount < (declaredFrameCount ?? 0)) throw new AppError('assets.truncatedFile');
   return durationSeconds;

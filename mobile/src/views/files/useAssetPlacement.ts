@@ -1,16 +1,13 @@
 import { getAssetName } from '@glowsmith/engine/assets/assetPaths';
-import type { ElementKind } from '@glowsmith/engine/catalog/elements/elementKinds';
 import type { ElementPreset } from '@glowsmith/engine/editor/commands/addCommands';
+import { addPreset } from '@glowsmith/engine/editor/commands/addCommands';
 import { createAssetPreset } from '@glowsmith/engine/editor/commands/assetPresets';
-import type { NewElement } from '@glowsmith/engine/project/edits/elementEdits';
-import { addElement } from '@glowsmith/engine/project/edits/elementEdits';
-import { getDefaultParentId } from '@glowsmith/engine/project/prefabs/prefabRules';
 import type { AssetRecord } from '@glowsmith/engine/project/records/asset';
 
-import { useEditorStore } from '~/contexts/EditorStateContext';
-import { useProjectSession } from '~/contexts/ProjectContext';
-import { useApplyEdit } from '~/hooks/useApplyEdit';
+import { useCurrentProject } from '~/contexts/ProjectContext';
+import { useToast } from '~/contexts/ToastContext';
 import type { EditorTab } from '~/state/editorState';
+import { loadSceneWorkspace } from '~/views/scene/SceneWorkspace';
 
 /** Adding selects the new element, and switches to the tab that shows it. */
 export interface AssetPlacement {
@@ -20,28 +17,25 @@ export interface AssetPlacement {
 }
 
 export function useAssetPlacement(): AssetPlacement {
-  const { store } = useProjectSession();
-  const editorStore = useEditorStore();
-  const applyEdit = useApplyEdit();
+  const project = useCurrentProject();
+  const { store } = project.session;
+  const { showError } = useToast();
 
-  function addAndSelect(preset: ElementPreset | null, tab: EditorTab): void {
-    const { containerId, selectElements, setTab } = editorStore.getState();
-    const parentId = getDefaultParentId(store, containerId);
-    const element =
-      preset &&
-      applyEdit((transaction) =>
-        addElement(transaction, { ...preset, containerId, parentId } as NewElement<ElementKind>),
-      );
-    if (!element) return;
-    selectElements([element.id]);
-    setTab(tab);
+  function addAndShow(preset: ElementPreset | null, tab: EditorTab): void {
+    if (!preset) return;
+    loadSceneWorkspace(project)
+      .then((workspace) => {
+        addPreset(workspace.state.getState().editor, preset);
+        project.editorStore.getState().setTab(tab);
+      })
+      .catch(showError);
   }
 
   return {
     canAddToScene: (asset) => createAssetPreset(store, asset) !== null,
-    addToScene: (asset) => addAndSelect(createAssetPreset(store, asset), 'scene'),
+    addToScene: (asset) => addAndShow(createAssetPreset(store, asset), 'scene'),
     addToInterface: (image) =>
-      addAndSelect(
+      addAndShow(
         { kind: 'ui', name: getAssetName(image), props: { widget: 'image', image: image.id } },
         'interface',
       ),

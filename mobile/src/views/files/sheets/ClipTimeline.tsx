@@ -34,7 +34,7 @@ export function ClipTimeline({ image, frames, clip, onChange }: ClipTimelineProp
 
   async function promptDuration(position: number): Promise<void> {
     const milliseconds = await promptNumber({
-      label: translate('frameDuration'),
+      title: translate('frameDuration'),
       value: getMilliseconds(position),
       min: 1,
       max: MAX_FRAME_MILLISECONDS,
