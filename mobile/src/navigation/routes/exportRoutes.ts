@@ -1,5 +1,18 @@
-import type { RouteScreens } from '../RouteScreens';
+import type { ExportFormat } from '@glowsmith/engine/export/exportFormats';
+import { lazy } from 'react';
 
-export type ExportRouteParams = Record<never, never>;
+import type { RouteScreens } from '~/navigation/RouteScreens';
 
-export const exportRoutes: RouteScreens<ExportRouteParams> = {};
+export type ExportRouteParams = {
+  Git: undefined;
+  Export: undefined;
+  AndroidExport: { format: ExportFormat };
+};
+
+export const exportRoutes: RouteScreens<ExportRouteParams> = {
+  Git: lazy(async () => ({ default: (await import('~/screens/GitScreen')).GitScreen })),
+  Export: lazy(async () => ({ default: (await import('~/screens/ExportScreen')).ExportScreen })),
+  AndroidExport: lazy(async () => ({
+    default: (await import('~/screens/AndroidExportScreen')).AndroidExportScreen,
+  })),
+};
