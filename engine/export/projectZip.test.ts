@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { listFiles } from '../files/listFiles';
@@ -85,6 +87,13 @@ test.each([
   expect(await extractArchive(zipSync(convertFiles(files)))).toEqual(files);
 });
 
+test('a file of several inflate steps is restored', async () => {
+  const { files, extractArchive } = await exportProject();
+  const content = strToU8(randomBytes(300_000).toString('hex'));
+  const importedFiles = await extractArchive(zipSync({ ...files, 'notes.txt': content }));
+  expect(Buffer.compare(importedFiles['notes.txt'], content)).toBe(0);
+});
+
 test('a name in code page 437 is decoded', () => {
   expect(decodeEntryName(Uint8Array.of(0x63, 0x61, 0x66, 0x82))).toBe('café');
 });
@@ -128,7 +137,7 @@ test.each([
     ({ files }) => zipSync({ ...files, 'Project.json': CONTENT }),
     'export.zipDuplicatePath',
   ],
-])('%s is refused', async (_description, createArchive, code) => {
+])('an import refuses %s', async (_description, createArchive, code) => {
   const fixture = await exportProject();
   await expect(fixture.extractArchive(createArchive(fixture))).rejects.toMatchObject({ code });
 });

@@ -10,7 +10,7 @@ import { IconButton } from '~/atoms/IconButton';
 import { TextField, type TextFieldProps } from '~/atoms/TextField';
 import { useErrorText } from '~/hooks/useErrorText';
 import { useTranslator } from '~/hooks/useTranslator';
-import { exportMessages } from '~/locales/export';
+import { formFieldMessages } from '~/locales/formFields';
 
 interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   TextFieldProps,
@@ -32,7 +32,7 @@ export function FormTextField<Values extends FieldValues>({
   isSecret,
   ...fieldProps
 }: FormTextFieldProps<Values>): ReactElement {
-  const translate = useTranslator(exportMessages);
+  const translate = useTranslator(formFieldMessages);
   const getErrorText = useErrorText();
   const [isRevealed, setIsRevealed] = useState(false);
   function validate(text: string, values: Values): string | true {

@@ -444,14 +444,6 @@ export const exportMessages = defineMessages({
     ru: 'Без копии подписанные им приложения нельзя будет обновить.',
     ar: 'من دون نسخة احتياطية لن يمكن تحديث التطبيقات الموقّعة به أبدًا.',
   },
-  showSecret: {
-    en: 'Show %{label}',
-    es: 'Mostrar: %{label}',
-    fr: 'Afficher : %{label}',
-    pt: 'Mostrar: %{label}',
-    ru: 'Показать: %{label}',
-    ar: 'إظهار %{label}',
-  },
   importZip: {
     en: 'Import ZIP',
     es: 'Importar ZIP',
