@@ -443,4 +443,28 @@ export const filesMessages = defineMessages({
     ru: 'Добавить в сцену',
     ar: 'إضافة إلى المشهد',
   },
+  videos: {
+    en: 'Videos',
+    es: 'Vídeos',
+    fr: 'Vidéos',
+    pt: 'Vídeos',
+    ru: 'Видео',
+    ar: 'الفيديوهات',
+  },
+  videosHint: {
+    en: 'They came with the project. Games cannot play them.',
+    es: 'Vinieron con el proyecto. Los juegos no pueden reproducirlos.',
+    fr: 'Elles sont arrivées avec le projet. Les jeux ne peuvent pas les lire.',
+    pt: 'Eles vieram com o projeto. Os jogos não podem reproduzi-los.',
+    ru: 'Они пришли вместе с проектом. Игры не могут их воспроизводить.',
+    ar: 'جاءت مع المشروع. لا تستطيع الألعاب تشغيلها.',
+  },
+  videoError: {
+    en: 'This phone cannot play the video.',
+    es: 'Este teléfono no puede reproducir el vídeo.',
+    fr: 'Ce téléphone ne peut pas lire la vidéo.',
+    pt: 'Este telefone não consegue reproduzir o vídeo.',
+    ru: 'Этот телефон не может воспроизвести видео.',
+    ar: 'لا يستطيع هذا الهاتف تشغيل الفيديو.',
+  },
 });

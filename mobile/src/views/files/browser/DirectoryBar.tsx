@@ -12,6 +12,7 @@ import { filesMessages } from '~/locales/files';
 
 import { useFileBrowserState } from './fileBrowserState';
 import { useEntryActions } from './useEntryActions';
+import { VideosChip } from './VideosChip';
 
 /** Switches between the root directories, or leads out of a subdirectory. */
 export function DirectoryBar({ directory }: { directory: string }): ReactElement {
@@ -38,6 +39,7 @@ export function DirectoryBar({ directory }: { directory: string }): ReactElement
             onPress={() => openDirectory(root)}
           />
         ))}
+        <VideosChip />
       </ScrollView>
     );
   }

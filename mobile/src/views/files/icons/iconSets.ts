@@ -47,7 +47,6 @@ const GAME_ICON_NAMES = [
   'lock',
   'gift',
   'cloud',
-  'apple',
   'car',
   'cat',
   'fish',

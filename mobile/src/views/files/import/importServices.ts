@@ -1,6 +1,5 @@
 import type { AssetConverter } from '@glowsmith/engine/assets/import/decodeAssetFile';
 import type { SourceFile } from '@glowsmith/engine/assets/import/SourceFile';
-import type { PackWorker } from '@glowsmith/engine/assets/packs/readResourcePack';
 import type { FileSystem } from '@glowsmith/engine/files/FileSystem';
 
 import type { PickedFile } from '~/services/FilePicker';
@@ -13,14 +12,6 @@ export function createAssetConverter(
   return {
     convertModel: (request) => runWorkerTask('convertModel', request, signal),
     resizeImage: (request) => runWorkerTask('resizeImage', request, signal),
-  };
-}
-
-export function createPackWorker(runWorkerTask: RunWorkerTask): PackWorker {
-  return {
-    computeCrc32: (content) => runWorkerTask('computeCrc32', { content }),
-    inflateEntry: (compressedBytes, sizeBytes) =>
-      runWorkerTask('inflateEntry', { compressedBytes, sizeBytes }),
   };
 }
 

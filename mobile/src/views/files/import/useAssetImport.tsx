@@ -13,17 +13,13 @@ import { useToast } from '~/contexts/ToastContext';
 import { useTranslator } from '~/hooks/useTranslator';
 import { assetImportMessages } from '~/locales/assetImport';
 import type { PickedFile } from '~/services/FilePicker';
+import { createZipWorker } from '~/services/worker/createExportWorker';
 import { useWorkerTasks } from '~/services/worker/workerTasks';
 
 import type { ImportStatus } from './ImportDialog';
 import { ImportDialog } from './ImportDialog';
 import { ImportReportSheet } from './ImportReportSheet';
-import {
-  createAssetConverter,
-  createPackWorker,
-  removePickedFiles,
-  toSourceFile,
-} from './importServices';
+import { createAssetConverter, removePickedFiles, toSourceFile } from './importServices';
 
 type BatchOptions = Pick<ImportOptions, 'directory' | 'companionFiles' | 'storeListingId'>;
 export type ImportSource = 'photos' | 'documents';
@@ -130,7 +126,7 @@ export function useAssetImport(): AssetImport {
         const { planPackImport, readResourcePack } =
           await import('@glowsmith/engine/assets/packs/readResourcePack');
         const { files, ...options } = planPackImport(
-          await readResourcePack(bytes, createPackWorker(runWorkerTask)),
+          await readResourcePack(bytes, createZipWorker(runWorkerTask)),
           entryPaths,
         );
         return runBatch(target, files, { ...options, storeListingId });

@@ -13,9 +13,10 @@ import { useServices } from '~/contexts/ServicesContext';
 import { useTranslator } from '~/hooks/useTranslator';
 import { assetImportMessages } from '~/locales/assetImport';
 import { filesMessages } from '~/locales/files';
+import { createZipWorker } from '~/services/worker/createExportWorker';
 import { useWorkerTasks } from '~/services/worker/workerTasks';
 
-import { createAssetConverter, createPackWorker } from '../import/importServices';
+import { createAssetConverter } from '../import/importServices';
 import { AssetViewer } from '../previews/AssetViewer';
 import { PreviewCache } from '../previews/PreviewCache';
 import { PreviewFrame } from '../previews/PreviewFrame';
@@ -48,7 +49,7 @@ export function PackPreview({
   const { showDialog } = useDialogs();
   const playback = useSoundPlayback();
   const { data: inspector, error } = useBytesQuery('resourcePack', bytes, async () => {
-    const pack = await readResourcePack(bytes, createPackWorker(runWorkerTask));
+    const pack = await readResourcePack(bytes, createZipWorker(runWorkerTask));
     return new PackInspector(pack, new PreviewCache(services), {
       converter: createAssetConverter(runWorkerTask),
       hashBytes: services.cryptography.computeSha256,

@@ -17,9 +17,10 @@ import { useErrorText } from '~/hooks/useErrorText';
 import { useTranslator } from '~/hooks/useTranslator';
 import { assetImportMessages } from '~/locales/assetImport';
 import { filesMessages } from '~/locales/files';
+import { createZipWorker } from '~/services/worker/createExportWorker';
 import { useWorkerTasks } from '~/services/worker/workerTasks';
 
-import { createPackWorker, removePickedFiles } from '../import/importServices';
+import { removePickedFiles } from '../import/importServices';
 import { BUNDLED_PACKS } from './bundledPacks';
 import { PackSheet } from './PackSheet';
 
@@ -51,7 +52,7 @@ export function ResourcePacksSheet({
     try {
       checkFileSize(file.sizeBytes, MAX_PACK_SIZE_BYTES);
       const bytes = await fileSystem.readBytes(file.path);
-      const { manifest } = await readResourcePack(bytes, createPackWorker(runWorkerTask));
+      const { manifest } = await readResourcePack(bytes, createZipWorker(runWorkerTask));
       return { title: manifest.title, bytes };
     } finally {
       await removePickedFiles(fileSystem, [file]);
