@@ -1,9 +1,13 @@
 import { createTestProject } from '@glowsmith/engine/project/testing/createTestProject';
 
-import { getButton, openApp, openTab, restartApp, tapButton } from '../support/app';
+import { enterNumber, getButton, openApp, openTab, restartApp, tapButton } from '../support/app';
+import { setSettingsScreenFailing, setWritesFailing } from '../support/failures';
 import { expect, test } from '../support/fixtures';
 import { readSavedProject } from '../support/previewFiles';
-import { renameOpenProject, setWritesFailing } from '../support/saving';
+import { dragFinger, getCenter } from '../support/touch';
+
+const readSavedWidth = async (page) =>
+  (await readSavedProject(page)).getProject().designResolution.width;
 
 test('the project and its tab come back after the system ends the app', async ({ page }) => {
   await openApp(page, { projects: [createTestProject({ name: 'Maze' })] });
@@ -30,19 +34,57 @@ test.describe('when a save fails', () => {
   test.beforeEach(async ({ page }) => {
     await openApp(page, { project: createTestProject(), tab: 'more' });
     await setWritesFailing(page, true);
-    await renameOpenProject(page, 'Renamed');
+    await tapButton(page, 'Project settings');
+    await enterNumber(page, 'Width', '2*400');
+    await tapButton(page, 'Back');
     await page.getByText('Not saved', { exact: true }).waitFor();
   });
 
   test('trying again saves the edit', async ({ page }) => {
     await setWritesFailing(page, false);
     await tapButton(page, 'Try again');
-    await expect.poll(async () => (await readSavedProject(page)).getProject().name).toBe('Renamed');
+    await expect.poll(() => readSavedWidth(page)).toBe(800);
   });
 
   test('leaving the editor asks first', async ({ page }) => {
     await tapButton(page, 'Back');
     await tapButton(page, 'Keep editing');
     await expect(getButton(page, 'Undo')).toBeEnabled();
+  });
+});
+
+test('a screen that fails to render offers a way back into the open project', async ({
+  page,
+  pageErrors,
+}) => {
+  await openApp(page, { project: createTestProject(), tab: 'more' });
+  await setSettingsScreenFailing(page, true);
+  await tapButton(page, 'Settings');
+  await page.getByText('This screen stopped working').waitFor();
+  await setSettingsScreenFailing(page, false);
+  await tapButton(page, 'Try again');
+  await expect(page.getByRole('tab', { name: 'More', selected: true })).toBeVisible();
+  expect(pageErrors.splice(0).join()).toContain('Injected rendering failure');
+});
+
+test.describe('a number field', () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { project: createTestProject(), tab: 'more' });
+    await tapButton(page, 'Project settings');
+  });
+
+  test('scrubs without opening the keypad', async ({ page }) => {
+    const center = await getCenter(getButton(page, 'Width'));
+    await dragFinger(page, center, { x: center.x + 60, y: center.y });
+    await expect.poll(() => readSavedWidth(page)).toBeGreaterThan(900);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+
+  test('keeps the draft on its keypad through a rotation', async ({ page }) => {
+    await tapButton(page, 'Width');
+    for (const key of ['8', '0', '×']) await tapButton(page, key);
+    await page.setViewportSize({ width: 844, height: 390 });
+    for (const key of ['9', 'Done']) await tapButton(page, key);
+    await expect.poll(() => readSavedWidth(page)).toBe(720);
   });
 });

@@ -12,7 +12,7 @@ import {
 } from '../../dev/browser/storageLayout';
 import { writePreviewFiles } from './previewFiles';
 
-const START_TIMEOUT_MILLISECONDS = 90_000;
+const START_TIMEOUT_MILLISECONDS = 60_000;
 
 export interface SeededProject {
   store: ProjectStore;
@@ -67,10 +67,28 @@ export async function openApp(page: Page, options: AppOptions = {}): Promise<voi
   await restartApp(page);
 }
 
+/** Rejects as soon as the bundle fails to build or throws, and otherwise never settles. */
+function detectStartFailure(page: Page): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    page.once('pageerror', reject);
+    page.on('response', async (response) => {
+      if (response.url().includes('.bundle?') && !response.ok())
+        reject(
+          new Error(`Metro failed to build the preview: ${(await response.text()).slice(0, 800)}`),
+        );
+    });
+  });
+}
+
 /** Ends the app as the system would, and starts it again. */
 export async function restartApp(page: Page): Promise<void> {
-  await page.goto(getPreviewUrl(), { timeout: START_TIMEOUT_MILLISECONDS });
-  await page.getByRole('button').first().waitFor({ timeout: START_TIMEOUT_MILLISECONDS });
+  const timeout = START_TIMEOUT_MILLISECONDS;
+  await Promise.race([
+    detectStartFailure(page),
+    page
+      .goto(getPreviewUrl(), { timeout })
+      .then(() => page.getByRole('button').first().waitFor({ timeout })),
+  ]);
 }
 
 /** Returns the visible button whose label is exactly `name`. */

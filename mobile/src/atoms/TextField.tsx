@@ -9,7 +9,7 @@ import { createThemedStyles, useTheme } from '~/theme/ThemeContext';
 import { getTextStyle, MAX_FONT_SCALE, MONOSPACE_FONT } from '~/theme/typography';
 
 import { AppText } from './AppText';
-import { useIsRightToLeft } from './DirectionView';
+import { DirectionView, useIsRightToLeft } from './DirectionView';
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
 
@@ -53,7 +53,8 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { fontFamily } = getTextStyle('body', useLanguage(), value);
-  const textAlign = useIsRightToLeft() && !isCode ? 'right' : 'left';
+  const isRightToLeft = useIsRightToLeft() && !isCode;
+  const textAlign = isRightToLeft ? 'right' : 'left';
   const [isFocused, setIsFocused] = useState(false);
   // Inside a portal `value` arrives one commit after the keystroke. Showing the old value for that
   // commit would move the caret and cancel keyboard composition.
@@ -68,7 +69,8 @@ export function TextField({
           {label}
         </AppText>
       )}
-      <View
+      <DirectionView
+        direction={isRightToLeft ? 'rtl' : 'ltr'}
         style={[styles.frame, isFocused && styles.focusedFrame, !!errorText && styles.invalidFrame]}
       >
         {icon && (
@@ -106,7 +108,7 @@ export function TextField({
           ]}
         />
         {trailing}
-      </View>
+      </DirectionView>
       {!!footnote && (
         <AppText
           variant="caption"

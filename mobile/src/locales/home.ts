@@ -41,6 +41,15 @@ export const homeMessages = defineMessages({
     ru: 'Изменён %{time}',
     ar: 'عُدّل %{time}',
   },
+  details: {
+    en: '%{dimension} · %{scriptMode} · Edited %{time}',
+    es: '%{dimension} · %{scriptMode} · Editado %{time}',
+    fr: '%{dimension} · %{scriptMode} · Modifié %{time}',
+    pt: '%{dimension} · %{scriptMode} · Editado %{time}',
+    ru: '%{dimension} · %{scriptMode} · Изменён %{time}',
+    // U+200F keeps the Latin parts in right-to-left order.
+    ar: '\u200F%{dimension}\u200F · %{scriptMode}\u200F · عُدّل %{time}',
+  },
   searchProjects: {
     en: 'Search projects',
     es: 'Buscar proyectos',

@@ -37,6 +37,8 @@ export function HomeScreen(): ReactElement {
   const actions = useProjectActions(summaries);
   const [query, setQuery] = useState<string | null>(null);
 
+  const isEmpty = !isPending && summaries.length === 0;
+  const isSideBySide = isEmpty && isLandscape;
   const recentSummary = summaries.find((summary) => summary.error === null);
   const recentCard = recentSummary && (
     <RecentProjectCard
@@ -56,7 +58,7 @@ export function HomeScreen(): ReactElement {
           <ErrorState error={error} onRetry={refetch} />
         </ScrollContent>
       );
-    if (summaries.length === 0)
+    if (isEmpty)
       return (
         <ScrollView contentContainerStyle={styles.emptyContent}>
           <EmptyState
@@ -64,7 +66,6 @@ export function HomeScreen(): ReactElement {
             title={translate('emptyTitle')}
             message={translate('emptyMessage')}
           />
-          {!isLandscape && <ImportProjectButtons />}
         </ScrollView>
       );
     const header = isLandscape ? (
@@ -93,11 +94,11 @@ export function HomeScreen(): ReactElement {
         <HomeHeader />
         <View style={styles.columns}>
           {isLandscape && recentCard && <View style={styles.recentColumn}>{recentCard}</View>}
-          <View style={styles.listColumn}>
+          <View style={isSideBySide ? styles.sideBySide : styles.listColumn}>
             <View style={styles.fill}>{renderContent()}</View>
             {query === null && (
-              <View style={styles.footer}>
-                {isLandscape && summaries.length === 0 && <ImportProjectButtons />}
+              <View style={[styles.footer, isSideBySide && styles.sideFooter]}>
+                {isEmpty && <ImportProjectButtons />}
                 <Button
                   variant="primary"
                   icon="plus"
@@ -116,10 +117,12 @@ export function HomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
-  traces: { top: -16, end: 0 },
+  traces: { top: -16, end: -36 },
   columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   recentColumn: { flex: 1, maxWidth: MAX_CONTENT_WIDTH, paddingStart: 16 },
   listColumn: { flex: 1, maxWidth: MAX_CONTENT_WIDTH },
+  sideBySide: { flex: 1, flexDirection: 'row', maxWidth: 880 },
+  sideFooter: { flex: 1, justifyContent: 'center' },
   emptyContent: { flexGrow: 1, paddingHorizontal: 16 },
   footer: { gap: 10, padding: 16, paddingTop: 10 },
 });

@@ -4,8 +4,10 @@ import { commonMessages } from '../../../mobile/src/locales/common';
 import { editorShellMessages } from '../../../mobile/src/locales/editorShell';
 import { homeMessages } from '../../../mobile/src/locales/home';
 import { newProjectMessages } from '../../../mobile/src/locales/newProject';
+import { projectSettingsMessages } from '../../../mobile/src/locales/projectSettings';
 import { settingsMessages } from '../../../mobile/src/locales/settings';
 import { openTab, tapButton } from '../../support/app';
+import { setWritesFailing } from '../../support/failures';
 import type { Scenario } from '../Scenario';
 
 export const captureFirstRun: Scenario = async ({ page, openApp, capture, getTranslator }) => {
@@ -65,4 +67,19 @@ export const captureProjectList: Scenario = async ({ page, openApp, capture, get
   await tapButton(page, translate('searchProjects'));
   await page.getByRole('textbox').fill('zebra');
   await capture('home-no-results');
+};
+
+export const captureSaveFailure: Scenario = async ({ page, openApp, capture, getTranslator }) => {
+  const translate = getTranslator({ ...projectSettingsMessages, ...commonMessages });
+  await openApp({ project: createTestProject({ name: 'Coin Hopper' }), tab: 'more' });
+  await setWritesFailing(page, true);
+  await tapButton(page, translate('title'));
+  await tapButton(page, translate('width'));
+  for (const key of ['2', '×', '4', translate('done')]) await tapButton(page, key);
+  await capture('keypad-refusal');
+  for (const key of ['0', translate('done'), translate('back'), translate('retry')])
+    await tapButton(page, key);
+  await capture('editor-save-failed');
+  await tapButton(page, translate('back'));
+  await capture('editor-leave-unsaved');
 };

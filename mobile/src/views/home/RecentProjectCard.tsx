@@ -31,11 +31,11 @@ export function RecentProjectCard({
   const translateOption = useTranslator(projectOptionMessages);
   const { project, localId, updatedAt } = summary;
   const time = formatRelativeTime(updatedAt, useLanguage());
-  const details = [
-    translateOption(project.dimension),
-    translateOption(project.scriptMode),
-    translate('edited', { time }),
-  ];
+  const details = translate('details', {
+    dimension: translateOption(project.dimension),
+    scriptMode: translateOption(project.scriptMode),
+    time,
+  });
   return (
     <Card isFlush>
       <Touchable
@@ -49,7 +49,7 @@ export function RecentProjectCard({
             {project.name}
           </AppText>
           <AppText variant="caption" color="mutedText" numberOfLines={2}>
-            {details.join(' · ')}
+            {details}
           </AppText>
         </View>
       </Touchable>

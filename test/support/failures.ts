@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { tapButton } from './app';
-
 /** Makes each write to the preview's files fail, as on a full device. */
 export async function setWritesFailing(page: Page, isFailing: boolean): Promise<void> {
   await page.evaluate((isFailing) => {
@@ -15,11 +13,15 @@ export async function setWritesFailing(page: Page, isFailing: boolean): Promise<
   }, isFailing);
 }
 
-/** Makes one edit from the English More tab, and returns to it. */
-export async function renameOpenProject(page: Page, name: string): Promise<void> {
-  await tapButton(page, 'Project settings');
-  await tapButton(page, 'Name');
-  await page.getByRole('dialog').getByRole('textbox').fill(name);
-  await tapButton(page, 'Save');
-  await tapButton(page, 'Back');
+/** Makes the Settings screen throw while it renders, or lets it work again. */
+export async function setSettingsScreenFailing(page: Page, isFailing: boolean): Promise<void> {
+  await page.evaluate((isFailing) => {
+    const prototype = Number.prototype;
+    prototype.originalToLocaleString ??= prototype.toLocaleString;
+    prototype.toLocaleString = isFailing
+      ? () => {
+          throw new Error('Injected rendering failure');
+        }
+      : prototype.originalToLocaleString;
+  }, isFailing);
 }
