@@ -1,10 +1,9 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 
-import { keepCanvasesInSrgb } from './keepCanvasesInSrgb';
-
-keepCanvasesInSrgb();
+import { adaptSkiaWeb } from './adaptSkiaWeb';
 
 // Skia's modules read CanvasKit when they are evaluated, so the app is imported after it loads.
 LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` })
+  .then(adaptSkiaWeb)
   .then(() => import('./startPreview'))
   .then(({ startPreview }) => startPreview());
