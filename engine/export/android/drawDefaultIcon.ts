@@ -6,8 +6,8 @@ const SYMBOL_COLOR = [0x87, 0xfb, 0xff];
 const CORNER_RADIUS = 42;
 /** From the triangle's centre to each of its edges. */
 const TRIANGLE_INRADIUS = 28;
-const GLOW_WIDTH = 34;
-const GLOW_OPACITY = 0.35;
+const GLOW_RADIUS = 104;
+const GLOW_OPACITY = 0.6;
 
 const clampUnit = (value: number): number => Math.min(1, Math.max(0, value));
 
@@ -25,7 +25,7 @@ export function drawDefaultIcon(): Uint8Array {
         Math.max(0, Math.abs(x) - halfSize + CORNER_RADIUS),
         Math.max(0, y - halfSize + CORNER_RADIUS),
       ) - CORNER_RADIUS;
-    const glow = GLOW_OPACITY * clampUnit(1 - triangleDistance / GLOW_WIDTH) ** 2;
+    const glow = GLOW_OPACITY * clampUnit(1 - Math.hypot(x, y) / GLOW_RADIUS) ** 2;
     const symbolOpacity = Math.max(glow, clampUnit(0.5 - triangleDistance));
     const color = BACKGROUND_COLOR.map(
       (channel, channelIndex) => channel + (SYMBOL_COLOR[channelIndex] - channel) * symbolOpacity,

@@ -89,3 +89,9 @@ test('a script’s diff numbers the lines of the new text', () => {
     { kind: 'added', text: 'c', lineNumber: 2 },
   ]);
 });
+
+test('a conflict marks only the lines that differ', () => {
+  expect(mergeText({ base: '', mine: 'a\nb\nz', theirs: 'a\nc\nz' }).markedText).toBe(
+    'a\n<<<<<<< mine\nb\n=======\nc\n>>>>>>> theirs\nz',
+  );
+});

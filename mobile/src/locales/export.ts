@@ -43,7 +43,7 @@ export const exportMessages = defineMessages({
     ar: 'AAB لنظام Android',
   },
   aabSummary: {
-    en: 'The bundle format that Google Play asks for',
+    en: 'For publishing on Google Play',
     es: 'El formato que pide Google Play',
     fr: 'Le format demandé par Google Play',
     pt: 'O formato que o Google Play pede',
@@ -59,7 +59,7 @@ export const exportMessages = defineMessages({
     ar: 'ZIP للويب',
   },
   'web-zipSummary': {
-    en: 'Plays in a browser, online or by double-click',
+    en: 'Plays in a browser, online or offline',
     es: 'Se juega en el navegador, en línea o con doble clic',
     fr: 'Se joue dans un navigateur, en ligne ou par double-clic',
     pt: 'Roda no navegador, online ou com clique duplo',
@@ -75,7 +75,7 @@ export const exportMessages = defineMessages({
     ar: 'سطح المكتب',
   },
   desktopSummary: {
-    en: 'Its own window on Windows, macOS and Linux',
+    en: 'For Windows, macOS and Linux',
     es: 'En su propia ventana en Windows, macOS y Linux',
     fr: 'Dans sa fenêtre sous Windows, macOS et Linux',
     pt: 'Em janela própria no Windows, macOS e Linux',
@@ -252,7 +252,7 @@ export const exportMessages = defineMessages({
     ar: 'معرّف التطبيق',
   },
   applicationIdHint: {
-    en: 'Keep it the same, so that updates replace the installed app.',
+    en: 'Keep it the same for every update.',
     es: 'No lo cambies, así las actualizaciones reemplazan la app instalada.',
     fr: 'Gardez-le tel quel pour que les mises à jour remplacent l’app installée.',
     pt: 'Mantenha-o igual para que as atualizações substituam o app instalado.',
@@ -292,7 +292,7 @@ export const exportMessages = defineMessages({
     ar: 'أيقونة التطبيق',
   },
   iconHint: {
-    en: 'Choose a square image from your project',
+    en: 'Use a square project image',
     es: 'Elige una imagen cuadrada del proyecto',
     fr: 'Choisissez une image carrée du projet',
     pt: 'Escolha uma imagem quadrada do projeto',

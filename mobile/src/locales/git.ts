@@ -538,7 +538,7 @@ export const gitMessages = defineMessages({
     ar: 'إضافة مسار CI',
   },
   workflowSummary: {
-    en: 'Checks and exports the game after every push',
+    en: 'Checks and exports on every push',
     es: 'Comprueba y exporta el juego tras cada envío',
     fr: 'Vérifie et exporte le jeu à chaque envoi',
     pt: 'Verifica e exporta o jogo a cada envio',

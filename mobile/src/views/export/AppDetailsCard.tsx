@@ -103,17 +103,16 @@ export function AppDetailsCard({ control }: { control: Control<AndroidForm> }): 
             <AppText variant="captionStrong" color="mutedText">
               {translate('versionCode')}
             </AppText>
-            <View style={styles.numberField}>
-              <NumberField
-                label={translate('versionCode')}
-                value={versionCode.field.value}
-                onChange={versionCode.field.onChange}
-                min={1}
-                max={MAX_VERSION_CODE}
-                step={1}
-                isInteger
-              />
-            </View>
+            <NumberField
+              label={translate('versionCode')}
+              value={versionCode.field.value}
+              onChange={versionCode.field.onChange}
+              min={1}
+              max={MAX_VERSION_CODE}
+              step={1}
+              isInteger
+              style={styles.numberField}
+            />
             <AppText variant="caption" color="mutedText">
               {translate('versionCodeHint')}
             </AppText>
@@ -137,5 +136,5 @@ const styles = StyleSheet.create({
   fields: { gap: 12, padding: 12, paddingTop: 2 },
   versions: { flexDirection: 'row', gap: 12 },
   version: { flex: 1, gap: 6 },
-  numberField: { minHeight: 48, flexDirection: 'row' },
+  numberField: { minHeight: 48 },
 });
