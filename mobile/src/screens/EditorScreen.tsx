@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import { Suspense, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { LoadingState } from '~/components/LoadingState';
@@ -12,6 +12,7 @@ import { EditorTabBar } from '~/views/editor/EditorTabBar';
 import { MoreTab } from '~/views/editor/MoreTab';
 import { useCloseOnLeave } from '~/views/editor/useCloseOnLeave';
 import { useEditorLifecycle } from '~/views/editor/useEditorLifecycle';
+import { useIsKeyboardVisible } from '~/views/editor/useIsKeyboardVisible';
 import { FilesTab } from '~/views/files/FilesTab';
 import { InterfaceTab } from '~/views/interface/InterfaceTab';
 import { LogicTab } from '~/views/logic/LogicTab';
@@ -40,21 +41,27 @@ export function EditorScreen(): ReactElement {
 
 function EditorShell(): ReactElement {
   const isLandscape = useIsLandscape();
-  const TabComponent = TAB_COMPONENTS[useEditorState((state) => state.tab)];
+  const tab = useEditorState((state) => state.tab);
+  const TabComponent = TAB_COMPONENTS[tab];
+  // A canvas keeps its size under the keyboard, because resizing it recreates its surface.
+  const avoidsKeyboard = tab !== 'scene' && tab !== 'interface';
+  const isTabBarHidden = useIsKeyboardVisible() && avoidsKeyboard && !isLandscape;
   const setLayoutMode = useEditorState((state) => state.setLayoutMode);
   useEditorLifecycle();
   useCloseOnLeave();
   useEffect(() => setLayoutMode('auto'), [isLandscape, setLayoutMode]);
 
   return (
-    <SafeAreaView style={[styles.fill, isLandscape && styles.landscape]}>
-      <View style={styles.tab}>
-        <Suspense fallback={<LoadingState />}>
-          <TabComponent />
-        </Suspense>
-      </View>
-      <EditorTabBar isRail={isLandscape} />
-    </SafeAreaView>
+    <KeyboardAvoidingView behavior="padding" enabled={avoidsKeyboard} style={styles.fill}>
+      <SafeAreaView style={[styles.fill, isLandscape && styles.landscape]}>
+        <View style={styles.tab}>
+          <Suspense fallback={<LoadingState />}>
+            <TabComponent />
+          </Suspense>
+        </View>
+        {!isTabBarHidden && <EditorTabBar isRail={isLandscape} />}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
   );
 }
 

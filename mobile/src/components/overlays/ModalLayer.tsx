@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { useEffect, useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +21,8 @@ interface ModalLayerProps {
  */
 export function ModalLayer(props: ModalLayerProps): ReactElement {
   useBackButton(true, props.onClose);
+  // This runs before the portal's content mounts, so a field in it can still take the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <ModalContent {...props} />

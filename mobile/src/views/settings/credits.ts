@@ -9,6 +9,9 @@ export const CREDITS: Record<'engineCredits' | 'appCredits' | 'artCredits', Cred
     ['three.js', 'MIT'],
     ['glTF Transform', 'MIT'],
     ['Earcut', 'ISC'],
+    ['Draco', 'Apache-2.0'],
+    ['meshoptimizer', 'MIT'],
+    ['WASM Audio Decoders', 'MIT'],
   ],
   appCredits: [
     ['React Native', 'MIT'],
@@ -26,6 +29,7 @@ export const CREDITS: Record<'engineCredits' | 'appCredits' | 'artCredits', Cred
   ],
   artCredits: [
     ['Lucide', 'ISC'],
+    ['Material Design Icons', 'Apache-2.0'],
     ['Orbitron', 'OFL-1.1'],
     ['Poppins', 'OFL-1.1'],
     ['Rubik', 'OFL-1.1'],
