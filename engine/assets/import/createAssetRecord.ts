@@ -1,9 +1,12 @@
 import { createId } from '../../project/primitives';
 import type { AssetOfType, AssetRecord } from '../../project/records/asset';
 import { DESIGN_PIXELS_PER_METER } from '../../project/records/project';
+import type { ImageSize } from '../images/imageSize';
 import { suggestModelScale } from '../models/modelPlacement';
 import type { DecodedAsset } from './decodeAssetFile';
 import type { AssetSettings } from './SourceFile';
+
+const PIXEL_ART_SIZE = 32;
 
 export type DecodedProjectAsset = DecodedAsset<AssetOfType<'image'>>;
 
@@ -13,6 +16,11 @@ export interface AssetOrigin {
   contentHash: string;
   storeListingId: string | null;
   settings?: AssetSettings;
+}
+
+/** At the usual density a small pixel-art sprite or strip would be a speck in the scene. */
+function suggestPixelsPerUnit({ width, height }: ImageSize): number {
+  return Math.min(width, height) <= PIXEL_ART_SIZE ? PIXEL_ART_SIZE : DESIGN_PIXELS_PER_METER;
 }
 
 export function createAssetRecord(
@@ -40,7 +48,7 @@ export function createAssetRecord(
         type: 'image',
         width: decoded.width,
         height: decoded.height,
-        pixelsPerUnit: settings.pixelsPerUnit ?? DESIGN_PIXELS_PER_METER,
+        pixelsPerUnit: settings.pixelsPerUnit ?? suggestPixelsPerUnit(decoded),
       };
     case 'sound':
       return { ...file, type: 'sound', durationSeconds: decoded.durationSeconds };

@@ -129,6 +129,16 @@ describe('a file name', () => {
   });
 });
 
+test.each([
+  [32, 32],
+  [33, 100],
+])('an image of %d pixels gets %d pixels a metre', async (side, expectedDensity) => {
+  const { importedFiles } = await (
+    await openImportSession()
+  ).importBytes({ 'a.png': createPng(side, side) });
+  expect(importedFiles[0].asset.pixelsPerUnit).toBe(expectedDensity);
+});
+
 describe('an external texture', () => {
   test('among the picked files is embedded in the stored model', async () => {
     const { session, importBytes, getAsset } = await openImportSession();

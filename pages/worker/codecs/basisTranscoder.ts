@@ -43,7 +43,8 @@ export async function loadBasisTranscoder(
 
 /** Returns the largest mip level of an ETC1S or UASTC texture. */
 export function decodeKtx2(transcoder: BasisTranscoder, bytes: Uint8Array): PixelImage {
-  const file = new transcoder.KTX2File(bytes);
+  // The transcoder calls the array's constructor, which for a Node Buffer is deprecated.
+  const file = new transcoder.KTX2File(new Uint8Array(bytes));
   try {
     if (!file.isValid() || !file.startTranscoding())
       throw new Error('bytes is not a Basis Universal KTX2 file');
