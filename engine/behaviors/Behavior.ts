@@ -41,6 +41,8 @@ export abstract class Behavior<Declaration extends BehaviorDeclaration = Behavio
   update?(deltaSeconds: number): void;
   /** Runs after physics and scripts in each step. */
   lateUpdate?(deltaSeconds: number): void;
+  /** Runs last in each step, once the camera has moved. */
+  updateForView?(deltaSeconds: number): void;
   /** A collision or overlap began. `normal` points at this entity, and is zero for an overlap. */
   onTouch?(other: Entity, normal: Vector3, impulse: number): void;
   onPress?(pointer: Pointer): void;

@@ -22,6 +22,8 @@ export const BEHAVIOR_CATEGORIES = [
 ] as const;
 export type BehaviorCategory = (typeof BEHAVIOR_CATEGORIES)[number];
 
+export const PLAYER_TAG = 'player';
+
 /** An on-screen widget that the behavior is played with. */
 export interface BehaviorControl {
   widget: 'joystick' | 'button';

@@ -13,6 +13,7 @@ import type { PhysicsBackend } from './physics/physicsBackend';
 import { ProjectLookup } from './ProjectLookup';
 import { RandomGenerator } from './RandomGenerator';
 import { SavedData } from './SavedData';
+import type { SceneRequest } from './SceneTransition';
 import { SceneTransition } from './SceneTransition';
 import type { EventDispatcher } from './scripts/EventDispatcher';
 import type { ProgramFactory } from './scripts/GameProgram';
@@ -156,8 +157,8 @@ export class Game {
       world.step(STEP_SECONDS);
       input.finishStep();
     }
-    const nextSceneId = this.transition.advance(STEP_SECONDS);
-    if (nextSceneId !== null) this.changeScene(nextSceneId);
+    const sceneRequest = this.transition.advance(STEP_SECONDS);
+    if (sceneRequest) this.changeScene(sceneRequest);
     this.interfaceLayer?.update(STEP_SECONDS);
     this.savedData.flush();
   }
@@ -206,9 +207,13 @@ export class Game {
   }
 
   /** Changes to a scene, by id or name, at the end of the tick or after a fade. */
-  requestScene(reference: string | null, isFading: boolean): void {
+  requestScene(
+    reference: string | null,
+    isFading: boolean,
+    prepare?: SceneRequest['prepare'],
+  ): void {
     const sceneId = this.lookup.findId('scene', reference);
-    if (sceneId) this.transition.request(sceneId, isFading);
+    if (sceneId) this.transition.request({ sceneId, isFading, prepare });
   }
 
   private getFirstSceneId(): string {
@@ -219,11 +224,11 @@ export class Game {
     return new World(this, this.project.getRecord('scene', sceneId));
   }
 
-  private changeScene(sceneId: string): void {
+  private changeScene({ sceneId, prepare }: SceneRequest): void {
     this.events.broadcast('sceneEnd');
     this.world.dispose();
     this.replaceWorld(sceneId);
-    this.world.start();
+    this.world.start(prepare);
   }
 
   private replaceWorld(sceneId: string): void {

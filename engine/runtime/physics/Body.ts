@@ -59,6 +59,8 @@ export class Body {
   contactCounts: Map<Body, number> | null = null;
   /** The world time until which one-way platforms let this body fall. */
   dropThroughEndTime = 0;
+  /** Counts the calls that set the velocity or apply an impulse, so that a controller can tell when it was pushed. */
+  pushCount = 0;
   isRemoved = false;
   /** Whether the physics system has the body in its list of bodies to synchronize. */
   isQueued = false;
@@ -88,6 +90,10 @@ export class Body {
 
   isDynamic(): boolean {
     return this.settings.type === 'dynamic';
+  }
+
+  hasGravity(): boolean {
+    return this.isDynamic() && this.system.gravity.y * this.settings.gravityScale !== 0;
   }
 
   updateSettings(changes: Partial<PhysicsBody>, isOneWay = this.definition.isOneWay): void {
@@ -123,6 +129,7 @@ export class Body {
 
   setVelocity(velocity: Vector3): void {
     if (this.isRemoved) return;
+    this.pushCount += 1;
     if (this.isDynamic()) return this.handle.setVelocity(sanitizeVector(velocity));
     copyVector(this.kinematicVelocity, sanitizeVector(velocity));
     if (this.entity.world.dimension === '2d') this.kinematicVelocity.z = 0;
@@ -145,6 +152,7 @@ export class Body {
   }
 
   applyImpulse(impulse: Vector3, factor = 1): void {
+    this.pushCount += 1;
     if (this.isDynamic() && !this.isRemoved)
       this.handle.applyImpulse(sanitizeVector(impulse, factor));
   }

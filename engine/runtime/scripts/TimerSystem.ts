@@ -12,6 +12,8 @@ interface Timer {
   repeats: boolean;
   remainingSeconds: number;
   isStopped: boolean;
+  /** Runs in place of the event. */
+  callback?: () => void;
 }
 
 function isRunning({ isStopped, owner }: Timer): boolean {
@@ -34,6 +36,19 @@ export class TimerSystem {
     this.timers.push(timer);
   }
 
+  /** Runs `callback` after a delay of game time, even if the entity that asked is disabled meanwhile. */
+  schedule(seconds: number, callback: () => void): void {
+    this.timers.push({
+      owner: null,
+      name: '',
+      period: seconds,
+      repeats: false,
+      remainingSeconds: seconds,
+      isStopped: false,
+      callback,
+    });
+  }
+
   stopTimer(owner: Entity | null, name: string): void {
     const timersByName = this.timersByOwner.get(owner ?? this.world);
     const timer = timersByName?.get(name);
@@ -49,6 +64,11 @@ export class TimerSystem {
       if (timer.isStopped || timer.owner?.isActive === false) continue;
       timer.remainingSeconds -= deltaSeconds;
       if (timer.remainingSeconds > TIME_TOLERANCE) continue;
+      if (timer.callback) {
+        timer.isStopped = true;
+        timer.callback();
+        continue;
+      }
       if (timer.repeats) timer.remainingSeconds += timer.period;
       else this.stopTimer(timer.owner, timer.name);
       this.world.events.raise('timer', timer.owner, timer.name);

@@ -1,5 +1,5 @@
 import type { Behavior, BehaviorClass } from '../../behaviors/Behavior';
-import { getBehaviorDefaults } from '../../behaviors/behaviorDeclarations';
+import { getBehaviorDefaults, PLAYER_TAG } from '../../behaviors/behaviorDeclarations';
 import { findBehaviorClass } from '../../behaviors/behaviorRegistry';
 import { retainItems } from '../arrays';
 import type { Entity } from './Entity';
@@ -27,6 +27,9 @@ export class BehaviorSystem {
         world.game.log.warn('runtime.behaviorUnavailable', { name: behaviorKey });
         return [];
       }
+      // Pickups, enemies and cameras look for this tag by default, so a new controller works with them at once.
+      if (behaviorClass.declaration.category === 'playerControl' && entity.tags.length === 0)
+        world.tags.setTag(entity, PLAYER_TAG, true);
       const values = {
         ...getBehaviorDefaults(behaviorClass.declaration, world.dimension),
         ...params,
@@ -60,20 +63,17 @@ export class BehaviorSystem {
     }
   }
 
-  update(deltaSeconds: number): void {
+  runHook(hookName: 'update' | 'lateUpdate' | 'updateForView', deltaSeconds: number): void {
     for (let groupIndex = 0; groupIndex < this.groups.length; groupIndex += 1) {
       const { members } = this.groups[groupIndex];
-      const update = members[0]?.update;
-      if (update) runMembers(members, update, deltaSeconds);
+      const hook = members[0]?.[hookName];
+      if (hook) runMembers(members, hook, deltaSeconds);
     }
   }
 
-  lateUpdate(deltaSeconds: number): void {
-    for (let groupIndex = 0; groupIndex < this.groups.length; groupIndex += 1) {
-      const { members } = this.groups[groupIndex];
-      const lateUpdate = members[0]?.lateUpdate;
-      if (lateUpdate) runMembers(members, lateUpdate, deltaSeconds);
-    }
+  /** Lists the started behaviors of the same class as `behavior`, itself included. */
+  listPeers<Instance extends Behavior>(behavior: Instance): readonly Instance[] {
+    return this.getGroup(behavior).members as Instance[];
   }
 
   broadcastEvent(eventKey: string, subject: unknown): void {

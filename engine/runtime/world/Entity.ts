@@ -1,4 +1,4 @@
-import type { Behavior, BehaviorClass } from '../../behaviors/Behavior';
+import type { Behavior } from '../../behaviors/Behavior';
 import type { ElementKind, ElementProps } from '../../catalog/elements/elementKinds';
 import type { Bounds, ElementAppearance } from '../../math/elementBounds';
 import { getLocalBounds } from '../../math/elementBounds';
@@ -107,8 +107,8 @@ export class Entity extends SceneNode {
   }
 
   /** Returns the first behavior of a class that is enabled. */
-  findBehavior<Instance extends Behavior>(
-    behaviorClass: BehaviorClass<Instance>,
+  findBehavior<Instance extends object>(
+    behaviorClass: abstract new (...values: never[]) => Instance,
   ): Instance | undefined {
     for (let index = 0; index < this.behaviors.length; index += 1) {
       const behavior = this.behaviors[index];

@@ -91,7 +91,13 @@ export abstract class SceneNode {
 
   /** Moves by `offset * factor` in world space. */
   translate(offset: Vector3, factor = 1): void {
-    this.setPosition(addVector(this.getPosition(worldVector), offset, factor));
+    if (this.parent)
+      return this.setPosition(addVector(this.getPosition(worldVector), offset, factor));
+    const { positions } = this.transforms;
+    positions[this.index * 3] += offset.x * factor;
+    positions[this.index * 3 + 1] += offset.y * factor;
+    if (!this.transforms.is2d) positions[this.index * 3 + 2] += offset.z * factor;
+    if (this.carriesBody) this.notifyBodies('move');
   }
 
   getScale(result: Vector3): Vector3 {

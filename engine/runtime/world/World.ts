@@ -78,14 +78,15 @@ export class World {
     this.scripts = new ScriptSystem(this);
   }
 
-  /** Creates the scene's entities and runs their start handlers. */
-  start(): void {
+  /** Creates the scene's entities, calls `prepare`, and runs the start handlers. */
+  start(prepare?: (world: World) => void): void {
     const { project } = this.game;
     const instantiation = new Instantiation(this, this.scope);
     for (const id of project.listChildIds(this.scene.id))
       instantiation.addSubtree(project.getRecord('element', id), null);
     instantiation.complete();
     this.scripts.attachSceneScripts();
+    prepare?.(this);
     this.physics.prepareQueries();
     this.camera.updateView();
     this.events.raise('start', null);
@@ -99,7 +100,7 @@ export class World {
   step(deltaSeconds: number): void {
     this.transforms.savePrevious();
     this.elapsedSeconds += deltaSeconds;
-    this.behaviors.update(deltaSeconds);
+    this.behaviors.runHook('update', deltaSeconds);
     this.scripts.broadcast('fixedUpdate', deltaSeconds);
     this.tweens.update(deltaSeconds);
     this.animations.update(deltaSeconds);
@@ -108,8 +109,9 @@ export class World {
     this.scripts.resumeTasks(deltaSeconds);
     this.scripts.broadcast('update', deltaSeconds);
     this.timers.update(deltaSeconds);
-    this.behaviors.lateUpdate(deltaSeconds);
+    this.behaviors.runHook('lateUpdate', deltaSeconds);
     this.camera.update(deltaSeconds);
+    this.behaviors.runHook('updateForView', deltaSeconds);
     this.events.pollViewExits();
     this.completeChanges();
     this.updateEmitters(deltaSeconds);
@@ -159,7 +161,10 @@ export class World {
       prefabId: null,
       templateElementId: null,
     } as ElementRecord;
-    return new Instantiation(this, this.scope).addSubtree(record, parent) as EntityOfKind<Kind>;
+    const instantiation = new Instantiation(this, new ReferenceScope('', this.scope));
+    const entity = instantiation.addSubtree(record, parent);
+    instantiation.complete();
+    return entity as EntityOfKind<Kind>;
   }
 
   addEntity(entity: Entity, parent: Entity | null): void {
@@ -185,7 +190,8 @@ export class World {
     for (const child of [...entity.children]) this.destroyEntity(child);
   }
 
-  private hasCapacity(): boolean {
+  /** Returns false, with a warning, if the scene is at a limit. */
+  hasCapacity(): boolean {
     if (this.entityCount >= MAX_ENTITY_COUNT)
       this.game.log.warn('runtime.elementLimit', { max: MAX_ENTITY_COUNT });
     else if (this.physics.bodyCount >= MAX_BODY_COUNT)

@@ -1,0 +1,98 @@
+import { convertToNumber, convertToText } from '../../runtime/Variable';
+import { clamp, createVector, getSmoothingFraction, interpolate } from '../../runtime/vectorMath';
+import { Behavior } from '../Behavior';
+import { declareBehavior } from '../behaviorDeclarations';
+import {
+  declareDuration,
+  declareNumber,
+  DEFAULT_SCORE_NAME,
+  POSITIVE,
+  VARIABLE_REFERENCE,
+} from '../shared/parameters';
+
+const declaration = declareBehavior({
+  key: 'variableBinding',
+  icon: 'link-2',
+  category: 'gameRules',
+  properties: {
+    variable: VARIABLE_REFERENCE,
+    // {value} is the value, {max} is maxValue, and {time} is the value as minutes and seconds.
+    format: { type: 'text', default: '{value}' },
+    maxValue: declareNumber(100, undefined, { ...POSITIVE, step: 1 }),
+    smoothing: declareDuration(0),
+  },
+});
+
+/** Smoothing ends once it is this close. */
+const SETTLED_DIFFERENCE = 0.005;
+
+const scale = createVector();
+
+function formatTime(seconds: number): string {
+  const wholeSeconds = Math.max(0, Math.floor(seconds));
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}
+
+/**
+ * What it shows depends on the element: a bar widget fills, a text shows `format`, an element with
+ * children shows that many of them, and any other element is scaled along x like a bar.
+ */
+export class VariableBinding extends Behavior<typeof declaration> {
+  static readonly declaration = declaration;
+  private shownValue: unknown;
+  private fullScaleX = 1;
+
+  override start(): void {
+    this.fullScaleX = this.entity.getScale(scale).x;
+    this.updateForView(Infinity);
+  }
+
+  override setParameter(name: string, value: unknown): void {
+    super.setParameter(name, value);
+    this.shownValue = undefined;
+  }
+
+  override updateForView(deltaSeconds: number): void {
+    const { params, shownValue } = this;
+    const value = this.findVariable(params.variable ?? DEFAULT_SCORE_NAME)?.value;
+    if (value === undefined || (value === shownValue && !Array.isArray(value))) return;
+    const isSmoothing =
+      typeof value === 'number' &&
+      typeof shownValue === 'number' &&
+      Math.abs(value - shownValue) > SETTLED_DIFFERENCE;
+    this.shownValue = isSmoothing
+      ? interpolate(shownValue, value, getSmoothingFraction(params.smoothing, deltaSeconds))
+      : value;
+    const number = Array.isArray(value) ? value.length : convertToNumber(this.shownValue);
+    this.show(number, Number.isInteger(value) ? Math.round(number) : this.shownValue);
+  }
+
+  private show(number: number, textValue: unknown): void {
+    const { entity } = this;
+    const { format, maxValue } = this.params;
+    const widget = entity.getProp('widget');
+    if (widget === 'progressBar' || widget === 'slider') {
+      entity.setProp('maxValue', maxValue);
+      entity.setProp('value', clamp(number, 0, maxValue));
+    } else if (
+      widget === 'text' ||
+      widget === 'button' ||
+      entity.getProp('appearance') === 'text'
+    ) {
+      const fields: Record<string, string> = {
+        value: convertToText(textValue),
+        max: convertToText(maxValue),
+        time: formatTime(number),
+      };
+      entity.setProp(
+        'text',
+        format.replace(/\{(value|max|time)\}/g, (_, name: string) => fields[name]),
+      );
+    } else if (entity.children.length > 0) {
+      entity.children.forEach((child, index) => child.setVisible(index < Math.round(number)));
+    } else {
+      entity.getScale(scale).x = this.fullScaleX * clamp(number / maxValue, 0, 1);
+      entity.setScale(scale);
+    }
+  }
+}

@@ -1,0 +1,81 @@
+import type { Vector3 } from '../../project/primitives';
+import { createVector, getLength, setLength } from '../../runtime/vectorMath';
+import type { Entity } from '../../runtime/world/Entity';
+import { getOffsetTo } from '../../runtime/world/orientation';
+import type { BehaviorFunctions } from '../Behavior';
+import { Behavior } from '../Behavior';
+import { declareBehavior } from '../behaviorDeclarations';
+import {
+  declareDistance,
+  declareNumber,
+  DEFAULT_SCORE_NAME,
+  PREFAB_REFERENCE,
+  SIGNED,
+  SOUND_REFERENCE,
+  VARIABLE_REFERENCE,
+} from '../shared/parameters';
+
+const declaration = declareBehavior({
+  key: 'breakable',
+  icon: 'hammer',
+  category: 'level',
+  body: { type: 'dynamic' },
+  properties: {
+    // In newton-seconds: mass times the speed of the impact.
+    impulseThreshold: declareNumber(5),
+    debrisPrefab: PREFAB_REFERENCE,
+    blastRadius: declareDistance(0),
+    // At the centre. It falls to 0 at the radius.
+    blastImpulse: declareNumber(10),
+    score: declareNumber(0, undefined, { ...SIGNED, step: 1 }),
+    scoreVariable: VARIABLE_REFERENCE,
+    sound: SOUND_REFERENCE,
+  },
+  events: { broke: [] },
+  functions: { shatter: {} },
+});
+
+export class Breakable
+  extends Behavior<typeof declaration>
+  implements BehaviorFunctions<typeof declaration>
+{
+  static readonly declaration = declaration;
+  private isBroken = false;
+  /** A blast breaks its neighbours in their next update, so a chain spreads visibly and without recursion. */
+  private isBlasted = false;
+
+  override onTouch(_other: Entity, _normal: Vector3, impulse: number): void {
+    if (impulse > 0 && impulse >= this.params.impulseThreshold) this.shatter();
+  }
+
+  override update(): void {
+    if (this.isBlasted) this.shatter();
+  }
+
+  shatter(): void {
+    const { entity, params, world } = this;
+    if (this.isBroken) return;
+    this.isBroken = true;
+    const center = entity.getPosition(createVector());
+    if (params.score !== 0)
+      this.findVariable(params.scoreVariable ?? DEFAULT_SCORE_NAME)?.add(params.score);
+    if (params.blastRadius > 0) this.blast(center);
+    world.spawnPrefab(params.debrisPrefab, center);
+    world.game.playSound(params.sound);
+    this.raiseEvent('broke');
+    world.destroyEntity(entity);
+  }
+
+  private blast(center: Vector3): void {
+    const { blastRadius, blastImpulse } = this.params;
+    for (const body of this.world.physics.queries.listBodiesInSphere(center, blastRadius, {
+      source: this.entity,
+    })) {
+      const offset = getOffsetTo(this.entity, body.entity, createVector());
+      const impulse = blastImpulse * Math.max(0, 1 - getLength(offset) / blastRadius);
+      body.applyImpulse(setLength(offset, impulse));
+      const neighbor = body.entity.findBehavior(Breakable);
+      if (neighbor && impulse >= neighbor.params.impulseThreshold) neighbor.isBlasted = true;
+    }
+  }
+}

@@ -1,0 +1,29 @@
+import { createVector } from '../../runtime/vectorMath';
+import { Behavior } from '../Behavior';
+import { declareBehavior } from '../behaviorDeclarations';
+import { declareNumber, declareOptions, SIGNED } from '../shared/parameters';
+
+const declaration = declareBehavior({
+  key: 'constantRotation',
+  icon: 'rotate-cw',
+  category: 'movement',
+  properties: {
+    axis: { ...declareOptions(['x', 'y', 'z']), default: 'y', dimension: '3d' },
+    degreesPerSecond: declareNumber(90, 'degreesPerSecond', { ...SIGNED, step: 5 }),
+  },
+});
+
+const rotation = createVector();
+
+export class ConstantRotation extends Behavior<typeof declaration> {
+  static readonly declaration = declaration;
+
+  override update(deltaSeconds: number): void {
+    const { entity, params } = this;
+    const degrees = params.degreesPerSecond * deltaSeconds;
+    if (params.axis === 'y' || this.world.dimension === '2d')
+      return entity.setAngle(entity.getAngle() + degrees);
+    entity.getRotation(rotation)[params.axis] += degrees;
+    entity.setRotation(rotation);
+  }
+}
