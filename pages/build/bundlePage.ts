@@ -15,6 +15,8 @@ const COMMON_OPTIONS: BuildOptions = {
   target: ['es2022', 'safari15.4'],
   outdir: 'out',
   legalComments: 'none',
+  // A template literal can hold raw control characters, which the HTML parser would replace.
+  supported: { 'template-literal': false },
   logLevel: 'silent',
   loader: { '.wasm': 'binary', '.ttf': 'dataurl', '.woff2': 'dataurl' },
   define: { 'import.meta.url': '"about:blank"' },

@@ -4,7 +4,7 @@ const REFLECTION_SOURCE = `
 #include <lights_fragment_maps>
 #if defined( RE_IndirectSpecular ) && NUM_HEMI_LIGHTS > 0
   vec3 reflectedDirection = normalize( mix( reflect( - geometryViewDir, geometryNormal ), geometryNormal, material.roughness ) );
-  radiance += getHemisphereLightIrradiance( hemisphereLights[ 0 ], reflectedDirection ) * RECIPROCAL_PI * mix( 0.25, 1.4, metalnessFactor );
+  radiance += getHemisphereLightIrradiance( hemisphereLights[ 0 ], reflectedDirection ) * RECIPROCAL_PI * mix( 0.25, mix( 1.4, 0.7, material.roughness ), metalnessFactor );
 #endif
 `;
 
