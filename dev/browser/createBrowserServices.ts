@@ -15,6 +15,7 @@ import {
 import { createBrowserAudio, createBrowserFilePicker, createBrowserSharing } from './browserMedia';
 import { BrowserFileSystem } from './BrowserFileSystem';
 import { BrowserGlView } from './BrowserGlView';
+import { browserTcpListener } from './browserTcpListener';
 import { BrowserWebPage } from './BrowserWebPage';
 import { createOffscreenGlContext } from './createOffscreenGlContext';
 import {
@@ -73,6 +74,7 @@ export async function createBrowserServices(): Promise<DeviceServices> {
     },
     network: browserNetwork,
     lifecycle: browserLifecycle,
+    tcpListener: browserTcpListener,
     tiltSensor: browserTiltSensor,
     audio: createBrowserAudio(fileSystem),
     cryptography: {

@@ -72,10 +72,10 @@ function detectStartFailure(page: Page): Promise<never> {
   return new Promise((_resolve, reject) => {
     page.once('pageerror', reject);
     page.on('response', async (response) => {
-      if (response.url().includes('.bundle?') && !response.ok())
-        reject(
-          new Error(`Metro failed to build the preview: ${(await response.text()).slice(0, 800)}`),
-        );
+      if (!response.url().includes('.bundle?') || response.ok()) return;
+      // Chromium discards the body of a script that it refuses, so it is requested again.
+      const details = await (await fetch(response.url())).text();
+      reject(new Error(`Metro failed to build the preview: ${details.slice(0, 800)}`));
     });
   });
 }

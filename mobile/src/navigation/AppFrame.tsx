@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useMemo, useState } from 'react';
 
 import { DirectionView } from '~/atoms/DirectionView';
+import { ConnectorProvider } from '~/contexts/ConnectorContext';
 import { DialogProvider } from '~/contexts/DialogContext';
 import { ProjectContext, ProjectSetterContext } from '~/contexts/ProjectContext';
 import { useLanguage } from '~/contexts/SettingsContext';
@@ -51,9 +52,11 @@ export function AppFrame({
             >
               <WorkerTasksProvider>
                 <ToastProvider>
-                  <DialogProvider>
-                    <RootNavigator />
-                  </DialogProvider>
+                  <ConnectorProvider>
+                    <DialogProvider>
+                      <RootNavigator />
+                    </DialogProvider>
+                  </ConnectorProvider>
                 </ToastProvider>
               </WorkerTasksProvider>
             </NavigationContainer>

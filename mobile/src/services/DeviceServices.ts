@@ -1,3 +1,4 @@
+import type { TcpListener } from '@glowsmith/engine/connector/TcpListener';
 import type { FileSystem } from '@glowsmith/engine/files/FileSystem';
 import type { ComponentType } from 'react';
 
@@ -46,6 +47,7 @@ export interface DeviceServices {
   clipboard: ClipboardService;
   network: NetworkMonitor;
   lifecycle: AppLifecycle;
+  tcpListener: TcpListener;
   tiltSensor: TiltSensor;
   audio: AudioPlayback;
   cryptography: Cryptography;

@@ -12,6 +12,7 @@ import { deviceLifecycle, deviceNetwork, deviceTiltSensor } from './deviceEvents
 import { deviceHaptics, deviceScreen } from './deviceFeedback';
 import { deviceClipboard, deviceSecureStore, deviceSharing } from './deviceSystemServices';
 import { DeviceGlView } from './DeviceGlView';
+import { deviceTcpListener } from './deviceTcpListener';
 import { DeviceWebPage } from './DeviceWebPage';
 import { convertPathToUri } from './fileUris';
 
@@ -38,6 +39,7 @@ export function createDeviceServices(serverUrl: string | null): DeviceServices {
     clipboard: deviceClipboard,
     network: deviceNetwork,
     lifecycle: deviceLifecycle,
+    tcpListener: deviceTcpListener,
     tiltSensor: deviceTiltSensor,
     audio: deviceAudio,
     cryptography: deviceCryptography,
