@@ -827,4 +827,22 @@ export const propertyMessages = defineMessages({
     ru: 'Слой',
     ar: 'الطبقة',
   },
+
+  'element.name': { en: 'Name', es: 'Nombre', fr: 'Nom', pt: 'Nome', ru: 'Название', ar: 'الاسم' },
+  'element.visible': {
+    en: 'Visible',
+    es: 'Visible',
+    fr: 'Visible',
+    pt: 'Visível',
+    ru: 'Видимый',
+    ar: 'ظاهر',
+  },
+  'property.tags': {
+    en: 'Tags',
+    es: 'Etiquetas',
+    fr: 'Étiquettes',
+    pt: 'Etiquetas',
+    ru: 'Теги',
+    ar: 'الوسوم',
+  },
 });

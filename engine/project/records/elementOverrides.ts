@@ -39,7 +39,7 @@ export interface ElementOverrides<Props = Record<string, unknown>> {
 }
 
 /** Returns undefined if no field differs. */
-function diffFields<Fields extends object>(
+export function diffFields<Fields extends object>(
   base: Fields,
   value: Fields,
 ): Partial<Fields> | undefined {

@@ -1,0 +1,7 @@
+export const TCP_RELAY_PORT = 8766;
+
+/** `id` names a TCP connection, and `bytes` is base64. */
+export type RelayMessage =
+  | { type: 'listening' }
+  | { type: 'open' | 'close'; id: number }
+  | { type: 'data' | 'end'; id: number; bytes: string };
