@@ -64,12 +64,13 @@ export function getOpeningCamera(editor: SceneEditor): ViewportCamera {
 }
 
 function getGizmoArea({ left, top, right, bottom }: ScreenRectangle): ScreenRectangle {
+  const marginX = Math.min(GIZMO_MARGIN, (right - left) / 4);
   const marginY = Math.min(GIZMO_MARGIN, (bottom - top) / 4);
   return {
-    left,
-    top: top + marginY / 2,
-    right: right - Math.min(GIZMO_MARGIN, (right - left) / 4) / 2,
-    bottom,
+    left: left + marginX,
+    top: top + marginY,
+    right: right - marginX,
+    bottom: bottom - marginY,
   };
 }
 

@@ -241,14 +241,6 @@ export const sceneMessages = defineMessages({
     ru: 'Правка префаба',
     ar: 'تعديل قالب جاهز',
   },
-  editingPrefabHint: {
-    en: 'Changes reach every copy',
-    es: 'Los cambios llegan a todas las copias',
-    fr: 'Les changements touchent chaque copie',
-    pt: 'As mudanças chegam a todas as cópias',
-    ru: 'Изменения затронут все копии',
-    ar: 'تصل التغييرات إلى كل النسخ',
-  },
   makePrefab: {
     en: 'Make prefab',
     es: 'Crear prefab',
@@ -426,14 +418,6 @@ export const sceneMessages = defineMessages({
     pt: 'Copiado. Cole em qualquer cena com o botão +.',
     ru: 'Скопировано. Вставьте в любую сцену кнопкой +.',
     ar: 'تم النسخ. الصقه في أي مشهد بزر +.',
-  },
-  pasteNamed: {
-    en: 'Paste %{name}',
-    es: 'Pegar %{name}',
-    fr: 'Coller %{name}',
-    pt: 'Colar %{name}',
-    ru: 'Вставить: %{name}',
-    ar: 'لصق %{name}',
   },
   searchElements: {
     en: 'Search by name or tag',
@@ -651,14 +635,6 @@ export const sceneMessages = defineMessages({
     ar: 'البلاطة %{number}',
   },
   solid: { en: 'Solid', es: 'Sólido', fr: 'Solide', pt: 'Sólido', ru: 'Твёрдая', ar: 'صلبة' },
-  passable: {
-    en: 'Passable',
-    es: 'Atravesable',
-    fr: 'Traversable',
-    pt: 'Atravessável',
-    ru: 'Проходимая',
-    ar: 'قابلة للعبور',
-  },
   chooseTileset: {
     en: 'Choose a tile set',
     es: 'Elegir un conjunto de tiles',

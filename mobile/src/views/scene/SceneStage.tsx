@@ -1,6 +1,6 @@
 import type { ViewportSize } from '@glowsmith/engine/editor/viewport/Projection';
 import type { ReactElement } from 'react';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,7 +32,7 @@ export function SceneStage({ hasSheet }: { hasSheet: boolean }): ReactElement {
   const isPlaying = usePlayTestState(({ phase }) => phase !== 'stopped');
   const [size, setSize] = useState<ViewportSize>({ width: 0, height: 0 });
   const detent = useSheetDetent();
-  const sheetHeights = getSheetHeights(size.height);
+  const sheetHeights = useMemo(() => getSheetHeights(size.height), [size.height]);
   // A full sheet hides the whole canvas, which then stays arranged for the half one.
   const coveredHeight = hasSheet ? sheetHeights[detent === 'full' ? 'half' : detent] : 0;
   const visibleHeight = size.height - coveredHeight;

@@ -103,6 +103,8 @@ export class SceneWorkspace {
       isMultiSelecting: false,
     });
     this.state.setState({ editor, hierarchyQuery: '' });
+    if (editor.store.findRecord('prefab', editor.containerId))
+      editor.selection.setIds(editor.store.listChildIds(editor.containerId));
     this.applyOpeningCamera();
   }
 

@@ -34,7 +34,7 @@ export class GroundGrid extends LineSegments<BufferGeometry, LineBasicMaterial> 
       new LineBasicMaterial({
         vertexColors: true,
         transparent: true,
-        opacity: 0.45,
+        opacity: 0.25,
         depthWrite: false,
         fog: false,
       }),

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
+import { memo, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { PanelSheet } from '~/components/overlays/PanelSheet';
 import type { SheetDetent, SheetHeights } from '~/components/overlays/sheetDetents';
 import { useEditorState } from '~/contexts/EditorStateContext';
 import { useBackButton } from '~/hooks/useBackButton';
 
-import { useSceneWorkspace, useWorkspaceState } from '../SceneWorkspace';
+import { useSceneEditor, useSceneWorkspace, useWorkspaceState } from '../SceneWorkspace';
 import { TilePaletteHeader } from '../tiles/TilePaletteHeader';
 import { PanelContent, usePaintedTilemapId } from './PanelContent';
 import { SelectionHeader } from './SelectionHeader';
@@ -15,10 +17,14 @@ export function useSheetDetent(): SheetDetent {
   const chosenDetent = useWorkspaceState((state) => state.chosenDetent);
   const showsHierarchy = useWorkspaceState((state) => state.panelTab === 'hierarchy');
   const hasSelection = useEditorState((state) => state.selectedElementIds.length > 0);
-  return chosenDetent ?? (hasSelection || showsHierarchy ? 'half' : 'collapsed');
+  // A drag that selects an element must not raise the sheet under the finger.
+  const isDragging = useStore(useSceneEditor().state, (state) => state.dragDelta !== null);
+  const [showsSelection, setShowsSelection] = useState(hasSelection);
+  if (!isDragging && showsSelection !== hasSelection) setShowsSelection(hasSelection);
+  return chosenDetent ?? (showsSelection || showsHierarchy ? 'half' : 'collapsed');
 }
 
-export function BottomPanel({
+export const BottomPanel = memo(function BottomPanel({
   heights,
   detent,
 }: {
@@ -54,4 +60,4 @@ export function BottomPanel({
       <PanelContent />
     </PanelSheet>
   );
-}
+});

@@ -51,7 +51,7 @@ export function SubjectThumbnail({ subject, size, icon }: SubjectThumbnailProps)
   const services = useServices();
   const session = useProjectSession();
   const pictureSubject = subject && hasPicture(subject) ? subject : null;
-  const { data: uri, isError } = useQuery({
+  const { data: uri } = useQuery({
     queryKey: ['elementThumbnail', session.store.getProject().dimension, pictureSubject],
     queryFn: ({ signal }) =>
       pictureSubject &&
@@ -67,19 +67,17 @@ export function SubjectThumbnail({ subject, size, icon }: SubjectThumbnailProps)
       aria-hidden
       style={[styles.frame, { width: size, height: size, borderRadius: Math.min(12, size / 4) }]}
     >
-      {pictureSubject && !isError ? (
-        !!uri && (
-          <Image
-            source={uri}
-            cachePolicy="memory"
-            style={{ width: pictureSize, height: pictureSize }}
-          />
-        )
+      {uri ? (
+        <Image
+          source={uri}
+          cachePolicy="memory"
+          style={{ width: pictureSize, height: pictureSize }}
+        />
       ) : (
         <Icon
           name={icon ?? toIconName(propertiesByKind[subject?.parts[0].kind ?? 'empty'].icon)}
           size={Math.min(28, size * 0.55)}
-          color="accent"
+          color={pictureSubject ? 'outline' : 'accent'}
         />
       )}
     </View>

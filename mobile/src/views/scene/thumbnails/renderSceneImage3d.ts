@@ -3,11 +3,14 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { getProjectAssets3d } from '~/graphics/gl/getProjectAssets3d';
 import { getOffscreenRenderer, renderOffscreen } from '~/graphics/gl/renderOffscreen';
-import { withDisposal } from '~/graphics/skia/skiaImages';
 import type { TextRasterizer } from '~/graphics/skia/TextRasterizer';
 
 import { ScenePainter3d } from '../canvas/ScenePainter3d';
 import type { SceneImageRequest } from './renderSceneImage';
+
+/** three.js deletes a shader with its last material. Disposing late lets the next thumbnails reuse it. */
+const recentPainters: ScenePainter3d[] = [];
+const RECENT_PAINTER_COUNT = 3;
 
 export async function renderSceneImage3d(
   { services, session, index, projection, hasBackground }: SceneImageRequest,
@@ -24,13 +27,16 @@ export async function renderSceneImage3d(
     ),
   );
   const renderer = await getOffscreenRenderer(services);
-  return withDisposal(new ScenePainter3d(index, cache), (painter) => {
-    const camera = painter.prepareFrame(projection);
-    if (!hasBackground) painter.scene.background = null;
+  const painter = new ScenePainter3d(index, cache);
+  const camera = painter.prepareFrame(projection);
+  if (!hasBackground) {
+    painter.scene.background = null;
     // Shadows add little to a picture of one element, and their map is most of its cost.
-    painter.scene.traverse(
-      (object) => (object.castShadow &&= hasBackground || !('isLight' in object)),
-    );
-    return renderOffscreen(renderer, painter.scene, camera, projection.size);
-  });
+    for (const light of painter.scene.getObjectsByProperty('isLight', true))
+      light.castShadow = false;
+  }
+  const image = renderOffscreen(renderer, painter.scene, camera, projection.size);
+  recentPainters.push(painter);
+  if (recentPainters.length > RECENT_PAINTER_COUNT) recentPainters.shift()?.dispose();
+  return image;
 }
