@@ -1,10 +1,12 @@
 import { translateMessage } from '../../i18n/createTranslator';
 import type { Language, Message, MessageTable } from '../../i18n/messages';
+import { behaviorMessages } from '../behaviors/behaviorMessages';
 import { optionMessages } from './options';
 import { propertyMessages } from './properties';
 import { sectionMessages } from './sections';
 
 const catalogMessages: MessageTable = {
+  ...behaviorMessages,
   ...sectionMessages,
   ...propertyMessages,
   ...optionMessages,

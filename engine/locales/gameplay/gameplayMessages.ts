@@ -1,4 +1,6 @@
 import type { MessageTable } from '../../i18n/messages';
+import { behaviorBlockMessages } from '../behaviors/behaviorBlockMessages';
+import { behaviorOptionMessages } from '../behaviors/behaviorOptions';
 import { valueMessages } from '../blocks/valueMessages';
 import { optionMessages } from '../catalog/options';
 import { appearanceMessages } from './appearanceMessages';
@@ -28,4 +30,6 @@ export const gameplayMessages: MessageTable = {
   ...inputMessages,
   ...dataMessages,
   ...valueMessages,
+  ...behaviorOptionMessages,
+  ...behaviorBlockMessages,
 };

@@ -148,15 +148,6 @@ export const slotMessages = defineMessages({
   },
   'option.up': { en: 'Up', es: 'Arriba', fr: 'Haut', pt: 'Cima', ru: 'Вверх', ar: 'أعلى' },
   'option.down': { en: 'Down', es: 'Abajo', fr: 'Bas', pt: 'Baixo', ru: 'Вниз', ar: 'أسفل' },
-  'option.none': { en: 'None', es: 'Nada', fr: 'Rien', pt: 'Nada', ru: 'Нет', ar: 'بلا' },
-  'option.fade': {
-    en: 'Fade',
-    es: 'Fundido',
-    fr: 'Fondu',
-    pt: 'Esmaecer',
-    ru: 'Затухание',
-    ar: 'تلاشٍ',
-  },
   'option.master': {
     en: 'Overall',
     es: 'General',
