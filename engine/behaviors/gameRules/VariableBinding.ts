@@ -12,7 +12,7 @@ import {
 
 const declaration = declareBehavior({
   key: 'variableBinding',
-  icon: 'link-2',
+  icon: 'variable',
   category: 'gameRules',
   properties: {
     variable: VARIABLE_REFERENCE,

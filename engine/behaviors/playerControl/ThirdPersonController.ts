@@ -11,7 +11,7 @@ import { declareDistance, declareTurnSpeed } from '../shared/parameters';
 const declaration = declareBehavior({
   ...CHARACTER_DECLARATION,
   key: 'thirdPersonController',
-  icon: 'person-standing',
+  icon: 'person-walking',
   dimension: '3d',
   properties: {
     ...CHARACTER_PROPERTIES,

@@ -29,7 +29,7 @@ export const coreEvents = {
   fixedUpdate: { icon: 'repeat-2', memberName: 'fixedUpdate', payload: [DELTA_TIME] },
   sceneStart: { icon: 'flag' },
   sceneEnd: { icon: 'flag-off' },
-  destroyed: { icon: 'trash-2', memberName: 'onDestroy' },
+  destroyed: { icon: 'trash', memberName: 'onDestroy' },
   // These four concern the element under the pointer. A scene's blocks receive them anywhere.
   tap: { icon: 'pointer', payload: [POSITION] },
   press: { icon: 'pointer', payload: [POSITION] },

@@ -26,7 +26,7 @@ export const elementFunctions = defineFunctionGroup({
       hasSideEffect: true,
       icon: 'copy-plus',
     },
-    destroy: { parameters: [ELEMENT], icon: 'trash-2' },
+    destroy: { parameters: [ELEMENT], icon: 'trash' },
     setEnabled: { parameters: [ELEMENT, IS_ENABLED], icon: 'power' },
     setParent: { parameters: [ELEMENT, OPTIONAL_OTHER], isAccessor: true, icon: 'list-tree' },
     addTag: { parameters: [ELEMENT, TAG], icon: 'tag' },

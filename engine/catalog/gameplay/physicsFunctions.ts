@@ -48,7 +48,7 @@ export const physicsFunctions = defineFunctionGroup({
       ],
       icon: 'link',
     },
-    removeJoints: { parameters: [ELEMENT, OPTIONAL_OTHER], icon: 'unlink' },
+    removeJoints: { parameters: [ELEMENT, OPTIONAL_OTHER], icon: 'link-off' },
     driveJoints: {
       parameters: [
         ELEMENT,

@@ -21,7 +21,7 @@ export const soundFunctions = defineFunctionGroup({
       ],
     },
     stopSounds: { icon: 'volume-x' },
-    playMusic: { parameters: [SOUND, OPTIONAL_VOLUME], icon: 'music' },
+    playMusic: { parameters: [SOUND, OPTIONAL_VOLUME], icon: 'audio-lines' },
     stopMusic: { icon: 'volume-x' },
     setVolume: {
       parameters: [
