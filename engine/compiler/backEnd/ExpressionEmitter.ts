@@ -92,6 +92,7 @@ export class ExpressionEmitter {
       case 'newObject':
         return `new ${symbols.classes.getName(node.class)}()`;
       case 'copy':
+        if (node.class.isImmutable) return this.emit(node.operand);
         return `${symbols.copiedClasses.getName(node.class)}(${this.emit(node.operand)})`;
       case 'classValue':
         return `${symbols.classes.getName(node.class)}.prototype`;

@@ -128,7 +128,7 @@ class ProgramEmitter {
     const assignments = listFields(irClass).map(({ member, valueClass }) => {
       const field = symbols.getMemberName(member);
       const value = `source.${field}`;
-      return `copy.${field}=${valueClass ? `${value}&&${symbols.copiedClasses.getName(valueClass)}(${value})` : value};`;
+      return `copy.${field}=${valueClass && !valueClass.isImmutable ? `${value}&&${symbols.copiedClasses.getName(valueClass)}(${value})` : value};`;
     });
     this.copyFunctions.set(
       irClass,

@@ -1,4 +1,5 @@
 import type { NativeKind } from '../ir/nodes';
+import { throwFault } from '../library/faults';
 import type { RuntimeClass } from '../library/objects';
 import type { FailureTracker } from './FailureTracker';
 import type { LinkedProgram } from './linkedProgram';
@@ -15,6 +16,11 @@ export class ProgramExit extends Error {
   constructor(readonly exitCode: number) {
     super(`The script exited with code ${exitCode}.`);
   }
+}
+
+function getNativeKind(value: unknown): NativeKind {
+  if (typeof value !== 'object') return typeof value as NativeKind;
+  return Array.isArray(value) || ArrayBuffer.isView(value) ? 'array' : 'element';
 }
 
 function createInputServices(streams: ConsoleStreams) {
@@ -53,9 +59,10 @@ export function createProgramServices(
 ): Record<string, unknown> {
   function getClassOf(value: unknown): RuntimeClass | null {
     if (value === null) return null;
-    const kind = typeof value === 'object' ? 'array' : (typeof value as NativeKind);
     return (
-      (value as Partial<RuntimeClass>).runtimeClass ?? getProgram().nativeClasses[kind] ?? null
+      (value as Partial<RuntimeClass>).runtimeClass ??
+      getProgram().nativeClasses[getNativeKind(value)] ??
+      null
     );
   }
   return {
@@ -63,6 +70,9 @@ export function createProgramServices(
     locateError: tracker.locateError,
     catchError: tracker.catchError,
     getClassOf,
+    /** The fault's detail is the two type names, separated by a line feed. */
+    throwInvalidCast: (value: unknown, target: RuntimeClass) =>
+      throwFault('invalidCast', `${getClassOf(value)?.typeName}\n${target.typeName}`),
     getTypeName: (value: unknown) => getClassOf(value)?.typeName ?? '',
     /** Returns a number from 0 up to 1. In a game it follows the simulation's seed. */
     getRandom,

@@ -51,6 +51,8 @@ export interface IrClass {
   interfaces: IrClass[];
   fields: IrField[];
   virtualMethods: Map<Member, IrFunction>;
+  /** No instance changes after its construction, so `copy` gives its operand. */
+  isImmutable?: boolean;
 }
 
 export type ConstantValue = number | bigint | boolean | string | null;
@@ -175,7 +177,8 @@ export interface IrScript {
 }
 
 /** `array` stands for an array that `tagArray` has not given a class. */
-export type NativeKind = 'number' | 'bigint' | 'boolean' | 'string' | 'function' | 'array';
+export type NativeKind =
+  'number' | 'bigint' | 'boolean' | 'string' | 'function' | 'array' | 'element';
 
 /** The roots of a program. The back end emits what they reach. */
 export interface IrProgram {

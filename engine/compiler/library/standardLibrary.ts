@@ -1,5 +1,7 @@
 import * as blockLists from '../blocks/library/lists';
+import { csharpLibrary } from '../csharp/library/csharpLibrary';
 import * as arrays from './arrays';
+import * as delegates from './delegates';
 import * as faults from './faults';
 import { createHashTable } from './HashTable';
 import * as numbers from './numbers';
@@ -11,6 +13,8 @@ import * as strings from './strings';
 export const standardLibrary: Readonly<Record<string, unknown>> = {
   ...arrays,
   ...blockLists,
+  ...csharpLibrary,
+  ...delegates,
   ...faults,
   ...numbers,
   ...objects,

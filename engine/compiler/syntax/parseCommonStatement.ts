@@ -1,15 +1,36 @@
 import type { Span } from '../diagnostics/SourceFile';
 import type { TokenCursor } from './TokenCursor';
 
-/** The statements that C#, Java and C++ write alike. An empty statement is an empty block. */
-export type CommonStatement<Expression, Statement> = Span &
+export interface BlockStatement<Statement> extends Span {
+  kind: 'block';
+  statements: Statement[];
+}
+
+export interface IfStatement<Expression, Statement> extends Span {
+  kind: 'if';
+  condition: Expression;
+  whenTrue: Statement;
+  whenFalse: Statement | null;
+}
+
+export interface WhileStatement<Expression, Statement> extends Span {
+  kind: 'while' | 'do';
+  condition: Expression;
+  body: Statement;
+}
+
+export type JumpStatement<Expression> = Span &
   (
-    | { kind: 'block'; statements: Statement[] }
-    | { kind: 'if'; condition: Expression; whenTrue: Statement; whenFalse: Statement | null }
-    | { kind: 'while' | 'do'; condition: Expression; body: Statement }
     | { kind: 'break' | 'continue'; label: string | null }
     | { kind: 'return'; value: Expression | null }
   );
+
+/** The statements that C#, Java and C++ write alike. An empty statement is an empty block. */
+export type CommonStatement<Expression, Statement> =
+  | BlockStatement<Statement>
+  | IfStatement<Expression, Statement>
+  | WhileStatement<Expression, Statement>
+  | JumpStatement<Expression>;
 
 export interface StatementGrammar<Expression, Statement> {
   parseExpression(): Expression;

@@ -1,0 +1,82 @@
+import type { SourceText } from '../diagnostics/SourceFile';
+import type { Expression } from '../ir/nodes';
+import type { NumericType } from '../ir/numericTypes';
+import type { CompilationInput } from '../languageFrontEnd';
+import type { Binder } from './binding/Binder';
+import type { Compilation } from './Compilation';
+import type { MemberReference, MethodSymbol } from './symbols/members';
+import type { TypeDefinition } from './symbols/TypeDefinition';
+import type { NamedType, Type } from './symbols/types';
+import type { MemberSyntax, SyntaxTree } from './syntaxTree';
+
+/** A prelude type that the binder refers to. A role that a language lacks is never asked for. */
+export type TypeRole =
+  | NumericType
+  | 'object'
+  | 'string'
+  | 'boolean'
+  | 'char'
+  | 'decimal'
+  | 'exception'
+  | 'disposable'
+  /** The static class that `helperCall` and `callHelper` name. */
+  | 'helpers'
+  /** The base classes of structs and delegates, and the generic base class of an enum. */
+  | 'valueType'
+  | 'delegate'
+  | 'enumBase'
+  /** The generic class that has the members and interfaces of an array. */
+  | 'arrayObject'
+  /** Generic classes for rectangular arrays, and the families `ValueTuple`, `Func` and `Action`. */
+  | 'array2'
+  | 'array3'
+  | 'array4'
+  | 'nullable'
+  | 'tuple'
+  | 'function'
+  | 'action'
+  /** The generic interface that for-each accepts, and the class that runs a `yield` method. */
+  | 'enumerable'
+  | 'iterator'
+  /** Present only in a game. */
+  | 'element'
+  | 'script';
+
+/** What differs between the languages that share this class model. */
+export interface Dialect {
+  parseFile(text: SourceText): SyntaxTree;
+  /** The standard library and the gameplay API, written in the language itself. */
+  getPreludeTrees(input: CompilationInput): SyntaxTree[];
+  /** The qualified name of each role's type. */
+  typeNamesByRole: Partial<Record<TypeRole, string>>;
+  rolesByKeyword: ReadonlyMap<string, TypeRole>;
+  keywords: readonly string[];
+  /** Namespaces that every file imports. One that does not exist is ignored. */
+  implicitImports: readonly string[];
+  /** Importing an unknown namespace below this one is no error, since templates import unused ones. */
+  libraryNamespace: string;
+  mainMethodName: string;
+  /** Members of the iteration pattern. `current` is a property, or a method without parameters. */
+  iteration: { getIterator: string; advance: string; current: string; dispose: string };
+
+  /** One copy of a generic class or method serves all type arguments, which are references. */
+  hasErasedGenerics: boolean;
+  allowsSwitchFallThrough: boolean;
+  /** Whether `x += y` narrows its result whatever the type of `y`. */
+  narrowsCompoundAssignment: boolean;
+  /** Whether an applicable method of a derived class wins over every method of its base class. */
+  prefersDerivedOverloads: boolean;
+  /** Whether overflow in a constant expression, and a constant division by zero, are errors. */
+  checksConstantArithmetic: boolean;
+  /** Whether the fields of an object are initialized before its base constructor runs. */
+  initializesFieldsFirst: boolean;
+
+  /** Members that the compiler adds to a declared type, such as those of a record. */
+  synthesizeMembers(compilation: Compilation, definition: TypeDefinition): MemberSyntax[];
+  /** The signature that a lambda must have to become a `type`, or null if none can. */
+  findFunctionalMethod(type: Type): MemberReference<MethodSymbol> | null;
+  /** Turns a closure with that signature into a value of `type`. */
+  createFunctionalValue(binder: Binder, type: NamedType, closure: Expression): Expression;
+  /** The name that a running program prints for `type`. */
+  getRuntimeTypeName(type: NamedType): string;
+}

@@ -1,0 +1,5 @@
+import * as dotNetText from './dotNetText';
+import * as numberFormats from './numberFormats';
+
+/** The library functions that only the C# prelude calls. */
+export const csharpLibrary = { ...dotNetText, ...numberFormats };

@@ -1,0 +1,168 @@
+export const COLLECTION_INTERFACES = String.raw`
+namespace System.Collections {
+  public interface IEnumerable { IEnumerator GetEnumerator(); }
+  public interface IEnumerator {
+    object Current { get; }
+    bool MoveNext();
+    void Reset() => throw new NotSupportedException();
+  }
+  public interface IComparer { int Compare(object x, object y); }
+  public interface ICollection : IEnumerable { int Count { get; } }
+
+  public class ArrayList : List<object> {
+    public ArrayList(int capacity = 0) : base(capacity) {}
+    public ArrayList(IEnumerable c) { AddRange(c); }
+    public new int Add(object value) {
+      base.Add(value);
+      return Count - 1;
+    }
+    public void AddRange(IEnumerable c) => base.AddRange(c.Cast<object>());
+    public void InsertRange(int index, IEnumerable c) => base.InsertRange(index, c.Cast<object>());
+    public void Sort(IComparer comparer) => Sort((first, second) => comparer.Compare(first, second));
+  }
+  public class Stack : Stack<object> {}
+  public class Queue : Queue<object> {}
+
+  public sealed class BitArray : IEnumerable {
+    readonly bool[] bits;
+    public BitArray(int length, bool defaultValue = false) {
+      bits = new bool[length];
+      SetAll(defaultValue);
+    }
+    public int Length => bits.Length;
+    public int Count => bits.Length;
+    public bool this[int index] { get => bits[index]; set => bits[index] = value; }
+    public bool Get(int index) => bits[index];
+    public void Set(int index, bool value) => bits[index] = value;
+    public void SetAll(bool value) => Array.Fill(bits, value);
+    public IEnumerator GetEnumerator() => bits.GetEnumerator();
+  }
+}
+
+namespace System.Collections.Generic {
+  public interface IEnumerable<out T> : IEnumerable {
+    new IEnumerator<T> GetEnumerator();
+    IEnumerator IEnumerable.GetEnumerator() => GetEnumerator();
+  }
+  public interface IEnumerator<out T> : IEnumerator, IDisposable {
+    new T Current { get; }
+    object IEnumerator.Current => Current;
+  }
+  public interface IReadOnlyCollection<out T> : IEnumerable<T> { int Count { get; } }
+  public interface IReadOnlyList<out T> : IReadOnlyCollection<T> {
+    T this[int index] { get; }
+    T this[Index index] => this[index.GetOffset(Count)];
+  }
+  public interface ICollection<T> : IEnumerable<T> {
+    int Count { get; }
+    bool IsReadOnly => false;
+    void Add(T item);
+    bool Remove(T item);
+    bool Contains(T item);
+    void Clear();
+    void CopyTo(T[] array, int arrayIndex) => this.ToArray().CopyTo(array, arrayIndex);
+  }
+  public interface IList<T> : ICollection<T> {
+    T this[int index] { get; set; }
+    T this[Index index] { get => this[index.GetOffset(Count)]; set => this[index.GetOffset(Count)] = value; }
+    int IndexOf(T item);
+    void Insert(int index, T item);
+    void RemoveAt(int index);
+  }
+  public interface ISet<T> : ICollection<T> {
+    new bool Add(T item);
+    void ICollection<T>.Add(T item) => Add(item);
+    void UnionWith(IEnumerable<T> other);
+    void IntersectWith(IEnumerable<T> other);
+    void ExceptWith(IEnumerable<T> other);
+    bool IsSubsetOf(IEnumerable<T> other);
+    bool SetEquals(IEnumerable<T> other);
+  }
+  public interface IReadOnlyDictionary<TKey, TValue> : IReadOnlyCollection<KeyValuePair<TKey, TValue>> {
+    TValue this[TKey key] { get; }
+    IEnumerable<TKey> Keys { get; }
+    IEnumerable<TValue> Values { get; }
+    bool ContainsKey(TKey key);
+    bool TryGetValue(TKey key, out TValue value);
+  }
+  public interface IDictionary<TKey, TValue> : ICollection<KeyValuePair<TKey, TValue>> {
+    TValue this[TKey key] { get; set; }
+    ICollection<TKey> Keys { get; }
+    ICollection<TValue> Values { get; }
+    void Add(TKey key, TValue value);
+    bool Remove(TKey key);
+    bool ContainsKey(TKey key);
+    bool TryGetValue(TKey key, out TValue value);
+    void ICollection<KeyValuePair<TKey, TValue>>.Add(KeyValuePair<TKey, TValue> item) => Add(item.Key, item.Value);
+    bool ICollection<KeyValuePair<TKey, TValue>>.Remove(KeyValuePair<TKey, TValue> item) => Contains(item) && Remove(item.Key);
+    bool ICollection<KeyValuePair<TKey, TValue>>.Contains(KeyValuePair<TKey, TValue> item) =>
+      TryGetValue(item.Key, out TValue value) && Helpers.AreEqual(value, item.Value);
+  }
+
+  public readonly struct KeyValuePair<TKey, TValue> {
+    public TKey Key { get; }
+    public TValue Value { get; }
+    public KeyValuePair(TKey key, TValue value) { Key = key; Value = value; }
+    public void Deconstruct(out TKey key, out TValue value) { key = Key; value = Value; }
+    public override string ToString() => "[" + Key + ", " + Value + "]";
+  }
+  public static class KeyValuePair {
+    public static KeyValuePair<TKey, TValue> Create<TKey, TValue>(TKey key, TValue value) => new(key, value);
+  }
+
+  public interface IComparer<in T> { int Compare(T x, T y); }
+  public abstract class Comparer<T> : IComparer<T> {
+    public abstract int Compare(T x, T y);
+    public static Comparer<T> Default => Create((x, y) => Helpers.Compare(x, y));
+    public static Comparer<T> Create(Comparison<T> comparison) => new FunctionComparer<T>(comparison);
+  }
+  sealed class FunctionComparer<T>(Comparison<T> comparison) : Comparer<T> {
+    public override int Compare(T x, T y) => comparison(x, y);
+  }
+
+  public interface IEqualityComparer<in T> { bool Equals(T x, T y); int GetHashCode(T obj); }
+  public abstract class EqualityComparer<T> : IEqualityComparer<T> {
+    public abstract bool Equals(T x, T y);
+    public abstract int GetHashCode(T obj);
+    public static EqualityComparer<T> Default { get; } = new DefaultEqualityComparer<T>();
+  }
+  sealed class DefaultEqualityComparer<T> : EqualityComparer<T> {
+    public override bool Equals(T x, T y) => Helpers.AreEqual(x, y);
+    public override int GetHashCode(T obj) => Helpers.GetHash(obj);
+  }
+
+  static class CollectionErrors {
+    public static void CheckVersion(int actual, int expected) {
+      if (actual != expected) throw new InvalidOperationException("Collection was modified; enumeration operation may not execute.");
+    }
+    public static TKey RequireKey<TKey>(TKey key) => key != null ? key : throw new ArgumentNullException("key");
+    public static Exception CreateMissingKeyError<TKey>(TKey key) => new KeyNotFoundException("The given key '" + key + "' was not present in the dictionary.");
+    public static Exception CreateDuplicateKeyError<TKey>(TKey key) => new ArgumentException("An item with the same key has already been added. Key: " + key);
+    public static Exception CreateReadOnlyError() => new NotSupportedException("Collection is read-only.");
+  }
+}
+
+namespace System.Collections.ObjectModel {
+  /// A live view of another collection, such as the keys of a dictionary.
+  public class ReadOnlyCollection<T> : IList<T>, IReadOnlyList<T> {
+    readonly IEnumerable<T> items;
+    readonly Func<int> getCount;
+    readonly Func<int, T> getItem;
+    public ReadOnlyCollection(IList<T> list) : this(list, () => list.Count, index => list[index]) {}
+    internal ReadOnlyCollection(IEnumerable<T> items, Func<int> getCount, Func<int, T> getItem = null) {
+      (this.items, this.getCount, this.getItem) = (items, getCount, getItem);
+    }
+    public int Count => getCount();
+    public T this[int index] { get => getItem != null ? getItem(index) : items.ElementAt(index); set => throw CollectionErrors.CreateReadOnlyError(); }
+    public IEnumerator<T> GetEnumerator() => items.GetEnumerator();
+    public bool Contains(T item) => items.Contains(item);
+    public int IndexOf(T item) => items.ToList().IndexOf(item);
+    public void CopyTo(T[] array, int index) => items.ToArray().CopyTo(array, index);
+    void ICollection<T>.Add(T item) => throw CollectionErrors.CreateReadOnlyError();
+    void ICollection<T>.Clear() => throw CollectionErrors.CreateReadOnlyError();
+    bool ICollection<T>.Remove(T item) => throw CollectionErrors.CreateReadOnlyError();
+    void IList<T>.Insert(int index, T item) => throw CollectionErrors.CreateReadOnlyError();
+    void IList<T>.RemoveAt(int index) => throw CollectionErrors.CreateReadOnlyError();
+  }
+}
+`;

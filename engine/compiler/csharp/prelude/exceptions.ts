@@ -1,0 +1,82 @@
+import { writeEach } from './writeRepeated';
+
+/** The name, the base class and the default message. */
+type ExceptionRow = readonly [string, string, string];
+
+const SYSTEM_EXCEPTIONS: ExceptionRow[] = [
+  ['System', '', 'System error.'],
+  ['Application', '', 'Error in the application.'],
+  ['Arithmetic', 'System', 'Overflow or underflow in the arithmetic operation.'],
+  ['DivideByZero', 'Arithmetic', 'Attempted to divide by zero.'],
+  ['Overflow', 'Arithmetic', 'Arithmetic operation resulted in an overflow.'],
+  ['Format', 'System', 'One of the identified items was in an invalid format.'],
+  ['IndexOutOfRange', 'System', 'Index was outside the bounds of the array.'],
+  ['InvalidCast', 'System', 'Specified cast is not valid.'],
+  ['InvalidOperation', 'System', 'Operation is not valid due to the current state of the object.'],
+  ['NotImplemented', 'System', 'The method or operation is not implemented.'],
+  ['NotSupported', 'System', 'Specified method is not supported.'],
+  ['NullReference', 'System', 'Object reference not set to an instance of an object.'],
+  ['OutOfMemory', 'System', 'Insufficient memory to continue the execution of the program.'],
+  ['StackOverflow', 'System', 'Operation caused a stack overflow.'],
+  ['Timeout', 'System', 'The operation has timed out.'],
+  ['UnauthorizedAccess', 'System', 'Attempted to perform an unauthorized operation.'],
+];
+
+function writeException([name, base, message]: ExceptionRow): string {
+  return `public class ${name}Exception : ${base}Exception {
+    public ${name}Exception(string message = "${message}", Exception innerException = null) : base(message, innerException) {}
+  }`;
+}
+
+export const EXCEPTIONS = String.raw`
+namespace System {
+  public class Exception(string message = null, Exception innerException = null) {
+    public virtual string Message => message ?? "Exception of type '" + GetType() + "' was thrown.";
+    public Exception InnerException => innerException;
+    public virtual Exception GetBaseException() => innerException == null ? this : innerException.GetBaseException();
+    public override string ToString() => GetType() + ": " + Message + (innerException == null ? "" : "\n ---> " + innerException);
+  }
+
+  public class ArgumentException : SystemException {
+    public ArgumentException(string message = "Value does not fall within the expected range.") : base(message) {}
+    public ArgumentException(string message, Exception innerException) : base(message, innerException) {}
+    public ArgumentException(string message, string paramName, Exception innerException = null) : base(message, innerException) { ParamName = paramName; }
+    public virtual string ParamName { get; }
+    public override string Message => base.Message + (string.IsNullOrEmpty(ParamName) ? "" : " (Parameter '" + ParamName + "')");
+  }
+
+  public class ArgumentNullException(string paramName = null, string message = "Value cannot be null.") : ArgumentException(message, paramName) {
+    public static void ThrowIfNull(object argument, [CallerArgumentExpression("argument")] string paramName = null) {
+      if (argument == null) throw new ArgumentNullException(paramName);
+    }
+  }
+
+  public class ArgumentOutOfRangeException : ArgumentException {
+    public ArgumentOutOfRangeException(string paramName = null, string message = "Specified argument was out of the range of valid values.") : base(message, paramName) {}
+    public ArgumentOutOfRangeException(string paramName, object actualValue, string message) : base(message, paramName) { ActualValue = actualValue; }
+    public object ActualValue { get; }
+    public override string Message => base.Message + (ActualValue == null ? "" : "\nActual value was " + ActualValue + ".");
+    internal static void CheckIndex(int index, int count, string name = "index") {
+      if (index < 0 || index >= count) ThrowForIndex(name);
+    }
+    internal static void ThrowForIndex(string name) =>
+      throw new ArgumentOutOfRangeException(name, "Index was out of range. Must be non-negative and less than the size of the collection.");
+    internal static void CheckRange(int start, int count, int length) {
+      if (start < 0 || count < 0 || start > length - count) throw new ArgumentOutOfRangeException(start < 0 ? "index" : "count");
+    }
+  }
+
+  public class ObjectDisposedException(string objectName, string message = "Cannot access a disposed object.")
+    : InvalidOperationException(message + (string.IsNullOrEmpty(objectName) ? "" : "\nObject name: '" + objectName + "'.")) {}
+
+  ${writeEach(SYSTEM_EXCEPTIONS, writeException)}
+}
+
+namespace System.Collections.Generic {
+  ${writeException(['KeyNotFound', 'System', 'The given key was not present in the dictionary.'])}
+}
+
+namespace System.Runtime.CompilerServices {
+  ${writeException(['SwitchExpression', 'InvalidOperation', 'Non-exhaustive switch expression failed to match its input.'])}
+}
+`;

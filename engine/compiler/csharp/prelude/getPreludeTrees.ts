@@ -1,0 +1,61 @@
+import type { SyntaxTree } from '../../classModel/syntaxTree';
+import { parseFile } from '../syntax/parseFile';
+import { ARRAYS } from './arrays';
+import { COLLECTION_INTERFACES } from './collectionInterfaces';
+import { CONSOLE } from './console';
+import { CONVERT } from './convert';
+import { DECIMAL } from './decimal';
+import { ENUMS } from './enums';
+import { EXCEPTIONS } from './exceptions';
+import { HASH_COLLECTIONS } from './hashCollections';
+import { HELPERS } from './helpers';
+import { LINQ } from './linq';
+import { LINQ_GROUPING } from './linqGrouping';
+import { LIST } from './list';
+import { MATH } from './math';
+import { NATIVE } from './native';
+import { NUMBERS } from './numbers';
+import { OBJECTS } from './objects';
+import { QUEUES } from './queues';
+import { SORTED_COLLECTIONS } from './sortedCollections';
+import { STRING } from './string';
+import { TEXT } from './text';
+import { TUPLES } from './tuples';
+
+const STANDARD_SOURCES = {
+  ARRAYS,
+  COLLECTION_INTERFACES,
+  CONSOLE,
+  CONVERT,
+  DECIMAL,
+  ENUMS,
+  EXCEPTIONS,
+  HASH_COLLECTIONS,
+  HELPERS,
+  LINQ,
+  LINQ_GROUPING,
+  LIST,
+  MATH,
+  NATIVE,
+  NUMBERS,
+  OBJECTS,
+  QUEUES,
+  SORTED_COLLECTIONS,
+  STRING,
+  TEXT,
+  TUPLES,
+};
+
+let standardTrees: SyntaxTree[] | undefined;
+
+function parseSources(sources: Record<string, string>): SyntaxTree[] {
+  const imports =
+    'using System.Collections; using System.Globalization; using System.Numerics; using System.Text;';
+  return Object.entries(sources).map(([path, source]) =>
+    parseFile({ path, source: imports + source }),
+  );
+}
+
+export function getPreludeTrees(): SyntaxTree[] {
+  return (standardTrees ??= parseSources(STANDARD_SOURCES));
+}

@@ -1,0 +1,100 @@
+/** What the compiler calls for language constructs, and the default equality and order of a `T`. */
+export const HELPERS = String.raw`
+namespace System;
+
+static partial class Helpers {
+  public static string ToText<T>(T value) => value == null ? "" : value.ToString() ?? "";
+  public static string FormatAligned<T>(T value, string format, int width) {
+    string text;
+    if (Native.IsSubtype<T, IFormattable>()) text = value == null ? "" : FormatTyped(value, format);
+    else text = value is IFormattable formattable ? formattable.ToString(format, null) : ToText(value);
+    return width < 0 ? text.PadRight(-width) : text.PadLeft(width);
+  }
+  static string FormatTyped<T>(T value, string format) where T : IFormattable => value.ToString(format, null);
+
+  public static decimal CreateDecimal(BigInteger mantissa, int scale) => decimal.Create(mantissa, scale);
+  public static Index CreateIndexFromEnd(int offset) => new Index(offset, true);
+  public static Range CreateRange(Index start, Index end) => new Range(start, end);
+  public static List<T> CreateList<T>() => new List<T>();
+  public static void AddAll<T>(ICollection<T> target, IEnumerable<T> items) {
+    foreach (T item in items) target.Add(item);
+  }
+  public static Type GetTypeOf<T>() {
+    Type type = Type.FromClass(Native.GetClass<T>());
+    if (Native.IsSubtype<T, Enum>() && Native.IsValueType<T>()) type.EnumTable ??= new EnumTable<T>();
+    return type;
+  }
+  public static void ThrowUnmatchedValue() => throw new Runtime.CompilerServices.SwitchExpressionException();
+  public static bool HaveSameClass(object first, object second) => Native.GetClassOf(first) == Native.GetClassOf(second);
+
+  public static bool AreEqual<T>(T first, T second) {
+    if (Native.IsPrimitive<T>() || Native.IsSubtype<T, string>()) {
+      return Native.AreIdentical(first, second) || (IsNaN(first) && IsNaN(second));
+    } else {
+      if (first == null || second == null) return first == null && second == null;
+      if (Native.IsSubtype<T, IEquatable<T>>()) return AreEquatableEqual(first, second);
+      else return first.Equals(second);
+    }
+  }
+  static bool AreEquatableEqual<T>(T first, T second) where T : IEquatable<T> => first.Equals(second);
+  static bool IsNaN<T>(T value) => !Native.AreIdentical(value, value);
+  public static int GetHash<T>(T value) => value == null ? 0 : value.GetHashCode();
+  public static int CombineHash<T>(int hash, T value) => hash * -1521134295 + GetHash(value);
+
+  public static int Compare<T>(T first, T second) {
+    if (Native.IsPrimitive<T>()) {
+      if (Native.IsLess(first, second)) return -1;
+      if (Native.IsLess(second, first)) return 1;
+      return (IsNaN(second) ? 1 : 0) - (IsNaN(first) ? 1 : 0);
+    } else {
+      if (first == null || second == null) return (second == null ? 1 : 0) - (first == null ? 1 : 0);
+      if (Native.IsSubtype<T, IComparable<T>>()) return CompareTyped(first, second);
+      else if (first is IComparable comparable) return comparable.CompareTo(second);
+      else throw new InvalidOperationException("Failed to compare two elements in the array.");
+    }
+  }
+  static int CompareTyped<T>(T first, T second) where T : IComparable<T> => first.CompareTo(second);
+  public static int CompareWithObject<T>(T first, object second) {
+    if (second == null) return 1;
+    if (second is T typed) return Compare(first, typed);
+    throw new ArgumentException("Object must be of type " + GetTypeOf<T>().Name + ".");
+  }
+  public static Comparison<T> GetComparison<T>(IComparer<T> comparer) {
+    if (comparer == null) return (first, second) => Compare(first, second);
+    return (first, second) => comparer.Compare(first, second);
+  }
+  public static HashTable<K, V> CreateTable<K, V>(IEqualityComparer<K> comparer) {
+    if (comparer != null) return Native.CreateHashTable<K, V>(key => comparer.GetHashCode(key), (a, b) => comparer.Equals(a, b));
+    if (Native.IsPrimitive<K>() || Native.IsSubtype<K, string>()) return Native.CreateHashTable<K, V>(null, null);
+    else return Native.CreateHashTable<K, V>(key => GetHash(key), (a, b) => AreEqual(a, b));
+  }
+
+  public static Exception ConvertFault(string kind, string detail) => kind switch {
+    "nullReference" => new NullReferenceException(),
+    "indexOutOfRange" => new IndexOutOfRangeException(),
+    "divideByZero" => new DivideByZeroException(),
+    "overflow" or "negativeLength" => new OverflowException(),
+    "outOfMemory" => new OutOfMemoryException(),
+    "invalidFormat" => new FormatException(detail),
+    "invalidArgument" => new ArgumentException(detail),
+    "invalidCast" => new InvalidCastException("Unable to cast object of type '" + detail.Replace("\n", "' to type '") + "'."),
+    _ => null,
+  };
+  public static string DescribeException(Exception exception) => exception.GetType().Name + ": " + exception.Message;
+}
+
+/// The object that a method with yield returns.
+sealed class Iterator<T> : IEnumerable<T>, IEnumerator<T> {
+  readonly Func<object> start;
+  NativeGenerator<T> generator;
+  public Iterator(Func<object> start) { this.start = start; }
+  public T Current { get; private set; }
+  public IEnumerator<T> GetEnumerator() => new Iterator<T>(start);
+  public bool MoveNext() {
+    GeneratorStep<T> step = (generator ??= Native.Reinterpret<object, NativeGenerator<T>>(start())).Next();
+    if (!step.Done) Current = step.Value;
+    return !step.Done;
+  }
+  public void Dispose() => generator?.Return();
+}
+`;

@@ -1,0 +1,192 @@
+import type { IntegerType } from '../../ir/numericTypes';
+import { getIntegerRange, INTEGER_LAYOUTS } from '../../ir/numericTypes';
+import { writeEach } from './writeRepeated';
+
+export interface IntegerRow {
+  keyword: string;
+  name: string;
+  type: IntegerType;
+  /** How .NET's overflow message names the type. */
+  description: string;
+}
+
+export const INTEGER_ROWS: IntegerRow[] = [
+  { keyword: 'sbyte', name: 'SByte', type: 'int8', description: 'a signed byte' },
+  { keyword: 'byte', name: 'Byte', type: 'uint8', description: 'an unsigned byte' },
+  { keyword: 'short', name: 'Int16', type: 'int16', description: 'an Int16' },
+  { keyword: 'ushort', name: 'UInt16', type: 'uint16', description: 'a UInt16' },
+  { keyword: 'int', name: 'Int32', type: 'int32', description: 'an Int32' },
+  { keyword: 'uint', name: 'UInt32', type: 'uint32', description: 'a UInt32' },
+  { keyword: 'long', name: 'Int64', type: 'int64', description: 'an Int64' },
+  { keyword: 'ulong', name: 'UInt64', type: 'uint64', description: 'a UInt64' },
+];
+
+export function writeValueInterfaces(type: string): string {
+  return `IComparable, IComparable<${type}>, IEquatable<${type}>`;
+}
+
+/** The members that every number has. The type declares `ToString(string)` and `ParseOrNull`. */
+export function writeNumberMembers(type: string): string {
+  return `public int CompareTo(object value) => Helpers.CompareWithObject(this, value);
+    public override bool Equals(object obj) => obj is ${type} other && Equals(other);
+    public string ToString(IFormatProvider provider) => ToString();
+    public string ToString(string format, IFormatProvider provider) => ToString(format);
+    public static ${type} Parse(string s, IFormatProvider provider) => Parse(s);
+    public static bool TryParse(string s, out ${type} result) {
+      ${type}? parsed = s == null ? null : ParseOrNull(s);
+      result = parsed ?? default(${type});
+      return parsed != null;
+    }`;
+}
+
+function writeInteger({ keyword, name, type, description }: IntegerRow): string {
+  const { minimum, maximum } = getIntegerRange(type);
+  const { bitCount } = INTEGER_LAYOUTS[type];
+  return `public struct ${name} : IFormattable, ${writeValueInterfaces(keyword)} {
+    public const ${keyword} MinValue = ${minimum}, MaxValue = ${maximum};
+    public int CompareTo(${keyword} value) => ${bitCount < 32 ? 'this - value' : 'Helpers.Compare(this, value)'};
+    public bool Equals(${keyword} obj) => this == obj;
+    public override int GetHashCode() => ${bitCount < 64 ? '(int)this' : '(int)this ^ (int)(this >> 32)'};
+    public override string ToString() => Native.FormatInteger(this, 10);
+    public string ToString(string format) => Native.FormatDotNetInteger(this, ${bitCount}, format);
+    public static ${keyword} Parse(string s) => Narrow(NumberParser.ParseInteger(s, 10));
+    public static ${keyword} Parse(string s, NumberStyles style) =>
+      style == NumberStyles.HexNumber ? FromBits(NumberParser.ParseInteger(s, 16)) : Parse(s);
+    static ${keyword}? ParseOrNull(string s) => Native.ParseInteger(s.Trim(), 10) is BigInteger value && Fits(value) ? (${keyword})value : null;
+    static bool Fits(BigInteger value) => value >= MinValue && value <= MaxValue;
+    internal static ${keyword} Narrow(BigInteger value) =>
+      Fits(value) ? (${keyword})value : throw new OverflowException("Value was either too large or too small for ${description}.");
+    internal static ${keyword} FromBits(BigInteger value) => value >> ${bitCount} == 0 ? (${keyword})(ulong)value : Narrow(value);
+    ${writeNumberMembers(keyword)}
+  }`;
+}
+
+function writeFloat(keyword: 'float' | 'double'): string {
+  const [name, maximum, epsilon] =
+    keyword === 'float'
+      ? ['Single', '3.40282347E+38f', '1.4E-45f']
+      : ['Double', '1.7976931348623157E+308', '4.9406564584124654E-324'];
+  return `public struct ${name} : IFormattable, ${writeValueInterfaces(keyword)} {
+    public const ${keyword} MaxValue = ${maximum}, MinValue = -MaxValue, Epsilon = ${epsilon};
+    public const ${keyword} NaN = 0f / 0f, PositiveInfinity = 1f / 0f, NegativeInfinity = -1f / 0f;
+    public int CompareTo(${keyword} value) => Helpers.Compare(this, value);
+    public bool Equals(${keyword} obj) => Helpers.AreEqual(this, obj);
+    public override int GetHashCode() => BitConverter.${keyword === 'float' ? 'SingleToInt32Bits' : 'DoubleToInt64Bits'}(this + 0).GetHashCode();
+    public override string ToString() => ToString("G");
+    public string ToString(string format) => Native.FormatDotNetFloat(this, ${keyword === 'float'}, format);
+    public static bool IsNaN(${keyword} value) => value != value;
+    public static bool IsFinite(${keyword} value) => value - value == 0;
+    public static bool IsInfinity(${keyword} value) => value == PositiveInfinity || value == NegativeInfinity;
+    public static bool IsPositiveInfinity(${keyword} value) => value == PositiveInfinity;
+    public static bool IsNegativeInfinity(${keyword} value) => value == NegativeInfinity;
+    public static ${keyword} Parse(string s) => ParseOrNull(NumberParser.Require(s)) ?? throw NumberParser.CreateFormatError(s);
+    static ${keyword}? ParseOrNull(string s) => (${keyword}?)Native.ParseFloat64(NumberParser.RemoveGrouping(s));
+    ${writeNumberMembers(keyword)}
+  }`;
+}
+
+export const NUMBERS = String.raw`
+namespace System {
+  ${writeEach(INTEGER_ROWS, writeInteger)}
+  ${writeFloat('float')}
+  ${writeFloat('double')}
+
+  public struct Boolean : ${writeValueInterfaces('bool')} {
+    public const string TrueString = "True", FalseString = "False";
+    public int CompareTo(bool value) => Helpers.Compare(this, value);
+    public int CompareTo(object obj) => Helpers.CompareWithObject(this, obj);
+    public bool Equals(bool obj) => this == obj;
+    public override bool Equals(object obj) => obj is bool other && this == other;
+    public override int GetHashCode() => this ? 1 : 0;
+    public override string ToString() => this ? TrueString : FalseString;
+    public static bool Parse(string value) =>
+      TryParse(value, out bool result) ? result : throw new FormatException("String '" + value + "' was not recognized as a valid Boolean.");
+    public static bool TryParse(string value, out bool result) {
+      result = value?.Trim().ToLower() == "true";
+      return result || value?.Trim().ToLower() == "false";
+    }
+  }
+
+  static class NumberParser {
+    public static string Require(string s) => s ?? throw new ArgumentNullException("s");
+    public static Exception CreateFormatError(string s) => new FormatException("The input string '" + s + "' was not in a correct format.");
+    public static BigInteger ParseInteger(string s, int radix) => Native.ParseInteger(Require(s).Trim(), radix) ?? throw CreateFormatError(s);
+    public static string RemoveGrouping(string s) {
+      s = s.Trim();
+      int pointIndex = s.Contains('.') ? s.IndexOf('.') : s.Length;
+      return s.StartsWith(',') ? s : s.Substring(0, pointIndex).Replace(",", "") + s.Substring(pointIndex);
+    }
+  }
+
+  public static class BitConverter {
+    [Library("getFloat64Bits")] public static extern long DoubleToInt64Bits(double value);
+    [Library("createFloat64FromBits")] public static extern double Int64BitsToDouble(long value);
+    [Library("getFloat32Bits")] public static extern int SingleToInt32Bits(float value);
+    [Library("createFloat32FromBits")] public static extern float Int32BitsToSingle(int value);
+    public static string ToString(byte[] value) => string.Join("-", value.Select(item => item.ToString("X2")));
+  }
+}
+
+namespace System.Globalization {
+  public enum NumberStyles { Integer = 7, HexNumber = 515 }
+  public sealed class CultureInfo : IFormatProvider {
+    CultureInfo() {}
+    public static CultureInfo InvariantCulture { get; } = new CultureInfo();
+    public static CultureInfo CurrentCulture { get; set; } = InvariantCulture;
+  }
+}
+
+namespace System.Numerics {
+  public struct BigInteger : IFormattable, ${writeValueInterfaces('BigInteger')} {
+    public const BigInteger Zero = 0, One = 1, MinusOne = -1;
+    static BigInteger Construct(BigInteger value) => value;
+    static BigInteger Construct(long value) => value;
+    static BigInteger Construct(double value) => (BigInteger)value;
+    public bool IsZero => this == 0;
+    public bool IsOne => this == 1;
+    public bool IsEven => (this & 1) == 0;
+    public int Sign => CompareTo(Zero);
+    public int CompareTo(BigInteger other) => Helpers.Compare(this, other);
+    public bool Equals(BigInteger other) => this == other;
+    public override int GetHashCode() => (int)(this % int.MaxValue);
+    public override string ToString() => Native.FormatInteger(this, 10);
+    public string ToString(string format) => Native.FormatDotNetInteger(this, 0, format);
+    public static BigInteger Parse(string s) => NumberParser.ParseInteger(s, 10);
+    static BigInteger? ParseOrNull(string s) => Native.ParseInteger(s.Trim(), 10);
+    ${writeNumberMembers('BigInteger')}
+    public static int Compare(BigInteger left, BigInteger right) => left.CompareTo(right);
+    public static BigInteger Abs(BigInteger value) => value < 0 ? -value : value;
+    public static BigInteger Negate(BigInteger value) => -value;
+    public static BigInteger Add(BigInteger left, BigInteger right) => left + right;
+    public static BigInteger Subtract(BigInteger left, BigInteger right) => left - right;
+    public static BigInteger Multiply(BigInteger left, BigInteger right) => left * right;
+    public static BigInteger Divide(BigInteger dividend, BigInteger divisor) => dividend / divisor;
+    public static BigInteger Remainder(BigInteger dividend, BigInteger divisor) => dividend % divisor;
+    public static BigInteger Min(BigInteger left, BigInteger right) => left < right ? left : right;
+    public static BigInteger Max(BigInteger left, BigInteger right) => left > right ? left : right;
+    public static BigInteger DivRem(BigInteger dividend, BigInteger divisor, out BigInteger remainder) {
+      remainder = dividend % divisor;
+      return dividend / divisor;
+    }
+    public static BigInteger Pow(BigInteger value, int exponent) =>
+      exponent < 0 ? throw new ArgumentOutOfRangeException("exponent") : Native.RaiseBigInteger(value, exponent);
+    public static BigInteger ModPow(BigInteger value, BigInteger exponent, BigInteger modulus) {
+      if (exponent < 0) throw new ArgumentOutOfRangeException("exponent");
+      BigInteger result = 1 % modulus;
+      for (; exponent > 0; exponent >>= 1, value = value * value % modulus) {
+        if (!exponent.IsEven) result = result * value % modulus;
+      }
+      return result;
+    }
+    public static BigInteger GreatestCommonDivisor(BigInteger left, BigInteger right) {
+      while (right != 0) (left, right) = (right, left % right);
+      return Abs(left);
+    }
+  }
+
+  public static class BitOperations {
+    public static int PopCount(ulong value) => Native.CountSetBits(value);
+    public static int Log2(ulong value) => Native.FormatInteger(value, 2).Length - 1;
+  }
+}
+`;

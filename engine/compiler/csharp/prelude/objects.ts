@@ -1,0 +1,117 @@
+import { listIntegers, writeEach } from './writeRepeated';
+
+function writeDelegates(count: number): string {
+  const indexes = listIntegers(1, count);
+  const typeParameters = indexes.map((index) => `in T${index}`);
+  const parameters = writeEach(indexes, (index) => `T${index} arg${index}`, ', ');
+  return `public delegate void Action${count > 0 ? `<${typeParameters.join(', ')}>` : ''}(${parameters});
+    public delegate TResult Func<${[...typeParameters, 'out TResult'].join(', ')}>(${parameters});`;
+}
+
+function writeHashCombination(count: number): string {
+  const indexes = listIntegers(1, count);
+  const hash = indexes.reduce(
+    (previous, index) => `Helpers.CombineHash(${previous}, value${index})`,
+    '17',
+  );
+  return `public static int Combine<${writeEach(indexes, (index) => `T${index}`, ', ')}>(${writeEach(indexes, (index) => `T${index} value${index}`, ', ')}) => ${hash};`;
+}
+
+export const OBJECTS = String.raw`
+namespace System;
+
+public class Object {
+  public virtual string ToString() => Native.GetTypeName(this);
+  public virtual bool Equals(object obj) => this == obj;
+  public virtual int GetHashCode() => Native.GetIdentityHash(this);
+  public Type GetType() => Type.FromClass(Native.GetClassOf(this));
+  protected object MemberwiseClone() => Native.CloneObject(this);
+  public static bool Equals(object objA, object objB) => objA == objB || (objA != null && objB != null && objA.Equals(objB));
+  public static bool ReferenceEquals(object objA, object objB) => objA == objB;
+}
+
+public abstract class ValueType {}
+
+public abstract class Delegate {
+  public Delegate[] GetInvocationList() => Native.ListInvocations(this);
+  public override bool Equals(object obj) => obj is Delegate && Native.AreDelegatesEqual(this, obj);
+  public override int GetHashCode() => 0;
+  public override string ToString() {
+    Native.ThrowFault("unsupported", "Delegate.ToString()");
+    return "";
+  }
+}
+
+public sealed class Type {
+  static readonly HashTable<RuntimeClass, Type> types = Native.CreateHashTable<RuntimeClass, Type>(null, null);
+  internal EnumTable EnumTable;
+  Type(string fullName) { FullName = fullName; }
+  internal static Type FromClass(RuntimeClass runtimeClass) {
+    int slot = types.FindSlot(runtimeClass);
+    if (slot < 0) slot = types.AddEntry(runtimeClass, new Type(runtimeClass.TypeName));
+    return types.Values[slot];
+  }
+  public string FullName { get; }
+  public string Name {
+    get {
+      int end = FullName.IndexOf('[') < 0 ? FullName.Length : FullName.IndexOf('[');
+      string path = FullName.Substring(0, end);
+      int rankStart = FullName.Length;
+      while (FullName[rankStart - 1] == ']' && "[,".Contains(FullName[rankStart - 2])) rankStart = FullName.LastIndexOf('[', rankStart - 1);
+      return path.Substring(Math.Max(path.LastIndexOf('.'), path.LastIndexOf('+')) + 1) + FullName.Substring(rankStart);
+    }
+  }
+  public bool IsEnum => EnumTable != null;
+  public override string ToString() => FullName;
+}
+
+public struct Nullable<T> where T : struct {
+  public bool HasValue => this != null;
+  public T Value => HasValue ? Native.Reinterpret<T?, T>(this) : throw new InvalidOperationException("Nullable object must have a value.");
+  public T GetValueOrDefault() => this ?? default(T);
+  public T GetValueOrDefault(T defaultValue) => this ?? defaultValue;
+  public override string ToString() => HasValue ? Value.ToString() : "";
+  public override bool Equals(object other) => HasValue ? Value.Equals(other) : other == null;
+  public override int GetHashCode() => HasValue ? Value.GetHashCode() : 0;
+}
+
+public sealed class Lazy<T>(Func<T> valueFactory) {
+  T value;
+  public bool IsValueCreated { get; private set; }
+  public T Value {
+    get {
+      if (!IsValueCreated) value = valueFactory();
+      IsValueCreated = true;
+      return value;
+    }
+  }
+}
+
+public struct HashCode {
+  int hash;
+  public void Add<T>(T value) { hash = Helpers.CombineHash(hash, value); }
+  public int ToHashCode() => hash;
+  ${writeEach(listIntegers(1, 8), writeHashCombination)}
+}
+
+public interface IDisposable { void Dispose(); }
+public interface ICloneable { object Clone(); }
+public interface IComparable { int CompareTo(object obj); }
+public interface IComparable<in T> { int CompareTo(T other); }
+public interface IEquatable<T> { bool Equals(T other); }
+public interface IFormatProvider {}
+public interface IFormattable { string ToString(string format, IFormatProvider formatProvider); }
+public interface IObserver<in T> { void OnNext(T value); void OnError(Exception error); void OnCompleted(); }
+public interface IObservable<out T> { IDisposable Subscribe(IObserver<T> observer); }
+
+public class Attribute {}
+public class EventArgs { public static readonly EventArgs Empty = new EventArgs(); }
+public static class GC { public static void SuppressFinalize(object obj) {} }
+
+public delegate void EventHandler(object sender, EventArgs e);
+public delegate void EventHandler<TEventArgs>(object sender, TEventArgs e);
+public delegate bool Predicate<in T>(T obj);
+public delegate int Comparison<in T>(T x, T y);
+public delegate TOutput Converter<in TInput, out TOutput>(TInput input);
+${writeEach(listIntegers(0, 8), writeDelegates)}
+`;

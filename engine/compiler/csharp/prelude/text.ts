@@ -1,0 +1,133 @@
+import { writeValueInterfaces } from './numbers';
+import { writeEach } from './writeRepeated';
+
+const CHARACTER_TESTS = Object.entries({
+  Digit: `c < 128 ? IsAsciiDigit(c) : Native.IsInCharacterClass(c, "digit")`,
+  Letter: `c < 128 ? IsAsciiLetter(c) : Native.IsInCharacterClass(c, "letter")`,
+  Upper: `c < 128 ? IsAsciiLetterUpper(c) : Native.IsInCharacterClass(c, "upper")`,
+  Lower: `c < 128 ? IsAsciiLetterLower(c) : Native.IsInCharacterClass(c, "lower")`,
+  WhiteSpace: `c < 128 ? c == 32 || (c >= 9 && c <= 13) : Native.IsInCharacterClass(c, "whiteSpace")`,
+  LetterOrDigit: 'IsLetter(c) || IsDigit(c)',
+  Number: 'Native.IsInCharacterClass(c, "number")',
+  Punctuation: 'Native.IsInCharacterClass(c, "punctuation")',
+  Symbol: 'Native.IsInCharacterClass(c, "symbol")',
+  Separator: 'Native.IsInCharacterClass(c, "separator")',
+  Control: 'Native.IsInCharacterClass(c, "control")',
+});
+
+function writeCharacterTest([name, test]: [string, string]): string {
+  return `public static bool Is${name}(char c) => ${test};
+    public static bool Is${name}(string s, int index) => Is${name}(s[index]);`;
+}
+
+const COMPARISONS = ['CurrentCulture', 'InvariantCulture', 'Ordinal'].flatMap((name) => [
+  name,
+  `${name}IgnoreCase`,
+]);
+
+export const TEXT = String.raw`
+namespace System {
+  public struct Char : ${writeValueInterfaces('char')} {
+    public const char MinValue = '\0', MaxValue = '\uffff';
+    public int CompareTo(char value) => this - value;
+    public int CompareTo(object value) => Helpers.CompareWithObject(this, value);
+    public bool Equals(char obj) => this == obj;
+    public override bool Equals(object obj) => obj is char other && this == other;
+    public override int GetHashCode() => this | this << 16;
+    public override string ToString() => Native.ConvertCharacterToString(this);
+    public static string ToString(char c) => c.ToString();
+    public static char Parse(string s) => s.Length == 1 ? s[0] : throw new FormatException("String must be exactly one character long.");
+    public static bool TryParse(string s, out char result) {
+      result = s?.Length == 1 ? s[0] : MinValue;
+      return s?.Length == 1;
+    }
+    public static bool IsAscii(char c) => c < 128;
+    public static bool IsAsciiDigit(char c) => c >= '0' && c <= '9';
+    public static bool IsAsciiLetterUpper(char c) => c >= 'A' && c <= 'Z';
+    public static bool IsAsciiLetterLower(char c) => c >= 'a' && c <= 'z';
+    public static bool IsAsciiLetter(char c) => IsAsciiLetterUpper(c) || IsAsciiLetterLower(c);
+    ${writeEach(CHARACTER_TESTS, writeCharacterTest)}
+    public static double GetNumericValue(char c) {
+      if (c >= 128 && IsNumber(c)) Native.ThrowFault("unsupported", "char.GetNumericValue('" + c + "')");
+      return IsAsciiDigit(c) ? c - '0' : -1;
+    }
+    public static char ToUpper(char c, CultureInfo culture = null) => Native.ChangeCharacterCase(c, true);
+    public static char ToLower(char c, CultureInfo culture = null) => Native.ChangeCharacterCase(c, false);
+    public static char ToUpperInvariant(char c) => ToUpper(c);
+    public static char ToLowerInvariant(char c) => ToLower(c);
+    [Library("convertCodePointToString")] public static extern string ConvertFromUtf32(int utf32);
+  }
+
+  public sealed class StringComparer : IComparer<string>, IEqualityComparer<string> {
+    readonly StringComparison comparison;
+    StringComparer(StringComparison comparison) { this.comparison = comparison; }
+    ${writeEach(COMPARISONS, (name) => `public static StringComparer ${name} => new(StringComparison.${name});`)}
+    public int Compare(string x, string y) => string.Compare(x, y, comparison);
+    public bool Equals(string x, string y) => string.Equals(x, y, comparison);
+    public int GetHashCode(string obj) => obj.ToUpper().GetHashCode();
+  }
+}
+
+namespace System.Text {
+  /// Appending joins strings, which engines do in constant time. Writing by index switches to a list.
+  public sealed class StringBuilder {
+    string text;
+    List<char> characters;
+    public StringBuilder(int capacity) : this() {}
+    public StringBuilder(string value = "", int capacity = 0) { text = value ?? ""; }
+    public override string ToString() => characters == null ? text : new string(characters.ToArray());
+    public string ToString(int startIndex, int length) => ToString().Substring(startIndex, length);
+    StringBuilder SetText(string value) {
+      (text, characters) = (value, null);
+      return this;
+    }
+    public int Length {
+      get => characters == null ? text.Length : characters.Count;
+      set {
+        if (characters != null && value <= Length) characters.RemoveRange(value, Length - value);
+        else SetText(ToString().PadRight(value, '\0').Substring(0, value));
+      }
+    }
+    List<char> Characters => characters ??= new List<char>(text.ToCharArray());
+    public char this[int index] {
+      get => index >= 0 && index < Length ? Characters[index] : throw new IndexOutOfRangeException();
+      set => Characters[index] = value;
+    }
+    public char this[Index index] {
+      get => this[index.GetOffset(Length)];
+      set => this[index.GetOffset(Length)] = value;
+    }
+    public StringBuilder Append(string value) {
+      if (characters == null) text += value;
+      else foreach (char character in value ?? "") characters.Add(character);
+      return this;
+    }
+    public StringBuilder Append<T>(T value) => Append(Helpers.ToText(value));
+    public StringBuilder Append(char[] value) => Append(new string(value));
+    public StringBuilder Append(char value, int repeatCount) => Append(new string(value, repeatCount));
+    public StringBuilder Append(string value, int startIndex, int count) => Append(value.Substring(startIndex, count));
+    public StringBuilder AppendLine(string value = "") => Append(value).Append("\n");
+    public StringBuilder AppendFormat(string format, params object[] args) => Append(string.Format(format, args));
+    public StringBuilder AppendJoin<T>(string separator, IEnumerable<T> values) => Append(string.Join(separator, values));
+    public StringBuilder AppendJoin<T>(char separator, IEnumerable<T> values) => Append(string.Join(separator, values));
+    public StringBuilder Insert<T>(int index, T value) => SetText(ToString().Insert(index, Helpers.ToText(value)));
+    public StringBuilder Insert(int index, char[] value) => Insert(index, new string(value));
+    public StringBuilder Insert(int index, string value, int count) => Insert(index, value.Repeat(count));
+    public StringBuilder Remove(int startIndex, int length) => SetText(ToString().Remove(startIndex, length));
+    public StringBuilder Replace(char oldChar, char newChar) => SetText(ToString().Replace(oldChar, newChar));
+    public StringBuilder Replace(string oldValue, string newValue) => SetText(ToString().Replace(oldValue, newValue));
+    public StringBuilder Clear() => SetText("");
+    public bool Equals(StringBuilder sb) => ToString() == sb?.ToString();
+  }
+
+  public sealed class Encoding {
+    readonly bool isAscii;
+    Encoding(bool isAscii) { this.isAscii = isAscii; }
+    public static Encoding UTF8 => new Encoding(false);
+    public static Encoding ASCII => new Encoding(true);
+    public byte[] GetBytes(string s) => isAscii ? s.Select(character => (byte)(character < 128 ? character : '?')).ToArray() : Native.EncodeUtf8(s);
+    public int GetByteCount(string s) => GetBytes(s).Length;
+    public string GetString(byte[] bytes) => isAscii ? string.Concat(bytes.Select(item => item < 128 ? (char)item : '?')) : Native.DecodeUtf8(bytes);
+  }
+}
+`;

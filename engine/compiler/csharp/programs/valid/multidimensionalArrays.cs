@@ -1,0 +1,10 @@
+int[,] grid = { { 1, 2, 3 }, { 4, 5, 6 } };
+var cube = new double[2, 2, 2];
+cube[1, 0, 1] = 2.5;
+grid[1, 1] += 10;
+int[][] jagged = new int[3][];
+for (int row = 0; row < jagged.Length; row++) jagged[row] = new int[row + 1];
+jagged[2][1]++;
+foreach (int cell in grid) Console.Write(cell + " ");
+Console.WriteLine($"{grid.GetLength(0)} {grid.GetUpperBound(1)} {grid.Length} {cube.Rank} {cube.Cast<double>().Sum()} {grid} {jagged}");
+Console.WriteLine(string.Join("|", jagged.Select(row => string.Join(",", row))));

@@ -1,0 +1,10 @@
+byte level = 250;
+level += 10;
+sbyte signed = 127;
+signed++;
+short narrow = (short)(level * 20000);
+ushort wide = 0;
+wide--;
+char letter = 'a';
+letter += (char)2;
+Console.WriteLine($"{level} {signed} {narrow} {wide} {letter} {letter + 1} {(char)(letter + 1)} {(level + level).GetType()}");

@@ -1,0 +1,10 @@
+static (int Min, int Max) FindRange(int[] values) => (values.Min(), values.Max());
+var range = FindRange(new[] { 4, 1, 9 });
+var (low, high) = range;
+(low, high) = (high, low);
+var copy = range;
+copy.Min = 0;
+(long total, (string label, _)) = (5, ("nested", 1.5));
+Console.WriteLine($"{range} {range.Max} {range.Item1} {low} {high} {copy} {total} {label} {range == (1, 9)} {range != copy}");
+var visits = new Dictionary<(int X, int Y), string> { [(0, 1)] = "here" };
+Console.WriteLine(visits[(0, 1)] + " " + visits.Keys.First().Y + " " + Tuple.Create(1, "a"));

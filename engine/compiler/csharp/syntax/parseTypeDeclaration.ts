@@ -1,0 +1,165 @@
+import type {
+  FieldSyntax,
+  MemberSyntax,
+  MethodSyntax,
+  TypeCategory,
+  TypeDeclarationSyntax,
+  TypeSyntax,
+} from '../../classModel/syntaxTree';
+import { CONSTRUCTOR_NAME } from '../../classModel/syntaxTree';
+import type { CSharpParser } from './CSharpParser';
+import { parseArguments } from './parseArguments';
+import type { Prefix } from './parseMember';
+import { parseMember, parsePrefix } from './parseMember';
+import {
+  parseAttributes,
+  parseConstraintClauses,
+  parseMethodRest,
+  parseParameterList,
+  parseTypeParameters,
+} from './parseSignature';
+import { createNamedType, parseType } from './parseType';
+
+const PUBLIC = new Set(['public']);
+const ENUM_MEMBER_MODIFIERS = new Set(['public', 'const']);
+
+export function isAtTypeKeyword(parser: CSharpParser, distance = 0): boolean {
+  if (parser.isAt('record', distance))
+    return parser.peek(distance + 1).kind !== 'punctuator' && !parser.isAt('=', distance + 2);
+  if (parser.isAt('delegate', distance)) return !parser.isAt('{', distance + 1);
+  return ['class', 'struct', 'interface', 'enum'].some((keyword) => parser.isAt(keyword, distance));
+}
+
+export function parseMembers(parser: CSharpParser, typeName: string): MemberSyntax[] {
+  return parser
+    .parseBraced(() => {
+      const prefix = parsePrefix(parser);
+      return isAtTypeKeyword(parser)
+        ? [parser.parseNested(() => parseTypeDeclaration(parser, prefix))]
+        : parseMember(parser, prefix, typeName);
+    })
+    .flat();
+}
+
+function parseEnumMembers(parser: CSharpParser): FieldSyntax[] {
+  parser.require('{');
+  return parser.parseList(
+    '}',
+    (): FieldSyntax => {
+      const attributes = parseAttributes(parser);
+      const name = parser.parseName();
+      return {
+        kind: 'field',
+        name,
+        attributes,
+        modifiers: ENUM_MEMBER_MODIFIERS,
+        type: null,
+        initializer: parser.accept('=') ? parser.parseExpression() : null,
+        ...parser.getSpanFrom(name.start),
+      };
+    },
+    true,
+  );
+}
+
+function parseDelegate(parser: CSharpParser, prefix: Prefix): TypeDeclarationSyntax {
+  const returnType = parseType(parser);
+  const name = parser.parseName();
+  const { typeParameters, parameters } = parseMethodRest(parser);
+  const span = parser.getSpanFrom(prefix.start);
+  const invoke: MethodSyntax = {
+    kind: 'method',
+    name: { ...name, text: 'Invoke' },
+    modifiers: PUBLIC,
+    attributes: [],
+    returnType,
+    typeParameters: [],
+    parameters,
+    body: null,
+    ...span,
+  };
+  return {
+    ...prefix,
+    kind: 'type',
+    category: 'delegate',
+    name,
+    typeParameters,
+    baseTypes: [],
+    members: [invoke],
+    ...span,
+  };
+}
+
+export function parseTypeDeclaration(parser: CSharpParser, prefix: Prefix): TypeDeclarationSyntax {
+  if (parser.accept('delegate')) return parseDelegate(parser, prefix);
+  const isRecord = parser.accept('record');
+  const category = (
+    isRecord && !parser.isAt('struct') && !parser.isAt('class') ? 'class' : parser.advance().text
+  ) as TypeCategory;
+  const name = parser.parseName();
+  const typeParameters = parseTypeParameters(parser);
+  const parameters =
+    parser.isAt('(') && (category === 'class' || category === 'struct')
+      ? parseParameterList(parser)
+      : null;
+
+  const baseTypes: TypeSyntax[] = [];
+  let constructorCall: MethodSyntax['constructorCall'];
+  while (parser.accept(baseTypes.length === 0 ? ':' : ',')) {
+    const type = parseType(parser);
+    baseTypes.push(type);
+    if (parameters && parser.accept('('))
+      constructorCall = {
+        target: 'base',
+        arguments: parseArguments(parser, ')'),
+        ...parser.getSpanFrom(type.start),
+      };
+  }
+  const anchor = { start: name.start, end: name.start };
+  const selfType = createNamedType(
+    name.text,
+    anchor,
+    typeParameters.map((parameter) => createNamedType(parameter.name.text, anchor)),
+  );
+  if (isRecord)
+    baseTypes.push(
+      createNamedType('IEquatable', anchor, [selfType], createNamedType('System', anchor)),
+    );
+  parseConstraintClauses(parser, typeParameters);
+
+  const primaryConstructors: MethodSyntax[] = parameters
+    ? [
+        {
+          kind: 'method',
+          name: { ...name, text: CONSTRUCTOR_NAME },
+          modifiers: PUBLIC,
+          attributes: [],
+          returnType: null,
+          typeParameters: [],
+          parameters,
+          body: [],
+          constructorCall,
+          isPrimary: true,
+          ...parser.getSpanFrom(name.start),
+        },
+      ]
+    : [];
+  const members =
+    category === 'enum'
+      ? parseEnumMembers(parser)
+      : parser.isAt(';')
+        ? []
+        : parseMembers(parser, name.text);
+  parser.accept(';');
+  return {
+    ...prefix,
+    kind: 'type',
+    category,
+    isRecord,
+    name,
+    typeParameters,
+    baseTypes,
+    members: [...primaryConstructors, ...members],
+    ...parser.getSpanFrom(prefix.start),
+  };
+}
