@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { METRO_PORT, SERVER_PORT } from '../ports';
 import { startAndReportDevelopmentServer } from '../server/startDevelopmentServer';
+import { startTcpRelay } from '../tcpRelay/startTcpRelay';
 import { buildPreviewAssets, spawnExpo } from './expoCommands';
 
 // Usage: npm run dev [-- --phone]
@@ -16,6 +17,8 @@ async function startDevelopment(): Promise<void> {
   ]);
   metro.on('exit', (exitCode) => process.exit(exitCode ?? 0));
   process.on('SIGTERM', () => metro.kill());
+  if (!isForPhone)
+    await startTcpRelay([`http://localhost:${METRO_PORT}`, `http://127.0.0.1:${METRO_PORT}`]);
   await startAndReportDevelopmentServer({ port: SERVER_PORT });
   console.log(
     isForPhone
