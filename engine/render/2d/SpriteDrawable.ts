@@ -12,7 +12,7 @@ export class SpriteDrawable implements DrawStyle {
   isAdditive = false;
   isLit = true;
   /** Null for shapes and text, whose geometry follows their size on screen. */
-  private geometry: QuadGeometry | null = null;
+  geometry: QuadGeometry | null = null;
   private model: SpriteModel;
 
   constructor(models: SpriteModelCache, props: SpriteProps) {

@@ -9,6 +9,7 @@ import { WorldMirror } from '../WorldMirror';
 import type { DrawList, DrawStyle } from './DrawList';
 import { DrawOrder } from './DrawOrder';
 import { drawParticles } from './drawParticles';
+import { ImageSpriteTable } from './ImageSpriteTable';
 import { Lighting } from './Lighting';
 import type { QuadGeometry } from './quadGeometry';
 import { createQuad, createQuadGeometry, WHOLE_TEXTURE } from './quadGeometry';
@@ -26,18 +27,12 @@ const MAX_REPEAT_COUNT = 64;
 
 const backgroundMatrix = new Float32Array(MATRIX_LENGTH);
 
-function setSlot<Value>(values: (Value | null)[], index: number, value: Value | null): void {
-  // An array without holes stays fast to read.
-  while (values.length <= index) values.push(null);
-  values[index] = value;
-}
-
 /** Fills a draw list from a running 2D world. */
 export class WorldDrawer2d extends WorldMirror {
   readonly lighting = new Lighting();
   private readonly order = new DrawOrder();
-  /** By slot: the sprites that are drawn once, which is nearly everything in a large scene. */
-  private readonly singleSprites: (SpriteDrawable | null)[] = [];
+  private readonly images = new ImageSpriteTable();
+  /** By slot. */
   private readonly drawables: (SpriteDrawable | TilemapDrawable | null)[] = [];
   private readonly background: QuadGeometry;
 
@@ -60,13 +55,11 @@ export class WorldDrawer2d extends WorldMirror {
     this.hasOrderChanged = false;
     this.beginFrame(list, view, pixelRatio);
 
-    const { singleSprites, matrices } = this;
+    const { images, matrices } = this;
     const { slots, count } = this.order;
     for (let index = 0; index < count; index += 1) {
       const slot = slots[index];
-      const sprite = singleSprites[slot];
-      if (sprite) sprite.draw(list, matrices, slot * MATRIX_LENGTH);
-      else this.drawEntity(list, this.world.entities[slot]!);
+      if (!images.drawSlot(list, slot, matrices)) this.drawEntity(list, this.world.entities[slot]!);
     }
   }
 
@@ -80,17 +73,21 @@ export class WorldDrawer2d extends WorldMirror {
       if (drawable instanceof TilemapDrawable) drawable.update(spriteModels.reader, entity.props);
       else drawable = new TilemapDrawable(spriteModels.reader, entity.props);
     }
-    setSlot(this.drawables, entity.index, drawable);
-    setSlot(
-      this.singleSprites,
-      entity.index,
-      drawable instanceof SpriteDrawable && !entity.repeat ? drawable : null,
-    );
+    this.setDrawable(entity.index, drawable, entity.repeat !== null);
   }
 
   protected removeSlot(index: number): void {
-    setSlot(this.drawables, index, null);
-    setSlot(this.singleSprites, index, null);
+    this.setDrawable(index, null, false);
+  }
+
+  private setDrawable(
+    slot: number,
+    drawable: SpriteDrawable | TilemapDrawable | null,
+    isRepeated: boolean,
+  ): void {
+    while (this.drawables.length <= slot) this.drawables.push(null);
+    this.drawables[slot] = drawable;
+    this.images.setSlot(slot, drawable instanceof SpriteDrawable && !isRepeated ? drawable : null);
   }
 
   private beginFrame(

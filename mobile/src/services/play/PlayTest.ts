@@ -179,7 +179,9 @@ export class PlayTest {
       this.watchRun(synchronizer.channel, code);
       this.setDebugOptions({});
       await synchronizer.channel.sendRequest('startGame', { sceneId, code, savedData });
-      if (!signal.aborted) this.store.setState({ phase: 'running' });
+      if (signal.aborted) return;
+      this.silentSeconds = 0;
+      this.store.setState({ phase: 'running' });
     } catch (error) {
       if (!signal.aborted) this.failRun(error);
     }

@@ -43,7 +43,7 @@ export function PlayToolbar({ debugTab, onDebugTabChange }: PlayToolbarProps): R
     <View role="toolbar" style={styles.toolbar}>
       <View style={styles.bar}>
         <IconButton
-          icon="square"
+          icon="circle-stop"
           color="error"
           accessibilityLabel={translate('stop')}
           onPress={() => playTest.stopGame()}
