@@ -18,7 +18,7 @@ async function startDevelopment(): Promise<void> {
   metro.on('exit', (exitCode) => process.exit(exitCode ?? 0));
   process.on('SIGTERM', () => metro.kill());
   if (!isForPhone)
-    await startTcpRelay([`http://localhost:${METRO_PORT}`, `http://127.0.0.1:${METRO_PORT}`]);
+    startTcpRelay([`http://localhost:${METRO_PORT}`, `http://127.0.0.1:${METRO_PORT}`]);
   await startAndReportDevelopmentServer({ port: SERVER_PORT });
   console.log(
     isForPhone

@@ -18,6 +18,7 @@ async function moveFingers(
   page: Page,
   paths: [Point, Point][],
   holdMilliseconds = 0,
+  beforeRelease?: () => Promise<void>,
 ): Promise<void> {
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (fraction: number) =>
@@ -36,6 +37,7 @@ async function moveFingers(
       type: 'touchMove',
       touchPoints: getTouchPoints(step / STEP_COUNT),
     });
+  await beforeRelease?.();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
@@ -44,9 +46,14 @@ export function dragFinger(page: Page, start: Point, end: Point): Promise<void> 
   return moveFingers(page, [[start, end]]);
 }
 
-/** With `end`, drags there after the press. */
-export function longPress(page: Page, start: Point, end = start): Promise<void> {
-  return moveFingers(page, [[start, end]], LONG_PRESS_MILLISECONDS);
+/** With `end`, drags there after the press, and keeps the finger down until `beforeRelease` resolves. */
+export function longPress(
+  page: Page,
+  start: Point,
+  end = start,
+  beforeRelease?: () => Promise<void>,
+): Promise<void> {
+  return moveFingers(page, [[start, end]], LONG_PRESS_MILLISECONDS, beforeRelease);
 }
 
 /** Two fingers, side by side around `center`, whose midpoint ends at `endCenter`. */
