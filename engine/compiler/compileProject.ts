@@ -1,3 +1,4 @@
+import { findCodeLanguage } from '../project/codeLanguage';
 import { compareOrder } from '../project/primitives';
 import type { ProjectReader } from '../project/ProjectReader';
 import type { ScriptRecord } from '../project/records/textFiles';
@@ -16,9 +17,10 @@ export interface ProjectCompilation {
   /** Null if any problem is an error. */
   code: ProgramCode | null;
   problems: Problem[];
+  /** The functions of the project's code that blocks can call. */
+  codeFunctions: SharedSignature[];
 }
 
-/** A project has one code language: its scripting mode, or else that of its first file. */
 async function compileCode(
   reader: ProjectReader,
   customBlocks: readonly SharedFunction[],
@@ -26,10 +28,9 @@ async function compileCode(
   const scripts = reader
     .listRecords('script')
     .sort((first, second) => (first.path < second.path ? -1 : 1));
-  if (scripts.length === 0)
+  const language = findCodeLanguage(reader);
+  if (!language || scripts.length === 0)
     return { diagnostics: [], program: { scripts: [] }, exportedFunctions: [] };
-  const { scriptMode } = reader.getProject();
-  const { language } = scripts.find((script) => script.language === scriptMode) ?? scripts[0];
   const isInLanguage = (script: ScriptRecord) => script.language === language;
 
   const frontEnd = await loadFrontEnd(language);
@@ -85,7 +86,12 @@ export async function compileProject(reader: ProjectReader): Promise<ProjectComp
     ...blocks.problems,
     ...(program ? checkCodeCalls(blocks, exportedFunctions) : []),
   ];
-  if (!program || hasErrors(problems)) return { code: null, problems };
+  const codeFunctions = exportedFunctions.map(({ name, parameters, returns }) => ({
+    name,
+    parameters,
+    returns,
+  }));
+  if (!program || hasErrors(problems)) return { code: null, problems, codeFunctions };
   const scripts = [...program.scripts, ...linker.lowerScripts(exportedFunctions)];
-  return { code: emitProgram({ ...program, scripts }), problems };
+  return { code: emitProgram({ ...program, scripts }), problems, codeFunctions };
 }

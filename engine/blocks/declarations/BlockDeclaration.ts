@@ -25,6 +25,9 @@ export type SlotType = ValueType | 'storable' | 'local' | 'localName';
 /** The constant of an element slot that means the element whose script is running. */
 export const SELF = 'self';
 
+/** `custom` holds the creator's own blocks and code functions. */
+export type BlockCategory = GameplayCategory | 'custom';
+
 export interface SlotDeclaration extends Omit<ParameterDeclaration, 'type'> {
   type: SlotType;
   /** The slot takes no expression block. */
@@ -40,7 +43,7 @@ export interface BlockDeclaration {
   key: string;
   /** An `event` is the root of a script, and a `container` is a statement with children. */
   shape: 'event' | 'container' | 'action' | 'expression';
-  category: GameplayCategory;
+  category: BlockCategory;
   /** A Lucide icon name. */
   icon: string;
   slots: readonly SlotDeclaration[];

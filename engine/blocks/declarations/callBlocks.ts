@@ -36,7 +36,7 @@ export function declareCustomCall({ params, returnType }: CustomBlockRecord): Bl
   return {
     key: CUSTOM_CALL,
     shape: 'action',
-    category: 'behavior',
+    category: 'custom',
     icon: 'blocks',
     slots: params.map(({ id, name, type }) => ({
       name: id,
@@ -52,7 +52,7 @@ export function declareCodeCall({ parameters, returns }: SharedSignature): Block
   return {
     key: CODE_CALL,
     shape: 'action',
-    category: 'behavior',
+    category: 'custom',
     icon: 'code',
     slots: parameters.map(({ name, type }, index) => ({
       name: `argument${index}`,

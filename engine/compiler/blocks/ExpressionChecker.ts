@@ -26,7 +26,6 @@ import type { MessageParameters } from '../../i18n/messages';
 import type { JsonValue } from '../../project/primitives';
 import type { Block } from '../../project/records/blocks';
 import type { DiagnosticCode, Problem } from '../diagnostics/DiagnosticList';
-import type { SharedSignature } from '../languageFrontEnd';
 import {
   convertExpression,
   createCheckedConstant,
@@ -35,15 +34,10 @@ import {
   createOperation,
   createVectorConstant,
 } from './checkedExpressions';
-import type { CheckedExpression, Storage } from './checkedNodes';
+import type { CheckedExpression, CodeCall, Storage } from './checkedNodes';
 
 /** Stands for an expression whose problem is already reported. */
 const INVALID: CheckedExpression = { kind: 'constant', type: 'any', value: null };
-
-export interface CodeCall {
-  blockId: string;
-  signature: SharedSignature;
-}
 
 /** Checks the slots of one script's blocks, and collects its problems and calls. */
 export class ExpressionChecker {

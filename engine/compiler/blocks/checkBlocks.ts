@@ -4,9 +4,8 @@ import type { ProjectReader } from '../../project/ProjectReader';
 import type { CustomBlockRecord, EventBlockRecord } from '../../project/records/blocks';
 import type { Problem } from '../diagnostics/DiagnosticList';
 import { createDefaultValue } from './checkedExpressions';
-import type { CheckedCustomBlock, CheckedEvent } from './checkedNodes';
+import type { CheckedCustomBlock, CheckedEvent, CheckedFunction, CodeCall } from './checkedNodes';
 import { canCompleteLast } from './controlFlow';
-import type { CodeCall } from './ExpressionChecker';
 import { StatementChecker } from './StatementChecker';
 
 export interface CheckedBlocks {
@@ -16,11 +15,17 @@ export interface CheckedBlocks {
   problems: Problem[];
 }
 
-function checkCustomBlock(
-  checker: StatementChecker,
-  reader: ProjectReader,
-  record: CustomBlockRecord,
-): CheckedCustomBlock {
+function summarizeChecks({
+  hasWait,
+  calleeIds,
+  codeCalls,
+  problems,
+}: StatementChecker): Omit<CheckedFunction, 'parameters' | 'body'> {
+  return { canWait: hasWait, calleeIds, codeCalls, problems };
+}
+
+function checkCustomBlock(reader: ProjectReader, record: CustomBlockRecord): CheckedCustomBlock {
+  const checker = new StatementChecker();
   const scope = createScriptScope(reader, record);
   const body = checker.checkStatements(scope, record.body);
   if (record.returnType && canCompleteLast(body))
@@ -29,16 +34,12 @@ function checkCustomBlock(
     record,
     parameters: scope.locals,
     body,
-    canWait: checker.hasWait,
-    calleeIds: checker.calleeIds,
+    ...summarizeChecks(checker),
   };
 }
 
-function checkEvent(
-  checker: StatementChecker,
-  reader: ProjectReader,
-  record: EventBlockRecord,
-): CheckedEvent {
+function checkEvent(reader: ProjectReader, record: EventBlockRecord): CheckedEvent {
+  const checker = new StatementChecker();
   const scope = createScriptScope(reader, record);
   const declaration = checker.findDeclaration(scope, record);
   if (declaration?.shape !== 'event') checker.reportProblem(record, 'blockMisplaced');
@@ -59,55 +60,51 @@ function checkEvent(
     trigger,
     parameters: scope.locals,
     body,
-    canWait: checker.hasWait,
-    calleeIds: checker.calleeIds,
+    ...summarizeChecks(checker),
   };
 }
 
 /** Marks each function that calls a waiting custom block, directly or not. */
-function propagateWaiting({ events, customBlocks }: CheckedBlocks): void {
-  const functions = [...customBlocks.values(), ...events];
-  for (let hasChanged = true; hasChanged;) {
-    const callers = functions.filter(
-      ({ canWait, calleeIds }) =>
-        !canWait && [...calleeIds].some((id) => customBlocks.get(id)?.canWait),
-    );
-    for (const caller of callers) caller.canWait = true;
-    hasChanged = callers.length > 0;
-  }
+function propagateWaiting(
+  functions: CheckedFunction[],
+  customBlocks: CheckedBlocks['customBlocks'],
+): void {
+  const callers = functions.filter(
+    ({ canWait, calleeIds }) =>
+      !canWait && [...calleeIds].some((id) => customBlocks.get(id)?.canWait),
+  );
+  for (const caller of callers) caller.canWait = true;
+  if (callers.length > 0) propagateWaiting(functions, customBlocks);
 }
 
-/** Checks `events`, apart from the disabled ones, and every custom block of the project. */
+/** Checks `records`, apart from the disabled ones, and every custom block of the project. */
 export function checkBlocks(
   reader: ProjectReader,
-  events: readonly EventBlockRecord[],
+  records: readonly EventBlockRecord[],
 ): CheckedBlocks {
-  const checkers: StatementChecker[] = [];
-  function createChecker(): StatementChecker {
-    checkers.push(new StatementChecker());
-    return checkers[checkers.length - 1];
-  }
-  const result: CheckedBlocks = {
-    events: events
-      .filter(({ isDisabled }) => !isDisabled)
-      .map((record) => checkEvent(createChecker(), reader, record)),
-    customBlocks: new Map(
-      reader
-        .listRecords('customBlock')
-        .map((record) => [record.id, checkCustomBlock(createChecker(), reader, record)]),
-    ),
-    codeCalls: checkers.flatMap(({ codeCalls }) => codeCalls),
-    problems: checkers.flatMap(({ problems }) => problems),
-  };
-  propagateWaiting(result);
-  for (const { record, canWait } of result.customBlocks.values()) {
+  const events = records
+    .filter(({ isDisabled }) => !isDisabled)
+    .map((record) => checkEvent(reader, record));
+  const customBlocks = new Map(
+    reader
+      .listRecords('customBlock')
+      .map((record) => [record.id, checkCustomBlock(reader, record)]),
+  );
+  const functions = [...events, ...customBlocks.values()];
+  propagateWaiting(functions, customBlocks);
+  for (const { record, canWait, problems } of customBlocks.values()) {
     if (canWait && record.returnType)
-      result.problems.push({
+      problems.push({
         severity: 'error',
         code: 'blockWaitInValue',
         parameters: { name: record.name },
         location: { blockId: record.id },
       });
   }
-  return result;
+  return {
+    events,
+    customBlocks,
+    codeCalls: functions.flatMap(({ codeCalls }) => codeCalls),
+    problems: functions.flatMap(({ problems }) => problems),
+  };
 }

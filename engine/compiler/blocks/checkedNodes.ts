@@ -6,6 +6,7 @@ import type { JsonObject } from '../../project/primitives';
 import type { CustomBlockRecord, EventBlockRecord } from '../../project/records/blocks';
 import type { ElementRecord } from '../../project/records/element';
 import type { VariableRecord } from '../../project/records/variable';
+import type { Problem } from '../diagnostics/DiagnosticList';
 import type { SharedSignature } from '../languageFrontEnd';
 
 // The checked form of blocks: references are resolved, conversions are explicit and disabled blocks
@@ -62,6 +63,11 @@ export type StatementContent =
 
 export type CheckedStatement = StatementContent & { blockId: string; comment?: string };
 
+export interface CodeCall {
+  blockId: string;
+  signature: SharedSignature;
+}
+
 export interface CheckedFunction {
   /** An event's payload, or a custom block's parameters. */
   parameters: readonly Local[];
@@ -70,6 +76,8 @@ export interface CheckedFunction {
   canWait: boolean;
   /** The ids of the custom blocks that it calls. */
   calleeIds: ReadonlySet<string>;
+  codeCalls: readonly CodeCall[];
+  problems: Problem[];
 }
 
 export interface CheckedEvent extends CheckedFunction {

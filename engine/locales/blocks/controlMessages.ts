@@ -232,7 +232,7 @@ export const controlMessages = defineMessages({
     fr: 'Termine cette exécution de l’événement ou du bloc personnalisé.',
     pt: 'Encerra esta execução do evento ou bloco personalizado.',
     ru: 'Завершает этот запуск события или своего блока.',
-    ar: 'تنهي هذا التشغيل للحدث أو اللبنة المخصصة.',
+    ar: 'تنهي هذا التشغيل للحدث أو الكتلة المخصصة.',
   },
   return: {
     en: 'Give back %{value}',
@@ -248,7 +248,7 @@ export const controlMessages = defineMessages({
     fr: 'Termine le bloc personnalisé et renvoie son résultat.',
     pt: 'Encerra o bloco personalizado e devolve o resultado.',
     ru: 'Завершает свой блок и возвращает результат.',
-    ar: 'تنهي اللبنة المخصصة وتُرجع نتيجتها.',
+    ar: 'تنهي الكتلة المخصصة وتُرجع نتيجتها.',
   },
   comment: {
     en: 'Note %{text}',
@@ -265,5 +265,14 @@ export const controlMessages = defineMessages({
     pt: 'Um comentário para ler. Não faz nada.',
     ru: 'Комментарий для людей. Ничего не делает.',
     ar: 'تعليق للقراءة فقط ولا يفعل شيئًا.',
+  },
+
+  'parameter.transition': {
+    en: 'transition',
+    es: 'transición',
+    fr: 'transition',
+    pt: 'transição',
+    ru: 'переход',
+    ar: 'الانتقال',
   },
 });

@@ -55,7 +55,7 @@ export const dataMessages = defineMessages({
     fr: 'Crée une variable pour les seuls blocs en dessous.',
     pt: 'Cria uma variável só para os blocos abaixo.',
     ru: 'Создаёт переменную только для блоков ниже.',
-    ar: 'تنشئ متغيرًا للبنات التي تليها فقط.',
+    ar: 'تنشئ متغيرًا للكتل التي تليها فقط.',
   },
   setLocal: {
     en: 'Set local %{local} to %{value}',

@@ -7,7 +7,7 @@ export const blockProblemMessages = defineMessages({
     fr: 'Ce bloc a une case vide. Touchez-la pour choisir une valeur',
     pt: 'Este bloco tem um espaço vazio. Toque nele para escolher um valor',
     ru: 'В блоке есть пустое поле. Нажмите на него и выберите значение',
-    ar: 'في هذه اللبنة خانة فارغة. المسها لاختيار قيمة',
+    ar: 'في هذه الكتلة خانة فارغة. المسها لاختيار قيمة',
   },
   blockTargetDeleted: {
     en: 'This block uses something that was deleted or is in another scene. Choose a replacement',
@@ -15,7 +15,7 @@ export const blockProblemMessages = defineMessages({
     fr: 'Ce bloc utilise quelque chose de supprimé ou situé dans une autre scène. Choisissez autre chose',
     pt: 'Este bloco usa algo que foi excluído ou está em outra cena. Escolha um substituto',
     ru: 'Блок использует то, что удалено или находится в другой сцене. Выберите замену',
-    ar: 'تستخدم هذه اللبنة شيئًا حُذف أو يوجد في مشهد آخر. اختر بديلًا',
+    ar: 'تستخدم هذه الكتلة شيئًا حُذف أو يوجد في مشهد آخر. اختر بديلًا',
   },
   blockCalleeDeleted: {
     en: 'This custom block was deleted. Remove the block that uses it',
@@ -23,7 +23,7 @@ export const blockProblemMessages = defineMessages({
     fr: 'Ce bloc personnalisé a été supprimé. Retirez le bloc qui l’utilise',
     pt: 'Este bloco personalizado foi excluído. Remova o bloco que o usa',
     ru: 'Этот свой блок удалён. Уберите блок, который его использует',
-    ar: 'حُذفت هذه اللبنة المخصصة. أزل اللبنة التي تستخدمها',
+    ar: 'حُذفت هذه الكتلة المخصصة. أزل الكتلة التي تستخدمها',
   },
   blockUnknown: {
     en: "There is no block called '%{type}'. Remove it",
@@ -31,7 +31,7 @@ export const blockProblemMessages = defineMessages({
     fr: 'Aucun bloc ne s’appelle « %{type} ». Retirez-le',
     pt: "Não existe um bloco chamado '%{type}'. Remova-o",
     ru: 'Блока «%{type}» не существует. Уберите его',
-    ar: 'لا توجد لبنة باسم "%{type}". أزلها',
+    ar: 'لا توجد كتلة باسم "%{type}". أزلها',
   },
   blockTypeMismatch: {
     en: 'A slot of this block holds the wrong kind of value',
@@ -39,7 +39,7 @@ export const blockProblemMessages = defineMessages({
     fr: 'Une case de ce bloc contient un mauvais type de valeur',
     pt: 'Um espaço deste bloco tem o tipo errado de valor',
     ru: 'В поле этого блока значение неподходящего типа',
-    ar: 'إحدى خانات هذه اللبنة تحمل نوعًا خاطئًا من القيم',
+    ar: 'إحدى خانات هذه الكتلة تحمل نوعًا خاطئًا من القيم',
   },
   blockSceneHasNoSelf: {
     en: 'A scene’s blocks have no element of their own. Choose an element',
@@ -47,7 +47,7 @@ export const blockProblemMessages = defineMessages({
     fr: 'Les blocs d’une scène n’ont pas d’élément propre. Choisissez un élément',
     pt: 'Os blocos de uma cena não têm elemento próprio. Escolha um elemento',
     ru: 'У блоков сцены нет своего элемента. Выберите элемент',
-    ar: 'ليس للبنات المشهد عنصر خاص بها. اختر عنصرًا',
+    ar: 'ليس لكتل المشهد عنصر خاص بها. اختر عنصرًا',
   },
   blockLocalUnknown: {
     en: "'%{name}' does not exist at this place in the script",
@@ -79,7 +79,7 @@ export const blockProblemMessages = defineMessages({
     fr: 'Ce bloc ne peut pas aller ici',
     pt: 'Este bloco não pode ficar aqui',
     ru: 'Этот блок нельзя поставить сюда',
-    ar: 'لا يمكن وضع هذه اللبنة هنا',
+    ar: 'لا يمكن وضع هذه الكتلة هنا',
   },
   blockElseWithoutIf: {
     en: '“Else” must come right after an “If” block',
@@ -87,7 +87,7 @@ export const blockProblemMessages = defineMessages({
     fr: '« Sinon » doit suivre directement un bloc « Si »',
     pt: '“Senão” deve vir logo após um bloco “Se”',
     ru: '«Иначе» должно идти сразу после блока «Если»',
-    ar: 'يجب أن تأتي "وإلا" بعد لبنة "إذا" مباشرة',
+    ar: 'يجب أن تأتي "وإلا" بعد كتلة "إذا" مباشرة',
   },
   blockBreakOutsideLoop: {
     en: 'This block only works inside a loop',
@@ -95,7 +95,7 @@ export const blockProblemMessages = defineMessages({
     fr: 'Ce bloc ne fonctionne que dans une boucle',
     pt: 'Este bloco só funciona dentro de um laço',
     ru: 'Этот блок работает только внутри цикла',
-    ar: 'تعمل هذه اللبنة داخل حلقة فقط',
+    ar: 'تعمل هذه الكتلة داخل حلقة فقط',
   },
   blockReturnMisplaced: {
     en: 'Only a custom block with a result can give one back',
@@ -103,7 +103,7 @@ export const blockProblemMessages = defineMessages({
     fr: 'Seul un bloc personnalisé avec un résultat peut en renvoyer un',
     pt: 'Só um bloco personalizado com resultado pode devolvê-lo',
     ru: 'Вернуть результат может только свой блок с результатом',
-    ar: 'لا تُرجع نتيجة إلا لبنة مخصصة ذات نتيجة',
+    ar: 'لا تُرجع نتيجة إلا كتلة مخصصة ذات نتيجة',
   },
   blockWaitInValue: {
     en: "'%{name}' gives a result, so it cannot wait",
@@ -119,7 +119,7 @@ export const blockProblemMessages = defineMessages({
     fr: 'La fonction « %{name} » a été retirée ou modifiée. Ajoutez de nouveau son bloc',
     pt: "A função de código '%{name}' foi removida ou alterada. Adicione o bloco de novo",
     ru: 'Функция «%{name}» удалена или изменена. Добавьте её блок заново',
-    ar: 'أُزيلت الدالة "%{name}" أو تغيّرت. أضف لبنتها من جديد',
+    ar: 'أُزيلت الدالة "%{name}" أو تغيّرت. أضف كتلتها من جديد',
   },
   blockUnreachable: {
     en: 'This block never runs, because the one before it does not go on',
@@ -127,6 +127,6 @@ export const blockProblemMessages = defineMessages({
     fr: 'Ce bloc ne s’exécute jamais, car le précédent ne continue pas',
     pt: 'Este bloco nunca é executado, porque o anterior não continua',
     ru: 'Этот блок никогда не выполнится: предыдущий не передаёт управление',
-    ar: 'لن تعمل هذه اللبنة أبدًا لأن التي قبلها لا تتابع',
+    ar: 'لن تعمل هذه الكتلة أبدًا لأن التي قبلها لا تتابع',
   },
 });

@@ -39,7 +39,7 @@ export const blocksErrorMessages = defineMessages({
     fr: 'Corrigez d’abord les blocs signalés.',
     pt: 'Corrija primeiro os blocos marcados.',
     ru: 'Сначала исправьте отмеченные блоки.',
-    ar: 'أصلح اللبنات المعلَّمة أولًا.',
+    ar: 'أصلح الكتل المعلَّمة أولًا.',
   },
   'blocks.otherLanguage': {
     en: 'This project already has code in another language.',

@@ -19,6 +19,7 @@ interface NewVariableDialogProps {
   containerId: string;
   elementId?: string;
   initialScope?: VariableScope;
+  initialType?: VariableType;
   /** Receives the new variable's id, or null if the user cancels. */
   onClose(variableId: string | null): void;
 }
@@ -27,6 +28,7 @@ export function NewVariableDialog({
   containerId,
   elementId,
   initialScope = 'global',
+  initialType = 'number',
   onClose,
 }: NewVariableDialogProps): ReactElement {
   const { store, history } = useProjectSession();
@@ -34,7 +36,7 @@ export function NewVariableDialog({
   const translateCommon = useTranslator(commonMessages);
   const getErrorText = useErrorText();
   const [name, setName] = useState('');
-  const [type, setType] = useState<VariableType>('number');
+  const [type, setType] = useState(initialType);
   const [scope, setScope] = useState(initialScope);
   const [errorText, setErrorText] = useState<string | null>(null);
   // A prefab has no scene scope.

@@ -1,0 +1,81 @@
+import type { ClassSource, Dialect } from '../Dialect';
+import { joinParagraphs, printBraces } from '../sourceLayout';
+
+function printClass({ name, publicFields, privateFields, methods }: ClassSource): string[] {
+  const members = joinParagraphs([
+    publicFields.map((field) => `public ${field}`),
+    privateFields.map((field) => `private ${field}`),
+    ...methods.map(({ isHandler, signature, body }) => [
+      ...(isHandler ? ['@Override'] : []),
+      ...printBraces(`${isHandler ? 'public' : 'private'} ${signature}`, body, false),
+    ]),
+  ]);
+  return [
+    'import glowsmith.*;',
+    '',
+    ...printBraces(`public class ${name} extends Script`, members, false),
+  ];
+}
+
+export const javaDialect: Dialect = {
+  extension: 'java',
+  typeNames: {
+    number: 'double',
+    integer: 'int',
+    boolean: 'boolean',
+    text: 'String',
+    vector: 'Vector3',
+    color: 'Color',
+    element: 'Element',
+    list: 'GameList',
+    elementList: 'Element[]',
+    any: 'Object',
+  },
+  payloadTypeNames: {},
+  formatMemberName: (name) => name,
+  formatVariableName: (name) => name,
+  scopeOperator: '.',
+  hasBraceOnOwnLine: false,
+  hasProperties: false,
+  self: 'getElement()',
+  nullElement: 'null',
+  wait: 'waitSeconds($0)',
+  waitFrame: 'waitFrame()',
+  cast: '($0) $1',
+  textObject: '$0',
+  textEquality: '$0.equals($1)',
+  forEach: 'for ($0 $1 : $2)',
+  operators: {
+    power: 'Math.pow($0, $1)',
+    min: 'Math.min($0, $1)',
+    max: 'Math.max($0, $1)',
+    abs: 'Math.abs($0)',
+    floor: 'Math.floor($0)',
+    ceil: 'Math.ceil($0)',
+    sqrt: 'Math.sqrt($0)',
+    getTextLength: '$0.length()',
+    textContains: '$0.contains($1)',
+    makeColor: 'new Color($0, $1, $2, $3)',
+    makeVector: 'new Vector3($0, $1, $2)',
+    getVectorX: '$0.x',
+    getVectorY: '$0.y',
+    getVectorZ: '$0.z',
+    getVectorLength: '$0.length()',
+    normalizeVector: '$0.normalized()',
+    addVectors: '$0.add($1)',
+    subtractVectors: '$0.subtract($1)',
+    scaleVector: '$0.multiply($1)',
+    addItem: '$0.add($1)',
+    insertItem: '$0.add($1, $2)',
+    replaceItem: '$0.set($1, $2)',
+    removeItem: '$0.remove($1)',
+    clearList: '$0.clear()',
+    getItem: '$0.get($1)',
+    getListLength: '$0.size()',
+    listContains: '$0.contains($1)',
+    findItem: '$0.indexOf($1)',
+  },
+  componentType: 'double',
+  getNumberType: () => 'double',
+  printClass,
+};

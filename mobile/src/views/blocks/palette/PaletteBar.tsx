@@ -1,0 +1,65 @@
+import { PALETTE_SECTIONS } from '@glowsmith/engine/blocks/blockPalette';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { IconButton } from '~/atoms/IconButton';
+import { useIsLandscape } from '~/hooks/useIsLandscape';
+import { useTranslator } from '~/hooks/useTranslator';
+import { blockEditorMessages } from '~/locales/blocks';
+import { createThemedStyles } from '~/theme/ThemeContext';
+
+import type { PaletteStart } from './PaletteSheet';
+import { SectionChip } from './SectionChip';
+
+interface PaletteBarProps {
+  hasEvents: boolean;
+  onOpen(start: PaletteStart): void;
+}
+
+/** Opens the palette at a category or at its search field. It is a row in portrait, and a grid in landscape. */
+export function PaletteBar({ hasEvents, onOpen }: PaletteBarProps): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslator(blockEditorMessages);
+  const isLandscape = useIsLandscape();
+  const sections = PALETTE_SECTIONS.filter(
+    (section) => section !== 'math' && (hasEvents || section !== 'event'),
+  );
+  const chips = sections.map((section) => (
+    <SectionChip key={section} section={section} onPress={() => onOpen(section)} />
+  ));
+  const searchButton = (
+    <IconButton
+      icon="search"
+      accessibilityLabel={translate('searchBlocks')}
+      onPress={() => onOpen('search')}
+      style={styles.search}
+    />
+  );
+  if (isLandscape) {
+    return (
+      <View style={styles.grid}>
+        {searchButton}
+        {chips}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {chips}
+      </ScrollView>
+      {searchButton}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 8, paddingEnd: 8 },
+  chips: { gap: 6, paddingStart: 8 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, padding: 8 },
+  search: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+}));
