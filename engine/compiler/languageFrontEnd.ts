@@ -14,8 +14,8 @@ export interface SharedSignature {
 
 export interface SharedFunction extends SharedSignature {
   /**
-   * Takes the calling script's element (or null) and then the parameters. Code gets a custom block
-   * that is a generator as a coroutine.
+   * Takes the calling script's element (or null) and then the parameters. Code waits for a custom
+   * block that is a generator.
    */
   target: IrFunction;
 }

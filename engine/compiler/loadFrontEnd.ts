@@ -1,7 +1,9 @@
 import type { ScriptLanguage } from '../project/primitives';
 import type { LanguageFrontEnd } from './languageFrontEnd';
 
-const LOADERS: Partial<Record<ScriptLanguage, () => Promise<LanguageFrontEnd>>> = {};
+const LOADERS: Partial<Record<ScriptLanguage, () => Promise<LanguageFrontEnd>>> = {
+  csharp: async () => (await import('./csharp/csharpFrontEnd')).csharpFrontEnd,
+};
 
 /** Loads a language's compiler on first use. */
 export async function loadFrontEnd(language: ScriptLanguage): Promise<LanguageFrontEnd> {

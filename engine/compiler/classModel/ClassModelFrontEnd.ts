@@ -1,15 +1,63 @@
 import type { Diagnostic } from '../diagnostics/DiagnosticList';
-import type { CompilationInput, CompilationOutput } from '../languageFrontEnd';
-import { checkUserCode, guardComplexity, listSyntaxErrors } from './analyzeProgram';
+import type { SourceRange } from '../diagnostics/SourceFile';
+import { inferGenerators } from '../ir/inferGenerators';
+import type {
+  ApiReferenceSection,
+  CompilationInput,
+  CompilationOutput,
+  CompletionList,
+  LanguageFrontEnd,
+  ScriptField,
+  SharedSignature,
+  SignatureHelp,
+  SourcePosition,
+} from '../languageFrontEnd';
+import { checkUserCode, guardComplexity } from './analyzeProgram';
 import { Compilation } from './Compilation';
 import type { Dialect } from './dialect';
+import {
+  findScriptClasses,
+  generateExportedFunctions,
+  generateScripts,
+} from './game/generateScripts';
+import { describeField, listInspectorFields } from './game/scriptFields';
 import { BodyBinder } from './generation/BodyBinder';
 import { completeProgram, generateMain } from './generation/generateProgram';
 import type { BindingObserver } from './service/BindingObserver';
+import { describeGameplayApi } from './service/describeSymbols';
+import { LanguageService } from './service/LanguageService';
+import { NO_SUBSTITUTION } from './symbols/types';
 import { SyntaxTreeCache } from './SyntaxTreeCache';
 
-export class ClassModelFrontEnd {
+type GeneratedProgram = Omit<CompilationOutput, 'diagnostics'>;
+
+const NO_PROGRAM: GeneratedProgram = { program: null, exportedFunctions: [] };
+
+function generateGame(bodies: BodyBinder): GeneratedProgram {
+  const { compilation } = bodies;
+  const exportedFunctions = generateExportedFunctions(bodies);
+  const program = completeProgram(bodies, { scripts: generateScripts(bodies) });
+  for (const location of inferGenerators(
+    program,
+    exportedFunctions.map(({ target }) => target),
+  )) {
+    const { path, line } = location && 'path' in location ? location : { path: '', line: 1 };
+    const { file } =
+      compilation.userTrees.find((tree) => tree.file.path === path) ?? compilation.userTrees[0];
+    compilation.reportError(file, file.getLineSpan(line), 'cannotWaitHere');
+  }
+  return {
+    program,
+    exportedFunctions: exportedFunctions.filter(({ target }) => !target.isGenerator),
+  };
+}
+
+/** The whole front end of a language that `dialect` describes. */
+export class ClassModelFrontEnd implements LanguageFrontEnd {
   private readonly trees: SyntaxTreeCache;
+  private readonly service = new LanguageService((input, observer) =>
+    this.createBodyBinder(input, observer),
+  );
 
   constructor(private readonly dialect: Dialect) {
     this.trees = new SyntaxTreeCache(dialect.parseFile);
@@ -21,21 +69,67 @@ export class ClassModelFrontEnd {
 
   compile(input: CompilationInput): CompilationOutput {
     const bodies = this.createBodyBinder(input);
-    const { diagnostics } = bodies.compilation;
-    const syntaxErrors = listSyntaxErrors(bodies);
-    if (syntaxErrors.length > 0)
-      return { diagnostics: syntaxErrors, program: null, exportedFunctions: [] };
-    const program = guardComplexity(bodies, () => {
-      checkUserCode(bodies, true);
-      return diagnostics.count > 0
-        ? null
-        : completeProgram(bodies, { scripts: [], main: generateMain(bodies) });
+    const { diagnostics, userTrees } = bodies.compilation;
+    // The gaps that a syntax error leaves in a tree would cause false errors.
+    const syntaxErrors = userTrees.flatMap((tree) => tree.diagnostics);
+    if (syntaxErrors.length > 0) return { ...NO_PROGRAM, diagnostics: syntaxErrors };
+    const generated = guardComplexity(bodies, () => {
+      checkUserCode(bodies);
+      if (diagnostics.count > 0) return null;
+      return input.target === 'game'
+        ? generateGame(bodies)
+        : {
+            ...NO_PROGRAM,
+            program: completeProgram(bodies, { scripts: [], main: generateMain(bodies) }),
+          };
     });
     return {
+      ...(generated && diagnostics.count === 0 ? generated : NO_PROGRAM),
       diagnostics: diagnostics.listDiagnostics(),
-      program: diagnostics.count > 0 ? null : program,
-      exportedFunctions: [],
     };
+  }
+
+  listCompletions(input: CompilationInput, position: SourcePosition): CompletionList {
+    return this.service.listCompletions(input, position);
+  }
+
+  getSignatureHelp(input: CompilationInput, position: SourcePosition): SignatureHelp | null {
+    return this.service.getSignatureHelp(input, position);
+  }
+
+  findDefinition(input: CompilationInput, position: SourcePosition): SourceRange | null {
+    return this.service.findDefinition(input, position);
+  }
+
+  listScriptFields(input: CompilationInput, path: string): ScriptField[] | null {
+    const bodies = this.createBodyBinder({ ...input, target: 'game' });
+    return guardComplexity(bodies, () => {
+      const script = findScriptClasses(bodies.compilation).get(path);
+      if (!script) return null;
+      return listInspectorFields(script).map((field) => ({
+        name: field.name,
+        declaration: describeField(
+          bodies.createBinder(bodies.dryGenerator, field.context, NO_SUBSTITUTION),
+          field,
+        ),
+      }));
+    });
+  }
+
+  listExportedFunctions(input: CompilationInput): SharedSignature[] {
+    return this.compile(input).exportedFunctions.map(({ name, parameters, returns }) => ({
+      name,
+      parameters,
+      returns,
+    }));
+  }
+
+  listApiReference(): ApiReferenceSection[] {
+    return describeGameplayApi(new Compilation(this.dialect, { files: [], target: 'game' }, []));
+  }
+
+  createStarterScript(className: string): string {
+    return this.dialect.createStarterScript(className);
   }
 
   private createBodyBinder(input: CompilationInput, observer?: BindingObserver): BodyBinder {

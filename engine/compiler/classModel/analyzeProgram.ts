@@ -1,4 +1,3 @@
-import type { Diagnostic } from '../diagnostics/DiagnosticList';
 import type { IrFunction } from '../ir/nodes';
 import { validateDefinition } from './declarations/validateDefinition';
 import { TypeResolver } from './declarations/TypeResolver';
@@ -51,10 +50,10 @@ export function checkImports({ compilation }: BodyBinder): void {
 }
 
 /**
- * Checks all of the creator's code. With `keepsCode`, a method without type parameters is bound
- * for the real generator, so that it need not be bound again.
+ * Checks all of the creator's code. A method without type parameters is bound for the real
+ * generator, so that it need not be bound again.
  */
-export function checkUserCode(bodies: BodyBinder, keepsCode: boolean): void {
+export function checkUserCode(bodies: BodyBinder): void {
   const { compilation, generator } = bodies;
   checkImports(bodies);
   // Binding can add anonymous types, which need no checking.
@@ -65,15 +64,10 @@ export function checkUserCode(bodies: BodyBinder, keepsCode: boolean): void {
       if (member.kind !== 'method' || member.isAbstract || definition.category === 'delegate')
         continue;
       const isGeneric = definition.typeParameters.length + member.typeParameters.length > 0;
-      if (keepsCode && !isGeneric)
+      if (!isGeneric)
         generator.getFunction({ member, owner: definition.selfType, typeArguments: [] });
       else checkMethod(bodies, member);
     }
   }
   generator.bindRequested();
-}
-
-/** After a syntax error only those are listed, because the gaps in the tree cause false errors. */
-export function listSyntaxErrors({ compilation }: BodyBinder): Diagnostic[] {
-  return compilation.userTrees.flatMap((tree) => tree.diagnostics);
 }

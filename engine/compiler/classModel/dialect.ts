@@ -40,7 +40,11 @@ export type TypeRole =
   | 'iterator'
   /** Present only in a game. */
   | 'element'
-  | 'script';
+  | 'script'
+  | 'vector'
+  | 'color'
+  | 'gameList'
+  | 'gameValue';
 
 /** What differs between the languages that share this class model. */
 export interface Dialect {
@@ -77,6 +81,7 @@ export interface Dialect {
   findFunctionalMethod(type: Type): MemberReference<MethodSymbol> | null;
   /** Turns a closure with that signature into a value of `type`. */
   createFunctionalValue(binder: Binder, type: NamedType, closure: Expression): Expression;
+  createStarterScript(className: string): string;
   /** The name that a running program prints for `type`. */
   getRuntimeTypeName(type: NamedType): string;
 }

@@ -3,6 +3,7 @@ import { listDeclaredMethods } from '../classModel/symbols/overrides';
 import type { TypeDefinition } from '../classModel/symbols/TypeDefinition';
 import type { Type } from '../classModel/symbols/types';
 import { hasCategory } from '../classModel/symbols/types';
+import { createStarterScript } from './createStarterScript';
 import { getPreludeTrees } from './prelude/getPreludeTrees';
 import { KEYWORDS } from './syntax/lexicalGrammar';
 import { parseFile } from './syntax/parseFile';
@@ -37,6 +38,7 @@ function getRuntimeTypeName(type: Type): string {
 
 export const csharpDialect: Dialect = {
   parseFile,
+  createStarterScript,
   getPreludeTrees,
   synthesizeMembers,
   getRuntimeTypeName,
@@ -75,6 +77,10 @@ export const csharpDialect: Dialect = {
     iterator: 'System.Iterator',
     element: 'Glowsmith.Element',
     script: 'Glowsmith.Script',
+    vector: 'Glowsmith.Vector3',
+    color: 'Glowsmith.Color',
+    gameList: 'Glowsmith.GameList',
+    gameValue: 'Glowsmith.GameValue',
   },
   rolesByKeyword: ROLES_BY_KEYWORD,
   keywords: [...KEYWORDS, 'var', 'get', 'set', 'record', 'yield', 'when', 'with', 'nameof'],

@@ -39,6 +39,14 @@ export class SourceFile implements SourceText {
     return low + 1;
   }
 
+  /** The text of a line, without its indentation. */
+  getLineSpan(line: number): Span {
+    const lineStart = this.lineStarts[line - 1];
+    const text = this.source.slice(lineStart, this.lineStarts[line]);
+    const start = lineStart + text.length - text.trimStart().length;
+    return { start, end: start + text.trim().length };
+  }
+
   getRange({ start, end }: Span): SourceRange {
     const line = this.getLine(start);
     return { path: this.path, start, end, line, column: start - this.lineStarts[line - 1] + 1 };

@@ -6,6 +6,7 @@ import * as faults from './faults';
 import { createHashTable } from './HashTable';
 import * as numbers from './numbers';
 import * as objects from './objects';
+import { readScriptField } from './scriptFields';
 import { createSortedTable } from './SortedTable';
 import * as strings from './strings';
 
@@ -21,4 +22,5 @@ export const standardLibrary: Readonly<Record<string, unknown>> = {
   ...strings,
   createHashTable,
   createSortedTable,
+  readScriptField,
 };

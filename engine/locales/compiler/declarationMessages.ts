@@ -154,6 +154,14 @@ export const declarationMessages = defineMessages({
     ru: "Скрипту '%{name}' нужен конструктор без параметров",
     ar: "يحتاج النص البرمجي '%{name}' إلى مُنشئ بلا معاملات",
   },
+  cannotWaitHere: {
+    en: 'Only an event method, and the methods that it calls directly, can wait',
+    es: 'Solo puede esperar un método de evento y los métodos que llama directamente',
+    fr: 'Seules une méthode d’événement et celles qu’elle appelle directement peuvent attendre',
+    pt: 'Só podem esperar um método de evento e os métodos que ele chama diretamente',
+    ru: 'Ждать может только метод события и методы, которые он вызывает напрямую',
+    ar: 'لا يمكن الانتظار إلا في دالة حدث والدوال التي تستدعيها مباشرة',
+  },
   invalidEventHandler: {
     en: "To run as an event, this method must be '%{signature}'",
     es: "Para ejecutarse como evento, este método debe ser '%{signature}'",

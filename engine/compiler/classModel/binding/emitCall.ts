@@ -10,6 +10,7 @@ import {
   requireNonNull,
 } from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
+import { callCustomBlock } from '../game/callCustomBlock';
 import type { MethodInstance } from '../generation/Generator';
 import { INTRINSICS } from '../generation/intrinsics';
 import { copyValue, mayBeNative, widenValue } from '../generation/representation';
@@ -52,6 +53,9 @@ export function emitDirectCall(
   if (!isExtern(member)) return callFunction(binder.generator.getFunction(instance), ...values);
   const name = getExternalName(member.head);
   if (!member.isStatic) return callExternal(values[0], name, ...values.slice(1));
+  const block =
+    binder.compilation.input.customBlocks?.[Number(findAttributeText(member.head, 'CustomBlock'))];
+  if (block) return callCustomBlock(binder, block, member, values);
   const gameplayKey = findAttributeText(member.head, 'Gameplay');
   if (gameplayKey) return { kind: 'callGameplay', key: gameplayKey, arguments: values };
   return (

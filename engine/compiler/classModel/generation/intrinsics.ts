@@ -43,6 +43,8 @@ export const INTRINSICS = new Map(
       const [source, target] = [findNumericType(from), findNumericType(to)];
       return source && target ? convertNumber(value, source, target) : value;
     },
+    /** Waits for a number of seconds. `inferGenerators` then makes its callers wait. */
+    suspend: (_binder, _types, [operand]) => ({ kind: 'yield', operand }),
     getLength: (_binder, _types, [value]) => readField(value, LENGTH),
     readUnchecked: ({ generator }, [type], values) =>
       copyValue(generator, getUncheckedElement(values), type),

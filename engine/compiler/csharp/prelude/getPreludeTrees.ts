@@ -1,4 +1,5 @@
 import type { SyntaxTree } from '../../classModel/syntaxTree';
+import type { CompilationInput } from '../../languageFrontEnd';
 import { parseFile } from '../syntax/parseFile';
 import { ARRAYS } from './arrays';
 import { COLLECTION_INTERFACES } from './collectionInterfaces';
@@ -7,6 +8,8 @@ import { CONVERT } from './convert';
 import { DECIMAL } from './decimal';
 import { ENUMS } from './enums';
 import { EXCEPTIONS } from './exceptions';
+import { GAME_MATH } from './gameMath';
+import { GAME_SCRIPTS } from './gameScripts';
 import { HASH_COLLECTIONS } from './hashCollections';
 import { HELPERS } from './helpers';
 import { LINQ } from './linq';
@@ -21,6 +24,7 @@ import { SORTED_COLLECTIONS } from './sortedCollections';
 import { STRING } from './string';
 import { TEXT } from './text';
 import { TUPLES } from './tuples';
+import { writeCustomBlocks, writeGameplayApi } from './writeGameplayApi';
 
 const STANDARD_SOURCES = {
   ARRAYS,
@@ -47,6 +51,7 @@ const STANDARD_SOURCES = {
 };
 
 let standardTrees: SyntaxTree[] | undefined;
+let gameTrees: SyntaxTree[] | undefined;
 
 function parseSources(sources: Record<string, string>): SyntaxTree[] {
   const imports =
@@ -56,6 +61,13 @@ function parseSources(sources: Record<string, string>): SyntaxTree[] {
   );
 }
 
-export function getPreludeTrees(): SyntaxTree[] {
-  return (standardTrees ??= parseSources(STANDARD_SOURCES));
+export function getPreludeTrees({ target, customBlocks = [] }: CompilationInput): SyntaxTree[] {
+  standardTrees ??= parseSources(STANDARD_SOURCES);
+  if (target === 'console') return standardTrees;
+  gameTrees ??= parseSources({ GAME_SCRIPTS, GAME_MATH, GAMEPLAY_API: writeGameplayApi() });
+  return [
+    ...standardTrees,
+    ...gameTrees,
+    ...parseSources({ CUSTOM_BLOCKS: writeCustomBlocks(customBlocks) }),
+  ];
 }

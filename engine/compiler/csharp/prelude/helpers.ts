@@ -90,8 +90,9 @@ sealed class Iterator<T> : IEnumerable<T>, IEnumerator<T> {
   public Iterator(Func<object> start) { this.start = start; }
   public T Current { get; private set; }
   public IEnumerator<T> GetEnumerator() => new Iterator<T>(start);
+  public NativeGenerator<T> Start() => Native.Reinterpret<object, NativeGenerator<T>>(start());
   public bool MoveNext() {
-    GeneratorStep<T> step = (generator ??= Native.Reinterpret<object, NativeGenerator<T>>(start())).Next();
+    GeneratorStep<T> step = (generator ??= Start()).Next();
     if (!step.Done) Current = step.Value;
     return !step.Done;
   }
