@@ -162,12 +162,12 @@ export const assetsErrorMessages = defineMessages({
     ar: 'لا يتسع أي إطار في هذه الشبكة. قلّل الأعمدة والصفوف أو الهامش والتباعد.',
   },
   'assets.invalidName': {
-    en: 'Use 1 to %{limit} characters, without / \\ : * ? " < > or a dot at either end.',
-    es: 'Usa de 1 a %{limit} caracteres, sin / \\ : * ? " < > ni un punto en los extremos.',
-    fr: 'Utilisez 1 à %{limit} caractères, sans / \\ : * ? " < > ni point au début ou à la fin.',
-    pt: 'Use de 1 a %{limit} caracteres, sem / \\ : * ? " < > nem ponto nas pontas.',
-    ru: 'Введите от 1 до %{limit} символов без / \\ : * ? " < > и без точки в начале или конце.',
-    ar: 'استخدم من 1 إلى %{limit} حرفًا، من دون / \\ : * ? " < > ومن دون نقطة في البداية أو النهاية.',
+    en: 'Use 1 to %{limit} characters, without / \\ : * ? " < > | or a dot at either end.',
+    es: 'Usa de 1 a %{limit} caracteres, sin / \\ : * ? " < > | ni un punto en los extremos.',
+    fr: 'Utilisez 1 à %{limit} caractères, sans / \\ : * ? " < > | ni point au début ou à la fin.',
+    pt: 'Use de 1 a %{limit} caracteres, sem / \\ : * ? " < > | nem ponto nas pontas.',
+    ru: 'Введите от 1 до %{limit} символов без / \\ : * ? " < > | и без точки в начале или конце.',
+    ar: 'استخدم من 1 إلى %{limit} حرفًا، من دون / \\ : * ? " < > | ومن دون نقطة في البداية أو النهاية.',
   },
   'assets.nameTaken': {
     en: '“%{name}” already exists here. Choose another name.',

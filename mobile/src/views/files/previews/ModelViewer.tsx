@@ -56,7 +56,7 @@ function StageView({
   colliderShape,
 }: Omit<ModelViewerProps, 'bytes' | 'bounds'> & { stage: ModelStage }): ReactElement {
   const translate = useTranslator(assetDetailsMessages);
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
   const [view, setView] = useState<OrbitView>(DEFAULT_ORBIT_VIEW);
   const [playback, setPlayback] = useState(() => ({
@@ -67,11 +67,11 @@ function StageView({
     () =>
       stage.decorate({
         backgroundColor: colors.raised,
-        gridColor: colors.outline,
+        gridColor: isDark ? colors.outline : colors.border,
         colliderColor: colors.success,
         colliderShape,
       }),
-    [stage, colors, colliderShape],
+    [stage, colors, isDark, colliderShape],
   );
 
   const orbitGesture = Gesture.Pan()

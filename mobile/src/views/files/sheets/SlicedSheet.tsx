@@ -42,10 +42,10 @@ export function SlicedSheet({
                   d={outlines}
                   fill="none"
                   stroke={colors.background}
-                  strokeWidth={3 / scale}
-                  strokeOpacity={0.5}
+                  strokeWidth={4 / scale}
+                  strokeOpacity={0.8}
                 />
-                <Path d={outlines} fill="none" stroke={colors.accent} strokeWidth={1 / scale} />
+                <Path d={outlines} fill="none" stroke={colors.accent} strokeWidth={2 / scale} />
               </Svg>
             </View>
           );

@@ -50,7 +50,7 @@ export function FileTile({
       >
         {renderPicture(width - 2 * (MARGIN + PADDING + BORDER_WIDTH))}
         <View style={styles.texts}>
-          <AppText variant="captionStrong" numberOfLines={1}>
+          <AppText variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
             {title}
           </AppText>
           <View style={styles.captionRow}>
