@@ -37,6 +37,7 @@ function findMessage(table: MessageTable, key: string): Message | undefined {
 export class BlockTexts {
   readonly translate: Translator<typeof pillMessages>;
   private readonly labels: CatalogLabels;
+  private readonly textsByKey = new Map<string, string | undefined>();
 
   constructor(private readonly language: Language) {
     this.translate = createTranslator(pillMessages, language);
@@ -45,8 +46,11 @@ export class BlockTexts {
 
   /** Returns the message with its placeholders left in. */
   findText(key: string): string | undefined {
-    const message = findMessage(blockMessages, key) ?? findMessage(gameplayMessages, key);
-    return message && translateMessage(message, this.language);
+    if (!this.textsByKey.has(key)) {
+      const message = findMessage(blockMessages, key) ?? findMessage(gameplayMessages, key);
+      this.textsByKey.set(key, message && translateMessage(message, this.language));
+    }
+    return this.textsByKey.get(key);
   }
 
   /** The name that the creator gave to a custom block or a code function. */

@@ -3,6 +3,7 @@ import { describe, expect, test } from '@jest/globals';
 import { BlockScene } from '../compiler/blocks/testing/BlockScene';
 import { log, onStart } from '../compiler/blocks/testing/languageCases';
 import { LANGUAGES } from '../i18n/messages';
+import { renameNamedReferences } from '../project/edits/renameNamedReferences';
 import { createBinary, createBlock, createCustomCall, readLocal } from './blockBuilder';
 import { listPaletteEntries } from './blockPalette';
 import { listBlockRows } from './blockRows';
@@ -10,8 +11,8 @@ import { describeBlock } from './blockSentence';
 import { BlockTexts } from './BlockTexts';
 import { BLOCK_DECLARATIONS } from './declarations/blockCatalog';
 import { findAdjacentGap, listDropGaps } from './dropGaps';
-import { addPaletteBlock, pasteBlock } from './edits/addPaletteBlock';
-import { renameLocal, setBlockArgument } from './edits/argumentEdits';
+import { addPaletteBlock, getPositionAfterSelection, pasteBlocks } from './edits/addPaletteBlock';
+import { renameLocal } from './edits/argumentEdits';
 import { duplicateBlock, moveBlock, removeBlock, setBlockOption } from './edits/blockEdits';
 import { updateCustomBlock } from './edits/customBlockEdits';
 import { chooseArgument, createDraft } from './expressions/expressionDraft';
@@ -47,6 +48,11 @@ function openScripts(events, scene = new BlockScene(), ownerId = scene.hero.id) 
 
 const START = describeBlock(ENGLISH, openScripts([onStart()]).listRows()[0].scope, onStart());
 const openLoop = () => openScripts([onStart(log(1), createBlock('forever', {}, [log(2)]), log(3))]);
+
+const openBranches = () =>
+  openScripts([
+    onStart(createBlock('if', { condition: true }, [log(1)]), createBlock('else'), log(2)),
+  ]);
 
 describe('block edits', () => {
   test('a block moves down past a sibling to the gap that was chosen', () => {
@@ -112,7 +118,7 @@ describe('block edits', () => {
 
   test('a statement pasted into an element without events gets a start event', () => {
     const { scene, getOutline, edit } = openScripts([]);
-    edit(pasteBlock, scene.hero.id, null, log(1));
+    edit(pasteBlocks, scene.hero.id, null, [log(1)]);
     expect(getOutline()).toEqual([START, '>Log 1']);
   });
 
@@ -129,13 +135,39 @@ describe('block edits', () => {
   });
 
   test('choosing a text variable replaces the number to assign', () => {
-    const { scene, listRows, getOutline, edit } = openScripts([
-      onStart(createBlock('setVariable')),
+    const { scene, listRows } = openScripts([onStart(createBlock('setVariable'))]);
+    const [, { scope, block }] = listRows();
+    const draft = chooseArgument(
+      createDraft(scope, block, { blockId: block.id, slotName: 'variable' }),
+      { value: scene.addVariable('title', '').id },
+    );
+    expect(describeBlock(ENGLISH, scope, draft.root)).toBe('Set title to “”');
+  });
+
+  test('an if moves with its else', () => {
+    const { listRows, getOutline, edit } = openBranches();
+    const rows = listRows();
+    edit(moveBlock, rows[1].address, findAdjacentGap(rows, rows[1], 'down').position);
+    expect(getOutline()).toEqual([START, '>Log 2', '>If true', '>>Log 1', '>Else']);
+  });
+
+  test('a block added below an if goes after its else', () => {
+    const { scene, findRow, getOutline, edit } = openBranches();
+    edit(
+      addPaletteBlock,
+      scene.hero.id,
+      getPositionAfterSelection(scene.store, findRow('If true').address),
+      log(3),
+    );
+    expect(getOutline().slice(3)).toEqual(['>Else', '>Log 3', '>Log 2']);
+  });
+
+  test('renaming a tag updates a loop over it', () => {
+    const { getOutline, edit } = openScripts([
+      onStart(createBlock('forEachTagged', { tag: 'coin' })),
     ]);
-    edit(setBlockArgument, listRows()[1].address, 'variable', {
-      value: scene.addVariable('title', '').id,
-    });
-    expect(getOutline()[1]).toBe('>Set title to “”');
+    edit(renameNamedReferences, { type: 'tag', oldName: 'coin', newName: 'gem' });
+    expect(getOutline()[1]).toBe('>For each target tagged gem');
   });
 
   test('renaming a local updates its uses', () => {

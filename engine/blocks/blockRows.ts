@@ -3,6 +3,7 @@ import type { Block } from '../project/records/blocks';
 import type { BlockScope } from './blockScope';
 import { createScriptScope, extendScope, findDeclaredLocal } from './blockScope';
 import { getRootBlock, listScripts } from './blockScripts';
+import { isElseBranch, listBlockGroup } from './blockTree';
 import type { BlockCategory } from './declarations/BlockDeclaration';
 import { resolveDeclaration } from './declarations/blockCatalog';
 import { CUSTOM_DEFINITION } from './declarations/callBlocks';
@@ -27,6 +28,8 @@ export interface StatementRow extends RowBase {
   scope: BlockScope;
   category: BlockCategory;
   isContainer: boolean;
+  /** The block, and the `else` branches that go with it. */
+  group: readonly Block[];
 }
 
 export type BlockRow =
@@ -35,18 +38,15 @@ export type BlockRow =
   /** Closes its last ancestor. `isContinued` is set if an `else` follows. */
   | (RowBase & { kind: 'end'; isContinued: boolean });
 
-export function isElseBranch(block: Block | undefined): boolean {
-  return block?.type === 'elseIf' || block?.type === 'else';
-}
-
 function appendRows(
   rows: BlockRow[],
   scope: BlockScope,
   block: Block,
   context: Pick<RowBase, 'position' | 'ancestors' | 'isDisabled'>,
-  nextSibling?: Block,
+  siblings: readonly Block[] = [block],
 ): void {
   const declaration = resolveDeclaration(scope.reader, block);
+  const siblingIndex = 'ownerId' in context.position ? 0 : context.position.index;
   const isRoot = context.ancestors.length === 0;
   const isContainer = isRoot || declaration?.shape === 'container';
   const category =
@@ -66,6 +66,7 @@ function appendRows(
     scope,
     category,
     isContainer,
+    group: listBlockGroup(siblings, siblingIndex),
     isDisabled,
     previousCategory: isRoot ? null : findLastCategory(rows),
   });
@@ -79,7 +80,7 @@ function appendRows(
   });
   let childScope = extendScope(scope, findDeclaredLocal(scope, block));
   block.children.forEach((child, index) => {
-    appendRows(rows, childScope, child, getContext(index), block.children[index + 1]);
+    appendRows(rows, childScope, child, getContext(index), block.children);
     if (child.type === 'declareLocal' && !child.isDisabled)
       childScope = extendScope(childScope, findDeclaredLocal(childScope, child));
   });
@@ -96,7 +97,7 @@ function appendRows(
     kind: 'end',
     key: `end ${block.id}`,
     previousCategory: null,
-    isContinued: isElseBranch(nextSibling),
+    isContinued: isElseBranch(siblings[siblingIndex + 1]),
   });
 }
 
@@ -116,4 +117,11 @@ export function listBlockRows(reader: ProjectReader, ownerId: string): BlockRow[
     });
   });
   return rows;
+}
+
+/** Whether `row` shows a part of the group of `statement`. */
+export function isRowInGroup(row: BlockRow, { group }: StatementRow): boolean {
+  return group.some(
+    ({ id }) => id === row.key || row.ancestors.some((ancestor) => ancestor.id === id),
+  );
 }

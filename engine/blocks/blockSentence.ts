@@ -1,5 +1,5 @@
 import type { Block } from '../project/records/blocks';
-import type { BlockScope } from './blockScope';
+import type { BlockScope, BlockScript } from './blockScope';
 import type { BlockTexts } from './BlockTexts';
 import { findConstant } from './blockTree';
 import { resolveDeclaration } from './declarations/blockCatalog';
@@ -49,6 +49,13 @@ function listTemplateParts(
   );
 }
 
+function describeUndeclared(texts: BlockTexts, script: BlockScript, { type }: Block): string {
+  if (type !== CUSTOM_DEFINITION || script.recordType !== 'customBlock')
+    return texts.translate(type === CUSTOM_CALL ? 'deletedBlock' : 'unknownBlock');
+  const parameterList = script.params.map(({ name }) => name).join(', ');
+  return `${texts.translate('define', { name: script.name })} ${parameterList && `(${parameterList})`}`;
+}
+
 /** `parent` is the block whose slot holds `block`, if it is an expression. */
 export function getSentence(
   texts: BlockTexts,
@@ -57,17 +64,10 @@ export function getSentence(
   parent?: Block,
 ): Sentence {
   const { reader, script } = scope;
-  if (block.type === CUSTOM_DEFINITION && script.recordType === 'customBlock')
+  const declaration = resolveDeclaration(reader, block);
+  if (!declaration)
     return {
-      parts: splitWords(texts.translate('define', { name: script.name })),
-      hiddenSlots: [],
-      isFormula: false,
-    };
-  if (!resolveDeclaration(reader, block))
-    return {
-      parts: splitWords(
-        texts.translate(block.type === CUSTOM_CALL ? 'deletedBlock' : 'unknownBlock'),
-      ),
+      parts: splitWords(describeUndeclared(texts, script, block)),
       hiddenSlots: [],
       isFormula: false,
     };
@@ -84,7 +84,7 @@ export function getSentence(
     template = template.replace(' z %{z}', '');
     slots = slots.slice(0, 2);
   }
-  const isStatement = !parent && resolveDeclaration(reader, block)?.shape !== 'expression';
+  const isStatement = !parent && declaration.shape !== 'expression';
   const parts = (
     calleeName === undefined
       ? listTemplateParts(template, slots, isStatement)

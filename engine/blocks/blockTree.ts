@@ -61,3 +61,14 @@ export function setArgument(
   else delete args[slotName];
   return { ...block, args };
 }
+
+export function isElseBranch(block: Block | undefined): boolean {
+  return block?.type === 'elseIf' || block?.type === 'else';
+}
+
+/** Returns the sibling at `index` and, if it is an `if`, the branches that continue it. They are edited as one. */
+export function listBlockGroup(siblings: readonly Block[], index: number): Block[] {
+  let end = index + 1;
+  while (siblings[index].type === 'if' && isElseBranch(siblings[end])) end += 1;
+  return siblings.slice(index, end);
+}

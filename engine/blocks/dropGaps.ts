@@ -1,4 +1,6 @@
 import type { BlockRow, StatementRow } from './blockRows';
+import { isRowInGroup } from './blockRows';
+import { isElseBranch } from './blockTree';
 import type { BlockPosition } from './edits/blockEdits';
 
 export interface DropGap {
@@ -9,17 +11,17 @@ export interface DropGap {
 }
 
 /** Lists where a block can go, from top to bottom: an event between events, and a statement in any list outside itself. */
-export function listDropGaps(
-  rows: readonly BlockRow[],
-  { key, position: source }: StatementRow,
-): DropGap[] {
+export function listDropGaps(rows: readonly BlockRow[], dragged: StatementRow): DropGap[] {
+  const source = dragged.position;
   const isEvent = 'ownerId' in source;
-  const gaps = rows.flatMap(({ kind, position, ancestors }, rowIndex) => {
-    const isRepeated = kind === 'end' && rows[rowIndex - 1].kind === 'add';
-    const isInsideBlock = ancestors.some(({ id }) => id === key);
-    return 'ownerId' in position === isEvent && !isRepeated && !isInsideBlock
-      ? [{ position, rowIndex, depth: ancestors.length }]
-      : [];
+  const gaps = rows.flatMap((row, rowIndex) => {
+    const isRepeated = row.kind === 'end' && rows[rowIndex - 1].kind === 'add';
+    const isInsideDragged = row.key !== dragged.key && isRowInGroup(row, dragged);
+    const splitsBranches =
+      row.kind === 'block' && isElseBranch(row.block) && !isElseBranch(dragged.block);
+    const isOffered =
+      'ownerId' in row.position === isEvent && !isRepeated && !isInsideDragged && !splitsBranches;
+    return isOffered ? [{ position: row.position, rowIndex, depth: row.ancestors.length }] : [];
   });
   return isEvent
     ? [...gaps, { position: { ...source, index: gaps.length }, rowIndex: rows.length, depth: 0 }]

@@ -6,7 +6,7 @@ import { getRootBlock, listScripts } from '../blockScripts';
 import { resolveDeclaration } from '../declarations/blockCatalog';
 import { getBlockScope } from './argumentEdits';
 import type { BlockAddress, BlockPosition } from './blockEdits';
-import { copyBlock, getBlock, getBlockPosition, insertBlock, updateBlock } from './blockEdits';
+import { copyBlock, getBlock, getPositionBelow, insertBlocks, updateBlock } from './blockEdits';
 
 /** Returns the gap after a statement. For an event or an empty container, it is the end of its children. */
 export function getPositionAfterSelection(
@@ -19,8 +19,7 @@ export function getPositionAfterSelection(
     resolveDeclaration(reader, block)?.shape === 'container' && block.children.length === 0;
   if (blockId === scriptId || isEmptyContainer)
     return { scriptId, parentId: blockId, index: block.children.length };
-  const position = getBlockPosition(reader, address);
-  return { ...position, index: position.index + 1 };
+  return getPositionBelow(reader, address);
 }
 
 function getEventPosition(
@@ -41,25 +40,25 @@ function getStatementPosition(
 ): BlockPosition {
   if (near && 'parentId' in near) return near;
   if (listScripts(transaction, ownerId).length === 0)
-    insertBlock(transaction, { ownerId, index: 0 }, createBlock('start'));
+    insertBlocks(transaction, { ownerId, index: 0 }, [createBlock('start')]);
   const scripts = listScripts(transaction, ownerId);
   const { id, children } = getRootBlock(scripts[scripts.length - 1]);
   return { scriptId: id, parentId: id, index: children.length };
 }
 
-/** Inserts a copy of `block` at the gap `near`, or at the closest one that takes its shape. Null means the end. */
-export function pasteBlock(
+/** Inserts copies of `blocks` at the gap `near`, or at the closest one that takes their shape. Null means the end. */
+export function pasteBlocks(
   transaction: Transaction,
   ownerId: string,
   near: BlockPosition | null,
-  block: Block,
+  blocks: readonly Block[],
 ): BlockAddress {
-  const isEvent = resolveDeclaration(transaction, block)?.shape === 'event';
+  const isEvent = resolveDeclaration(transaction, blocks[0])?.shape === 'event';
   const position = (isEvent ? getEventPosition : getStatementPosition)(transaction, ownerId, near);
-  return insertBlock(transaction, position, copyBlock(block));
+  return insertBlocks(transaction, position, blocks.map(copyBlock));
 }
 
-/** Like `pasteBlock`, for a block with default arguments. A condition arrives inside an `if`. */
+/** Like `pasteBlocks`, for a block with default arguments. A condition arrives inside an `if`. */
 export function addPaletteBlock(
   transaction: Transaction,
   ownerId: string,
@@ -67,12 +66,9 @@ export function addPaletteBlock(
   block: Block,
 ): BlockAddress {
   const isCondition = resolveDeclaration(transaction, block)?.shape === 'expression';
-  const address = pasteBlock(
-    transaction,
-    ownerId,
-    near,
+  const address = pasteBlocks(transaction, ownerId, near, [
     isCondition ? createBlock('if', { condition: block }) : block,
-  );
+  ]);
   const scope = getBlockScope(transaction, address);
   updateBlock(transaction, address, (inserted) => adaptToScope(scope, inserted));
   return address;

@@ -1,6 +1,6 @@
 import { AppError } from '../../errors/AppError';
 import type { ProjectReader, Transaction } from '../../project/ProjectReader';
-import type { Block, BlockArgument } from '../../project/records/blocks';
+import type { Block } from '../../project/records/blocks';
 import { createArgument } from '../blockBuilder';
 import type { BlockScope } from '../blockScope';
 import {
@@ -29,7 +29,7 @@ const INITIAL_CONSTANTS: Partial<Record<SlotType, Parameters<typeof createArgume
 };
 
 /** Returns the scope of the gap before child `index` of `parent`, which is in `scope`. */
-export function getChildScope(scope: BlockScope, parent: Block, index: number): BlockScope {
+function getChildScope(scope: BlockScope, parent: Block, index: number): BlockScope {
   let childScope = extendScope(scope, findDeclaredLocal(scope, parent));
   for (const sibling of parent.children.slice(0, index)) {
     if (sibling.type === 'declareLocal' && !sibling.isDisabled)
@@ -61,19 +61,6 @@ export function resetMismatchedConstants(scope: BlockScope, block: Block): Block
       result = setArgument(result, slot.name, createArgument({ type }, initial));
   }
   return result;
-}
-
-/** An `argument` of undefined empties the slot. */
-export function setBlockArgument(
-  transaction: Transaction,
-  address: BlockAddress,
-  slotName: string,
-  argument: BlockArgument | undefined,
-): void {
-  const scope = getBlockScope(transaction, address);
-  updateBlock(transaction, address, (block) =>
-    resetMismatchedConstants(scope, setArgument(block, slotName, argument)),
-  );
 }
 
 /** `newNames` maps old names to new ones. All change at once, so two names can be swapped. */

@@ -3,7 +3,7 @@ import { createId, createOrderBetween } from '../../project/primitives';
 import type { ProjectReader, Transaction } from '../../project/ProjectReader';
 import type { Block, EventBlockRecord } from '../../project/records/blocks';
 import { getRootBlock, getScript, listEventBlocks, updateRootBlock } from '../blockScripts';
-import { findBlockPath, listBlocks, mapBlocks } from '../blockTree';
+import { findBlockPath, isElseBranch, listBlockGroup, listBlocks, mapBlocks } from '../blockTree';
 
 /** `scriptId` is the event block or the custom block that holds the block, or is the block. */
 export interface BlockAddress {
@@ -28,7 +28,7 @@ export function getBlock(reader: ProjectReader, address: BlockAddress): Block {
 }
 
 /** Returns the gap before a statement or an event. */
-export function getBlockPosition(reader: ProjectReader, address: BlockAddress): BlockPosition {
+function getBlockPosition(reader: ProjectReader, address: BlockAddress): BlockPosition {
   const isAddressed = ({ id }: Block) => id === address.blockId;
   const parent = getBlockPath(reader, address).at(-2);
   if (parent)
@@ -76,34 +76,52 @@ export function updateBlock(
   );
 }
 
-/** Expands a collapsed parent, so that the new block is visible. */
-export function insertBlock(
+/** Returns the address of the first block. Expands a collapsed parent, so that the new blocks are visible. */
+export function insertBlocks(
   transaction: Transaction,
   position: BlockPosition,
-  block: Block,
+  blocks: readonly Block[],
 ): BlockAddress {
+  const blockId = blocks[0].id;
   if ('ownerId' in position) {
-    addEventBlock(transaction, position.ownerId, block, position.index);
-    return { scriptId: block.id, blockId: block.id };
+    blocks.forEach((block, offset) =>
+      addEventBlock(transaction, position.ownerId, block, position.index + offset),
+    );
+    return { scriptId: blockId, blockId };
   }
   const { scriptId, parentId, index } = position;
   updateBlock(transaction, { scriptId, blockId: parentId }, ({ isCollapsed, ...parent }) => ({
     ...parent,
-    children: [...parent.children.slice(0, index), block, ...parent.children.slice(index)],
+    children: [...parent.children.slice(0, index), ...blocks, ...parent.children.slice(index)],
   }));
-  return { scriptId, blockId: block.id };
+  return { scriptId, blockId };
 }
 
-/** Removes a statement or an event, with its children. */
+function getBlockGroup(reader: ProjectReader, address: BlockAddress): Block[] {
+  const [block, parent] = getBlockPath(reader, address).reverse();
+  return parent ? listBlockGroup(parent.children, parent.children.indexOf(block)) : [block];
+}
+
+/** Returns the gap after a block, and after any `else` branches that follow it. */
+export function getPositionBelow(reader: ProjectReader, address: BlockAddress): BlockPosition {
+  const position = getBlockPosition(reader, address);
+  const siblings = getBlockPath(reader, address).at(-2)?.children ?? [];
+  let index = position.index + 1;
+  while (isElseBranch(siblings[index])) index += 1;
+  return { ...position, index };
+}
+
+/** Removes an event, or a statement with its children and its `else` branches. */
 export function removeBlock(transaction: Transaction, address: BlockAddress): void {
   const position = getBlockPosition(transaction, address);
   if ('ownerId' in position) {
     transaction.removeRecord(address.scriptId);
     return;
   }
+  const group = getBlockGroup(transaction, address);
   updateBlock(transaction, { ...address, blockId: position.parentId }, (parent) => ({
     ...parent,
-    children: parent.children.filter(({ id }) => id !== address.blockId),
+    children: parent.children.filter((child) => !group.includes(child)),
   }));
 }
 
@@ -117,22 +135,29 @@ export function moveBlock(
   address: BlockAddress,
   position: BlockPosition,
 ): BlockAddress {
-  const block = getBlock(transaction, address);
+  const group = getBlockGroup(transaction, address);
   const source = getBlockPosition(transaction, address);
   const isSameList = getListId(source) === getListId(position);
-  const index = isSameList && position.index > source.index ? position.index - 1 : position.index;
-  if ((isSameList && index === source.index) || findBlockPath(block, getListId(position)))
+  const index =
+    isSameList && position.index > source.index
+      ? Math.max(source.index, position.index - group.length)
+      : position.index;
+  if (
+    (isSameList && index === source.index) ||
+    group.some((block) => findBlockPath(block, getListId(position)))
+  )
     return address;
   removeBlock(transaction, address);
-  return insertBlock(transaction, { ...position, index }, block);
+  return insertBlocks(transaction, { ...position, index }, group);
 }
 
 export function duplicateBlock(transaction: Transaction, address: BlockAddress): BlockAddress {
   const position = getBlockPosition(transaction, address);
-  return insertBlock(
+  const group = getBlockGroup(transaction, address);
+  return insertBlocks(
     transaction,
-    { ...position, index: position.index + 1 },
-    copyBlock(getBlock(transaction, address)),
+    { ...position, index: position.index + group.length },
+    group.map(copyBlock),
   );
 }
 

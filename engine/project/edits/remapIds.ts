@@ -1,5 +1,5 @@
+import { listBlocks } from '../../blocks/blockTree';
 import { createId } from '../primitives';
-import type { Block } from '../records/blocks';
 import type { AnyRecord } from '../records/recordTypes';
 
 /** Maps an original id to the id that replaces it. */
@@ -15,19 +15,11 @@ export function remapIds<Value>(value: Value, idMap: ReadonlyMap<string, string>
   return copy;
 }
 
-function assignBlockIds(block: Block, idMap: IdMap): void {
-  idMap.set(block.id, createId());
-  for (const child of block.children) assignBlockIds(child, idMap);
-  for (const argument of Object.values(block.args)) {
-    if ('block' in argument) assignBlockIds(argument.block, idMap);
-  }
-}
-
 /** Adds a new id to `idMap` for each record, and for each block nested in an event block. */
 export function assignNewIds(records: readonly AnyRecord[], idMap: IdMap = new Map()): IdMap {
   for (const record of records) {
-    if (record.recordType === 'eventBlock') assignBlockIds(record, idMap);
-    else idMap.set(record.id, createId());
+    for (const { id } of record.recordType === 'eventBlock' ? listBlocks(record) : [record])
+      idMap.set(id, createId());
   }
   return idMap;
 }

@@ -1,10 +1,12 @@
 import { findBehavior } from '../../behaviors/behaviorRegistry';
+import { listAllScripts, updateRootBlock } from '../../blocks/blockScripts';
+import { findConstant, mapBlocks, setArgument } from '../../blocks/blockTree';
+import { findBlockDeclaration } from '../../blocks/declarations/blockCatalog';
 import { propertiesByKind } from '../../catalog/elements/elementKinds';
-import { findEvent, findFunction } from '../../catalog/gameplay/gameplayCatalog';
 import type { PropertySet } from '../../catalog/propertyDeclarations';
 import type { JsonObject } from '../primitives';
 import type { Transaction } from '../ProjectReader';
-import type { Block, BlockArgument } from '../records/blocks';
+import type { Block } from '../records/blocks';
 import { renameCodeReferences } from './codeReferences';
 import { updateElement } from './elementEdits';
 
@@ -27,26 +29,11 @@ function getRenamedValues(
   return Object.fromEntries(entries.map(([key]) => [key, newName]));
 }
 
-function renameInBlock<Item extends Block>(block: Item, renaming: Renaming): Item {
-  const parameters = findFunction(block.type)?.parameters ?? findEvent(block.type)?.filters;
-  function renameInArgument(name: string, argument: BlockArgument): BlockArgument {
-    if ('block' in argument) return { block: renameInBlock(argument.block, renaming) };
-    const isReference =
-      parameters?.find((parameter) => parameter.name === name)?.type === renaming.type;
-    return isReference && argument.value === renaming.oldName
-      ? { value: renaming.newName }
-      : argument;
-  }
-  return {
-    ...block,
-    args: Object.fromEntries(
-      Object.entries(block.args).map(([name, argument]) => [
-        name,
-        renameInArgument(name, argument),
-      ]),
-    ),
-    children: block.children.map((child) => renameInBlock(child, renaming)),
-  };
+function renameInBlock(block: Block, { type, oldName, newName }: Renaming): Block {
+  const slots = findBlockDeclaration(block.type)?.slots ?? [];
+  return slots
+    .filter((slot) => slot.type === type && findConstant(block, slot.name) === oldName)
+    .reduce((result, { name }) => setArgument(result, name, { value: newName }), block);
 }
 
 /** Updates every element, behavior, block and script that uses the old name. */
@@ -62,13 +49,9 @@ export function renameNamedReferences(transaction: Transaction, renaming: Renami
       })),
     });
   }
-  for (const event of transaction.listRecords('eventBlock'))
-    transaction.putRecord(renameInBlock(event, renaming));
-  for (const customBlock of transaction.listRecords('customBlock')) {
-    transaction.putRecord({
-      ...customBlock,
-      body: customBlock.body.map((block) => renameInBlock(block, renaming)),
-    });
-  }
+  for (const { id } of listAllScripts(transaction))
+    updateRootBlock(transaction, id, (root) =>
+      mapBlocks(root, (block) => renameInBlock(block, renaming)),
+    );
   renameCodeReferences(transaction, type, oldName, newName);
 }

@@ -46,8 +46,8 @@ export function BlockEditor({
     const choice = await showDialog<PaletteChoice | null>((close) => (
       <PaletteSheet ownerId={owner.id} start={start} onClose={close} />
     ));
-    if (choice?.isCopied) commands.pasteBlock(choice.block, position);
-    else if (choice) commands.addBlock(choice.block, position);
+    if (choice && 'block' in choice) commands.addBlock(choice.block, position);
+    else if (choice) commands.pasteBlocks(choice.copiedBlocks, position);
   }
   const addEvent = () => openPalette(null, 'event');
 

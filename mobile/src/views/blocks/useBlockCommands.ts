@@ -1,6 +1,6 @@
 import type { StatementRow } from '@glowsmith/engine/blocks/blockRows';
 import { CUSTOM_DEFINITION } from '@glowsmith/engine/blocks/declarations/callBlocks';
-import { addPaletteBlock, pasteBlock } from '@glowsmith/engine/blocks/edits/addPaletteBlock';
+import { addPaletteBlock, pasteBlocks } from '@glowsmith/engine/blocks/edits/addPaletteBlock';
 import type { BlockAddress, BlockPosition } from '@glowsmith/engine/blocks/edits/blockEdits';
 import {
   duplicateBlock,
@@ -20,7 +20,7 @@ import { useUsageConfirmation } from '~/views/references/useUsageConfirmation';
 export interface BlockCommands {
   selectBlock(address: BlockAddress | null): void;
   addBlock(block: Block, position: BlockPosition | null): void;
-  pasteBlock(block: Block, position: BlockPosition | null): void;
+  pasteBlocks(blocks: readonly Block[], position: BlockPosition | null): void;
   moveBlock(row: StatementRow, position: BlockPosition): void;
   duplicateBlock(row: StatementRow): void;
   deleteBlock(row: StatementRow): Promise<void>;
@@ -42,8 +42,8 @@ export function useBlockCommands(owner: BlockOwner): BlockCommands {
     selectBlock,
     addBlock: (block, position) =>
       applyAndSelect((transaction) => addPaletteBlock(transaction, owner.id, position, block)),
-    pasteBlock: (block, position) =>
-      applyAndSelect((transaction) => pasteBlock(transaction, owner.id, position, block)),
+    pasteBlocks: (blocks, position) =>
+      applyAndSelect((transaction) => pasteBlocks(transaction, owner.id, position, blocks)),
     moveBlock(row, position) {
       if (!isDefinitionRow(row))
         applyAndSelect((transaction) => moveBlock(transaction, row.address, position));

@@ -4,7 +4,11 @@ import { describeBlock, getSentence } from '@glowsmith/engine/blocks/blockSenten
 import { getTextConstant } from '@glowsmith/engine/blocks/blockTree';
 import { getPositionAfterSelection } from '@glowsmith/engine/blocks/edits/addPaletteBlock';
 import type { BlockPosition } from '@glowsmith/engine/blocks/edits/blockEdits';
-import { setBlockOption } from '@glowsmith/engine/blocks/edits/blockEdits';
+import {
+  getBlockPath,
+  getPositionBelow,
+  setBlockOption,
+} from '@glowsmith/engine/blocks/edits/blockEdits';
 import { listSlots } from '@glowsmith/engine/blocks/expressions/expressionDraft';
 
 import type { IconName } from '~/atoms/Icon';
@@ -54,7 +58,10 @@ export function useBlockMenu(
   }: StatementRow): (MenuAction | false)[] {
     const below = { ...position, index: position.index + 1 };
     const isBranch = block.type === 'if' || block.type === 'elseIf';
-    const { copiedBlock } = logicStore.getState();
+    const siblings = getBlockPath(store, address).at(-2)?.children ?? [];
+    const hasElse =
+      isBranch && siblings[getPositionBelow(store, address).index - 1].type === 'else';
+    const { copiedBlocks } = logicStore.getState();
     return [
       isContainer &&
         createAction(translate('addInside'), 'list-indent-increase', () =>
@@ -64,18 +71,22 @@ export function useBlockMenu(
             index: block.children.length,
           }),
         ),
-      ancestors.length > 0 && createAction(translate('addBelow'), 'plus', () => openPalette(below)),
+      ancestors.length > 0 &&
+        createAction(translate('addBelow'), 'plus', () =>
+          openPalette(getPositionBelow(store, address)),
+        ),
       isBranch &&
+        !hasElse &&
         createAction(translate('addElse'), 'git-fork', () =>
-          commands.addBlock(createBlock('else'), below),
+          commands.addBlock(createBlock('else'), getPositionBelow(store, address)),
         ),
       isBranch &&
         createAction(translate('addElseIf'), 'git-fork', () =>
           commands.addBlock(createBlock('elseIf'), below),
         ),
-      !!copiedBlock &&
+      !!copiedBlocks &&
         createAction(translateCommon('paste'), 'clipboard-paste', () =>
-          commands.pasteBlock(copiedBlock, getPositionAfterSelection(store, address)),
+          commands.pasteBlocks(copiedBlocks, getPositionAfterSelection(store, address)),
         ),
     ];
   }
@@ -108,7 +119,7 @@ export function useBlockMenu(
     const { block, address } = row;
     const callee = store.findRecord('customBlock', getTextConstant(block, 'callee'));
     function copyBlock(): void {
-      logicStore.setState({ copiedBlock: block });
+      logicStore.setState({ copiedBlocks: row.group });
       showToast({ message: translate('copied') });
     }
     const editComment = () =>

@@ -15,7 +15,7 @@ export interface LogicState {
   customBlockId: string | null;
   /** The list scrolls to a newly selected block. */
   selection: BlockAddress | null;
-  copiedBlock: Block | null;
+  copiedBlocks: readonly Block[] | null;
   /** The language chosen in "View as code". */
   sourceLanguage: ScriptLanguage | null;
 }
@@ -28,7 +28,7 @@ function createLogicStore({ session }: OpenProject): StoreApi<LogicState> {
     segment: 'blocks',
     customBlockId: null,
     selection: null,
-    copiedBlock: null,
+    copiedBlocks: null,
     sourceLanguage: null,
   }));
 }

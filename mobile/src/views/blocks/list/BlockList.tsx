@@ -1,4 +1,5 @@
 import type { BlockRow, StatementRow } from '@glowsmith/engine/blocks/blockRows';
+import { isRowInGroup } from '@glowsmith/engine/blocks/blockRows';
 import type { BlockPosition } from '@glowsmith/engine/blocks/edits/blockEdits';
 import type { Problem } from '@glowsmith/engine/compiler/diagnostics/DiagnosticList';
 import type { FlashListRef } from '@shopify/flash-list';
@@ -78,8 +79,7 @@ export function BlockList({
   useEffect(() => revealAfterSelection(), [selectedIndex]);
 
   function renderRow(row: BlockRow): ReactElement {
-    const isDragged =
-      !!heldRow && (row.key === heldRow.key || row.ancestors.some(({ id }) => id === heldRow.key));
+    const isDragged = !!heldRow && isRowInGroup(row, heldRow);
     return (
       <RowFrame row={row} isDragged={isDragged}>
         {row.kind === 'block' && (

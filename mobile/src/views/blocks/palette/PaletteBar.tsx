@@ -2,10 +2,12 @@ import { PALETTE_SECTIONS } from '@glowsmith/engine/blocks/blockPalette';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { Chip } from '~/atoms/Chip';
 import { IconButton } from '~/atoms/IconButton';
 import { useIsLandscape } from '~/hooks/useIsLandscape';
 import { useTranslator } from '~/hooks/useTranslator';
 import { blockEditorMessages } from '~/locales/blocks';
+import { commonMessages } from '~/locales/common';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
 import type { PaletteStart } from './PaletteSheet';
@@ -20,6 +22,7 @@ interface PaletteBarProps {
 export function PaletteBar({ hasEvents, onOpen }: PaletteBarProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslator(blockEditorMessages);
+  const translateCommon = useTranslator(commonMessages);
   const isLandscape = useIsLandscape();
   const sections = PALETTE_SECTIONS.filter(
     (section) => section !== 'math' && (hasEvents || section !== 'event'),
@@ -27,19 +30,22 @@ export function PaletteBar({ hasEvents, onOpen }: PaletteBarProps): ReactElement
   const chips = sections.map((section) => (
     <SectionChip key={section} section={section} onPress={() => onOpen(section)} />
   ));
-  const searchButton = (
-    <IconButton
-      icon="search"
-      accessibilityLabel={translate('searchBlocks')}
-      onPress={() => onOpen('search')}
-      style={styles.search}
-    />
-  );
   if (isLandscape) {
     return (
       <View style={styles.grid}>
-        {searchButton}
-        {chips}
+        {[
+          <Chip
+            key="search"
+            icon="search"
+            label={translateCommon('search')}
+            onPress={() => onOpen('search')}
+          />,
+          ...chips,
+        ].map((chip) => (
+          <View key={chip.key} style={styles.cell}>
+            {chip}
+          </View>
+        ))}
       </View>
     );
   }
@@ -52,7 +58,12 @@ export function PaletteBar({ hasEvents, onOpen }: PaletteBarProps): ReactElement
       >
         {chips}
       </ScrollView>
-      {searchButton}
+      <IconButton
+        icon="search"
+        accessibilityLabel={translate('searchBlocks')}
+        onPress={() => onOpen('search')}
+        style={styles.search}
+      />
     </View>
   );
 }
@@ -61,5 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 8, paddingEnd: 8 },
   chips: { gap: 6, paddingStart: 8 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, padding: 8 },
+  cell: { flexBasis: '40%', flexGrow: 1 },
   search: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
 }));

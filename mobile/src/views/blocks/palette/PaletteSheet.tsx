@@ -30,12 +30,8 @@ import { useRecentBlocks } from './useRecentBlocks';
 
 export type PaletteStart = PaletteSection | 'search';
 
-export interface PaletteChoice {
-  /** Insert a copy of it. */
-  block: Block;
-  /** Set if it comes from the clipboard, and so keeps its arguments. */
-  isCopied?: boolean;
-}
+/** A block with its default arguments, or the copied blocks. Insert copies of either. */
+export type PaletteChoice = { block: Block } | { copiedBlocks: readonly Block[] };
 
 interface PaletteSheetProps extends Omit<PaletteRequest, 'codeFunctions'> {
   start?: PaletteStart;
@@ -47,7 +43,7 @@ export function PaletteSheet({ start, onClose, ...request }: PaletteSheetProps):
   const translateCommon = useTranslator(commonMessages);
   const { scope, items } = usePaletteItems(request);
   const { recentIds, addRecentId } = useRecentBlocks();
-  const copiedBlock = useLogicState((state) => state.copiedBlock);
+  const copiedBlocks = useLogicState((state) => state.copiedBlocks);
   const editCustomBlock = useCustomBlockSheet();
   const openBlocks = useOpenBlocks();
   const [query, setQuery] = useState('');
@@ -75,9 +71,9 @@ export function PaletteSheet({ start, onClose, ...request }: PaletteSheetProps):
       : items.filter(({ sections }) => section && sections.includes(section));
   const canPaste =
     !isForSlot &&
-    copiedBlock &&
+    copiedBlocks &&
     (scope.script.recordType === 'eventBlock' ||
-      resolveDeclaration(scope.reader, copiedBlock)?.shape !== 'event');
+      resolveDeclaration(scope.reader, copiedBlocks[0])?.shape !== 'event');
 
   function chooseItem({ id, block }: PaletteItem): void {
     addRecentId(id);
@@ -103,7 +99,7 @@ export function PaletteSheet({ start, onClose, ...request }: PaletteSheetProps):
             icon="clipboard-paste"
             color="accent"
             accessibilityLabel={translate('pasteBlock')}
-            onPress={() => onClose({ block: copiedBlock, isCopied: true })}
+            onPress={() => onClose({ copiedBlocks })}
           />
         )
       }

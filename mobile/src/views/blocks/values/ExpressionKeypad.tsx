@@ -56,7 +56,7 @@ export function ConditionKeys({ draft, onChange }: KeypadProps): ReactElement | 
   ];
   return (
     <DirectionView direction="ltr" style={styles.conditionKeys}>
-      {keys.map(([label, result]) => (
+      {keys.map(([label, result], index) => (
         <Touchable
           key={label}
           accessibilityLabel={label}
@@ -64,7 +64,11 @@ export function ConditionKeys({ draft, onChange }: KeypadProps): ReactElement | 
           onPress={() => result && onChange(result)}
           style={styles.conditionKey}
         >
-          <AppText variant="heading" color="accent" style={!/\p{L}/u.test(label) && styles.symbol}>
+          <AppText
+            variant="heading"
+            color="accent"
+            style={index < COMPARISON_KEYS.length && styles.symbol}
+          >
             {label}
           </AppText>
         </Touchable>

@@ -77,7 +77,9 @@ export function useArgumentPicker(): ArgumentPicker {
     const choice = await showDialog<PaletteChoice | null>((close) => (
       <PaletteSheet ownerId={getOwnerId(scope)} slotType={type} start={start} onClose={close} />
     ));
-    return choice ? { block: adaptToScope(scope, copyBlock(choice.block)) } : undefined;
+    return choice && 'block' in choice
+      ? { block: adaptToScope(scope, copyBlock(choice.block)) }
+      : undefined;
   }
 
   function listElementChoices(scope: BlockScope, { slot }: ResolvedSlot): Choice[] {
