@@ -88,7 +88,7 @@ test('an APK is signed with a keystore made in the app, after a wrong password i
 
   await fillField(page, 'Keystore password', 'secret-2');
   await tapButton(page, 'Build and share');
-  await expect(page.getByText('The keystore password is wrong.')).toBeVisible();
+  await expect(page.getByText('The keystore password is wrong.').first()).toBeVisible();
   await fillField(page, 'Keystore password', 'secret-1');
   const apk = await receiveSharedFile(page, 'Build and share');
 

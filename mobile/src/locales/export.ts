@@ -24,7 +24,7 @@ export const exportMessages = defineMessages({
     fr: 'APK Android',
     pt: 'APK Android',
     ru: 'APK для Android',
-    ar: 'APK لنظام Android',
+    ar: 'تطبيق APK لنظام Android',
   },
   apkSummary: {
     en: 'Install it on a phone or send it to friends',
@@ -40,7 +40,7 @@ export const exportMessages = defineMessages({
     fr: 'AAB Android',
     pt: 'AAB Android',
     ru: 'AAB для Android',
-    ar: 'AAB لنظام Android',
+    ar: 'حزمة AAB لنظام Android',
   },
   aabSummary: {
     en: 'For publishing on Google Play',
@@ -56,7 +56,7 @@ export const exportMessages = defineMessages({
     fr: 'ZIP web',
     pt: 'ZIP web',
     ru: 'Веб-ZIP',
-    ar: 'ZIP للويب',
+    ar: 'ملف ZIP للويب',
   },
   'web-zipSummary': {
     en: 'Plays in a browser, online or offline',
@@ -88,7 +88,7 @@ export const exportMessages = defineMessages({
     fr: 'ZIP du projet',
     pt: 'ZIP do projeto',
     ru: 'ZIP проекта',
-    ar: 'ZIP المشروع',
+    ar: 'ملف ZIP للمشروع',
   },
   'project-zipSummary': {
     en: 'A backup that Import ZIP opens again',

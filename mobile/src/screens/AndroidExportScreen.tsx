@@ -57,8 +57,8 @@ function AndroidExportForm({
       const fieldName = error instanceof AppError && FIELD_BY_ERROR_CODE[error.code];
       if (fieldName)
         form.setError(fieldName, { message: getErrorText(error) }, { shouldFocus: true });
-      // The keystore's row takes no focus, so it may be scrolled out of sight.
-      if (!fieldName || fieldName === 'keystoreFileName') showError(error);
+      // On a small screen the field's own message may be out of sight.
+      showError(error);
     }
   });
 

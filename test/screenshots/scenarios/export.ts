@@ -32,7 +32,7 @@ export const captureExport: Scenario = async ({ page, openApp, capture, getTrans
 
   await fillField(page, translate('storePassword'), 'wrong');
   await tapButton(page, translate('buildAndShare'));
-  await page.getByRole('alert').waitFor();
+  await page.getByRole('alert').first().waitFor();
   await capture('export-wrong-password');
   await fillField(page, translate('storePassword'), 'secret-1');
   await Promise.all([
