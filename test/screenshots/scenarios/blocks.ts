@@ -3,6 +3,7 @@ import { commonMessages } from '../../../mobile/src/locales/common';
 import { logicMessages } from '../../../mobile/src/locales/logic';
 import { getButton, tapButton } from '../../support/app';
 import { createHeroProject } from '../../support/blocksProject';
+import { getCenter, longPress } from '../../support/touch';
 import type { Scenario } from '../Scenario';
 
 export const captureBlockEditor: Scenario = async ({ page, openApp, capture, getTranslator }) => {
@@ -20,6 +21,16 @@ export const captureBlockEditor: Scenario = async ({ page, openApp, capture, get
   await capture('blocks-switcher');
   await tapButton(page, 'Hero');
   await capture('blocks');
+  const start = await getCenter(page.getByRole('button', { name: /: 1$/ }));
+  await longPress(page, start, { x: start.x, y: start.y + 185 }, () => capture('blocks-drag'));
+  await tapButton(page, translate('moreActions'));
+  await tapButton(page, translate('disable'));
+  await tapButton(page, translate('moreActions'));
+  await tapButton(page, translate('comment'));
+  await dialog.getByRole('textbox').fill('One point for each coin');
+  await tapButton(page, translate('save'));
+  await capture('blocks-disabled');
+  await tapButton(page, translate('deselect'));
 
   await page.getByRole('button', { name: /: 10$/ }).tap();
   for (const key of ['2', '×', '5']) await tapButton(page, key);
