@@ -5,6 +5,7 @@ import type { Implementations } from '../runtime/api/implementationTypes';
 import type { Pointer } from '../runtime/input/PointerTracker';
 import type { Variable } from '../runtime/Variable';
 import type { Entity } from '../runtime/world/Entity';
+import type { SteadyMotion } from '../runtime/world/TransformStore';
 import type { World } from '../runtime/world/World';
 import type { BehaviorDeclaration } from './behaviorDeclarations';
 
@@ -39,12 +40,15 @@ export abstract class Behavior<Declaration extends BehaviorDeclaration = Behavio
   resume?(): void;
   /** Runs before physics in each step. */
   update?(deltaSeconds: number): void;
+  /** If all that `update` does now is a constant motion, adds it to `motion` and returns true. `update` then stops running. */
+  addSteadyMotion?(motion: SteadyMotion): boolean;
   /** Runs after physics and scripts in each step. */
   lateUpdate?(deltaSeconds: number): void;
   /** Runs last in each step, once the camera has moved. */
   updateForView?(deltaSeconds: number): void;
   /** A collision or overlap began. `normal` points at this entity, and is zero for an overlap. */
   onTouch?(other: Entity, normal: Vector3, impulse: number): void;
+  onParameterChange?(name: string): void;
   onPress?(pointer: Pointer): void;
   onRelease?(pointer: Pointer): void;
   /** Receives the events of its entity and the broadcast ones, with the first value of the payload. */
@@ -69,6 +73,8 @@ export abstract class Behavior<Declaration extends BehaviorDeclaration = Behavio
 
   setParameter(name: string, value: unknown): void {
     this.params = { ...this.params, [name]: value };
+    this.onParameterChange?.(name);
+    this.world.behaviors.refreshSteadyMotion(this.entity);
   }
 
   protected raiseEvent(

@@ -3,6 +3,16 @@ import type { Dimension, Vector3 } from '../project/primitives';
 
 // Each function that takes `target` changes and returns it, and allocates nothing.
 
+/**
+ * A class, because V8 gives all `{ x, y, z }` literals one shape, and some hold no numbers (the
+ * schemas do). Each store into such an object allocates, and a store into this one does not.
+ */
+class Vector implements Vector3 {
+  x = 0;
+  y = 0;
+  z = 0;
+}
+
 export type Axis = keyof Vector3;
 export const AXES: readonly Axis[] = ['x', 'y', 'z'];
 
@@ -11,7 +21,7 @@ export const UP: Readonly<Vector3> = createVector(0, 1, 0);
 export const DOWN: Readonly<Vector3> = createVector(0, -1, 0);
 
 export function createVector(x = 0, y = 0, z = 0): Vector3 {
-  return { x, y, z };
+  return setVector(new Vector(), x, y, z);
 }
 
 export function setVector(target: Vector3, x: number, y: number, z: number): Vector3 {

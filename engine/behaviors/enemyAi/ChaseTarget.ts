@@ -80,7 +80,7 @@ export class ChaseTarget
   private addSeparation(): void {
     const { entity } = this;
     const { separation } = this.params;
-    for (const peer of this.world.behaviors.listPeers(this)) {
+    for (const peer of this.world.behaviors.getPeers(this)) {
       if (peer === this || !peer.isRunning()) continue;
       const distance = getLength(getOffsetTo(peer.entity, entity, offset));
       if (distance >= separation) continue;

@@ -59,7 +59,7 @@ export class Checkpoint
 
   private activate(player: Entity): void {
     const { entity, params, world } = this;
-    for (const peer of world.behaviors.listPeers(this)) peer.isLatest = peer === this;
+    for (const peer of world.behaviors.getPeers(this)) peer.isLatest = peer === this;
     player.findBehavior(Respawn)?.setSpawnPoint(entity.getPosition(position));
     world.animations.playClip(entity, params.activeAnimation, 'loop');
     if (params.persist) world.game.savedData.setValue('checkpoint', world.scene.id, entity.id);

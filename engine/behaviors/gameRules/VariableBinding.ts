@@ -47,8 +47,7 @@ export class VariableBinding extends Behavior<typeof declaration> {
     this.updateForView(Infinity);
   }
 
-  override setParameter(name: string, value: unknown): void {
-    super.setParameter(name, value);
+  override onParameterChange(): void {
     this.shownValue = undefined;
   }
 

@@ -49,8 +49,7 @@ export class AttachToElement
     this.updateForView();
   }
 
-  override setParameter(name: string, value: unknown): void {
-    super.setParameter(name, value);
+  override onParameterChange(name: string): void {
     if (name === 'target') this.target = null;
   }
 

@@ -1,4 +1,5 @@
 import { createVector } from '../../runtime/vectorMath';
+import type { SteadyMotion } from '../../runtime/world/TransformStore';
 import { Behavior } from '../Behavior';
 import { declareBehavior } from '../behaviorDeclarations';
 import { declareNumber, declareOptions, SIGNED } from '../shared/parameters';
@@ -18,12 +19,20 @@ const rotation = createVector();
 export class ConstantRotation extends Behavior<typeof declaration> {
   static readonly declaration = declaration;
 
+  override addSteadyMotion(motion: SteadyMotion): boolean {
+    if (this.turnsInPlane()) motion.degreesPerSecond += this.params.degreesPerSecond;
+    return this.turnsInPlane();
+  }
+
   override update(deltaSeconds: number): void {
     const { entity, params } = this;
     const degrees = params.degreesPerSecond * deltaSeconds;
-    if (params.axis === 'y' || this.world.dimension === '2d')
-      return entity.setAngle(entity.getAngle() + degrees);
+    if (this.turnsInPlane()) return entity.setAngle(entity.getAngle() + degrees);
     entity.getRotation(rotation)[params.axis] += degrees;
     entity.setRotation(rotation);
+  }
+
+  private turnsInPlane(): boolean {
+    return this.params.axis === 'y' || this.world.dimension === '2d';
   }
 }

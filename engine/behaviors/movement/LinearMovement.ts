@@ -9,6 +9,7 @@ import {
   getDotProduct,
   getLength,
 } from '../../runtime/vectorMath';
+import type { SteadyMotion } from '../../runtime/world/TransformStore';
 import { Behavior } from '../Behavior';
 import { declareBehavior } from '../behaviorDeclarations';
 import { getInnerRadius } from '../shared/locomotion';
@@ -51,10 +52,16 @@ export class LinearMovement extends Behavior<typeof declaration> {
     this.entity.body?.setHasGravity(true);
   }
 
-  override setParameter(name: string, value: unknown): void {
-    super.setParameter(name, value);
+  override onParameterChange(name: string): void {
     if (name === 'velocity') copyVector(this.velocity, this.params.velocity);
     this.bounceFilter = null;
+  }
+
+  override addSteadyMotion(motion: SteadyMotion): boolean {
+    const { acceleration, localSpace, bounceTag } = this.params;
+    const isSteady = getLength(acceleration) === 0 && !localSpace && bounceTag === '';
+    if (isSteady) addVector(motion.velocity, this.velocity);
+    return isSteady;
   }
 
   override update(deltaSeconds: number): void {

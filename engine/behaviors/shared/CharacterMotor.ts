@@ -23,6 +23,8 @@ import { isFixedSolid } from './locomotion';
 const LANDING_GAP = 0.03;
 /** The gap that the solver itself leaves or allows. */
 const RESTING_GAP = 0.01;
+/** Box2D deflects a body at each corner within 2 cm, so in 2D it glides this far above a fixed floor. */
+const GLIDING_GAP = 0.015;
 const MIN_SEPARATION_SPEED = 0.1;
 const STEP_CLIMB_SECONDS = 0.15;
 const STEP_PROBE_DEPTH = 0.1;
@@ -123,7 +125,7 @@ export class CharacterMotor {
       velocity.y =
         groundVelocity.y -
         getDotProduct(runVelocity, groundNormal) / groundNormal.y -
-        Math.max(0, this.groundGap - RESTING_GAP) / deltaSeconds;
+        this.getGapError(this.ground) / deltaSeconds;
     const hasJumped = this.updateJump(body, settings, input, deltaSeconds);
 
     // Its weight should still press on a seesaw or a crate.
@@ -135,6 +137,14 @@ export class CharacterMotor {
     else if (this.ground && !wasGrounded) this.raiseEvent('landed');
   }
 
+  /** Returns how far the character should sink in this step, to stay on the ground. */
+  private getGapError(ground: Body): number {
+    const isGliding = this.entity.world.dimension === '2d' && !ground.isDynamic();
+    return isGliding
+      ? Math.max(-GLIDING_GAP, this.groundGap - GLIDING_GAP)
+      : Math.max(0, this.groundGap - RESTING_GAP);
+  }
+
   private updateGround(
     body: Body,
     { maxSlope, stepHeight = 0 }: MotorSettings,
@@ -144,10 +154,10 @@ export class CharacterMotor {
     this.stepClimbSeconds = wasPushed ? 0 : this.stepClimbSeconds - deltaSeconds;
     if (this.ground && this.stepClimbSeconds > 0) return;
     const slopeRadians = maxSlope * RADIANS_PER_DEGREE;
-    const snapDistance = Math.max(
-      stepHeight,
-      3 * LANDING_GAP + getLength(this.runVelocity) * deltaSeconds * Math.tan(slopeRadians),
-    );
+    // The ground falls away fastest over a crest, and when a rising platform turns back.
+    const maxSeparationSpeed =
+      getLength(this.runVelocity) * Math.tan(slopeRadians) + 2 * Math.abs(this.groundVelocity.y);
+    const snapDistance = Math.max(stepHeight, 3 * LANDING_GAP + maxSeparationSpeed * deltaSeconds);
     let hit = this.entity.world.physics.queries.findGround(
       body,
       this.ground && !this.isClimbing ? snapDistance : LANDING_GAP,

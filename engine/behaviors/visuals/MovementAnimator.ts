@@ -46,8 +46,7 @@ export class MovementAnimator extends Behavior<typeof declaration> {
   private clipOwner: Entity | null = null;
   private clipName = '';
 
-  override setParameter(name: string, value: unknown): void {
-    super.setParameter(name, value);
+  override onParameterChange(): void {
     this.state = null;
   }
 

@@ -37,8 +37,7 @@ export class Parallax extends Behavior<typeof declaration> {
     this.start();
   }
 
-  override setParameter(name: string, value: unknown): void {
-    super.setParameter(name, value);
+  override onParameterChange(): void {
     this.setRepeat(this.params.repeatAxes);
   }
 

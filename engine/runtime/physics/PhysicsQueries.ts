@@ -29,6 +29,7 @@ export interface CastFilter {
 }
 
 const position = createVector();
+const liftedPosition = createVector();
 
 /** Casts and overlap tests. A returned hit is reused by the next query. */
 export class PhysicsQueries {
@@ -46,6 +47,10 @@ export class PhysicsQueries {
   };
   private filter: CastFilter = { source: null };
   private readonly groundFilter: CastFilter = { source: null };
+  private readonly solidGroundFilter: CastFilter = {
+    source: null,
+    accepts: ({ settings, definition }) => !settings.sensor && !definition.isOneWay,
+  };
   private readonly query: CastQuery = {
     origin: createVector(),
     direction: createVector(),
@@ -104,36 +109,59 @@ export class PhysicsQueries {
       this.physics.is2d ? halfSize.x : Math.max(halfSize.x, halfSize.z),
       halfSize.y,
     );
-    const inset = radius * (1 - PROBE_RADIUS_FRACTION);
     // A wide body can rest on either end.
     const reach = halfSize.x > radius ? halfSize.x - radius : 0;
     const { groundHit } = this;
     groundHit.body = null;
-    this.groundFilter.source = body.entity;
+    this.groundFilter.source = this.solidGroundFilter.source = body.entity;
     for (let side = reach > 0 ? -1 : 0; side <= (reach > 0 ? 1 : 0); side += 1) {
       addVector(body.entity.getPosition(position), center);
       setVector(position, position.x + side * reach, position.y - halfSize.y + radius, position.z);
-      const hit = this.cast(
-        position,
-        DOWN,
-        maxGap + inset / minNormalY,
-        radius - inset,
-        this.groundFilter,
-      );
-      if (!hit || hit.normal.y < minNormalY) continue;
-      const gap = hit.distance - inset / hit.normal.y;
-      if (gap > maxGap || (groundHit.body && gap >= groundHit.distance)) continue;
+      let hit = this.probeDown(radius, maxGap, minNormalY, this.groundFilter);
       if (
-        hit.body.definition.isOneWay &&
+        hit?.body.definition.isOneWay &&
         !hit.body.blocksAsPlatform(body, hit.point.y, hit.normal.y)
+      )
+        hit = this.probeDown(radius, maxGap, minNormalY, this.solidGroundFilter);
+      if (
+        !hit ||
+        hit.normal.y < minNormalY ||
+        hit.distance > maxGap ||
+        (groundHit.body && hit.distance >= groundHit.distance)
       )
         continue;
       groundHit.body = hit.body;
-      groundHit.distance = gap;
+      groundHit.distance = hit.distance;
       copyVector(groundHit.point, hit.point);
       copyVector(groundHit.normal, hit.normal);
     }
     return groundHit.body ? (groundHit as BodyHit) : null;
+  }
+
+  /** Sweeps down from a sphere at `position`. The hit's `distance` is the gap below it, negative if it has sunk in. */
+  private probeDown(
+    radius: number,
+    maxGap: number,
+    minNormalY: number,
+    filter: CastFilter,
+  ): BodyHit | null {
+    const inset = radius * (1 - PROBE_RADIUS_FRACTION);
+    const maxDistance = maxGap + inset / minNormalY;
+    let lift = 0;
+    let hit = this.cast(position, DOWN, maxDistance, radius - inset, filter);
+    if (hit?.distance === 0) {
+      // A fast landing sinks into the ground for a few steps.
+      lift = radius;
+      hit = this.cast(
+        addVector(copyVector(liftedPosition, position), DOWN, -lift),
+        DOWN,
+        maxDistance + lift,
+        radius - inset,
+        filter,
+      );
+    }
+    if (hit && hit.normal.y > 0) hit.distance -= lift + inset / hit.normal.y;
+    return hit;
   }
 
   private accepts(body: Body): boolean {

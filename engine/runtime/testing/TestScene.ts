@@ -6,6 +6,9 @@ import { createTestProject } from '../../project/testing/createTestProject';
 import { createVector } from '../vectorMath';
 import { startGame } from './startGame';
 
+/** Records hold plain objects, as a file does. */
+const toJson = (value) => JSON.parse(JSON.stringify(value));
+
 export const DIMENSIONS = ['2d', '3d'];
 
 /** Builds a project for a simulation test. Scripts are plain functions, in place of a compiled program. */
@@ -20,7 +23,7 @@ export class TestScene {
   }
 
   put(record) {
-    const completeRecord = { id: createId(), ...record };
+    const completeRecord = toJson({ id: createId(), ...record });
     this.history.applyEdit((transaction) => transaction.putRecord(completeRecord));
     return completeRecord;
   }
@@ -33,23 +36,25 @@ export class TestScene {
     name,
     { at = [], size = [1, 1, 1], rot = [], behaviors = {}, parent = null, ...fields } = {},
   ) {
-    return this.addElement({
-      kind: this.dimension === '2d' ? 'sprite' : 'mesh',
-      name,
-      transform: {
-        pos: createVector(...at),
-        rot: createVector(...rot),
-        scale: createVector(size[0], size[1], size[2] ?? 1),
-      },
-      behaviors: Object.entries(behaviors).map(([behaviorKey, params]) => ({
-        id: createId(),
-        behaviorKey,
-        enabled: true,
-        params,
-      })),
-      ...(parent ? { parentId: parent.id, containerId: parent.containerId } : {}),
-      ...fields,
-    });
+    return this.addElement(
+      toJson({
+        kind: this.dimension === '2d' ? 'sprite' : 'mesh',
+        name,
+        transform: {
+          pos: createVector(...at),
+          rot: createVector(...rot),
+          scale: createVector(size[0], size[1], size[2] ?? 1),
+        },
+        behaviors: Object.entries(behaviors).map(([behaviorKey, params]) => ({
+          id: createId(),
+          behaviorKey,
+          enabled: true,
+          params,
+        })),
+        ...(parent ? { parentId: parent.id, containerId: parent.containerId } : {}),
+        ...fields,
+      }),
+    );
   }
 
   addSolid(name, { body = {}, ...fields } = {}) {

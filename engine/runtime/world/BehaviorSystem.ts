@@ -1,15 +1,19 @@
 import type { Behavior, BehaviorClass } from '../../behaviors/Behavior';
 import { getBehaviorDefaults, PLAYER_TAG } from '../../behaviors/behaviorDeclarations';
 import { findBehaviorClass } from '../../behaviors/behaviorRegistry';
-import { retainItems } from '../arrays';
+import { copyVector, createVector, ORIGIN } from '../vectorMath';
 import type { Entity } from './Entity';
+import type { SteadyMotion } from './TransformStore';
 
 /** The started behaviors of one class. Running them together keeps their code and data in the cache. */
 interface BehaviorGroup {
   behaviorClass: BehaviorClass;
-  members: Behavior[];
-  hasStoppedMembers: boolean;
+  members: Set<Behavior>;
+  /** The members whose hooks run: all but those whose whole effect is a steady motion. */
+  steppedMembers: Set<Behavior>;
 }
+
+const motion: SteadyMotion = { velocity: createVector(), degreesPerSecond: 0 };
 
 /** Creates and runs the behaviors of a world. */
 export class BehaviorSystem {
@@ -39,74 +43,87 @@ export class BehaviorSystem {
   }
 
   startBehaviors(entity: Entity): void {
-    for (const behavior of entity.behaviors) if (behavior.isEnabled) this.startBehavior(behavior);
+    for (const behavior of entity.behaviors)
+      if (behavior.isEnabled && !behavior.isStarted) this.startBehavior(behavior);
+    this.refreshSteadyMotion(entity);
   }
 
   setEnabled(behavior: Behavior, isEnabled: boolean): void {
     if (behavior.isEnabled === isEnabled) return;
     behavior.isEnabled = isEnabled;
-    if (isEnabled) this.startBehavior(behavior);
-    else if (behavior.isStarted) behavior.stop?.();
+    if (behavior.isStarted) behavior[isEnabled ? 'resume' : 'stop']?.();
+    else if (isEnabled) this.startBehavior(behavior);
+    this.refreshSteadyMotion(behavior.entity);
   }
 
   stopBehaviors(entity: Entity): void {
     for (const behavior of entity.behaviors) {
       this.setEnabled(behavior, false);
-      if (behavior.isStarted) this.getGroup(behavior).hasStoppedMembers = true;
+      const { members, steppedMembers } = this.getGroup(behavior);
+      members.delete(behavior);
+      steppedMembers.delete(behavior);
     }
   }
 
-  removeStopped(): void {
-    for (const group of this.groups) {
-      if (group.hasStoppedMembers) retainItems(group.members, ({ entity }) => !entity.isDestroyed);
-      group.hasStoppedMembers = false;
+  /**
+   * Hands constant motion to the transform store, which integrates all of it in one loop over typed
+   * arrays. Call it when the entity's activity, parent, body or behavior parameters change.
+   */
+  refreshSteadyMotion(entity: Entity): void {
+    if (entity.behaviors.length === 0) return;
+    const isFree = entity.isActive && !entity.parent && !entity.carriesBody;
+    copyVector(motion.velocity, ORIGIN);
+    motion.degreesPerSecond = 0;
+    for (const behavior of entity.behaviors) {
+      if (!behavior.addSteadyMotion || !behavior.isStarted) continue;
+      const { steppedMembers } = this.getGroup(behavior);
+      if (entity.isDestroyed || (isFree && behavior.isEnabled && behavior.addSteadyMotion(motion)))
+        steppedMembers.delete(behavior);
+      else steppedMembers.add(behavior);
     }
+    entity.world.transforms.setSteadyMotion(entity.index, motion);
   }
 
   runHook(hookName: 'update' | 'lateUpdate' | 'updateForView', deltaSeconds: number): void {
-    for (let groupIndex = 0; groupIndex < this.groups.length; groupIndex += 1) {
-      const { members } = this.groups[groupIndex];
-      const hook = members[0]?.[hookName];
-      if (hook) runMembers(members, hook, deltaSeconds);
+    for (let index = 0; index < this.groups.length; index += 1) {
+      const { behaviorClass, steppedMembers } = this.groups[index];
+      const hook = (behaviorClass.prototype as Behavior)[hookName];
+      if (!hook) continue;
+      for (const behavior of steppedMembers)
+        if (behavior.isEnabled && behavior.entity.isActive) hook.call(behavior, deltaSeconds);
     }
   }
 
-  /** Lists the started behaviors of the same class as `behavior`, itself included. */
-  listPeers<Instance extends Behavior>(behavior: Instance): readonly Instance[] {
-    return this.getGroup(behavior).members as Instance[];
+  /** Returns the started behaviors of the same class as `behavior`, itself included. */
+  getPeers<Instance extends Behavior>(behavior: Instance): ReadonlySet<Instance> {
+    return this.getGroup(behavior).members as Set<Instance>;
   }
 
   broadcastEvent(eventKey: string, subject: unknown): void {
-    for (const { members } of this.groups) {
-      if (!members[0]?.onEvent) continue;
+    for (const { behaviorClass, members } of this.groups) {
+      if (!(behaviorClass.prototype as Behavior).onEvent) continue;
       for (const behavior of members)
         if (behavior.isRunning()) behavior.onEvent?.(eventKey, subject);
     }
   }
 
   private startBehavior(behavior: Behavior): void {
-    if (behavior.isStarted) return behavior.resume?.();
+    const { members, steppedMembers } = this.getGroup(behavior);
     behavior.isStarted = true;
-    this.getGroup(behavior).members.push(behavior);
+    members.add(behavior);
+    steppedMembers.add(behavior);
     behavior.start?.();
   }
 
   private getGroup(behavior: Behavior): BehaviorGroup {
     const behaviorClass = behavior.constructor as BehaviorClass;
-    let group = this.groups.find((candidate) => candidate.behaviorClass === behaviorClass);
-    if (!group)
-      this.groups.push((group = { behaviorClass, members: [], hasStoppedMembers: false }));
+    for (const group of this.groups) if (group.behaviorClass === behaviorClass) return group;
+    const group = {
+      behaviorClass,
+      members: new Set<Behavior>(),
+      steppedMembers: new Set<Behavior>(),
+    };
+    this.groups.push(group);
     return group;
-  }
-}
-
-function runMembers(
-  members: readonly Behavior[],
-  method: (this: Behavior, deltaSeconds: number) => void,
-  deltaSeconds: number,
-): void {
-  for (let index = 0; index < members.length; index += 1) {
-    const behavior = members[index];
-    if (behavior.isEnabled && behavior.entity.isActive) method.call(behavior, deltaSeconds);
   }
 }

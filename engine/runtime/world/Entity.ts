@@ -166,16 +166,23 @@ export class Entity extends SceneNode {
     const isActive = this.isEnabled && !this.isDestroyed && (this.parent?.isActive ?? true);
     const isShown = isActive && this.visible && (this.parent?.isShown ?? true);
     if (isActive === this.isActive && isShown === this.isShown) return;
-    if (isActive !== this.isActive) this.body?.markActivityChanged();
+    const hasActivityChanged = isActive !== this.isActive;
     this.isActive = isActive;
     this.isShown = isShown;
+    if (hasActivityChanged) {
+      this.body?.markActivityChanged();
+      this.world.behaviors.refreshSteadyMotion(this);
+    }
     if (this.kind === 'camera') this.world.camera.markCamerasChanged();
     if (!this.isDestroyed) this.world.listener?.onAppearanceChange(this);
     for (const child of this.children) child.updateInheritedState();
   }
 
   markCarriesBody(): void {
-    this.carriesBody = true;
+    if (!this.carriesBody) {
+      this.carriesBody = true;
+      this.world.behaviors.refreshSteadyMotion(this);
+    }
     this.parent?.markCarriesBody();
   }
 

@@ -40,6 +40,7 @@ export class EntityTree {
     entity.setWorldQuaternion(rotation);
     entity.teleport(position);
     entity.updateInheritedState();
+    entity.world.behaviors.refreshSteadyMotion(entity);
     if (entity.body) entity.world.physics.updateNesting(entity.body);
     entity.world.listener?.onOrderChange(entity);
   }

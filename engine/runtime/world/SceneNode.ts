@@ -1,4 +1,4 @@
-import { DEGREES_PER_RADIAN } from '../../math/angles';
+import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '../../math/angles';
 import type { Matrix4 } from '../../math/matrix4';
 import { composeMatrix, createIdentityMatrix, multiplyMatrices } from '../../math/matrix4';
 import type { Quaternion } from '../../math/quaternion';
@@ -211,7 +211,17 @@ export abstract class SceneNode {
 
   /** Rotates `direction` from this node's axes to the world's. Scale has no effect. */
   convertDirectionToWorld(direction: Vector3): Vector3 {
-    return rotateVector(this.getWorldQuaternion(worldRotation), direction, direction);
+    if (this.parent || !this.transforms.is2d)
+      return rotateVector(this.getWorldQuaternion(worldRotation), direction, direction);
+    const radians = this.getAngle() * RADIANS_PER_DEGREE;
+    const sine = Math.sin(radians);
+    const cosine = Math.cos(radians);
+    return setVector(
+      direction,
+      direction.x * cosine - direction.y * sine,
+      direction.x * sine + direction.y * cosine,
+      direction.z,
+    );
   }
 
   getWorldMatrix(result: Matrix4): Matrix4 {

@@ -1,9 +1,9 @@
 import { RADIANS_PER_DEGREE } from '../../math/angles';
-import { composeMatrix, MATRIX_LENGTH } from '../../math/matrix4';
-import { createQuaternion } from '../../math/quaternion';
-import type { Dimension } from '../../project/primitives';
+import { MATRIX_LENGTH } from '../../math/matrix4';
+import type { Dimension, Vector3 } from '../../project/primitives';
 import { growArray } from '../arrays';
-import { createVector, interpolate, setVector, wrapDegrees } from '../vectorMath';
+import { STEP_SECONDS } from '../limits';
+import { getLength, wrapDegrees } from '../vectorMath';
 import { applyParentAt } from './packedMatrices';
 
 /** The slot of every removed entity, so that a stale reference cannot reach another entity's data. */
@@ -17,10 +17,14 @@ const SINE_TABLE = Float64Array.from({ length: TABLE_LENGTH }, (_, index) =>
   Math.sin(index * RADIANS_PER_TABLE_STEP),
 );
 
-const position = createVector();
-const rotation = createQuaternion();
-const scale = createVector();
-const matrix = new Float32Array(MATRIX_LENGTH);
+/** For each slot, one step's movement along x, y and z, and its turn in degrees. */
+const MOTION_STRIDE = 4;
+
+/** A constant rate of change of a root entity's position, and of its angle about z in 2D or y in 3D. */
+export interface SteadyMotion {
+  velocity: Vector3;
+  degreesPerSecond: number;
+}
 
 /** The local transforms of all entities by slot, now and before the latest step. */
 export class TransformStore {
@@ -38,6 +42,8 @@ export class TransformStore {
   /** The earlier value of `rotations` in 2D, and of `quaternions` in 3D. */
   private previousOrientations: Float64Array;
   private resolvedPasses = new Int32Array(INITIAL_CAPACITY);
+  private stepMotions = new Float64Array(INITIAL_CAPACITY * MOTION_STRIDE);
+  private hasSteadyMotion = false;
   private passCount = 0;
   private slotCount = REMOVED_INDEX + 1;
   private readonly freeIndices: number[] = [];
@@ -64,6 +70,41 @@ export class TransformStore {
   savePrevious(): void {
     this.previousPositions.set(this.positions);
     this.previousOrientations.set(this.getOrientations());
+  }
+
+  setSteadyMotion(index: number, { velocity, degreesPerSecond }: SteadyMotion): void {
+    const offset = index * MOTION_STRIDE;
+    this.stepMotions[offset] = velocity.x * STEP_SECONDS;
+    this.stepMotions[offset + 1] = velocity.y * STEP_SECONDS;
+    this.stepMotions[offset + 2] = this.is2d ? 0 : velocity.z * STEP_SECONDS;
+    this.stepMotions[offset + 3] = degreesPerSecond * STEP_SECONDS;
+    this.hasSteadyMotion ||= degreesPerSecond !== 0 || getLength(velocity) > 0;
+  }
+
+  /** Advances every steady motion by one step. */
+  applySteadyMotion(): void {
+    if (!this.hasSteadyMotion) return;
+    const { positions, rotations, quaternions, stepMotions, slotCount, is2d } = this;
+    for (let index = 1; index < slotCount; index += 1) {
+      const offset = index * MOTION_STRIDE;
+      const degrees = stepMotions[offset + 3];
+      positions[index * 3] += stepMotions[offset];
+      positions[index * 3 + 1] += stepMotions[offset + 1];
+      positions[index * 3 + 2] += stepMotions[offset + 2];
+      rotations[index * 3 + (is2d ? 2 : 1)] += degrees;
+      if (is2d || degrees === 0) continue;
+      // The y angle is the outermost of the three, so adding to it turns the quaternion about the parent's y axis.
+      const sine = Math.sin((degrees * RADIANS_PER_DEGREE) / 2);
+      const cosine = Math.cos((degrees * RADIANS_PER_DEGREE) / 2);
+      const x = quaternions[index * 4];
+      const y = quaternions[index * 4 + 1];
+      const z = quaternions[index * 4 + 2];
+      const w = quaternions[index * 4 + 3];
+      quaternions[index * 4] = cosine * x + sine * z;
+      quaternions[index * 4 + 1] = cosine * y + sine * w;
+      quaternions[index * 4 + 2] = cosine * z - sine * x;
+      quaternions[index * 4 + 3] = cosine * w - sine * y;
+    }
   }
 
   /** Makes the slot appear at its current transform at once. */
@@ -129,11 +170,6 @@ export class TransformStore {
       slotCount,
     } = this;
     for (let index = 1; index < slotCount; index += 1) {
-      const source = index * 3;
-      position.x = interpolate(previousPositions[source], positions[source], alpha);
-      position.y = interpolate(previousPositions[source + 1], positions[source + 1], alpha);
-      position.z = interpolate(previousPositions[source + 2], positions[source + 2], alpha);
-      setVector(scale, scales[source], scales[source + 1], scales[source + 2]);
       const first = index * 4;
       let dotProduct = 0;
       for (let offset = first; offset < first + 4; offset += 1)
@@ -141,13 +177,28 @@ export class TransformStore {
       // A quaternion and its negation are the same rotation: blend from the nearer one.
       const lag = dotProduct < 0 ? alpha - 1 : 1 - alpha;
       const inverseLength = 1 / Math.sqrt(lag * lag + alpha * alpha + 2 * lag * alpha * dotProduct);
-      rotation.x = (previous[first] * lag + quaternions[first] * alpha) * inverseLength;
-      rotation.y = (previous[first + 1] * lag + quaternions[first + 1] * alpha) * inverseLength;
-      rotation.z = (previous[first + 2] * lag + quaternions[first + 2] * alpha) * inverseLength;
-      rotation.w = (previous[first + 3] * lag + quaternions[first + 3] * alpha) * inverseLength;
-      composeMatrix(position, rotation, scale, matrix);
-      for (let entry = 0; entry < MATRIX_LENGTH; entry += 1)
-        target[index * MATRIX_LENGTH + entry] = matrix[entry];
+      const x = (previous[first] * lag + quaternions[first] * alpha) * inverseLength;
+      const y = (previous[first + 1] * lag + quaternions[first + 1] * alpha) * inverseLength;
+      const z = (previous[first + 2] * lag + quaternions[first + 2] * alpha) * inverseLength;
+      const w = (previous[first + 3] * lag + quaternions[first + 3] * alpha) * inverseLength;
+      // This is composeMatrix without its argument objects and its copy, which cost several times the arithmetic.
+      const source = index * 3;
+      const offset = index * MATRIX_LENGTH;
+      target[offset] = (1 - 2 * (y * y + z * z)) * scales[source];
+      target[offset + 1] = 2 * (x * y + w * z) * scales[source];
+      target[offset + 2] = 2 * (x * z - w * y) * scales[source];
+      target[offset + 4] = 2 * (x * y - w * z) * scales[source + 1];
+      target[offset + 5] = (1 - 2 * (x * x + z * z)) * scales[source + 1];
+      target[offset + 6] = 2 * (y * z + w * x) * scales[source + 1];
+      target[offset + 8] = 2 * (x * z + w * y) * scales[source + 2];
+      target[offset + 9] = 2 * (y * z - w * x) * scales[source + 2];
+      target[offset + 10] = (1 - 2 * (x * x + y * y)) * scales[source + 2];
+      for (let axis = 0; axis < 3; axis += 1) {
+        target[offset + 12 + axis] =
+          previousPositions[source + axis] * (1 - alpha) + positions[source + axis] * alpha;
+        target[offset + 3 + axis * 4] = 0;
+      }
+      target[offset + 15] = 1;
     }
   }
 
@@ -174,6 +225,7 @@ export class TransformStore {
     this.parentIndices = double(this.parentIndices);
     this.previousPositions = double(this.previousPositions);
     this.previousOrientations = double(this.previousOrientations);
+    this.stepMotions = double(this.stepMotions);
     this.resolvedPasses = double(this.resolvedPasses);
   }
 }

@@ -100,6 +100,7 @@ export class World {
   step(deltaSeconds: number): void {
     this.transforms.savePrevious();
     this.elapsedSeconds += deltaSeconds;
+    this.transforms.applySteadyMotion();
     this.behaviors.runHook('update', deltaSeconds);
     this.scripts.broadcast('fixedUpdate', deltaSeconds);
     this.tweens.update(deltaSeconds);
@@ -242,7 +243,6 @@ export class World {
     this.entityCount -= entities.length;
     entities.length = 0;
     retainItems(this.emitters, ({ isDestroyed }) => !isDestroyed);
-    this.behaviors.removeStopped();
     this.scripts.removeStopped();
   }
 }

@@ -74,14 +74,12 @@ export class RapierWorld implements PhysicsWorld {
   }
 
   prepareQueries(): void {
-    this.native.timestep = INDEXING_STEP_SECONDS;
-    this.native.step(this.eventQueue);
+    this.stepPipeline(INDEXING_STEP_SECONDS);
   }
 
   step(deltaSeconds: number): void {
     for (const joint of this.jointsWithMinLength) joint.updateMinLengthStop(deltaSeconds);
-    this.native.timestep = deltaSeconds;
-    this.native.step(this.eventQueue);
+    this.stepPipeline(deltaSeconds);
     this.native.forEachActiveRigidBody(passPose);
     this.eventQueue.drainCollisionEvents(this.handleCollisionEvent);
     const { separatedHandles, colliderOwners } = this;
@@ -157,6 +155,26 @@ export class RapierWorld implements PhysicsWorld {
   dispose(): void {
     this.eventQueue.free();
     this.native.free();
+  }
+
+  /** `World.step` does this and then rescans every body and collider for torn soft bodies, of which there are none. */
+  private stepPipeline(deltaSeconds: number): void {
+    const { native } = this;
+    native.timestep = deltaSeconds;
+    native.physicsPipeline.step(
+      native.gravity,
+      native.integrationParameters,
+      native.islands,
+      native.broadPhase,
+      native.narrowPhase,
+      native.bodies,
+      native.colliders,
+      native.softBodies,
+      native.impulseJoints,
+      native.multibodyJoints,
+      native.ccdSolver,
+      this.eventQueue,
+    );
   }
 
   private readonly handleCollisionEvent = (
