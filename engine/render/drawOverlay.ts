@@ -10,7 +10,7 @@ const OUTLINE_STYLE: DrawStyle = {
   isLit: false,
 };
 const OUTLINE_SHADOW_STYLE: DrawStyle = { ...OUTLINE_STYLE, color: packHexColor('#0B121899') };
-const OUTLINE_THICKNESS = 1.5;
+const OUTLINE_THICKNESS = 2;
 const fadeStyle: DrawStyle = { ...OUTLINE_STYLE };
 const start = { x: 0, y: 0, z: 0 };
 const end = { x: 0, y: 0, z: 0 };

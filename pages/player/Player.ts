@@ -131,6 +131,7 @@ export class Player {
   }
 
   private async openDevices(support: DimensionSupport): Promise<Devices> {
+    if (!('WebAssembly' in window)) throw new AppError('player.webAssemblyUnavailable');
     const display = (this.display = new GameDisplay(support, this.files));
     display.canvas.addEventListener('webglcontextlost', () =>
       this.fail('player.contextLost', 'The WebGL context was lost'),

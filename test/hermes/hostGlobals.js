@@ -1,5 +1,6 @@
 /* global print */
 // What the phone's Hermes and Expo provide, and the older command-line VM lacks.
+import { AbortController } from 'abort-controller/dist/abort-controller';
 import { Buffer } from 'buffer/';
 
 function defineMissing(target, members) {
@@ -28,6 +29,7 @@ defineMissing(String.prototype, { at: getAt });
 defineMissing(Object.getPrototypeOf(Uint8Array.prototype), { at: getAt });
 defineMissing(Symbol, { asyncIterator: Symbol.for('Symbol.asyncIterator') });
 defineMissing(globalThis, {
+  AbortController,
   console: { log: print, info: print, debug: print, warn: print, error: print },
   performance: { now: Date.now },
   queueMicrotask: (callback) => Promise.resolve().then(callback),
