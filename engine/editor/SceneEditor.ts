@@ -45,6 +45,8 @@ interface SceneEditorEvents {
   sceneChange: (updatedIds: ReadonlySet<string>, changes: ChangeSet) => void;
   /** Something that the canvas shows has changed. */
   invalidate: () => void;
+  /** An element was added at the centre of the visible area, and selected. */
+  add: () => void;
   /** A long press selected an element, and its menu should open. */
   contextMenu: () => void;
 }

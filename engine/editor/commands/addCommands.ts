@@ -98,6 +98,7 @@ export function addPreset(editor: SceneEditor, preset: ElementPreset): string {
       : positionElement(editor, transaction, element, getRestingHeight(editor, element));
   });
   selection.setIds([elementId]);
+  editor.events.emit('add');
   return elementId;
 }
 
@@ -110,4 +111,5 @@ export function addInstance(editor: SceneEditor, prefabId: string): void {
     return positionElement(editor, transaction, root, root.transform.pos.y - bottom);
   });
   selection.setIds([elementId]);
+  editor.events.emit('add');
 }

@@ -1,4 +1,5 @@
 import type { Bounds } from '../../math/elementBounds';
+import type { Vector2 } from '../../project/primitives';
 import { createBounds, getBoundsCenter, getLongestSide, mergeBounds } from '../geometry/boxes';
 import type { ScreenRectangle } from '../geometry/screenPoints';
 import { getRectangleCenter } from '../geometry/screenPoints';
@@ -86,6 +87,18 @@ export function getRevealCamera(editor: SceneEditor): ViewportCamera {
 export function isSelectionInView(editor: SceneEditor): boolean {
   const bounds = findSelectionBounds(editor);
   return !bounds || createFrustumTest(editor.projection, editor.visibleArea)(bounds);
+}
+
+/** Pans so that the world point that shows at `point` is at the centre of the visible area. */
+export function getRecenteredCamera(
+  { projection, visibleArea }: SceneEditor,
+  point: Vector2,
+): ViewportCamera {
+  return applyPinch(projection, {
+    from: point,
+    to: getRectangleCenter(visibleArea),
+    zoomFactor: 1,
+  });
 }
 
 /** Turns the camera around the selection or, without one, around the centre of the visible area. */

@@ -1,7 +1,8 @@
 import type { Bounds } from '../../math/elementBounds';
 import type { Vector3 } from '../../project/primitives';
-import type { Axis } from './vectors';
-import { AXES, interpolateVectors, mapAxes, subtractVectors } from './vectors';
+import type { Axis } from '../../runtime/vectorMath';
+import { AXES } from '../../runtime/vectorMath';
+import { interpolateVectors, mapAxes, subtractVectors } from './vectors';
 
 export function getBoundsCenter({ min, max }: Bounds): Vector3 {
   return interpolateVectors(min, max, 0.5);

@@ -3,7 +3,8 @@ import type { Matrix4 } from '../../math/matrix4';
 import { transformDirection, transformPoint } from '../../math/matrix4';
 import type { MeshGeometry } from '../../math/primitiveGeometry';
 import type { Vector3 } from '../../project/primitives';
-import { addVectors, AXES, getCrossProduct, getDotProduct, subtractVectors } from './vectors';
+import { AXES, getDotProduct } from '../../runtime/vectorMath';
+import { addVectors, getCrossProduct, subtractVectors } from './vectors';
 
 /** Distances along a ray are in lengths of `direction`, so `transformRay` preserves them. */
 export interface Ray {

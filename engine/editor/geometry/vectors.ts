@@ -1,7 +1,8 @@
 import type { Dimension, Vector3 } from '../../project/primitives';
+import type { Axis } from '../../runtime/vectorMath';
+import { AXES, getLength } from '../../runtime/vectorMath';
 
-export const AXES = ['x', 'y', 'z'] as const;
-export type Axis = (typeof AXES)[number];
+// These functions return new vectors. Those of the runtime write in place, because it must not allocate.
 
 export const ZERO_VECTOR: Vector3 = { x: 0, y: 0, z: 0 };
 export const UNIT_VECTORS: Record<Axis, Vector3> = {
@@ -39,20 +40,12 @@ export function interpolateVectors(start: Vector3, end: Vector3, fraction: numbe
   return addVectors(start, subtractVectors(end, start), fraction);
 }
 
-export function getDotProduct(first: Vector3, second: Vector3): number {
-  return first.x * second.x + first.y * second.y + first.z * second.z;
-}
-
 export function getCrossProduct(first: Vector3, second: Vector3): Vector3 {
   return {
     x: first.y * second.z - first.z * second.y,
     y: first.z * second.x - first.x * second.z,
     z: first.x * second.y - first.y * second.x,
   };
-}
-
-export function getLength(vector: Vector3): number {
-  return Math.sqrt(getDotProduct(vector, vector));
 }
 
 /** The zero vector stays zero. */

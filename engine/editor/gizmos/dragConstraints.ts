@@ -1,7 +1,8 @@
 import type { Vector2, Vector3 } from '../../project/primitives';
+import type { Axis } from '../../runtime/vectorMath';
+import { getLength } from '../../runtime/vectorMath';
 import { getNearestOffsetOnLine, intersectPlane } from '../geometry/rays';
-import type { Axis } from '../geometry/vectors';
-import { getLength, scaleVector, subtractVectors, UNIT_VECTORS } from '../geometry/vectors';
+import { scaleVector, subtractVectors, UNIT_VECTORS } from '../geometry/vectors';
 import type { Projection } from '../viewport/Projection';
 
 /** Returns the world offset of a drag, or null while the pointer is at or above the horizon. */

@@ -1,9 +1,10 @@
 import type { Bounds } from '../../math/elementBounds';
 import type { Dimension, Vector2, Vector3 } from '../../project/primitives';
+import type { Axis } from '../../runtime/vectorMath';
+import { AXES } from '../../runtime/vectorMath';
 import { getBoundsCenter, getFaceCenter } from '../geometry/boxes';
 import { getPointTowards, getScreenDistance } from '../geometry/screenPoints';
-import type { Axis } from '../geometry/vectors';
-import { addVectors, AXES, listAxes, listCirclePoints, UNIT_VECTORS } from '../geometry/vectors';
+import { addVectors, listAxes, listCirclePoints, UNIT_VECTORS } from '../geometry/vectors';
 import type { Projection } from '../viewport/Projection';
 
 export const GIZMO_MODES = ['move', 'rotate', 'scale'] as const;

@@ -1,6 +1,7 @@
 import { createIdentityMatrix, invertMatrix, transformDirection } from '../../math/matrix4';
+import { AXES, getLength } from '../../runtime/vectorMath';
 import { getBoundsCenter, getLongestSide, createBounds } from '../geometry/boxes';
-import { AXES, getLength, normalizeVector, UNIT_VECTORS, ZERO_VECTOR } from '../geometry/vectors';
+import { normalizeVector, UNIT_VECTORS, ZERO_VECTOR } from '../geometry/vectors';
 import type { SceneEntry } from '../scene/SceneIndex';
 import { getWorldPosition } from '../scene/SceneIndex';
 import { getSubtreeBounds } from '../scene/subtreeBounds';

@@ -1,11 +1,11 @@
 import { DEGREES_PER_RADIAN } from '../../math/angles';
 import type { Vector2, Vector3 } from '../../project/primitives';
+import type { Axis } from '../../runtime/vectorMath';
+import { getDotProduct } from '../../runtime/vectorMath';
 import { getBoundsCenter, getFaceCenter } from '../geometry/boxes';
 import { getFractionAlong } from '../geometry/screenPoints';
-import type { Axis } from '../geometry/vectors';
 import {
   getCrossProduct,
-  getDotProduct,
   getPlaneAxes,
   mapAxes,
   normalizeVector,

@@ -16,11 +16,10 @@ import {
 import type { Vector3 } from '../../project/primitives';
 import type { Transform } from '../../project/records/element';
 import { roundVector } from '../../project/worldTransform';
-import type { Axis } from '../geometry/vectors';
+import type { Axis } from '../../runtime/vectorMath';
+import { AXES, getDotProduct } from '../../runtime/vectorMath';
 import {
   addVectors,
-  AXES,
-  getDotProduct,
   mapAxes,
   normalizeVector,
   scaleVector,

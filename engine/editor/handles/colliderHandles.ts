@@ -6,6 +6,8 @@ import { updateElement } from '../../project/edits/elementEdits';
 import type { Vector3 } from '../../project/primitives';
 import type { PhysicsBody } from '../../project/records/element';
 import { roundVector } from '../../project/worldTransform';
+import type { Axis } from '../../runtime/vectorMath';
+import { getLength } from '../../runtime/vectorMath';
 import {
   createBounds,
   getBoundsCenter,
@@ -13,10 +15,8 @@ import {
   getFaceCenter,
   listBoundsOutlines,
 } from '../geometry/boxes';
-import type { Axis } from '../geometry/vectors';
 import {
   addVectors,
-  getLength,
   listAxes,
   listCirclePoints,
   mapAxes,

@@ -1,3 +1,4 @@
+import { matchesQuery } from '../../i18n/matchesQuery';
 import type { ChangeSet } from '../../project/changeSet';
 import type { TreePosition } from '../../project/edits/hierarchyEdits';
 import { findNextSiblingId } from '../../project/edits/hierarchyEdits';
@@ -20,18 +21,6 @@ export interface HierarchyOptions {
   includesRoot(element: ElementRecord): boolean;
 }
 
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
-/** Ignores case, accents and spaces around `query`. */
-export function matchesSearch(text: string, query: string): boolean {
-  return normalizeSearchText(text).includes(normalizeSearchText(query.trim()));
-}
-
 /** A search matches names and tags. */
 export function listHierarchyRows(
   reader: ProjectReader,
@@ -45,7 +34,7 @@ export function listHierarchyRows(
   if (options.query.trim()) {
     return roots
       .flatMap((root) => [root, ...listDescendants(reader, root.id)])
-      .filter(({ name, tags }) => matchesSearch([name, ...tags].join('\n'), options.query))
+      .filter(({ name, tags }) => matchesQuery(options.query, [name, ...tags].join(' ')))
       .map(({ id }) => ({ id, depth: 0, hasChildren: false, isExpanded: false }));
   }
   const rows: HierarchyRow[] = [];

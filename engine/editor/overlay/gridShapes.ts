@@ -1,5 +1,5 @@
 import type { Vector3 } from '../../project/primitives';
-import type { Axis } from '../geometry/vectors';
+import type { Axis } from '../../runtime/vectorMath';
 import { getPlaneAxes } from '../geometry/vectors';
 import { getFreeDragNormal } from '../gizmos/dragConstraints';
 import type { Projection } from '../viewport/Projection';

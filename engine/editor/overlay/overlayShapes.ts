@@ -1,5 +1,5 @@
 import type { Vector2, Vector3 } from '../../project/primitives';
-import type { Axis } from '../geometry/vectors';
+import type { Axis } from '../../runtime/vectorMath';
 import type { Projection } from '../viewport/Projection';
 
 /** What a line stands for. The painter chooses its colour, width and dashes. */

@@ -4,6 +4,7 @@ import { createId } from '../../project/primitives';
 import { EMPTY_TILE, getTile } from '../../project/tileChunks';
 import { getWorldPosition } from '../scene/SceneIndex';
 import { createTestEditor } from '../testing/createTestEditor';
+import { guessTileSize } from '../tiles/guessTileSize';
 
 describe('painting tiles', () => {
   function createPainter() {
@@ -172,4 +173,13 @@ test('a preview pose carries the children along without editing the project', ()
   });
   expect(getWorldPosition(editor.index.findEntry(child.id))).toEqual({ x: 4, y: 0, z: 0 });
   expect(store.revision).toBe(revision);
+});
+
+test.each([
+  [128, 32, 32],
+  [96, 64, 16],
+  [1024, 512, 64],
+  [8, 8, 8],
+])('a tile set of %i by %i pixels is taken to have tiles of %i', (width, height, size) => {
+  expect(guessTileSize({ width, height })).toEqual({ x: size, y: size });
 });

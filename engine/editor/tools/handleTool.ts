@@ -1,6 +1,7 @@
 import type { Vector2 } from '../../project/primitives';
+import { getDotProduct } from '../../runtime/vectorMath';
 import { findTouchedHandle } from '../geometry/screenPoints';
-import { addVectors, getDotProduct, mapAxes, subtractVectors } from '../geometry/vectors';
+import { addVectors, mapAxes, subtractVectors } from '../geometry/vectors';
 import { trackLineOffset, trackPlaneOffset } from '../gizmos/dragConstraints';
 import { snapValue } from '../gizmos/snapping';
 import type { HandleSet, PointHandle } from '../handles/handleSet';

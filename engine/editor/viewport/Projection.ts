@@ -1,13 +1,13 @@
 import type { Bounds } from '../../math/elementBounds';
 import { convertEulerToQuaternion, rotateVector } from '../../math/quaternion';
 import type { Vector2, Vector3 } from '../../project/primitives';
+import { getDotProduct } from '../../runtime/vectorMath';
 import { listBoundsCorners } from '../geometry/boxes';
 import type { Ray } from '../geometry/rays';
 import type { ScreenRectangle } from '../geometry/screenPoints';
 import { getEnclosingRectangle } from '../geometry/screenPoints';
 import {
   addVectors,
-  getDotProduct,
   interpolateVectors,
   normalizeVector,
   scaleVector,

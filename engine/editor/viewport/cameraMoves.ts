@@ -1,10 +1,11 @@
 import type { Bounds } from '../../math/elementBounds';
 import type { Dimension, Vector2 } from '../../project/primitives';
 import { DESIGN_PIXELS_PER_METER } from '../../project/records/project';
+import { getDotProduct } from '../../runtime/vectorMath';
 import { getBoundsCenter, listBoundsCorners } from '../geometry/boxes';
 import type { ScreenRectangle } from '../geometry/screenPoints';
 import { getRectangleCenter } from '../geometry/screenPoints';
-import { addVectors, getDotProduct, subtractVectors, ZERO_VECTOR } from '../geometry/vectors';
+import { addVectors, subtractVectors, ZERO_VECTOR } from '../geometry/vectors';
 import type { Pinch } from '../input/pointerTool';
 import type { ViewportCamera } from './Projection';
 import { FOCAL_LENGTH, Projection } from './Projection';

@@ -1,8 +1,9 @@
 import type { Bounds } from '../../math/elementBounds';
+import { getDotProduct } from '../../runtime/vectorMath';
 import { getRayPoint } from '../geometry/rays';
 import type { ScreenRectangle } from '../geometry/screenPoints';
 import { listRectangleCorners } from '../geometry/screenPoints';
-import { getCrossProduct, getDotProduct, subtractVectors } from '../geometry/vectors';
+import { getCrossProduct, subtractVectors } from '../geometry/vectors';
 import type { Projection } from './Projection';
 
 /** Returns a test that passes every box that appears in `rectangle`, and a few just outside its corners. */

@@ -652,11 +652,20 @@ export const sceneMessages = defineMessages({
     ar: 'مجموعة البلاطات صورة واحدة تضم شبكة من البلاطات.',
   },
   tilesTooLarge: {
-    en: 'The tile size is larger than the picture. Change it in the inspector.',
-    es: 'El tamaño del tile es mayor que la imagen. Cámbialo en el inspector.',
-    fr: 'La taille des tuiles dépasse l’image. Modifiez-la dans l’inspecteur.',
-    pt: 'O tamanho do tile é maior que a imagem. Altere-o no inspetor.',
-    ru: 'Размер плитки больше картинки. Измените его в инспекторе.',
-    ar: 'حجم البلاطة أكبر من الصورة. غيّره من الخصائص.',
+    en: 'The tile size is larger than the picture.',
+    es: 'El tamaño del tile es mayor que la imagen.',
+    fr: 'La taille des tuiles dépasse l’image.',
+    pt: 'O tamanho do tile é maior que a imagem.',
+    ru: 'Размер плитки больше картинки.',
+    ar: 'حجم البلاطة أكبر من الصورة.',
+  },
+
+  tilesetSettings: {
+    en: 'Tile set and tile size',
+    es: 'Conjunto y tamaño de los tiles',
+    fr: 'Jeu de tuiles et taille',
+    pt: 'Conjunto e tamanho dos tiles',
+    ru: 'Набор и размер плиток',
+    ar: 'مجموعة البلاطات وحجمها',
   },
 });

@@ -74,18 +74,21 @@ export const captureLevel2d: Scenario = async (context) => {
 
 export const captureCanvasModes: Scenario = async (context) => {
   const { openApp, capture } = context;
-  const { tap, selectInHierarchy } = createSteps(context);
+  const { tap, goBack, selectInHierarchy } = createSteps(context);
   await openApp({ project: createSampleLevel2d() });
   await selectInHierarchy('Ground');
   await tap('paintTiles');
   await capture('scene-tiles');
+  await tap('tilesetSettings');
+  await capture('scene-tileset');
+  await goBack();
   await tap('done');
   await selectInHierarchy('Hero');
   await tap('editCollider');
-  await tap('horizontalLayout');
-  await capture('scene-collider-side-panel');
-  await tap('verticalLayout');
   await capture('scene-collider');
+  await tap('done');
+  await tap('horizontalLayout');
+  await capture('scene-side-panel');
 };
 
 export const captureLevel3d: Scenario = async (context) => {

@@ -54,11 +54,10 @@ function listLinePasses(
   shadow.setShader(null);
   shadow.setColor(Skia.Color(style.shadowColor));
   // A canvas's `shadowBlur`, which the player uses, is twice the Gaussian's standard deviation.
-  if (style.shadowBlur > 0)
-    withDisposal(
-      Skia.MaskFilter.MakeBlur(BlurStyle.Normal, (style.shadowBlur * fontSize) / 2, true),
-      (filter) => shadow.setMaskFilter(filter),
-    );
+  const standardDeviation = (style.shadowBlur * fontSize) / 2;
+  // The native mask filter has no `dispose`, so the garbage collector frees it.
+  if (standardDeviation > 0)
+    shadow.setMaskFilter(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, standardDeviation, true));
   return [
     { paint: shadow, x: style.shadowOffset.x * fontSize, y: style.shadowOffset.y * fontSize },
     ...paints.map((paint) => ({ paint, x: 0, y: 0 })),

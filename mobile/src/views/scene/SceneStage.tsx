@@ -53,6 +53,19 @@ export function SceneStage({ hasSheet }: { hasSheet: boolean }): ReactElement {
     };
   }, [editor, haptics, openMenu]);
 
+  useEffect(
+    () =>
+      editor.requests.subscribe(({ handleTarget }, previous) => {
+        if (!handleTarget || handleTarget === previous.handleTarget) return;
+        // Handles need the canvas, and a brush needs the palette, which replaces the inspector.
+        workspace.state.setState(({ chosenDetent }) => ({
+          panelTab: 'inspector',
+          chosenDetent: chosenDetent && 'half',
+        }));
+      }),
+    [editor, workspace],
+  );
+
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers can report no size.
     if (layout.width > 0 && layout.height > 0)

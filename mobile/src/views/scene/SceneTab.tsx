@@ -20,8 +20,15 @@ import { useProjectThumbnail } from './thumbnails/useProjectThumbnail';
 
 /** The side panel's share of the window, and its limits in dp. */
 const PANEL_FRACTION = 0.35;
-const MIN_PANEL_WIDTH = 250;
+const MIN_PANEL_WIDTH = 284;
 const MAX_PANEL_WIDTH = 380;
+/** Two columns of tools fit in this width, in dp. */
+const MIN_CANVAS_WIDTH = 106;
+
+function getPanelWidth(windowWidth: number): number {
+  const preferredWidth = Math.max(MIN_PANEL_WIDTH, Math.round(windowWidth * PANEL_FRACTION));
+  return Math.min(preferredWidth, MAX_PANEL_WIDTH, windowWidth - MIN_CANVAS_WIDTH);
+}
 
 function SceneTopBar(): ReactElement {
   const translate = useTranslator(sceneMessages);
@@ -48,12 +55,7 @@ function SceneTopBar(): ReactElement {
 export function SceneTab(): ReactElement {
   const { layout } = useEditorLayout();
   const isLandscape = useIsLandscape();
-  const panelWidth = Math.round(
-    Math.max(
-      MIN_PANEL_WIDTH,
-      Math.min(MAX_PANEL_WIDTH, useWindowDimensions().width * PANEL_FRACTION),
-    ),
-  );
+  const panelWidth = getPanelWidth(useWindowDimensions().width);
   useProjectThumbnail();
   useEffect(() => () => useCanvasRequests.setState({ handleTarget: null, previewPose: null }), []);
   // The stage keeps its position in this tree in every layout, so a rotation does not remount the canvas.

@@ -1,6 +1,10 @@
 import type { EditorState } from '@glowsmith/engine/editor/editorState';
 import { createEditorState } from '@glowsmith/engine/editor/editorState';
-import { getOpeningCamera } from '@glowsmith/engine/editor/commands/viewCommands';
+import {
+  getOpeningCamera,
+  getRecenteredCamera,
+} from '@glowsmith/engine/editor/commands/viewCommands';
+import { getRectangleCenter } from '@glowsmith/engine/editor/geometry/screenPoints';
 import { SceneEditor } from '@glowsmith/engine/editor/SceneEditor';
 import { createDefaultCamera } from '@glowsmith/engine/editor/viewport/cameraMoves';
 import type { ViewportCamera, ViewportSize } from '@glowsmith/engine/editor/viewport/Projection';
@@ -8,6 +12,7 @@ import type { ElementClipboard } from '@glowsmith/engine/project/edits/clipboard
 import { use } from 'react';
 import type { StoreApi } from 'zustand';
 import { createStore, useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { SheetDetent } from '~/components/overlays/sheetDetents';
 import { useCurrentProject } from '~/contexts/ProjectContext';
@@ -66,8 +71,20 @@ export class SceneWorkspace {
     return this.state.getState().editor;
   }
 
+  /** A rotation or another layout keeps the centre of the view. A sheet that only changes height moves nothing. */
   setViewport(viewportSize: ViewportSize, coveredHeight: number): void {
+    const previous = this.editorState.getState();
+    const isRearranged =
+      !shallow(previous.viewportSize, viewportSize) ||
+      previous.coveredHeight > 0 !== coveredHeight > 0;
+    const center = this.editor.projection.unprojectPoint(
+      getRectangleCenter(this.editor.visibleArea),
+    );
     this.editorState.setState({ viewportSize, coveredHeight });
+    if (isRearranged)
+      this.editorState.setState({
+        camera: getRecenteredCamera(this.editor, this.editor.projection.projectPoint(center)),
+      });
     this.applyOpeningCamera();
   }
 

@@ -1,5 +1,5 @@
 import { pasteClipboard } from '@glowsmith/engine/editor/commands/selectionCommands';
-import { matchesSearch } from '@glowsmith/engine/editor/hierarchy/hierarchyRows';
+import { matchesQuery } from '@glowsmith/engine/i18n/matchesQuery';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -53,7 +53,7 @@ export function AddSheet({ onClose }: { onClose(): void }): ReactElement {
   const clipboard = useWorkspaceState((state) => state.clipboard);
   const [query, setQuery] = useState('');
   const choices = useAddChoices(onClose);
-  const matches = choices[page].filter(({ label }) => matchesSearch(label, query));
+  const matches = choices[page].filter(({ label }) => matchesQuery(query, label));
 
   const pasteButton = clipboard && (
     <Button

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText } from '~/atoms/AppText';
 import { useEditorState } from '~/contexts/EditorStateContext';
@@ -11,18 +12,17 @@ import { createThemedStyles } from '~/theme/ThemeContext';
 
 import { ElementThumbnail } from '../thumbnails/ElementThumbnail';
 import { getIndent, ROW_HEIGHT } from './rowMetrics';
-import type { RowDragState } from './useRowDrag';
+import type { RowDragStore } from './useRowDrag';
 
 /** Shows the dragged element at the finger, and a line or a frame where it would land. */
-export function DropIndicator({
-  drag: { elementId, pointerY, targetY, target },
-}: {
-  drag: RowDragState;
-}): ReactElement {
+export function DropIndicator({ dragStore }: { dragStore: RowDragStore }): ReactElement | null {
+  const drag = useStore(dragStore);
   const styles = useStyles();
   const translate = useTranslator(sceneMessages);
-  const name = useRecord('element', elementId)?.name;
+  const name = useRecord('element', drag?.elementId ?? null)?.name;
   const total = useEditorState((state) => state.selectedElementIds.length);
+  if (!drag) return null;
+  const { elementId, pointerY, targetY, target } = drag;
   return (
     <View style={styles.layer}>
       {target.placement === 'inside' ? (

@@ -110,7 +110,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.control,
   },
   selectedRow: { backgroundColor: colors.selectedFill },
-  main: { flex: 1, height: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  // A drag ends if the view that it began on unmounts, as a child can when the row is recycled.
+  main: {
+    pointerEvents: 'box-only',
+    flex: 1,
+    height: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
   hidden: { opacity: 0.65 },
   name: { flexShrink: 1 },
 }));

@@ -54,7 +54,7 @@ export function HierarchyTree({
   const rows = useHierarchyRows(containerId, { collapsedIds, query, includesRoot });
   const listRef = useRef<FlashListRef<HierarchyRow>>(null);
   const frameRef = useRef<View>(null);
-  const { isHolding, drag, holdRow, releaseRow, frameProps } = useRowDrag({
+  const { heldItem, dragStore, holdItem, releaseItem, frameProps } = useRowDrag({
     rows,
     listRef,
     frameRef,
@@ -71,7 +71,7 @@ export function HierarchyTree({
       });
     const list = listRef.current;
     const rowTop = rows.findIndex(({ id }) => id === lastSelectedId) * ROW_HEIGHT;
-    if (!list || rowTop < 0 || isHolding) return;
+    if (!list || rowTop < 0 || heldItem) return;
     const rowOffset = rowTop - list.getAbsoluteLastScrollOffset();
     if (rowOffset < -ROW_HEIGHT / 2 || rowOffset + ROW_HEIGHT / 2 > list.getWindowSize().height)
       list.scrollToOffset({ offset: Math.max(0, rowTop - ROW_HEIGHT), animated: false });
@@ -86,10 +86,10 @@ export function HierarchyTree({
       ),
     onToggle: (id) => state.setState({ collapsedIds: new Set(toggleId([...collapsedIds], id)) }),
     onLongPress(id, { nativeEvent }) {
-      holdRow(id, nativeEvent.pageY);
+      holdItem(id, nativeEvent.pageY);
       if (!selection.getIds().includes(id)) selection.setIds([id]);
     },
-    onPressOut: releaseRow,
+    onPressOut: releaseItem,
   };
   const note =
     rows.length === 0
@@ -115,7 +115,7 @@ export function HierarchyTree({
           data={rows}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <HierarchyItem row={item} handlers={handlers} />}
-          scrollEnabled={!isHolding}
+          scrollEnabled={!heldItem}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
@@ -126,7 +126,7 @@ export function HierarchyTree({
             </AppText>
           }
         />
-        {drag && <DropIndicator drag={drag} />}
+        <DropIndicator dragStore={dragStore} />
       </View>
     </>
   );

@@ -6,7 +6,9 @@ import { useStore } from 'zustand';
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
 import { Icon } from '~/atoms/Icon';
+import { IconButton } from '~/atoms/IconButton';
 import { Touchable } from '~/atoms/Touchable';
+import { useDialogs } from '~/contexts/DialogContext';
 import { useTranslator } from '~/hooks/useTranslator';
 import { sceneMessages } from '~/locales/scene';
 import { createThemedStyles } from '~/theme/ThemeContext';
@@ -14,6 +16,7 @@ import { TileGrid } from '~/views/files/thumbnails/TileGrid';
 
 import { useSceneEditor } from '../SceneWorkspace';
 import { TilePicture } from './TilePicture';
+import { TilesetSheet } from './TilesetSheet';
 import { useChooseTileset } from './useChooseTileset';
 import type { Tileset } from './useTileset';
 import { useTileset } from './useTileset';
@@ -63,8 +66,11 @@ function PaletteTile({
 export function TilePalette({ elementId }: { elementId: string }): ReactElement {
   const styles = useStyles();
   const translate = useTranslator(sceneMessages);
+  const { showDialog } = useDialogs();
   const tileset = useTileset(elementId);
   const chooseTileset = useChooseTileset(elementId);
+  const showSettings = (): void =>
+    void showDialog<void>((close) => <TilesetSheet elementId={elementId} onClose={close} />);
   const { columnCount, rowCount } = tileset
     ? countTiles(tileset.props, tileset.image)
     : { columnCount: 0, rowCount: 0 };
@@ -74,7 +80,11 @@ export function TilePalette({ elementId }: { elementId: string }): ReactElement 
         <AppText color="mutedText" align="center">
           {translate(tileset ? 'tilesTooLarge' : 'noTilesetMessage')}
         </AppText>
-        <Button icon="image-plus" label={translate('chooseTileset')} onPress={chooseTileset} />
+        {tileset ? (
+          <Button icon="settings-2" label={translate('tilesetSettings')} onPress={showSettings} />
+        ) : (
+          <Button icon="image-plus" label={translate('chooseTileset')} onPress={chooseTileset} />
+        )}
       </ScrollView>
     );
   }
@@ -84,10 +94,22 @@ export function TilePalette({ elementId }: { elementId: string }): ReactElement 
   );
   return (
     <TileGrid
-      items={tiles}
+      items={['settings' as const, ...tiles]}
       minTileWidth={MIN_TILE_WIDTH}
       getKey={String}
-      renderTile={(tile, width) => <PaletteTile tileset={tileset} tile={tile} width={width} />}
+      renderTile={(item, width) =>
+        item === 'settings' ? (
+          <IconButton
+            icon="settings-2"
+            color="accent"
+            accessibilityLabel={translate('tilesetSettings')}
+            onPress={showSettings}
+            style={[styles.settings, { width: width - 8, height: width - 8 }]}
+          />
+        ) : (
+          <PaletteTile tileset={tileset} tile={item} width={width} />
+        )
+      }
     />
   );
 }
@@ -95,6 +117,7 @@ export function TilePalette({ elementId }: { elementId: string }): ReactElement 
 const useStyles = createThemedStyles(({ colors }) => ({
   notice: { flexGrow: 1, justifyContent: 'center', gap: 12, padding: 24 },
   tile: { padding: 2, borderRadius: 10, borderWidth: 2, borderColor: 'transparent' },
+  settings: { margin: 4, borderRadius: 6, borderWidth: 1, borderColor: colors.outline },
   selectedTile: { borderColor: colors.accent },
   picture: { borderRadius: 6, backgroundColor: colors.raised },
   solidMark: {

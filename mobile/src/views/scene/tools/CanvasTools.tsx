@@ -104,7 +104,7 @@ export function CanvasTools({ coveredHeight, isNarrow, isLow }: CanvasToolsProps
   const editor = useSceneEditor();
   const isPainting = useCanvasRequests(({ handleTarget }) => handleTarget?.type === 'tiles');
   return (
-    <View style={[styles.tools, { bottom: coveredHeight }]}>
+    <View style={[styles.tools, isNarrow && styles.narrowTools, { bottom: coveredHeight }]}>
       <View style={[styles.row, styles.topRow]}>
         {isPainting ? (
           <TileTools isVertical={isNarrow} />
@@ -139,6 +139,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  narrowTools: { paddingHorizontal: 2 },
   topRow: { alignItems: 'flex-start' },
   addButton: { width: 50, height: 50, borderRadius: 15 },
 });

@@ -1,6 +1,8 @@
 import type { HandleTarget } from '@glowsmith/engine/editor/canvasRequests';
+import { getFocusCamera } from '@glowsmith/engine/editor/commands/viewCommands';
 import { findHandleSet } from '@glowsmith/engine/editor/handles/findHandleSet';
 import type { ReactElement } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { IconButton } from '~/atoms/IconButton';
@@ -8,6 +10,7 @@ import { useApplyEdit } from '~/hooks/useApplyEdit';
 import { useTranslator } from '~/hooks/useTranslator';
 import { sceneMessages } from '~/locales/scene';
 
+import { useCameraAnimation } from '../canvas/useCameraAnimation';
 import { useSceneEditor } from '../SceneWorkspace';
 import { useSettledRevision } from '../useSettledRevision';
 import { ModeBar } from './ModeBar';
@@ -22,6 +25,16 @@ export function HandleBar({
   const editor = useSceneEditor();
   const pointIndex = useStore(editor.state, (state) => state.activePointIndex);
   useSettledRevision();
+  const animateCamera = useCameraAnimation(editor);
+  // The handles of a small collider would cover its element.
+  useEffect(() => {
+    const camera = getFocusCamera(editor);
+    if (
+      targetType === 'collider' &&
+      camera.pixelsPerMeter > editor.projection.camera.pixelsPerMeter
+    )
+      animateCamera(camera);
+  }, [animateCamera, editor, targetType]);
   const handleSet = findHandleSet(editor);
   const hasPoints = handleSet?.handles.some(({ role }) => role === 'insertion') ?? false;
 

@@ -42,8 +42,8 @@ const styles = StyleSheet.create({
   hint: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 100,
-    minWidth: 100,
+    flexBasis: 90,
+    minWidth: 90,
     paddingHorizontal: 10,
     paddingVertical: 4,
   },

@@ -26,7 +26,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: 15,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: `${colors.sheet}F2`,
+    backgroundColor: colors.sheet,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
 }));
