@@ -45,6 +45,8 @@ export class World {
   elapsedSeconds = 0;
   /** By `Entity.index`. */
   readonly entities: (Entity | undefined)[] = [undefined];
+  /** The interface widgets, in order of creation. */
+  readonly widgets: EntityOfKind<'ui'>[] = [];
   readonly dimension: Dimension;
   readonly scope: ReferenceScope;
   readonly transforms: TransformStore;
@@ -177,6 +179,7 @@ export class World {
     this.tags.addEntity(entity);
     this.unstartedEntities.push(entity);
     if (entity.is('particles')) this.emitters.push(entity);
+    if (entity.is('ui')) this.widgets.push(entity);
     if (entity.is('camera')) this.camera.markCamerasChanged();
     this.listener?.onAdd(entity);
   }
@@ -243,6 +246,7 @@ export class World {
     this.entityCount -= entities.length;
     entities.length = 0;
     retainItems(this.emitters, ({ isDestroyed }) => !isDestroyed);
+    retainItems(this.widgets, ({ isDestroyed }) => !isDestroyed);
     this.scripts.removeStopped();
   }
 }
