@@ -64,18 +64,16 @@ export function DebugPanel({
 
 const useStyles = createThemedStyles(({ colors, elevation }) => ({
   panel: {
-    position: 'absolute',
-    bottom: 8,
-    end: 8,
+    margin: 8,
     overflow: 'hidden',
     borderRadius: RADII.sheet,
     borderWidth: 1,
     borderColor: colors.outline,
-    backgroundColor: `${colors.sheet}F5`,
+    backgroundColor: colors.sheet,
     boxShadow: elevation,
   },
-  bottomPanel: { start: 8, height: '40%' },
-  sidePanel: { top: 8, width: '34%', minWidth: 260 },
+  bottomPanel: { height: '40%' },
+  sidePanel: { width: '34%', minWidth: 260 },
   header: { flexDirection: 'row', alignItems: 'center', padding: 8, paddingEnd: 2 },
   tabs: { flex: 1 },
 }));

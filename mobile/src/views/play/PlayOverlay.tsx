@@ -8,6 +8,7 @@ import { useProjectSession } from '~/contexts/ProjectContext';
 import { useServices } from '~/contexts/ServicesContext';
 import { useToast } from '~/contexts/ToastContext';
 import { useBackButton } from '~/hooks/useBackButton';
+import { useIsLandscape } from '~/hooks/useIsLandscape';
 
 import type { DebugTab } from './DebugPanel';
 import { DebugPanel } from './DebugPanel';
@@ -23,6 +24,7 @@ export function PlayOverlay(): ReactElement {
   const playTest = usePlayTest();
   const { screen } = useServices();
   const { orientation } = useProjectSession().store.getProject();
+  const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
   const { showToast } = useToast();
   const describeEntry = useLogEntryDescriber();
@@ -55,6 +57,7 @@ export function PlayOverlay(): ReactElement {
       <View
         style={[
           styles.controls,
+          isLandscape && styles.row,
           { top: insets.top, bottom: insets.bottom, left: insets.left, right: insets.right },
         ]}
       >
@@ -65,4 +68,7 @@ export function PlayOverlay(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ controls: { position: 'absolute', pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  controls: { position: 'absolute', pointerEvents: 'box-none' },
+  row: { flexDirection: 'row' },
+});

@@ -51,7 +51,7 @@ export function PlayToolbar({ debugTab, onDebugTabChange }: PlayToolbarProps): R
         <IconButton
           icon={isPaused ? 'play' : 'pause'}
           accessibilityLabel={translate(isPaused ? 'resume' : 'pause')}
-          isSelected={isPaused}
+          isSelected={isPaused && isRunning}
           isDisabled={!isRunning}
           onPress={togglePause}
         />
@@ -69,7 +69,7 @@ export function PlayToolbar({ debugTab, onDebugTabChange }: PlayToolbarProps): R
         <IconButton
           icon="bug"
           accessibilityLabel={translate('tools')}
-          isSelected={isExpanded}
+          isSelected={isExpanded && isRunning}
           isDisabled={!isRunning}
           onPress={() => setIsExpanded(!isExpanded)}
         />
@@ -127,7 +127,7 @@ function FrameRate(): ReactElement | null {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   toolbar: {
-    alignSelf: 'center',
+    flex: 1,
     alignItems: 'center',
     gap: 4,
     marginTop: 8,
@@ -135,6 +135,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   bar: {
     flexDirection: 'row',
+    gap: 2,
     padding: 2,
     borderRadius: RADII.card,
     borderWidth: 1,
