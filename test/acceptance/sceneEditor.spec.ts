@@ -165,6 +165,15 @@ test('a row that is held and dragged onto another becomes its child and keeps it
   });
 });
 
+test('a row that is held and released opens its menu', async ({ page }) => {
+  await openWithSelectedBox(page);
+  await tapButton(page, 'Hierarchy');
+  await getButton(page, 'Box').tap();
+  await longPress(page, await getCenter(getButton(page, 'Box')));
+  await tapButton(page, 'Move into…');
+  await expect(getButton(page, 'Top level')).toBeVisible();
+});
+
 test('the hierarchy of 2,000 elements mounts only the rows in view', async ({ page }) => {
   const project = createGameProject();
   project.addAll(

@@ -17,6 +17,8 @@ import { Projection } from '../viewport/Projection';
 // These functions return a camera and change nothing, so that the caller can animate to it.
 
 const MAX_FRAMING_PIXELS_PER_METER = 110;
+/** On a small screen, the game's whole view would leave a 1 m element too small for a finger. */
+const MIN_OPENING_PIXELS_PER_METER = 32;
 /** In dp. Revealing a selection also makes room for its gizmo, where the area allows. */
 const GIZMO_MARGIN = 64;
 
@@ -53,8 +55,16 @@ export function getFocusCamera(editor: SceneEditor): ViewportCamera {
 export function getOpeningCamera(editor: SceneEditor): ViewportCamera {
   const { projection, visibleArea, index, store, dimension } = editor;
   const isScene = store.findRecord('scene', index.containerId) !== undefined;
-  if (isScene && dimension === '2d')
-    return frameBounds(projection, getGameViewBounds(index), visibleArea);
+  if (isScene && dimension === '2d') {
+    const camera = frameBounds(projection, getGameViewBounds(index), visibleArea);
+    const center = getRectangleCenter(visibleArea);
+    const zoomFactor = Math.max(1, MIN_OPENING_PIXELS_PER_METER / camera.pixelsPerMeter);
+    return applyPinch(new Projection(camera, projection.size), {
+      from: center,
+      to: center,
+      zoomFactor,
+    });
+  }
   const bounds = findContentBounds(index) ?? createBounds(ZERO_VECTOR, ZERO_VECTOR);
   return frameBounds(
     projection,

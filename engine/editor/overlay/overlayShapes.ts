@@ -15,7 +15,7 @@ export type LineRole =
   | 'grid'
   | 'gridAxis';
 
-export type HandleRole = Exclude<LineRole, 'grid' | 'gridAxis'>;
+export type HandleRole = Exclude<LineRole, 'grid' | 'gridAxis' | 'camera'>;
 
 export type OverlayIcon = 'light' | 'sun' | 'camera' | 'particles' | 'empty';
 

@@ -33,7 +33,6 @@ const LINE_STYLES: Record<HandleRole, PathStyle & { width: number }> = {
   collider: { color: '#5EE6A3', width: 1.5 },
   joint: { color: '#FFC857', width: 2, isDashed: true },
   path: { color: '#C3A2FF', width: 2.5 },
-  camera: { color: '#FFFFFFE6', width: 1, isDashed: true },
   light: { color: '#FFE9A8', width: 1, isDashed: true },
 };
 
@@ -72,6 +71,7 @@ function paintPath(canvas: SkCanvas, pathData: string, styles: readonly PathStyl
 function listLineStyles(role: LineRole, gridColor: string): PathStyle[] {
   if (role === 'grid' || role === 'gridAxis')
     return [{ color: gridColor + (role === 'grid' ? '12' : '33'), width: 1 }];
+  if (role === 'camera') return [{ color: `${gridColor}99`, width: 1.25, isDashed: true }];
   const style = LINE_STYLES[role];
   const fill = role === 'marquee' ? [{ color: `${ACCENT}26` }] : [];
   return [...fill, { ...style, color: HALO, width: style.width + 1.5 }, style];
