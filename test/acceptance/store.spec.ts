@@ -46,13 +46,13 @@ async function listAssetTypes(page, projectName) {
 async function openPaidListing(page, server, title) {
   await publishListing(
     server,
-    `${title}-seller@example.com`,
+    `${title.toLowerCase()}-seller@example.com`,
     { title, category: 'models', price: '1,99' },
     { name: 'sail.glb', bytes: createTriangleGlb() },
   );
   await openApp(page, {
     projects: [createTestProject()],
-    storage: await createSignedInStorage(page, server, `${title}-buyer@example.com`),
+    storage: await createSignedInStorage(page, server, `${title.toLowerCase()}-buyer@example.com`),
   });
   await tapButton(page, 'Store');
   await tapButton(page, title);
