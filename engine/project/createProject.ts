@@ -5,6 +5,7 @@ import { AppError } from '../errors/AppError';
 import type { Dimension, Orientation, ScriptMode } from './primitives';
 import { createId, createOrderBetween } from './primitives';
 import { ProjectStore } from './ProjectStore';
+import { DEFAULT_THEME_KEY } from './records/interfaceStyles';
 import type { InputAction, ProjectRecord } from './records/project';
 import { MAX_PROJECT_NAME_LENGTH } from './records/project';
 import type { SceneRecord } from './records/scene';
@@ -82,6 +83,7 @@ export function createEmptyProject({ mainSceneName, ...options }: ProjectOptions
     createdAt: new Date().toISOString(),
     designResolution: isPortrait ? { width: 900, height: 1600 } : { width: 1600, height: 900 },
     scalingMode: 'expand',
+    themeKey: DEFAULT_THEME_KEY,
     inputActions: DEFAULT_INPUT_ACTIONS,
     tags: ['player', 'enemy', 'ground', 'pickup'],
     collisionGroups: ['default'],

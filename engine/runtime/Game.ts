@@ -7,7 +7,6 @@ import { createGameplayApi } from './api/createGameplayApi';
 import type { GameHost } from './GameHost';
 import { GameLog } from './GameLog';
 import { GameInput } from './input/GameInput';
-import type { InterfaceLayer } from './input/inputEvents';
 import { MAX_FRAME_SECONDS, STEP_SECONDS, TIME_TOLERANCE } from './limits';
 import type { PhysicsBackend } from './physics/physicsBackend';
 import { ProjectLookup } from './ProjectLookup';
@@ -18,6 +17,7 @@ import { SceneTransition } from './SceneTransition';
 import type { EventDispatcher } from './scripts/EventDispatcher';
 import type { ProgramFactory } from './scripts/GameProgram';
 import { GameProgram } from './scripts/GameProgram';
+import { GameInterface } from './ui/GameInterface';
 import { Variable } from './Variable';
 import { clamp } from './vectorMath';
 import { World } from './world/World';
@@ -58,6 +58,8 @@ export class Game {
   readonly savedData: SavedData;
   readonly input: GameInput;
   readonly cameraView: CameraView;
+  /** The widgets. They keep working while the game is paused. */
+  readonly interfaceLayer: GameInterface = new GameInterface(this);
   readonly transition = new SceneTransition();
   readonly random = new RandomGenerator(0);
   /** For particles, so that adding an effect does not change what happens in a seeded game. */
@@ -69,7 +71,6 @@ export class Game {
   world: World;
   program: GameProgram | null = null;
   globalVariables: readonly Variable[] = [];
-  interfaceLayer: InterfaceLayer | null = null;
   /** Stops everything, for debugging. `stepOnce` still works. */
   isSuspended = false;
   /** The game's own pause: the world stands still, and input, widgets and messages go on. */
@@ -159,7 +160,7 @@ export class Game {
     }
     const sceneRequest = this.transition.advance(STEP_SECONDS);
     if (sceneRequest) this.changeScene(sceneRequest);
-    this.interfaceLayer?.update(STEP_SECONDS);
+    this.interfaceLayer.update(STEP_SECONDS);
     this.savedData.flush();
   }
 

@@ -456,7 +456,7 @@ describe('input', () => {
 
   test('a press that the interface consumes does not reach the world', async () => {
     const play = await startScene((scene) => scene.record(null, 'tap'));
-    play.game.interfaceLayer = { handlePointer: ({ phase }) => phase === 'press', update() {} };
+    play.game.world.spawnElement('ui', { props: { widget: 'panel', fill: 'both' } });
     for (const phase of ['press', 'release']) touch(play, phase, [0, 0]);
     expect(play.recorded).toEqual([]);
   });

@@ -14,6 +14,7 @@ import type { DimensionSupport, WorldRenderer } from './DimensionSupport';
 import type { FileCache } from './FileCache';
 import { QuadPainter } from './painter/QuadPainter';
 import { TEXTURE_UNIT_COUNT } from './painter/quadShaders';
+import { measureSafeInsets, WidgetOverlay } from './widgets/WidgetOverlay';
 
 /** The canvas, and everything that is drawn on it. Throws `player.webGlUnavailable`. */
 export class GameDisplay {
@@ -22,6 +23,7 @@ export class GameDisplay {
   private readonly bitmaps: BitmapCache;
   private readonly painter: QuadPainter;
   private readonly overlay = new DrawList(TEXTURE_UNIT_COUNT);
+  private readonly widgets = new WidgetOverlay();
   private readonly overlayProjection = new Float32Array([1, 0, 0, 1, -1, -1]);
   /** The game's camera between two steps. The game's own view is that of the latest step. */
   private view: CameraView | null = null;
@@ -53,6 +55,7 @@ export class GameDisplay {
     const width = Math.max(1, window.innerWidth);
     const height = Math.max(1, window.innerHeight);
     game.setViewport(width, height);
+    game.interfaceLayer.setSafeInsets(measureSafeInsets());
     this.view = new CameraView(game.settings);
     this.view.setScreenSize(width, height);
     const { viewport } = this.view;
@@ -73,6 +76,7 @@ export class GameDisplay {
     this.renderer.renderWorld(game, view, pixelRatio);
     beginOverlay(overlay, view, pixelRatio);
     if (showsColliders) drawColliderOutlines(overlay, game, view);
+    this.widgets.draw(overlay, game);
     drawTransition(overlay, game);
     this.renderer.paintOverlay(overlay, this.overlayProjection);
     this.painter.textures.endFrame();
@@ -80,6 +84,7 @@ export class GameDisplay {
 
   releaseGame(): void {
     this.view = null;
+    this.widgets.releaseGame();
     this.renderer.releaseWorld();
     this.painter.textures.clear();
   }

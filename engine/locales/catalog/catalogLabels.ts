@@ -4,12 +4,16 @@ import { behaviorMessages } from '../behaviors/behaviorMessages';
 import { optionMessages } from './options';
 import { propertyMessages } from './properties';
 import { sectionMessages } from './sections';
+import { widgetOptionMessages } from './widgetOptions';
+import { widgetPropertyMessages } from './widgetProperties';
 
 const catalogMessages: MessageTable = {
   ...behaviorMessages,
   ...sectionMessages,
   ...propertyMessages,
   ...optionMessages,
+  ...widgetPropertyMessages,
+  ...widgetOptionMessages,
 };
 
 export function findSetMessage(setKey: string): Message | undefined {

@@ -1,5 +1,6 @@
 import type { BehaviorDeclaration } from '../../behaviors/behaviorDeclarations';
 import { findBehavior } from '../../behaviors/behaviorRegistry';
+import { addScreenControls } from '../../ui/edits/screenControls';
 import type { JsonObject } from '../primitives';
 import { createId } from '../primitives';
 import type { Transaction } from '../ProjectReader';
@@ -28,8 +29,19 @@ export function addBehaviorRequirements(
   elementId: string,
   declaration: BehaviorDeclaration,
 ): void {
-  if (isBodyMissing(transaction.getRecord('element', elementId), declaration))
+  const element = transaction.getRecord('element', elementId);
+  if (isBodyMissing(element, declaration))
     updateElement(transaction, elementId, { body: declaration.body });
+  // Controls inside a prefab would appear once for each instance.
+  if (!declaration.controls || !transaction.findRecord('scene', element.containerId)) return;
+  const params = element.behaviors.find(
+    ({ behaviorKey }) => behaviorKey === declaration.key,
+  )?.params;
+  const controls = declaration.controls.map(({ widget, actionProperty }) => ({
+    widget,
+    inputAction: String(params?.[actionProperty] ?? declaration.properties[actionProperty].default),
+  }));
+  addScreenControls(transaction, element.containerId, controls);
 }
 
 /** Returns an enabled behavior of the element that writes the position as `declaration` does. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DIMENSIONS, idSchema, ORIENTATIONS, SCRIPT_MODES } from '../primitives';
+import { DEFAULT_THEME_KEY, THEME_KEYS } from './interfaceStyles';
 
 export const MAX_PROJECT_NAME_LENGTH = 60;
 export const MAX_COLLISION_GROUP_COUNT = 16;
@@ -55,6 +56,7 @@ export const projectSchema = z.strictObject({
   createdAt: z.iso.datetime(),
   designResolution: z.strictObject({ width: designLengthSchema, height: designLengthSchema }),
   scalingMode: z.enum(SCALING_MODES),
+  themeKey: z.enum(THEME_KEYS).default(DEFAULT_THEME_KEY),
   inputActions: z.array(inputActionSchema),
   tags: z.array(z.string().min(1)),
   collisionGroups: z.array(z.string().min(1)).min(1).max(MAX_COLLISION_GROUP_COUNT),

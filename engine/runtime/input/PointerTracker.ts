@@ -54,7 +54,7 @@ export class PointerTracker {
   }
 
   applyEvent(event: PointerInput): void {
-    const isConsumed = this.game.interfaceLayer?.handlePointer(event) ?? false;
+    const isConsumed = this.game.interfaceLayer.handlePointer(event);
     const pointer = this.active.find(({ id }) => id === event.id);
     if (event.phase === 'press') {
       if (pointer) this.liftPointer(pointer, true);

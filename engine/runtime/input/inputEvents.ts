@@ -21,10 +21,3 @@ export type InputEvent =
 
 /** An event that applies before the frame with this index, counted from 0 at 60 frames a second. */
 export type ReplayEvent = InputEvent & { frame: number };
-
-/** The game's on-screen widgets. They keep working while the game is paused. */
-export interface InterfaceLayer {
-  /** Returns true to keep the event from the world. Consuming a press consumes that pointer until it lifts. */
-  handlePointer(event: PointerInput): boolean;
-  update(deltaSeconds: number): void;
-}

@@ -1,0 +1,92 @@
+import type { WidgetProps } from '../catalog/elements/widget';
+import { splitLines } from '../math/textMetrics';
+import type { VariableValue } from '../project/records/variable';
+import { convertToText } from '../runtime/Variable';
+import { createRectangle } from './layout/rectangles';
+
+const VALUE_PLACEHOLDER = '{value}';
+
+export type MarkerKind = 'terrain' | 'danger' | 'goal' | 'target';
+
+/** Draws one marker. Its centre and size are fractions of the minimap's width, from its middle, with y down. */
+export type MarkerPainter = (
+  kind: MarkerKind,
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+) => void;
+
+/** A widget as layout, drawing and hit testing see it. The editor builds it from a record, and a game from an entity. */
+export class WidgetNode {
+  parent: WidgetNode | null = null;
+  /** In layout order. */
+  children: WidgetNode[] = [];
+  /** `children` from the back to the front. */
+  stackedChildren: WidgetNode[] = [];
+  isVisible = true;
+  layer = 0;
+  /** The value of the bound variable, or undefined if there is none. */
+  boundValue: VariableValue | undefined;
+
+  // Layout writes these, in interface units.
+  readonly frame = createRectangle();
+  /** The rectangle that the anchor refers to. */
+  readonly area = createRectangle();
+  readonly clip = createRectangle();
+  maxScrollOffset = 0;
+
+  // Touches write these.
+  scrollOffset = 0;
+  isPressed = false;
+  /** The index of the menu item that the press began on. */
+  pressedItemIndex = -1;
+  /** From -1 to 1, with y up. */
+  readonly stick = { x: 0, y: 0 };
+  /** Set while the page's own input element shows the text. */
+  isEditing = false;
+
+  private formatted = { template: '', value: undefined as VariableValue | undefined, text: '' };
+  private parsedItems = { text: '', labels: [] as string[] };
+
+  constructor(public props: WidgetProps) {}
+
+  /** Returns `text` with the bound value in place of `{value}`, or after it if it has no such placeholder. */
+  getLabel(): string {
+    const {
+      boundValue: value,
+      props: { text: template },
+    } = this;
+    if (value === undefined) return template;
+    if (
+      this.formatted.template !== template ||
+      this.formatted.value !== value ||
+      Array.isArray(value)
+    ) {
+      const valueText = convertToText(value);
+      const text = template.includes(VALUE_PLACEHOLDER)
+        ? template.split(VALUE_PLACEHOLDER).join(valueText)
+        : `${template} ${valueText}`.trim();
+      this.formatted = { template, value, text };
+    }
+    return this.formatted.text;
+  }
+
+  listItems(): readonly string[] {
+    const text = this.props.items;
+    if (this.parsedItems.text !== text)
+      this.parsedItems = { text, labels: splitLines(text).filter((line) => line.trim() !== '') };
+    return this.parsedItems.labels;
+  }
+
+  /** Draws a minimap's markers. Without a running game there is only the target. */
+  paintMarkers(paintMarker: MarkerPainter): void {
+    paintMarker('target', 0, 0, 0, 0);
+  }
+
+  setChildren(children: WidgetNode[]): void {
+    for (const child of children) child.parent = this;
+    this.children = children;
+    this.stackedChildren = [...children].sort((first, second) => first.layer - second.layer);
+  }
+}

@@ -1,0 +1,69 @@
+/** `y` is the top edge. Functions write and return `result`, and allocate nothing. */
+export interface ScreenRectangle {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export function createRectangle(x = 0, y = 0, width = 0, height = 0): ScreenRectangle {
+  return { x, y, width, height };
+}
+
+export function setRectangle(
+  result: ScreenRectangle,
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+): ScreenRectangle {
+  result.x = x;
+  result.y = y;
+  result.width = Math.max(0, width);
+  result.height = Math.max(0, height);
+  return result;
+}
+
+export function insetRectangle(
+  result: ScreenRectangle,
+  { x, y, width, height }: ScreenRectangle,
+  insetX: number,
+  insetY = insetX,
+): ScreenRectangle {
+  return setRectangle(result, x + insetX, y + insetY, width - 2 * insetX, height - 2 * insetY);
+}
+
+export function copyRectangle(result: ScreenRectangle, source: ScreenRectangle): ScreenRectangle {
+  return insetRectangle(result, source, 0);
+}
+
+export function intersectRectangles(
+  result: ScreenRectangle,
+  first: ScreenRectangle,
+  second: ScreenRectangle,
+): ScreenRectangle {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const right = Math.min(first.x + first.width, second.x + second.width);
+  const bottom = Math.min(first.y + first.height, second.y + second.height);
+  return setRectangle(result, x, y, right - x, bottom - y);
+}
+
+/** Writes a rectangle of the given size around a point. */
+export function centerRectangle(
+  result: ScreenRectangle,
+  centerX: number,
+  centerY: number,
+  width: number,
+  height = width,
+): ScreenRectangle {
+  return setRectangle(result, centerX - width / 2, centerY - height / 2, width, height);
+}
+
+export function containsPoint(
+  { x, y, width, height }: ScreenRectangle,
+  pointX: number,
+  pointY: number,
+): boolean {
+  return pointX >= x && pointX < x + width && pointY >= y && pointY < y + height;
+}
