@@ -25,6 +25,8 @@ export interface AppOptions {
   /** Starts in the editor with this project open. */
   project?: SeededProject;
   tab?: 'scene' | 'logic' | 'interface' | 'files' | 'more';
+  /** The first-run guide counts as finished unless this is set. */
+  showsGuide?: boolean;
   /** Projects that are only listed on the home screen. */
   projects?: SeededProject[];
   /** Changes the seeded files before the app starts. `localIds` has `project` last. */
@@ -62,6 +64,7 @@ export async function openApp(page: Page, options: AppOptions = {}): Promise<voi
   await page.evaluate((entries) => void Object.assign(localStorage, entries), {
     [`${PREFERENCE_PREFIX}settings`]: JSON.stringify({ language, theme }),
     [`${PREFERENCE_PREFIX}editorLocation`]: JSON.stringify(editorLocation),
+    [`${PREFERENCE_PREFIX}isGuideFinished`]: JSON.stringify(!options.showsGuide),
     ...options.storage,
   });
   await restartApp(page);

@@ -9,6 +9,7 @@ import { ProjectContext, useCurrentProject } from '~/contexts/ProjectContext';
 import { useIsLandscape } from '~/hooks/useIsLandscape';
 import type { EditorTab } from '~/state/editorState';
 import { EditorTabBar } from '~/views/editor/EditorTabBar';
+import { FirstRunGuide } from '~/views/editor/FirstRunGuide';
 import { MoreTab } from '~/views/editor/MoreTab';
 import { useCloseOnLeave } from '~/views/editor/useCloseOnLeave';
 import { useEditorLifecycle } from '~/views/editor/useEditorLifecycle';
@@ -58,6 +59,7 @@ function EditorShell(): ReactElement {
           <Suspense fallback={<LoadingState />}>
             <TabComponent />
           </Suspense>
+          {!isTabBarHidden && <FirstRunGuide />}
         </View>
         {!isTabBarHidden && <EditorTabBar isRail={isLandscape} />}
       </SafeAreaView>

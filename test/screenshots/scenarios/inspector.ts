@@ -85,3 +85,8 @@ export const captureInspector: Scenario = async ({ page, openApp, capture, getTr
   await scrollTo('addGroup');
   await capture('project-settings-collisions');
 };
+
+export const captureGuide: Scenario = async ({ openApp, capture }) => {
+  await openApp({ project: createGameProject(), showsGuide: true });
+  await capture('first-run-guide');
+};
