@@ -17,7 +17,7 @@ interface RowBase {
   ancestors: readonly { id: string; category: BlockCategory; isDisabled: boolean }[];
   /** Whether the block or one around it is disabled. */
   isDisabled: boolean;
-  /** The category of the block directly above, whose tab reaches into this row. */
+  /** The category of the enabled block directly above, whose tab reaches into this row. */
   previousCategory: BlockCategory | null;
 }
 
@@ -103,7 +103,7 @@ function appendRows(
 
 function findLastCategory(rows: readonly BlockRow[]): BlockCategory | null {
   const lastRow = rows[rows.length - 1];
-  return lastRow.kind === 'block' ? lastRow.category : null;
+  return lastRow.kind === 'block' && !lastRow.isDisabled ? lastRow.category : null;
 }
 
 /** Flattens the scripts of a scene, an element or a custom block into the rows of one list. */

@@ -1,12 +1,20 @@
 import { describe, expect, jest, test } from '@jest/globals';
 
-import { createBinary, createBlock, createCustomCall, readLocal } from '../../blocks/blockBuilder';
+import {
+  createBinary,
+  createBlock,
+  createCodeCall,
+  createCustomCall,
+  readLocal,
+} from '../../blocks/blockBuilder';
 import { listBlocks } from '../../blocks/blockTree';
 import { getRootBlock, listAllScripts } from '../../blocks/blockScripts';
 import { BLOCK_DECLARATIONS } from '../../blocks/declarations/blockCatalog';
 import { removeElement } from '../../project/edits/elementEdits';
 import { serializeProject } from '../../project/format/serializeProject';
 import { addPrefabInstance } from '../../project/prefabs/instances';
+import { createId } from '../../project/primitives';
+import { createScriptRecord } from '../../project/records/textFiles';
 import { startGame } from '../../runtime/testing/startGame';
 import { compileProject } from '../compileProject';
 import { formatProblem } from '../diagnostics/describeProblem';
@@ -14,8 +22,10 @@ import { instantiateProgram } from '../instantiateProgram';
 import { locateProblemInFiles } from './locateProblemInFiles';
 import { BlockScene } from './testing/BlockScene';
 import {
-  createEventScene,
-  createFunctionScene,
+  createFunctionEvent,
+  createLoggingEvent,
+  GameplayScene,
+  runFunctionEvent,
   EVENT_BLOCKS,
   FUNCTION_BLOCKS,
   raiseSampleEvent,
@@ -23,6 +33,12 @@ import {
 import { CASE_FRAME_COUNT, LANGUAGE_CASES, log, onStart } from './testing/languageCases';
 
 const listErrors = ({ host }) => host.logEntries.filter(({ level }) => level === 'error');
+
+function createGameplayScene(declaration, createEvent) {
+  const scene = new GameplayScene(declaration.dimension);
+  scene.prepareBehavior(declaration);
+  return scene.addEvents([createEvent(scene, declaration)]);
+}
 
 async function startProgram(scene, createProgram) {
   const { code, problems } = await compileProject(scene.store);
@@ -41,15 +57,18 @@ describe('running blocks', () => {
     '$key calls its gameplay function with one value for each slot',
     async (declaration) => {
       const implementation = jest.fn();
-      const play = await startProgram(createFunctionScene(declaration), (code, host) =>
-        instantiateProgram(code, {
-          ...host,
-          getFunction: (key) =>
-            key === declaration.key
-              ? implementation.mockImplementation(host.getFunction(key))
-              : host.getFunction(key),
-        }),
+      const play = await startProgram(
+        createGameplayScene(declaration, createFunctionEvent),
+        (code, host) =>
+          instantiateProgram(code, {
+            ...host,
+            getFunction: (key) =>
+              key === declaration.key
+                ? implementation.mockImplementation(host.getFunction(key))
+                : host.getFunction(key),
+          }),
       );
+      runFunctionEvent(play, declaration);
       play.step();
       expect(implementation.mock.calls[0]).toHaveLength(declaration.slots.length);
       // The hero is no widget, so it has no value to set.
@@ -60,11 +79,11 @@ describe('running blocks', () => {
   );
 
   test.each(EVENT_BLOCKS)('$key runs its blocks when the event is raised', async (declaration) => {
-    const play = await createEventScene(declaration).play(0);
+    const play = await createGameplayScene(declaration, createLoggingEvent).play(0);
     play.host.logEntries.length = 0;
     raiseSampleEvent(play, declaration);
     play.step();
-    expect(play.listLogCodes()[0]).toBe('raised');
+    expect(play.listLogCodes()[0]).toBe(declaration.key);
     expect(listErrors(play)).toEqual([]);
   });
 
@@ -111,6 +130,48 @@ describe('running blocks', () => {
       new BlockScene().addEvents([onStart(log('</script>'))]).store,
     );
     expect(code).not.toContain('</script');
+  });
+});
+
+describe('blocks and code', () => {
+  const TOOLS = createScriptRecord(
+    'scripts/Tools.cs',
+    'public static class Tools { public static double Triple(double value) => value * 3; }',
+  );
+
+  test('a block calls a static method of the code', async () => {
+    const scene = new BlockScene();
+    scene.put(TOOLS);
+    const [triple] = (await compileProject(scene.store)).codeFunctions;
+    expect(
+      (await scene.addEvents([onStart(log(createCodeCall(triple, 1.5)))]).play()).listLogCodes(),
+    ).toEqual(['4.5']);
+  });
+
+  test('a block whose method was removed is an error', async () => {
+    const scene = new BlockScene();
+    scene.put(TOOLS);
+    const [triple] = (await compileProject(scene.store)).codeFunctions;
+    scene.addEvents([onStart(createCodeCall(triple))]).put({ ...TOOLS, source: '' });
+    expect((await compileProject(scene.store)).problems).toMatchObject([
+      { code: 'blockFunctionMissing' },
+    ]);
+  });
+
+  test('code waits for a custom block that waits', async () => {
+    const scene = new BlockScene();
+    scene.addCustomBlock({ name: 'say later', params: [{ name: 'text', type: 'text' }] }, () => [
+      createBlock('waitFrame'),
+      log(readLocal('text')),
+    ]);
+    const { path } = scene.put(
+      createScriptRecord(
+        'scripts/Talker.cs',
+        'using Glowsmith; public class Talker : Script { void Start() { Blocks.SayLater("first"); Game.Log("second"); } }',
+      ),
+    );
+    scene.add('Talker', { scripts: [{ id: createId(), path, enabled: true, params: {} }] });
+    expect((await scene.play(2)).listLogCodes()).toEqual(['first', 'second']);
   });
 });
 

@@ -1,4 +1,5 @@
 import { GAMEPLAY_EVENTS, GAMEPLAY_FUNCTIONS } from '../../../catalog/gameplay/gameplayCatalog';
+import { capitalize } from '../../gameplayNames';
 
 const KEYWORDS = `abstract alignas alignof and as asm assert auto base bitand bitor bool boolean break byte case catch char checked class compl const constexpr continue decimal decltype default delegate delete do double dynamic else enum event explicit export extends extern false final finally fixed float for foreach friend goto if implements implicit import in inline instanceof int interface internal is lock long mutable namespace native new noexcept not null nullptr object operator or out override package params private protected public readonly record ref register return sbyte sealed short signed sizeof stackalloc static std strictfp string struct super switch synchronized template this throw throws transient true try typedef typeid typename typeof uint ulong unchecked union unsafe unsigned ushort using var virtual void volatile while xor yield`;
 
@@ -28,10 +29,6 @@ const API_NAME_SET = new Set(
   ].map((name) => name.toLowerCase()),
 );
 
-export function capitalize(name: string): string {
-  return name[0].toUpperCase() + name.slice(1);
-}
-
 /** Turns a creator's name into ASCII camelCase. `fallback` names one that has no Latin letter. */
 function toCamelCase(text: string, fallback: string): string {
   const words =
@@ -48,7 +45,7 @@ function toCamelCase(text: string, fallback: string): string {
 /** Gives out camelCase identifiers that differ in more than case, and that no language reserves. */
 export class NameTable {
   private readonly takenNames = new Set<string>();
-  /** The names of inner scopes, which would hide a name that this one gives out later. */
+  /** The names of inner scopes, which would hide or, in C#, clash with a name that this one gives out later. */
   private readonly innerNames = new Set<string>();
 
   constructor(private readonly outerTable?: NameTable) {}
@@ -71,11 +68,7 @@ export class NameTable {
         ? plainName + capitalize(kind)
         : plainName;
     let name = stem;
-    for (
-      let suffix = 2;
-      this.hasName(name) || (!this.outerTable && this.innerNames.has(name.toLowerCase()));
-      suffix += 1
-    )
+    for (let suffix = 2; this.hasName(name) || this.innerNames.has(name.toLowerCase()); suffix += 1)
       name = `${stem}${suffix}`;
     this.reserveName(name);
     return name;

@@ -4,6 +4,7 @@ import { getFileName } from '../../../files/paths';
 import type { ScriptLanguage } from '../../../project/primitives';
 import type { ProjectReader } from '../../../project/ProjectReader';
 import { hasErrors } from '../../diagnostics/DiagnosticList';
+import { capitalize } from '../../gameplayNames';
 import type { CheckedBlocks } from '../checkBlocks';
 import { checkBlocks } from '../checkBlocks';
 import type { CheckedCustomBlock } from '../checkedNodes';
@@ -14,7 +15,7 @@ import { csharpDialect } from './dialects/csharpDialect';
 import { javaDialect } from './dialects/javaDialect';
 import type { HandlerPlan } from './handlerPlan';
 import { planHandlers } from './handlerPlan';
-import { capitalize, NameTable } from './NameTable';
+import { NameTable } from './NameTable';
 import { printCustomBlock, printHandler } from './printMethods';
 
 const DIALECTS: Record<ScriptLanguage, Dialect> = {

@@ -2,10 +2,9 @@ import { createBlock, readLocal } from '../../../blocks/blockBuilder';
 import { BLOCK_DECLARATIONS } from '../../../blocks/declarations/blockCatalog';
 import { toExpressionType } from '../../../blocks/valueTypes';
 import { findEvent, findFunction } from '../../../catalog/gameplay/gameplayCatalog';
-import { updateElement } from '../../../project/edits/elementEdits';
 import { createId } from '../../../project/primitives';
 import { BlockScene } from './BlockScene';
-import { log, onStart } from './languageCases';
+import { log } from './languageCases';
 
 export const FUNCTION_BLOCKS = BLOCK_DECLARATIONS.filter(({ key }) => findFunction(key));
 /** `interval` has no payload to raise, and has a case among the language cases. */
@@ -47,15 +46,14 @@ export class GameplayScene extends BlockScene {
       integer: 1,
       boolean: true,
     };
-    this.addBehavior('constantRotation');
   }
 
-  addBehavior(behaviorKey) {
-    this.history.applyEdit((transaction) =>
-      updateElement(transaction, this.hero.id, {
-        behaviors: [{ id: createId(), behaviorKey, enabled: true, params: {} }],
-      }),
-    );
+  /** Leaves the hero with the one behavior that a block belongs to, or with the sample one. */
+  prepareBehavior({ behaviorKey = this.samples.behavior }) {
+    this.put({
+      ...this.store.getRecord('element', this.hero.id),
+      behaviors: [{ id: createId(), behaviorKey, enabled: true, params: {} }],
+    });
   }
 
   /** Fills the slots that have no default. */
@@ -87,28 +85,26 @@ function logValue(value, type) {
   ];
 }
 
-function createScene({ dimension, behaviorKey }) {
-  const scene = new GameplayScene(dimension);
-  if (behaviorKey && behaviorKey !== 'constantRotation') scene.addBehavior(behaviorKey);
-  return scene;
-}
-
-/** The hero runs the block at its start, and logs the result if there is one. */
-export function createFunctionScene(declaration) {
-  const scene = createScene(declaration);
+/** Returns an event that runs a function block and logs any result, on the message that is the block's key. */
+export function createFunctionEvent(scene, declaration) {
   const block = scene.createSampleBlock(declaration);
-  return scene.addEvents([
-    onStart(...(declaration.returns ? logValue(block, declaration.returns) : [block])),
-  ]);
+  return createBlock(
+    'message',
+    { message: declaration.key },
+    declaration.returns ? logValue(block, declaration.returns) : [block],
+  );
 }
 
-/** The hero logs "raised" and the payload when the event matches its sample filter. */
-export function createEventScene(declaration) {
-  const scene = createScene(declaration);
+export function runFunctionEvent({ game }, { key }) {
+  game.events.broadcast('message', key, 0);
+}
+
+/** Returns an event block with a sample filter, which logs its key and its payload. */
+export function createLoggingEvent(scene, declaration) {
   const payloadLogs = declaration.payload.flatMap(({ name, type }) =>
     logValue(readLocal(name), toExpressionType(type)),
   );
-  return scene.addEvents([scene.createSampleBlock(declaration, [log('raised'), ...payloadLogs])]);
+  return scene.createSampleBlock(declaration, [log(declaration.key), ...payloadLogs]);
 }
 
 /** Raises an event on the hero, with a payload that matches the sample filter. */

@@ -230,6 +230,20 @@ export const LANGUAGE_CASES = [
     expectedLog: [5.5],
   },
   {
+    title: 'a local may reuse the name of one whose scope has ended',
+    createEvents: () => [
+      onStart(
+        block('if', { condition: true }, [
+          block('declareLocal', { value: 1 }),
+          log(readLocal('temp')),
+        ]),
+        block('declareLocal', { value: 'two' }),
+        log(readLocal('temp')),
+      ),
+    ],
+    expectedLog: [1, 'two'],
+  },
+  {
     title: 'list blocks count from 0',
     createEvents(scene) {
       const list = scene.addVariable('inventory', ['key']);

@@ -33,7 +33,8 @@ export const PILL_COLORS = {
   focus: '#FFFFFF',
 } as const;
 
-export const DISABLED_OPACITY = 0.45;
+/** Replaces the colour of a block that is turned off, and keeps its text readable. */
+export const DISABLED_COLOR = '#A9B4BC';
 export const BLOCK_RADIUS = 10;
 /** The space between two blocks, and between a rail and the blocks inside it. */
 export const BLOCK_GAP = 3;

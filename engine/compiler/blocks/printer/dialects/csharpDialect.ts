@@ -1,8 +1,6 @@
+import { capitalize, hasDoublePrecision } from '../../../gameplayNames';
 import type { ClassSource, Dialect } from '../Dialect';
-import { capitalize } from '../NameTable';
 import { joinParagraphs, printBraces } from '../sourceLayout';
-
-const DOUBLE_CLASS_NAMES = new Set(['Variables', 'SaveData', 'GameRandom', 'Values', 'GameMath']);
 
 function printClass({ name, publicFields, privateFields, methods }: ClassSource): string[] {
   const members = joinParagraphs([
@@ -76,6 +74,6 @@ export const csharpDialect: Dialect = {
     findItem: '$0.IndexOf($1)',
   },
   componentType: 'float',
-  getNumberType: ({ className }) => (DOUBLE_CLASS_NAMES.has(className) ? 'double' : 'float'),
+  getNumberType: (declaration) => (hasDoublePrecision(declaration) ? 'double' : 'float'),
   printClass,
 };

@@ -49,7 +49,7 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     pointerEvents: 'none',
   },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
-  ghost: { position: 'absolute', top: 0, start: 56, end: 0, alignItems: 'flex-end', opacity: 0.92 },
+  ghost: { position: 'absolute', top: 0, start: 56, end: 0, alignItems: 'flex-end' },
   ghostFace: { maxWidth: '100%', boxShadow: elevation },
   indicator: {
     position: 'absolute',

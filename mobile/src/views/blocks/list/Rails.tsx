@@ -2,7 +2,7 @@ import type { BlockRow } from '@glowsmith/engine/blocks/blockRows';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DISABLED_OPACITY, getIndent, SECTION_APPEARANCES } from '../blockAppearance';
+import { DISABLED_COLOR, getIndent, SECTION_APPEARANCES } from '../blockAppearance';
 
 const RAIL_FRACTION = 0.75;
 
@@ -15,11 +15,11 @@ export function Rails({ ancestors }: Pick<BlockRow, 'ancestors'>): ReactElement 
           key={depth}
           style={[
             styles.rail,
-            isDisabled && styles.disabled,
+
             {
               start: getIndent(depth),
               width: getRailWidth(depth),
-              backgroundColor: SECTION_APPEARANCES[category].color,
+              backgroundColor: isDisabled ? DISABLED_COLOR : SECTION_APPEARANCES[category].color,
             },
           ]}
         />
@@ -35,5 +35,4 @@ export function getRailWidth(depth: number): number {
 const styles = StyleSheet.create({
   // Half a pixel of overlap hides the seam between rows of fractional height.
   rail: { position: 'absolute', top: -0.5, bottom: 0, pointerEvents: 'none' },
-  disabled: { opacity: DISABLED_OPACITY },
 });

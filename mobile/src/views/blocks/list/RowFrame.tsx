@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH } from '~/theme/theme';
 
-import { BLOCK_GAP, DISABLED_OPACITY, getIndent, SECTION_APPEARANCES } from '../blockAppearance';
+import { BLOCK_GAP, DISABLED_COLOR, getIndent, SECTION_APPEARANCES } from '../blockAppearance';
 import { getRailWidth, Rails } from './Rails';
 
 export const LIST_PADDING = 12;
@@ -20,13 +20,16 @@ export function RowFrame({ row, isDragged, children }: RowFrameProps): ReactElem
   const isEnd = row.kind === 'end';
   const ancestors = isEnd ? row.ancestors.slice(0, -1) : row.ancestors;
   const depth = ancestors.length;
-  const footColor = isEnd ? SECTION_APPEARANCES[row.ancestors[depth].category].color : undefined;
+  const footColor =
+    isEnd && !row.isDisabled
+      ? SECTION_APPEARANCES[row.ancestors[depth].category].color
+      : DISABLED_COLOR;
   return (
     <View style={[styles.frame, !isEnd && depth === 0 && styles.rootFrame]}>
       <Rails ancestors={ancestors} />
       <View style={[{ marginStart: getIndent(depth) }, isDragged && styles.dragged]}>
         {isEnd ? (
-          <View style={row.isDisabled && styles.disabled}>
+          <View>
             <View
               style={[styles.footJoint, { width: getRailWidth(depth), backgroundColor: footColor }]}
             />
@@ -41,7 +44,7 @@ export function RowFrame({ row, isDragged, children }: RowFrameProps): ReactElem
         ) : (
           <View style={styles.content}>{children}</View>
         )}
-        {row.previousCategory && !row.isDisabled && (
+        {row.previousCategory && (
           <View
             style={[
               styles.tab,
@@ -77,5 +80,4 @@ const styles = StyleSheet.create({
     borderBottomEndRadius: 0,
   },
   dragged: { opacity: 0.3 },
-  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -16,7 +16,7 @@ import { blockEditorMessages } from '~/locales/blocks';
 import { BLOCK_COLORS, MIN_TOUCH_SIZE } from '~/theme/theme';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
-import { DISABLED_OPACITY, PILL_COLORS } from '../blockAppearance';
+import { DISABLED_COLOR, PILL_COLORS } from '../blockAppearance';
 import { BlockFace } from '../sentence/BlockFace';
 import { useBlockTexts } from '../useBlockTexts';
 
@@ -127,7 +127,7 @@ export function StatementItem({
 const useStyles = createThemedStyles(({ colors }) => ({
   root: { borderTopStartRadius: 18, paddingTop: 4, paddingBottom: 4 },
   openContainer: { borderBottomStartRadius: 0 },
-  disabled: { opacity: DISABLED_OPACITY },
+  disabled: { backgroundColor: DISABLED_COLOR },
   failing: { boxShadow: `inset 0 0 0 2px ${PILL_COLORS.errorFill}` },
   selected: { boxShadow: `inset 0 0 0 2.5px ${colors.text}, inset 0 0 0 4px ${colors.background}` },
   expander: {
