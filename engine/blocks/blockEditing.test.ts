@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 
 import { BlockScene } from '../compiler/blocks/testing/BlockScene';
-import { log, onStart } from '../compiler/blocks/testing/languageCases';
+import { log, onStart } from '../compiler/blocks/testing/loggingBlocks';
 import { LANGUAGES } from '../i18n/messages';
 import { renameNamedReferences } from '../project/edits/renameNamedReferences';
 import { createBinary, createBlock, createCustomCall, readLocal } from './blockBuilder';

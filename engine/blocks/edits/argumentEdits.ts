@@ -29,7 +29,7 @@ const INITIAL_CONSTANTS: Partial<Record<SlotType, Parameters<typeof createArgume
 };
 
 /** Returns the scope of the gap before child `index` of `parent`, which is in `scope`. */
-function getChildScope(scope: BlockScope, parent: Block, index: number): BlockScope {
+export function getChildScope(scope: BlockScope, parent: Block, index: number): BlockScope {
   let childScope = extendScope(scope, findDeclaredLocal(scope, parent));
   for (const sibling of parent.children.slice(0, index)) {
     if (sibling.type === 'declareLocal' && !sibling.isDisabled)

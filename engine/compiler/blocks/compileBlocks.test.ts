@@ -30,7 +30,8 @@ import {
   FUNCTION_BLOCKS,
   raiseSampleEvent,
 } from './testing/gameplayCases';
-import { CASE_FRAME_COUNT, LANGUAGE_CASES, log, onStart } from './testing/languageCases';
+import { CASE_FRAME_COUNT, LANGUAGE_CASES } from './testing/languageCases';
+import { log, onStart } from './testing/loggingBlocks';
 
 const listErrors = ({ host }) => host.logEntries.filter(({ level }) => level === 'error');
 

@@ -4,7 +4,7 @@ import { createBinary, createBlock, readLocal } from '../../../blocks/blockBuild
 import { serializeProject } from '../../../project/format/serializeProject';
 import { createScriptRecord } from '../../../project/records/textFiles';
 import { BlockScene } from '../testing/BlockScene';
-import { log, onStart } from '../testing/languageCases';
+import { log, onStart } from '../testing/loggingBlocks';
 import { convertBlocksToScripts } from './convertBlocksToScripts';
 import { printBlocks } from './printBlocks';
 

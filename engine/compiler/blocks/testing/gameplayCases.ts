@@ -4,7 +4,7 @@ import { toExpressionType } from '../../../blocks/valueTypes';
 import { findEvent, findFunction } from '../../../catalog/gameplay/gameplayCatalog';
 import { createId } from '../../../project/primitives';
 import { BlockScene } from './BlockScene';
-import { log } from './languageCases';
+import { log } from './loggingBlocks';
 
 export const FUNCTION_BLOCKS = BLOCK_DECLARATIONS.filter(({ key }) => findFunction(key));
 /** `interval` has no payload to raise, and has a case among the language cases. */
