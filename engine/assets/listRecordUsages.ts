@@ -23,10 +23,13 @@ export function listRecordUsages(
 ): AnyRecord[] {
   const ids = new Set([recordIds].flat());
   const assets = [...ids].flatMap((id) => reader.findRecord('asset', id) ?? []);
+  // An element names an attached script by its path.
+  const scriptPaths = [...ids].flatMap((id) => reader.findRecord('script', id)?.path ?? []);
+  const references = new Set([...ids, ...scriptPaths]);
   return reader.listAllRecords().filter((record) => {
     if (ids.has(record.id)) return false;
     return record.recordType === 'script'
       ? assets.some((asset) => hasScriptReference(record.source, asset))
-      : containsId(record, ids);
+      : containsId(record, references);
   });
 }

@@ -1,6 +1,7 @@
 import { assetsErrorMessages } from './errors/assets';
 import { assistantErrorMessages } from './errors/assistant';
 import { blocksErrorMessages } from './errors/blocks';
+import { scriptErrorMessages } from './errors/scripts';
 import { deviceErrorMessages } from './errors/device';
 import { editorErrorMessages } from './errors/editor';
 import { exportErrorMessages } from './errors/export';
@@ -18,6 +19,7 @@ export const errorMessages = {
   ...assetsErrorMessages,
   ...assistantErrorMessages,
   ...blocksErrorMessages,
+  ...scriptErrorMessages,
   ...deviceErrorMessages,
   ...editorErrorMessages,
   ...exportErrorMessages,

@@ -111,3 +111,33 @@ test('a previewed edit is outdated once its record changes', () => {
   history.applyEdit(createMove(1));
   expect(store.canApplyChanges(changes)).toBe(false);
 });
+
+describe('amendLastEdit', () => {
+  test('one undo reverts the edit and its amendment', () => {
+    const { history, createMove, getX } = createMovableElement();
+    history.applyEdit(createMove(1));
+    history.amendLastEdit(createMove(2));
+    history.undo();
+    expect([getX(), history.canUndo]).toEqual([0, false]);
+  });
+
+  test('after an undo it leaves the earlier entry as it is', () => {
+    const { history, createMove, getX } = createMovableElement();
+    history.applyEdit(createMove(1));
+    history.applyEdit(createMove(2));
+    history.undo();
+    history.amendLastEdit(createMove(3));
+    history.undo();
+    expect(getX()).toBe(1);
+  });
+
+  test('after an amendment cancels its entry, the next one starts a new entry', () => {
+    const { history, createMove, getX } = createMovableElement();
+    history.applyEdit(createMove(1));
+    history.applyEdit(createMove(2));
+    history.amendLastEdit(createMove(1));
+    history.amendLastEdit(createMove(3));
+    history.undo();
+    expect(getX()).toBe(1);
+  });
+});

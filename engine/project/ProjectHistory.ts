@@ -10,6 +10,8 @@ export class ProjectHistory {
   private undoEntries: ChangeSet[] = [];
   private redoEntries: ChangeSet[] = [];
   private gestureChanges: ChangeSet | null = null;
+  /** The entry that the latest edit added. An undo clears it. */
+  private amendableEntry: ChangeSet | null = null;
   private readonly listeners = new Set<() => void>();
 
   constructor(private readonly store: ProjectStore) {}
@@ -37,6 +39,15 @@ export class ProjectHistory {
     const { result, changes } = this.store.runEdit(edit);
     this.recordChanges(changes);
     return result;
+  }
+
+  /** Adds `edit` to the entry of the latest edit, or to a new entry if that one has been undone. */
+  amendLastEdit(edit: Edit): void {
+    const { changes } = this.store.runEdit(edit);
+    const entry = this.amendableEntry;
+    if (!entry || this.gestureChanges) return this.recordChanges(changes);
+    this.undoEntries.pop();
+    this.recordChanges(squashChanges([...entry, ...changes]));
   }
 
   /** Applies a previewed change set. Check `store.canApplyChanges` first. */
@@ -70,6 +81,7 @@ export class ProjectHistory {
     this.commitGesture();
     const changes = this.undoEntries.pop();
     if (!changes) return;
+    this.amendableEntry = null;
     this.redoEntries.push(changes);
     this.store.applyChanges(invertChangeSet(changes));
     this.notifyListeners();
@@ -88,6 +100,7 @@ export class ProjectHistory {
     this.undoEntries = [];
     this.redoEntries = [];
     this.gestureChanges = null;
+    this.amendableEntry = null;
     this.notifyListeners();
   }
 
@@ -96,6 +109,7 @@ export class ProjectHistory {
       this.gestureChanges = squashChanges([...this.gestureChanges, ...changes]);
       return;
     }
+    this.amendableEntry = changes.length > 0 ? changes : null;
     if (changes.length > 0) {
       this.undoEntries = [...this.undoEntries, changes].slice(-MAX_UNDO_ENTRY_COUNT);
       this.redoEntries = [];

@@ -9,6 +9,7 @@ import {
 } from '@glowsmith/engine/assets/edits/assetEdits';
 import type { TreeEntry } from '@glowsmith/engine/assets/projectTree';
 import { removeScene, renameScene } from '@glowsmith/engine/project/edits/sceneEdits';
+import { removeScript, renameScript } from '@glowsmith/engine/project/edits/scriptEdits';
 import { removePrefab, renamePrefab } from '@glowsmith/engine/project/prefabs/prefabEdits';
 import type { ProjectReader, Transaction } from '@glowsmith/engine/project/ProjectReader';
 
@@ -32,9 +33,9 @@ const EDITS_BY_KIND: Record<string, EntryEdits | undefined> = {
   },
   scene: { rename: renameScene, remove: removeScene },
   prefab: { rename: renamePrefab, remove: removePrefab },
+  script: { rename: renameScript, remove: removeScript },
 };
 
-/** Returns undefined for a script, which the code editor renames and deletes. */
 export function findEntryEdits({ record }: TreeEntry): EntryEdits | undefined {
   return EDITS_BY_KIND[record?.recordType ?? 'directory'];
 }
