@@ -10,6 +10,7 @@ import { useTranslator } from '~/hooks/useTranslator';
 import { inspectorMessages } from '~/locales/inspector';
 import { useReferencePicker } from '~/views/references/useReferencePicker';
 
+import { AddScriptChip } from './scripts/AddScriptChip';
 import { useUpdateElements } from './useUpdateElements';
 
 interface AddSectionButtonsProps {
@@ -69,6 +70,7 @@ export function AddSectionButtons({
         <Chip label={translate('addAnimation')} icon="clapperboard" onPress={addAnimation} />
       )}
       {canAddJoint && <Chip label={translate('addJoint')} icon="link" onPress={pickJointTarget} />}
+      <AddScriptChip elementIds={elementIds} />
     </ChipRow>
   );
 }

@@ -24,6 +24,7 @@ import { JointCard } from './JointCard';
 import { KindCard } from './KindCard';
 import { OverridesBanner } from './OverridesBanner';
 import { SceneSettings } from './SceneSettings';
+import { ScriptCard } from './scripts/ScriptCard';
 
 const TRANSFORM_SECTION = createFieldSection('transform');
 
@@ -50,6 +51,7 @@ function SelectionSections({ elementIds }: { elementIds: readonly string[] }): R
   const singleId = elementIds.length === 1 ? elementIds[0] : null;
   const joints = useProjectSelector((store) => (singleId ? store.listJointsOf(singleId) : []));
   const behaviors = useProjectSelector((store) => store.findRecord('element', singleId)?.behaviors);
+  const scripts = useProjectSelector((store) => store.findRecord('element', singleId)?.scripts);
   const { kind, hasBody, hasAnimation, hasWidget } = useProjectSelector((store) => {
     const elements = elementIds.map((id) => store.findRecord('element', id));
     return {
@@ -74,6 +76,10 @@ function SelectionSections({ elementIds }: { elementIds: readonly string[] }): R
       {singleId &&
         behaviors?.map((behavior) => (
           <BehaviorCard key={behavior.id} elementId={singleId} behavior={behavior} />
+        ))}
+      {singleId &&
+        scripts?.map((attachment) => (
+          <ScriptCard key={attachment.id} elementId={singleId} attachment={attachment} />
         ))}
       <AddBehaviorButton elementIds={elementIds} />
       <AddSectionButtons
