@@ -7,8 +7,8 @@ import { rasterizeText } from '../text/rasterizeText';
 /** Returns a premultiplied bitmap, or undefined if the image is missing or damaged. */
 export type BitmapFinder = (asset: AssetOfType<'image'>) => ImageBitmap | undefined;
 
-/** Text that has not been drawn for this many frames is freed. */
-const TEXT_LIFETIME_FRAME_COUNT = 60;
+/** A generated texture, such as text, that has not been drawn for this many frames is freed. */
+const UNUSED_LIFETIME_FRAME_COUNT = 60;
 
 interface CachedTexture {
   texture: WebGLTexture;
@@ -37,10 +37,10 @@ export class TextureCache {
   }
 
   endFrame(): void {
-    if (++this.frameIndex % TEXT_LIFETIME_FRAME_COUNT !== 0) return;
-    const oldestFrame = this.frameIndex - TEXT_LIFETIME_FRAME_COUNT;
+    if (++this.frameIndex % UNUSED_LIFETIME_FRAME_COUNT !== 0) return;
+    const oldestFrame = this.frameIndex - UNUSED_LIFETIME_FRAME_COUNT;
     this.deleteTextures(
-      (source, { lastUsedFrame }) => source.type === 'text' && lastUsedFrame < oldestFrame,
+      (source, { lastUsedFrame }) => source.type !== 'image' && lastUsedFrame < oldestFrame,
     );
   }
 
