@@ -1,4 +1,5 @@
 import type { ArrayStorage, Expression, IrFunction, Place, Variable } from '../ir/nodes';
+import { CostSummary } from './CostSummary';
 import { emitArithmetic, emitConversion, emitUnary } from './emitArithmetic';
 import { emitLiteral } from './emitLiteral';
 import type { ProgramSymbols } from './ProgramSymbols';
@@ -23,8 +24,8 @@ const TYPED_ARRAY_NAMES: Record<Exclude<ArrayStorage, 'any'>, string> = {
 export class ExpressionEmitter {
   /** The identifiers that the function must declare at its start. */
   readonly temporaryNames = new Set<string>();
-  readonly callees = new Set<IrFunction>();
-  hasIndirectCall = false;
+  /** Receives what each emitted expression does. */
+  cost = new CostSummary();
 
   constructor(
     private readonly symbols: ProgramSymbols,
@@ -33,6 +34,7 @@ export class ExpressionEmitter {
 
   emit(node: Expression): string {
     const { symbols } = this;
+    this.cost.addExpression(node);
     switch (node.kind) {
       case 'constant':
         return emitLiteral(node.value);
@@ -72,10 +74,8 @@ export class ExpressionEmitter {
       case 'sequence':
         return `(${this.emitList([...node.effects, node.result])})`;
       case 'call':
-        this.callees.add(node.target);
         return `${symbols.functions.getName(node.target)}(${this.emitList(node.arguments)})`;
       case 'callClosure':
-        this.hasIndirectCall = true;
         return `(0,${this.emit(node.callee)})(${this.emitList(node.arguments)})`;
       case 'callVirtual':
         return this.emitVirtualCall(node);
@@ -116,8 +116,18 @@ export class ExpressionEmitter {
       case 'yield':
         return `(yield${node.isDelegated ? '*' : ''} ${this.emit(node.operand)})`;
       case 'throw':
-        return `${symbols.getLibraryName('throwValue')}(${this.emit(node.operand)})`;
+        return `${symbols.getLibraryName('throwValue')}(${this.emitThrown(node.operand)})`;
     }
+  }
+
+  /** Creating an exception ends the function, so it does not count towards the function's cost. */
+  emitThrown(node: Expression): string {
+    const { cost } = this;
+    cost.canFail = true;
+    this.cost = new CostSummary();
+    const code = this.emit(node);
+    this.cost = cost;
+    return code;
   }
 
   /** Returns the identifier of a variable, which names its cell if its address is taken. */
@@ -191,7 +201,6 @@ export class ExpressionEmitter {
   }
 
   private emitVirtualCall(node: ExpressionOf<'callVirtual'>): string {
-    this.hasIndirectCall = true;
     const [receiver, sameReceiver] = this.emitReusable(node.receiver);
     const name = this.symbols.getMemberName(node.selector);
     const method = node.mayBeNative

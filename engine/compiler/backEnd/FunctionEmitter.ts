@@ -1,4 +1,8 @@
-import type { Expression, IrFunction, Statement, Variable } from '../ir/nodes';
+import { hoistDeclarations } from '../ir/hoistDeclarations';
+import type { IrFunction, Statement, Variable } from '../ir/nodes';
+import type { CostAnalysis } from './CostSummary';
+import { CostSummary } from './CostSummary';
+import { findCountedLoop } from './countedLoops';
 import { emitLiteral } from './emitLiteral';
 import { ExpressionEmitter } from './ExpressionEmitter';
 import type { ProgramSymbols } from './ProgramSymbols';
@@ -9,14 +13,26 @@ type StatementOf<Kind> = Extract<Statement, { kind: Kind }>;
 export const POLL_INTERVAL = 1024;
 
 /**
+ * The interval of an innermost loop with a quick body. An engine optimizes a loop better if the
+ * call in it has never run, so such a loop leaves the usual check to the loop around it.
+ */
+const QUICK_LOOP_POLL_INTERVAL = 2 ** 19;
+
+const MAX_UNPOLLED_LIMIT = 2 ** 30;
+
+/** Stands for text that depends on the whole program. No literal contains this character. */
+const PLACEHOLDER = /\u00a7(\d+)\u00a7/g;
+
+/**
  * Emits one function. The local `at` holds the index of the current source location, and a `catch`
  * around the body reports it, so attribution costs nothing until something fails. The local
  * `iterations` counts the iterations of all of the function's loops.
  */
 export class FunctionEmitter {
   readonly expressions: ExpressionEmitter;
-  hasLoop = false;
   private hasLocation = false;
+  private loopDepth = 0;
+  private readonly deferredParts: ((analysis: CostAnalysis) => string)[] = [];
   private readonly body: string;
 
   constructor(
@@ -25,30 +41,43 @@ export class FunctionEmitter {
   ) {
     this.expressions = new ExpressionEmitter(symbols, (nested) => {
       const emitter = new FunctionEmitter(symbols, nested);
-      const { callees, hasIndirectCall } = emitter.expressions;
-      return emitter.emitFunction('', hasIndirectCall || callees.size > 0);
+      return this.defer((analysis) => emitter.emitFunction('', analysis));
     });
     this.body = this.emitStatements(target.body);
   }
 
-  /** With `chargesCalls`, each call counts towards the next look at the clock. */
-  emitFunction(name: string, chargesCalls: boolean): string {
+  /** Call it once every function of the program has its emitter. */
+  emitFunction(name: string, analysis: CostAnalysis): string {
     const { expressions, symbols, target } = this;
     const parameterNames = target.parameters.map((parameter) =>
       expressions.getVariableName(parameter),
     );
     const localNames = [...expressions.temporaryNames];
-    if (this.hasLoop) localNames.push('iterations=0');
+    if (expressions.cost.hasLoop) localNames.push('iterations=0');
     if (this.hasLocation) localNames.push('at=-1');
     const prologue = [
       localNames.length > 0 ? `let ${localNames.join(',')};` : '',
       ...target.parameters.map((parameter) => this.emitCellConversion(parameter)),
-      chargesCalls
-        ? `if(--calls<0)calls=${POLL_INTERVAL},${symbols.getLibraryName('checkBudget')}();`
-        : '',
+      analysis.isShallow(expressions.cost)
+        ? ''
+        : `if(--calls<0)calls=${POLL_INTERVAL},${symbols.getLibraryName('checkBudget')}();`,
     ].join('');
-    const body = this.hasLocation ? `try{${this.body}}${this.emitLocatingCatch()}` : this.body;
+    const statements = this.resolveDeferred(this.body, analysis);
+    const body =
+      this.hasLocation && !analysis.isInfallible(expressions.cost)
+        ? `try{${statements}}${this.emitLocatingCatch()}`
+        : statements;
     return `function${target.isGenerator ? '*' : ''} ${name}(${parameterNames.join(',')}){${prologue}${body}}`;
+  }
+
+  private defer(emit: (analysis: CostAnalysis) => string): string {
+    return `\u00a7${this.deferredParts.push(emit) - 1}\u00a7`;
+  }
+
+  private resolveDeferred(code: string, analysis: CostAnalysis): string {
+    return code.replace(PLACEHOLDER, (_placeholder, index: string) =>
+      this.resolveDeferred(this.deferredParts[Number(index)](analysis), analysis),
+    );
   }
 
   private emitCellConversion(variable: Variable): string {
@@ -63,9 +92,12 @@ export class FunctionEmitter {
 
   private emitStatements(statements: Statement[]): string {
     let code = '';
+    let currentLocation = '';
     for (const statement of statements) {
       const location = this.emitLocation(statement);
-      code += `${location && `${location};`}${this.emitStatement(statement)}\n`;
+      code += `${location && location !== currentLocation ? `${location};` : ''}${this.emitStatement(statement)}\n`;
+      currentLocation =
+        statement.kind === 'evaluate' || statement.kind === 'declare' ? location : '';
     }
     return code;
   }
@@ -82,7 +114,7 @@ export class FunctionEmitter {
     switch (node.kind) {
       case 'evaluate':
         return node.expression.kind === 'throw'
-          ? `throw ${expressions.emit(node.expression.operand)};`
+          ? `throw ${expressions.emitThrown(node.expression.operand)};`
           : `${expressions.emit(node.expression)};`;
       case 'declare': {
         const value = expressions.emit(node.value);
@@ -114,36 +146,53 @@ export class FunctionEmitter {
   }
 
   private emitLoop(node: StatementOf<'loop'>): string {
-    this.hasLoop = true;
+    const { expressions, symbols } = this;
+    const outerCost = expressions.cost;
+    const cost = (expressions.cost = new CostSummary());
     const location = this.emitLocation(node);
-    const emitClause = (clause?: Expression) =>
-      clause ? `${location && `${location},`}${this.expressions.emit(clause)}` : '';
-    const poll = `if(++iterations>${POLL_INTERVAL}){iterations=0;${location};${this.symbols.getLibraryName('checkBudget')}()}`;
-    const label = this.symbols.labels.getName(node.label);
-    const body = `{${poll}${this.emitStatements(node.body)}}`;
-    return node.isPostTest
-      ? `${label}:do${body}while(${[emitClause(node.update), emitClause(node.condition) || 'true'].filter(Boolean).join(',')});`
-      : `${label}:for(;${emitClause(node.condition)};${emitClause(node.update)})${body}`;
+    const [condition, update] = [node.condition, node.update].map((clause) =>
+      clause ? `${location && `${location},`}${expressions.emit(clause)}` : '',
+    );
+    this.loopDepth++;
+    const statements = this.emitStatements(node.body);
+    this.loopDepth--;
+    expressions.cost = outerCost;
+    outerCost.addSummary(cost);
+    outerCost.hasLoop = true;
+
+    const label = symbols.labels.getName(node.label);
+    const emitPoll = (interval: number) =>
+      `if(++iterations>${interval}){iterations=0;${location};${symbols.getLibraryName('checkBudget')}()}`;
+    const emitVariant = (poll: string) =>
+      node.isPostTest
+        ? `${label}:do{${poll}${statements}}while(${update && `${update},`}${condition || 'true'});`
+        : `${label}:for(;${condition};${update}){${poll}${statements}}`;
+    const counted = findCountedLoop(node, cost.assignmentCounts);
+    const [counter, limit] = counted
+      ? [counted.counter, counted.limit].map((operand) => expressions.emit(operand))
+      : [];
+    const finalPoll = this.loopDepth === 0 ? emitPoll(POLL_INTERVAL) : '';
+    return this.defer((analysis) => {
+      if (!analysis.isQuick(cost)) return emitVariant(emitPoll(POLL_INTERVAL));
+      const polled = emitVariant(emitPoll(QUICK_LOOP_POLL_INTERVAL));
+      // A counted loop that is short enough, and cannot wrap around, is charged before it starts.
+      const isShort = `${counter}<=${limit}&&${limit}-${counter}<${QUICK_LOOP_POLL_INTERVAL}&&${limit}<${MAX_UNPOLLED_LIMIT}`;
+      return (
+        (counted
+          ? `if(${isShort}){iterations+=${limit}-${counter};${emitVariant('')}}else ${polled}`
+          : polled) + finalPoll
+      );
+    });
   }
 
   /** A case's variables are declared before the switch, because a later case may use them. */
   private emitSwitch(node: StatementOf<'switch'>): string {
     const declarations: Statement[] = [];
-    const hoistDeclaration = (statement: Statement): Statement => {
-      if (statement.kind !== 'declare') return statement;
-      const { variable, value, location } = statement;
-      declarations.push({ kind: 'declare', variable, value: { kind: 'constant', value: null } });
-      return {
-        kind: 'evaluate',
-        location,
-        expression: { kind: 'assign', target: { kind: 'variable', variable }, value },
-      };
-    };
     const cases = node.cases.map(({ values, isDefault, body }) => {
       const heads =
         values.map((value) => `case ${emitLiteral(value)}:`).join('') +
         (isDefault ? 'default:' : '');
-      return heads && heads + this.emitStatements(body.map(hoistDeclaration));
+      return heads && heads + this.emitStatements(hoistDeclarations(body, declarations));
     });
     const label = this.symbols.labels.getName(node.label);
     return `{${this.emitStatements(declarations)}${label}:switch(${this.expressions.emit(node.value)}){${cases.join('')}}}`;
@@ -151,6 +200,7 @@ export class FunctionEmitter {
 
   private emitTry({ body, handler, finalizer }: StatementOf<'try'>): string {
     let code = this.emitStatements(body);
+    this.expressions.cost.hasUnknownFlow = true;
     if (handler) {
       this.hasLocation = true;
       const name = this.expressions.getVariableName(handler.variable);

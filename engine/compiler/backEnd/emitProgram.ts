@@ -1,12 +1,10 @@
 import type { IrClass, IrField, IrFunction, IrProgram, IrScript, Statement } from '../ir/nodes';
 import { createAssignment, createLocal, evaluate, readField, readVariable } from '../ir/builders';
 import type { ProgramCode } from '../programInterface';
+import { CostAnalysis } from './CostSummary';
 import { emitLiteral } from './emitLiteral';
 import { FunctionEmitter, POLL_INTERVAL } from './FunctionEmitter';
 import { ProgramSymbols } from './ProgramSymbols';
-
-/** A function whose calls all end within this depth, with no loop around them, is not charged. */
-const MAX_UNCHARGED_CALL_DEPTH = 3;
 
 function listFields(irClass: IrClass): IrField[] {
   return irClass.base ? [...listFields(irClass.base), ...irClass.fields] : irClass.fields;
@@ -19,7 +17,7 @@ function emitJson(value: unknown): string {
 class ProgramEmitter {
   private readonly symbols = new ProgramSymbols();
   private readonly functionEmitters = new Map<IrFunction, FunctionEmitter>();
-  private readonly constructors = new Map<IrClass, string>();
+  private readonly constructors = new Map<IrClass, FunctionEmitter>();
   private readonly copyFunctions = new Map<IrClass, string>();
   /** In an order in which each class follows its base. */
   private readonly classDefinitions: string[] = [];
@@ -28,11 +26,14 @@ class ProgramEmitter {
     const { symbols } = this;
     const exports = this.emitExports(program);
     this.emitReachedDeclarations();
+    const analysis = new CostAnalysis(
+      (target) => this.functionEmitters.get(target)?.expressions.cost,
+    );
+    const constructors = [...this.constructors].map(([irClass, emitter]) =>
+      emitter.emitFunction(symbols.classes.getName(irClass), analysis),
+    );
     const functions = [...this.functionEmitters].map(([target, emitter]) =>
-      emitter.emitFunction(
-        symbols.functions.getName(target),
-        !this.isShallow(target, MAX_UNCHARGED_CALL_DEPTH),
-      ),
+      emitter.emitFunction(symbols.functions.getName(target), analysis),
     );
     const globals = [...symbols.globals.entries].map(([variable, name]) => {
       const value = emitLiteral(variable.initialValue ?? null);
@@ -47,7 +48,7 @@ class ProgramEmitter {
         ([key, name]) => `const ${name}=linker.getGameplayFunction(${emitLiteral(key)});`,
       ),
       ...globals,
-      ...this.constructors.values(),
+      ...constructors,
       ...this.copyFunctions.values(),
       ...functions,
       ...this.classDefinitions,
@@ -105,7 +106,7 @@ class ProgramEmitter {
     );
     const emitter = new FunctionEmitter(symbols, { parameters: [], body });
     emitter.expressions.temporaryNames.add(`${symbols.locals.getName(self)}=this`);
-    this.constructors.set(irClass, emitter.emitFunction(name, false));
+    this.constructors.set(irClass, emitter);
 
     const members = [
       ...[irClass, ...irClass.interfaces].map(
@@ -133,18 +134,6 @@ class ProgramEmitter {
     this.copyFunctions.set(
       irClass,
       `function ${symbols.copiedClasses.getName(irClass)}(source){const copy=new ${symbols.classes.getName(irClass)}();${assignments.join('')}return copy}`,
-    );
-  }
-
-  private isShallow(target: IrFunction, remainingDepth: number): boolean {
-    const emitter = this.functionEmitters.get(target);
-    if (!emitter || emitter.expressions.hasIndirectCall) return false;
-    const { callees } = emitter.expressions;
-    if (callees.size === 0) return true;
-    return (
-      remainingDepth > 0 &&
-      !emitter.hasLoop &&
-      [...callees].every((callee) => this.isShallow(callee, remainingDepth - 1))
     );
   }
 }

@@ -131,14 +131,28 @@ export class Compilation implements DefinitionLoader {
     );
   }
 
-  /** Declares a type in the type or namespace of `context`. */
-  declareType(syntax: TypeDeclarationSyntax, context: DeclarationContext): TypeDefinition {
+  /** Replaces every type argument by the root class. */
+  eraseType(type: NamedType): NamedType {
+    return constructType(
+      type.definition,
+      type.typeArguments.map(() => this.getRole('object')),
+    );
+  }
+
+  /** Declares a type in the type or namespace of `context`. A local type is entered in neither. */
+  declareType(
+    syntax: TypeDeclarationSyntax,
+    context: DeclarationContext,
+    isLocal = false,
+  ): TypeDefinition {
     const {
       enclosingType,
       importScope: { namespace },
       isLibrary,
     } = context;
-    const table = enclosingType?.nestedTypes ?? namespace.types;
+    const table = isLocal
+      ? new Map<string, TypeDefinition[]>()
+      : (enclosingType?.nestedTypes ?? namespace.types);
     const namesakes = table.get(syntax.name.text) ?? [];
     const existing = namesakes.find(
       (other) => other.ownTypeParameters.length === syntax.typeParameters.length,
@@ -155,10 +169,11 @@ export class Compilation implements DefinitionLoader {
       if (existing)
         this.reportError(context.file, syntax.name, 'duplicateName', { name: syntax.name.text });
       table.set(definition.name, [...namesakes, definition]);
-      if (!isLibrary) this.userTypes.push(definition);
+      if (!isLibrary && !isLocal) this.userTypes.push(definition);
     }
     for (const modifier of syntax.modifiers) definition.modifiers.add(modifier);
-    const innerContext = { ...context, enclosingType: definition };
+    const localTypes = isLocal ? [definition, ...(context.localTypes ?? [])] : context.localTypes;
+    const innerContext = { ...context, enclosingType: definition, localTypes };
     definition.declarations.push({ syntax, context: innerContext });
     const hasExtensions = syntax.members.some(
       (member) => member.kind === 'method' && member.parameters[0]?.isExtensionReceiver,

@@ -64,7 +64,7 @@ export function checkUserCode(bodies: BodyBinder): void {
       if (member.kind !== 'method' || member.isAbstract || definition.category === 'delegate')
         continue;
       const isGeneric = definition.typeParameters.length + member.typeParameters.length > 0;
-      if (!isGeneric)
+      if (!isGeneric || compilation.dialect.hasErasedGenerics)
         generator.getFunction({ member, owner: definition.selfType, typeArguments: [] });
       else checkMethod(bodies, member);
     }

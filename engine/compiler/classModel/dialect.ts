@@ -1,4 +1,5 @@
-import type { SourceText } from '../diagnostics/SourceFile';
+import type { Operand, Value } from './binding/operands';
+import type { SourceText, Span } from '../diagnostics/SourceFile';
 import type { Expression } from '../ir/nodes';
 import type { NumericType } from '../ir/numericTypes';
 import type { CompilationInput } from '../languageFrontEnd';
@@ -7,7 +8,7 @@ import type { Compilation } from './Compilation';
 import type { MemberReference, MethodSymbol } from './symbols/members';
 import type { TypeDefinition } from './symbols/TypeDefinition';
 import type { NamedType, Type } from './symbols/types';
-import type { MemberSyntax, SyntaxTree } from './syntaxTree';
+import type { ExpressionSyntax, MemberSyntax, MethodSyntax, SyntaxTree } from './syntaxTree';
 
 /** A prelude type that the binder refers to. A role that a language lacks is never asked for. */
 export type TypeRole =
@@ -17,6 +18,10 @@ export type TypeRole =
   | 'boolean'
   | 'char'
   | 'decimal'
+  /** The classes of Java's boxes that have the representation of their primitives. */
+  | 'boxedInt32'
+  | 'boxedInt64'
+  | 'boxedBoolean'
   | 'exception'
   | 'disposable'
   /** The static class that `helperCall` and `callHelper` name. */
@@ -38,6 +43,8 @@ export type TypeRole =
   /** The generic interface that for-each accepts, and the class that runs a `yield` method. */
   | 'enumerable'
   | 'iterator'
+  /** A generic class that for-each walks by index, through the helpers that `iterateList` names. */
+  | 'list'
   /** Present only in a game. */
   | 'element'
   | 'script'
@@ -45,6 +52,31 @@ export type TypeRole =
   | 'color'
   | 'gameList'
   | 'gameValue';
+
+/** Rules that replace the shared ones, which are those of C#. */
+export interface LanguageRules {
+  /** Returns null for syntax to which the shared rule applies. */
+  bindExpression(binder: Binder, syntax: ExpressionSyntax): Operand | null;
+  /** Returns what emits the conversion, or null if there is none. */
+  findConversion(
+    binder: Binder,
+    source: Value,
+    to: Type,
+    isExplicit: boolean,
+  ): ((code: Expression) => Expression) | null;
+  findCommonType(binder: Binder, operands: readonly Operand[]): Type | null;
+  /** Binds the call of another constructor with which `method` begins. */
+  bindConstructorCall(binder: Binder, method: MethodSymbol): Expression;
+  /** Returns what a call of `target`, a method of a supertype, runs on an instance of `definition`. */
+  findImplementation(
+    definition: TypeDefinition,
+    target: MethodSymbol,
+  ): MemberReference<MethodSymbol>;
+  /** Runs after the shared checks of a creator's type. */
+  validateDefinition(compilation: Compilation, definition: TypeDefinition): void;
+  /** Where a method whose end is reachable without a result is reported. */
+  getMissingReturnSpan(method: MethodSyntax): Span;
+}
 
 /** What differs between the languages that share this class model. */
 export interface Dialect {
@@ -65,6 +97,13 @@ export interface Dialect {
 
   /** One copy of a generic class or method serves all type arguments, which are references. */
   hasErasedGenerics: boolean;
+  /** Whether a private member is accessible in the whole of its outermost type. */
+  sharesPrivateMembers?: boolean;
+  /** Whether a field and a method can have one name. */
+  separatesMethodNames?: boolean;
+  /** What precedes the name of a variadic parameter in place of `[]`, if not `params`. */
+  variadicSuffix?: string;
+  rules?: LanguageRules;
   allowsSwitchFallThrough: boolean;
   /** Whether `x += y` narrows its result whatever the type of `y`. */
   narrowsCompoundAssignment: boolean;

@@ -1,3 +1,4 @@
+import type { Type } from './symbols/types';
 import type { SourceFile, Span } from '../diagnostics/SourceFile';
 import type { Diagnostic } from '../diagnostics/DiagnosticList';
 import type { ConstantValue, Statement } from '../ir/nodes';
@@ -31,6 +32,8 @@ export type TypeSyntax =
       (
         | { kind: 'array'; element: TypeSyntax; rank: number }
         | { kind: 'nullable'; element: TypeSyntax }
+        /** Only in syntax that a binder creates. */
+        | { kind: 'resolved'; type: Type }
         | { kind: 'tuple'; elements: { type: TypeSyntax; name: string | null }[] }
       ));
 
@@ -216,6 +219,8 @@ export type StatementSyntax =
           }
         /** A null `value` ends the iteration. */
         | { kind: 'yield'; value: ExpressionSyntax | null }
+        /** The target of a `goto` in its statement list. `labeled` is the target of a `break`. */
+        | { kind: 'gotoLabel'; name: string }
         | { kind: 'labeled'; label: string; body: StatementSyntax }
         | { kind: 'overflowContext'; isChecked: boolean; body: StatementSyntax }
         | { kind: 'custom'; bind(binder: Binder): Statement[] }
@@ -282,6 +287,8 @@ export interface PropertySyntax extends DeclarationHead {
 
 export interface FieldSyntax extends DeclarationHead {
   kind: 'field';
+  /** Makes this an initializer block, which runs in order with the initializers of fields. */
+  block?: StatementSyntax;
   /** Null for a member of an enum. */
   type: TypeSyntax | null;
   initializer: ExpressionSyntax | null;

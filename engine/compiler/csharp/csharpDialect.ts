@@ -75,6 +75,7 @@ export const csharpDialect: Dialect = {
     action: 'System.Action',
     enumerable: 'System.Collections.Generic.IEnumerable',
     iterator: 'System.Iterator',
+    list: 'System.Collections.Generic.List',
     element: 'Glowsmith.Element',
     script: 'Glowsmith.Script',
     vector: 'Glowsmith.Vector3',
@@ -86,10 +87,11 @@ export const csharpDialect: Dialect = {
   keywords: [...KEYWORDS, 'var', 'get', 'set', 'record', 'yield', 'when', 'with', 'nameof'],
   implicitImports: [
     'System',
+    'System.Collections',
     'System.Collections.Generic',
     'System.Linq',
     'System.IO',
-    'System.Threading',
+
     'Glowsmith',
   ],
   libraryNamespace: 'System',

@@ -79,6 +79,8 @@ export class FailureTracker {
     const fault = findFault(error);
     if (!fault && error instanceof Error)
       return { kind: 'exception', message: error.message, location, cause: error };
+    if (fault?.kind === 'unsupported')
+      return { kind: 'exception', message: `Not supported: ${fault.detail}`, location };
     const fallback = fault ? `${fault.kind} ${fault.detail}`.trim() : 'Unhandled exception.';
     return { kind: 'exception', message: this.describeException(error) ?? fallback, location };
   }

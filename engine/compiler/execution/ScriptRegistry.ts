@@ -12,8 +12,8 @@ const NO_STATES: readonly unknown[] = [];
 
 /** Creates script instances, and lets compiled code find the live ones. */
 export class ScriptRegistry {
-  private readonly statesByElement = new WeakMap<ElementHandle, readonly unknown[]>();
-  private readonly instancesByState = new WeakMap<object, ScriptInstance>();
+  private readonly statesByElement = new Map<ElementHandle, readonly unknown[]>();
+  private readonly instancesByState = new Map<object, ScriptInstance>();
   private constructingInstance: ScriptInstance | null = null;
 
   constructor(private readonly host: ProgramHost) {}
@@ -62,11 +62,12 @@ export class ScriptRegistry {
       state: {},
       dispose() {
         instancesByState.delete(instance.state);
-        if (element)
-          statesByElement.set(
-            element,
-            (statesByElement.get(element) ?? NO_STATES).filter((state) => state !== instance.state),
-          );
+        if (!element) return;
+        const remaining = (statesByElement.get(element) ?? NO_STATES).filter(
+          (state) => state !== instance.state,
+        );
+        if (remaining.length > 0) statesByElement.set(element, remaining);
+        else statesByElement.delete(element);
       },
     };
     // A constructor can spawn an element, which constructs other scripts meanwhile.

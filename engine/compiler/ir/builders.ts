@@ -98,6 +98,7 @@ export function callExternal(
 
 /** Gives `value`, or raises the fault `nullReference`. */
 export function requireNonNull(value: Expression): Expression {
+  if (value.kind === 'constant' && value.value !== null) return value;
   return { kind: 'logical', operator: '??', left: value, right: callLibrary('throwNullReference') };
 }
 
@@ -125,7 +126,8 @@ export function isPlace(expression: Expression): expression is Place {
 
 /** Appends to `effects` what evaluates `value` once, and returns an expression for the result. */
 export function captureValue(value: Expression, effects: Expression[]): Expression {
-  if (value.kind === 'constant') return value;
+  if (value.kind === 'constant' || (value.kind === 'variable' && value.variable.isNeverNull))
+    return value;
   const temporary = createTemporary();
   effects.push(createAssignment(temporary, value));
   return temporary;

@@ -16,6 +16,7 @@ function removeVariable(state: FlowState, variable: Variable): FlowState {
 /** Reachability and definite assignment, as C# and Java define them. */
 class FlowAnalysis {
   readonly unassignedReads: Expression[] = [];
+  readonly returnStates = new Map<Statement, FlowState>();
   private readonly breakStates = new Map<Label, FlowState>();
   private readonly continueStates = new Map<Label, FlowState>();
 
@@ -70,7 +71,7 @@ class FlowAnalysis {
         return null;
       }
       case 'return':
-        if (node.value) this.runExpression(node.value, state);
+        this.returnStates.set(node, node.value ? this.runExpression(node.value, state) : state);
         return null;
       case 'try': {
         const end = mergeStates(
@@ -125,7 +126,10 @@ class FlowAnalysis {
   /** An assignment in either branch of an expression counts, so no valid program is refused. */
   private runExpression(node: Expression, state: FlowState): FlowState {
     if (!state?.size) return state;
-    if (node.kind === 'variable' && state.has(node.variable)) this.unassignedReads.push(node);
+    if (node.kind === 'variable' && state.has(node.variable)) {
+      this.unassignedReads.push(node);
+      return removeVariable(state, node.variable);
+    }
     if ((node.kind === 'assign' || node.kind === 'reference') && node.target.kind === 'variable') {
       return removeVariable(
         node.kind === 'assign' ? this.runExpression(node.value, state) : state,
@@ -144,6 +148,21 @@ class FlowAnalysis {
 /** Whether execution can reach the end of `statements`. */
 export function canComplete(statements: readonly Statement[]): boolean {
   return new FlowAnalysis(new Set()).runStatements(statements, new Set()) !== null;
+}
+
+/**
+ * Lists the ways to leave `statements` without having used one of the `references`. The exit is a
+ * `return` statement, or null for the end.
+ */
+export function findUnassignedOutputs(
+  statements: readonly Statement[],
+  references: readonly Variable[],
+): { exit: Statement | null; reference: Variable }[] {
+  const analysis = new FlowAnalysis(new Set());
+  const endState = analysis.runStatements(statements, new Set(references));
+  return [...analysis.returnStates, [null, endState] as const].flatMap(([exit, state]) =>
+    [...(state ?? [])].map((reference) => ({ exit, reference })),
+  );
 }
 
 /** Lists the reads of `variables` that can run before an assignment. Their declarations assign nothing. */

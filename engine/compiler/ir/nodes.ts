@@ -16,6 +16,8 @@ export interface Variable {
   readonly initialValue?: ConstantValue;
   /** Set by `createReference`. The back end then keeps the value in a cell. */
   isAddressTaken?: boolean;
+  /** Set on a receiver, which is also never assigned. */
+  readonly isNeverNull?: boolean;
 }
 
 /** A field, or the selector of a virtual method. */

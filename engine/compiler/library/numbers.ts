@@ -24,7 +24,6 @@ export const {
   log2,
   max,
   min,
-  pow,
   sign,
   sin,
   sinh,
@@ -50,6 +49,7 @@ export function truncateToInteger(
 
 /** Truncates `value` to `type`, or raises `overflow` if it does not fit. */
 export function convertChecked(value: number | bigint, type: IntegerType): number | bigint {
+  if (type === 'int32' && typeof value === 'number' && (value | 0) === value) return value | 0;
   const integer =
     typeof value === 'bigint' ? value : (truncateToInteger(value, 'bigInteger') as bigint);
   return isInRange(integer, type) ? wrapInteger(integer, type) : throwFault('overflow');

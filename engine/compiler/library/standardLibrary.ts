@@ -6,6 +6,7 @@ import * as faults from './faults';
 import { createHashTable } from './HashTable';
 import * as numbers from './numbers';
 import * as objects from './objects';
+import { pow } from './power';
 import { readScriptField } from './scriptFields';
 import { createSortedTable } from './SortedTable';
 import * as strings from './strings';
@@ -22,5 +23,6 @@ export const standardLibrary: Readonly<Record<string, unknown>> = {
   ...strings,
   createHashTable,
   createSortedTable,
+  pow,
   readScriptField,
 };

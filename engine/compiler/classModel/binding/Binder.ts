@@ -11,13 +11,14 @@ import type { Generator } from '../generation/Generator';
 import type { FieldSymbol, MethodSymbol } from '../symbols/members';
 import type { DeclarationContext, TypeDefinition } from '../symbols/TypeDefinition';
 import type { NamedType, Substitution, Type } from '../symbols/types';
-import { constructType, getArrayType, substituteType } from '../symbols/types';
+import { getArrayType, substituteType } from '../symbols/types';
 import type { ExpressionSyntax, Identifier, StatementSyntax, TypeSyntax } from '../syntaxTree';
 import { bindExpression } from './bindExpression';
 import { bindStatementList } from './bindStatement';
 import { callHelper } from './calls';
 import { evaluateConstantField } from './constants';
 import { convertImplicitly, convertToValue } from './conversions';
+import type { GotoDispatcher } from './gotoStatements';
 import type { LocalSymbol, Operand, Value } from './operands';
 import { createValue, ERROR_VALUE } from './operands';
 import { canConvertMethodGroup, convertMethodGroup, getMethodGroupShape } from './methodGroups';
@@ -39,6 +40,10 @@ export interface FunctionState {
   /** The element type, in a method with `yield`. */
   yieldType: Type | null;
   jumpTargets: JumpTarget[];
+  /** The innermost first. */
+  gotoDispatchers: GotoDispatcher[];
+  /** The flow analysis cannot tell where a dispatcher jumps to, so it checks no assignments then. */
+  hasGoto?: boolean;
   caughtException: Expression | null;
   /** What `return` gives in a constructor. */
   constructedObject?: Expression;
@@ -68,6 +73,7 @@ export function createFunctionState(returnType: Type | null): FunctionState {
     returnedOperands: [],
     yieldType: null,
     jumpTargets: [],
+    gotoDispatchers: [],
     caughtException: null,
     unassignedReads: new Map(),
     unassignedVariables: new Set(),
@@ -122,7 +128,7 @@ export class Binder {
   }
 
   bindOperand(syntax: ExpressionSyntax): Operand {
-    return bindExpression(this, syntax);
+    return this.dialect.rules?.bindExpression(this, syntax) ?? bindExpression(this, syntax);
   }
 
   bindValue(syntax: ExpressionSyntax): Value {
@@ -192,11 +198,7 @@ export class Binder {
     if (!this.dialect.hasErasedGenerics)
       return substituteType(type, this.environment.substitution).canonical;
     if (type.kind === 'array') return getArrayType(this.getConcreteType(type.element));
-    if (type.kind === 'named')
-      return constructType(
-        type.definition,
-        type.typeArguments.map(() => this.getRole('object')),
-      );
+    if (type.kind === 'named') return this.compilation.eraseType(type);
     return type.kind === 'parameter' ? this.getRole('object') : type;
   }
 

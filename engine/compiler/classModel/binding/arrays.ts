@@ -1,5 +1,11 @@
 import type { Span } from '../../diagnostics/SourceFile';
-import { callLibrary, createConstant, createSequence, readElement } from '../../ir/builders';
+import {
+  callLibrary,
+  createConstant,
+  createExpressionFunction,
+  createSequence,
+  readElement,
+} from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import type { NumericType } from '../../ir/numericTypes';
 import { isBigIntType } from '../../ir/numericTypes';
@@ -205,6 +211,29 @@ export function findSequenceElementType(binder: Binder, type: Type): Type | unde
   return enumerable && findSupertype(binder.compilation, type, enumerable)?.typeArguments[0];
 }
 
+function addSpread(
+  binder: Binder,
+  collection: Value,
+  elementType: Type,
+  { operand, span }: Argument,
+): Value {
+  const items = binder.toValue(operand, span);
+  const itemType = findSequenceElementType(binder, items.type);
+  if (!itemType)
+    return isError(items)
+      ? items
+      : binder.fail(span, 'notEnumerable', { type: binder.formatType(items.type) });
+  const target = createExpressionFunction(
+    1,
+    (item) => binder.convert(createValue(itemType, item), elementType, span).code,
+  );
+  const convert = createValue(
+    binder.compilation.constructRole('function', [itemType, elementType]),
+    { kind: 'closure', target },
+  );
+  return binder.callHelper('AddAll', [itemType, elementType], [collection, items, convert], span);
+}
+
 export function bindCollection(binder: Binder, syntax: ExpressionOf<'collection'>): TargetTyped {
   const elements = bindElements(
     binder,
@@ -236,7 +265,7 @@ export function bindCollection(binder: Binder, syntax: ExpressionOf<'collection'
     );
     elements.forEach((element, index) => {
       const addition = isSpread(index)
-        ? binder.callHelper('AddAll', [elementType], [collection, element.operand], element.span)
+        ? addSpread(binder, collection, elementType, element)
         : callNamedMethod(binder, collection, 'Add', [element], element.span);
       effects.push(addition.code);
     });

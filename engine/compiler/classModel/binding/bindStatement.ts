@@ -1,9 +1,10 @@
-import { createIf, evaluate } from '../../ir/builders';
+import { createConstant, createIf, evaluate } from '../../ir/builders';
 import type { Statement } from '../../ir/nodes';
 import type { StatementOf, StatementSyntax } from '../syntaxTree';
 import type { Binder } from './Binder';
 import { withOverflowContext } from './bindExpression';
 import { bindEffect } from './expressionStatements';
+import { GotoDispatcher, splitAtLabels, withGotoDispatcher } from './gotoStatements';
 import { bindLocalVariable, LocalFunctions, protectWithFinalizer } from './localDeclarations';
 import { bindLoop, disposeResource, withJumpTarget } from './loops';
 import { bindSwitch } from './switchStatement';
@@ -79,6 +80,7 @@ function bindStatement(
     case 'expression':
       return [evaluate(bindEffect(binder, syntax.expression))];
     case 'localFunction':
+    case 'gotoLabel':
       return [];
     case 'if':
       return [bindIf(binder, syntax)];
@@ -110,6 +112,20 @@ function bindStatement(
 }
 
 export function bindStatementList(binder: Binder, list: readonly StatementSyntax[]): Statement[] {
+  const labelNames = list.flatMap((syntax) => (syntax.kind === 'gotoLabel' ? [syntax.name] : []));
+  if (labelNames.length === 0) return bindSequence(binder, list, null);
+  const dispatcher = new GotoDispatcher(
+    (target) => labelNames.findIndex((name) => name === target) + 1 || undefined,
+  );
+  return withGotoDispatcher(binder, dispatcher, () => bindSequence(binder, list, dispatcher));
+}
+
+function bindSequence(
+  binder: Binder,
+  list: readonly StatementSyntax[],
+  dispatcher: GotoDispatcher | null,
+): Statement[] {
+  const labelIndexes: number[] = [];
   const outerDeclarations = binder.hoistedDeclarations;
   const localFunctions = new LocalFunctions(binder);
   for (const syntax of list)
@@ -126,6 +142,7 @@ export function bindStatementList(binder: Binder, list: readonly StatementSyntax
       statements.push(statement.kind === 'block' ? statement : binder.locate(statement, syntax));
   }
   for (const syntax of list) {
+    if (syntax.kind === 'gotoLabel') labelIndexes.push(statements.length);
     if (syntax.kind !== 'local') {
       append(syntax, () => bindStatement(binder, syntax));
       continue;
@@ -143,6 +160,14 @@ export function bindStatementList(binder: Binder, list: readonly StatementSyntax
       });
       if (finalizer.length > 0) disposals.push({ startIndex: statements.length, finalizer });
     }
+  }
+  if (dispatcher?.isUsed) {
+    if (disposals.length > 0) binder.failUnsupported(list[0], 'using … goto');
+    statements = dispatcher.wrapSwitch(
+      {},
+      createConstant(0),
+      splitAtLabels(statements, labelIndexes),
+    );
   }
   for (const { startIndex, finalizer } of disposals.reverse()) {
     statements = [

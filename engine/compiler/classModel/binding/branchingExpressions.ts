@@ -16,7 +16,7 @@ import { matchLabel, matchPattern, matchType } from './patterns';
 export const MAX_SEQUENTIAL_TESTS = 500;
 
 /** An expression whose value is one of `branches`. It has their common type, or that of its use. */
-function createChoice(
+export function createChoice(
   binder: Binder,
   branches: readonly Argument[],
   combine: (codes: Expression[]) => Expression,
@@ -29,7 +29,16 @@ function createChoice(
       combine(branches.map(({ operand, span }) => binder.convert(operand, type, span).code)),
     );
   const commonType = findCommonType(binder, operands);
-  if (commonType && operands.every((operand) => operand.kind !== 'targetTyped' || !operand.lambda))
+  // `byte level = isHigh ? 2 : 1` converts each constant, which their common type would forbid.
+  const areIntegerConstants =
+    !!commonType &&
+    hasRole(commonType, 'int32') &&
+    operands.every((operand) => operand.kind === 'value' && operand.code.kind === 'constant');
+  if (
+    commonType &&
+    !areIntegerConstants &&
+    operands.every((operand) => operand.kind !== 'targetTyped' || !operand.lambda)
+  )
     return convertTo(commonType);
   const description = operands.map((operand) => describeOperand(binder, operand)).join(' : ');
   return {

@@ -243,6 +243,8 @@ function findConversion(
   to: Type,
   isExplicit: boolean,
 ): Conversion | null {
+  const { rules } = binder.dialect;
+  if (rules) return rules.findConversion(binder, source, to, isExplicit);
   return (
     findStandardConversion(binder, source, to, isExplicit) ??
     findUserConversion(binder, source, to, isExplicit)
@@ -359,6 +361,7 @@ export function convertExplicitly(binder: Binder, operand: Operand, to: Type, sp
 
 /** Returns the one type of `operands` to which all of them convert, or null. */
 export function findCommonType(binder: Binder, operands: readonly Operand[]): Type | null {
+  if (binder.dialect.rules) return binder.dialect.rules.findCommonType(binder, operands);
   const candidates = [...new Set(operands.map(findOperandType))].filter(
     (type): type is Type => !!type && type.kind !== 'null',
   );

@@ -1,5 +1,5 @@
 import type { Span } from '../../diagnostics/SourceFile';
-import { canComplete, findUnassignedReads } from '../../ir/controlFlow';
+import { canComplete, findUnassignedOutputs, findUnassignedReads } from '../../ir/controlFlow';
 import { callClosure, createLocal, dereference, readVariable } from '../../ir/builders';
 import type { IrFunction, Statement, Variable } from '../../ir/nodes';
 import type { MethodSymbol, ParameterSymbol } from '../symbols/members';
@@ -51,13 +51,32 @@ export function bindFunctionBody(binder: Binder, body: FunctionBody, nameSpan: S
     canComplete(statements)
   )
     binder.fail(nameSpan, 'missingReturn');
-  for (const read of unassignedReads.size > 0
+  for (const read of unassignedReads.size > 0 && !binder.state.hasGoto
     ? findUnassignedReads(statements, unassignedVariables)
     : []) {
     const name = unassignedReads.get(read);
     if (name) binder.fail(name, 'unassignedVariable', { name: name.text });
   }
   return statements;
+}
+
+function checkOutputs(
+  binder: Binder,
+  method: MethodSymbol,
+  variables: Variable[],
+  statements: Statement[],
+): void {
+  const outputs = variables.filter((_variable, index) => method.parameters[index].mode === 'out');
+  if (outputs.length === 0 || binder.context.isLibrary || binder.state.hasGoto) return;
+  for (const { exit, reference } of findUnassignedOutputs(statements, outputs)) {
+    const span =
+      exit?.location && 'line' in exit.location
+        ? binder.context.file.getLineSpan(exit.location.line)
+        : method.head.name;
+    binder.fail(span, 'unassignedVariable', {
+      name: method.parameters[variables.indexOf(reference)].name.text,
+    });
+  }
 }
 
 function getYieldType(binder: Binder, { returnType, syntax }: MethodSymbol): Type {
@@ -80,7 +99,15 @@ export function bindMethodInto(binder: Binder, method: MethodSymbol, target: IrF
   target.parameters.push(...parameters);
   const yieldType = isIterator ? getYieldType(binder, method) : null;
   binder.state.yieldType = yieldType;
-  const statements = body ? bindFunctionBody(binder, body, name) : [];
+  const statements = body
+    ? bindFunctionBody(
+        binder,
+        body,
+        binder.dialect.rules?.getMissingReturnSpan(method.syntax) ?? name,
+      )
+    : [];
+  if (body && binder.compilation.diagnostics.count === 0)
+    checkOutputs(binder, method, parameters, statements);
   if (!yieldType) {
     target.body = target.body.concat(statements);
     return;

@@ -1,11 +1,5 @@
-import {
-  createAssignment,
-  createLocal,
-  declareVariable,
-  evaluate,
-  NULL,
-  readVariable,
-} from '../../ir/builders';
+import { createLocal, declareVariable, readVariable } from '../../ir/builders';
+import { hoistDeclarations } from '../../ir/hoistDeclarations';
 import type { IrFunction, Statement } from '../../ir/nodes';
 import { createMethodSymbol } from '../declarations/declareMembers';
 import { isImplicitType } from '../declarations/TypeResolver';
@@ -73,17 +67,8 @@ export function bindLocalVariable(
 
 /** Wraps `body` in a try statement, keeping its variables visible to the block's local functions. */
 export function protectWithFinalizer(body: Statement[], finalizer: Statement[]): Statement[] {
-  const declarations = body.flatMap((statement) =>
-    statement.kind === 'declare' ? [declareVariable(statement.variable, NULL)] : [],
-  );
-  const assignments = body.map((statement) =>
-    statement.kind === 'declare'
-      ? {
-          ...evaluate(createAssignment(readVariable(statement.variable), statement.value)),
-          location: statement.location,
-        }
-      : statement,
-  );
+  const declarations: Statement[] = [];
+  const assignments = hoistDeclarations(body, declarations);
   return [...declarations, { kind: 'try', body: assignments, finalizer }];
 }
 

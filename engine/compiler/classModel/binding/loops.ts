@@ -103,6 +103,30 @@ function iterateByIndex(binder: Binder, { type, code }: Value): Iteration {
   };
 }
 
+/** Needs no iterator object. The version lets `HasListItem` detect a change during the loop. */
+function iterateList(binder: Binder, { type, code }: Value, span: Span): Iteration {
+  const variables = [createLocal(), createLocal(), createLocal()];
+  const [list, index, version] = variables.map((variable, position) =>
+    createValue(position === 0 ? type : binder.getRole('int32'), readVariable(variable)),
+  );
+  const initialValues = [
+    code,
+    createConstant(0),
+    binder.callHelper('GetListVersion', [], [list], span).code,
+  ];
+  return {
+    setup: variables.map((variable, position) =>
+      declareVariable(variable, initialValues[position]),
+    ),
+    condition: binder.callHelper('HasListItem', [], [list, index, version], span).code,
+    update: createAssignment(
+      readVariable(variables[1]),
+      createArithmetic('+', 'int32', index.code, createConstant(1)),
+    ),
+    current: binder.callHelper('ReadListItem', [], [list, index], span),
+  };
+}
+
 function iterate(binder: Binder, collection: Value, span: Span): Iteration {
   const {
     compilation,
@@ -112,6 +136,7 @@ function iterate(binder: Binder, collection: Value, span: Span): Iteration {
   const elementType = findSequenceElementType(binder, type);
   if (type.kind === 'array' || (hasRole(type, 'string') && elementType))
     return iterateByIndex(binder, collection);
+  if (hasRole(type, 'list')) return iterateList(binder, collection, span);
   const hasPattern =
     lookUpMembers(compilation, type, names.getIterator, (member) =>
       isMemberAccessible(binder.context, member),

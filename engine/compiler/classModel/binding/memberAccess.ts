@@ -4,6 +4,7 @@ import type { FieldSymbol, MemberReference, MemberSymbol, MethodSymbol } from '.
 import { findAttribute } from '../symbols/members';
 import { listDeclaredMethods } from '../symbols/overrides';
 import type { ImportScope, TypeDefinition } from '../symbols/TypeDefinition';
+import { findSupertype } from '../symbols/typeRelations';
 import type { NamedType, Type } from '../symbols/types';
 import { getSubstitution, isValueType, substituteType } from '../symbols/types';
 import type { ExpressionOf, Identifier } from '../syntaxTree';
@@ -140,6 +141,21 @@ function reportMissingMember(binder: Binder, type: Type, name: Identifier): Valu
   );
 }
 
+/** A class reaches an inherited protected member only through a value of its own type. */
+function isHiddenFromSibling(binder: Binder, member: MemberSymbol, receiver: Value): boolean {
+  if (
+    member.accessibility !== 'protected' ||
+    member.isStatic ||
+    receiver.isThis ||
+    binder.dialect.hasErasedGenerics
+  )
+    return false;
+  for (let type = binder.context.enclosingType; type; type = type.outer) {
+    if (findSupertype(binder.compilation, receiver.type, type)) return false;
+  }
+  return true;
+}
+
 export function bindMemberOf(binder: Binder, target: Operand, request: MemberRequest): Operand {
   const { name, typeArguments } = request;
   if (isError(target)) return ERROR_VALUE;
@@ -166,6 +182,11 @@ export function bindMemberOf(binder: Binder, target: Operand, request: MemberReq
     receiver.type,
     elementIndex < 0 ? request : { ...request, name: { ...name, text: `Item${elementIndex + 1}` } },
   );
+  if (
+    found.length > 0 &&
+    found.every(({ member }) => isHiddenFromSibling(binder, member, receiver))
+  )
+    return binder.fail(name, 'inaccessibleMember', { name: name.text });
   if (found.length > 0) return accessMembers(binder, found, request, receiver, true);
   if (listExtensionMethods(binder, name.text).length === 0)
     return reportMissingMember(binder, receiver.type, name);

@@ -5,6 +5,7 @@ import {
   requireNonNull,
 } from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
+import type { MethodSymbol } from '../symbols/members';
 import { isSubtype } from '../symbols/typeRelations';
 import type { NamedType, Type } from '../symbols/types';
 import {
@@ -15,6 +16,7 @@ import {
   substituteType,
 } from '../symbols/types';
 import type { Binder } from './Binder';
+import { bindDefaultValue } from './callArguments';
 import { resolveGroupCall } from './calls';
 import { emitCall, getConcreteInstance } from './emitCall';
 import { constructDelegateType } from './lambdas';
@@ -45,19 +47,21 @@ function resolveForParameters(
     span: group.name,
     mode: modes?.[index],
   }));
-  const isExactArity = (parameterCount: number) => parameterCount === parameterTypes.length;
+  // The prelude has optional parameters where the real library has overloads.
+  const fitsArity = ({ parameters, context }: MethodSymbol, count: number) =>
+    parameters.length === count || (context.isLibrary && !!parameters[count]?.defaultValue);
   const { resolution, callArguments } = resolveGroupCall(
     binder,
     {
       ...group,
-      methods: group.methods.filter(({ member }) => isExactArity(member.parameters.length)),
+      methods: group.methods.filter(({ member }) => fitsArity(member, parameterTypes.length)),
     },
     givenArguments,
   );
   if (
     resolution.kind !== 'resolved' ||
     resolution.candidate.isExpanded ||
-    resolution.candidate.member.parameters.length !== callArguments.length
+    !fitsArity(resolution.candidate.member, callArguments.length)
   )
     return null;
   return resolution.candidate;
@@ -127,14 +131,15 @@ function emitClosure(
     createExpressionFunction(inputTypes.length, (...parameters) => {
       const inputs = parameters.map((code, index) => createValue(inputTypes[index], code));
       const self = receiver && !isExtension ? { ...receiver, ...inputs.shift() } : null;
-      return emitCall(
-        binder,
-        candidate,
-        self,
-        inputs.map(
-          (input, index) => binder.convert(input, candidate.targetTypes[index], group.name).code,
-        ),
+      const values = inputs.map(
+        (input, index) => binder.convert(input, candidate.targetTypes[index], group.name).code,
       );
+      const defaults = candidate.member.parameters
+        .slice(values.length)
+        .map((parameter) =>
+          bindDefaultValue(binder, candidate.member, parameter, candidate.substitution),
+        );
+      return emitCall(binder, candidate, self, [...values, ...defaults]);
     });
   const signatureKey = [
     instance.owner,

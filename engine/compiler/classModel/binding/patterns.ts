@@ -12,7 +12,13 @@ import { narrowValue, testType } from '../generation/representation';
 import { lookUpMembers } from '../symbols/memberLookup';
 import type { Type } from '../symbols/types';
 import { hasCategory, hasRole, isPrimitive, stripNullable } from '../symbols/types';
-import type { CaseLabel, ExpressionOf, Identifier, PatternSyntax } from '../syntaxTree';
+import type {
+  CaseLabel,
+  ExpressionOf,
+  ExpressionSyntax,
+  Identifier,
+  PatternSyntax,
+} from '../syntaxTree';
 import type { Span } from '../../diagnostics/SourceFile';
 import { bindElementAccess } from './arrays';
 import { splitValue } from './assignments';
@@ -93,6 +99,18 @@ function matchConstant(
       hasKnownType && inputType === input.type ? comparison : createLogical('&&', test, comparison),
     narrowed,
   };
+}
+
+/** In `is Element`, the type is meant even where a member has its name. */
+function bindConstantOrType(binder: Binder, syntax: ExpressionSyntax): Operand {
+  const operand = binder.bindOperand(syntax);
+  const isVariable =
+    operand.kind === 'property' || (operand.kind === 'value' && operand.code.kind !== 'constant');
+  const type =
+    isVariable && syntax.kind === 'name'
+      ? binder.resolver.findSimpleName(syntax.name, [])
+      : undefined;
+  return type && type.kind !== 'namespace' ? { kind: 'type', type } : operand;
 }
 
 /** Evaluates `part` once and matches it. */
@@ -179,7 +197,7 @@ function matchList(binder: Binder, input: Value, pattern: PatternOf<'list'>): Ex
 export function matchPattern(binder: Binder, input: Value, pattern: PatternSyntax): Match {
   switch (pattern.kind) {
     case 'constant': {
-      const operand = binder.bindOperand(pattern.value);
+      const operand = bindConstantOrType(binder, pattern.value);
       if (isError(operand) || isError(input)) return { test: FALSE, narrowed: input };
       return operand.kind === 'type'
         ? matchType(binder, input, operand.type, pattern)

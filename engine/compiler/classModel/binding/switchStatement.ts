@@ -3,9 +3,11 @@ import { canComplete } from '../../ir/controlFlow';
 import type { ConstantValue, Expression, Statement, SwitchCase } from '../../ir/nodes';
 import { createConditional, createLogical } from '../../ir/operations';
 import { ComplexityLimitExceeded } from '../symbols/types';
-import type { CaseLabel, StatementOf } from '../syntaxTree';
+import type { CaseLabel, ExpressionSyntax, StatementOf } from '../syntaxTree';
 import type { Binder } from './Binder';
 import { MAX_SEQUENTIAL_TESTS } from './branchingExpressions';
+import { bindConstant } from './constants';
+import { GotoDispatcher, withGotoDispatcher } from './gotoStatements';
 import { withJumpTarget } from './loops';
 import type { Value } from './operands';
 import { captureOperand } from './operators';
@@ -59,6 +61,17 @@ function createConstantCases(binder: Binder, input: Value, sections: Section[]):
   });
 }
 
+/** NaN equals no case, so it selects `default`. */
+function findCaseValue(
+  binder: Binder,
+  input: Value,
+  target: string | ExpressionSyntax,
+): ConstantValue | undefined {
+  if (typeof target === 'string') return target === 'default' ? NaN : undefined;
+  const code = bindConstant(binder, target, input.type);
+  return code.kind === 'constant' ? code.value : undefined;
+}
+
 /** A switch on patterns computes the index of the matching section, and switches on that. */
 export function bindSwitch(binder: Binder, syntax: StatementOf<'switch'>): Statement[] {
   const effects: Expression[] = [];
@@ -72,20 +85,18 @@ export function bindSwitch(binder: Binder, syntax: StatementOf<'switch'>): State
   );
   if (secondDefault) binder.fail(secondDefault, 'duplicateCase');
   return withJumpTarget(binder, { isLoop: false }, (label) => {
-    const sections = binder.withScope(() =>
-      syntax.sections.map((section) => bindSection(binder, input, section)),
+    const dispatcher = new GotoDispatcher((target) => findCaseValue(binder, input, target));
+    const sections = withGotoDispatcher(binder, dispatcher, () =>
+      binder.withScope(() => syntax.sections.map((section) => bindSection(binder, input, section))),
     );
     const tests = sections.flatMap((section) => section.tests);
     if (tests.every(({ test }) => findComparedConstant(test, input) !== undefined)) {
-      return [
-        {
-          kind: 'switch',
-          label,
-          value: operand.code,
-          cases: createConstantCases(binder, input, sections),
-        },
-      ];
+      const cases = createConstantCases(binder, input, sections);
+      return dispatcher.isUsed
+        ? dispatcher.wrapSwitch(label, operand.code, cases)
+        : [{ kind: 'switch', label, value: operand.code, cases }];
     }
+    if (dispatcher.isUsed) binder.failUnsupported(syntax, 'goto case');
     if (tests.length > MAX_SEQUENTIAL_TESTS) throw new ComplexityLimitExceeded();
     const matches = sections.map((section) =>
       section.tests.reduce(

@@ -1,3 +1,4 @@
+import { findCommonType } from './conversions';
 import {
   createAssignment,
   createIf,
@@ -49,7 +50,13 @@ function matchClause(
     typeTests.length > 0 ? typeTests.reduce((any, next) => createLogical('||', any, next)) : TRUE;
   const variable =
     clause.name &&
-    binder.declareHoistedLocal(clause.name, types.length === 1 ? types[0] : exception.type).code;
+    binder.declareHoistedLocal(
+      clause.name,
+      findCommonType(
+        binder,
+        types.map((type) => createValue(type, exception.code)),
+      ) ?? exception.type,
+    ).code;
   if (variable && isPlace(variable))
     test = createSequence([createAssignment(variable, exception.code)], test);
   return clause.filter ? createLogical('&&', test, binder.bindCondition(clause.filter)) : test;

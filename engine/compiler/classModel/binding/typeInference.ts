@@ -33,7 +33,7 @@ export function findFunctionalSignature(binder: Binder, type: Type): FunctionalS
   };
 }
 
-function mentionsType(type: Type, parameter: TypeParameter): boolean {
+export function mentionsType(type: Type, parameter: TypeParameter): boolean {
   if (!type.isOpen || type === parameter) return type === parameter;
   return type.kind === 'array'
     ? mentionsType(type.element, parameter)

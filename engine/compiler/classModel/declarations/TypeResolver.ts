@@ -57,6 +57,8 @@ export class TypeResolver {
       }
       case 'array':
         return this.createArrayType(this.resolveType(syntax.element), syntax.rank, syntax);
+      case 'resolved':
+        return syntax.type;
       case 'nullable': {
         const element = this.resolveType(syntax.element);
         return isValueType(element) && !hasRole(element, 'nullable')
@@ -96,6 +98,9 @@ export class TypeResolver {
       parameter.name === name.text && typeArguments.length === 0;
     const methodParameter = context.methodTypeParameters.find(isNamed);
     if (methodParameter) return methodParameter;
+    const localType = context.localTypes?.find((definition) => definition.name === name.text);
+    if (localType)
+      return this.selectType([localType], name, localType.typeParameters, typeArguments);
     for (let type = context.enclosingType; type; type = type.outer) {
       const found =
         type.ownTypeParameters.find(isNamed) ??
@@ -127,7 +132,7 @@ export class TypeResolver {
     name: Identifier,
     typeArguments: readonly Type[],
   ): Type | undefined {
-    for (const owner of listClassChain(outer)) {
+    for (const owner of this.listNestedTypeOwners(outer)) {
       const found = this.selectType(
         owner.definition.nestedTypes.get(name.text),
         name,
@@ -159,9 +164,13 @@ export class TypeResolver {
     for (const { kind, target, alias } of scope.imports) {
       const path = target.kind === 'name' ? getQualifiedName(target) : [];
       const isUnknownLibraryNamespace =
-        kind === 'namespace' &&
+        (kind === 'namespace' || alias === path[path.length - 1]) &&
         path[0] === compilation.dialect.libraryNamespace &&
-        !compilation.findNamespace(path);
+        !compilation.findNamespace(path) &&
+        !path.some(
+          (_name, index) =>
+            compilation.findDefinitions(path.slice(0, index + 1).join('.')).length > 0,
+        );
       if (isUnknownLibraryNamespace && !compilation.observer.visitQualifiedName) continue;
       const result =
         target.kind === 'name' ? resolver.resolveName(target) : resolver.resolveType(target);
@@ -175,17 +184,48 @@ export class TypeResolver {
     return (scope.resolved = resolved);
   }
 
+  /** Supertypes may still be loading, so this does not use the cache of `listNamedSupertypes`. */
+  private listNestedTypeOwners(type: NamedType): NamedType[] {
+    const chain = listClassChain(type);
+    if (!this.compilation.dialect.hasErasedGenerics) return chain;
+    const owners = new Set(chain);
+    for (const { definition } of owners)
+      for (const inherited of definition.supertypes.interfaces) owners.add(inherited);
+    return [...owners];
+  }
+
+  /** An omitted argument of a raw type, like an unbounded wildcard, is the bound of its parameter. */
+  private completeErasedArguments(
+    definition: TypeDefinition,
+    typeArguments: readonly Type[],
+  ): Type[] {
+    const { compilation } = this;
+    return definition.ownTypeParameters.map((parameter, index) => {
+      const argument = typeArguments[index] ?? compilation.getRole('object');
+      const isBounded = definition.syntax.typeParameters[index].constraints.some(
+        (constraint) => typeof constraint !== 'string',
+      );
+      if (!isBounded || !hasRole(argument, 'object')) return argument;
+      void definition.supertypes;
+      const [bound] = parameter.bounds;
+      return bound?.kind === 'named' ? compilation.eraseType(bound) : argument;
+    });
+  }
+
   private findImported(
     scope: ImportScope,
     name: Identifier,
     typeArguments: readonly Type[],
   ): Type | Namespace | undefined {
     const { aliases, namespaces, memberSources } = this.getImports(scope);
+    const alias = aliases.get(name.text);
+    if (alias?.kind === 'named' && this.compilation.dialect.hasErasedGenerics)
+      return this.selectType([alias.definition], name, alias.typeArguments, typeArguments);
     const definitions = namespaces
       .flatMap((namespace) => namespace.types.get(name.text) ?? [])
       .sort((first, second) => Number(first.isLibrary) - Number(second.isLibrary));
     return (
-      aliases.get(name.text) ??
+      alias ??
       this.selectType(definitions, name, [], typeArguments) ??
       memberSources.map((source) => this.findNestedType(source, name, typeArguments)).find(Boolean)
     );
@@ -197,14 +237,22 @@ export class TypeResolver {
     outerArguments: readonly Type[],
     typeArguments: readonly Type[],
   ): Type | undefined {
+    const { hasErasedGenerics } = this.compilation.dialect;
     const definition = definitions?.find(
       (candidate) =>
-        candidate.ownTypeParameters.length === typeArguments.length &&
+        (candidate.ownTypeParameters.length === typeArguments.length ||
+          (hasErasedGenerics && typeArguments.length === 0)) &&
         isTypeAccessible(this.context, candidate),
     );
     if (!definition) return undefined;
     this.compilation.observer.visitReference?.(this.context, name, definition);
-    return constructType(definition, [...outerArguments, ...typeArguments]);
+    const outerCount = definition.typeParameters.length - definition.ownTypeParameters.length;
+    return constructType(definition, [
+      ...outerArguments.slice(0, outerCount),
+      ...(hasErasedGenerics
+        ? this.completeErasedArguments(definition, typeArguments)
+        : typeArguments),
+    ]);
   }
 
   private resolveName({

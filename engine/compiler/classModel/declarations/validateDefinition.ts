@@ -8,6 +8,7 @@ import type { NamedType } from '../symbols/types';
 import { getSubstitution, isObjectStruct, isReferenceType, substituteType } from '../symbols/types';
 
 function conflictsWith(member: MemberSymbol, earlier: MemberSymbol): boolean {
+  if (member.kind !== earlier.kind && member.owner.dialect.separatesMethodNames) return false;
   if (member.kind === 'method' && earlier.kind === 'method') {
     const owner = member.owner.selfType;
     const isConversion = /^operator (im|ex)plicit$/.test(member.name);
@@ -127,6 +128,7 @@ export function validateDefinition(compilation: Compilation, definition: TypeDef
     if (member.kind === 'method') validateMethod(compilation, member);
   }
   validateImplementations(compilation, definition);
+  compilation.dialect.rules?.validateDefinition(compilation, definition);
   if (definition.category === 'struct' && containsItself(definition)) {
     compilation.reportError(context.file, syntax.name, 'circularDefinition', {
       name: definition.name,

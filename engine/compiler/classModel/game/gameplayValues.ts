@@ -32,6 +32,13 @@ const NO_SPAN = { start: 0, end: 0 };
 
 /** Returns how the runtime and blocks see a `type`, or null if they cannot. */
 export function findValueType(type: Type): ValueType | null {
+  // A language without `gameValue` passes such a value as a boxed number, text or truth value.
+  if (
+    type.kind === 'named' &&
+    type.definition.role === 'object' &&
+    !type.definition.dialect.typeNamesByRole.gameValue
+  )
+    return 'any';
   return (
     (type.kind === 'named' && type.definition.role && VALUE_TYPES_BY_ROLE[type.definition.role]) ||
     null

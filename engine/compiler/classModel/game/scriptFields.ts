@@ -46,7 +46,10 @@ const STORED_TYPES = new Map(
 );
 
 function listEnumMembers({ type }: FieldSymbol): FieldSymbol[] {
-  return type.kind === 'named' && hasCategory(type, 'enum') ? type.definition.members.fields : [];
+  if (type.kind !== 'named') return [];
+  return type.definition.members.fields.filter(
+    ({ head }) => hasCategory(type, 'enum') || head.modifiers.has('enumConstant'),
+  );
 }
 
 function findStoredType(field: FieldSymbol): string | undefined {
@@ -101,7 +104,9 @@ function listComponents(binder: Binder, syntax: ExpressionSyntax | null): (numbe
   const creation =
     operand?.kind === 'property' && operand.member.context.isLibrary
       ? operand.member.getter?.syntax.body
-      : syntax;
+      : operand?.kind === 'value' && operand.field?.context.isLibrary
+        ? operand.field.initializer
+        : syntax;
   return creation && !Array.isArray(creation) && creation.kind === 'new'
     ? creation.arguments.map(({ value }) => findNumber(binder, value))
     : [];
@@ -144,9 +149,13 @@ export function describeField(binder: Binder, field: FieldSymbol): PropertyDecla
   const members = listEnumMembers(field);
   const isDefault = (member: FieldSymbol) =>
     createComparison('==', binder.getConstantValue(member), createConstant(constant ?? 0));
+  const initial = initializer && binder.bindValue(initializer);
   const defaultMember =
-    members.find((member) => (isDefault(member) as { value?: unknown }).value === true) ??
-    members[0];
+    members.find((member) =>
+      member.isConstant
+        ? (isDefault(member) as { value?: unknown }).value === true
+        : member === initial?.field,
+    ) ?? members[0];
   return { type: 'option', options: members.map(({ name }) => name), default: defaultMember.name };
 }
 
@@ -190,7 +199,13 @@ export function applyFieldValue(
     read,
   );
   const value = readElement(
-    createList(members.map((member) => binder.getConstantValue(member))),
+    createList(
+      members.map((member) =>
+        member.isConstant
+          ? binder.getConstantValue(member)
+          : binder.generator.getStaticField(member, member.owner.selfType),
+      ),
+    ),
     stored,
   );
   return [

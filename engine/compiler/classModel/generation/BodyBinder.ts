@@ -7,7 +7,7 @@ import {
   readField,
   readVariable,
 } from '../../ir/builders';
-import type { Expression, IrFunction, Statement } from '../../ir/nodes';
+import type { Expression, IrFunction, Statement, Variable } from '../../ir/nodes';
 import { Binder, createFunctionState } from '../binding/Binder';
 import { bindArguments, bindDefaultValue } from '../binding/callArguments';
 import { emitDirectCall } from '../binding/emitCall';
@@ -24,10 +24,11 @@ import {
   extendSubstitution,
   getSubstitution,
   hasRole,
+  isPrimitive,
   isValueType,
   VOID_TYPE,
 } from '../symbols/types';
-import type { StatementSyntax } from '../syntaxTree';
+import type { FieldSyntax, StatementSyntax } from '../syntaxTree';
 import { CONSTRUCTOR_NAME, STATIC_CONSTRUCTOR_NAME } from '../syntaxTree';
 import type { Span } from '../../diagnostics/SourceFile';
 import type { Compilation } from '../Compilation';
@@ -58,6 +59,8 @@ function initializeField(
     { context, thisValue },
     seesParameters ? binder.scope : null,
   );
+  const { block } = field.head as FieldSyntax;
+  if (block) return [{ kind: 'block', body: nested.bindBlock(block) }];
   return initializer
     ? bindAsStatement(nested, initializer, () =>
         createAssignment(
@@ -68,12 +71,14 @@ function initializeField(
     : [];
 }
 
-function bindConstructorCall(
-  binder: Binder,
-  { syntax, owner }: MethodSymbol,
-  self: Expression,
-): Statement[] {
+function bindConstructorCall(binder: Binder, method: MethodSymbol, self: Expression): Statement[] {
+  const { syntax, owner } = method;
   const call = syntax.constructorCall;
+  const { rules } = binder.dialect;
+  if (rules)
+    return bindAsStatement(binder, call ?? syntax.name, () =>
+      rules.bindConstructorCall(binder, method),
+    );
   const target =
     call?.target === 'this'
       ? owner.selfType
@@ -156,7 +161,10 @@ export class BodyBinder {
   bindMethod(generator: Generator, instance: MethodInstance, target: IrFunction): void {
     const { member: method, owner, typeArguments } = instance;
     const { selfType } = method.owner;
-    const self = createLocal();
+    const self: Variable = {
+      storage: 'local',
+      isNeverNull: !isPrimitive(selfType) && !hasRole(selfType, 'nullable'),
+    };
     const thisValue = method.isStatic
       ? null
       : {

@@ -1,4 +1,5 @@
 import {
+  callClosure,
   callFunction,
   createClass,
   createExpressionFunction,
@@ -65,8 +66,14 @@ interface DispatchGroup {
 /** The field of a boxed primitive. */
 export const BOXED_VALUE: Member = {};
 
+/** The field of an object that implements its one abstract method with a closure. */
+export const CLOSURE_FIELD_NAME = '.closure';
+
 /** These primitives are their own boxes, and the class that they have follows from `typeof`. */
 const NATIVE_KINDS: Partial<Record<TypeRole, NativeKind>> = {
+  boxedInt32: 'number',
+  boxedInt64: 'bigint',
+  boxedBoolean: 'boolean',
   int32: 'number',
   int64: 'bigint',
   boolean: 'boolean',
@@ -109,7 +116,14 @@ export class Generator {
     private readonly binders: BodyBinders,
   ) {}
 
-  getFunction(instance: MethodInstance): IrFunction {
+  getFunction(requested: MethodInstance): IrFunction {
+    const instance = this.compilation.dialect.hasErasedGenerics
+      ? {
+          member: requested.member,
+          owner: this.normalizeType(requested.owner),
+          typeArguments: requested.member.typeParameters,
+        }
+      : requested;
     const instances = getOrCreate(
       this.functions,
       instance.member,
@@ -155,7 +169,8 @@ export class Generator {
   }
 
   /** For a primitive or an enum, returns the class of its box. */
-  getClass(type: NamedType): IrClass {
+  getClass(requested: NamedType): IrClass {
+    const type = this.normalizeType(requested);
     const existing = this.classes.get(type);
     if (existing) return existing;
     const baseType = getBaseType(type);
@@ -202,7 +217,8 @@ export class Generator {
   }
 
   /** Returns the expression that runs the static initializers of `type` once, if it has any. */
-  findStaticHolder(type: NamedType): Expression | null {
+  findStaticHolder(requested: NamedType): Expression | null {
+    const type = this.normalizeType(requested);
     const storage = getOrCreate(this.staticStorages, type, () => {
       const { fields, byName } = type.definition.members;
       const needsInitializer = (field: FieldSymbol) =>
@@ -257,6 +273,10 @@ export class Generator {
     }
   }
 
+  private normalizeType(type: NamedType): NamedType {
+    return this.compilation.dialect.hasErasedGenerics ? this.compilation.eraseType(type) : type;
+  }
+
   private isMutable(type: Type): boolean {
     if (type.kind !== 'named' || !isObjectStruct(type)) return false;
     return (
@@ -302,6 +322,15 @@ export class Generator {
   ): void {
     this.pendingWork.push(() => {
       const implementation = findImplementation(type, { member: method, owner: supertype });
+      const [closure] = type.definition.members.byName.get(CLOSURE_FIELD_NAME) ?? [];
+      if (implementation?.member.isAbstract && closure?.kind === 'field') {
+        this.getClass(type).virtualMethods.set(
+          selector,
+          createExpressionFunction(method.parameters.length + 1, (self, ...values) =>
+            callClosure(readField(self, closure.member), ...values),
+          ),
+        );
+      }
       if (!implementation || implementation.member.isAbstract) return;
       const target = this.getFunction({
         ...implementation,

@@ -25,9 +25,13 @@ function isEntryPoint({ isStatic, parameters, returnType, typeParameters }: Meth
 export function generateMain({ compilation, generator }: BodyBinder): IrFunction | undefined {
   const findEntryPoints = (name: string) =>
     compilation.userTypes
-      .filter((definition) => definition.typeParameters.length === 0)
+      .filter(
+        (definition) =>
+          definition.typeParameters.length === 0 || compilation.dialect.hasErasedGenerics,
+      )
       .flatMap((definition) => listDeclaredMethods(definition.selfType, name))
-      .filter(({ member }) => isEntryPoint(member));
+      .filter(({ member }) => isEntryPoint(member))
+      .sort((first, second) => second.member.parameters.length - first.member.parameters.length);
   const [entryPoint] = [
     ...findEntryPoints(TOP_LEVEL_METHOD_NAME),
     ...findEntryPoints(compilation.dialect.mainMethodName),
@@ -61,7 +65,14 @@ export function completeProgram(
 ): IrProgram {
   const { nativeClasses } = generator;
   // These values can become an `object` without a conversion, as the items of a covariant sequence.
-  for (const role of ['string', 'delegate', 'element'] as const) {
+  for (const role of [
+    'string',
+    'delegate',
+    'element',
+    'boxedInt32',
+    'boxedInt64',
+    'boxedBoolean',
+  ] as const) {
     const definition = compilation.findRoleDefinition(role);
     if (definition) generator.getClass(definition.selfType);
   }

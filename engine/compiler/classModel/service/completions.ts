@@ -105,8 +105,15 @@ export function listMemberCompletions(
   const type = findOperandType(target);
   if (!type || type.kind === 'error') return [];
   const binder = bodies.createBinder(bodies.dryGenerator, context, NO_SUBSTITUTION);
+  const isOwnType =
+    (target.kind === 'value' && !!target.isThis) || type === context.enclosingType?.selfType;
   return [
-    ...listMembers(compilation, context, type, (member) => !member.isStatic),
+    ...listMembers(
+      compilation,
+      context,
+      type,
+      (member) => !member.isStatic && (member.accessibility !== 'protected' || isOwnType),
+    ),
     ...listExtensions(binder, type),
   ].map(describe);
 }

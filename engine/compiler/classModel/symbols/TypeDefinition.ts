@@ -1,6 +1,6 @@
 import type { SourceFile } from '../../diagnostics/SourceFile';
 import type { NumericType } from '../../ir/numericTypes';
-import type { TypeRole } from '../dialect';
+import type { Dialect, TypeRole } from '../dialect';
 import type { ImportSyntax, TypeCategory, TypeDeclarationSyntax } from '../syntaxTree';
 import type { FieldSymbol, MemberSymbol } from './members';
 import type { NamedType, Type, TypeParameter } from './types';
@@ -51,6 +51,8 @@ export interface DeclarationContext {
   importScope: ImportScope;
   enclosingType: TypeDefinition | null;
   methodTypeParameters: readonly TypeParameter[];
+  /** The classes that enclosing blocks declare, the innermost first. */
+  localTypes?: readonly TypeDefinition[];
 }
 
 export interface Supertypes {
@@ -76,6 +78,7 @@ export class MemberTable {
 
 /** Each fills its second argument, which a circular request sees in the state that it has so far. */
 export interface DefinitionLoader {
+  readonly dialect: Dialect;
   loadSupertypes(definition: TypeDefinition, supertypes: Supertypes): void;
   loadMembers(definition: TypeDefinition, members: MemberTable): void;
 }
@@ -113,8 +116,20 @@ export class TypeDefinition {
     this.ownTypeParameters = syntax.typeParameters.map(({ name, variance }) =>
       createTypeParameter(name.text, variance),
     );
-    this.typeParameters = [...(outer?.typeParameters ?? []), ...this.ownTypeParameters];
+    const seesOuterParameters = !loader.dialect.hasErasedGenerics || syntax.modifiers.has('inner');
+    this.typeParameters = [
+      ...(outer && seesOuterParameters ? outer.typeParameters : []),
+      ...this.ownTypeParameters,
+    ];
     this.selfType = constructType(this, this.typeParameters);
+  }
+
+  get dialect(): Dialect {
+    return this.loader.dialect;
+  }
+
+  get outermost(): TypeDefinition {
+    return this.outer?.outermost ?? this;
   }
 
   get context(): DeclarationContext {

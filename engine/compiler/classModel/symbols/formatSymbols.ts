@@ -45,6 +45,8 @@ export function formatParameters(
   { member, owner }: MemberReference<MethodSymbol | PropertySymbol>,
 ): string[] {
   return member.parameters.map(({ name, type, mode, isVariadic, defaultValue }) => {
+    if (isVariadic && dialect.variadicSuffix && type.kind === 'array')
+      return `${formatType(dialect, substituteType(type.element, getSubstitution(owner)))}${dialect.variadicSuffix} ${name.text}`;
     const prefix = isVariadic ? 'params ' : mode === 'value' ? '' : `${mode} `;
     const suffix = defaultValue
       ? ` = ${member.context.file.source.slice(defaultValue.start, defaultValue.end)}`

@@ -24,6 +24,8 @@ export function isAccessible(
 ): boolean {
   if (accessibility === 'public') return true;
   if (accessibility === 'internal') return context.isLibrary || !owner.isLibrary;
+  if (owner.dialect.sharesPrivateMembers && context.enclosingType?.outermost === owner.outermost)
+    return true;
   for (let type = context.enclosingType; type; type = type.outer) {
     if (type === owner || (accessibility === 'protected' && derivesFrom(type, owner))) return true;
   }

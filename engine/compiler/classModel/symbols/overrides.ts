@@ -1,3 +1,4 @@
+import { haveSameErasedParameters } from './erasure';
 import type { MemberReference, MethodSymbol } from './members';
 import { getExplicitName } from './members';
 import {
@@ -43,6 +44,7 @@ export function haveSameSignature(
   second: MethodReference,
   comparesResult = false,
 ): boolean {
+  if (first.member.owner.dialect.hasErasedGenerics) return haveSameErasedParameters(first, second);
   const { parameters, typeParameters } = first.member;
   if (
     parameters.length !== second.member.parameters.length ||
@@ -113,6 +115,8 @@ export function findImplementation(
   classType: NamedType,
   target: MethodReference,
 ): MethodReference | undefined {
+  const { rules } = classType.definition.dialect;
+  if (rules) return rules.findImplementation(classType.definition, target.member);
   if (target.owner.definition.category !== 'interface')
     return findOverride(classType, target.member);
   const chain = listClassChain(classType);

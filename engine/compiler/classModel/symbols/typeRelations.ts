@@ -111,6 +111,12 @@ export function isSubtype(
       supertype.definition === target.definition &&
       target.definition.typeParameters.every(({ variance }, index) => {
         const [from, to] = [supertype.typeArguments[index], target.typeArguments[index]];
+        // Wildcards and raw types are replaced by their bounds, so related arguments must match.
+        if (compilation.dialect.hasErasedGenerics)
+          return (
+            isReferenceSubtype(compilation, from, to, depth) ||
+            isReferenceSubtype(compilation, to, from, depth)
+          );
         if (variance === null)
           return isSameType(from, to) || from.kind === 'error' || to.kind === 'error';
         return variance === 'out'

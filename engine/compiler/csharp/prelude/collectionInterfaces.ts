@@ -20,6 +20,33 @@ namespace System.Collections {
     public void InsertRange(int index, IEnumerable c) => base.InsertRange(index, c.Cast<object>());
     public void Sort(IComparer comparer) => Sort((first, second) => comparer.Compare(first, second));
   }
+  public readonly record struct DictionaryEntry(object Key, object Value) {
+    public override string ToString() => "[" + Key + ", " + Value + "]";
+  }
+
+  /// It cannot be enumerated, because the order in .NET differs from run to run.
+  public class Hashtable : IEnumerable {
+    readonly Dictionary<object, object> entries = new();
+    public int Count => entries.Count;
+    public object this[object key] { get => entries.GetValueOrDefault(key); set => entries[key] = value; }
+    public void Add(object key, object value) => entries.Add(key, value);
+    public void Remove(object key) => entries.Remove(key);
+    public void Clear() => entries.Clear();
+    public bool Contains(object key) => entries.ContainsKey(key);
+    public bool ContainsKey(object key) => entries.ContainsKey(key);
+    public bool ContainsValue(object value) => entries.ContainsValue(value);
+    IEnumerator IEnumerable.GetEnumerator() {
+      Native.ThrowFault("unsupported", "Hashtable.GetEnumerator()");
+      return null;
+    }
+  }
+  public class SortedList : SortedList<object, object> {
+    public new object this[object key] { get => GetValueOrDefault(key); set => base[key] = value; }
+    public bool Contains(object key) => ContainsKey(key);
+    public object GetKey(int index) => GetKeyAtIndex(index);
+    public object GetByIndex(int index) => GetValueAtIndex(index);
+    public new IEnumerator<DictionaryEntry> GetEnumerator() => this.Select(pair => new DictionaryEntry(pair.Key, pair.Value)).GetEnumerator();
+  }
   public class Stack : Stack<object> {}
   public class Queue : Queue<object> {}
 
@@ -108,6 +135,11 @@ namespace System.Collections.Generic {
   }
   public static class KeyValuePair {
     public static KeyValuePair<TKey, TValue> Create<TKey, TValue>(TKey key, TValue value) => new(key, value);
+  }
+
+  public static class CollectionExtensions {
+    public static TValue GetValueOrDefault<TKey, TValue>(this IReadOnlyDictionary<TKey, TValue> dictionary, TKey key, TValue defaultValue = default) =>
+      dictionary.TryGetValue(key, out TValue value) ? value : defaultValue;
   }
 
   public interface IComparer<in T> { int Compare(T x, T y); }

@@ -45,6 +45,14 @@ namespace System {
   }
 }
 
+namespace System.Diagnostics {
+  /// As in a release build, these do nothing.
+  public static class Debug {
+    public static void Assert(bool condition, string message = null) {}
+    public static void WriteLine(object value) {}
+  }
+}
+
 namespace System.IO {
   public class TextWriter {
     readonly Action<string> writeText;

@@ -42,6 +42,10 @@ namespace System {
     public ArgumentException(string message, Exception innerException) : base(message, innerException) {}
     public ArgumentException(string message, string paramName, Exception innerException = null) : base(message, innerException) { ParamName = paramName; }
     public virtual string ParamName { get; }
+    public static void ThrowIfNullOrEmpty(string argument, [CallerArgumentExpression("argument")] string paramName = null) {
+      ArgumentNullException.ThrowIfNull(argument, paramName);
+      if (argument == "") throw new ArgumentException("The value cannot be an empty string.", paramName);
+    }
     public override string Message => base.Message + (string.IsNullOrEmpty(ParamName) ? "" : " (Parameter '" + ParamName + "')");
   }
 
@@ -56,6 +60,14 @@ namespace System {
     public ArgumentOutOfRangeException(string paramName, object actualValue, string message) : base(message, paramName) { ActualValue = actualValue; }
     public object ActualValue { get; }
     public override string Message => base.Message + (ActualValue == null ? "" : "\nActual value was " + ActualValue + ".");
+    public static void ThrowIfNegative<T>(T value, [CallerArgumentExpression("value")] string paramName = null) {
+      if (Helpers.Compare(value, default(T)) < 0) throw new ArgumentOutOfRangeException(paramName, value, $"{paramName} ('{value}') must be a non-negative value.");
+    }
+    public static void ThrowIfNegativeOrZero<T>(T value, [CallerArgumentExpression("value")] string paramName = null) {
+      if (Helpers.Compare(value, default(T)) <= 0) {
+        throw new ArgumentOutOfRangeException(paramName, value, $"{paramName} ('{value}') must be a non-negative and non-zero value.");
+      }
+    }
     internal static void CheckIndex(int index, int count, string name = "index") {
       if (index < 0 || index >= count) ThrowForIndex(name);
     }
@@ -74,6 +86,11 @@ namespace System {
 
 namespace System.Collections.Generic {
   ${writeException(['KeyNotFound', 'System', 'The given key was not present in the dictionary.'])}
+}
+
+namespace System.IO {
+  ${writeException(['IO', 'System', 'I/O error occurred.'])}
+  ${writeException(['FileNotFound', 'IO', 'Unable to find the specified file.'])}
 }
 
 namespace System.Runtime.CompilerServices {

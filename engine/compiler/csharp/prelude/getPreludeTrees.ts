@@ -23,6 +23,7 @@ import { QUEUES } from './queues';
 import { SORTED_COLLECTIONS } from './sortedCollections';
 import { STRING } from './string';
 import { TEXT } from './text';
+import { TIME } from './time';
 import { TUPLES } from './tuples';
 import { writeCustomBlocks, writeGameplayApi } from './writeGameplayApi';
 
@@ -47,6 +48,7 @@ const STANDARD_SOURCES = {
   SORTED_COLLECTIONS,
   STRING,
   TEXT,
+  TIME,
   TUPLES,
 };
 

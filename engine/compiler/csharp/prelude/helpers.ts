@@ -16,8 +16,14 @@ static partial class Helpers {
   public static Index CreateIndexFromEnd(int offset) => new Index(offset, true);
   public static Range CreateRange(Index start, Index end) => new Range(start, end);
   public static List<T> CreateList<T>() => new List<T>();
-  public static void AddAll<T>(ICollection<T> target, IEnumerable<T> items) {
-    foreach (T item in items) target.Add(item);
+  public static int GetListVersion<T>(List<T> list) => list.version;
+  public static T ReadListItem<T>(List<T> list, int index) => Native.ReadUnchecked(list.items, index);
+  public static bool HasListItem<T>(List<T> list, int index, int version) {
+    CollectionErrors.CheckVersion(list.version, version);
+    return index < list.size;
+  }
+  public static void AddAll<TSource, T>(ICollection<T> target, IEnumerable<TSource> items, Func<TSource, T> convert) {
+    foreach (TSource item in items) target.Add(convert(item));
   }
   public static Type GetTypeOf<T>() {
     Type type = Type.FromClass(Native.GetClass<T>());

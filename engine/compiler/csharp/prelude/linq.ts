@@ -19,7 +19,11 @@ function writeTotals([type, total, average]: string[]): string {
     public static ${type} Sum<T>(this IEnumerable<T> source, Func<T, ${type}> selector) => source.Select(selector).Sum();
     public static ${average} Average(this IEnumerable<${type}> source) =>
       AddUp(source) is (var total, > 0 and var count) ? (${average})((${type === 'decimal' ? type : 'double'})total / count) : throw CreateEmptyError(false);
-    public static ${average} Average<T>(this IEnumerable<T> source, Func<T, ${type}> selector) => source.Select(selector).Average();`;
+    public static ${average} Average<T>(this IEnumerable<T> source, Func<T, ${type}> selector) => source.Select(selector).Average();
+    public static ${type}? Sum(this IEnumerable<${type}?> source) => source.OfType<${type}>().Sum();
+    public static ${type}? Sum<T>(this IEnumerable<T> source, Func<T, ${type}?> selector) => source.Select(selector).Sum();
+    public static ${average}? Average(this IEnumerable<${type}?> source) => source.OfType<${type}>().ToArray() is { Length: > 0 } items ? items.Average() : null;
+    public static ${average}? Average<T>(this IEnumerable<T> source, Func<T, ${type}?> selector) => source.Select(selector).Average();`;
 }
 
 function writeSearch(name: string): string {
@@ -194,7 +198,6 @@ public static partial class Enumerable {
   public static TResult Aggregate<T, TTotal, TResult>(this IEnumerable<T> source, TTotal seed, Func<TTotal, T, TTotal> func, Func<TTotal, TResult> resultSelector) =>
     resultSelector(source.Aggregate(seed, func));
   ${writeEach(SUMMABLE_TYPES, writeTotals)}
-  public static int? Sum(this IEnumerable<int?> source) => source.Sum(item => item ?? 0);
 
   static T FindExtreme<T, TKey>(IEnumerable<T> source, Func<T, TKey> getKey, IComparer<TKey> comparer, int sign) {
     Comparison<TKey> compare = Helpers.GetComparison(comparer);

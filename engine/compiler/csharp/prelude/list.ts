@@ -2,8 +2,8 @@ export const LIST = String.raw`
 namespace System.Collections.Generic;
 
 public class List<T> : IList<T>, IReadOnlyList<T>, ICollection {
-  T[] items;
-  int size, version;
+  internal T[] items;
+  internal int size, version;
   public List(int capacity = 0) { items = new T[capacity]; }
   public List(IEnumerable<T> collection) : this() { AddRange(collection); }
   public int Count => size;
@@ -124,7 +124,10 @@ public class List<T> : IList<T>, IReadOnlyList<T>, ICollection {
     Array.Reverse(items, index, count);
     version++;
   }
-  public void Sort(Comparison<T> comparison) => Sort(Comparer<T>.Create(comparison));
+  public void Sort(Comparison<T> comparison) {
+    Sorting.Sort(items, 0, size, comparison);
+    version++;
+  }
   public void Sort(IComparer<T> comparer = null) => Sort(0, size, comparer);
   public void Sort(int index, int count, IComparer<T> comparer) {
     CheckRange(index, count);
@@ -140,9 +143,8 @@ public class List<T> : IList<T>, IReadOnlyList<T>, ICollection {
     internal Enumerator(List<T> list) { this.list = list; version = list.version; }
     public T Current { get; private set; }
     public bool MoveNext() {
-      CollectionErrors.CheckVersion(list.version, version);
-      if (index >= list.size) return false;
-      Current = Native.ReadUnchecked(list.items, index++);
+      if (!Helpers.HasListItem(list, index, version)) return false;
+      Current = Helpers.ReadListItem(list, index++);
       return true;
     }
     public void Reset() => index = 0;

@@ -20,8 +20,10 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   static string Construct(char c, int count) => c.ToString().Repeat(CheckNonNegative(count, "count"));
   static string Construct(char[] value) => value == null ? "" : Native.JoinCharacters(value, 0, value.Length);
   static string Construct(char[] value, int startIndex, int length) => Construct(value).Substring(startIndex, length);
-  static int CheckNonNegative(int value, string name) =>
-    value >= 0 ? value : throw new ArgumentOutOfRangeException(name, value, name + " ('" + value + "') must be a non-negative value.");
+  static int CheckNonNegative(int value, string name) {
+    if (value < 0) ArgumentOutOfRangeException.ThrowIfNegative(value, name);
+    return value;
+  }
   static bool IgnoresCase(StringComparison comparison) => (int)comparison % 2 == 1;
   string Fold(StringComparison comparison) => IgnoresCase(comparison) ? ToUpper() : this;
 
@@ -45,6 +47,8 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   public int CompareTo(string strB) => Compare(this, strB);
   public int CompareTo(object value) => Helpers.CompareWithObject(this, value);
   public static int CompareOrdinal(string strA, string strB) => Compare(strA, strB, StringComparison.Ordinal);
+  public static int CompareOrdinal(string strA, int indexA, string strB, int indexB, int length) =>
+    CompareOrdinal(strA.Slice(indexA, indexA + length), strB.Slice(indexB, indexB + length));
   public static int Compare(string strA, string strB, bool ignoreCase = false) => Compare(strA, strB, (StringComparison)(ignoreCase ? 1 : 0));
   public static int Compare(string strA, int indexA, string strB, int indexB, int length, bool ignoreCase = false) =>
     Compare(strA.Slice(indexA, indexA + length), strB.Slice(indexB, indexB + length), ignoreCase);

@@ -27,7 +27,7 @@ const COMPARISONS = ['CurrentCulture', 'InvariantCulture', 'Ordinal'].flatMap((n
 
 export const TEXT = String.raw`
 namespace System {
-  public struct Char : ${writeValueInterfaces('char')} {
+  public struct Char : IFormattable, ${writeValueInterfaces('char')} {
     public const char MinValue = '\0', MaxValue = '\uffff';
     public int CompareTo(char value) => this - value;
     public int CompareTo(object value) => Helpers.CompareWithObject(this, value);
@@ -35,6 +35,7 @@ namespace System {
     public override bool Equals(object obj) => obj is char other && this == other;
     public override int GetHashCode() => this | this << 16;
     public override string ToString() => Native.ConvertCharacterToString(this);
+    string IFormattable.ToString(string format, IFormatProvider provider) => ToString();
     public static string ToString(char c) => c.ToString();
     public static char Parse(string s) => s.Length == 1 ? s[0] : throw new FormatException("String must be exactly one character long.");
     public static bool TryParse(string s, out char result) {

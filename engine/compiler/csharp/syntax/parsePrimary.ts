@@ -34,7 +34,7 @@ const TOKENS_AFTER_TYPE_ARGUMENTS = [
   '[',
   '=>',
 ];
-const UNSUPPORTED_KEYWORDS = new Set(['stackalloc', 'ref', 'goto', 'fixed', 'unsafe', '&', '*']);
+const UNSUPPORTED_KEYWORDS = new Set(['stackalloc', 'ref', 'fixed', 'unsafe', '&', '*']);
 const BYTE_COUNTS = new Map(
   Object.entries({
     bool: 1,

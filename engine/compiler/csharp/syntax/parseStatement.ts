@@ -1,3 +1,4 @@
+import { bindGoto } from '../../classModel/binding/gotoStatements';
 import type {
   CaseLabel,
   CatchClause,
@@ -194,6 +195,20 @@ function parseLock(parser: CSharpParser, start: number): StatementSyntax {
   };
 }
 
+function parseGoto(parser: CSharpParser, start: number): StatementSyntax {
+  const target = parser.accept('case')
+    ? parser.parseExpression()
+    : parser.accept('default')
+      ? 'default'
+      : parser.parseName().text;
+  const span = parser.getSpanFrom(start);
+  return finishWithSemicolon(parser, {
+    kind: 'custom',
+    bind: (binder) => bindGoto(binder, target, span),
+    ...span,
+  });
+}
+
 const KEYWORD_STATEMENTS = new Map(
   Object.entries<(parser: CSharpParser, start: number) => StatementSyntax>({
     for: parseFor,
@@ -202,6 +217,7 @@ const KEYWORD_STATEMENTS = new Map(
     try: parseTry,
     using: parseUsing,
     lock: parseLock,
+    goto: parseGoto,
     const: (parser) =>
       finishWithSemicolon(parser, parseVariables(parser, parseType(parser), 'const')),
     throw: (parser, start) =>
@@ -263,6 +279,9 @@ export function parseStatement(parser: CSharpParser): StatementSyntax {
       ...parser.getSpanFrom(start),
     };
   }
-  if (kind === 'identifier' && parser.isAt(':', 1)) parser.failUnsupported('goto');
+  if (kind === 'identifier' && parser.isAt(':', 1)) {
+    parser.index += 2;
+    return { kind: 'gotoLabel', name: text, ...parser.getSpanFrom(start) };
+  }
   return parseDeclarationOrExpression(parser);
 }

@@ -1,0 +1,4 @@
+import { defineConformanceTests } from '../testing/defineConformanceTests';
+import { csharpFrontEnd } from './csharpFrontEnd';
+
+defineConformanceTests('csharp', csharpFrontEnd);

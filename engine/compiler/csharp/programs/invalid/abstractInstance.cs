@@ -1,0 +1,3 @@
+Console.WriteLine();
+var shape = new Shape();
+abstract class Shape { }

@@ -1,0 +1,2 @@
+Console.WriteLine();
+int total = int.MaxValue + 1;

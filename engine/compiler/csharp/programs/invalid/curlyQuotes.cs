@@ -1,0 +1,2 @@
+Console.WriteLine();
+Console.WriteLine(“hello”);

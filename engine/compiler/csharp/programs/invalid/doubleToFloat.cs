@@ -1,0 +1,2 @@
+Console.WriteLine();
+float speed = 1.5;

@@ -1,0 +1,6 @@
+Console.WriteLine();
+class Hero
+{
+    void Jump(int height) { }
+    void Jump(int power) { }
+}

@@ -1,0 +1,4 @@
+int coins = 1;
+{
+    int coins = 2;
+}

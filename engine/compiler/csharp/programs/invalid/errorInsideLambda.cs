@@ -1,0 +1,4 @@
+var doubled = new[] { 1 }.Select(number =>
+{
+    return number.Size;
+});

@@ -1,0 +1,2 @@
+foreach (int number in new[] { 1 })
+    number++;

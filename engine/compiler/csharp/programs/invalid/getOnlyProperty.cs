@@ -1,0 +1,2 @@
+string name = "Ada";
+name.Length = 2;

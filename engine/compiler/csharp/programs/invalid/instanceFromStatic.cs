@@ -1,0 +1,5 @@
+class Program
+{
+    int coins;
+    static void Main() => coins++;
+}

@@ -1,0 +1,2 @@
+int coins = 1;
+if (coins = 2) Console.WriteLine();

@@ -1,0 +1,2 @@
+bool isAlive = true;
+Console.WriteLine(isAlive + 1);

@@ -1,0 +1,5 @@
+Console.WriteLine();
+interface IShape { double Area(); }
+class Square : IShape
+{
+}

@@ -1,0 +1,2 @@
+int coins = 1;
+int total = coins + ;

@@ -1,0 +1,3 @@
+int coins = 0;
+if (coins > 0
+    Console.WriteLine(coins);

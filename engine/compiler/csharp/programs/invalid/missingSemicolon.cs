@@ -1,0 +1,2 @@
+int coins = 0
+int lives = 3;

@@ -1,0 +1,6 @@
+Console.WriteLine();
+class Unit { public void Move() { } }
+class Hero : Unit
+{
+    public override void Move() { }
+}

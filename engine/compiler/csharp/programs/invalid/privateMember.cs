@@ -1,0 +1,3 @@
+var hero = new Hero();
+hero.health = 1;
+class Hero { int health; }

@@ -1,0 +1,6 @@
+Console.WriteLine();
+class Unit { protected int health; }
+class Hero : Unit
+{
+    void Attack(Unit other) => other.health--;
+}

@@ -1,0 +1,6 @@
+Console.WriteLine();
+class Hero
+{
+    readonly int health;
+    void Heal() => health = 5;
+}

@@ -1,0 +1,3 @@
+Console.WriteLine();
+sealed class Unit { }
+class Hero : Unit { }

@@ -1,0 +1,5 @@
+Console.WriteLine();
+static bool TryRead(out int value)
+{
+    return false;
+}

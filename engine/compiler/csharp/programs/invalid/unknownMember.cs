@@ -1,0 +1,3 @@
+string name = "Ada";
+Console.WriteLine(name
+    .length);

@@ -1,0 +1,2 @@
+int coins = 1;
+Console.WriteLine(coin);

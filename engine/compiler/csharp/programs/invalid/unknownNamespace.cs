@@ -1,0 +1,3 @@
+using System;
+using UnityEngine;
+Console.WriteLine();

@@ -1,0 +1,3 @@
+try { Console.WriteLine(); }
+catch (Exception) { }
+catch (FormatException) { }

@@ -1,0 +1,3 @@
+Console.WriteLine();
+var pool = new Pool<int>();
+class Pool<T> where T : class { }

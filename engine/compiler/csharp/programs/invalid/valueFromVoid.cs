@@ -1,0 +1,4 @@
+static void Run()
+{
+    return 1;
+}

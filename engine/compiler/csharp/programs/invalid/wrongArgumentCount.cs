@@ -1,0 +1,2 @@
+static void Hurt(int damage) { }
+Hurt(1, 2);

@@ -1,0 +1,3 @@
+static void Hurt(int damage) { }
+Hurt(
+    "much");

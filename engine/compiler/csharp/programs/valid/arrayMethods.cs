@@ -1,0 +1,16 @@
+int[] numbers = { 5, 2, 9, 1, 7 };
+void Show<T>(T[] items) => Console.WriteLine(string.Join(" ", items));
+Console.WriteLine($"{Array.IndexOf(numbers, 9)} {Array.Find(numbers, n => n > 5)} {Array.Exists(numbers, n => n < 0)} {Array.FindLastIndex(numbers, n => n < 3)}");
+Array.Sort(numbers);
+Console.WriteLine($"{Array.BinarySearch(numbers, 7)} {Array.BinarySearch(numbers, 6)}");
+Array.Reverse(numbers, 0, 3);
+Array.Copy(numbers, 0, numbers, 1, 3);
+Array.Resize(ref numbers, 7);
+Array.Clear(numbers, 0, 1);
+Show(numbers);
+string[] names = { "c", "a", "b" };
+Array.Sort(new[] { 3, 1, 2 }, names);
+Show(names);
+Array.Fill(names, "x");
+Show(names);
+Show(new bool[2]);

@@ -1,0 +1,3 @@
+Console.WriteLine($"{Math.Abs(-3)} {Math.Abs(-2.5)} {Math.Max(1, 2L)} {Math.Min(1.5f, 2)} {Math.Sign(-0.1)} {Math.Clamp(15, 0, 10)} {Math.Pow(2, 10)} {Math.Pow(10, -5)} {Math.Pow(5, 23)} {Math.Sqrt(2)} {Math.Pow(1.05, 30)} {Math.Pow(-1.1, -7)}");
+Console.WriteLine($"{Math.Round(2.5)} {Math.Round(-3.5)} {Math.Round(2.5, MidpointRounding.AwayFromZero)} {Math.Round(3.14159, 3)} {Math.Floor(-1.5)} {Math.Ceiling(-0.5)} {Math.Truncate(9.9)} {Math.DivRem(17, 5)}");
+Console.WriteLine($"{Math.Sin(Math.PI / 6)} {Math.Cos(1)} {Math.Tan(Math.PI / 4)} {Math.Atan2(1, -1)} {Math.Exp(1)} {Math.Log(10)} {Math.Log(8, 2)} {Math.Log10(1000)} {MathF.Sqrt(2)} {MathF.PI}");

@@ -1,0 +1,10 @@
+void Show(string[] parts) => Console.WriteLine(parts.Length + ": " + string.Join("|", parts));
+Show("a,b,,c,".Split(','));
+Show("a, b,,c ".Split(',', StringSplitOptions.RemoveEmptyEntries | StringSplitOptions.TrimEntries));
+Show(" one  two\tthree".Split());
+Show("a=b=c".Split('=', 2));
+Show("a;b c".Split(';', ' '));
+Show("a--b-c".Split("--"));
+Show("a<>b||c".Split(new[] { "<>", "||" }, StringSplitOptions.None));
+Show("  a  b  c".Split(new[] { ' ' }, 2, StringSplitOptions.RemoveEmptyEntries));
+Show("".Split(','));
