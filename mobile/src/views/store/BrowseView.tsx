@@ -4,11 +4,12 @@ import type { ListingSortOrder } from '@glowsmith/engine/store/responses';
 import { LISTING_SORT_ORDERS } from '@glowsmith/engine/store/responses';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '~/atoms/Chip';
 import { IconButton } from '~/atoms/IconButton';
 import { SearchField } from '~/atoms/SearchField';
+import { ChipScroller } from '~/components/ChipScroller';
 import { EmptyState } from '~/components/EmptyState';
 import { useDialogs } from '~/contexts/DialogContext';
 import { useListingSearch } from '~/hooks/store/storeQueries';
@@ -61,12 +62,7 @@ export function BrowseView(): ReactElement {
           onPress={showSortMenu}
         />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.categories}
-      >
+      <ChipScroller>
         <Chip
           label={translate('all')}
           isSelected={!category}
@@ -81,7 +77,7 @@ export function BrowseView(): ReactElement {
             onPress={() => setCategory(value)}
           />
         ))}
-      </ScrollView>
+      </ChipScroller>
     </View>
   );
   return (
@@ -100,7 +96,7 @@ export function BrowseView(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 8, marginHorizontal: -10, paddingVertical: 6 },
+  header: { marginHorizontal: -10, paddingTop: 6 },
   searchRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -109,5 +105,4 @@ const styles = StyleSheet.create({
     paddingEnd: 10,
   },
   search: { flex: 1 },
-  categories: { gap: 6, paddingHorizontal: 16 },
 });

@@ -11,11 +11,12 @@ import type { ElementRecord } from '@glowsmith/engine/project/records/element';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '~/atoms/Chip';
 import { Icon, toIconName } from '~/atoms/Icon';
 import { SearchField } from '~/atoms/SearchField';
+import { ChipScroller } from '~/components/ChipScroller';
 import { EmptyState } from '~/components/EmptyState';
 import { ListRow } from '~/components/ListRow';
 import { ModalSheet } from '~/components/overlays/ModalSheet';
@@ -87,28 +88,21 @@ export function BehaviorPicker({ element, dimension, onClose }: BehaviorPickerPr
       <View style={styles.search}>
         <SearchField label={translate('searchBehaviors')} value={query} onChangeText={setQuery} />
       </View>
-      <View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.categories}
-        >
+      <ChipScroller>
+        <Chip
+          label={translate('allCategories')}
+          isSelected={!category}
+          onPress={() => setCategory(null)}
+        />
+        {BEHAVIOR_CATEGORIES.map((value) => (
           <Chip
-            label={translate('allCategories')}
-            isSelected={!category}
-            onPress={() => setCategory(null)}
+            key={value}
+            label={getSetLabel(`behaviorCategory.${value}`)}
+            isSelected={value === category}
+            onPress={() => setCategory(value)}
           />
-          {BEHAVIOR_CATEGORIES.map((value) => (
-            <Chip
-              key={value}
-              label={getSetLabel(`behaviorCategory.${value}`)}
-              isSelected={value === category}
-              onPress={() => setCategory(value)}
-            />
-          ))}
-        </ScrollView>
-      </View>
+        ))}
+      </ChipScroller>
       <FlashList
         key={category}
         data={declarations}
@@ -122,7 +116,6 @@ export function BehaviorPicker({ element, dimension, onClose }: BehaviorPickerPr
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: 16 },
-  categories: { gap: 6, paddingHorizontal: 16, paddingVertical: 8 },
   iconTile: {
     width: 44,
     height: 44,
