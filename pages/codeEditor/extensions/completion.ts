@@ -1,5 +1,5 @@
 import type { Completion, CompletionContext, CompletionResult } from '@codemirror/autocomplete';
-import { autocompletion, pickedCompletion } from '@codemirror/autocomplete';
+import { autocompletion, insertCompletionText, pickedCompletion } from '@codemirror/autocomplete';
 import type { Extension } from '@codemirror/state';
 import type { EditorView } from '@codemirror/view';
 import { splitSignature } from '@glowsmith/engine/codeEditor/splitSignature';
@@ -12,6 +12,7 @@ import { Box, Braces, Hash, Shapes, Tag, Type, Variable, Wrench } from 'lucide-s
 import type { QueryService } from '../service/QueryService';
 import { createElement, createHelpText } from './createElement';
 import { isInCommentOrString } from './syntax';
+import { createTypingTransaction } from './typing';
 
 type SymbolKind = SymbolDescription['kind'];
 
@@ -49,14 +50,16 @@ function renderIcon({ type }: Completion): Node {
 /** Adds the parentheses, and leaves the cursor between them if the method has parameters. */
 function createCallInserter(name: string, hasParameters: boolean): Completion['apply'] {
   return (view: EditorView, completion, from, to) => {
-    const hasParenthesis = view.state.sliceDoc(to, to + 1) === '(';
-    view.dispatch({
-      changes: { from, to, insert: hasParenthesis ? name : `${name}()` },
-      selection: { anchor: from + name.length + (hasParameters || hasParenthesis ? 1 : 2) },
-      annotations: pickedCompletion.of(completion),
-      userEvent: 'input.complete',
-      scrollIntoView: true,
-    });
+    const insertText = (text: string) => insertCompletionText(view.state, text, from, to);
+    const pick = { annotations: pickedCompletion.of(completion) };
+    if (view.state.sliceDoc(to, to + 1) === '(') return view.dispatch(insertText(name), pick);
+    if (!hasParameters) return view.dispatch(insertText(`${name}()`), pick);
+    // A parenthesis that is typed gets a closing one, which the user's own `)` then steps over.
+    const { changes, selection, effects } = createTypingTransaction(
+      view.state.update(insertText(name)).state,
+      '(',
+    );
+    view.dispatch(insertText(name), { changes, selection, effects, sequential: true }, pick);
   };
 }
 

@@ -8,22 +8,29 @@ const SIDE_PANEL_WIDTH = 300;
 
 interface LogicLayoutProps {
   segments: ReactNode;
+  /** Leaves no padding around `segments`. */
+  hasFlushSegments?: boolean;
   tools?: ReactNode;
   children: ReactNode;
 }
 
 /** Puts the segments above the content and the tools below it, or both beside it in landscape. The content stays mounted. */
-export function LogicLayout({ segments, tools, children }: LogicLayoutProps): ReactElement {
+export function LogicLayout({
+  segments,
+  hasFlushSegments,
+  tools,
+  children,
+}: LogicLayoutProps): ReactElement {
   const styles = useStyles();
   const isLandscape = useIsLandscape();
   return (
     <View style={[styles.fill, isLandscape && styles.row]}>
-      {!isLandscape && <View style={styles.segments}>{segments}</View>}
+      {!isLandscape && <View style={!hasFlushSegments && styles.segments}>{segments}</View>}
       <View style={styles.fill}>{children}</View>
       {isLandscape ? (
         <View style={styles.sidePanel}>
-          <View style={styles.sideSegments}>{segments}</View>
-          <ScrollView>{tools}</ScrollView>
+          <View style={!hasFlushSegments && styles.sideSegments}>{segments}</View>
+          <ScrollView keyboardShouldPersistTaps="handled">{tools}</ScrollView>
         </View>
       ) : (
         !!tools && <View style={styles.bottomPanel}>{tools}</View>

@@ -7,20 +7,20 @@ import { Text, View } from 'react-native';
 import { AppText } from '~/atoms/AppText';
 import { DirectionView } from '~/atoms/DirectionView';
 import { Icon } from '~/atoms/Icon';
-import { BLOCK_COLORS } from '~/theme/theme';
-import { createThemedStyles } from '~/theme/ThemeContext';
+import { getSyntaxColors } from '~/theme/syntaxColors';
+import { createThemedStyles, useTheme } from '~/theme/ThemeContext';
 
 import { highlightLine } from './highlightLine';
 
 /** In dp for each leading space, half of a character, so that more code fits a phone. */
 const SPACE_WIDTH = 3.5;
-const LIGHT_KEYWORD_COLOR = '#6B35C9';
 
 type ListingRow = { fileName: string } | { lineNumber: number; line: string };
 
 /** Read-only, highlighted source. A long line wraps below its own indentation. */
 export function SourceListing({ scripts }: { scripts: readonly PrintedScript[] }): ReactElement {
   const styles = useStyles();
+  const syntaxColors = getSyntaxColors(useTheme());
   const rows = scripts.flatMap(({ path, source }): ListingRow[] => [
     { fileName: getFileName(path) },
     ...source
@@ -52,7 +52,7 @@ export function SourceListing({ scripts }: { scripts: readonly PrintedScript[] }
             kind === 'plain' ? (
               text
             ) : (
-              <Text key={index} style={styles[kind]}>
+              <Text key={index} style={{ color: syntaxColors[kind] }}>
                 {text}
               </Text>
             ),
@@ -74,7 +74,7 @@ export function SourceListing({ scripts }: { scripts: readonly PrintedScript[] }
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   listing: { flex: 1 },
   content: { paddingBottom: 16 },
   fileName: {
@@ -90,10 +90,4 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   line: { flexDirection: 'row', gap: 10, paddingRight: 8 },
   lineNumber: { minWidth: 30, fontSize: 11, textAlign: 'right' },
   code: { flex: 1, fontVariant: ['no-contextual'], fontSize: 12, textAlign: 'left' },
-  comment: { color: colors.mutedText },
-  text: { color: colors.success },
-  number: { color: colors.warning },
-  keyword: { color: isDark ? BLOCK_COLORS.data : LIGHT_KEYWORD_COLOR },
-  call: { color: colors.axisZ },
-  type: { color: colors.accent },
 }));
