@@ -6,6 +6,7 @@ import type { FontStyle } from '../project/records/interfaceStyles';
 /** The distance between baselines, as a fraction of the font size. */
 export const LINE_HEIGHT = 1.3;
 const AVERAGE_CHARACTER_WIDTH = 0.58;
+const RIGHT_TO_LEFT_LETTER = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
 /** Returns the advance width of one line, letter spacing included, as a fraction of the font size. */
 export type LineMeasurer = (line: string, style: FontStyle) => number;
@@ -40,6 +41,15 @@ export function getSpriteFontStyle(
 
 export function splitLines(text: string): string[] {
   return text.split(/\r\n|\r|\n/);
+}
+
+export function hasRightToLeftLetter(text: string): boolean {
+  return RIGHT_TO_LEFT_LETTER.test(text);
+}
+
+/** The first letter sets the direction, which decides where digits and punctuation go. */
+export function isRightToLeftLine(line: string): boolean {
+  return hasRightToLeftLetter(/\p{L}/u.exec(line)?.[0] ?? '');
 }
 
 /** Returns the size of `text` as fractions of the font size. */

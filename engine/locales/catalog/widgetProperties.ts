@@ -366,4 +366,14 @@ export const widgetPropertyMessages = defineMessages({
     ru: 'Фон за меню',
     ar: 'خلف القوائم',
   },
+
+  uiThemes: { en: 'Theme', es: 'Tema', fr: 'Thème', pt: 'Tema', ru: 'Тема', ar: 'السمة' },
+  'property.themeKey': {
+    en: 'Theme',
+    es: 'Tema',
+    fr: 'Thème',
+    pt: 'Tema',
+    ru: 'Тема',
+    ar: 'السمة',
+  },
 });

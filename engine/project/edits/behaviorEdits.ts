@@ -1,5 +1,6 @@
 import type { BehaviorDeclaration } from '../../behaviors/behaviorDeclarations';
 import { findBehavior } from '../../behaviors/behaviorRegistry';
+import type { ScreenControl } from '../../ui/edits/screenControls';
 import { addScreenControls } from '../../ui/edits/screenControls';
 import type { JsonObject } from '../primitives';
 import { createId } from '../primitives';
@@ -23,6 +24,17 @@ export function isBodyMissing(element: ElementRecord, declaration: BehaviorDecla
   return !!declaration.body && !element.body;
 }
 
+/** Lists the on-screen controls that a behavior with these parameters is played with. */
+export function listBehaviorControls(
+  { controls = [], properties }: BehaviorDeclaration,
+  params: JsonObject = {},
+): ScreenControl[] {
+  return controls.map(({ widget, actionProperty }) => ({
+    widget,
+    inputAction: String(params[actionProperty] ?? properties[actionProperty].default),
+  }));
+}
+
 /** Adds what a behavior needs to be playable, unless the element or its scene has it already. */
 export function addBehaviorRequirements(
   transaction: Transaction,
@@ -37,11 +49,7 @@ export function addBehaviorRequirements(
   const params = element.behaviors.find(
     ({ behaviorKey }) => behaviorKey === declaration.key,
   )?.params;
-  const controls = declaration.controls.map(({ widget, actionProperty }) => ({
-    widget,
-    inputAction: String(params?.[actionProperty] ?? declaration.properties[actionProperty].default),
-  }));
-  addScreenControls(transaction, element.containerId, controls);
+  addScreenControls(transaction, element.containerId, listBehaviorControls(declaration, params));
 }
 
 /** Returns an enabled behavior of the element that writes the position as `declaration` does. */

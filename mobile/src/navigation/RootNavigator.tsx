@@ -14,6 +14,8 @@ import type { ExportRouteParams } from './routes/exportRoutes';
 import { exportRoutes } from './routes/exportRoutes';
 import type { FilesRouteParams } from './routes/filesRoutes';
 import { filesRoutes } from './routes/filesRoutes';
+import type { InterfaceRouteParams } from './routes/interfaceRoutes';
+import { interfaceRoutes } from './routes/interfaceRoutes';
 import type { ProjectSettingsRouteParams } from './routes/projectSettingsRoutes';
 import { projectSettingsRoutes } from './routes/projectSettingsRoutes';
 import type { StoreRouteParams } from './routes/storeRoutes';
@@ -25,6 +27,7 @@ type RouteParams = AppRouteParams &
   AssistantRouteParams &
   ExportRouteParams &
   FilesRouteParams &
+  InterfaceRouteParams &
   ProjectSettingsRouteParams &
   StoreRouteParams &
   ToolsRouteParams;
@@ -43,6 +46,7 @@ const SCREENS = {
   ...assistantRoutes,
   ...exportRoutes,
   ...filesRoutes,
+  ...interfaceRoutes,
   ...projectSettingsRoutes,
   ...storeRoutes,
   ...toolsRoutes,

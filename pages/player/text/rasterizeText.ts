@@ -1,4 +1,5 @@
 import type { LineMeasurer } from '@glowsmith/engine/math/textMetrics';
+import { hasRightToLeftLetter, isRightToLeftLine } from '@glowsmith/engine/math/textMetrics';
 import type { FontStyle } from '@glowsmith/engine/project/records/interfaceStyles';
 import type { TextLayout } from '@glowsmith/engine/render/2d/textLayout';
 import { GRADIENT_HEIGHT } from '@glowsmith/engine/render/2d/textLayout';
@@ -6,7 +7,6 @@ import { GRADIENT_HEIGHT } from '@glowsmith/engine/render/2d/textLayout';
 import { getCssFont } from './fonts';
 
 const MEASURING_FONT_SIZE = 100;
-const RIGHT_TO_LEFT_LETTER = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
 function createContext(): CanvasRenderingContext2D {
   // A canvas in main memory uploads without waiting for the GPU process.
@@ -20,7 +20,7 @@ const measuringContext = createContext();
  * `letterSpacing` on a canvas. Arabic stays whole, so that its letters join.
  */
 function splitIntoRuns(line: string, { letterSpacing }: FontStyle): string[] {
-  if (letterSpacing === 0 || RIGHT_TO_LEFT_LETTER.test(line)) return [line];
+  if (letterSpacing === 0 || hasRightToLeftLetter(line)) return [line];
   return Array.from(new Intl.Segmenter().segment(line), ({ segment }) => segment);
 }
 
@@ -39,8 +39,7 @@ function drawLines(
   method: 'fillText' | 'strokeText',
 ): void {
   for (const { text, x, baselineY } of lines) {
-    // The first letter sets the direction, which decides where digits and punctuation go.
-    context.direction = RIGHT_TO_LEFT_LETTER.test(/\p{L}/u.exec(text)?.[0] ?? '') ? 'rtl' : 'ltr';
+    context.direction = isRightToLeftLine(text) ? 'rtl' : 'ltr';
     const gradient = context.createLinearGradient(
       0,
       baselineY - GRADIENT_HEIGHT * fontSize,

@@ -1,4 +1,5 @@
 import type { LineMeasurer } from '@glowsmith/engine/math/textMetrics';
+import { hasRightToLeftLetter, isRightToLeftLine } from '@glowsmith/engine/math/textMetrics';
 import type { FontStyle } from '@glowsmith/engine/project/records/interfaceStyles';
 import type { TextLayout } from '@glowsmith/engine/render/2d/textLayout';
 import { GRADIENT_HEIGHT } from '@glowsmith/engine/render/2d/textLayout';
@@ -9,7 +10,15 @@ import type {
   SkParagraph,
   SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
-import { BlurStyle, PaintStyle, Skia, StrokeJoin, TileMode } from '@shopify/react-native-skia';
+import {
+  BlurStyle,
+  PaintStyle,
+  Skia,
+  StrokeJoin,
+  TextAlign,
+  TextDirection,
+  TileMode,
+} from '@shopify/react-native-skia';
 
 import { renderImage, withDisposal } from './skiaImages';
 
@@ -111,8 +120,14 @@ export class TextRasterizer {
     paint?: SkPaint,
   ): SkParagraph {
     const fontFamilies = [getTypefaceName(family, isBold), getTypefaceName('rubik', isBold)];
-    const paragraph = Skia.ParagraphBuilder.Make({}, this.fontProvider)
-      .pushStyle({ fontFamilies, fontSize, letterSpacing: letterSpacing * fontSize }, paint)
+    const textDirection = isRightToLeftLine(text) ? TextDirection.RTL : TextDirection.LTR;
+    // Spacing would break the joins between Arabic letters.
+    const spacing = hasRightToLeftLetter(text) ? 0 : letterSpacing * fontSize;
+    const paragraph = Skia.ParagraphBuilder.Make(
+      { textDirection, textAlign: TextAlign.Left },
+      this.fontProvider,
+    )
+      .pushStyle({ fontFamilies, fontSize, letterSpacing: spacing }, paint)
       .addText(text)
       .build();
     paragraph.layout(UNWRAPPED_WIDTH);

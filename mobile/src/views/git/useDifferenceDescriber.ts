@@ -18,14 +18,7 @@ const CONTAINER_KEYS = ['props', 'params', 'transform', 'args', 'block'];
 /** Keys whose values mean nothing to a person. */
 const OPAQUE_KEYS = ['order', 'chunks', 'contentHash'];
 const BLOCK_COLLECTIONS = ['events', 'children', 'body'];
-const NAMED_RECORD_TYPES = [
-  'element',
-  'scene',
-  'prefab',
-  'variable',
-  'customBlock',
-  'uiTheme',
-] as const;
+const NAMED_RECORD_TYPES = ['element', 'scene', 'prefab', 'variable', 'customBlock'] as const;
 
 export interface DifferenceDescription {
   /** The record, such as "Hero › Jump". '' for the file's own settings. */

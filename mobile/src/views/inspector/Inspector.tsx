@@ -9,6 +9,7 @@ import { useEditorState } from '~/contexts/EditorStateContext';
 import { useProjectSelector } from '~/hooks/useProjectSelector';
 import { useTranslator } from '~/hooks/useTranslator';
 import { variableMessages } from '~/locales/variables';
+import { WidgetCards } from '~/views/interface/inspector/WidgetCards';
 import { VariablesCard } from '~/views/variables/VariablesCard';
 
 import { AddSectionButtons } from './AddSectionButtons';
@@ -64,6 +65,7 @@ function SelectionSections({ elementIds }: { elementIds: readonly string[] }): R
   return (
     <>
       {singleId && <OverridesBanner elementId={singleId} />}
+      {kind === 'ui' && <WidgetCards elementIds={elementIds} />}
       {!hasWidget && (
         <InspectorCard propertySet={transformProperties}>
           <ElementProperties
@@ -92,7 +94,9 @@ function SelectionSections({ elementIds }: { elementIds: readonly string[] }): R
       {singleId &&
         joints.map((joint) => <JointCard key={joint.id} joint={joint} elementId={singleId} />)}
       {hasAnimation && <AnimationCard elementIds={elementIds} />}
-      {kind && kind !== 'empty' && <KindCard elementIds={elementIds} kind={kind} />}
+      {kind && kind !== 'empty' && kind !== 'ui' && (
+        <KindCard elementIds={elementIds} kind={kind} />
+      )}
       <GeneralCard elementIds={elementIds} />
       {singleId && (
         <VariablesCard scope="element" ownerId={singleId} title={translateVariable('variables')} />

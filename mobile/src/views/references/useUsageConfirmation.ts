@@ -16,6 +16,7 @@ const MAX_LISTED_USAGE_COUNT = 8;
 export function describeRecord(reader: ProjectReader, record: AnyRecord): string {
   if (record.recordType === 'asset') return getAssetName(record);
   if ('path' in record) return getFileName(record.path);
+  if (record.recordType === 'uiTheme') return reader.getProject().name;
   if (!('containerId' in record)) return record.name;
   const container =
     reader.findRecord('scene', record.containerId) ??

@@ -106,6 +106,5 @@ export function listPresetChoices(
     ...listLights(dimension, labels),
     { preset: { kind: 'camera', name: labels.getSetLabel('camera') } },
     { preset: { kind: 'empty', name: labels.getSetLabel('empty') } },
-    { preset: { kind: 'ui', name: labels.getSetLabel('widget') } },
   ];
 }

@@ -13,6 +13,7 @@ import { useTranslator } from '~/hooks/useTranslator';
 import { sceneMessages } from '~/locales/scene';
 import { AssetThumbnail } from '~/views/files/thumbnails/AssetThumbnail';
 import { useAssetSources } from '~/views/files/useAssetSources';
+import { useAddWidgetSheet } from '~/views/interface/add/AddWidgetSheet';
 
 import { useSceneEditor } from '../SceneWorkspace';
 import { PrefabThumbnail } from '../thumbnails/PrefabThumbnail';
@@ -41,6 +42,7 @@ export function useAddChoices(onChoose: () => void): AddChoices {
   const { store, dimension } = useSceneEditor();
   const { importPhotos } = useAssetSources();
   const setTab = useEditorState((state) => state.setTab);
+  const showWidgetSheet = useAddWidgetSheet();
   const assets = useProjectSelector((reader) => reader.listRecords('asset'));
   const prefabs = useProjectSelector((reader) => reader.listRecords('prefab'));
 
@@ -53,7 +55,6 @@ export function useAddChoices(onChoose: () => void): AddChoices {
       const elementId = addPreset(editor, preset);
       if (preset.kind === 'tilemap')
         editor.requests.setState({ handleTarget: { type: 'tiles', elementId } });
-      if (preset.kind === 'ui') setTab('interface');
     });
   }
   function addImportedAssets(importedAssets: AssetRecord[]): void {
@@ -70,6 +71,16 @@ export function useAddChoices(onChoose: () => void): AddChoices {
         (asset) => createAssetPreset(store, asset) ?? [],
       ))
         choosePreset(preset);
+    },
+  };
+  const widgetChoice: Choice = {
+    key: 'widget',
+    label: labels.getSetLabel('widget'),
+    renderPicture: (size) => <SubjectThumbnail subject={null} icon="panels-top-left" size={size} />,
+    onPress() {
+      onChoose();
+      setTab('interface');
+      showWidgetSheet('widgets');
     },
   };
   const presetChoices = listPresetChoices(dimension, labels, translate('floor')).map(
@@ -105,7 +116,7 @@ export function useAddChoices(onChoose: () => void): AddChoices {
     onPress: () => choose((editor) => addInstance(editor, id)),
   }));
   return {
-    elements: [pictureChoice, ...presetChoices],
+    elements: [pictureChoice, ...presetChoices, widgetChoice],
     assets: sortByLabel(assetChoices),
     prefabs: sortByLabel(prefabChoices),
     addImportedAssets,

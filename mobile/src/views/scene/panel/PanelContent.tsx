@@ -1,6 +1,11 @@
+import { listSubtree } from '@glowsmith/engine/project/elementTree';
+import type { ElementRecord } from '@glowsmith/engine/project/records/element';
 import type { ReactElement } from 'react';
+import { useCallback } from 'react';
 
+import { useEditorState } from '~/contexts/EditorStateContext';
 import { Inspector } from '~/views/inspector/Inspector';
+import { ThemePanel } from '~/views/interface/theme/ThemePanel';
 
 import { useCanvasRequests } from '../canvasRequests';
 import { HierarchyTree } from '../hierarchy/HierarchyTree';
@@ -14,10 +19,16 @@ export function usePaintedTilemapId(): string | null {
   );
 }
 
-/** The hierarchy, the inspector or, while painting, the tile palette. */
+/** The hierarchy, the inspector, the Interface tab's theme or, while painting, the tile palette. */
 export function PanelContent(): ReactElement {
   const { state } = useSceneWorkspace();
-  const { containerId } = useSceneEditor();
+  const { containerId, store } = useSceneEditor();
+  const isInterfaceTab = useEditorState(({ tab }) => tab === 'interface');
+  const hasSelection = useEditorState(({ selectedElementIds }) => selectedElementIds.length > 0);
+  const containsWidget = useCallback(
+    ({ id }: ElementRecord) => listSubtree(store, id).some(({ kind }) => kind === 'ui'),
+    [store],
+  );
   const openMenu = useElementMenu();
   const panelTab = useWorkspaceState((current) => current.panelTab);
   const tilemapId = usePaintedTilemapId();
@@ -26,10 +37,12 @@ export function PanelContent(): ReactElement {
     return (
       <HierarchyTree
         containerId={containerId}
+        includesRoot={isInterfaceTab ? containsWidget : undefined}
         onOpenMenu={openMenu}
         onSearchFocus={() => state.setState({ chosenDetent: 'full' })}
       />
     );
   }
+  if (isInterfaceTab && !hasSelection) return <ThemePanel />;
   return tilemapId ? <TilePalette elementId={tilemapId} /> : <Inspector />;
 }

@@ -14,6 +14,7 @@ import { useEditorState } from '~/contexts/EditorStateContext';
 import { useCatalogLabels } from '~/hooks/useCatalogLabels';
 import { useTranslator } from '~/hooks/useTranslator';
 import { commonMessages } from '~/locales/common';
+import { interfaceMessages } from '~/locales/interface';
 import { sceneMessages } from '~/locales/scene';
 
 import { useSceneEditor } from '../SceneWorkspace';
@@ -37,6 +38,8 @@ interface SelectionHeaderProps {
 export function SelectionHeader({ isWide, onPress }: SelectionHeaderProps): ReactElement {
   const translate = useTranslator(sceneMessages);
   const translateCommon = useTranslator(commonMessages);
+  const translateInterface = useTranslator(interfaceMessages);
+  const isInterfaceTab = useEditorState(({ tab }) => tab === 'interface');
   const labels = useCatalogLabels();
   const runCommand = useRunCommand();
   const openMenu = useElementMenu();
@@ -53,7 +56,9 @@ export function SelectionHeader({ isWide, onPress }: SelectionHeaderProps): Reac
       : asset && getAssetName(asset);
     const states = [!element.visible && translate('hidden'), element.locked && translate('locked')];
     return [
-      labels.getSetLabel(propertiesByKind[element.kind].key),
+      element.kind === 'ui'
+        ? labels.getOptionLabel('widget', element.props.widget)
+        : labels.getSetLabel(propertiesByKind[element.kind].key),
       ...states,
       origin !== element.name && origin,
     ]
@@ -61,6 +66,17 @@ export function SelectionHeader({ isWide, onPress }: SelectionHeaderProps): Reac
       .join(' · ');
   }
 
+  if (elements.length === 0 && isInterfaceTab) {
+    const leading = <SubjectThumbnail subject={null} icon="palette" size={HEADER_THUMBNAIL_SIZE} />;
+    return (
+      <PanelHeader
+        leading={leading}
+        title={translateInterface('theme')}
+        subtitle={translateInterface('themeHint')}
+        onPress={onPress}
+      />
+    );
+  }
   if (elements.length === 0) {
     const isPrefab = store.findRecord('prefab', containerId) !== undefined;
     const leading = (

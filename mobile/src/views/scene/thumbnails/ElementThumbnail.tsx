@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { memo } from 'react';
 
 import { useProjectSession } from '~/contexts/ProjectContext';
+import { ICONS_BY_WIDGET_TYPE } from '~/views/interface/widgetIcons';
 
 import { useSettledRevision } from '../useSettledRevision';
 import { SubjectThumbnail } from './SubjectThumbnail';
@@ -18,6 +19,14 @@ export const ElementThumbnail = memo(function ElementThumbnail({
   const { store } = useProjectSession();
   useSettledRevision();
   const element = store.findRecord('element', elementId);
+  if (element?.kind === 'ui')
+    return (
+      <SubjectThumbnail
+        subject={null}
+        icon={ICONS_BY_WIDGET_TYPE[element.props.widget]}
+        size={size}
+      />
+    );
   return (
     <SubjectThumbnail subject={element ? createElementSubject(store, element) : null} size={size} />
   );
