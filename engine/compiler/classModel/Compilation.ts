@@ -173,14 +173,17 @@ export class Compilation implements DefinitionLoader {
     }
     for (const modifier of syntax.modifiers) definition.modifiers.add(modifier);
     const localTypes = isLocal ? [definition, ...(context.localTypes ?? [])] : context.localTypes;
-    const innerContext = { ...context, enclosingType: definition, localTypes };
+    const innerContext = Object.assign({}, context, { enclosingType: definition, localTypes });
     definition.declarations.push({ syntax, context: innerContext });
-    const hasExtensions = syntax.members.some(
-      (member) => member.kind === 'method' && member.parameters[0]?.isExtensionReceiver,
-    );
+    const members = syntax.deferred ? [] : syntax.members;
+    const hasExtensions =
+      syntax.deferred?.hasExtensions ||
+      members.some(
+        (member) => member.kind === 'method' && member.parameters[0]?.isExtensionReceiver,
+      );
     if (hasExtensions && !namespace.extensionClasses.includes(definition))
       namespace.extensionClasses.push(definition);
-    for (const member of syntax.members)
+    for (const member of members)
       if (member.kind === 'type') this.declareType(member, innerContext);
     return definition;
   }

@@ -304,6 +304,8 @@ export interface TypeDeclarationSyntax extends DeclarationHead {
   typeParameters: TypeParameterSyntax[];
   baseTypes: TypeSyntax[];
   members: MemberSyntax[];
+  /** Set if reading `members` parses them. Such a type has no nested type. */
+  deferred?: { hasExtensions: boolean };
 }
 
 export type MemberSyntax = MethodSyntax | PropertySyntax | FieldSyntax | TypeDeclarationSyntax;

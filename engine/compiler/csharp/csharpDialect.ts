@@ -91,6 +91,7 @@ export const csharpDialect: Dialect = {
     'System.Collections.Generic',
     'System.Linq',
     'System.IO',
+    'System.Threading',
 
     'Glowsmith',
   ],

@@ -276,6 +276,10 @@ describe('isolation', () => {
       'an infinite sequence',
       'void Update() {\n Enumerable.Range(0, int.MaxValue).Count(_ => true); }',
     ],
+    [
+      'a loop of slow library calls',
+      'int[] items = new int[3000000]; void Update() {\n while (true) Array.Copy(items, new int[items.Length], items.Length); }',
+    ],
     ['runaway recursion', 'void Update() => Descend(); void Descend() {\n Descend(); }'],
     [
       'exponential recursion',

@@ -10,6 +10,8 @@ import type { LinkedScript } from './linkedProgram';
 
 const NO_STATES: readonly unknown[] = [];
 
+function skipDisposal(): void {}
+
 /** Creates script instances, and lets compiled code find the live ones. */
 export class ScriptRegistry {
   private readonly statesByElement = new Map<ElementHandle, readonly unknown[]>();
@@ -26,7 +28,7 @@ export class ScriptRegistry {
       findElement: host.findElement.bind(host),
       /** The element whose script is being constructed, or null. */
       getConstructingElement: () => this.constructingInstance?.element ?? null,
-      /** The states of the element's live scripts, blocks included. */
+      /** The states of the element's live code scripts. */
       listScriptStates: (element: ElementHandle) => this.statesByElement.get(element) ?? NO_STATES,
       /** Does nothing if the script with `state` has stopped. */
       startTask: (state: object, task: ScriptTask) => {
@@ -43,6 +45,14 @@ export class ScriptRegistry {
       handlers: script.handlers,
       createInstance: (element, fieldValues) => {
         prepare();
+        // Only code looks up scripts and starts tasks, so blocks need no registration.
+        if (script.origin.kind === 'blocks')
+          return {
+            definition,
+            element,
+            state: script.create(element, fieldValues),
+            dispose: skipDisposal,
+          };
         return this.createInstance(script, definition, element, fieldValues);
       },
     };

@@ -1,4 +1,5 @@
 import type { NativeKind } from '../ir/nodes';
+import * as arrays from '../library/arrays';
 import { throwFault } from '../library/faults';
 import type { RuntimeClass } from '../library/objects';
 import type { FailureTracker } from './FailureTracker';
@@ -50,6 +51,30 @@ function createInputServices(streams: ConsoleStreams) {
   };
 }
 
+/** One operation on this many elements takes about as long as the iterations between two checks. */
+const LARGE_ELEMENT_COUNT = 4096;
+
+/** The library's bulk operations, with a look at the clock before a large one. */
+function createBulkServices({
+  checkBudget,
+}: FailureTracker): Pick<
+  typeof arrays,
+  'checkArrayLength' | 'copyElements' | 'sortNumbers' | 'sortStable'
+> {
+  function charge(count: number): number {
+    if (count >= LARGE_ELEMENT_COUNT) checkBudget();
+    return count;
+  }
+  return {
+    checkArrayLength: (length) => arrays.checkArrayLength(charge(length)),
+    copyElements: (source, from, target, to, count) =>
+      arrays.copyElements(source, from, target, to, charge(count)),
+    sortNumbers: (items, start, count) => arrays.sortNumbers(items, start, charge(count)),
+    sortStable: (items, start, count, compare) =>
+      arrays.sortStable(items, start, charge(count), compare),
+  };
+}
+
 /** The `callLibrary` functions that have state, in games and in console programs. */
 export function createProgramServices(
   tracker: FailureTracker,
@@ -78,6 +103,7 @@ export function createProgramServices(
     getRandom,
     writeOutput: streams.writeOutput,
     writeError: streams.writeError,
+    ...createBulkServices(tracker),
     ...createInputServices(streams),
     exitProgram(exitCode: number): never {
       throw new ProgramExit(exitCode);

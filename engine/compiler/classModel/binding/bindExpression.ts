@@ -22,7 +22,8 @@ import { bindMemberAccess, bindSimpleName } from './memberAccess';
 import { bindNew, bindWith } from './objectCreation';
 import type { Operand, TargetTyped, Value } from './operands';
 import { createTargetTyped, createValue, ERROR_VALUE, findOperandType } from './operands';
-import { applyBinary, applyUnary } from './operators';
+import { applyBinary } from './operators';
+import { applyUnary } from './unaryOperators';
 
 function bindBinary(binder: Binder, syntax: ExpressionOf<'binary'>): Value {
   const { operator } = syntax;

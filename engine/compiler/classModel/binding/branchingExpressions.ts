@@ -76,7 +76,7 @@ export function bindSwitchExpression(binder: Binder, syntax: ExpressionOf<'switc
   const isExhaustive = arms.some(({ test }) => test.kind === 'constant' && test.value);
   const unmatched = isExhaustive
     ? NULL
-    : binder.callHelper('ThrowUnmatchedValue', [], [], syntax).code;
+    : binder.callHelper('ThrowUnmatchedValue', [], [input], syntax).code;
   return createChoice(binder, arms, (codes) =>
     createSequence(
       effects,

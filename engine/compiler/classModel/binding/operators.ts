@@ -19,7 +19,6 @@ import {
   createConditional,
   createLogical,
   createNot,
-  createUnary,
 } from '../../ir/operations';
 import { listDeclaredMethods } from '../symbols/overrides';
 import { listSupertypes } from '../symbols/typeRelations';
@@ -48,7 +47,7 @@ const COMPARISONS = new Set(['==', '!=', '<', '<=', '>', '>=']);
 const BITWISE_OPERATORS = new Set(['&', '|', '^']);
 export const SHIFT_OPERATORS = new Set(['<<', '>>', '>>>']);
 
-function toNumber({ type, code }: Value, to: NumericType): Expression {
+export function toNumber({ type, code }: Value, to: NumericType): Expression {
   return convertNumber(code, findNumericType(type) as NumericType, to);
 }
 
@@ -143,13 +142,13 @@ function applyNumeric(
   );
 }
 
-function toUnderlying(binder: Binder, value: Value): Value {
+export function toUnderlying(binder: Binder, value: Value): Value {
   return hasCategory(value.type, 'enum')
     ? { ...value, type: binder.getRole(findNumericType(value.type) as NumericType) }
     : value;
 }
 
-function toEnum(result: Value, type: Type): Value {
+export function toEnum(result: Value, type: Type): Value {
   return isError(result)
     ? result
     : createValue(type, toNumber(result, findNumericType(type) as NumericType));
@@ -280,6 +279,10 @@ function compareReferences(
     return compareTuples(binder, left, right, span);
   if (hasCategory(left.type, 'delegate') && isSameType(left.type, right.type))
     return callLibrary('areDelegatesEqual', left.code, right.code);
+  const mayBeBoxes =
+    !binder.context.isLibrary && hasRole(left.type, 'object') && hasRole(right.type, 'object');
+  if (mayBeBoxes && !binder.dialect.hasErasedGenerics)
+    return binder.callHelper('AreSameReference', [], [left, right], span).code;
   const areRelated =
     canConvert(binder, left, right.type, true) || canConvert(binder, right, left.type, true);
   return areRelated ? createComparison('==', left.code, right.code) : null;
@@ -389,44 +392,4 @@ export function applyBinary(
   const result =
     isError(left) || isError(right) ? null : findBinary(binder, operator, left, right, span);
   return result ?? reportOperands(binder, operator, [left, right], span);
-}
-
-function findUnary(binder: Binder, operator: string, operand: Value, span: Span): Value | null {
-  const { type, code } = operand;
-  if (operator === '!' && hasRole(type, 'boolean')) return createValue(type, createNot(code));
-  if (hasCategory(type, 'enum'))
-    return operator === '~'
-      ? toEnum(applyUnary(binder, '~', toUnderlying(binder, operand), span), type)
-      : null;
-  if (hasRole(type, 'nullable')) {
-    const effects: Expression[] = [];
-    const captured = captureOperand(operand, effects);
-    const result = findUnary(binder, operator, { ...captured, type: stripNullable(type) }, span);
-    return (
-      result &&
-      createValue(
-        binder.compilation.constructRole('nullable', [result.type]),
-        createSequence(
-          effects,
-          createConditional(compareWithNull('==', captured.code), NULL, result.code),
-        ),
-      )
-    );
-  }
-  const promoted = operator === '!' ? null : promoteOperands(operand);
-  if (!promoted) return applyUserOperator(binder, operator, [operand], span);
-  if (operator === '~' ? isFloatType(promoted) : operator === '-' && promoted === 'uint64')
-    return null;
-  const resultType = operator === '-' && promoted === 'uint32' ? 'int64' : promoted;
-  const widened = toNumber(operand, resultType);
-  return createValue(
-    binder.getRole(resultType),
-    operator === '+' ? widened : createUnary(operator as '-' | '~', resultType, widened),
-  );
-}
-
-export function applyUnary(binder: Binder, operator: string, operand: Value, span: Span): Value {
-  return (
-    findUnary(binder, operator, operand, span) ?? reportOperands(binder, operator, [operand], span)
-  );
 }

@@ -159,7 +159,8 @@ function createCandidate(
       ),
   );
   return {
-    ...reference,
+    member: reference.member,
+    owner: reference.owner,
     typeArguments,
     substitution,
     isExpanded,

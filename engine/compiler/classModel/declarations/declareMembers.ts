@@ -73,8 +73,8 @@ export function createMethodSymbol(
     base.accessibility !== 'private';
   const isAbstract = modifiers.has('abstract') || (isInterfaceSlot && !syntax.body);
   return {
-    ...base,
     kind: 'method',
+    ...base,
     syntax,
     typeParameters,
     isAbstract,
@@ -94,8 +94,8 @@ function createFieldSymbol(
   const { modifiers, initializer } = syntax;
   const isExternal = context.isLibrary && modifiers.has('extern');
   return {
-    ...createMemberBase(syntax, context),
     kind: 'field',
+    ...createMemberBase(syntax, context),
     type,
     initializer,
     isReadOnly: modifiers.has('readonly') || modifiers.has('const'),
@@ -163,8 +163,8 @@ function declareProperty(
   }
   const parameters = createParameters(resolver, syntax.parameters);
   const property = {
-    ...createMemberBase(syntax, context),
     kind: 'property' as const,
+    ...createMemberBase(syntax, context),
     syntax,
     type,
     parameters,

@@ -30,6 +30,7 @@ import {
   ComplexityLimitExceeded,
   constructType,
   findNumericType,
+  getArrayType,
   getSubstitution,
   getTypeListKey,
   hasRole,
@@ -86,6 +87,11 @@ const MAX_INSTANTIATIONS_PER_METHOD = 2000;
 
 export function hasNativeBox(type: Type): boolean {
   return type.kind === 'named' && !!type.definition.role && type.definition.role in NATIVE_KINDS;
+}
+
+/** Returns `T[]` for the class of that array, since only array types are covariant. */
+function toWrittenType(type: NamedType): Type {
+  return hasRole(type, 'arrayObject') ? getArrayType(type.typeArguments[0]) : type;
 }
 
 function getOrCreate<Key, Value>(map: Map<Key, Value>, key: Key, create: () => Value): Value {
@@ -195,7 +201,8 @@ export class Generator {
 
   /** Like `getClass`, for a class that `isInstance` tests. */
   getTestedClass(type: NamedType): IrClass {
-    if (type.definition.category === 'interface') this.testedTypes.add(type);
+    if (type.definition.category === 'interface' || hasRole(type, 'arrayObject'))
+      this.testedTypes.add(type);
     return this.getClass(type);
   }
 
@@ -267,7 +274,7 @@ export class Generator {
     while (this.pendingWork.length > 0) this.bindRequested();
     for (const [type, irClass] of this.classes) {
       for (const tested of this.testedTypes)
-        if (isSubtype(this.compilation, type, tested))
+        if (isSubtype(this.compilation, toWrittenType(type), toWrittenType(tested)))
           irClass.interfaces.push(this.getClass(tested));
       irClass.isImmutable = !this.isMutable(type);
     }

@@ -52,6 +52,7 @@ export const INTRINSICS = new Map(
       createAssignment(getUncheckedElement(values), values[2]),
     areIdentical: (_binder, _types, [left, right]) => createComparison('==', left, right),
     isLess: (_binder, _types, [left, right]) => createComparison('<', left, right),
+    isGame: ({ compilation }) => createConstant(compilation.input.target === 'game'),
     isPrimitive: (_binder, [type]) => createConstant(isPrimitive(type)),
     isValueType: (_binder, [type]) => createConstant(isValueType(type)),
     isNullable: (_binder, [type]) => createConstant(hasRole(type, 'nullable')),
@@ -60,7 +61,9 @@ export const INTRINSICS = new Map(
       createConstant(isSubtype(compilation, source, target)),
     getClass: ({ generator }, [type]) => ({
       kind: 'classValue',
-      class: generator.getClass(getClassType(generator, type)),
+      class: generator.getClass(
+        type.kind === 'named' && hasRole(type, 'nullable') ? type : getClassType(generator, type),
+      ),
     }),
     isFlagsEnum: (_binder, [type]) =>
       createConstant(type.kind === 'named' && !!findAttribute(type.definition.syntax, 'Flags')),

@@ -2,6 +2,7 @@ import {
   callLibrary,
   captureValue,
   createAssignment,
+  createConstant,
   createSequence,
   createTemporary,
   FALSE,
@@ -82,7 +83,7 @@ export function widenValue(
   from: Type,
   to: Type,
 ): Expression {
-  if (from === to || isValueType(to) || to.kind === 'array') return code;
+  if (from === to || isValueType(to)) return code;
   if (hasRole(from, 'nullable'))
     return mapNonNull(code, (value) => widenValue(generator, value, stripNullable(from), to));
   if (from.kind !== 'array' && !isPrimitive(from)) return code;
@@ -128,6 +129,32 @@ export function narrowValue(
   return isPrimitive(target) && !hasNativeBox(target) ? readField(code, BOXED_VALUE) : code;
 }
 
+/** A boxed enum unboxes as an `int` too, and a boxed `int` as an enum. */
+function unboxAcrossEnum(
+  generator: Generator,
+  box: Expression,
+  to: Type,
+  failure: Expression,
+): Expression {
+  const { compilation } = generator;
+  const enumType = compilation.findRoleDefinition('enumBase', 1)?.supertypes.baseType;
+  if (!enumType || findNumericType(to) !== 'int32') return failure;
+  const isToEnum = hasCategory(to, 'enum');
+  const test = testType(
+    generator,
+    box,
+    compilation.getRole('object'),
+    isToEnum ? compilation.getRole('int32') : enumType,
+  );
+  return createConditional(
+    test,
+    isToEnum
+      ? box
+      : callLibrary('convertChecked', readField(box, BOXED_VALUE), createConstant('int32')),
+    failure,
+  );
+}
+
 /** Converts with a check that raises `invalidCast`. Null stays null if `to` can hold it. */
 export function castValue(
   generator: Generator,
@@ -141,10 +168,15 @@ export function castValue(
   const effects: Expression[] = [];
   const value = captureValue(acceptsNull ? code : requireNonNull(code), effects);
   const targetClass = generator.getClass(getClassType(generator, to));
-  const failure = callLibrary('throwInvalidCast', widenValue(generator, value, from, objectType), {
-    kind: 'classValue',
-    class: targetClass,
-  });
+  const invalidCast = callLibrary(
+    'throwInvalidCast',
+    widenValue(generator, value, from, objectType),
+    {
+      kind: 'classValue',
+      class: targetClass,
+    },
+  );
+  const failure = unboxAcrossEnum(generator, value, to, invalidCast);
   const narrowed = narrowValue(generator, value, from, to);
   const isNull = compareWithNull('==', value);
   const test = testType(generator, value, from, to);

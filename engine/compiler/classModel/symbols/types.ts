@@ -55,7 +55,7 @@ function createType<Created extends Type>(
   canonical?: Type,
 ): Created {
   if (fields.size > MAX_TYPE_SIZE) throw new ComplexityLimitExceeded();
-  const type = { ...fields, id: typeCount++ } as Created;
+  const type = Object.assign(fields, { id: typeCount++ }) as unknown as Created;
   type.canonical = canonical ?? type;
   return type;
 }

@@ -1,5 +1,6 @@
 import * as dotNetText from './dotNetText';
 import * as numberFormats from './numberFormats';
+import { areSameReference } from './references';
 
 /** The library functions that only the C# prelude calls. */
-export const csharpLibrary = { ...dotNetText, ...numberFormats };
+export const csharpLibrary = { ...dotNetText, ...numberFormats, areSameReference };

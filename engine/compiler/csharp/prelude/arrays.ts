@@ -94,6 +94,15 @@ public abstract class Array : IEnumerable, ICloneable {
     if (array != null) Copy(array, resized, Math.Min(array.Length, newSize));
     array = resized;
   }
+  public static Collections.ObjectModel.ReadOnlyCollection<T> AsReadOnly<T>(T[] array) => new(array);
+  public static int IndexOf(Array array, object value) => IndexOf(array.Cast<object>().ToArray(), value);
+  public static void Sort(Array array) => Rearrange(array, items => Sort(items));
+  public static void Reverse(Array array) => Rearrange(array, items => Reverse(items));
+  static void Rearrange(Array array, Action<object[]> rearrange) {
+    object[] items = array.Cast<object>().ToArray();
+    rearrange(items);
+    Copy(items, array, items.Length);
+  }
   public static void Reverse<T>(T[] array) => Reverse(array, 0, array.Length);
   public static void Reverse<T>(T[] array, int index, int length) {
     for (int last = index + length - 1; index < last; index++, last--) Sorting.Swap(array, index, last);
@@ -139,7 +148,8 @@ public abstract class Array : IEnumerable, ICloneable {
   public static void Sort<T>(T[] array, IComparer comparer) => Sort(array, (first, second) => comparer.Compare(first, second));
   public static void Sort<T>(T[] array, int index, int length, IComparer<T> comparer = null) {
     ArgumentOutOfRangeException.CheckRange(index, length, array.Length);
-    if (Native.HasTypedArray<T>() && comparer == null) Native.SortNumbers(array, index, length);
+    // The engine sorts NaN last, and .NET first.
+    if (Native.HasTypedArray<T>() && comparer == null && !Exists(array, item => !Native.AreIdentical(item, item))) Native.SortNumbers(array, index, length);
     else Sorting.Sort(array, index, length, Helpers.GetComparison(comparer));
   }
   public static void Sort<TKey, T>(TKey[] keys, T[] items, IComparer<TKey> comparer = null) {

@@ -47,8 +47,8 @@ namespace System.Collections {
     public object GetByIndex(int index) => GetValueAtIndex(index);
     public new IEnumerator<DictionaryEntry> GetEnumerator() => this.Select(pair => new DictionaryEntry(pair.Key, pair.Value)).GetEnumerator();
   }
-  public class Stack : Stack<object> {}
-  public class Queue : Queue<object> {}
+  public class Stack(IEnumerable col = null) : Stack<object>(col?.Cast<object>() ?? []) {}
+  public class Queue(IEnumerable col = null) : Queue<object>(col?.Cast<object>() ?? []) {}
 
   public sealed class BitArray : IEnumerable {
     readonly bool[] bits;

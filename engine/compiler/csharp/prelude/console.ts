@@ -45,6 +45,15 @@ namespace System {
   }
 }
 
+namespace System.Threading {
+  public static class Thread {
+    /// A console program goes on at once, which prints the same.
+    public static void Sleep(int millisecondsTimeout) {
+      if (Native.IsGame()) Native.ThrowFault("unsupported", "Thread.Sleep; use Wait");
+    }
+  }
+}
+
 namespace System.Diagnostics {
   /// As in a release build, these do nothing.
   public static class Debug {

@@ -34,7 +34,11 @@ namespace System {
     public virtual string Message => message ?? "Exception of type '" + GetType() + "' was thrown.";
     public Exception InnerException => innerException;
     public virtual Exception GetBaseException() => innerException == null ? this : innerException.GetBaseException();
-    public override string ToString() => GetType() + ": " + Message + (innerException == null ? "" : "\n ---> " + innerException);
+    public override string ToString() {
+      // A console program promises the output of .NET, which has the stack trace here.
+      if (!Native.IsGame()) Native.ThrowFault("unsupported", "Exception.ToString(); use Message");
+      return GetType() + ": " + Message + (innerException == null ? "" : "\n ---> " + innerException);
+    }
   }
 
   public class ArgumentException : SystemException {

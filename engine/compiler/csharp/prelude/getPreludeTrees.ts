@@ -1,8 +1,10 @@
 import type { SyntaxTree } from '../../classModel/syntaxTree';
 import type { CompilationInput } from '../../languageFrontEnd';
+import { createDeferringGrammar } from '../syntax/deferredBodies';
 import { parseFile } from '../syntax/parseFile';
 import { ARRAYS } from './arrays';
 import { COLLECTION_INTERFACES } from './collectionInterfaces';
+import { COMPLEX } from './complex';
 import { CONSOLE } from './console';
 import { CONVERT } from './convert';
 import { DECIMAL } from './decimal';
@@ -30,6 +32,7 @@ import { writeCustomBlocks, writeGameplayApi } from './writeGameplayApi';
 const STANDARD_SOURCES = {
   ARRAYS,
   COLLECTION_INTERFACES,
+  COMPLEX,
   CONSOLE,
   CONVERT,
   DECIMAL,
@@ -59,7 +62,7 @@ function parseSources(sources: Record<string, string>): SyntaxTree[] {
   const imports =
     'using System.Collections; using System.Globalization; using System.Numerics; using System.Text;';
   return Object.entries(sources).map(([path, source]) =>
-    parseFile({ path, source: imports + source }),
+    parseFile({ path, source: imports + source }, createDeferringGrammar()),
   );
 }
 

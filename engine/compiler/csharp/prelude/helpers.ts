@@ -30,7 +30,9 @@ static partial class Helpers {
     if (Native.IsSubtype<T, Enum>() && Native.IsValueType<T>()) type.EnumTable ??= new EnumTable<T>();
     return type;
   }
-  public static void ThrowUnmatchedValue() => throw new Runtime.CompilerServices.SwitchExpressionException();
+  public static void ThrowUnmatchedValue<T>(T value) =>
+    throw new Runtime.CompilerServices.SwitchExpressionException("Non-exhaustive switch expression failed to match its input.\nUnmatched value was " + value + ".");
+  public static bool AreSameReference(object first, object second) => Native.AreSameReference(first, second, false);
   public static bool HaveSameClass(object first, object second) => Native.GetClassOf(first) == Native.GetClassOf(second);
 
   public static bool AreEqual<T>(T first, T second) {
@@ -103,5 +105,9 @@ sealed class Iterator<T> : IEnumerable<T>, IEnumerator<T> {
     return !step.Done;
   }
   public void Dispose() => generator?.Return();
+  public override string ToString() {
+    Native.ThrowFault("unsupported", "ToString() of a sequence; use string.Join");
+    return "";
+  }
 }
 `;

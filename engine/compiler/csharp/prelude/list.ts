@@ -5,7 +5,7 @@ public class List<T> : IList<T>, IReadOnlyList<T>, ICollection {
   internal T[] items;
   internal int size, version;
   public List(int capacity = 0) { items = new T[capacity]; }
-  public List(IEnumerable<T> collection) : this() { AddRange(collection); }
+  public List(IEnumerable<T> collection) : this((collection as ICollection<T>)?.Count ?? 0) { AddRange(collection); }
   public int Count => size;
   public int Capacity {
     get => items.Length;

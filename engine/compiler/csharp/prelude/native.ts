@@ -17,6 +17,7 @@ static class Native {
   public static extern bool IsValueType<T>();
   public static extern bool HasTypedArray<T>();
   public static extern bool IsSubtype<TSource, TTarget>();
+  public static extern bool IsGame();
   public static extern bool IsFlagsEnum<T>();
   public static extern string[] ListEnumNames<T>();
   public static extern T[] ListEnumValues<T>();
@@ -25,6 +26,7 @@ static class Native {
   public static extern RuntimeClass GetClassOf(object value);
   public static extern string GetTypeName(object value);
   public static extern int GetIdentityHash(object value);
+  public static extern bool AreSameReference(object first, object second, bool refusesStrings);
   public static extern object CloneObject(object value);
   public static extern bool AreDelegatesEqual(object first, object second);
   public static extern Delegate[] ListInvocations(Delegate value);
@@ -47,9 +49,7 @@ static class Native {
   public static extern int CountSetBits<T>(T value);
   public static extern double RoundHalfToEven(double value);
   public static extern double RoundHalfAwayFromZero(double value);
-  public static extern T Abs<T>(T value);
-  public static extern T Min<T>(T first, T second);
-  public static extern T Max<T>(T first, T second);
+  public static extern double Hypot(double x, double y);
 
   public static extern char GetCharacterAt(string text, int index);
   public static extern string ConvertCharacterToString(char character);

@@ -32,11 +32,18 @@ export function writeNumberMembers(type: string): string {
     public string ToString(IFormatProvider provider) => ToString();
     public string ToString(string format, IFormatProvider provider) => ToString(format);
     public static ${type} Parse(string s, IFormatProvider provider) => Parse(s);
+    public static bool TryParse(string s, IFormatProvider provider, out ${type} result) => TryParse(s, out result);
     public static bool TryParse(string s, out ${type} result) {
       ${type}? parsed = s == null ? null : ParseOrNull(s);
       result = parsed ?? default(${type});
       return parsed != null;
     }`;
+}
+
+function writeMathShortcuts(type: string): string {
+  return `public static ${type} Abs(${type} value) => Math.Abs(value);
+    ${writeEach(['Min', 'Max'], (name) => `public static ${type} ${name}(${type} x, ${type} y) => Math.${name}(x, y);`)}
+    public static ${type} Clamp(${type} value, ${type} min, ${type} max) => Math.Clamp(value, min, max);`;
 }
 
 function writeInteger({ keyword, name, type, description }: IntegerRow): string {
@@ -53,6 +60,7 @@ function writeInteger({ keyword, name, type, description }: IntegerRow): string 
     public static ${keyword} Parse(string s, NumberStyles style) =>
       style == NumberStyles.HexNumber ? FromBits(NumberParser.ParseInteger(s, 16)) : Parse(s);
     static ${keyword}? ParseOrNull(string s) => Native.ParseInteger(s.Trim(), 10) is BigInteger value && Fits(value) ? (${keyword})value : null;
+    ${keyword === 'int' || keyword === 'long' ? writeMathShortcuts(keyword) : ''}
     static bool Fits(BigInteger value) => value >= MinValue && value <= MaxValue;
     internal static ${keyword} Narrow(BigInteger value) =>
       Fits(value) ? (${keyword})value : throw new OverflowException("Value was either too large or too small for ${description}.");
@@ -74,6 +82,9 @@ function writeFloat(keyword: 'float' | 'double'): string {
     public override int GetHashCode() => BitConverter.${keyword === 'float' ? 'SingleToInt32Bits' : 'DoubleToInt64Bits'}(this + 0).GetHashCode();
     public override string ToString() => ToString("G");
     public string ToString(string format) => Native.FormatDotNetFloat(this, ${keyword === 'float'}, format);
+    ${writeMathShortcuts(keyword)}
+    public static ${keyword} Parse(string s, NumberStyles style, IFormatProvider provider = null) => Parse(s);
+    public static bool TryParse(string s, NumberStyles style, IFormatProvider provider, out ${keyword} result) => TryParse(s, out result);
     public static bool IsNaN(${keyword} value) => value != value;
     public static bool IsFinite(${keyword} value) => value - value == 0;
     public static bool IsInfinity(${keyword} value) => value == PositiveInfinity || value == NegativeInfinity;
@@ -123,16 +134,47 @@ namespace System {
     [Library("createFloat64FromBits")] public static extern double Int64BitsToDouble(long value);
     [Library("getFloat32Bits")] public static extern int SingleToInt32Bits(float value);
     [Library("createFloat32FromBits")] public static extern float Int32BitsToSingle(int value);
+    public static byte[] GetBytes<T>(T value) => value switch {
+      int number => SplitBytes(number, 4),
+      uint number => SplitBytes(number, 4),
+      long number => SplitBytes(number, 8),
+      short number => SplitBytes(number, 2),
+      float number => GetBytes(SingleToInt32Bits(number)),
+      double number => GetBytes(DoubleToInt64Bits(number)),
+      _ => RefuseType(typeof(T)),
+    };
+    static byte[] RefuseType(Type type) {
+      Native.ThrowFault("unsupported", "BitConverter.GetBytes(" + type.Name + ")");
+      return null;
+    }
+    static byte[] SplitBytes(long bits, int count) => Enumerable.Range(0, count).Select(index => (byte)(bits >> 8 * index)).ToArray();
+    public static int ToInt32(byte[] value, int startIndex = 0) => Enumerable.Range(0, 4).Aggregate(0, (bits, index) => bits | value[startIndex + index] << 8 * index);
+    public static uint ToUInt32(byte[] value, int startIndex = 0) => (uint)ToInt32(value, startIndex);
     public static string ToString(byte[] value) => string.Join("-", value.Select(item => item.ToString("X2")));
   }
 }
 
 namespace System.Globalization {
-  public enum NumberStyles { Integer = 7, HexNumber = 515 }
+  public enum NumberStyles { Integer = 7, Float = 167, Any = 511, HexNumber = 515 }
   public sealed class CultureInfo : IFormatProvider {
     CultureInfo() {}
     public static CultureInfo InvariantCulture { get; } = new CultureInfo();
     public static CultureInfo CurrentCulture { get; set; } = InvariantCulture;
+    public TextInfo TextInfo => new TextInfo();
+  }
+  public sealed class TextInfo {
+    internal TextInfo() {}
+    /// A word that is all in capitals stays so.
+    public string ToTitleCase(string str) {
+      string text = "";
+      for (int start = 0, end = 1; start < str.Length; start = end++) {
+        while (char.IsLetter(str[start]) && end < str.Length && (char.IsLetterOrDigit(str[end]) || str[end] == '\'')) end++;
+        string word = str[start..end];
+        string stem = word.Split('\'')[0];
+        text += stem == stem.ToUpper() ? stem + word[stem.Length..].ToLower() : char.ToUpper(word[0]) + word[1..].ToLower();
+      }
+      return text;
+    }
   }
 }
 

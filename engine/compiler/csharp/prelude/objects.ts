@@ -27,7 +27,7 @@ public class Object {
   public Type GetType() => Type.FromClass(Native.GetClassOf(this));
   protected object MemberwiseClone() => Native.CloneObject(this);
   public static bool Equals(object objA, object objB) => objA == objB || (objA != null && objB != null && objA.Equals(objB));
-  public static bool ReferenceEquals(object objA, object objB) => objA == objB;
+  public static bool ReferenceEquals(object objA, object objB) => Native.AreSameReference(objA, objB, true);
 }
 
 public abstract class ValueType {}

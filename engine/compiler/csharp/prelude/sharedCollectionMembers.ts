@@ -1,7 +1,7 @@
 /** The members of a dictionary that follow from its indexer, `TryGetValue`, `Remove` and iteration. */
-export function writeDictionaryMembers(): string {
+export function writeDictionaryMembers(duplicateText = 'key'): string {
   return `public void Add(TKey key, TValue value) {
-      if (!TryAdd(key, value)) throw CollectionErrors.CreateDuplicateKeyError(key);
+      if (!TryAdd(key, value)) throw CollectionErrors.CreateDuplicateKeyError(${duplicateText});
     }
     public bool TryAdd(TKey key, TValue value) {
       if (ContainsKey(key)) return false;

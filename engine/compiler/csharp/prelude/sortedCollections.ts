@@ -1,6 +1,6 @@
 import { writeDictionaryMembers, writeSetMembers } from './sharedCollectionMembers';
 
-function writeSortedDictionary(name: string, ownMembers: string): string {
+function writeSortedDictionary(name: string, duplicateText: string, ownMembers: string): string {
   return `public class ${name}<TKey, TValue> : IDictionary<TKey, TValue>, IReadOnlyDictionary<TKey, TValue> {
     readonly SortedTable<TKey, TValue> table;
     public ${name}(IComparer<TKey> comparer = null) { table = Native.CreateSortedTable<TKey, TValue>(Helpers.GetComparison(comparer)); }
@@ -37,7 +37,7 @@ function writeSortedDictionary(name: string, ownMembers: string): string {
         CollectionErrors.CheckVersion(table.Version, version);
       }
     }
-    ${writeDictionaryMembers()}
+    ${writeDictionaryMembers(duplicateText)}
     ${ownMembers}
   }`;
 }
@@ -52,39 +52,58 @@ const SORTED_LIST_MEMBERS = `
 export const SORTED_COLLECTIONS = String.raw`
 namespace System.Collections.Generic;
 
-${writeSortedDictionary('SortedDictionary', '')}
-${writeSortedDictionary('SortedList', SORTED_LIST_MEMBERS)}
+${writeSortedDictionary('SortedDictionary', 'KeyValuePair.Create(key, value)', '')}
+${writeSortedDictionary('SortedList', `key + " (Parameter 'key')"`, SORTED_LIST_MEMBERS)}
 
 public class SortedSet<T> : ISet<T>, IReadOnlyCollection<T> {
-  readonly SortedTable<T, bool> table;
+  SortedTable<T, bool> storage;
+  /// In a view, brings the storage up to date with the set that is viewed.
+  Action refresh;
+  SortedTable<T, bool> Table {
+    get {
+      refresh?.Invoke();
+      return storage;
+    }
+  }
+  SortedTable<T, bool> WritableTable => refresh == null ? storage : RefuseChangeOfView();
+  static SortedTable<T, bool> RefuseChangeOfView() {
+    Native.ThrowFault("unsupported", "changing the result of GetViewBetween");
+    return null;
+  }
   readonly IComparer<T> comparer;
-  public SortedSet(IComparer<T> comparer = null) { table = Native.CreateSortedTable<T, bool>(Helpers.GetComparison(this.comparer = comparer)); }
+  public SortedSet(IComparer<T> comparer = null) { storage = Native.CreateSortedTable<T, bool>(Helpers.GetComparison(this.comparer = comparer)); }
   public SortedSet(IEnumerable<T> collection, IComparer<T> comparer = null) : this(comparer) { UnionWith(collection); }
   SortedSet<T> CreateSimilar(IEnumerable<T> items) => new(items, comparer);
-  public int Count => table.Keys.Length;
-  public T Min => Count > 0 ? table.Keys[0] : default(T);
-  public T Max => Count > 0 ? table.Keys[Count - 1] : default(T);
-  public bool Contains(T item) => table.FindIndex(item) >= 0;
+  public int Count => Table.Keys.Length;
+  public T Min => Count > 0 ? Table.Keys[0] : default(T);
+  public T Max => Count > 0 ? Table.Keys[Count - 1] : default(T);
+  public bool Contains(T item) => Table.FindIndex(item) >= 0;
   public bool Add(T item) {
-    int index = table.FindIndex(item);
-    if (index < 0) table.InsertAt(~index, item, true);
+    int index = Table.FindIndex(item);
+    if (index < 0) WritableTable.InsertAt(~index, item, true);
     return index < 0;
   }
   public bool Remove(T item) {
-    int index = table.FindIndex(item);
-    if (index >= 0) table.RemoveAt(index);
+    int index = Table.FindIndex(item);
+    if (index >= 0) WritableTable.RemoveAt(index);
     return index >= 0;
   }
-  public void Clear() => table.Clear();
-  /// The result is a copy, where .NET gives a live view.
+  public void Clear() => WritableTable.Clear();
   public SortedSet<T> GetViewBetween(T lowerValue, T upperValue) {
-    int start = table.FindIndex(lowerValue), last = table.FindIndex(upperValue);
-    return CreateSimilar(table.Keys[(start < 0 ? ~start : start)..(last < 0 ? ~last : last + 1)]);
+    var view = new SortedSet<T>(comparer);
+    int version = -1;
+    view.refresh = () => {
+      if (version == Table.Version) return;
+      version = Table.Version;
+      int start = Table.FindIndex(lowerValue), last = Table.FindIndex(upperValue);
+      view.storage = CreateSimilar(Table.Keys[(start < 0 ? ~start : start)..(last < 0 ? ~last : last + 1)]).storage;
+    };
+    return view;
   }
   public IEnumerator<T> GetEnumerator() {
-    for (int index = 0, version = table.Version; index < Count; index++) {
-      yield return table.Keys[index];
-      CollectionErrors.CheckVersion(table.Version, version);
+    for (int index = 0, version = Table.Version; index < Count; index++) {
+      yield return Table.Keys[index];
+      CollectionErrors.CheckVersion(Table.Version, version);
     }
   }
   ${writeSetMembers()}

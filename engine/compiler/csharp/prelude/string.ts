@@ -97,6 +97,7 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   }
 
   static string Require(string value) => value ?? throw new ArgumentNullException("value");
+  public bool Contains(char value, StringComparison comparisonType) => Contains(value.ToString(), comparisonType);
   public bool Contains(char value) => IndexOf(value) >= 0;
   public bool Contains(string value, StringComparison comparisonType = StringComparison.Ordinal) => IndexOf(value, comparisonType) >= 0;
   public bool StartsWith(char value) => HasPrefix(value.ToString());

@@ -112,11 +112,11 @@ function wrapTopLevelStatements(
   };
 }
 
-export function parseFile(text: SourceText): SyntaxTree {
+export function parseFile(text: SourceText, grammar = createLexicalGrammar()): SyntaxTree {
   const file = new SourceFile(text);
   const diagnostics = new DiagnosticList();
   const parser = new CSharpParser(
-    new Lexer(file, createLexicalGrammar(), diagnostics).scanAllTokens(),
+    new Lexer(file, grammar, diagnostics).scanAllTokens(),
     file,
     diagnostics,
   );

@@ -74,8 +74,8 @@ function parseConstructor(parser: CSharpParser, prefix: Prefix, typeName: string
   }
   const text = prefix.modifiers.has('static') ? STATIC_CONSTRUCTOR_NAME : CONSTRUCTOR_NAME;
   return {
-    ...prefix,
     kind: 'method',
+    ...prefix,
     name: { ...name, text },
     returnType: null,
     typeParameters: [],
@@ -101,8 +101,8 @@ function parseOperator(
   if (!prefix.modifiers.has('static'))
     parser.reportError(name, 'expectedToken', { token: 'static' });
   return {
-    ...prefix,
     name,
+    ...prefix,
     returnType: returnType ?? parseType(parser),
     ...parseMethodRest(parser),
     ...parser.getSpanFrom(prefix.start),
@@ -158,8 +158,8 @@ function parseFields(
   do {
     const name = fields.length === 0 ? firstName : parser.parseName();
     fields.push({
-      ...prefix,
       kind: 'field',
+      ...prefix,
       type,
       name,
       initializer: parser.accept('=') ? parseVariableInitializer(parser) : null,
@@ -189,7 +189,17 @@ export function parseMember(
   prefix: Prefix,
   typeName: string,
 ): MemberSyntax[] {
-  if (parser.isAt('~')) parser.failUnsupported(`~${typeName}()`);
+  // A finalizer is checked as a method. It never runs, which .NET also allows.
+  if (parser.accept('~'))
+    return [
+      {
+        ...prefix,
+        name: { ...parser.parseName(), text: '.finalizer' },
+        returnType: null,
+        ...parseMethodRest(parser),
+        ...parser.getSpanFrom(prefix.start),
+      },
+    ];
   if (
     parser.isAtIdentifier() &&
     parser.isAt('(', 1) &&
@@ -206,8 +216,8 @@ export function parseMember(
   if (!isIndexer && (parser.isAt('(') || parser.isAt('<')))
     return [
       {
-        ...prefix,
         name,
+        ...prefix,
         returnType: type,
         explicitInterface,
         ...parseMethodRest(parser),
@@ -222,8 +232,8 @@ export function parseMember(
     return parseFields(parser, prefix, type, name);
   return [
     {
-      ...prefix,
       kind: 'property',
+      ...prefix,
       name,
       type,
       parameters,

@@ -7,7 +7,11 @@ import type {
   TypeSyntax,
 } from '../../classModel/syntaxTree';
 import { CONSTRUCTOR_NAME } from '../../classModel/syntaxTree';
+import type { Token } from '../../syntax/Lexer';
+import { Lexer } from '../../syntax/Lexer';
 import type { CSharpParser } from './CSharpParser';
+import { DEFERRED_BODY } from './deferredBodies';
+import { createLexicalGrammar } from './lexicalGrammar';
 import { parseArguments } from './parseArguments';
 import type { Prefix } from './parseMember';
 import { parseMember, parsePrefix } from './parseMember';
@@ -79,8 +83,8 @@ function parseDelegate(parser: CSharpParser, prefix: Prefix): TypeDeclarationSyn
     ...span,
   };
   return {
-    ...prefix,
     kind: 'type',
+    ...prefix,
     category: 'delegate',
     name,
     typeParameters,
@@ -88,6 +92,36 @@ function parseDelegate(parser: CSharpParser, prefix: Prefix): TypeDeclarationSyn
     members: [invoke],
     ...span,
   };
+}
+
+function deferMembers(
+  parser: CSharpParser,
+  head: Omit<TypeDeclarationSyntax, 'members' | 'end'>,
+  primaryConstructors: MethodSyntax[],
+): TypeDeclarationSyntax {
+  const { file, diagnostics } = parser;
+  const { start, end } = parser.advance();
+  function parseBody(): MemberSyntax[] {
+    const lexer = new Lexer(file, createLexicalGrammar(), diagnostics);
+    const tokens: Token[] = [];
+    for (lexer.offset = start; lexer.offset < end;) tokens.push(lexer.scanToken());
+    const parsed = parseMembers(
+      parser.createInnerParser([...tokens, lexer.createToken('end', '', end)]),
+      head.name.text,
+    );
+    if (diagnostics.count > 0)
+      throw new Error(
+        `The prelude has syntax errors: ${JSON.stringify(diagnostics.listDiagnostics())}`,
+      );
+    return [...primaryConstructors, ...parsed];
+  }
+  let members: MemberSyntax[] | undefined;
+  const deferred = {
+    hasExtensions: head.modifiers.has('static') && file.source.slice(start, end).includes('(this '),
+  };
+  return Object.defineProperty({ ...head, end, deferred, members: [] }, 'members', {
+    get: () => (members ??= parseBody()),
+  });
 }
 
 export function parseTypeDeclaration(parser: CSharpParser, prefix: Prefix): TypeDeclarationSyntax {
@@ -144,6 +178,16 @@ export function parseTypeDeclaration(parser: CSharpParser, prefix: Prefix): Type
         },
       ]
     : [];
+  const head = {
+    kind: 'type' as const,
+    ...prefix,
+    category,
+    isRecord,
+    name,
+    typeParameters,
+    baseTypes,
+  };
+  if (parser.isAt(DEFERRED_BODY)) return deferMembers(parser, head, primaryConstructors);
   const members =
     category === 'enum'
       ? parseEnumMembers(parser)
@@ -152,13 +196,7 @@ export function parseTypeDeclaration(parser: CSharpParser, prefix: Prefix): Type
         : parseMembers(parser, name.text);
   parser.accept(';');
   return {
-    ...prefix,
-    kind: 'type',
-    category,
-    isRecord,
-    name,
-    typeParameters,
-    baseTypes,
+    ...head,
     members: [...primaryConstructors, ...members],
     ...parser.getSpanFrom(prefix.start),
   };
