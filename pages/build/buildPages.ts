@@ -3,12 +3,16 @@ import { mkdir, readdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+import {
+  BUNDLED_PACK_KEYS,
+  getBundledPackPath,
+} from '@glowsmith/engine/assets/packs/bundledPackKeys';
 import { strToU8, zipSync } from 'fflate';
 
 import { bundlePage } from './bundlePage';
 import type { PageConfig } from './pageConfig';
 
-// Usage: npm run build:pages [-- <page name>...]
+// Usage: npm run build:pages [-- <page name or "packs">...]
 
 const PAGES_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const OUTPUT_DIRECTORY = path.join(PAGES_DIRECTORY, '../mobile/assets/generated');
@@ -27,27 +31,46 @@ async function listPages(): Promise<{ config: PageConfig; directory: string }[]>
   return pages;
 }
 
-async function writePage(config: PageConfig, directory: string): Promise<void> {
-  const html = strToU8(await bundlePage(config, directory));
-  // Stored, because inflating megabytes would block the app's JavaScript thread for seconds.
-  const archive = zipSync({ 'index.html': html }, { level: 0, mtime: ARCHIVE_TIME });
-  const outputPath = path.join(OUTPUT_DIRECTORY, `${config.name}.zip`);
+async function writeArchive(relativePath: string, archive: Uint8Array): Promise<void> {
+  const outputPath = path.join(OUTPUT_DIRECTORY, relativePath);
+  await mkdir(path.dirname(outputPath), { recursive: true });
   // Metro watches the directory, and must never read half of a file.
   const temporaryPath = `${outputPath}.${process.pid}.tmp`;
   await writeFile(temporaryPath, archive);
   await rename(temporaryPath, outputPath);
-  console.log(`${config.name}: ${Math.round(html.length / 1024)} KiB`);
+  console.log(`${relativePath}: ${Math.round(archive.length / 1024)} KiB`);
 }
 
+async function writePage(config: PageConfig, directory: string): Promise<void> {
+  const html = strToU8(await bundlePage(config, directory));
+  // Stored, because inflating megabytes would block the app's JavaScript thread for seconds.
+  await writeArchive(
+    `${config.name}.zip`,
+    zipSync({ 'index.html': html }, { level: 0, mtime: ARCHIVE_TIME }),
+  );
+}
+
+async function writePacks(): Promise<void> {
+  const { buildPack } = await import('../packs/buildPack');
+  await Promise.all(
+    BUNDLED_PACK_KEYS.map(async (key) =>
+      writeArchive(getBundledPackPath(key), await buildPack(key)),
+    ),
+  );
+}
+
+const targets = [
+  ...(await listPages()).map(({ config, directory }) => ({
+    name: config.name,
+    write: () => writePage(config, directory),
+  })),
+  { name: 'packs', write: writePacks },
+];
 const requestedNames = process.argv.slice(2);
-const pages = await listPages();
-const unknownName = requestedNames.find(
-  (name) => !pages.some(({ config }) => config.name === name),
-);
+const unknownName = requestedNames.find((name) => !targets.some((target) => target.name === name));
 if (unknownName) throw new Error(`No page is named ${unknownName}`);
-await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 await Promise.all(
-  pages
-    .filter(({ config }) => requestedNames.length === 0 || requestedNames.includes(config.name))
-    .map(({ config, directory }) => writePage(config, directory)),
+  targets
+    .filter(({ name }) => requestedNames.length === 0 || requestedNames.includes(name))
+    .map(({ write }) => write()),
 );

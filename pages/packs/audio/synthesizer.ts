@@ -1,0 +1,82 @@
+const { PI, asin, ceil, floor, max, min, round, sin, tanh } = Math;
+
+export const SAMPLE_RATE = 22050;
+
+/** Each takes the phase in periods, and gives a value from -1 to 1. */
+const WAVEFORMS = {
+  sine: (phase: number) => sin(2 * PI * phase),
+  triangle: (phase: number) => (2 / PI) * asin(sin(2 * PI * phase)),
+  // Three harmonics of a square wave, which is less harsh and does not alias.
+  square: (phase: number) =>
+    [1, 3, 5].reduce((sum, harmonic) => sum + sin(2 * PI * phase * harmonic) / harmonic, 0),
+  // A hash of the period's index, so that the frequency sets the colour and every build is the same.
+  noise: (phase: number) => (sin(floor(phase) * 12.9898) * 43758.5453) % 1,
+};
+
+export interface Tone {
+  waveform: keyof typeof WAVEFORMS;
+  startSeconds?: number;
+  durationSeconds: number;
+  frequency: number;
+  /** The frequency glides to this value. */
+  endFrequency?: number;
+  volume: number;
+}
+
+const ATTACK_SECONDS = 0.004;
+
+/** `note` is a MIDI note number. */
+export function getNoteFrequency(note: number): number {
+  return 440 * 2 ** ((note - 69) / 12);
+}
+
+/** With `loopSeconds`, a tone that passes the end continues at the start, so the loop has no gap. */
+export function mixTones(tones: readonly Tone[], loopSeconds?: number): Float32Array {
+  const totalSeconds =
+    loopSeconds ??
+    max(...tones.map(({ startSeconds = 0, durationSeconds }) => startSeconds + durationSeconds));
+  const samples = new Float32Array(ceil(totalSeconds * SAMPLE_RATE));
+  for (const {
+    waveform,
+    startSeconds = 0,
+    durationSeconds,
+    frequency,
+    endFrequency = frequency,
+    volume,
+  } of tones) {
+    const firstIndex = floor(startSeconds * SAMPLE_RATE);
+    const sampleCount = floor(durationSeconds * SAMPLE_RATE);
+    let phase = 0;
+    for (let index = 0; index < sampleCount; index += 1) {
+      const progress = index / sampleCount;
+      const envelope = min(1, index / SAMPLE_RATE / ATTACK_SECONDS) * (1 - progress) ** 2;
+      phase += (frequency + (endFrequency - frequency) * progress) / SAMPLE_RATE;
+      samples[(firstIndex + index) % samples.length] +=
+        WAVEFORMS[waveform](phase) * envelope * volume;
+    }
+  }
+  return samples;
+}
+
+/** Writes 16-bit mono PCM. */
+export function encodeWav(samples: Float32Array): Uint8Array {
+  const headerLength = 44;
+  const dataLength = samples.length * 2;
+  const bytes = Buffer.alloc(headerLength + dataLength);
+  bytes.write('RIFF', 0);
+  bytes.writeUInt32LE(bytes.length - 8, 4);
+  bytes.write('WAVEfmt ', 8);
+  bytes.writeUInt32LE(16, 16); // Length of the format chunk
+  bytes.writeUInt16LE(1, 20); // PCM
+  bytes.writeUInt16LE(1, 22); // Channel count
+  bytes.writeUInt32LE(SAMPLE_RATE, 24);
+  bytes.writeUInt32LE(SAMPLE_RATE * 2, 28); // Bytes a second
+  bytes.writeUInt16LE(2, 32); // Bytes a frame
+  bytes.writeUInt16LE(16, 34); // Bits a sample
+  bytes.write('data', 36);
+  bytes.writeUInt32LE(dataLength, 40);
+  samples.forEach((sample, index) =>
+    bytes.writeInt16LE(round(tanh(sample) * 0x7fff), headerLength + index * 2),
+  );
+  return bytes;
+}
