@@ -79,8 +79,12 @@ export class WidgetNode {
     return this.parsedItems.labels;
   }
 
-  /** Draws a minimap's markers. Without a running game there is only the target. */
+  /** Draws a minimap's markers. Without a running game they are examples of each kind. */
   paintMarkers(paintMarker: MarkerPainter): void {
+    paintMarker('terrain', -0.15, 0.18, 0.7, 0.12);
+    paintMarker('terrain', 0.28, -0.12, 0.3, 0.08);
+    paintMarker('goal', 0.28, -0.26, 0, 0);
+    paintMarker('danger', -0.32, 0.04, 0, 0);
     paintMarker('target', 0, 0, 0, 0);
   }
 

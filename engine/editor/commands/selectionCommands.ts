@@ -10,6 +10,7 @@ import {
 import type { Vector3 } from '../../project/primitives';
 import type { Transaction } from '../../project/ProjectReader';
 import type { ElementOverrides } from '../../project/records/elementOverrides';
+import { offsetDuplicate } from '../../ui/editor/insertWidget';
 import { getBoundsSize } from '../geometry/boxes';
 import { scaleVector, ZERO_VECTOR } from '../geometry/vectors';
 import { listMovableRoots } from '../gizmos/selectionFrame';
@@ -53,8 +54,14 @@ export function duplicateSelection(editor: SceneEditor): void {
   const offset = getDuplicateOffset(editor);
   const copyIds = editor.history.applyEdit((transaction) => {
     const ids = duplicateElements(transaction, clipboard);
-    const copies = listTopmostElements(transaction, ids).filter(({ kind }) => kind !== 'ui');
-    transformElements(transaction, editor.index, copies, { type: 'move', offset });
+    const copies = listTopmostElements(transaction, ids);
+    for (const copy of copies) if (copy.kind === 'ui') offsetDuplicate(transaction, copy);
+    transformElements(
+      transaction,
+      editor.index,
+      copies.filter(({ kind }) => kind !== 'ui'),
+      { type: 'move', offset },
+    );
     return ids;
   });
   editor.selection.setIds(copyIds);

@@ -82,5 +82,5 @@ export function paintMinimapMarkers(minimap: EntityOfKind<'ui'>, paintMarker: Ma
   paintTagged(minimap, props.terrainTag, 'terrain', paintMarker);
   paintTagged(minimap, props.goalTag, 'goal', paintMarker);
   paintTagged(minimap, props.dangerTag, 'danger', paintMarker);
-  if (target) paintMarker('target', 0, 0, 0, 0);
+  paintMarker('target', 0, 0, 0, 0);
 }

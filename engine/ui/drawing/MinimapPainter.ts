@@ -11,7 +11,7 @@ import type { ThemeStyles } from '../themes/ThemeStyles';
 import type { MarkerKind, MarkerPainter, WidgetNode } from '../WidgetNode';
 import type { WidgetCanvas } from './WidgetCanvas';
 
-export const MARKER_COLORS: Record<MarkerKind, string> = {
+const MARKER_COLORS: Record<MarkerKind, string> = {
   terrain: '#7C8BA1',
   danger: '#FF4D5E',
   goal: '#FFC933',

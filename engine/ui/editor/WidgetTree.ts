@@ -11,8 +11,6 @@ import { WidgetNode } from '../WidgetNode';
 
 /** A widget as the editor shows it: with the initial value of its variable. */
 export class EditorWidget extends WidgetNode {
-  declare children: EditorWidget[];
-
   constructor(
     reader: ProjectReader,
     readonly record: WidgetRecord,

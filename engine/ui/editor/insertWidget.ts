@@ -6,13 +6,15 @@ import { getDefaultParentId } from '../../project/prefabs/prefabRules';
 import type { Vector2 } from '../../project/primitives';
 import type { ProjectReader, Transaction } from '../../project/ProjectReader';
 import type { ElementRecord } from '../../project/records/element';
-import type { WidgetDescription } from '../edits/widgetEdits';
+import type { WidgetDescription, WidgetRecord } from '../edits/widgetEdits';
 import { addWidget } from '../edits/widgetEdits';
-import { getLayout, isGroup } from '../layout/anchors';
+import { fillsAxis, getAnchorFraction, getLayout, isGroup } from '../layout/anchors';
+import { mapScreenAxes } from './placement';
 import { isWidgetRecord } from './WidgetTree';
 
 /** In interface units. */
 const CASCADE_STEP = 150;
+const DUPLICATE_OFFSET = 40;
 const MAX_CASCADE_COUNT = 5;
 
 export interface InsertionPoint {
@@ -34,14 +36,18 @@ function findParentId(
   return parent?.id ?? getDefaultParentId(reader, containerId);
 }
 
+function arrangesChildren(reader: ProjectReader, parentId: string | null): boolean {
+  const parent = reader.findRecord('element', parentId);
+  return isWidgetRecord(parent) && getLayout(parent.props) !== 'free';
+}
+
 /** Returns an offset below the centred siblings, so that a new widget does not hide one. */
 function findFreeOffset(
   reader: ProjectReader,
   containerId: string,
   parentId: string | null,
 ): Vector2 {
-  const parent = reader.findRecord('element', parentId);
-  if (isWidgetRecord(parent) && getLayout(parent.props) !== 'free') return { x: 0, y: 0 };
+  if (arrangesChildren(reader, parentId)) return { x: 0, y: 0 };
   const centeredCount = reader
     .listChildIds(parentId ?? containerId)
     .map((id) => reader.getRecord('element', id))
@@ -87,4 +93,17 @@ export function insertWidgetPrefab(
   if (isWidgetRecord(instance) && instance.props.anchor === 'center')
     updateElement(transaction, instance.id, { props: { offset } });
   return instance;
+}
+
+/** Moves a duplicate off its original, unless its parent arranges it. */
+export function offsetDuplicate(
+  transaction: Transaction,
+  { id, parentId, props }: WidgetRecord,
+): void {
+  if (arrangesChildren(transaction, parentId) || props.fill === 'both') return;
+  const offset = mapScreenAxes((axis) => {
+    const direction = getAnchorFraction(props.anchor, axis) === 1 ? -1 : 1;
+    return props.offset[axis] + (fillsAxis(props, axis) ? 0 : direction * DUPLICATE_OFFSET);
+  });
+  updateElement(transaction, id, { props: { offset } });
 }

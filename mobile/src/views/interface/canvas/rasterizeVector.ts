@@ -38,7 +38,7 @@ function createPaint({ color, gradient, strokeWidth, blur }: VectorShape): SkPai
   return paint;
 }
 
-export function drawVectorShape(canvas: SkCanvas, shape: VectorShape): void {
+function drawVectorShape(canvas: SkCanvas, shape: VectorShape): void {
   const path = Skia.Path.MakeFromSVGString(shape.path);
   if (!path) throw new Error(`Skia could not parse the path "${shape.path}"`);
   withDisposal(createPaint(shape), (paint) => canvas.drawPath(path, paint));
