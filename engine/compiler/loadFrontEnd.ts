@@ -3,6 +3,7 @@ import type { LanguageFrontEnd } from './languageFrontEnd';
 
 const LOADERS: Partial<Record<ScriptLanguage, () => Promise<LanguageFrontEnd>>> = {
   csharp: async () => (await import('./csharp/csharpFrontEnd')).csharpFrontEnd,
+  java: async () => (await import('./java/javaFrontEnd')).javaFrontEnd,
 };
 
 /** Loads a language's compiler on first use. */

@@ -1,5 +1,6 @@
 import * as blockLists from '../blocks/library/lists';
 import { csharpLibrary } from '../csharp/library/csharpLibrary';
+import { javaLibrary } from '../java/library/javaLibrary';
 import * as arrays from './arrays';
 import * as delegates from './delegates';
 import * as faults from './faults';
@@ -18,6 +19,7 @@ export const standardLibrary: Readonly<Record<string, unknown>> = {
   ...csharpLibrary,
   ...delegates,
   ...faults,
+  ...javaLibrary,
   ...numbers,
   ...objects,
   ...strings,

@@ -1,5 +1,6 @@
 import { blockProblemMessages } from '../blocks/problemMessages';
 import { declarationMessages } from './declarationMessages';
+import { javaMessages } from './javaMessages';
 import { syntaxMessages } from './syntaxMessages';
 import { typeCheckMessages } from './typeCheckMessages';
 
@@ -9,4 +10,5 @@ export const diagnosticMessages = {
   ...declarationMessages,
   ...typeCheckMessages,
   ...blockProblemMessages,
+  ...javaMessages,
 };

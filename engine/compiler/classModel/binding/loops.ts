@@ -188,7 +188,9 @@ function declareLoopVariable(
     return binder.bindStatements([statement]);
   }
   const type = isImplicitType(syntax.type) ? current.type : binder.resolveType(syntax.type);
-  const { code } = convertExplicitly(binder, current, type, syntax);
+  const { code } = binder.dialect.rules
+    ? binder.convert(current, type, syntax)
+    : convertExplicitly(binder, current, type, syntax);
   const isAssignable = binder.dialect.hasErasedGenerics;
   return [
     binder.locate(

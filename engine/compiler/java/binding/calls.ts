@@ -1,0 +1,133 @@
+import type { Binder } from '../../classModel/binding/Binder';
+import { abandonArguments, bindArguments } from '../../classModel/binding/callArguments';
+import { emitCall } from '../../classModel/binding/emitCall';
+import { listStaticImports } from '../../classModel/binding/memberAccess';
+import type { Argument, Operand, Value } from '../../classModel/binding/operands';
+import { createValue, ERROR_VALUE, isError } from '../../classModel/binding/operands';
+import type { Compilation } from '../../classModel/Compilation';
+import { isMethodReference, lookUpMembers } from '../../classModel/symbols/memberLookup';
+import type { MemberReference, MemberSymbol, MethodSymbol } from '../../classModel/symbols/members';
+import type { Type } from '../../classModel/symbols/types';
+import { isPrimitive } from '../../classModel/symbols/types';
+import type { ExpressionOf, ExpressionSyntax, Identifier } from '../../classModel/syntaxTree';
+import { createSequence } from '../../ir/builders';
+import { getFileIndex } from '../syntax/javaNodes';
+import { listEnclosingLevels } from './enclosingInstances';
+import { bindInvocation } from './invocation';
+import { bindQualifier, isInherited, reportMissingMember } from './names';
+import type { Overload } from './overloads';
+import { selectOrReport } from './overloads';
+
+export function findMethods(
+  binder: Binder,
+  type: Type,
+  name: string,
+): MemberReference<MethodSymbol>[] {
+  const isVisible = (member: MemberSymbol) =>
+    member.kind === 'method' && isInherited(binder, type, member);
+  return lookUpMembers(binder.compilation, type, name, isVisible).filter(isMethodReference);
+}
+
+/** A method that no class can override is called directly, which also lets it wait. */
+function canBeOverridden({ userTrees }: Compilation, method: MethodSymbol): boolean {
+  if (method.context.isLibrary || method.isAbstract || method.owner.category === 'interface')
+    return true;
+  return userTrees.some(({ file }) =>
+    getFileIndex(file)
+      .subclassMethods.get(method.name)
+      ?.some((other) => other !== method.syntax),
+  );
+}
+
+/** `receiver` is null after a type name and in a static context. */
+export function invokeMethod(
+  binder: Binder,
+  name: Identifier,
+  overload: Overload,
+  receiver: Value | null,
+  callArguments: readonly Argument[],
+  explicitTypes: readonly Type[] = [],
+): Operand {
+  const { member } = overload;
+  if (!member.isStatic && !receiver)
+    return binder.fail(name, 'instanceRequired', { name: name.text });
+  if (receiver?.isBase && member.isAbstract)
+    return binder.fail(name, 'missingBody', { name: name.text });
+  const self = receiver && {
+    ...receiver,
+    isBase: receiver.isBase || !canBeOverridden(binder.compilation, member),
+  };
+  const effects = member.isStatic && receiver ? [receiver.code] : [];
+  return bindInvocation(binder, {
+    overload,
+    callArguments,
+    explicitTypes,
+    resultType: member.returnType,
+    span: name,
+    emit: (values, type) =>
+      createValue(
+        type,
+        createSequence(
+          effects,
+          emitCall(binder, { ...overload, typeArguments: member.typeParameters }, self, values),
+        ),
+      ),
+  });
+}
+
+interface Callee {
+  name: Identifier;
+  methods: MemberReference<MethodSymbol>[];
+  receiver: Value | null;
+}
+
+function bindSimpleCallee(binder: Binder, name: Identifier): Callee | null {
+  binder.compilation.observer.visitSimpleName?.(binder.context, name, binder);
+  for (const { definition, instance } of listEnclosingLevels(binder)) {
+    const methods = findMethods(binder, definition.selfType, name.text);
+    if (methods.length > 0) return { name, methods, receiver: instance };
+  }
+  const methods = [...new Set(listStaticImports(binder))]
+    .flatMap((source) => findMethods(binder, source, name.text))
+    .filter(({ member }) => member.isStatic);
+  if (methods.length === 0) binder.fail(name, 'unknownName', { name: name.text });
+  return methods.length > 0 ? { name, methods, receiver: null } : null;
+}
+
+function bindCallee(binder: Binder, syntax: ExpressionSyntax): Callee | null {
+  if (syntax.kind === 'name') return bindSimpleCallee(binder, syntax.name);
+  if (syntax.kind !== 'member') {
+    binder.fail(syntax, 'notCallable');
+    return null;
+  }
+  const { name } = syntax;
+  const qualifier = bindQualifier(binder, syntax);
+  const target =
+    qualifier.kind === 'namespace' ? binder.toValue(qualifier, syntax.target) : qualifier;
+  if (isError(target)) return null;
+  const methods = isPrimitive(target.type) ? [] : findMethods(binder, target.type, name.text);
+  if (methods.length === 0) reportMissingMember(binder, target.type, name);
+  return methods.length > 0
+    ? { name, methods, receiver: target.kind === 'value' ? target : null }
+    : null;
+}
+
+export function bindMethodCall(binder: Binder, syntax: ExpressionOf<'call'>): Operand {
+  const { observer } = binder.compilation;
+  const callee = bindCallee(binder, syntax.callee);
+  const callArguments = bindArguments(binder, syntax.arguments);
+  if (!callee) {
+    abandonArguments(callArguments);
+    return ERROR_VALUE;
+  }
+  const { name, methods, receiver } = callee;
+  observer.visitCall?.(binder.context, { ...syntax, start: syntax.callee.end }, methods, false);
+  const overload = selectOrReport(binder, name, methods, callArguments);
+  if (!overload) return ERROR_VALUE;
+  observer.visitReference?.(binder.context, name, overload);
+  const explicitTypes =
+    syntax.callee.kind === 'member'
+      ? syntax.callee.typeArguments.map((type) => binder.resolveType(type))
+      : [];
+  return invokeMethod(binder, name, overload, receiver, callArguments, explicitTypes);
+}

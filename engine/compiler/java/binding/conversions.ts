@@ -1,0 +1,187 @@
+import type { Binder } from '../../classModel/binding/Binder';
+import {
+  isImplicitNumericConversion,
+  promoteOperands,
+} from '../../classModel/binding/numericRules';
+import type { Operand, Value } from '../../classModel/binding/operands';
+import { createValue, findOperandType } from '../../classModel/binding/operands';
+import { castValue, getArrayStorage } from '../../classModel/generation/representation';
+import { isSubtype, listSupertypes } from '../../classModel/symbols/typeRelations';
+import type { Type } from '../../classModel/symbols/types';
+import {
+  containsError,
+  findNumericType,
+  hasCategory,
+  hasRole,
+  isPrimitive,
+  isSameType,
+} from '../../classModel/symbols/types';
+import {
+  callLibrary,
+  createConstant,
+  createSequence,
+  createTemporary,
+  NULL,
+} from '../../ir/builders';
+import type { Expression } from '../../ir/nodes';
+import type { IntegerType, NumericType } from '../../ir/numericTypes';
+import { isInRange } from '../../ir/numericTypes';
+import { convertNumber } from '../../ir/operations';
+import { boxCode, getBoxedType, getUnboxedType, unboxValue } from './boxing';
+
+type Conversion = (code: Expression) => Expression;
+
+const IDENTITY: Conversion = (code) => code;
+
+/** The constant of an `int` or narrower type converts to any such type that holds it. */
+function fitsAsConstant({ type, code }: Value, to: Type): boolean {
+  const [source, target] = [findNumericType(type), findNumericType(to)];
+  const isSmall = (numericType: NumericType | null): numericType is IntegerType =>
+    !!numericType && /int(8|16|32)/.test(numericType);
+  return (
+    code.kind === 'constant' &&
+    isSmall(source) &&
+    isSmall(target) &&
+    isInRange(code.value as number, target)
+  );
+}
+
+function findPrimitiveConversion(source: Value, to: Type, isExplicit: boolean): Conversion | null {
+  if (isSameType(source.type, to)) return IDENTITY;
+  const [from, target] = [findNumericType(source.type), findNumericType(to)];
+  const isAllowed =
+    isExplicit || isImplicitNumericConversion(source.type, to) || fitsAsConstant(source, to);
+  return from && target && isAllowed ? (code) => convertNumber(code, from, target) : null;
+}
+
+function findBoxing(binder: Binder, source: Value, to: Type): Conversion | null {
+  if (isSubtype(binder.compilation, getBoxedType(binder, source.type), to))
+    return (code) => boxCode(binder, code, source.type);
+  const primitive = getUnboxedType(binder, to);
+  return fitsAsConstant(source, primitive) && !hasRole(primitive, 'int32')
+    ? (code) => boxCode(binder, code, primitive)
+    : null;
+}
+
+function findUnboxing(
+  binder: Binder,
+  from: Type,
+  to: Type,
+  isExplicit: boolean,
+): Conversion | null {
+  const primitive = getUnboxedType(binder, from);
+  if (primitive !== from) {
+    const widen = findPrimitiveConversion(createValue(primitive, createTemporary()), to, false);
+    return widen && ((code) => widen(unboxValue(binder, createValue(from, code)).code));
+  }
+  const box = getBoxedType(binder, to);
+  return isExplicit && canCast(binder, from, box)
+    ? (code) => unboxValue(binder, createValue(box, emitCast(binder, code, from, box))).code
+    : null;
+}
+
+/** Whether some object can have both reference types. */
+export function canCast(binder: Binder, from: Type, to: Type): boolean {
+  if (from.kind === 'null' || to.kind === 'null') return true;
+  const [source, target] = [from, to].map((type) => binder.getConcreteType(type));
+  if (
+    isSubtype(binder.compilation, source, target) ||
+    isSubtype(binder.compilation, target, source)
+  )
+    return true;
+  if (source.kind === 'array' && target.kind === 'array')
+    return (
+      !isPrimitive(source.element) &&
+      !isPrimitive(target.element) &&
+      canCast(binder, source.element, target.element)
+    );
+  const isOpen = (type: Type) => type.kind === 'named' && !type.definition.isSealed;
+  return (
+    isOpen(source) &&
+    isOpen(target) &&
+    (hasCategory(source, 'interface') || hasCategory(target, 'interface'))
+  );
+}
+
+function emitCast(binder: Binder, code: Expression, from: Type, to: Type): Expression {
+  const target = binder.getConcreteType(to);
+  // An array of references does not keep its element type, so only its storage is checked.
+  if (target.kind === 'array')
+    return from.kind === 'array'
+      ? code
+      : callLibrary('castJavaArray', code, createConstant(getArrayStorage(target.element)));
+  return castValue(binder.generator, code, binder.getConcreteType(from), target);
+}
+
+export function findConversion(
+  binder: Binder,
+  source: Value,
+  to: Type,
+  isExplicit: boolean,
+): Conversion | null {
+  const from = source.type;
+  if (from.kind === 'void' || to.kind === 'void') return from.kind === 'error' ? IDENTITY : null;
+  if (isSameType(from, to) || containsError(from) || containsError(to)) return IDENTITY;
+  if (from.kind === 'null') return isPrimitive(to) ? null : IDENTITY;
+  if (isPrimitive(from))
+    return isPrimitive(to)
+      ? findPrimitiveConversion(source, to, isExplicit)
+      : findBoxing(binder, source, to);
+  if (isPrimitive(to)) return findUnboxing(binder, from, to, isExplicit);
+  if (isSubtype(binder.compilation, from, to))
+    return (code) => (code.kind === 'constant' ? createSequence([NULL], code) : code);
+  return isExplicit && canCast(binder, from, to)
+    ? (code) => emitCast(binder, code, from, to)
+    : null;
+}
+
+const MARKER_INTERFACES = new Set(['Serializable', 'Cloneable']);
+
+/** Returns the nearest common supertype of reference types, preferring a class to an interface. */
+export function findCommonSupertype({ compilation }: Binder, types: readonly Type[]): Type {
+  const isCommon = (candidate: Type) =>
+    types.every((type) => isSubtype(compilation, type, candidate));
+  const supertypes = listSupertypes(compilation, types[0]).filter(
+    ({ definition }) =>
+      definition.role !== 'object' &&
+      definition.role !== 'arrayObject' &&
+      !MARKER_INTERFACES.has(definition.name),
+  );
+  return (
+    types.find(isCommon) ??
+    supertypes.flatMap((type) => [type, compilation.eraseType(type)]).find(isCommon) ??
+    compilation.getRole('object')
+  );
+}
+
+/** The type of a conditional, a switch expression, or the results of a lambda. */
+export function findCommonType(binder: Binder, operands: readonly Operand[]): Type | null {
+  const values = operands.flatMap((operand) => {
+    const type = findOperandType(operand);
+    return type ? [operand.kind === 'value' ? operand : createValue(type, createTemporary())] : [];
+  });
+  const types = values.map(({ type }) => type).filter(({ kind }) => kind !== 'null');
+  if (types.length === 0 || types.some(({ kind }) => kind === 'void')) return null;
+  const hasNull = types.length < values.length;
+  if (!hasNull && types.every((type) => isSameType(type, types[0]))) return types[0];
+  const unboxed = values.map((value) => ({ ...value, type: getUnboxedType(binder, value.type) }));
+  if (unboxed.every(({ type }) => hasRole(type, 'boolean'))) return unboxed[0].type;
+  const promoted = promoteOperands(...unboxed);
+  if (!promoted)
+    return findCommonSupertype(
+      binder,
+      types.map((type) => getBoxedType(binder, type)),
+    );
+  const holdsAll = (type: Type) =>
+    unboxed.every(
+      (value) =>
+        isSameType(value.type, type) ||
+        (hasRole(value.type, 'int32') && fitsAsConstant(value, type)),
+    );
+  return (
+    unboxed
+      .map(({ type }) => type)
+      .filter((type) => !hasRole(type, 'int32'))
+      .find(holdsAll) ?? binder.getRole(promoted)
+  );
+}

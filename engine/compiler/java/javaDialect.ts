@@ -1,0 +1,85 @@
+import type { Dialect } from '../classModel/dialect';
+import type { NamedType } from '../classModel/symbols/types';
+import { createFunctionalValue, findFunctionalMethod } from './binding/functionalInterfaces';
+import { javaRules } from './binding/javaRules';
+import { getPreludeTrees } from './prelude/getPreludeTrees';
+import type { JavaClass } from './syntax/javaNodes';
+import { KEYWORDS, ROLES_BY_KEYWORD } from './syntax/lexicalGrammar';
+import { parseFile } from './syntax/parseFile';
+import { synthesizeMembers } from './synthesizeMembers';
+
+function createStarterScript(className: string): string {
+  return `import glowsmith.*;
+
+public class ${className} extends Script {
+    // Public fields appear in the inspector.
+    public double turnSpeed = 90;
+
+    @Override
+    public void start() {
+        Game.log(getElement().getName() + " is ready");
+    }
+
+    @Override
+    public void update(double deltaTime) {
+        getElement().rotateBy(turnSpeed * deltaTime);
+    }
+}
+`;
+}
+
+function getRuntimeTypeName({ definition: { syntax, name, namespace, role } }: NamedType): string {
+  if (role === 'arrayObject') return '[Ljava.lang.Object;';
+  return (
+    (namespace.parent ? `${namespace.qualifiedName}.` : '') +
+    ((syntax as JavaClass).binaryName ?? name)
+  );
+}
+
+export const javaDialect: Dialect = {
+  parseFile: (text) => parseFile(text),
+  createStarterScript,
+  getPreludeTrees,
+  synthesizeMembers,
+  getRuntimeTypeName,
+  findFunctionalMethod,
+  createFunctionalValue,
+  rules: javaRules,
+  typeNamesByRole: {
+    ...Object.fromEntries(
+      [...ROLES_BY_KEYWORD].map(([keyword, role]) => [role, `java.lang.${keyword}`]),
+    ),
+    bigInteger: 'java.lang.NativeInteger',
+    valueType: 'java.lang.Primitive',
+    object: 'java.lang.Object',
+    string: 'java.lang.String',
+    boxedInt32: 'java.lang.Integer',
+    boxedInt64: 'java.lang.Long',
+    boxedBoolean: 'java.lang.Boolean',
+    exception: 'java.lang.Throwable',
+    disposable: 'java.lang.AutoCloseable',
+    helpers: 'java.lang.Helpers',
+    arrayObject: 'java.lang.ArrayObject',
+    enumerable: 'java.lang.Iterable',
+    element: 'glowsmith.Element',
+    script: 'glowsmith.Script',
+    vector: 'glowsmith.Vector3',
+    color: 'glowsmith.Color',
+    gameList: 'glowsmith.GameList',
+  },
+  rolesByKeyword: ROLES_BY_KEYWORD,
+  keywords: [...KEYWORDS, 'var', 'record', 'yield'],
+  implicitImports: ['java.lang', 'glowsmith'],
+  libraryNamespace: 'java',
+  mainMethodName: 'main',
+  iteration: { getIterator: 'iterator', advance: 'hasNext', current: 'next', dispose: 'close' },
+  hasErasedGenerics: true,
+  sharesPrivateMembers: true,
+  separatesMethodNames: true,
+  variadicSuffix: '...',
+  allowsSwitchFallThrough: true,
+  narrowsCompoundAssignment: true,
+  prefersDerivedOverloads: false,
+  checksConstantArithmetic: false,
+  initializesFieldsFirst: false,
+};

@@ -1,0 +1,4 @@
+import { ClassModelFrontEnd } from '../classModel/ClassModelFrontEnd';
+import { javaDialect } from './javaDialect';
+
+export const javaFrontEnd = new ClassModelFrontEnd(javaDialect);

@@ -1,0 +1,5 @@
+import * as numberText from './javaNumberText';
+import { compileJavaPattern } from './javaPatterns';
+import * as values from './javaValues';
+
+export const javaLibrary = { ...numberText, ...values, compileJavaPattern };

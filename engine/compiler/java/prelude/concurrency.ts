@@ -1,0 +1,51 @@
+import { writeEach } from '../../csharp/prelude/writeRepeated';
+import type { StreamType } from './primitives';
+import { STREAM_TYPES } from './primitives';
+
+function writeAtomicNumber({ type, prefix, box }: StreamType): string {
+  return `public class Atomic${box} extends Number {
+  ${writeAtomicMembers(`Atomic${box}`, type, `${prefix}UnaryOperator`, `applyAs${prefix}`)}
+  public ${type} addAndGet(${type} delta) { return value += delta; }
+  public ${type} getAndAdd(${type} delta) { return getAndSet(value + delta); }
+  public ${type} incrementAndGet() { return ++value; }
+  public ${type} decrementAndGet() { return --value; }
+  public ${type} getAndIncrement() { return value++; }
+  public ${type} getAndDecrement() { return value--; }
+  public ${type} accumulateAndGet(${type} operand, ${prefix}BinaryOperator operator) { return value = operator.applyAs${prefix}(value, operand); }
+  ${writeEach(['int', 'long', 'float', 'double'], (target) => `public ${target} ${target}Value() { return (${target}) value; }`)}
+}`;
+}
+
+function writeAtomicMembers(
+  name: string,
+  type: string,
+  operatorType?: string,
+  apply?: string,
+): string {
+  return `private ${type} value;
+  public ${name}() {}
+  public ${name}(${type} value) { this.value = value; }
+  public ${type} get() { return value; }
+  public void set(${type} changed) { value = changed; }
+  public ${type} getAndSet(${type} changed) { ${type} old = value; value = changed; return old; }
+  public boolean compareAndSet(${type} expected, ${type} changed) { if (value != expected) return false; value = changed; return true; }
+  ${operatorType ? `public ${type} updateAndGet(${operatorType} operator) { return value = operator.${apply}(value); }` : ''}
+  public String toString() { return "" + value; }`;
+}
+
+export const CONCURRENCY = `package java.util.concurrent;
+public interface Callable<V> { V call() throws Exception; }
+public final class ThreadLocalRandom extends Random {
+  private static final ThreadLocalRandom instance = new ThreadLocalRandom();
+  private ThreadLocalRandom() {}
+  public static ThreadLocalRandom current() { return instance; }
+}`;
+
+/** There is one thread, so these are plain mutable holders. */
+export const ATOMICS = String.raw`
+package java.util.concurrent.atomic;
+
+${writeEach(STREAM_TYPES.slice(0, 2), writeAtomicNumber)}
+public class AtomicBoolean { ${writeAtomicMembers('AtomicBoolean', 'boolean')} }
+public class AtomicReference<V> { ${writeAtomicMembers('AtomicReference', 'V', 'UnaryOperator<V>', 'apply')} }
+`;

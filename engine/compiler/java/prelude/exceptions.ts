@@ -1,0 +1,76 @@
+import { writeEach } from '../../csharp/prelude/writeRepeated';
+
+/** Each entry is a base class and the names of its subclasses. */
+function writeExceptions(subclassesByBase: Record<string, string>): string {
+  return writeEach(Object.entries(subclassesByBase), ([base, names]) =>
+    writeEach(
+      names.split(' '),
+      (name) => `public class ${name} extends ${base} {
+  public ${name}() {}
+  public ${name}(String message) { super(message); }
+  public ${name}(String message, Throwable cause) { super(message, cause); }
+  public ${name}(Throwable cause) { super(cause); }
+}`,
+    ),
+  );
+}
+
+export const UTILITY_EXCEPTIONS = `package java.util;
+${writeExceptions({
+  RuntimeException: 'NoSuchElementException ConcurrentModificationException EmptyStackException',
+  NoSuchElementException: 'InputMismatchException',
+  IllegalArgumentException: 'IllegalFormatException',
+  IllegalFormatException:
+    'IllegalFormatConversionException MissingFormatArgumentException UnknownFormatConversionException',
+})}`;
+
+export const IO_EXCEPTIONS = `package java.io;
+${writeExceptions({ Exception: 'IOException', IOException: 'FileNotFoundException EOFException', RuntimeException: 'UncheckedIOException' })}`;
+
+export const EXCEPTIONS = String.raw`
+package java.lang;
+
+public class Throwable implements Serializable {
+  private final String message;
+  private Throwable cause;
+  private final Throwable[] suppressed = {};
+  // The JVM describes the failed bytecode, which no other runtime can reproduce.
+  boolean hasUnknownMessage;
+  public Throwable() { this(null, null); }
+  public Throwable(String message) { this(message, null); }
+  public Throwable(Throwable cause) { this(cause == null ? null : cause.toString(), cause); }
+  public Throwable(String message, Throwable cause) { this.message = message; this.cause = cause; }
+  final Throwable withUnknownMessage() { hasUnknownMessage = true; return this; }
+  public String getMessage() {
+    if (hasUnknownMessage) Native.throwFault("unsupported", "the message of this " + getClass().getSimpleName());
+    return message;
+  }
+  public String getLocalizedMessage() { return getMessage(); }
+  public Throwable getCause() { return cause; }
+  public Throwable initCause(Throwable cause) { this.cause = cause; return this; }
+  public final void addSuppressed(Throwable exception) { Native.asList(suppressed).push(exception); }
+  public final Throwable[] getSuppressed() { return suppressed.clone(); }
+  public Throwable fillInStackTrace() { return this; }
+  public void printStackTrace() { System.err.println(Helpers.DescribeException(this)); }
+  public String toString() {
+    String text = getLocalizedMessage();
+    return getClass().getName() + (text == null ? "" : ": " + text);
+  }
+}
+
+public class AssertionError extends Error {
+  public AssertionError() {}
+  public AssertionError(Object detail) { super(String.valueOf(detail)); }
+  public AssertionError(String message, Throwable cause) { super(message, cause); }
+}
+
+${writeExceptions({
+  Throwable: 'Exception Error',
+  Exception:
+    'RuntimeException InterruptedException CloneNotSupportedException ClassNotFoundException IllegalAccessException',
+  RuntimeException:
+    'ArithmeticException ClassCastException IllegalArgumentException IllegalStateException IndexOutOfBoundsException NegativeArraySizeException NullPointerException UnsupportedOperationException SecurityException',
+  IllegalArgumentException: 'NumberFormatException',
+  IndexOutOfBoundsException: 'ArrayIndexOutOfBoundsException StringIndexOutOfBoundsException',
+})}
+`;

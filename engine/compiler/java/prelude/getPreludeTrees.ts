@@ -1,0 +1,125 @@
+import type { SyntaxTree, TypeDeclarationSyntax } from '../../classModel/syntaxTree';
+import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { SourceFile } from '../../diagnostics/SourceFile';
+import type { CompilationInput } from '../../languageFrontEnd';
+import { parseFile } from '../syntax/parseFile';
+import { ARRAYS } from './arrays';
+import { BIG_NUMBERS } from './bigNumbers';
+import { COLLECTION_INTERFACES } from './collectionInterfaces';
+import { COLLECTIONS } from './collections';
+import { COLLECTORS } from './collectors';
+import { ATOMICS, CONCURRENCY } from './concurrency';
+import { DECIMAL_FORMAT } from './decimalFormat';
+import { EXCEPTIONS, IO_EXCEPTIONS, UTILITY_EXCEPTIONS } from './exceptions';
+import { FORMAT_STRING } from './formatString';
+import { FUNCTIONS } from './functions';
+import { GAME_HELPERS, GAME_TYPES } from './gameScripts';
+import { HASH_MAPS } from './hashMaps';
+import { writeHelpers } from './helpers';
+import { IO } from './io';
+import { LISTS } from './lists';
+import { MAPS } from './maps';
+import { MATH } from './math';
+import { NATIVE } from './native';
+import { NUMBERS } from './numbers';
+import { OBJECTS } from './objects';
+import { OPTIONALS } from './optionals';
+import { PRIMITIVE_TYPES } from './primitives';
+import { PRIMITIVE_STREAMS } from './primitiveStreams';
+import { QUEUES } from './queues';
+import { RANDOM } from './random';
+import { REGEX } from './regex';
+import { SORTED_MAPS } from './sortedMaps';
+import { STREAMS } from './streams';
+import { STRING } from './string';
+import { STRING_BUILDERS } from './stringBuilders';
+import { TEXT_UTILITIES } from './textUtilities';
+import { writeCustomBlocks, writeGameplayApi } from './writeGameplayApi';
+
+const STANDARD_SOURCES = {
+  ARRAYS,
+  ATOMICS,
+  BIG_NUMBERS,
+  COLLECTION_INTERFACES,
+  COLLECTIONS,
+  COLLECTORS,
+  CONCURRENCY,
+  DECIMAL_FORMAT,
+  EXCEPTIONS,
+  FORMAT_STRING,
+  FUNCTIONS,
+  HASH_MAPS,
+  IO,
+  IO_EXCEPTIONS,
+  LISTS,
+  MAPS,
+  MATH,
+  NATIVE,
+  NUMBERS,
+  OBJECTS,
+  OPTIONALS,
+  PRIMITIVE_STREAMS,
+  QUEUES,
+  RANDOM,
+  REGEX,
+  SORTED_MAPS,
+  STREAMS,
+  STRING,
+  STRING_BUILDERS,
+  TEXT_UTILITIES,
+  UTILITY_EXCEPTIONS,
+};
+
+const IMPORTS = writeEach(
+  ['io', 'math', 'util', 'util.function', 'util.regex', 'util.stream'],
+  (name) => `import java.${name}.*;`,
+  ' ',
+);
+
+let standardTrees: SyntaxTree[] | undefined;
+let consoleTrees: SyntaxTree[] | undefined;
+let gameTrees: SyntaxTree[] | undefined;
+
+function parseSources(sources: Record<string, string>): SyntaxTree[] {
+  return Object.entries(sources).map(([path, source]) =>
+    parseFile({ path, source: IMPORTS + source }, true),
+  );
+}
+
+/** Java cannot declare its primitive types. `NativeInteger` is an integer of any size. */
+function createPrimitiveTree(): SyntaxTree {
+  const span = { start: 0, end: 0 };
+  const types = [...PRIMITIVE_TYPES, 'NativeInteger'].map((text): TypeDeclarationSyntax => ({
+    kind: 'type',
+    category: 'struct',
+    ...span,
+    name: { ...span, text },
+    modifiers: new Set(['internal']),
+    attributes: [],
+    typeParameters: [],
+    baseTypes: [],
+    members: [],
+  }));
+  const namespace = { path: ['java', 'lang'], imports: [], namespaces: [], types };
+  return {
+    file: new SourceFile({ path: 'PRIMITIVES', source: '' }),
+    root: { path: [], imports: [], namespaces: [namespace], types: [] },
+    diagnostics: [],
+  };
+}
+
+export function getPreludeTrees({ target, customBlocks = [] }: CompilationInput): SyntaxTree[] {
+  standardTrees ??= [createPrimitiveTree(), ...parseSources(STANDARD_SOURCES)];
+  if (target === 'console')
+    return [...standardTrees, ...(consoleTrees ??= parseSources({ HELPERS: writeHelpers('') }))];
+  gameTrees ??= parseSources({
+    GAME_TYPES,
+    HELPERS: writeHelpers(GAME_HELPERS),
+    GAMEPLAY_API: writeGameplayApi(),
+  });
+  return [
+    ...standardTrees,
+    ...gameTrees,
+    ...parseSources({ CUSTOM_BLOCKS: writeCustomBlocks(customBlocks) }),
+  ];
+}

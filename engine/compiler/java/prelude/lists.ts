@@ -1,0 +1,133 @@
+export const LISTS = String.raw`
+package java.util;
+
+public abstract class AbstractList<E> extends AbstractCollection<E> implements List<E> {
+  protected int modCount;
+  public boolean add(E item) { add(size(), item); return true; }
+  public E set(int index, E item) { throw new UnsupportedOperationException(); }
+  public void add(int index, E item) { throw new UnsupportedOperationException(); }
+  public E remove(int index) { throw new UnsupportedOperationException(); }
+  public boolean addAll(int index, Collection<? extends E> items) {
+    for (Object item : items.toArray()) add(index++, (E) item);
+    return !items.isEmpty();
+  }
+  public int indexOf(Object item) { for (int index = 0; index < size(); index++) if (Objects.equals(item, get(index))) return index; return -1; }
+  public int lastIndexOf(Object item) { for (int index = size() - 1; index >= 0; index--) if (Objects.equals(item, get(index))) return index; return -1; }
+  public boolean contains(Object item) { return indexOf(item) >= 0; }
+  public Iterator<E> iterator() { return new IndexIterator<>(this, 0); }
+  public ListIterator<E> listIterator() { return listIterator(0); }
+  public ListIterator<E> listIterator(int index) { checkPosition(index, size() + 1); return new IndexIterator<>(this, index); }
+  public List<E> subList(int start, int end) {
+    if (start < 0 || end > size()) throw new IndexOutOfBoundsException(start < 0 ? "fromIndex = " + start : "toIndex = " + end);
+    if (start > end) throw new IllegalArgumentException("fromIndex(" + start + ") > toIndex(" + end + ")");
+    return new SubList<>(this, start, end - start);
+  }
+  final void checkPosition(int index, int limit) { if (index < 0 || index >= limit) throw new IndexOutOfBoundsException("Index: " + index + ", Size: " + size()); }
+  public boolean equals(Object other) { return other instanceof List<?> list && Arrays.equals(toArray(), list.toArray()); }
+  public int hashCode() { return Arrays.hashCode(toArray()); }
+}
+
+final class IndexIterator<E> implements ListIterator<E> {
+  private final AbstractList<E> list;
+  private int cursor, latestIndex = -1, expectedModCount;
+  IndexIterator(AbstractList<E> list, int cursor) { this.list = list; this.cursor = cursor; expectedModCount = list.modCount; }
+  private void checkUnchanged() { if (list.modCount != expectedModCount) throw new ConcurrentModificationException(); }
+  public boolean hasNext() { return cursor != list.size(); }
+  public boolean hasPrevious() { return cursor > 0; }
+  public int nextIndex() { return cursor; }
+  public int previousIndex() { return cursor - 1; }
+  public E next() {
+    checkUnchanged();
+    if (cursor >= list.size()) throw new NoSuchElementException();
+    return list.get(latestIndex = cursor++);
+  }
+  public E previous() {
+    checkUnchanged();
+    if (cursor <= 0) throw new NoSuchElementException();
+    return list.get(latestIndex = --cursor);
+  }
+  private int getLatestIndex() {
+    if (latestIndex < 0) throw new IllegalStateException();
+    checkUnchanged();
+    return latestIndex;
+  }
+  public void set(E item) { list.set(getLatestIndex(), item); }
+  public void remove() { list.remove(cursor = getLatestIndex()); finishChange(); }
+  public void add(E item) { checkUnchanged(); list.add(cursor++, item); finishChange(); }
+  private void finishChange() { latestIndex = -1; expectedModCount = list.modCount; }
+}
+
+final class SubList<E> extends AbstractList<E> {
+  private final AbstractList<E> list;
+  private final int start;
+  private int size;
+  SubList(AbstractList<E> list, int start, int size) { this.list = list; this.start = start; this.size = size; modCount = list.modCount; }
+  public int size() { if (modCount != list.modCount) throw new ConcurrentModificationException(); return size; }
+  public E get(int index) { Helpers.checkIndex(index, size()); return list.get(start + index); }
+  public E set(int index, E item) { get(index); return list.set(start + index, item); }
+  public void add(int index, E item) { checkPosition(index, size() + 1); list.add(start + index, item); size++; modCount = list.modCount; }
+  public E remove(int index) { E item = get(index); list.remove(start + index); size--; modCount = list.modCount; return item; }
+}
+
+abstract class GrowableList<E> extends AbstractList<E> implements RandomAccess, Cloneable {
+  E[] items = (E[]) new Object[0];
+  void checkIndex(int index) { Helpers.checkIndex(index, items.length); }
+  public int size() { return items.length; }
+  public E get(int index) { if (index < 0 || index >= items.length) checkIndex(index); return Native.readUnchecked(items, index); }
+  public E set(int index, E item) { E old = get(index); items[index] = item; return old; }
+  public boolean add(E item) { modCount++; Native.asList(items).push(item); return true; }
+  public void add(int index, E item) { checkPosition(index, items.length + 1); modCount++; Native.asList(items).splice(index, 0, item); }
+  public E remove(int index) {
+    E item = get(index);
+    modCount++;
+    if (index == items.length - 1) Native.asList(items).pop();
+    else Native.asList(items).splice(index, 1);
+    return item;
+  }
+  public void clear() { modCount++; Native.asList(items).length = 0; }
+  public Object[] toArray() { return items.clone(); }
+  public void sort(Comparator<? super E> order) { Arrays.sort(items, order); modCount++; }
+  public void ensureCapacity(int capacity) {}
+  public void trimToSize() {}
+  public Object clone() { GrowableList<E> copy = Native.cast(Native.cloneObject(this)); copy.items = items.clone(); return copy; }
+}
+
+public class ArrayList<E> extends GrowableList<E> implements Serializable {
+  public ArrayList() {}
+  public ArrayList(int capacity) { if (capacity < 0) throw new IllegalArgumentException("Illegal Capacity: " + capacity); }
+  public ArrayList(Collection<? extends E> source) { items = (E[]) source.toArray(); }
+}
+
+public class Vector<E> extends GrowableList<E> implements Serializable {
+  public Vector() {}
+  public Vector(int capacity) {}
+  public Vector(Collection<? extends E> source) { items = (E[]) source.toArray(); }
+  void checkIndex(int index) { throw new ArrayIndexOutOfBoundsException().withUnknownMessage(); }
+  public void addElement(E item) { add(item); }
+  public E elementAt(int index) { return get(index); }
+  public E firstElement() { if (isEmpty()) throw new NoSuchElementException(); return get(0); }
+  public E lastElement() { firstElement(); return get(size() - 1); }
+  public void insertElementAt(E item, int index) { add(index, item); }
+  public void setElementAt(E item, int index) { set(index, item); }
+  public boolean removeElement(Object item) { return remove(item); }
+  public void removeElementAt(int index) { remove(index); }
+  public void removeAllElements() { clear(); }
+  public Enumeration<E> elements() { return Collections.enumeration(this); }
+}
+
+public class Stack<E> extends Vector<E> {
+  public E push(E item) { add(item); return item; }
+  public E peek() { if (items.length == 0) throw new EmptyStackException(); return items[items.length - 1]; }
+  public E pop() { peek(); modCount++; return Native.asList(items).pop(); }
+  public boolean empty() { return isEmpty(); }
+  public int search(Object item) { int index = lastIndexOf(item); return index < 0 ? -1 : size() - index; }
+}
+
+final class ArrayView<E> extends AbstractList<E> implements RandomAccess {
+  private final E[] items;
+  ArrayView(E[] items) { this.items = items; }
+  public int size() { return items.length; }
+  public E get(int index) { return items[index]; }
+  public E set(int index, E item) { E old = items[index]; items[index] = item; return old; }
+}
+`;

@@ -1,0 +1,187 @@
+import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { capitalize } from '../../gameplayNames';
+import { getBoxName, NUMBER_TYPES } from './primitives';
+
+/** `Integer`, `Long` and `Boolean` are their own values. The other boxes have the value in their first field. */
+function writeBoxMembers(type: string, isNative: boolean): string {
+  const box = getBoxName(type);
+  const parser = type === 'int' ? 'parseInt' : `parse${box}`;
+  const creation = isNative
+    ? `public static ${box} valueOf(${type} value) { return value; }
+  static ${box} construct(${type} value) { return value; }
+  static ${box} construct(String text) { return ${parser}(text); }`
+    : `private final ${type} value;
+  public ${box}(${type} value) { this.value = value; }
+  ${
+    type === 'float' || type === 'double'
+      ? `public static ${box} valueOf(${type} value) { return new ${box}(value); }`
+      : `private static final ${box}[] cache = new ${box}[256];
+  public static ${box} valueOf(${type} value) {
+    if (value < -128 || value > 127) return new ${box}(value);
+    if (cache[value + 128] == null) cache[value + 128] = new ${box}(value);
+    return cache[value + 128];
+  }`
+  }`;
+  return `${creation}
+  ${type === 'char' ? '' : `public static ${box} valueOf(String text) { return ${parser}(text); }`}
+  ${writeEach(NUMBER_TYPES.includes(type) ? NUMBER_TYPES : [type], (target) => `public ${target} ${target}Value() { return (${target}) (${type}) this; }`)}
+  public static String toString(${type} value) { return "" + value; }
+  public String toString() { return "" + (${type}) this; }
+  public int hashCode() { return hashCode(this); }
+  public int compareTo(${box} other) { return compare(this, other); }
+  public boolean equals(Object other) { return ${isNative ? 'this == other' : `other instanceof ${box} && compare(this, (${box}) other) == 0`}; }`;
+}
+
+function writeArithmetic(type: string): string {
+  return `public static ${type} sum(${type} a, ${type} b) { return a + b; }
+  public static ${type} max(${type} a, ${type} b) { return Math.max(a, b); }
+  public static ${type} min(${type} a, ${type} b) { return Math.min(a, b); }`;
+}
+
+function writeInteger(type: string, bitCount: number): string {
+  const box = getBoxName(type);
+  const parser = type === 'int' ? 'parseInt' : 'parseLong';
+  const limit = `(1${type === 'int' ? '' : 'L'} << ${bitCount - 1})`;
+  return `public final class ${box} extends Number implements Comparable<${box}> {
+  public static final ${type} MIN_VALUE = ${limit}, MAX_VALUE = ${limit} - 1;
+  public static final int SIZE = ${bitCount}, BYTES = ${bitCount / 8};
+  ${writeBoxMembers(type, true)}
+  ${writeArithmetic(type)}
+  public static ${box} valueOf(String text, int radix) { return ${parser}(text, radix); }
+  public static ${type} ${parser}(String text) { return ${parser}(text, 10); }
+  public static ${type} ${parser}(String text, int radix) { return (${type}) parseInRange(text, radix, MIN_VALUE, MAX_VALUE); }
+  public static int hashCode(${type} value) { return ${type === 'int' ? 'value' : '(int) (value ^ value >>> 32)'}; }
+  public static int compare(${type} a, ${type} b) { return a < b ? -1 : a == b ? 0 : 1; }
+  public static int compareUnsigned(${type} a, ${type} b) { return compare(a + MIN_VALUE, b + MIN_VALUE); }
+  public static int signum(${type} value) { return compare(value, 0); }
+  private static NativeInteger toUnsigned(${type} value) { return value >= 0 ? (NativeInteger) value : value - 2 * (NativeInteger) MIN_VALUE; }
+  public static long toUnsignedLong(${type} value) { return (long) toUnsigned(value); }
+  public static ${type} divideUnsigned(${type} a, ${type} b) { return (${type}) (toUnsigned(a) / toUnsigned(b)); }
+  public static ${type} remainderUnsigned(${type} a, ${type} b) { return (${type}) (toUnsigned(a) % toUnsigned(b)); }
+  public static String toString(${type} value, int radix) { return Native.formatInteger(value, radix < 2 || radix > 36 ? 10 : radix); }
+  ${writeEach(Object.entries({ Binary: 2, Octal: 8, Unsigned: 10, Hex: 16 }), ([name, radix]) => `public static String to${name}String(${type} value) { return Native.formatInteger(toUnsigned(value), ${radix}); }`)}
+  public static int bitCount(${type} value) { int count = 0; for (; value != 0; value &= value - 1) count++; return count; }
+  public static int numberOfLeadingZeros(${type} value) { return ${type === 'int' ? 'Native.clz32(value)' : 'value >>> 32 == 0 ? 32 + Native.clz32((int) value) : Native.clz32((int) (value >>> 32))'}; }
+  public static int numberOfTrailingZeros(${type} value) { return SIZE - numberOfLeadingZeros(~value & value - 1); }
+  public static ${type} highestOneBit(${type} value) { return value & MIN_VALUE >>> numberOfLeadingZeros(value); }
+  public static ${type} lowestOneBit(${type} value) { return value & -value; }
+  public static ${type} rotateLeft(${type} value, int distance) { return value << distance | value >>> -distance; }
+  public static ${type} rotateRight(${type} value, int distance) { return rotateLeft(value, -distance); }
+  public static ${type} reverse(${type} value) { ${type} result = 0; for (int bit = 0; bit < SIZE; bit++) result = result << 1 | value >>> bit & 1; return result; }
+}`;
+}
+
+function writeSmallInteger(type: string, bitCount: number): string {
+  const box = getBoxName(type);
+  return `public final class ${box} extends Number implements Comparable<${box}> {
+  ${writeBoxMembers(type, false)}
+  public static final ${type} MIN_VALUE = ${-(2 ** (bitCount - 1))}, MAX_VALUE = ${2 ** (bitCount - 1) - 1};
+  public static final int SIZE = ${bitCount}, BYTES = ${bitCount / 8};
+  public static ${type} parse${box}(String text) { return parse${box}(text, 10); }
+  public static ${type} parse${box}(String text, int radix) {
+    int value = Integer.parseInt(text, radix);
+    if (value != (${type}) value) throw new NumberFormatException("Value out of range. Value:\\"" + text + "\\" Radix:" + radix);
+    return (${type}) value;
+  }
+  public static int hashCode(${type} value) { return value; }
+  public static int compare(${type} a, ${type} b) { return a - b; }
+  public static int toUnsignedInt(${type} value) { return value & ${2 ** bitCount - 1}; }
+}`;
+}
+
+function writeFloat(type: string, bitCount: number, limits: string): string {
+  const box = getBoxName(type);
+  const bits = bitCount === 32 ? 'int' : 'long';
+  return `public final class ${box} extends Number implements Comparable<${box}> {
+  ${writeBoxMembers(type, false)}
+  ${writeArithmetic(type)}
+  public static final ${type} ${limits}, NaN = 0f / 0, POSITIVE_INFINITY = 1f / 0, NEGATIVE_INFINITY = -1f / 0;
+  public static final int SIZE = ${bitCount}, BYTES = ${bitCount / 8};
+  public static ${type} parse${box}(String text) {
+    if (text.isBlank()) throw new NumberFormatException("empty String");
+    Object value = Native.parseFloat64(text.trim().replaceAll("(?<=[\\\\d.])[fFdD]$", ""));
+    if (value == null) throw new NumberFormatException(text.matches("[-+]?\\\\d*\\\\.\\\\d*\\\\..*") ? "multiple points" : "For input string: \\"" + text.trim() + '"');
+    return (${type}) Native.readDouble(value);
+  }
+  public static boolean isNaN(${type} value) { return value != value; }
+  public static boolean isInfinite(${type} value) { return Math.abs(value) == POSITIVE_INFINITY; }
+  public static boolean isFinite(${type} value) { return Math.abs(value) <= MAX_VALUE; }
+  public boolean isNaN() { return isNaN(value); }
+  public boolean isInfinite() { return isInfinite(value); }
+  public static ${bits} ${type}To${capitalize(bits)}Bits(${type} value) { return isNaN(value) ? ${bitCount === 32 ? '0x7fc00000' : '0x7ff8000000000000L'} : Native.getFloat${bitCount}Bits(value); }
+  @Library("getFloat${bitCount}Bits") public static native ${bits} ${type}ToRaw${capitalize(bits)}Bits(${type} value);
+  @Library("createFloat${bitCount}FromBits") public static native ${type} ${bits}BitsTo${box}(${bits} bits);
+  public static int hashCode(${type} value) { return ${getBoxName(bits)}.hashCode(${type}To${capitalize(bits)}Bits(value)); }
+  public static int compare(${type} a, ${type} b) {
+    if (a < b || a > b || (a == b && a != 0)) return a < b ? -1 : a > b ? 1 : 0;
+    return ${getBoxName(bits)}.compare(${type}To${capitalize(bits)}Bits(a), ${type}To${capitalize(bits)}Bits(b));
+  }
+}`;
+}
+
+export const NUMBERS = String.raw`
+package java.lang;
+
+public abstract class Number implements Serializable {
+  public abstract int intValue();
+  public abstract long longValue();
+  public abstract float floatValue();
+  public abstract double doubleValue();
+  public byte byteValue() { return (byte) intValue(); }
+  public short shortValue() { return (short) intValue(); }
+  static NativeInteger parseInRange(String text, int radix, long minimum, long maximum) {
+    if (text == null) throw new NumberFormatException("Cannot parse null string");
+    Object parsed = Native.parseInteger(text, radix);
+    NativeInteger value = Native.readNativeInteger(parsed);
+    if (parsed == null || value < minimum || value > maximum) throw new NumberFormatException("For input string: \"" + text + '"' + (radix == 10 ? "" : " under radix " + radix));
+    return value;
+  }
+}
+
+${writeSmallInteger('byte', 8)}
+${writeSmallInteger('short', 16)}
+${writeInteger('int', 32)}
+${writeInteger('long', 64)}
+${writeFloat('float', 32, 'MAX_VALUE = 3.4028235e38f, MIN_VALUE = 1.4e-45f')}
+${writeFloat('double', 64, 'MAX_VALUE = 1.7976931348623157e308, MIN_VALUE = 4.9e-324, MIN_NORMAL = 2.2250738585072014e-308')}
+
+public final class Boolean implements Comparable<Boolean>, Serializable {
+  public static final Boolean TRUE = true, FALSE = false;
+  ${writeBoxMembers('boolean', true)}
+  public static boolean parseBoolean(String text) { return "true".equalsIgnoreCase(text); }
+  public static int hashCode(boolean value) { return value ? 1231 : 1237; }
+  public static int compare(boolean a, boolean b) { return a == b ? 0 : a ? 1 : -1; }
+  public static boolean logicalAnd(boolean a, boolean b) { return a && b; }
+  public static boolean logicalOr(boolean a, boolean b) { return a || b; }
+  public static boolean logicalXor(boolean a, boolean b) { return a ^ b; }
+}
+
+public final class Character implements Comparable<Character>, Serializable {
+  ${writeBoxMembers('char', false)}
+  public static final char MIN_VALUE = 0, MAX_VALUE = 65535;
+  public static final int SIZE = 16, BYTES = 2, MIN_RADIX = 2, MAX_RADIX = 36;
+  public static int hashCode(char value) { return value; }
+  public static int compare(char a, char b) { return a - b; }
+  public static String toString(int codePoint) { return Native.convertCodePointToString(codePoint); }
+  public static char[] toChars(int codePoint) { return toString(codePoint).toCharArray(); }
+  public static boolean isDigit(int c) { return c < 128 ? c >= '0' && c <= '9' : Native.isInCharacterClass(c, "digit"); }
+  public static boolean isUpperCase(int c) { return c < 128 ? c >= 'A' && c <= 'Z' : Native.isInCharacterClass(c, "upper"); }
+  public static boolean isLowerCase(int c) { return c < 128 ? c >= 'a' && c <= 'z' : Native.isInCharacterClass(c, "lower"); }
+  public static boolean isLetter(int c) { return c < 128 ? isUpperCase(c) || isLowerCase(c) : Native.isInCharacterClass(c, "letter"); }
+  public static boolean isAlphabetic(int c) { return isLetter(c); }
+  public static boolean isLetterOrDigit(int c) { return isLetter(c) || isDigit(c); }
+  public static boolean isSpaceChar(int c) { return Native.isInCharacterClass(c, "separator"); }
+  public static boolean isISOControl(int c) { return Native.isInCharacterClass(c, "control"); }
+  public static boolean isWhitespace(int c) { return c < 128 ? (c >= 9 && c <= 13) || (c >= 28 && c <= 32) : isSpaceChar(c) && c != 0xa0 && c != 0x2007 && c != 0x202f; }
+  public static int toUpperCase(int c) { return Native.changeCharacterCase(c, true); }
+  public static int toLowerCase(int c) { return Native.changeCharacterCase(c, false); }
+  public static char toUpperCase(char c) { return (char) toUpperCase((int) c); }
+  public static char toLowerCase(char c) { return (char) toLowerCase((int) c); }
+  public static int getNumericValue(int c) { return digit(c, 36); }
+  public static int digit(int c, int radix) {
+    int value = c >= 128 ? -1 : isDigit(c) ? c - '0' : isLetter(c) ? (c | 32) - 'a' + 10 : -1;
+    return value < radix ? value : -1;
+  }
+  public static char forDigit(int digit, int radix) { return (char) (digit < 0 || digit >= radix ? 0 : digit < 10 ? '0' + digit : 'a' + digit - 10); }
+}
+`;

@@ -1,0 +1,91 @@
+export const OBJECTS = String.raw`
+package java.lang;
+
+public class Object {
+  public String toString() { return getClass().getName() + "@" + Integer.toHexString(hashCode()); }
+  public boolean equals(Object other) { return this == other; }
+  public int hashCode() { return Native.getIdentityHash(this); }
+  public final Class<?> getClass() { return Class.from(Native.getClassOf(this)); }
+  protected Object clone() throws CloneNotSupportedException {
+    if (!(this instanceof Cloneable)) throw new CloneNotSupportedException(getClass().getName());
+    return Native.cloneObject(this);
+  }
+  protected void finalize() throws Throwable {}
+}
+
+final class ArrayObject<T> implements Cloneable, Serializable {
+  @Library("slice") private native T[] copy();
+  public T[] clone() { return copy(); }
+}
+
+public final class Class<T> {
+  private static final Map<Object, Class> classes = new HashMap<>();
+  private final String name;
+  T[] constants;
+  Predicate<Object> test;
+  private Class(String name) { this.name = name; }
+  static <T> Class<T> from(RuntimeClass runtimeClass) { return classes.computeIfAbsent(runtimeClass.typeName, name -> new Class((String) name)); }
+  public String getName() {
+    if (name.startsWith("[")) Native.throwFault("unsupported", "the class name of an array");
+    return name;
+  }
+  public String getTypeName() { return getName(); }
+  public String getCanonicalName() { return getName().replace('$', '.'); }
+  public String getSimpleName() {
+    int start = Math.max(getName().lastIndexOf('.'), name.lastIndexOf('$')) + 1;
+    while (start < name.length() && Character.isDigit(name.charAt(start))) start++;
+    return name.substring(start);
+  }
+  public boolean isArray() { return name.startsWith("["); }
+  public boolean isInstance(Object value) {
+    if (test == null) Native.throwFault("unsupported", "isInstance() of a class that is no literal");
+    return test.test(value);
+  }
+  public T cast(Object value) {
+    if (value != null && !isInstance(value)) throw new ClassCastException("Cannot cast " + value.getClass().getName() + " to " + name);
+    return (T) value;
+  }
+  public T[] getEnumConstants() { return constants == null ? null : constants.clone(); }
+  public String toString() { return "class " + getName(); }
+}
+
+// The compiler sets the first two fields before a constructor runs.
+public abstract class Enum<E extends Enum<E>> implements Comparable<E>, Serializable {
+  private String name;
+  private int ordinal;
+  public final String name() { return name; }
+  public final int ordinal() { return ordinal; }
+  public String toString() { return name; }
+  public final int compareTo(E other) { return ordinal - other.ordinal(); }
+  // The compiler overrides this in each enum.
+  public Class<E> getDeclaringClass() { return null; }
+  final E[] listConstants() { return getDeclaringClass().constants; }
+  public static <T extends Enum<T>> T valueOf(Class<T> type, String name) { return Helpers.findEnumConstant(type.constants, name); }
+}
+
+public abstract class Record {}
+public interface Cloneable {}
+public interface Runnable { void run(); }
+public interface AutoCloseable { void close() throws Exception; }
+public interface Comparable<T> { int compareTo(T other); }
+public interface Iterable<T> {
+  Iterator<T> iterator();
+  default void forEach(Consumer<? super T> action) { for (T item : this) action.accept(item); }
+}
+
+public final class System {
+  public static final InputStream in = new InputStream();
+  public static final PrintStream out = new PrintStream(false), err = new PrintStream(true);
+  private System() {}
+  @Library("exitProgram") public static native void exit(int status);
+  public static long currentTimeMillis() { return (long) Native.getCurrentTime(); }
+  public static long nanoTime() { return currentTimeMillis() * 1000000; }
+  public static String lineSeparator() { return "\n"; }
+  public static int identityHashCode(Object value) { return value == null ? 0 : Native.isNativeString(value) || value instanceof Number ? value.hashCode() : Native.getIdentityHash(value); }
+  public static void arraycopy(Object source, int sourceIndex, Object target, int targetIndex, int length) {
+    if (Math.min(Math.min(sourceIndex, targetIndex), length) < 0 || length > Native.getLength(source) - sourceIndex || length > Native.getLength(target) - targetIndex)
+      throw new ArrayIndexOutOfBoundsException().withUnknownMessage();
+    Native.copyElements(source, sourceIndex, target, targetIndex, length);
+  }
+}
+`;

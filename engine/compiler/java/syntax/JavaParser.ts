@@ -1,0 +1,54 @@
+import type { ExpressionSyntax, StatementSyntax } from '../../classModel/syntaxTree';
+import { TokenCursor } from '../../syntax/TokenCursor';
+import { getFileIndex } from './javaNodes';
+import { parseExpression } from './parseExpression';
+import { parseEmbeddedStatement, parseStatement } from './parseStatement';
+
+/** The rules are free functions in this directory, which recurse through this class. */
+export class JavaParser extends TokenCursor {
+  readonly hasLabeledJumps = true;
+  readonly fileIndex = getFileIndex(this.file);
+  isLibrary = false;
+  /** The binary name of the class that is being parsed. */
+  className = '';
+  /** The number of `instanceof` variables so far. */
+  patternCount = 0;
+  private readonly binaryNames = new Set<string>();
+
+  parseExpression(): ExpressionSyntax {
+    return this.parseNested(() => parseExpression(this));
+  }
+
+  parseStatement(): StatementSyntax {
+    return this.parseNested(() => parseStatement(this));
+  }
+
+  parseEmbeddedStatement(): StatementSyntax {
+    return parseEmbeddedStatement(this);
+  }
+
+  parseBlock(): StatementSyntax & { kind: 'block' } {
+    const { start } = this.current;
+    return {
+      kind: 'block',
+      statements: this.parseBraced(() => this.parseStatement()),
+      ...this.getSpanFrom(start),
+    };
+  }
+
+  /** Parses one or more items that `separator` divides. */
+  parseSeparated<Node>(separator: string, parseItem: () => Node): Node[] {
+    const items = [parseItem()];
+    while (this.accept(separator)) items.push(parseItem());
+    return items;
+  }
+
+  /** Numbers a local class as javac does. `name` is empty for an anonymous one. */
+  createLocalBinaryName(name: string): string {
+    let number = 1;
+    while (this.binaryNames.has(`${this.className}$${number}${name}`)) number++;
+    const binaryName = `${this.className}$${number}${name}`;
+    this.binaryNames.add(binaryName);
+    return binaryName;
+  }
+}

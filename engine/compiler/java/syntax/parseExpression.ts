@@ -1,0 +1,151 @@
+import type { ExpressionSyntax, ParameterSyntax } from '../../classModel/syntaxTree';
+import {
+  ASSIGNMENT_OPERATORS,
+  C_PRECEDENCES,
+  parseBinaryExpression,
+} from '../../syntax/parseBinaryExpression';
+import { bindInstanceOf } from '../binding/typeTests';
+import type { JavaParser } from './JavaParser';
+import { parseParameter } from './parseMember';
+import { parsePostfix } from './parsePrimary';
+import { isPrimitiveSyntax, parseType } from './parseType';
+
+const PRECEDENCES = new Map([
+  ...C_PRECEDENCES,
+  ['instanceof', C_PRECEDENCES.get('<') as number],
+  ['>>>', C_PRECEDENCES.get('>>') as number],
+]);
+const PREFIX_OPERATORS = ['+', '-', '!', '~'];
+
+function parseLambdaParameter(parser: JavaParser): ParameterSyntax {
+  const isUntyped = parser.isAt(',', 1) || parser.isAt(')', 1) || parser.accept('var');
+  return isUntyped ? { name: parser.requireIdentifier(), type: null } : parseParameter(parser);
+}
+
+function isAtLambda(parser: JavaParser): boolean {
+  if (!parser.isAt('(')) return parser.current.kind === 'identifier' && parser.isAt('->', 1);
+  let distance = 1;
+  while (
+    !parser.isAt(')', distance) &&
+    !parser.isAt('(', distance) &&
+    parser.peek(distance).kind !== 'end'
+  )
+    distance++;
+  return parser.isAt(')', distance) && parser.isAt('->', distance + 1);
+}
+
+function parseLambda(parser: JavaParser): ExpressionSyntax {
+  const { start } = parser.current;
+  const parameters = parser.accept('(')
+    ? parser.parseList(')', () => parseLambdaParameter(parser))
+    : [{ name: parser.advance(), type: null }];
+  parser.require('->');
+  const body = parser.isAt('{') ? parser.parseBlock().statements : parser.parseExpression();
+  const span = parser.getSpanFrom(start);
+  parser.fileIndex.handlers.push({ ...span, types: null });
+  return { kind: 'lambda', parameters, body, ...span };
+}
+
+function parseCast(parser: JavaParser): ExpressionSyntax | null {
+  const { start } = parser.current;
+  const type = parser.attempt(() => {
+    parser.require('(');
+    const [target] = parser.parseSeparated('&', () => parseType(parser));
+    parser.require(')');
+    const { kind, text } = parser.current;
+    const startsOperand =
+      kind === 'punctuator' ? '(!~'.includes(text) : !parser.isAt('instanceof') && kind !== 'end';
+    return isPrimitiveSyntax(target) || startsOperand ? target : null;
+  });
+  return (
+    type && {
+      kind: 'cast',
+      type,
+      operand: isAtLambda(parser) ? parseLambda(parser) : parseUnary(parser),
+      ...parser.getSpanFrom(start),
+    }
+  );
+}
+
+function parseUnary(parser: JavaParser): ExpressionSyntax {
+  return parser.parseNested((): ExpressionSyntax => {
+    const { start, kind, text: operator } = parser.current;
+    if (kind !== 'punctuator') return parsePostfix(parser);
+    if (operator === '(') return parseCast(parser) ?? parsePostfix(parser);
+    const isIncrement = operator === '++' || operator === '--';
+    if (!isIncrement && !PREFIX_OPERATORS.includes(operator)) return parsePostfix(parser);
+    parser.advance();
+    const operand = parseUnary(parser);
+    if (isIncrement && operand.kind === 'name')
+      parser.fileIndex.assignedNames.add(operand.name.text);
+    return isIncrement
+      ? { kind: 'increment', operator, isPrefix: true, operand, ...parser.getSpanFrom(start) }
+      : { kind: 'unary', operator, operand, ...parser.getSpanFrom(start) };
+  });
+}
+
+function parseInstanceOf(parser: JavaParser, operand: ExpressionSyntax): ExpressionSyntax {
+  parser.accept('final');
+  const type = parseType(parser);
+  const name = parser.current.kind === 'identifier' ? parser.advance() : null;
+  if (name) parser.patternCount++;
+  return {
+    kind: 'custom',
+    bind: (binder) => bindInstanceOf(binder, operand, type, name),
+    ...parser.getSpanFrom(operand.start),
+  };
+}
+
+/** Parses an expression that is no lambda or assignment, as a `case` label is. */
+export function parseConditional(parser: JavaParser): ExpressionSyntax {
+  const condition = parseBinaryExpression<ExpressionSyntax>(parser, {
+    precedences: PRECEDENCES,
+    parseOperand: () => parseUnary(parser),
+    finishBinary: (operator, left, parseRight) =>
+      operator === 'instanceof'
+        ? parseInstanceOf(parser, left)
+        : {
+            kind: 'binary',
+            operator,
+            left,
+            right: parseRight(),
+            ...parser.getSpanFrom(left.start),
+          },
+  });
+  if (!parser.accept('?')) return condition;
+  const whenTrue = parser.parseExpression();
+  parser.require(':');
+  return {
+    kind: 'conditional',
+    condition,
+    whenTrue,
+    whenFalse: parser.parseExpression(),
+    ...parser.getSpanFrom(condition.start),
+  };
+}
+
+export function parseExpression(parser: JavaParser): ExpressionSyntax {
+  if (isAtLambda(parser)) return parseLambda(parser);
+  const target = parseConditional(parser);
+  const { text, tokenCount } = parser.peekOperator();
+  if (!ASSIGNMENT_OPERATORS.has(text)) return target;
+  parser.index += tokenCount;
+  if (target.kind === 'name') parser.fileIndex.assignedNames.add(target.name.text);
+  return {
+    kind: 'assignment',
+    operator: text.slice(0, -1) || null,
+    target,
+    value: parser.parseExpression(),
+    ...parser.getSpanFrom(target.start),
+  };
+}
+
+/** Parses the initializer of a variable, which can be `{ a, b }`. */
+export function parseInitializer(parser: JavaParser): ExpressionSyntax {
+  const { start } = parser.current;
+  if (!parser.accept('{')) return parser.parseExpression();
+  const elements = parser.parseNested(() =>
+    parser.parseList('}', () => parseInitializer(parser), true),
+  );
+  return { kind: 'arrayInitializer', elements, ...parser.getSpanFrom(start) };
+}
