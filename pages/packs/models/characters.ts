@@ -56,7 +56,7 @@ const robotHead: ModelPart = {
     createBox(WHITE, [0.04, 0.18, 0.04], [0, 0.36, 0], 0.02),
     createEllipsoid('#FF6B8B', [0.07, 0.07, 0.07], [0, 0.47, 0]),
     ...SIDES.flatMap((side) => [
-      { ...createEllipsoid(CYAN, [0.055, 0.075, 0.03], [0.13 * side, 0, 0.355]), isEmissive: true },
+      { ...createEllipsoid(CYAN, [0.055, 0.075, 0.03], [0.13 * side, 0, 0.355]), emission: 1 },
       createEllipsoid(VIOLET, [0.07, 0.13, 0.13], [0.39 * side, 0, 0]),
     ]),
   ],
@@ -72,7 +72,7 @@ export const robot: Model = {
       shapes: [
         createBox(VIOLET, [0.56, 0.52, 0.42], [0, 0.24, 0], 0.14),
         createBox('#FF6B8B', [0.38, 0.34, 0.2], [0, 0.26, -0.26], 0.08),
-        { ...createEllipsoid(CYAN, [0.06, 0.06, 0.03], [0, 0.27, 0.21]), isEmissive: true },
+        { ...createEllipsoid(CYAN, [0.06, 0.06, 0.03], [0, 0.27, 0.21]), emission: 1 },
       ],
       children: [
         robotHead,

@@ -7,7 +7,8 @@ export type Triple = [x: number, y: number, z: number];
 export interface Shape {
   geometry: BufferGeometry;
   color: string;
-  isEmissive?: boolean;
+  /** The fraction of its colour that it gives off without any light. */
+  emission?: number;
 }
 
 /** A node of a model. Its shapes and children are relative to `position`, about which it turns. */

@@ -115,7 +115,7 @@ export const SCENERY: (Model & { colliderShape?: ColliderShape })[] = [
       standUpright(createFrustum('#FFB81F', [0.38, 0.38, 0.1], [0, 0, 0], 16)),
       standUpright(createFrustum('#FFDB58', [0.28, 0.28, 0.13], [0, 0, 0], 16)),
       createBox('#FFB81F', [0.09, 0.3, 0.17], [0, 0, 0], 0.04),
-    ],
+    ].map((shape) => ({ ...shape, emission: 0.4 })),
   },
   {
     name: 'cloud',
@@ -123,6 +123,6 @@ export const SCENERY: (Model & { colliderShape?: ColliderShape })[] = [
       createEllipsoid('#FFFFFF', [1.4, 1.1, 1.2], [0, 0.2, 0]),
       createEllipsoid('#FFFFFF', [1.2, 0.75, 1], [1.4, -0.1, 0]),
       createEllipsoid('#FFFFFF', [1.1, 0.65, 0.9], [-1.4, -0.2, 0.1]),
-    ].map((shape) => ({ ...shape, isEmissive: true })),
+    ].map((shape) => ({ ...shape, emission: 0.45 })),
   },
 ];

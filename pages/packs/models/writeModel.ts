@@ -25,14 +25,14 @@ export function writeModel(model: Model): Promise<Uint8Array> {
   }
 
   function createPrimitive(shapes: Shape[]): Primitive {
-    const [{ color, isEmissive }] = shapes;
+    const [{ color, emission = 0 }] = shapes;
     const { r, g, b } = new Color(color);
     const material = document
       .createMaterial(color)
       .setBaseColorFactor([r, g, b, 1])
       .setMetallicFactor(0)
-      .setRoughnessFactor(0.75);
-    if (isEmissive) material.setEmissiveFactor([r, g, b]);
+      .setRoughnessFactor(0.75)
+      .setEmissiveFactor([r * emission, g * emission, b * emission]);
     const { attributes, index } = mergeVertices(
       mergeGeometries(
         shapes.map(({ geometry }) =>

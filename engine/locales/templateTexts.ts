@@ -1,0 +1,68 @@
+import { defineMessages } from '../i18n/messages';
+
+export const templateTextMessages = defineMessages({
+  levelNumber: {
+    en: 'Level %{number}',
+    es: 'Nivel %{number}',
+    fr: 'Niveau %{number}',
+    pt: 'Nível %{number}',
+    ru: 'Уровень %{number}',
+    ar: 'المستوى %{number}',
+  },
+  levelComplete: {
+    en: 'Well done!',
+    es: '¡Bien hecho!',
+    fr: 'Bravo !',
+    pt: 'Muito bem!',
+    ru: 'Отлично!',
+    ar: 'أحسنت!',
+  },
+  nextLevel: {
+    en: 'Next level',
+    es: 'Siguiente nivel',
+    fr: 'Niveau suivant',
+    pt: 'Próximo nível',
+    ru: 'Дальше',
+    ar: 'المستوى التالي',
+  },
+  victory: {
+    en: 'You win!',
+    es: '¡Has ganado!',
+    fr: 'Victoire !',
+    pt: 'Você venceu!',
+    ru: 'Победа!',
+    ar: 'لقد فزت!',
+  },
+  newRecord: {
+    en: 'New record!',
+    es: '¡Nuevo récord!',
+    fr: 'Nouveau record !',
+    pt: 'Novo recorde!',
+    ru: 'Новый рекорд!',
+    ar: 'رقم قياسي!',
+  },
+  bestFormat: {
+    en: 'Best: {value}',
+    es: 'Récord: {value}',
+    fr: 'Record : {value}',
+    pt: 'Recorde: {value}',
+    ru: 'Рекорд: {value}',
+    ar: 'الأفضل: {value}',
+  },
+  tapToStart: {
+    en: 'Tap to fly',
+    es: 'Toca para volar',
+    fr: 'Touche pour voler',
+    pt: 'Toque para voar',
+    ru: 'Коснись, чтобы взлететь',
+    ar: 'المس لتطير',
+  },
+  pullHint: {
+    en: 'Drag the ball back and let go',
+    es: 'Arrastra la bola y suéltala',
+    fr: 'Tire la balle puis lâche-la',
+    pt: 'Puxe a bola e solte',
+    ru: 'Оттяни шар и отпусти',
+    ar: 'اسحب الكرة ثم أفلتها',
+  },
+});
