@@ -24,13 +24,15 @@ export class DrawOrder {
     const { slots } = this;
     this.entities = entitiesInTreeOrder;
     this.count = count;
-    // The array holds tree indices until they are in order.
     let isSorted = true;
-    for (let index = 0; index < count; index += 1) {
-      slots[index] = index;
-      isSorted &&= index === 0 || this.compareTreeIndices(index - 1, index) < 0;
+    for (let index = 0; index < count && isSorted; index += 1) {
+      slots[index] = entitiesInTreeOrder[index].index;
+      isSorted = index === 0 || this.compareTreeIndices(index - 1, index) < 0;
     }
-    if (!isSorted) slots.subarray(0, count).sort(this.compareTreeIndices);
+    if (isSorted) return;
+    // The array holds tree indices until they are in order.
+    for (let index = 0; index < count; index += 1) slots[index] = index;
+    slots.subarray(0, count).sort(this.compareTreeIndices);
     for (let index = 0; index < count; index += 1)
       slots[index] = entitiesInTreeOrder[slots[index]].index;
   }

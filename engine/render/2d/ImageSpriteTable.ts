@@ -1,7 +1,7 @@
 import type { Matrix4 } from '../../math/matrix4';
-import { MATRIX_LENGTH } from '../../math/matrix4';
 import { growArray } from '../../runtime/arrays';
 import type { DrawList, DrawStyle } from './DrawList';
+import type { DrawOrder } from './DrawOrder';
 import type { QuadGeometry } from './quadGeometry';
 import type { SpriteDrawable } from './SpriteDrawable';
 
@@ -29,15 +29,30 @@ export class ImageSpriteTable {
       (sprite.isAdditive ? ADDITIVE_FLAG : 0) | (sprite.isLit ? LIT_FLAG : 0);
   }
 
-  /** Returns false if the slot is empty. */
-  drawSlot(list: DrawList, slot: number, matrices: Matrix4): boolean {
-    const geometry = this.geometries[slot];
-    if (!geometry) return false;
-    const { style, styles } = this;
-    style.color = styles[2 * slot];
-    style.isAdditive = (styles[2 * slot + 1] & ADDITIVE_FLAG) !== 0;
-    style.isLit = (styles[2 * slot + 1] & LIT_FLAG) !== 0;
-    list.addGeometry(geometry, style, matrices, slot * MATRIX_LENGTH);
-    return true;
+  /**
+   * Draws the sprite at `start` in `order` and those directly after it that look the same. Returns
+   * how many it drew, which is 0 if the slot is empty.
+   */
+  drawRun(list: DrawList, { slots, count }: DrawOrder, start: number, matrices: Matrix4): number {
+    const { geometries, style, styles } = this;
+    const geometry = geometries[slots[start]];
+    if (!geometry) return 0;
+    const color = styles[2 * slots[start]];
+    const flags = styles[2 * slots[start] + 1];
+    let end = start + 1;
+    for (; end < count; end += 1) {
+      const slot = slots[end];
+      if (
+        geometries[slot] !== geometry ||
+        styles[2 * slot] !== color ||
+        styles[2 * slot + 1] !== flags
+      )
+        break;
+    }
+    style.color = color;
+    style.isAdditive = (flags & ADDITIVE_FLAG) !== 0;
+    style.isLit = (flags & LIT_FLAG) !== 0;
+    list.addCopies(geometry, style, matrices, slots, start, end);
+    return end - start;
   }
 }

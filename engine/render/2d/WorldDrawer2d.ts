@@ -55,11 +55,11 @@ export class WorldDrawer2d extends WorldMirror {
     this.hasOrderChanged = false;
     this.beginFrame(list, view, pixelRatio);
 
-    const { images, matrices } = this;
-    const { slots, count } = this.order;
-    for (let index = 0; index < count; index += 1) {
-      const slot = slots[index];
-      if (!images.drawSlot(list, slot, matrices)) this.drawEntity(list, this.world.entities[slot]!);
+    const { images, matrices, order } = this;
+    for (let index = 0; index < order.count;) {
+      const drawnCount = images.drawRun(list, order, index, matrices);
+      if (drawnCount === 0) this.drawEntity(list, this.world.entities[order.slots[index]]!);
+      index += drawnCount || 1;
     }
   }
 

@@ -13,6 +13,9 @@ import { Subscription } from './Subscription';
 const CONTINUOUS_EVENTS = new Set(['update', 'fixedUpdate', 'drag']);
 const CONTACT_EVENTS = new Set(['collisionBegin', 'collisionEnd', 'overlapBegin', 'overlapEnd']);
 const NO_SUBSCRIPTIONS: readonly Subscription[] = [];
+const NO_FIELD_VALUES: JsonObject = {};
+/** Stopped scripts stay in the subscription lists until they are this fraction of all scripts. */
+const MAX_STOPPED_FRACTION = 0.1;
 
 interface WaitingTask {
   script: RunningScript;
@@ -22,22 +25,20 @@ interface WaitingTask {
   isDone: boolean;
 }
 
-function isWaiting({ isDone, script }: WaitingTask): boolean {
-  return !isDone && !script.isStopped;
-}
-
 /** Runs the scripts of a world. A failure stops the one script instance that caused it. */
 export class ScriptSystem {
   /** The owner of the running script: null for a scene's blocks, and while none runs. */
   currentEntity: Entity | null = null;
   sceneSubscriptions = NO_SUBSCRIPTIONS;
 
-  private readonly scriptsByOwner = new Map<Entity | null, RunningScript[]>();
+  private sceneScripts: readonly RunningScript[] = [];
   private readonly subscriptionsByEvent = new Map<string, Subscription[]>();
   private readonly waitingTasks: WaitingTask[] = [];
   /** Tasks that a constructor started, before its instance was known. */
   private readonly constructorTasks: ScriptTask[] = [];
   private callDepth = 0;
+  private scriptCount = 0;
+  private stoppedScriptCount = 0;
 
   private readonly sceneObservesContacts: boolean;
 
@@ -62,7 +63,7 @@ export class ScriptSystem {
     if (!program) return;
     for (const { id } of sources) {
       for (const definition of program.listBlockScripts(id))
-        this.createScript(definition, entity, {});
+        this.createScript(definition, entity, NO_FIELD_VALUES);
     }
     for (const { path, enabled, params } of entity.record.scripts) {
       const definition = program.findCodeScript(path);
@@ -73,7 +74,7 @@ export class ScriptSystem {
 
   attachSceneScripts(): void {
     for (const definition of this.world.game.program?.listBlockScripts(this.world.scene.id) ?? [])
-      this.createScript(definition, null, {});
+      this.createScript(definition, null, NO_FIELD_VALUES);
     for (const subscription of this.sceneSubscriptions) this.subscribe(subscription);
   }
 
@@ -83,19 +84,24 @@ export class ScriptSystem {
   }
 
   stopScripts(owner: Entity | null): void {
-    for (const script of this.scriptsByOwner.get(owner) ?? []) this.stopScript(script);
-    this.scriptsByOwner.delete(owner);
+    for (const script of this.listScripts(owner)) this.stopScript(script);
   }
 
   stopAll(): void {
-    for (const owner of this.scriptsByOwner.keys()) this.stopScripts(owner);
+    this.stopScripts(null);
+    for (const entity of this.world.entities) if (entity) this.stopScripts(entity);
   }
 
+  /** Compaction visits every subscription, so it waits until enough scripts have stopped. */
   removeStopped(): void {
+    if (this.stoppedScriptCount <= this.scriptCount * MAX_STOPPED_FRACTION) return;
+    this.scriptCount -= this.stoppedScriptCount;
+    this.stoppedScriptCount = 0;
     for (const subscriptions of this.subscriptionsByEvent.values())
       retainItems(subscriptions, ({ script }) => !script.isStopped);
   }
 
+  /** May hold subscriptions of stopped scripts, which do not listen. */
   listSubscriptions(eventKey: string): readonly Subscription[] {
     return this.subscriptionsByEvent.get(eventKey) ?? NO_SUBSCRIPTIONS;
   }
@@ -137,7 +143,7 @@ export class ScriptSystem {
     try {
       if (this.callDepth > MAX_EVENT_DEPTH)
         throw new AppError('runtime.eventDepthLimit', { max: MAX_EVENT_DEPTH });
-      const task = handler.invoke(script.instance.state, first, second, third) as ScriptTask;
+      const task = handler.invoke(script.state, first, second, third) as ScriptTask;
       const result = handler.canWait ? task.next() : null;
       if (result && !result.done) this.addTask(script, task, subscription, result.value);
     } catch (error) {
@@ -147,23 +153,32 @@ export class ScriptSystem {
   }
 
   startTask(instance: ScriptInstance, task: ScriptTask): void {
-    const script = this.scriptsByOwner
-      .get(instance.element as Entity | null)
-      ?.find((candidate) => candidate.instance === instance);
+    const script = this.listScripts(instance.element as Entity | null).find(
+      (candidate) => candidate.instance === instance,
+    );
     if (script) this.addTask(script, task, null, 0);
     else this.constructorTasks.push(task);
   }
 
   resumeTasks(deltaSeconds: number): void {
-    const taskCount = this.waitingTasks.length;
-    for (let index = 0; index < taskCount; index += 1) {
-      const waitingTask = this.waitingTasks[index];
+    const { waitingTasks } = this;
+    const taskCount = waitingTasks.length;
+    let retainedCount = 0;
+    // Tasks that are added during the loop are retained, and first resume in the next step.
+    for (let index = 0; index < waitingTasks.length; index += 1) {
+      const waitingTask = waitingTasks[index];
       const { script } = waitingTask;
-      if (script.isStopped || script.entity?.isActive === false) continue;
-      waitingTask.remainingSeconds -= deltaSeconds;
-      if (!(waitingTask.remainingSeconds > TIME_TOLERANCE)) this.resumeTask(waitingTask);
+      if (index < taskCount && script.isListening) {
+        waitingTask.remainingSeconds -= deltaSeconds;
+        if (!(waitingTask.remainingSeconds > TIME_TOLERANCE)) this.resumeTask(waitingTask);
+      }
+      if (!waitingTask.isDone && !script.isStopped) waitingTasks[retainedCount++] = waitingTask;
     }
-    retainItems(this.waitingTasks, isWaiting);
+    waitingTasks.length = retainedCount;
+  }
+
+  private listScripts(owner: Entity | null): readonly RunningScript[] {
+    return owner?.scripts ?? this.sceneScripts;
   }
 
   private resumeTask(waitingTask: WaitingTask): void {
@@ -208,17 +223,26 @@ export class ScriptSystem {
     try {
       if (this.callDepth > MAX_EVENT_DEPTH)
         throw new AppError('runtime.eventDepthLimit', { max: MAX_EVENT_DEPTH });
+      const instance = definition.createInstance(entity, fieldValues);
       const script = {
-        instance: definition.createInstance(entity, fieldValues),
+        instance,
+        state: instance.state,
         entity,
         isStopped: false,
+        isListening: entity?.isActive ?? true,
       };
-      this.scriptsByOwner.set(entity, [...(this.scriptsByOwner.get(entity) ?? []), script]);
+      this.scriptCount += 1;
       const subscriptions = definition.handlers.map((handler) => new Subscription(script, handler));
-      if (entity) entity.subscriptions = [...entity.subscriptions, ...subscriptions];
-      else this.sceneSubscriptions = [...this.sceneSubscriptions, ...subscriptions];
-      for (const task of this.constructorTasks.slice(earlierTaskCount))
-        this.addTask(script, task, null, 0);
+      if (entity) {
+        // `concat` allocates the exact length; a spread reserves 16 more items for each entity.
+        entity.scripts = entity.scripts.concat([script]);
+        entity.subscriptions = entity.subscriptions.concat(subscriptions);
+      } else {
+        this.sceneScripts = this.sceneScripts.concat([script]);
+        this.sceneSubscriptions = this.sceneSubscriptions.concat(subscriptions);
+      }
+      for (let index = earlierTaskCount; index < this.constructorTasks.length; index += 1)
+        this.addTask(script, this.constructorTasks[index], null, 0);
     } catch (error) {
       this.world.game.program?.reportFailure(error);
     }
@@ -228,6 +252,8 @@ export class ScriptSystem {
 
   private subscribe(subscription: Subscription): void {
     const { eventKey } = subscription.handler;
+    // This event is raised on one owner, and never broadcast or polled.
+    if (eventKey === 'start') return;
     const subscriptions = this.subscriptionsByEvent.get(eventKey);
     if (subscriptions) subscriptions.push(subscription);
     else this.subscriptionsByEvent.set(eventKey, [subscription]);
@@ -256,6 +282,8 @@ export class ScriptSystem {
   private stopScript(script: RunningScript): void {
     if (script.isStopped) return;
     script.isStopped = true;
+    script.isListening = false;
+    this.stoppedScriptCount += 1;
     script.instance.dispose();
   }
 }

@@ -5,9 +5,19 @@ import type { Entity } from '../world/Entity';
 
 export interface RunningScript {
   readonly instance: ScriptInstance;
+  /** That of `instance`. */
+  readonly state: unknown;
   /** Null for a scene's blocks. */
   readonly entity: Entity | null;
   isStopped: boolean;
+  /** Whether it is not stopped and its entity is active. Loops over all scripts read only this. */
+  isListening: boolean;
+}
+
+/** An event has at most one filter. */
+function findFilter({ filters }: EventHandlerDefinition): unknown {
+  for (const name in filters) return filters[name];
+  return undefined;
 }
 
 /** One handler of one running script. */
@@ -25,15 +35,14 @@ export class Subscription {
     readonly script: RunningScript,
     readonly handler: EventHandlerDefinition,
   ) {
-    const [filter] = Object.values(handler.filters);
+    const filter = findFilter(handler);
     const isWildcard =
       filter === null || filter === '' || (handler.eventKey === 'swipe' && filter === 'any');
     this.filter = isWildcard ? undefined : filter;
   }
 
   isListening(): boolean {
-    const { isStopped, entity } = this.script;
-    return !isStopped && (entity === null || entity.isActive);
+    return this.script.isListening;
   }
 
   /** `subject` is the first value of the event's payload. */

@@ -7,7 +7,7 @@ import type { ElementRecord } from '../../project/records/element';
 import type { Animator } from '../animation/Animator';
 import type { ParticleEmitter } from '../particles/ParticleEmitter';
 import type { Body } from '../physics/Body';
-import type { Subscription } from '../scripts/Subscription';
+import type { RunningScript, Subscription } from '../scripts/Subscription';
 import type { Variable } from '../Variable';
 import type { ReferenceScope } from './ReferenceScope';
 import { SceneNode } from './SceneNode';
@@ -68,6 +68,7 @@ export class Entity extends SceneNode {
   animator: Animator | null = null;
   emitter: ParticleEmitter | null = null;
   behaviors: readonly Behavior[] = NO_ITEMS;
+  scripts: readonly RunningScript[] = NO_ITEMS;
   subscriptions: readonly Subscription[] = NO_ITEMS;
   variables: readonly Variable[] = NO_ITEMS;
   private bounds: Bounds | null = null;
@@ -171,6 +172,7 @@ export class Entity extends SceneNode {
     this.isShown = isShown;
     if (hasActivityChanged) {
       this.body?.markActivityChanged();
+      for (const script of this.scripts) script.isListening = isActive && !script.isStopped;
       this.world.behaviors.refreshSteadyMotion(this);
     }
     if (this.kind === 'camera') this.world.camera.markCamerasChanged();

@@ -10,7 +10,7 @@ function isAlive(entity: Entity): boolean {
 
 /** The hierarchy of a world's entities. */
 export class EntityTree {
-  private readonly roots: Entity[] = [];
+  private readonly roots = new Set<Entity>();
   private readonly orderedEntities: Entity[] = [];
   private isOrderCurrent = true;
   private readonly entitiesByName = new Map<string, Entity>();
@@ -18,7 +18,8 @@ export class EntityTree {
   /** Adds `entity` after the other children of `parent`. */
   attach(entity: Entity, parent: Entity | null): void {
     entity.parent = parent;
-    (parent?.children ?? this.roots).push(entity);
+    if (parent) parent.children.push(entity);
+    else this.roots.add(entity);
     entity.world.transforms.parentIndices[entity.index] = parent?.index ?? REMOVED_INDEX;
     if (entity.carriesBody) parent?.markCarriesBody();
     if (this.isOrderCurrent && !parent && entity.children.length === 0)
@@ -33,7 +34,8 @@ export class EntityTree {
     const rotation = entity.getWorldQuaternion(createQuaternion());
     const scale = entity.getWorldScale(createVector());
     const { x, y, z } = parent?.getWorldScale(createVector()) ?? createVector(1, 1, 1);
-    removeItem(entity.parent?.children ?? this.roots, entity);
+    if (entity.parent) removeItem(entity.parent.children, entity);
+    else this.roots.delete(entity);
     this.isOrderCurrent = false;
     this.attach(entity, parent);
     entity.setScale(setVector(scale, scale.x / (x || 1), scale.y / (y || 1), scale.z / (z || 1)));
@@ -47,8 +49,12 @@ export class EntityTree {
 
   /** Drops `destroyedEntities` from the hierarchy. */
   detachDestroyed(destroyedEntities: readonly Entity[]): void {
-    const parents = new Set(destroyedEntities.map(({ parent }) => parent));
-    for (const parent of parents) retainItems(parent?.children ?? this.roots, isAlive);
+    const parents = new Set<Entity>();
+    for (const entity of destroyedEntities) {
+      if (entity.parent) parents.add(entity.parent);
+      else this.roots.delete(entity);
+    }
+    for (const { children } of parents) retainItems(children, isAlive);
     retainItems(this.orderedEntities, isAlive);
   }
 
@@ -72,7 +78,7 @@ export class EntityTree {
     return entity ?? null;
   }
 
-  private appendSubtrees(entities: readonly Entity[]): void {
+  private appendSubtrees(entities: Iterable<Entity>): void {
     for (const entity of entities) {
       this.orderedEntities.push(entity);
       this.appendSubtrees(entity.children);

@@ -1,4 +1,3 @@
-import { listTemplateElements } from '../../project/prefabs/instances';
 import type { ElementRecord } from '../../project/records/element';
 import { ParticleEmitter } from '../particles/ParticleEmitter';
 import { Variable } from '../Variable';
@@ -12,7 +11,7 @@ import type { World } from './World';
  */
 export class Instantiation {
   /** Each entity, with its record and the template elements that the record is an instance of. */
-  private readonly additions: { entity: Entity; sources: ElementRecord[] }[] = [];
+  private readonly additions: { entity: Entity; sources: readonly ElementRecord[] }[] = [];
   private readonly scopes: ReferenceScope[];
 
   constructor(
@@ -29,7 +28,7 @@ export class Instantiation {
   ): Entity {
     const { world } = this;
     const { project } = world.game;
-    const sources = [record, ...listTemplateElements(project, record)];
+    const { sources, variableRecords } = world.instantiationCache.getSources(record);
     let scope = enclosingScope;
     for (const { prefabId } of sources) {
       if (prefabId === null) continue;
@@ -38,7 +37,6 @@ export class Instantiation {
     }
     const entity = new Entity(world, record, scope);
     for (const { containerId, id } of sources) scope.register(containerId, id, entity);
-    const variableRecords = sources.flatMap(({ id }) => project.listOwnedBy('variable', id));
     if (variableRecords.length > 0)
       entity.variables = variableRecords.map((variable) => new Variable(variable));
     if (record.kind === 'particles')
@@ -58,8 +56,7 @@ export class Instantiation {
       if (entity.record.animation) world.animations.playInitialClip(entity);
     }
     for (const scope of this.scopes) {
-      for (const { aId, bId, type, params } of world.game.project.listInContainer(
-        'joint',
+      for (const { aId, bId, type, params } of world.instantiationCache.listJoints(
         scope.containerId,
       )) {
         const [first, second] = [scope.findEntity(aId), scope.findEntity(bId)];

@@ -139,10 +139,10 @@ export class TransformStore {
       const source = index * 3;
       const offset = index * MATRIX_LENGTH;
       const angle = rotations[source + 2];
+      const turn = angle - previousOrientations[source + 2];
+      const shortestTurn = Math.abs(turn) < 180 ? turn : wrapDegrees(turn);
       // A table with a first-order correction is exact to 1e-6, and much faster than Math.sin.
-      const tablePosition =
-        (angle - wrapDegrees(angle - previousOrientations[source + 2]) * lag) *
-        TABLE_STEPS_PER_DEGREE;
+      const tablePosition = (angle - shortestTurn * lag) * TABLE_STEPS_PER_DEGREE;
       const tableIndex = Math.floor(tablePosition);
       const remainder = (tablePosition - tableIndex) * RADIANS_PER_TABLE_STEP;
       const tableSine = SINE_TABLE[tableIndex & (TABLE_LENGTH - 1)];

@@ -21,6 +21,7 @@ import type { Entity, EntityOfKind } from './Entity';
 import { EntityTree } from './EntityTree';
 import { GameCamera } from './GameCamera';
 import { Instantiation } from './Instantiation';
+import { InstantiationCache } from './InstantiationCache';
 import { ReferenceScope } from './ReferenceScope';
 import { TagIndex } from './TagIndex';
 import { REMOVED_INDEX, TransformStore } from './TransformStore';
@@ -49,6 +50,7 @@ export class World {
   readonly widgets: EntityOfKind<'ui'>[] = [];
   readonly dimension: Dimension;
   readonly scope: ReferenceScope;
+  readonly instantiationCache: InstantiationCache;
   readonly transforms: TransformStore;
   readonly tree = new EntityTree();
   readonly tags = new TagIndex();
@@ -73,6 +75,7 @@ export class World {
   ) {
     this.dimension = game.settings.dimension;
     this.scope = new ReferenceScope(scene.id, null);
+    this.instantiationCache = new InstantiationCache(game.project);
     this.transforms = new TransformStore(this.dimension);
     this.variables = new VariableResolver(this);
     this.physics = new PhysicsSystem(this);
