@@ -5,6 +5,7 @@ import { findProjectNameError } from '@glowsmith/engine/project/createProject';
 import { writeProjectDirectory } from '@glowsmith/engine/project/storage/projectDirectory';
 import { buildNewProject, PROJECT_TEMPLATES } from '@glowsmith/engine/templates/projectTemplates';
 
+import { createNodePackSource } from '../assets/createNodePackSource';
 import { resolveUserPath } from '../commandLine';
 import { nodeFileSystem } from '../nodeFileSystem';
 
@@ -31,6 +32,7 @@ export async function createProject(
   const { store, assetContents } = await buildNewProject(
     { ...template, name, scriptMode, language: 'en' },
     template,
+    createNodePackSource(),
   );
   await writeProjectDirectory(nodeFileSystem, directory, store, assetContents);
   console.log(directory);

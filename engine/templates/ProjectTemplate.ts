@@ -1,12 +1,6 @@
-import type { Language } from '../i18n/messages';
+import type { BundledPackKey } from '../assets/packs/bundledPackKeys';
 import type { Dimension, Orientation, ScriptMode } from '../project/primitives';
-import type { Transaction } from '../project/ProjectReader';
-
-export interface TemplateContext {
-  /** The language of the names and texts that the template adds. */
-  language: Language;
-  scriptMode: ScriptMode;
-}
+import type { GameBuilder } from './GameBuilder';
 
 export interface ProjectTemplate {
   /** Also the translation key of the title; `<key>.description` describes the template. */
@@ -15,6 +9,8 @@ export interface ProjectTemplate {
   orientation: Orientation;
   /** The first is the default. */
   scriptModes: readonly ScriptMode[];
-  /** Adds the template's content to a project that has one empty main scene. */
-  populate(transaction: Transaction, context: TemplateContext): void;
+  /** The packs that it takes assets from. */
+  packKeys: readonly BundledPackKey[];
+  /** Loads the function that adds the content to a project with one empty main scene. */
+  loadBuildFunction(): Promise<(builder: GameBuilder) => void>;
 }

@@ -13,6 +13,7 @@ import {
 import { buildNewProject, PROJECT_TEMPLATES } from '@glowsmith/engine/templates/projectTemplates';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { createNodePackSource } from '../../cli/assets/createNodePackSource';
 import { nodeFileSystem } from '../../cli/nodeFileSystem';
 import { createGameProject, drawPng } from '../support/createGameProject';
 import { expect, test } from '../support/fixtures';
@@ -90,6 +91,7 @@ for (const template of PROJECT_TEMPLATES) {
     const project = await buildNewProject(
       { ...template, name: template.key, scriptMode: template.scriptModes[0], language: 'en' },
       template,
+      createNodePackSource(),
     );
     const requestedUrls = [];
     page.on('request', (request) => requestedUrls.push(request.url()));
