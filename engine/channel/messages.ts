@@ -1,8 +1,8 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { z } from 'zod';
 
-/** A multiple of 3, so that each chunk is base64 without padding. */
-export const CHUNK_BYTE_COUNT = 3 * 64 * 1024;
+/** A multiple of 3, so that each chunk is base64 without padding. Hermes encodes one in about a frame. */
+export const CHUNK_BYTE_COUNT = 3 * 16 * 1024;
 
 /** What a page sends once it can receive messages. */
 export const READY_MESSAGE = 'ready';

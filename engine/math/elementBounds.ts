@@ -1,7 +1,7 @@
 import type { ElementKind, ElementProps } from '../catalog/elements/elementKinds';
 import type { Vector2, Vector3 } from '../project/primitives';
 import type { ProjectReader } from '../project/ProjectReader';
-import { CHUNK_SIZE, decodeChunk, EMPTY_TILE, getChunkOrigin } from '../project/tileChunks';
+import { findTileExtent } from '../project/tileExtent';
 import type { Matrix4 } from './matrix4';
 import { transformPoint } from './matrix4';
 import { CAPSULE_RADIUS, TORUS_TUBE_RADIUS } from './primitiveGeometry';
@@ -53,28 +53,12 @@ function getMeshBounds(reader: ProjectReader, props: ElementProps<'mesh'>): Boun
 }
 
 function getTilemapBounds({ chunks, cellSize }: ElementProps<'tilemap'>): Bounds {
-  const origins = Object.keys(chunks).map((key) => ({ key, ...getChunkOrigin(key) }));
-  if (origins.length === 0) return { min: { x: 0, y: 0, z: 0 }, max: { ...cellSize, z: 0 } };
-  const columns = origins.map(({ column }) => column);
-  const rows = origins.map(({ row }) => row);
-  const outerColumns = [Math.min(...columns), Math.max(...columns)];
-  const outerRows = [Math.min(...rows), Math.max(...rows)];
-  const min = { x: Infinity, y: Infinity, z: 0 };
-  const max = { x: -Infinity, y: -Infinity, z: 0 };
-  for (const { key, column, row } of origins) {
-    // Only the outermost chunks can hold an outermost cell.
-    if (!outerColumns.includes(column) && !outerRows.includes(row)) continue;
-    decodeChunk(chunks[key]).forEach((tile, index) => {
-      if (tile === EMPTY_TILE) return;
-      const x = (column + (index % CHUNK_SIZE)) * cellSize.x;
-      const y = (row + Math.floor(index / CHUNK_SIZE)) * cellSize.y;
-      min.x = Math.min(min.x, x);
-      min.y = Math.min(min.y, y);
-      max.x = Math.max(max.x, x + cellSize.x);
-      max.y = Math.max(max.y, y + cellSize.y);
-    });
-  }
-  return { min, max };
+  const extent = findTileExtent(chunks);
+  if (!extent) return { min: { x: 0, y: 0, z: 0 }, max: { ...cellSize, z: 0 } };
+  return {
+    min: { x: extent.minColumn * cellSize.x, y: extent.minRow * cellSize.y, z: 0 },
+    max: { x: (extent.maxColumn + 1) * cellSize.x, y: (extent.maxRow + 1) * cellSize.y, z: 0 },
+  };
 }
 
 /**

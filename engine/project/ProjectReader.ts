@@ -33,6 +33,8 @@ export interface ProjectReader {
    * its identity until a child is added, removed or reordered.
    */
   listChildIds(parentOrContainerId: string): readonly string[];
+  /** Returns the last of `listChildIds`. Adding many siblings through it copies no array. */
+  findLastChild(parentOrContainerId: string): ElementRecord | undefined;
   listInstancesOf(templateElementId: string): ElementRecord[];
   listJointsOf(elementId: string): JointRecord[];
 }

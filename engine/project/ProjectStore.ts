@@ -18,6 +18,7 @@ export class ProjectStore extends RecordTable implements Transaction {
   /** Increases with every change set that is applied. */
   revision = 0;
   private pendingChanges: RecordChange[] | null = null;
+  private isPropagating = false;
   private readonly listeners = new Set<(changes: ChangeSet) => void>();
 
   /** Returns the function that unsubscribes. */
@@ -52,7 +53,8 @@ export class ProjectStore extends RecordTable implements Transaction {
   }
 
   putRecord(record: AnyRecord): void {
-    validateRecord(record, this.findAnyRecord(record.id) ?? null);
+    // What an instance takes from its template was validated there.
+    if (!this.isPropagating) validateRecord(record, this.findAnyRecord(record.id) ?? null);
     this.recordChange(record.id, record);
   }
 
@@ -72,6 +74,7 @@ export class ProjectStore extends RecordTable implements Transaction {
     this.pendingChanges = changes;
     try {
       const result = edit(this);
+      this.isPropagating = true;
       // An instance inside another prefab's template causes a further round of changes.
       for (let start = 0; start < changes.length;) {
         const round = squashChanges(changes.slice(start));
@@ -84,6 +87,7 @@ export class ProjectStore extends RecordTable implements Transaction {
       throw error;
     } finally {
       this.pendingChanges = null;
+      this.isPropagating = false;
     }
   }
 

@@ -43,7 +43,9 @@ function hasSameTreePosition(first: AnyRecord | undefined, second: AnyRecord | u
 export class RecordTable implements ProjectReader {
   private readonly recordsById = new Map<string, AnyRecord>();
   private readonly idsByIndexKey = new Map<string, Set<string>>();
-  private readonly sortedChildIds = new Map<string, readonly string[]>();
+  private readonly sortedChildIds = new Map<string, string[]>();
+  /** The parents whose array in `sortedChildIds` a caller may hold, so that a write must copy it. */
+  private readonly sharedParentKeys = new Set<string>();
 
   constructor(records: Iterable<AnyRecord>) {
     for (const record of records) this.writeRecord(record.id, record);
@@ -94,13 +96,12 @@ export class RecordTable implements ProjectReader {
   }
 
   listChildIds(parentOrContainerId: string): readonly string[] {
-    let childIds = this.sortedChildIds.get(parentOrContainerId);
-    if (!childIds) {
-      const children = this.listIndexed<ElementRecord>(`child of ${parentOrContainerId}`);
-      childIds = children.sort(compareOrder).map((child) => child.id);
-      this.sortedChildIds.set(parentOrContainerId, childIds);
-    }
-    return childIds;
+    this.sharedParentKeys.add(parentOrContainerId);
+    return this.getSortedChildIds(parentOrContainerId);
+  }
+
+  findLastChild(parentOrContainerId: string): ElementRecord | undefined {
+    return this.findRecord('element', this.getSortedChildIds(parentOrContainerId).at(-1) ?? null);
   }
 
   listInstancesOf(templateElementId: string): ElementRecord[] {
@@ -122,23 +123,41 @@ export class RecordTable implements ProjectReader {
     for (const key of listIndexKeys(previous)) {
       if (!keys.includes(key)) this.idsByIndexKey.get(key)?.delete(id);
     }
-    for (const key of keys)
-      this.idsByIndexKey.set(key, (this.idsByIndexKey.get(key) ?? new Set<string>()).add(id));
+    for (const key of keys) {
+      const ids = this.idsByIndexKey.get(key);
+      if (ids) ids.add(id);
+      else this.idsByIndexKey.set(key, new Set([id]));
+    }
     if (previous?.recordType === 'element') this.removeSortedChild(previous);
     if (record?.recordType === 'element') this.insertSortedChild(record);
   }
 
-  private removeSortedChild(element: ElementRecord): void {
+  private getSortedChildIds(parentKey: string): string[] {
+    let childIds = this.sortedChildIds.get(parentKey);
+    if (!childIds) {
+      const children = this.listIndexed<ElementRecord>(`child of ${parentKey}`);
+      childIds = children.sort(compareOrder).map((child) => child.id);
+      this.sortedChildIds.set(parentKey, childIds);
+    }
+    return childIds;
+  }
+
+  /** Returns undefined if the element's siblings have never been sorted. */
+  private findWritableSiblingIds(element: ElementRecord): string[] | undefined {
     const parentKey = getParentKey(element);
-    const childIds = this.sortedChildIds.get(parentKey)?.slice();
-    if (!childIds) return;
-    childIds.splice(childIds.lastIndexOf(element.id), 1);
-    this.sortedChildIds.set(parentKey, childIds);
+    const childIds = this.sortedChildIds.get(parentKey);
+    if (childIds && this.sharedParentKeys.delete(parentKey))
+      this.sortedChildIds.set(parentKey, childIds.slice());
+    return this.sortedChildIds.get(parentKey);
+  }
+
+  private removeSortedChild(element: ElementRecord): void {
+    const childIds = this.findWritableSiblingIds(element);
+    childIds?.splice(childIds.lastIndexOf(element.id), 1);
   }
 
   private insertSortedChild(element: ElementRecord): void {
-    const parentKey = getParentKey(element);
-    const childIds = this.sortedChildIds.get(parentKey)?.slice();
+    const childIds = this.findWritableSiblingIds(element);
     if (!childIds) return;
     let low = 0;
     let high = childIds.length;
@@ -148,13 +167,11 @@ export class RecordTable implements ProjectReader {
       else high = middle;
     }
     childIds.splice(low, 0, element.id);
-    this.sortedChildIds.set(parentKey, childIds);
   }
 
   private listIndexed<Result extends AnyRecord>(key: string): Result[] {
-    return Array.from(
-      this.idsByIndexKey.get(key) ?? [],
-      (id) => this.recordsById.get(id) as Result,
-    );
+    const records: Result[] = [];
+    this.idsByIndexKey.get(key)?.forEach((id) => records.push(this.recordsById.get(id) as Result));
+    return records;
   }
 }

@@ -30,6 +30,5 @@ export function listAncestors(reader: ProjectReader, element: ElementRecord): El
 
 /** Returns the order that puts an element after all current children. */
 export function createLastChildOrder(reader: ProjectReader, parentOrContainerId: string): string {
-  const lastChildId = reader.listChildIds(parentOrContainerId).at(-1) ?? null;
-  return createOrderBetween(reader.findRecord('element', lastChildId)?.order, undefined);
+  return createOrderBetween(reader.findLastChild(parentOrContainerId)?.order, undefined);
 }

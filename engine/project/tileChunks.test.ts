@@ -1,4 +1,19 @@
 import { EMPTY_TILE, getTile, setTiles } from './tileChunks';
+import { findTileExtent } from './tileExtent';
+
+test('the extent spans the outermost cells of all chunks', () => {
+  const cells = [
+    { column: -17, row: 2, tile: 0 },
+    { column: 3, row: -5, tile: 1 },
+    { column: 40, row: 33, tile: 2 },
+  ];
+  expect(findTileExtent(setTiles({}, cells))).toEqual({
+    minColumn: -17,
+    minRow: -5,
+    maxColumn: 40,
+    maxRow: 33,
+  });
+});
 
 test('a chunk is stored as runs from its bottom left cell', () => {
   const cells = [0, 1, 2].map((column) => ({ column, row: 0, tile: 7 }));

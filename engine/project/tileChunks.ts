@@ -20,7 +20,9 @@ export function getChunkKey(column: number, row: number): string {
 
 /** Returns the chunk's bottom left cell. */
 export function getChunkOrigin(chunkKey: string): { column: number; row: number } {
-  const [chunkX, chunkY] = chunkKey.split(',').map(Number);
+  const commaIndex = chunkKey.indexOf(',');
+  const chunkX = Number(chunkKey.slice(0, commaIndex));
+  const chunkY = Number(chunkKey.slice(commaIndex + 1));
   return { column: chunkX * CHUNK_SIZE, row: chunkY * CHUNK_SIZE };
 }
 

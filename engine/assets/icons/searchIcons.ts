@@ -11,6 +11,16 @@ function rankWord({ name, tags }: SearchableIcon, word: string): number {
   return name.includes(word) ? 4 : Infinity;
 }
 
+const searchTextsByList = new WeakMap<readonly SearchableIcon[], string[]>();
+
+/** One substring test of an icon's text rules out most icons without visiting their tags. */
+function listSearchTexts(icons: readonly SearchableIcon[]): string[] {
+  const texts =
+    searchTextsByList.get(icons) ?? icons.map(({ name, tags }) => `${name} ${tags.join(' ')}`);
+  searchTextsByList.set(icons, texts);
+  return texts;
+}
+
 /** Returns the icons that match every word of `query`, with matches of the name before tags. */
 export function searchIcons<Icon extends SearchableIcon>(
   icons: readonly Icon[],
@@ -21,7 +31,9 @@ export function searchIcons<Icon extends SearchableIcon>(
     .split(/[\s-]+/)
     .filter(Boolean);
   if (words.length === 0) return icons;
+  const texts = listSearchTexts(icons);
   return icons
+    .filter((_icon, index) => words.every((word) => texts[index].includes(word)))
     .map((icon) => ({ icon, rank: words.reduce((sum, word) => sum + rankWord(icon, word), 0) }))
     .filter(({ rank }) => rank < Infinity)
     .sort(

@@ -12,7 +12,7 @@ import {
   PROJECT_FILE_PATH,
 } from './filePaths';
 import { FORMAT_VERSION } from './fileSchemas';
-import { formatJson } from './formatJson';
+import { formatArrayItem, formatJson } from './formatJson';
 
 const storedElements = new WeakMap<
   ElementRecord,
@@ -29,6 +29,11 @@ function storeElement(reader: ProjectReader, element: ElementRecord): StoredElem
   if (element.prefabId) stored.transform = { ...stored.transform, pos: element.transform.pos };
   storedElements.set(element, { base, stored });
   return stored;
+}
+
+/** Caches the element's text, so that serializing its file later takes less time. */
+export function prepareElementText(reader: ProjectReader, element: ElementRecord): void {
+  formatArrayItem(storeElement(reader, element));
 }
 
 function omitImpliedFields(record: AnyRecord): object {

@@ -100,7 +100,7 @@ export function diffElement(base: ElementContent, element: ElementContent): Elem
     behaviors: diffAttachments(base.behaviors, element.behaviors),
     scripts: diffAttachments(base.scripts, element.scripts),
   };
-  return Object.fromEntries(Object.entries(overrides).filter(([, value]) => value !== undefined));
+  return diffFields<ElementOverrides>({}, overrides) ?? {};
 }
 
 function mergeFields<Fields extends object>(

@@ -4,6 +4,7 @@ import { AppError } from '../../errors/AppError';
 import { assetSchema } from './asset';
 import { customBlockSchema, eventBlockSchema } from './blocks';
 import { getDefaultContent } from './element';
+import { diffFields } from './elementOverrides';
 import { uiThemeSchema } from './interfaceStyles';
 import { jointSchema } from './joint';
 import { projectSchema } from './project';
@@ -38,7 +39,11 @@ function findSchemaError(record: AnyRecord, previous: AnyRecord | null): z.ZodEr
   // Only the values that changed are parsed.
   const isSameKind = previous?.recordType === 'element' && previous.kind === record.kind;
   const base = isSameKind ? previous : getDefaultContent(record.kind);
-  return storedElementSchema.safeParse(toStoredElement(record, base)).error;
+  const stored = toStoredElement(record, base);
+  if (stored.props?.chunks && record.kind === 'tilemap' && base.kind === 'tilemap')
+    stored.props.chunks =
+      diffFields((base.props as typeof record.props).chunks, record.props.chunks) ?? {};
+  return storedElementSchema.safeParse(stored).error;
 }
 
 /** Throws `project.invalidValue` if a file that held `record` would not load. */

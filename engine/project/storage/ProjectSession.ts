@@ -130,10 +130,16 @@ export class ProjectSession {
     if (!this.writer.hasChanges) return;
     if (this.saveState === 'saved') this.setSaveState('saving');
     clearTimeout(this.autosaveTimer);
-    this.autosaveTimer = setTimeout(() => {
-      // The end of the gesture schedules the save again. `saveState` reports a failure.
-      if (!this.history.isGestureActive) this.save().catch(() => undefined);
-    }, AUTOSAVE_DELAY_MILLISECONDS);
+    this.autosaveTimer = setTimeout(() => this.runAutosave(), AUTOSAVE_DELAY_MILLISECONDS);
+  }
+
+  private runAutosave(): void {
+    // The end of the gesture schedules the save again.
+    if (this.history.isGestureActive) return;
+    // Touches are handled between batches. `saveState` reports a failure.
+    if (this.writer.prepareNextBatch())
+      this.autosaveTimer = setTimeout(() => this.runAutosave(), 0);
+    else this.save().catch(() => undefined);
   }
 
   private enqueueTask(task: () => Promise<void>): Promise<void> {

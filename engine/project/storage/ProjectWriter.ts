@@ -1,15 +1,18 @@
 import type { FileSystem } from '../../files/FileSystem';
 import type { ChangeSet } from '../changeSet';
-import { findRecordFilePath, listChangedRecords } from '../format/filePaths';
-import { serializeProjectFile } from '../format/serializeProject';
+import { findRecordFilePath, listChangedRecords, parseRecordFilePath } from '../format/filePaths';
+import { prepareElementText, serializeProjectFile } from '../format/serializeProject';
 import type { ProjectReader } from '../ProjectReader';
 import type { FileAsset } from '../records/asset';
 import { isFileAsset } from '../records/asset';
+import type { ElementRecord } from '../records/element';
 import type { AnyRecord } from '../records/recordTypes';
 import { AssetContentStore } from './AssetContentStore';
 import { Journal } from './Journal';
 import { createTextOperation } from './lastGoodCopy';
 import { LOCAL_LAYOUT } from './localLayout';
+
+const ELEMENTS_PER_BATCH = 100;
 
 function asFileAsset(record: AnyRecord | null): FileAsset | undefined {
   return record?.recordType === 'asset' && isFileAsset(record) ? record : undefined;
@@ -21,6 +24,8 @@ export class ProjectWriter {
   private readonly journal: Journal;
   private changedTextPaths = new Set<string>();
   private changedAssetPaths = new Set<string>();
+  private readonly preparedPaths = new Set<string>();
+  private unpreparedElements: ElementRecord[] = [];
 
   constructor(
     fileSystem: FileSystem,
@@ -54,6 +59,24 @@ export class ProjectWriter {
       if (before) this.changedAssetPaths.add(before.path);
       if (after) this.changedAssetPaths.add(after.path);
     }
+  }
+
+  /**
+   * The first write of a scene formats all of its elements. This does one batch of that work in
+   * advance, and returns whether more is left.
+   */
+  prepareNextBatch(): boolean {
+    for (const path of this.changedTextPaths) {
+      const containerId = parseRecordFilePath(path)?.id;
+      if (!containerId || this.preparedPaths.has(path)) continue;
+      this.preparedPaths.add(path);
+      this.unpreparedElements = this.unpreparedElements.concat(
+        this.reader.listInContainer('element', containerId),
+      );
+    }
+    for (const element of this.unpreparedElements.splice(-ELEMENTS_PER_BATCH))
+      prepareElementText(this.reader, element);
+    return this.unpreparedElements.length > 0;
   }
 
   /** If it fails, the same files are written by the next call. Calls must not overlap. */
