@@ -80,6 +80,8 @@ export async function createBrowserServices(): Promise<DeviceServices> {
     cryptography: {
       computeSha256: async (bytes) =>
         formatHex(await crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>)),
+      computeSha1: async (bytes) =>
+        formatHex(await crypto.subtle.digest('SHA-1', bytes as Uint8Array<ArrayBuffer>)),
       getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     },
     textDirection,

@@ -20,6 +20,7 @@ import type { Resolution } from './merge/conflicts';
 import type { GitTransport } from './remote/GitTransport';
 import { DEFAULT_BRANCH, normalizeBranchName } from './remote/remoteAddress';
 import { RemoteConnection } from './remote/RemoteConnection';
+import type { Sha1Function } from './repository/computeBlobIds';
 import { type FileTree, listChangedPaths } from './repository/FileTree';
 import { getBranchRef, getTrackingRef, Repository } from './repository/Repository';
 import { WorkingTree } from './repository/WorkingTree';
@@ -40,9 +41,10 @@ export class IsomorphicGitClient implements GitClient {
     fileSystem: FileSystem,
     private readonly transport: GitTransport,
     location: RepositoryLocation,
+    computeSha1: Sha1Function,
   ) {
     this.repository = new Repository(fileSystem, location.filesDirectory);
-    this.workingTree = new WorkingTree(fileSystem, location, this.repository);
+    this.workingTree = new WorkingTree(fileSystem, location, this.repository, computeSha1);
     this.merger = new BranchMerger(fileSystem, this.repository, this.workingTree);
   }
 

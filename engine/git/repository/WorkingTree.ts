@@ -11,7 +11,7 @@ import { type FileOperation, Journal } from '../../project/storage/Journal';
 import { LOCAL_LAYOUT } from '../../project/storage/localLayout';
 import { readProjectTexts } from '../../project/storage/projectDirectory';
 import type { RepositoryLocation } from '../GitClient';
-import { computeBlobIds } from './computeBlobIds';
+import { computeBlobIds, type Sha1Function } from './computeBlobIds';
 import { type FileTree, isRegularFile, listChangedPaths, REGULAR_FILE_MODE } from './FileTree';
 import { getBranchRef, type Repository } from './Repository';
 
@@ -31,6 +31,7 @@ export class WorkingTree {
     private readonly fileSystem: FileSystem,
     private readonly location: RepositoryLocation,
     private readonly repository: Repository,
+    private readonly computeSha1: Sha1Function,
   ) {
     this.journal = new Journal(fileSystem, getParentPath(location.filesDirectory));
   }
@@ -45,7 +46,7 @@ export class WorkingTree {
     for (const path of await this.listPaths()) {
       if (headFiles.has(path) || !(await this.isExcluded(path))) paths.push(path);
     }
-    const blobIds = await computeBlobIds(this.fileSystem, this.location, paths);
+    const blobIds = await computeBlobIds(this.fileSystem, this.location, paths, this.computeSha1);
     const files: FileTree = new Map([...headFiles].filter(([, file]) => !isRegularFile(file)));
     paths.forEach((path, index) => {
       const headFile = headFiles.get(path);

@@ -1,4 +1,5 @@
-import { hashBlob } from 'isomorphic-git';
+import { concatBytes } from '@noble/hashes/utils.js';
+import { strToU8 } from 'fflate';
 import { z } from 'zod';
 
 import type { FileSystem } from '../../files/FileSystem';
@@ -14,6 +15,9 @@ const CACHE_FILE_NAME = 'git-blob-ids.json';
 /** Android's file times have whole seconds, so a younger file can change again unnoticed. */
 const MIN_CACHEABLE_AGE_MILLISECONDS = 3000;
 
+/** Returns the digest in lower-case hexadecimal. JavaScript is too slow for this on Hermes, so the app's is native. */
+export type Sha1Function = (bytes: Uint8Array) => Promise<string>;
+
 const cacheSchema = z.record(z.string(), z.string());
 
 /** Returns the blob id of each of `paths`. Hashes only files that may have changed since the last call. */
@@ -21,6 +25,7 @@ export async function computeBlobIds(
   fileSystem: FileSystem,
   { filesDirectory, localDirectory }: RepositoryLocation,
   paths: string[],
+  computeSha1: Sha1Function,
 ): Promise<string[]> {
   const cachePath = joinPath(localDirectory, CACHE_FILE_NAME);
   const previousCache = (await readStateFile(fileSystem, cachePath, cacheSchema)) ?? {};
@@ -36,12 +41,16 @@ export async function computeBlobIds(
     const key = [path, sizeBytes, modifiedAt, contentHashes.get(path)].join(':');
     const blobId =
       previousCache[key] ??
-      (await hashBlob({ object: await fileSystem.readBytes(absolutePath) })).oid;
+      (await computeSha1(addBlobHeader(await fileSystem.readBytes(absolutePath))));
     if (isCacheable) nextCache[key] = blobId;
     blobIds.push(blobId);
   }
   await writeStateFile(fileSystem, cachePath, nextCache);
   return blobIds;
+}
+
+function addBlobHeader(content: Uint8Array): Uint8Array {
+  return concatBytes(strToU8(`blob ${content.length}\0`), content);
 }
 
 async function readAssetContentHashes(

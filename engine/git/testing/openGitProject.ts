@@ -7,6 +7,7 @@ import { ProjectLibrary } from '../../project/storage/ProjectLibrary';
 import { addSoundAsset, openTestSession } from '../../project/testing/openTestSession';
 import { GitSession } from '../GitSession';
 import { IsomorphicGitClient } from '../IsomorphicGitClient';
+import { computeSha1 } from './computeSha1';
 import { GIT_TOKEN } from './startGitServer';
 
 export const AUTHOR = { name: 'Zoë', email: 'zoe@example.com' };
@@ -23,7 +24,7 @@ export function createTransport(tokensByOrigin) {
 
 /** One person's phone with a project open. Its functions save and reload as the app does. */
 function createCreator(fileSystem, session, transport) {
-  const client = new IsomorphicGitClient(fileSystem, transport, session);
+  const client = new IsomorphicGitClient(fileSystem, transport, session, computeSha1);
   const applyEdit = (edit) => session.history.applyEdit(edit);
   const findElement = (name) =>
     session.store.listRecords('element').find((element) => element.name === name);
@@ -69,7 +70,10 @@ export async function cloneProject(server, url, branch = '') {
   const library = new ProjectLibrary(fileSystem, '/documents');
   const pendingProject = await library.beginProject();
   const transport = createTransport({ [server.origin]: GIT_TOKEN });
-  await new IsomorphicGitClient(fileSystem, transport, pendingProject).clone({ url, branch });
+  await new IsomorphicGitClient(fileSystem, transport, pendingProject, computeSha1).clone({
+    url,
+    branch,
+  });
   return createCreator(
     fileSystem,
     await library.openProject(await pendingProject.finish()),

@@ -11,7 +11,7 @@ import { getCredentialsPreference } from './gitCredentials';
 
 /** Loads isomorphic-git, so import this module only from code that loads on first use. */
 export function createGitClient(
-  { fileSystem, secureStore }: DeviceServices,
+  { cryptography, fileSystem, secureStore }: DeviceServices,
   location: RepositoryLocation,
 ): GitClient {
   const findCredentials = (origin: string) =>
@@ -20,5 +20,6 @@ export function createGitClient(
     fileSystem,
     { createHttpClient: createGitHttpClient, findCredentials },
     location,
+    cryptography.computeSha1,
   );
 }
