@@ -4,7 +4,10 @@ import type { SceneEditor } from '../SceneEditor';
 import { applyPinch, orbitCamera } from '../viewport/cameraMoves';
 
 /** One finger pans a 2D scene or an axis view, and orbits a perspective view. */
-export function beginNavigationDrag({ state, projection }: SceneEditor, startPoint: Vector2): Drag {
+export function beginNavigationDrag(
+  { state, projection }: Pick<SceneEditor, 'state' | 'projection'>,
+  startPoint: Vector2,
+): Drag {
   return {
     update(point) {
       state.setState({

@@ -10,7 +10,9 @@ const DURATION_MILLISECONDS = 200;
 export function useCameraAnimation({
   state,
   history,
-}: SceneEditor): (endCamera: ViewportCamera) => void {
+}: Pick<SceneEditor, 'state'> & { history: { isGestureActive: boolean } }): (
+  endCamera: ViewportCamera,
+) => void {
   const isMotionReduced = useReducedMotion();
   return useCallback(
     (endCamera) => {

@@ -27,7 +27,7 @@ function formatDelta(delta: TransformDelta, dimension: Dimension): string {
 export function DragReadout({
   editor: { state, dimension },
 }: {
-  editor: SceneEditor;
+  editor: Pick<SceneEditor, 'state' | 'dimension'>;
 }): ReactElement | null {
   const styles = useStyles();
   const { haptics } = useServices();

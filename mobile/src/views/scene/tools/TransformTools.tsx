@@ -15,7 +15,7 @@ export function TransformTools({
   editor: { state },
   isVertical,
 }: {
-  editor: SceneEditor;
+  editor: Pick<SceneEditor, 'state'>;
   isVertical?: boolean;
 }): ReactElement {
   const translate = useTranslator(sceneMessages);
