@@ -24,6 +24,8 @@ export const CREDITS: Record<'engineCredits' | 'appCredits' | 'artCredits', Cred
     ['CodeMirror', 'MIT'],
     ['isomorphic-git', 'MIT'],
     ['Forge', 'BSD-3-Clause'],
+    ['JSCAD', 'MIT'],
+    ['jsfxr', 'Unlicense'],
     ['fflate', 'MIT'],
     ['Zod', 'MIT'],
   ],
