@@ -1,32 +1,38 @@
 import type { FontStyle } from '@glowsmith/engine/project/records/interfaceStyles';
+import { layOutText } from '@glowsmith/engine/render/2d/textLayout';
 import type { ReactElement } from 'react';
+import { useMemo } from 'react';
+import { Image, PixelRatio } from 'react-native';
 
-import { AppText } from '~/atoms/AppText';
+import { convertToDataUri } from '~/graphics/skia/skiaImages';
 
-/** Suggests a font by its fill and shadow. The font tool shows it in full. */
+import { useTextRasterizer } from '~/graphics/skia/useTextRasterizer';
+
+const SAMPLE_TEXT = 'Aa';
+
+/** Two letters, drawn as a game draws them. It is empty until the typefaces have loaded. */
 export function FontSample({
   fontStyle,
   fontSize,
 }: {
   fontStyle: FontStyle;
   fontSize: number;
-}): ReactElement {
-  const { fillColor, shadowColor, shadowOffset, shadowBlur } = fontStyle;
-  return (
-    <AppText
-      variant="title"
-      align="center"
-      allowFontScaling={false}
-      style={{
-        fontSize,
-        lineHeight: fontSize * 1.4,
-        color: fillColor,
-        textShadowColor: shadowColor,
-        textShadowOffset: { width: shadowOffset.x * fontSize, height: shadowOffset.y * fontSize },
-        textShadowRadius: shadowBlur * fontSize,
-      }}
-    >
-      Aa
-    </AppText>
-  );
+}): ReactElement | null {
+  const { data: rasterizer } = useTextRasterizer();
+  const picture = useMemo(() => {
+    if (!rasterizer) return null;
+    const pixelRatio = PixelRatio.get();
+    const layout = layOutText(
+      SAMPLE_TEXT,
+      fontStyle,
+      'center',
+      fontSize * pixelRatio,
+      rasterizer.measureLine,
+    );
+    return {
+      uri: convertToDataUri(rasterizer.rasterizeText(layout)),
+      size: { width: layout.width / pixelRatio, height: layout.height / pixelRatio },
+    };
+  }, [rasterizer, fontStyle, fontSize]);
+  return picture && <Image aria-hidden source={{ uri: picture.uri }} style={picture.size} />;
 }

@@ -1,0 +1,33 @@
+import { DocumentHistory } from '@glowsmith/engine/tools/DocumentHistory';
+import {
+  addPrimitive,
+  subtractSelectedParts,
+  updateSelectedParts,
+} from '@glowsmith/engine/tools/model/modelCommands';
+import { ModelEditor } from '@glowsmith/engine/tools/model/ModelEditor';
+import { modelTool } from '@glowsmith/engine/tools/model/modelTool';
+import { soundTool } from '@glowsmith/engine/tools/sound/soundTool';
+import { resizeCanvas } from '@glowsmith/engine/tools/sprite/spriteCommands';
+import { SpriteEditor } from '@glowsmith/engine/tools/sprite/SpriteEditor';
+import { spriteTool } from '@glowsmith/engine/tools/sprite/spriteTool';
+
+/** Subtracts a sphere from a box, resizes a sprite and synthesizes a sound, and saves each. */
+export async function run(): Promise<unknown> {
+  const modelEditor = new ModelEditor(new DocumentHistory(modelTool.initialDocument));
+  addPrimitive(modelEditor, 'box');
+  addPrimitive(modelEditor, 'sphere');
+  updateSelectedParts(modelEditor, ({ transform }) => ({
+    transform: { ...transform, pos: { x: 0.2, y: 1, z: 0.1 } },
+  }));
+  modelEditor.selectParts(modelEditor.parts);
+  await subtractSelectedParts(modelEditor);
+  const spriteEditor = new SpriteEditor(
+    new DocumentHistory({ ...spriteTool.initialDocument, frames: ['01.'.padEnd(256, '2')] }),
+  );
+  resizeCanvas(spriteEditor, 24);
+  return {
+    model: modelTool.createOutput(modelEditor.history.document).fields,
+    sprite: [...(spriteTool.createOutput(spriteEditor.history.document).bytes ?? [])],
+    sound: soundTool.createOutput(soundTool.initialDocument).fields,
+  };
+}
