@@ -3,6 +3,7 @@ import type { LanguageFrontEnd } from './languageFrontEnd';
 
 const LOADERS: Partial<Record<ScriptLanguage, () => Promise<LanguageFrontEnd>>> = {
   csharp: async () => (await import('./csharp/csharpFrontEnd')).csharpFrontEnd,
+  cpp: async () => (await import('./cpp/cppFrontEnd')).cppFrontEnd,
   java: async () => (await import('./java/javaFrontEnd')).javaFrontEnd,
 };
 

@@ -1,4 +1,5 @@
 import * as blockLists from '../blocks/library/lists';
+import { cppLibrary } from '../cpp/library/cppLibrary';
 import { csharpLibrary } from '../csharp/library/csharpLibrary';
 import { javaLibrary } from '../java/library/javaLibrary';
 import * as arrays from './arrays';
@@ -16,6 +17,7 @@ import * as strings from './strings';
 export const standardLibrary: Readonly<Record<string, unknown>> = {
   ...arrays,
   ...blockLists,
+  ...cppLibrary,
   ...csharpLibrary,
   ...delegates,
   ...faults,

@@ -1,4 +1,5 @@
 import { blockProblemMessages } from '../blocks/problemMessages';
+import { cppMessages } from './cppMessages';
 import { declarationMessages } from './declarationMessages';
 import { javaMessages } from './javaMessages';
 import { syntaxMessages } from './syntaxMessages';
@@ -11,4 +12,5 @@ export const diagnosticMessages = {
   ...typeCheckMessages,
   ...blockProblemMessages,
   ...javaMessages,
+  ...cppMessages,
 };

@@ -1,9 +1,6 @@
+import { toSnakeCase } from '../../../cpp/game/cppNames';
 import type { ClassSource, Dialect, MethodSource } from '../Dialect';
 import { indentLines, joinParagraphs, printBraces } from '../sourceLayout';
-
-function toSnakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-}
 
 function printSection(label: string, fields: string[], methods: MethodSource[]): string[] {
   const members = joinParagraphs([

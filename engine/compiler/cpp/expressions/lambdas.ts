@@ -1,0 +1,106 @@
+import { captureValue, createAssignment, createSequence, readField } from '../../ir/builders';
+import type { Expression } from '../../ir/nodes';
+import { createClassSymbol, finishClass } from '../declarations/classes';
+import { bindFunctionBody } from '../declarations/functionBodies';
+import { addFunction } from '../declarations/functions';
+import { allocateObject } from '../declarations/virtualFunctions';
+import type { Context } from '../model/Compilation';
+import { findUnqualified } from '../model/lookup';
+import type { Operand } from '../model/operands';
+import { createValue } from '../model/operands';
+import type { FieldSymbol } from '../model/symbols';
+import { createFunctionSymbol, hasReceiver, listOverloads } from '../model/symbols';
+import { createReferenceType, decayType, setConst } from '../model/types';
+import type { ExpressionOf, LambdaCapture } from '../syntax/syntaxTree';
+import { createName } from '../syntax/syntaxTree';
+import { bindExpression } from './bindExpression';
+import { initialize } from './initialization';
+import { bindName, getSelf } from './names';
+
+/** Adds the local variables that the body names, and `this` if it names a member. */
+function listCaptures(
+  context: Context,
+  { token, defaultCapture, captures, names }: ExpressionOf<'lambda'>,
+): LambdaCapture[] {
+  const capturesByName = new Map(captures.map((capture) => [capture.name.text, capture]));
+  for (const text of defaultCapture ? names : []) {
+    const symbol = findUnqualified(context, text);
+    const usesThis =
+      !!context.self &&
+      (text === 'this' || symbol?.kind === 'field' || listOverloads(symbol).some(hasReceiver));
+    const isLocal =
+      symbol?.kind === 'value' &&
+      symbol.frame === context.frame &&
+      symbol.getOperand().code.kind !== 'constant';
+    const name = usesThis ? 'this' : text;
+    if ((usesThis || isLocal) && !capturesByName.has(name))
+      capturesByName.set(name, {
+        name: { ...token, text: name },
+        isByReference: defaultCapture === '&',
+      });
+  }
+  return [...capturesByName.values()];
+}
+
+export function bindLambda(context: Context, node: ExpressionOf<'lambda'>): Operand {
+  const { compilation } = context;
+  const closure = createClassSymbol(
+    '(lambda)',
+    `(lambda)#${compilation.createId()}`,
+    context.scope,
+  );
+  const membership = { owner: closure, access: 'public' } as const;
+  const values = listCaptures(context, node).map(({ name, isByReference, value }) => {
+    const isThis = name.text === 'this';
+    if (isThis) context.frame.exposesThis = true;
+    const operand = isThis
+      ? getSelf(context)
+      : value
+        ? bindExpression(context, value)
+        : bindName(context, createName(name));
+    const type =
+      isThis || isByReference
+        ? createReferenceType(operand.type)
+        : value
+          ? decayType(operand.type)
+          : setConst(operand.type, false);
+    const field: FieldSymbol = {
+      kind: 'field',
+      token: name,
+      name: name.text,
+      type,
+      member: {},
+      membership,
+    };
+    closure.fields.push(field);
+    return initialize(context, type, [operand], 'direct');
+  });
+  closure.captures = closure.fields;
+
+  const callOperator = createFunctionSymbol(node.function, closure.scope, membership);
+  callOperator.definition = {
+    node: node.function,
+    scope: closure.scope,
+    parameters: node.templateParameters,
+  };
+  if (node.templateParameters.length > 0)
+    callOperator.template = { parameters: node.templateParameters, instances: new Map() };
+  addFunction({ ...context, scope: closure.scope }, callOperator);
+  finishClass(context, closure);
+  if (!callOperator.template) bindFunctionBody(context, callOperator);
+
+  const effects: Expression[] = [];
+  const object = captureValue(allocateObject(context, closure), effects);
+  return createValue(
+    closure.type,
+    createSequence(
+      [
+        ...effects,
+        ...values.map((value, index) =>
+          createAssignment(readField(object, closure.fields[index].member), value),
+        ),
+      ],
+      object,
+    ),
+  );
+}

@@ -1,0 +1,27 @@
+import * as byteStrings from './byteStrings';
+import * as exceptions from './exceptions';
+import { createNodeHashTable } from './NodeHashTable';
+import { createNodeList } from './NodeList';
+import { createNodeTree } from './NodeTree';
+import { formatPrintf } from './numberFormats';
+import * as objectLifetimes from './objectLifetimes';
+import * as pointers from './pointers';
+import { createStream } from './Stream';
+
+/** The `callLibrary` functions that only C++ uses. */
+export const cppLibrary = {
+  ...byteStrings,
+  ...exceptions,
+  ...objectLifetimes,
+  ...pointers,
+  createNodeHashTable,
+  createNodeList,
+  createNodeTree,
+  createStream,
+  formatPrintf,
+  computeRemainder: (dividend: number, divisor: number): number => dividend % divisor,
+  computeExpm1: Math.expm1,
+  computeLog1p: Math.log1p,
+  joinTexts: (first: string, second: string): string => first + second,
+  getNativeTypeName: (value: unknown): string => typeof value,
+};

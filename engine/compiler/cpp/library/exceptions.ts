@@ -1,0 +1,96 @@
+import type { FaultKind } from '../../library/faults';
+import { throwFault } from '../../library/faults';
+
+/** What a `throw` expression throws. It is also the cell of a scalar that is caught by reference. */
+interface CppException {
+  value: unknown;
+  /** `class`, `class*`, the name of another type, or `fault`, which no handler catches. */
+  typeKey: string;
+  destroy: ((value: unknown) => void) | null;
+  isRethrown: boolean;
+}
+
+const FAULT_TEXTS: Partial<Record<FaultKind, string>> = {
+  nullReference: 'Null pointer dereference',
+  divideByZero: 'Integer division by zero',
+  negativeLength: 'Negative array size',
+  outOfMemory: 'Out of memory',
+};
+
+const MANGLED_NAMES = new Map(
+  Object.entries({
+    void: 'v',
+    bool: 'b',
+    char: 'c',
+    'signed char': 'a',
+    'unsigned char': 'h',
+    short: 's',
+    'unsigned short': 't',
+    int: 'i',
+    'unsigned int': 'j',
+    long: 'l',
+    'unsigned long': 'm',
+    'long long': 'x',
+    'unsigned long long': 'y',
+    float: 'f',
+    double: 'd',
+    'long double': 'e',
+  }),
+);
+
+export function createException(
+  value: unknown,
+  typeKey: string,
+  destroy: CppException['destroy'],
+): CppException {
+  return { value, typeKey, destroy, isRethrown: false };
+}
+
+export function createFaultException(kind: FaultKind, detail: string): CppException {
+  return createException(FAULT_TEXTS[kind] ?? detail, 'fault', null);
+}
+
+export function prepareRethrow(exception: CppException | null): CppException {
+  if (!exception) throwFault('unsupported', "'throw;' ran outside a handler");
+  exception.isRethrown = true;
+  return exception;
+}
+
+/** Runs when a handler ends. */
+export function releaseException(exception: CppException): void {
+  if (!exception.isRethrown) exception.destroy?.(exception.value);
+  exception.isRethrown = false;
+}
+
+/** A class's type key is its name, `#` and a number. */
+function removeIds(typeKey: string): string {
+  return typeKey.replace(/#\d+/g, '');
+}
+
+/** `message` is the result of `what()`, or null if the exception has none. */
+export function describeCppException(
+  { value, typeKey }: CppException,
+  message: string | null,
+): string {
+  if (typeKey === 'fault') return String(value);
+  const typeName = removeIds(
+    typeKey === 'class' ? (value as { typeName: string }).typeName : typeKey,
+  );
+  return message === null
+    ? `Uncaught exception of type '${typeName}'`
+    : `Uncaught ${typeName}: ${message}`;
+}
+
+/** The result of `type_info::name` in g++, for the types whose key determines it. */
+export function mangleTypeName(typeKey: string): string {
+  if (typeKey.endsWith('*')) return `P${mangleTypeName(typeKey.slice(0, -1))}`;
+  if (typeKey.endsWith(' const')) return `K${mangleTypeName(typeKey.slice(0, -' const'.length))}`;
+  const name = removeIds(typeKey);
+  const isGlobalClass = /^\w+#0\d+$/.test(typeKey);
+  return (
+    MANGLED_NAMES.get(typeKey) ??
+    (isGlobalClass
+      ? `${name.length}${name}`
+      : throwFault('unsupported', `typeid(${name}).name() is not supported`))
+  );
+}

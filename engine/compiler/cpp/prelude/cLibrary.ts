@@ -1,0 +1,206 @@
+import { writeEach } from './writeRepeated';
+
+/** Each C function of one `double`, with the library function that computes it. */
+const UNARY_MATH = Object.entries({
+  ...Object.fromEntries(
+    'sqrt cbrt exp log log10 log2 sin cos tan asin acos atan sinh cosh tanh asinh acosh atanh floor ceil trunc'
+      .split(' ')
+      .map((name) => [name, name]),
+  ),
+  fabs: 'abs',
+  round: 'roundHalfAwayFromZero',
+  rint: 'roundHalfToEven',
+  nearbyint: 'roundHalfToEven',
+  expm1: 'computeExpm1',
+  log1p: 'computeLog1p',
+});
+const BINARY_MATH = Object.entries({
+  pow: 'pow',
+  atan2: 'atan2',
+  hypot: 'hypot',
+  fmod: 'computeRemainder',
+  fmin: 'min',
+  fmax: 'max',
+});
+
+/** The test of each character class, and the value that glibc returns for a member. */
+const CHARACTER_CLASSES = [
+  ['isupper', "c >= 'A' && c <= 'Z'", 256],
+  ['islower', "c >= 'a' && c <= 'z'", 512],
+  ['isalpha', 'isupper(c) || islower(c)', 1024],
+  ['isdigit', "c >= '0' && c <= '9'", 1],
+  ['isxdigit', "isdigit(c) || (c | 32) >= 'a' && (c | 32) <= 'f'", 4096],
+  ['isspace', 'c == 32 || c >= 9 && c <= 13', 8192],
+  ['isprint', 'c >= 32 && c < 127', 16384],
+  ['isgraph', 'c > 32 && c < 127', 32768],
+  ['isblank', 'c == 32 || c == 9', 1],
+  ['iscntrl', 'c >= 0 && c < 32 || c == 127', 2],
+  ['isalnum', 'isalpha(c) || isdigit(c)', 8],
+  ['ispunct', 'isgraph(c) && !isalnum(c)', 4],
+] as const;
+
+export const C_MATH = String.raw`
+int __clz32(int value);
+int __countSetBits(__native value);
+${writeEach([...new Set(UNARY_MATH.map(([, native]) => native))], (native) => `double __${native}(double value);`)}
+${writeEach(
+  UNARY_MATH,
+  ([name, native]) => `inline double ${name}(double value) { return __${native}(value); }
+inline float ${name}f(float value) { return __${native}(value); }
+inline long double ${name}l(long double value) { return __${native}(value); }
+namespace std { template <class T> inline T ${name}(T value) requires(__is_floating<T>()) { return __${native}(value); } }`,
+)}
+${writeEach(
+  BINARY_MATH,
+  ([name, native]) => `double __${native}(double a, double b);
+inline double ${name}(double a, double b) { return __${native}(a, b); }
+inline float ${name}f(float a, float b) { return __${native}(a, b); }
+inline long double ${name}l(long double a, long double b) { return __${native}(a, b); }
+namespace std { template <class T> inline T ${name}(T a, T b) requires(__is_floating<T>()) { return __${native}(a, b); } }`,
+)}
+${writeEach(['int', 'long', 'long long'], (type) => `inline ${type} abs(${type} value) { return value < 0 ? -value : value; }`)}
+${writeEach(['float', 'double', 'long double'], (type) => `inline ${type} abs(${type} value) { return __abs(value); }`)}
+inline long labs(long value) { return abs(value); }
+inline long long llabs(long long value) { return abs(value); }
+inline long lround(double value) { return round(value); }
+inline long long llround(double value) { return round(value); }
+inline double exp2(double value) { return pow(2.0, value); }
+inline double ldexp(double value, int exponent) { return value * exp2(exponent); }
+inline double remainder(double a, double b) { return a - b * rint(a / b); }
+inline double fdim(double a, double b) { return a > b ? a - b : 0; }
+inline bool isnan(double value) { return value != value; }
+inline bool isinf(double value) { return fabs(value) == HUGE_VAL; }
+inline bool isfinite(double value) { return fabs(value) < HUGE_VAL; }
+inline bool signbit(double value) { return value < 0 || 1 / value < 0; }
+inline double copysign(double value, double sign) { return signbit(sign) ? -fabs(value) : fabs(value); }
+double modf(double value, double* whole) { *whole = trunc(value); return value - *whole; }
+struct div_t { int quot, rem; };
+div_t div(int a, int b) { return {a / b, a % b}; }
+${writeEach(
+  Object.entries({ '': 'unsigned', l: 'unsigned long', ll: 'unsigned long long' }),
+  ([
+    suffix,
+    type,
+  ]) => `int __builtin_popcount${suffix}(${type} value) { return __countSetBits(value); }
+int __builtin_parity${suffix}(${type} value) { return __countSetBits(value) & 1; }
+int __builtin_ctz${suffix}(${type} value) { return __countSetBits(~value & (value - 1)); }
+int __builtin_clz${suffix}(${type} value) { int count = 8 * sizeof(value); for (; value; value >>= 1) count--; return count; }`,
+)}
+${writeEach(CHARACTER_CLASSES, ([name, test, value]) => `int ${name}(int c) { return ${test} ? ${value} : 0; }`)}
+int toupper(int c) { return islower(c) ? c - 32 : c; }
+int tolower(int c) { return isupper(c) ? c + 32 : c; }
+`;
+
+export const C_LIBRARY = String.raw`
+void* __allocateMemory(double byte_count, void* contents);
+void __exitProgram(int code);
+double __getCurrentTime();
+
+size_t strlen(const char* text) { return __length(__readCString(text)); }
+char* strcpy(char* target, const char* source) { __writeCString(target, __readCString(source)); return target; }
+char* strncpy(char* target, const char* source, int count) { for (int i = 0, j = 0; i < count; i++) if ((target[i] = source[j])) j++; return target; }
+char* strcat(char* target, const char* source) { strcpy(target + strlen(target), source); return target; }
+char* strncat(char* target, const char* source, int count) { return strcat(target, std::string(source).substr(0, count).c_str()); }
+char* strdup(const char* text) { return strcpy(new char[strlen(text) + 1], text); }
+int strncmp(const char* a, const char* b, int count) { for (int i = 0; i < count; i++) if (a[i] != b[i] || !a[i]) return (unsigned char)a[i] - (unsigned char)b[i]; return 0; }
+int strcmp(const char* a, const char* b) { return strncmp(a, b, INT_MAX); }
+int strcasecmp(const char* a, const char* b) { for (int i = 0;; i++) if (tolower(a[i]) != tolower(b[i]) || !a[i]) return tolower(a[i]) - tolower(b[i]); }
+char* __point_at(const char* text, size_t index) { return index == std::string::npos ? nullptr : const_cast<char*>(text) + index; }
+char* strchr(const char* text, int character) { return __point_at(text, character ? std::string(text).find(char(character)) : strlen(text)); }
+char* strrchr(const char* text, int character) { return __point_at(text, std::string(text).rfind(char(character))); }
+char* strstr(const char* text, const char* part) { return __point_at(text, std::string(text).find(part)); }
+char* strpbrk(const char* text, const char* choices) { return __point_at(text, std::string(text).find_first_of(choices)); }
+size_t strspn(const char* text, const char* choices) { int count = 0; while (text[count] && strchr(choices, text[count])) count++; return count; }
+size_t strcspn(const char* text, const char* choices) { int count = 0; while (!strchr(choices, text[count])) count++; return count; }
+char* strtok(char* text, const char* delimiters) {
+  static char* rest = nullptr;
+  char* token = text ? text : rest;
+  token += strspn(token, delimiters);
+  rest = token + strcspn(token, delimiters);
+  if (rest == token) return nullptr;
+  if (*rest) *rest++ = 0;
+  return token;
+}
+
+double __createFloat64FromBits(long bits);
+double __createFloat32FromBits(int bits);
+template <class T> T __repeat_byte(unsigned char byte) {
+  if constexpr (__is_pointer<T>()) return nullptr;
+  else if constexpr (__is_same<T, float>()) return __createFloat32FromBits(0x01010101U * byte);
+  else if constexpr (__is_floating<T>()) return __createFloat64FromBits(0x0101010101010101UL * byte);
+  else if constexpr (sizeof(T) <= 4) return T(0x01010101U * byte);
+  else return T(0x0101010101010101UL * byte);
+}
+template <class T> void __require_whole(size_t byte_count) { if (byte_count % sizeof(T)) __throwFault(__text("unsupported"), __text("A byte count covers a part of an element")); }
+template <class T> T* memset(T* target, int byte, size_t byte_count) {
+  if constexpr (__is_array<T>()) {
+    for (int row = 0; byte_count > 0; row++) { size_t count = std::min(byte_count, __length(target[row]) * __measure(target[row][0])); memset(target[row], byte, count); byte_count -= count; }
+  } else {
+    __require_whole<T>(byte_count);
+    if constexpr (__is_scalar<T>()) std::fill_n(target, byte_count / sizeof(T), __repeat_byte<T>(byte));
+    else if (byte == 0) std::fill_n(target, byte_count / sizeof(T), T());
+    else __throwFault(__text("unsupported"), __text("memset of an object supports only 0"));
+  }
+  return target;
+}
+template <class T> size_t __measure(const T& value) { if constexpr (__is_array<T>()) return __length(value) * __measure(value[0]); else return sizeof(T); }
+template <class T> void __copy_bytes(T& target, const T& source) { if constexpr (__is_array<T>()) for (int i = 0; i < __length(target); i++) __copy_bytes(target[i], source[i]); else target = source; }
+template <class T> T* memmove(T* target, const T* source, size_t byte_count) {
+  __require_whole<T>(byte_count);
+  int count = byte_count / sizeof(T);
+  if (target < source) for (int i = 0; i < count; i++) __copy_bytes(target[i], source[i]); else while (count--) __copy_bytes(target[count], source[count]);
+  return target;
+}
+template <class T> T* memcpy(T* target, const T* source, size_t byte_count) { return memmove(target, source, byte_count); }
+int memcmp(const char* a, const char* b, int count) { return std::string(a, count).compare(std::string(b, count)); }
+void* malloc(size_t byte_count) { return __allocateMemory(byte_count, nullptr); }
+void* calloc(size_t count, size_t size) { return malloc(count * size); }
+void* realloc(void* contents, size_t byte_count) { return __allocateMemory(byte_count, contents); }
+void free(const void* pointer) {}
+template <class T, class C> void qsort(T* items, int count, size_t size, C compare) { std::stable_sort(items, items + count, [&](T& a, T& b) { return compare(&a, &b) < 0; }); }
+
+template <class T> T __parse_c_number(const char* text, char** end, int radix) {
+  __stream& input = *__createStream(__readCString(text));
+  input.skip_spaces();
+  T value = input.template read_number<T>(radix);
+  if (end) *end = const_cast<char*>(text) + (value == 0 && input.state & 4 ? 0 : input.readPosition);
+  return value;
+}
+${writeEach(Object.entries({ l: 'long', ll: 'long long', ul: 'unsigned long', ull: 'unsigned long long' }), ([suffix, type]) => `${type} strto${suffix}(const char* text, char** end, int radix) { return __parse_c_number<${type}>(text, end, radix); }`)}
+${writeEach(Object.entries({ atoi: 'int', atol: 'long', atoll: 'long long' }), ([name, type]) => `${type} ${name}(const char* text) { return strtol(text, nullptr, 10); }`)}
+double strtod(const char* text, char** end) { return __parse_c_number<double>(text, end, 10); }
+double atof(const char* text) { return strtod(text, nullptr); }
+
+struct FILE { std::ostream* output; };
+FILE *stdin = new FILE{nullptr}, *stdout = new FILE{&std::cout}, *stderr = new FILE{&std::cerr};
+int __print(std::ostream& stream, const char* format, __native values) { __native text = __formatPrintf(__readCString(format), values); stream.__write(text); return __length(text); }
+template <class... A> inline int printf(const char* format, A... values) { return __print(std::cout, format, __array(values...)); }
+template <class... A> inline int fprintf(FILE* file, const char* format, A... values) { return __print(*file->output, format, __array(values...)); }
+template <class... A> int sprintf(char* target, const char* format, A... values) { return strlen(strcpy(target, std::__format(format, values...).c_str())); }
+template <class... A> int snprintf(char* target, int capacity, const char* format, A... values) {
+  std::string text = std::__format(format, values...);
+  if (capacity > 0) strcpy(target, text.substr(0, capacity - 1).c_str());
+  return text.size();
+}
+template <class... A> int scanf(const char* format, A*... targets) { return __call<int>(std::cin.__load(), "scan", __readCString(format), __array(targets...)); }
+template <class... A> int sscanf(const char* text, const char* format, A*... targets) { return __call<int>(__createStream(__readCString(text)), "scan", __readCString(format), __array(targets...)); }
+int puts(const char* text) { return printf("%s\n", text); }
+int fputs(const char* text, FILE* file) { return fprintf(file, "%s", text); }
+int putchar(int character) { std::cout.put(character); return character; }
+int getchar() { return std::cin.get(); }
+int fflush(FILE* file) { return 0; }
+char* fgets(char* text, int capacity, FILE* file) {
+  int count = 0;
+  while (count < capacity - 1 && std::cin.peek() >= 0 && (text[count++] = getchar()) != '\n') {}
+  if (count > 0) text[count] = 0;
+  return count > 0 ? text : nullptr;
+}
+
+// Local variables are not destroyed on exit, but their destructors run as the stack unwinds, so output is muted.
+void exit(int code) { __destroy_static_objects(); __has_exited = true; __exitProgram(code); }
+char** __list_arguments() { return new char*[2]{strdup("program"), nullptr}; }
+void abort() { __throwFault(__text("invalidArgument"), __text("The script called abort()")); }
+time_t time(time_t* target) { time_t seconds = __getCurrentTime() / 1000; if (target) *target = seconds; return seconds; }
+double difftime(time_t end, time_t start) { return end - start; }
+clock_t clock() { static double start = __getCurrentTime(); return (__getCurrentTime() - start) * 1000; }
+`;

@@ -1,0 +1,194 @@
+import { writeEach } from './writeRepeated';
+
+function writePointerAccess(element: string): string {
+  return `inline ${element}* get() const { return pointer; }
+  inline ${element}& operator*() const { return *pointer; }
+  inline ${element}* operator->() const { return pointer; }
+  inline ${element}& operator[](int index) const { return pointer[index]; }
+  inline explicit operator bool() const { return pointer != nullptr; }`;
+}
+
+function writePointerComparisons(name: string): string {
+  return writeEach(
+    ['==', '!=', '<'],
+    (
+      operator,
+    ) => `template <class... A, class... B> inline bool operator${operator}(const ${name}<A...>& a, const ${name}<B...>& b) { return a.get() ${operator} b.get(); }
+template <class... A> inline bool operator${operator}(const ${name}<A...>& a, nullptr_t) { return a.get() ${operator} nullptr; }
+template <class... A> inline bool operator${operator}(nullptr_t, const ${name}<A...>& b) { return nullptr ${operator} b.get(); }`,
+  );
+}
+
+export const MEMORY = String.raw`
+namespace std {
+template <class T> struct remove_extent { typedef T type; };
+template <class T> struct remove_extent<T[]> { typedef T type; };
+template <class T> using remove_extent_t = typename remove_extent<T>::type;
+template <class T> struct default_delete {
+  default_delete() {}
+  template <class U> default_delete(const default_delete<U>& other) {}
+  void operator()(remove_extent_t<T>* pointer) const { if constexpr (__is_array<T>()) delete[] pointer; else delete pointer; }
+};
+
+template <class T, class Deleter = default_delete<T>> class unique_ptr {
+  typedef remove_extent_t<T> E;
+  E* pointer;
+  Deleter deleter;
+public:
+  typedef E element_type;
+  unique_ptr(nullptr_t = nullptr) : pointer(nullptr), deleter() {}
+  explicit unique_ptr(E* owned, Deleter destroy = Deleter()) : pointer(owned), deleter(destroy) {}
+  unique_ptr(unique_ptr&& other) : pointer(other.release()), deleter(other.deleter) {}
+  template <class U, class D> unique_ptr(unique_ptr<U, D>&& other) requires(__is_convertible<U*, T*>()) : pointer(other.release()), deleter(other.deleter) {}
+  ~unique_ptr() { reset(); }
+  unique_ptr& operator=(unique_ptr&& other) { reset(other.release()); return *this; }
+  unique_ptr& operator=(nullptr_t) { reset(); return *this; }
+  ${writePointerAccess('E')}
+  E* release() { E* released = pointer; pointer = nullptr; return released; }
+  void reset(E* owned = nullptr) { E* previous = pointer; pointer = owned; if (previous) deleter(previous); }
+  void swap(unique_ptr& other) { __exchange(pointer, other.pointer); }
+};
+template <class T, class... A> inline unique_ptr<T> make_unique(A&&... values) {
+  if constexpr (__is_array<T>()) return unique_ptr<T>(new remove_extent_t<T>[(values, ...)]()); else return unique_ptr<T>(new T(std::forward<A>(values)...));
+}
+${writePointerComparisons('unique_ptr')}
+
+struct __shared_state { int use_count = 1; virtual void dispose() = 0; };
+template <class T, class Deleter> struct __shared_owner : __shared_state {
+  T* pointer;
+  Deleter deleter;
+  __shared_owner(T* owned, Deleter destroy) : pointer(owned), deleter(destroy) {}
+  void dispose() override { deleter(pointer); }
+};
+struct __shared_self { __shared_state* __state = nullptr; };
+template <class T> class weak_ptr;
+
+template <class T> class shared_ptr {
+  typedef remove_extent_t<T> E;
+  E* pointer;
+  __shared_state* state;
+public:
+  typedef E element_type;
+  shared_ptr(nullptr_t = nullptr) : pointer(nullptr), state(nullptr) {}
+  shared_ptr(__shared_state* shared, E* target) : pointer(target), state(shared) { if (state) state->use_count++; }
+  template <class U, class Deleter = default_delete<conditional_t<__is_array<T>(), T, U>>> explicit shared_ptr(U* owned, Deleter destroy = Deleter()) requires(__is_convertible<U*, E*>()) : pointer(owned), state(new __shared_owner<U, Deleter>(owned, destroy)) {
+    if constexpr (__is_base_of<__shared_self, U>()) if (owned) owned->__state = state;
+  }
+  shared_ptr(const shared_ptr& other) : shared_ptr(other.state, other.pointer) {}
+  shared_ptr(shared_ptr&& other) : shared_ptr() { swap(other); }
+  template <class U> shared_ptr(const shared_ptr<U>& other) requires(__is_convertible<U*, T*>()) : shared_ptr(other.state, other.pointer) {}
+  template <class U> shared_ptr(shared_ptr<U>&& other) requires(__is_convertible<U*, T*>()) : shared_ptr(other.state, other.pointer) { other.reset(); }
+  template <class U> shared_ptr(unique_ptr<U>&& other) requires(__is_convertible<U*, T*>()) : shared_ptr(other ? shared_ptr(other.release()) : shared_ptr()) {}
+  template <class U> explicit shared_ptr(const weak_ptr<U>& other) : shared_ptr(other.lock()) { if (!state) throw bad_weak_ptr(); }
+  ~shared_ptr() { if (state && --state->use_count == 0) state->dispose(); }
+  shared_ptr& operator=(const shared_ptr& other) { shared_ptr(other).swap(*this); return *this; }
+  shared_ptr& operator=(shared_ptr&& other) { shared_ptr(std::move(other)).swap(*this); return *this; }
+  ${writePointerAccess('E')}
+  long use_count() const { return state ? state->use_count : 0; }
+  bool unique() const { return use_count() == 1; }
+  template <class... A> void reset(A... values) { shared_ptr(values...).swap(*this); }
+  void swap(shared_ptr& other) { __exchange(pointer, other.pointer); __exchange(state, other.state); }
+};
+template <class T, class... A> inline shared_ptr<T> make_shared(A&&... values) { return shared_ptr<T>(new T(std::forward<A>(values)...)); }
+${writeEach(
+  ['static', 'dynamic', 'const'],
+  (
+    kind,
+  ) => `template <class T, class U> shared_ptr<T> ${kind}_pointer_cast(const shared_ptr<U>& source) {
+  T* target = ${kind}_cast<T*>(source.get());
+  return shared_ptr<T>(target ? source.state : nullptr, target);
+}`,
+)}
+${writePointerComparisons('shared_ptr')}
+template <class T> struct hash<shared_ptr<T>> { size_t operator()(const shared_ptr<T>& value) const { return hash<T*>()(value.get()); } };
+
+template <class T> class weak_ptr {
+  T* pointer = nullptr;
+  __shared_state* state = nullptr;
+public:
+  weak_ptr() {}
+  template <class U> weak_ptr(const shared_ptr<U>& other) : pointer(other.pointer), state(other.state) {}
+  long use_count() const { return state ? state->use_count : 0; }
+  bool expired() const { return use_count() == 0; }
+  shared_ptr<T> lock() const { return expired() ? shared_ptr<T>() : shared_ptr<T>(state, pointer); }
+  void reset() { pointer = nullptr; state = nullptr; }
+};
+template <class T> struct enable_shared_from_this : __shared_self {
+  shared_ptr<T> shared_from_this() { if (!__state) throw bad_weak_ptr(); return shared_ptr<T>(__state, static_cast<T*>(this)); }
+  weak_ptr<T> weak_from_this() { return shared_from_this(); }
+};
+
+template <class Signature> class function;
+template <class R, class... A> struct __callable {
+  virtual ~__callable() = default;
+  virtual R call(A&&... values) = 0;
+  virtual __callable* clone() const = 0;
+};
+template <class F, class R, class... A> struct __callable_holder : __callable<R, A...> {
+  F target;
+  __callable_holder(F&& callee) : target(std::move(callee)) {}
+  R call(A&&... values) override { if constexpr (is_void_v<R>) target(std::forward<A>(values)...); else return target(std::forward<A>(values)...); }
+  __callable<R, A...>* clone() const override { return new __callable_holder(F(target)); }
+};
+template <class R, class... A> class function<R(A...)> {
+  __callable<R, A...>* holder;
+public:
+  typedef R result_type;
+  function(nullptr_t = nullptr) : holder(nullptr) {}
+  template <class F> function(F callee) requires(!__is_same<F, function>() && __is_callable<F, A...>()) : holder(nullptr) {
+    if constexpr (__is_pointer<F>()) if (!callee) return;
+    holder = new __callable_holder<F, R, A...>(std::move(callee));
+  }
+  function(const function& other) : holder(other.holder ? other.holder->clone() : nullptr) {}
+  function(function&& other) : holder(nullptr) { swap(other); }
+  ~function() { delete holder; }
+  function& operator=(function other) { swap(other); return *this; }
+  void swap(function& other) { __exchange(holder, other.holder); }
+  explicit operator bool() const { return holder != nullptr; }
+  bool operator==(nullptr_t) const { return !holder; }
+  bool operator!=(nullptr_t) const { return holder; }
+  R operator()(A... values) const { if (!holder) throw bad_function_call(); return holder->call(std::forward<A>(values)...); }
+};
+template <class F, class... A> decltype(auto) invoke(F&& callee, A&&... values) { return callee(std::forward<A>(values)...); }
+
+template <int N> struct __placeholder {};
+namespace placeholders { ${writeEach([1, 2, 3, 4], (index) => `const __placeholder<${index - 1}> _${index};`)} }
+template <class T, class Given> T& __select_bound(T& value, Given& given) { return value; }
+template <int N, class Given> auto& __select_bound(__placeholder<N>& value, Given& given) { return std::get<N>(given); }
+template <class F, class... B> auto bind(F callee, B... values) {
+  return [callee, bound = tuple<B...>(values...)](auto&&... given) mutable {
+    auto references = std::tie(given...);
+    return std::apply([&](auto&... stored) { return callee(__select_bound(stored, references)...); }, bound);
+  };
+}
+
+struct nullopt_t { explicit nullopt_t(int) {} };
+const nullopt_t nullopt(0);
+template <class T> class optional {
+  T* pointer = nullptr;
+public:
+  typedef T value_type;
+  optional() {}
+  optional(nullopt_t) {}
+  optional(const T& value) : pointer(new T(value)) {}
+  template <class U = T> optional(U&& value) requires(!__is_same<decay_t<U>, optional>() && __is_convertible<U, T>()) : pointer(new T(std::forward<U>(value))) {}
+  optional(const optional& other) : pointer(other ? new T(*other) : nullptr) {}
+  optional(optional&& other) : pointer(other ? new T(std::move(*other)) : nullptr) {}
+  ~optional() requires(__needs_destruction<T>()) { reset(); }
+  optional& operator=(optional other) { swap(other); return *this; }
+  template <class... A> T& emplace(A&&... values) { reset(); pointer = new T(std::forward<A>(values)...); return *pointer; }
+  inline T& operator*() const { return *pointer; }
+  inline T* operator->() const { return pointer; }
+  inline explicit operator bool() const { return pointer != nullptr; }
+  inline bool has_value() const { return pointer != nullptr; }
+  T& value() const { if (!pointer) throw bad_optional_access(); return *pointer; }
+  template <class U> T value_or(U&& fallback) const { return pointer ? *pointer : T(std::forward<U>(fallback)); }
+  void reset() { delete pointer; pointer = nullptr; }
+  void swap(optional& other) { __exchange(pointer, other.pointer); }
+  bool operator==(const optional& other) const { return pointer && other ? *pointer == *other : !pointer == !other; }
+  bool operator!=(const optional& other) const { return !(*this == other); }
+  bool operator<(const optional& other) const { return other && (!pointer || *pointer < *other); }
+};
+template <class T> optional<decay_t<T>> make_optional(T&& value) { return optional<decay_t<T>>(std::forward<T>(value)); }
+}
+`;

@@ -1,0 +1,119 @@
+import { createConstant, createLocal, declareVariable, readVariable } from '../../ir/builders';
+import type { Expression, Statement } from '../../ir/nodes';
+import { resolveType } from '../declarations/resolveType';
+import { bindArguments } from '../expressions/bindExpression';
+import { isDeduced, resolveInitializedType } from '../expressions/casts';
+import { findBaseDistance } from '../expressions/conversions';
+import { initialize, isCharacterLiteralFor } from '../expressions/initialization';
+import { bindFullExpression } from '../expressions/lifetimes';
+import { countElements } from '../expressions/listInitialization';
+import type { Context } from '../model/Compilation';
+import { fail } from '../model/Compilation';
+import type { Operand } from '../model/operands';
+import type { Type } from '../model/types';
+import { createArrayType, formatType, hasIdentity, setConst } from '../model/types';
+import type { VariableNode } from '../syntax/syntaxTree';
+
+export interface PreparedVariable {
+  type: Type;
+  /** What the variable destroys: `type`, or the temporary whose lifetime a reference extends. */
+  ownedType: Type;
+  /** The declarations of a variable-length array's lengths. */
+  lengths: Statement[];
+  /** Call it once the variable is in scope, because its initializer can name it. */
+  bindValue(): Expression;
+}
+
+function captureLengths(
+  context: Context,
+  type: Type,
+  lengths: Statement[],
+  isLocal: boolean,
+): Type {
+  if (type.kind !== 'array' || !type.length) return type;
+  let { length } = type;
+  if (length.kind !== 'constant') {
+    if (!isLocal) fail(context, 'constantRequired');
+    const variable = createLocal();
+    lengths.push(declareVariable(variable, length));
+    length = readVariable(variable);
+  }
+  return createArrayType(captureLengths(context, type.target, lengths, isLocal), length);
+}
+
+function deduceArrayLength(context: Context, type: Type, [first]: Operand[]): Type {
+  if (type.kind !== 'array' || type.length || !first) return type;
+  const [literal] = first.type.kind === 'list' ? first.type.items : [first];
+  if (literal && isCharacterLiteralFor(type, literal) && literal.type.kind === 'array')
+    return createArrayType(type.target, literal.type.length);
+  return first.type.kind === 'list'
+    ? createArrayType(
+        type.target,
+        createConstant(countElements(context, type.target, first.type.items)),
+      )
+    : type;
+}
+
+function findExtendedType(context: Context, type: Type, operands: Operand[]): Type | null {
+  const [first] = operands;
+  if (
+    type.kind !== 'reference' ||
+    type.target.kind !== 'class' ||
+    !(type.isRvalue || type.target.isConst) ||
+    operands.length !== 1
+  )
+    return null;
+  if (findBaseDistance(context, first.type, type.target) !== null)
+    return first.category === 'prvalue' ? first.type : null;
+  return first.type.kind === 'class' || first.type.kind === 'list' ? null : type.target;
+}
+
+export function prepareVariable(
+  context: Context,
+  node: VariableNode,
+  isLocal: boolean,
+): PreparedVariable {
+  const { initializer, specifiers } = node;
+  const style = initializer?.style ?? 'direct';
+  const lengths: Statement[] = [];
+  const declaredType = isDeduced(context, node.type) ? null : resolveType(context, node.type);
+  const finishType = (type: Type) =>
+    captureLengths(
+      context,
+      setConst(type, type.isConst || specifiers.has('constexpr')),
+      lengths,
+      isLocal,
+    );
+  const bindOperands = () => bindArguments(context, initializer?.arguments ?? []);
+
+  if (
+    declaredType &&
+    declaredType.kind !== 'reference' &&
+    !(declaredType.kind === 'array' && !declaredType.length)
+  ) {
+    const type = finishType(declaredType);
+    if (!initializer && type.isConst && !hasIdentity(type))
+      fail(context, 'cppInitializerRequired', { type: formatType(type) });
+    return {
+      type,
+      ownedType: type,
+      lengths,
+      bindValue: () =>
+        bindFullExpression(context, () => initialize(context, type, bindOperands(), style)),
+    };
+  }
+  const variable = { lengths } as PreparedVariable;
+  const value = bindFullExpression(context, () => {
+    const operands = bindOperands();
+    variable.type = finishType(
+      deduceArrayLength(
+        context,
+        declaredType ?? resolveInitializedType(context, node.type, operands, style),
+        operands,
+      ),
+    );
+    variable.ownedType = findExtendedType(context, variable.type, operands) ?? variable.type;
+    return initialize(context, variable.ownedType, operands, style);
+  });
+  return { ...variable, bindValue: () => value };
+}

@@ -1,0 +1,82 @@
+import { parseFunctionBody } from './parseDeclaration';
+import { parseAssignment } from './parseExpression';
+import type { Parser } from './Parser';
+import { parseFunctionSuffix } from './parseType';
+import type {
+  ExpressionNode,
+  FunctionNode,
+  FunctionTypeNode,
+  LambdaCapture,
+  TemplateParameterNode,
+  TypeNode,
+} from './syntaxTree';
+import { createName } from './syntaxTree';
+
+function replaceAuto(type: TypeNode, createReplacement: () => TypeNode): TypeNode {
+  if (type.kind === 'autoType') return createReplacement();
+  return 'target' in type ? { ...type, target: replaceAuto(type.target, createReplacement) } : type;
+}
+
+/** Turns each `auto` parameter of `type` into a template parameter. */
+function extractTemplateParameters(
+  parser: Parser,
+  type: FunctionTypeNode,
+): TemplateParameterNode[] {
+  const templateParameters: TemplateParameterNode[] = [];
+  for (const parameter of type.parameters) {
+    parameter.type = replaceAuto(parameter.type, () => {
+      const name = `auto:${templateParameters.length + 1}`;
+      templateParameters.push({ name, valueType: null, isPack: !!parameter.packNames });
+      parameter.packNames?.push(name);
+      return { kind: 'namedType', name: createName(parser.token, name) };
+    });
+  }
+  return templateParameters;
+}
+
+export function parseLambda(parser: Parser): ExpressionNode {
+  const token = parser.takeToken();
+  const defaultCapture =
+    parser.isAtAny('& =') && parser.isAtAny(', ]', 1) ? parser.advance().text : null;
+  if (defaultCapture) parser.accept(',');
+  const captures = parser.parseList(']', (): LambdaCapture => {
+    if (parser.isAt('*')) parser.failUnsupported('[*this]');
+    const isByReference = parser.accept('&');
+    const name = parser.isAt('this') ? parser.takeToken() : parser.takeIdentifier();
+    if (!parser.isAtAny('= {')) return { name, isByReference };
+    const closer = parser.advance().text === '{' ? '}' : null;
+    const value = parseAssignment(parser);
+    if (closer) parser.require(closer);
+    return { name, isByReference, value };
+  });
+  const target: TypeNode = { kind: 'autoType' };
+  const type: FunctionTypeNode = parser.isAt('(')
+    ? parseFunctionSuffix(parser, target)
+    : { kind: 'functionType', target, parameters: [], qualifiers: new Set() };
+  if (!type.qualifiers.has('mutable')) type.qualifiers.add('const');
+  const templateParameters = extractTemplateParameters(parser, type);
+  const node: FunctionNode = {
+    kind: 'function',
+    token,
+    name: createName(token, 'operator()'),
+    type,
+    specifiers: new Set(),
+    memberInitializers: [],
+    body: null,
+    returnedValues: [],
+  };
+  const { index } = parser;
+  parseFunctionBody(parser, node);
+  const names = parser
+    .listNamesFrom(index)
+    .filter((text) => !type.parameters.some(({ name }) => name?.text === text));
+  return {
+    kind: 'lambda',
+    token,
+    defaultCapture,
+    captures,
+    names,
+    function: node,
+    templateParameters,
+  };
+}

@@ -1,0 +1,89 @@
+import { parseTemplateValue, parseWithExpansion } from './parseExpression';
+import type { Parser } from './Parser';
+import { isAtType, parsePointerOperators, parseTypeId, parseTypeSpecifiers } from './parseType';
+import type { ExpressionNode, Name, NamePart, TemplateArgumentNode, TypeNode } from './syntaxTree';
+
+/** Parses a type or a constant that ends at `,` or `>`. */
+export function parseTemplateArgument(
+  parser: Parser,
+  allowsLogical = true,
+): TypeNode | ExpressionNode {
+  const type = isAtType(parser)
+    ? parser.attempt(() => {
+        const candidate = parseTypeId(parser);
+        return parser.isAtAny(', > ...') ? candidate : null;
+      })
+    : null;
+  return type ?? parseTemplateValue(parser, allowsLogical);
+}
+
+function parseTemplateArguments(parser: Parser, allowsLogical: boolean): TemplateArgumentNode[] {
+  return parser.parseNested(() => {
+    parser.require('<');
+    return parser.parseList('>', () =>
+      parseWithExpansion(parser, () => parseTemplateArgument(parser, allowsLogical)),
+    );
+  });
+}
+
+function parseOperatorName(parser: Parser): NamePart {
+  const token = parser.takeToken();
+  if (parser.isAtAny('new delete ->*')) parser.failUnsupported(`operator ${parser.current.text}`);
+  if (parser.current.kind === 'string') parser.failUnsupported('operator""');
+  if (parser.current.kind !== 'punctuator')
+    return {
+      token,
+      text: 'operator',
+      conversionType: parsePointerOperators(parser, parseTypeSpecifiers(parser).type),
+    };
+  const { text, tokenCount } = parser.peekOperator();
+  parser.index += tokenCount;
+  const closer = text === '(' ? ')' : text === '[' ? ']' : '';
+  if (closer) parser.require(closer);
+  return { token, text: `operator${text}${closer}` };
+}
+
+function parseNamePart(parser: Parser, isType: boolean, isMember: boolean): NamePart {
+  const hasTemplateKeyword = parser.accept('template');
+  if (parser.isAt('operator')) {
+    const part = parseOperatorName(parser);
+    if (parser.isAt('<') && !part.conversionType)
+      part.templateArguments = parseTemplateArguments(parser, true);
+    return part;
+  }
+  if (parser.accept('~')) return { token: parser.takeIdentifier(), text: '~' };
+  const token = parser.takeIdentifier();
+  const part: NamePart = { token, text: token.text };
+  if (!parser.isAt('<')) return part;
+  if (isType || hasTemplateKeyword)
+    return { ...part, templateArguments: parseTemplateArguments(parser, true) };
+  const { index } = parser;
+  const isHidden = !isMember && parser.scope.find(token.text) === 'value';
+  if (isHidden || !parser.templates.has(token.text) || parser.comparisonIndexes.has(index))
+    return part;
+  // A field that is declared later, such as `count`, can have the name of a function template.
+  const isCertain = parser.types.has(token.text) || token.text.endsWith('_v');
+  part.templateArguments =
+    parser.attempt(() => {
+      const templateArguments = parseTemplateArguments(parser, isCertain);
+      return isCertain || parser.isAtAny('( ) , ; << ::') ? templateArguments : null;
+    }) ?? undefined;
+  if (!part.templateArguments) parser.comparisonIndexes.add(index);
+  return part;
+}
+
+/** In the position of a `type`, `<` always starts template arguments. */
+export function parseName(parser: Parser, position: 'type' | 'expression' | 'member'): Name {
+  const isGlobal = parser.accept('::');
+  const qualifiers: NamePart[] = [];
+  for (;;) {
+    const last = parseNamePart(
+      parser,
+      position === 'type',
+      position === 'member' || isGlobal || qualifiers.length > 0,
+    );
+    if (!parser.accept('::')) return { isGlobal, qualifiers, last };
+    if (parser.isAt('*')) parser.failUnsupported(`${last.text}::*`);
+    qualifiers.push(last);
+  }
+}
