@@ -8,6 +8,16 @@ export interface ApiEntry extends SymbolDescription {
   help: string;
 }
 
+const LEADING_TYPE_NAMES = ['Script', 'Element'];
+
+/** Puts the types that every script uses first. */
+export function sortApiSections(sections: readonly ApiReferenceSection[]): ApiReferenceSection[] {
+  const leadingSections = LEADING_TYPE_NAMES.flatMap((name) =>
+    sections.filter(({ typeName }) => typeName === name),
+  );
+  return [...new Set([...leadingSections, ...sections])];
+}
+
 export function listApiEntries(
   sections: readonly ApiReferenceSection[],
   language: Language,

@@ -1,6 +1,8 @@
 import { closeBrackets } from '@codemirror/autocomplete';
+import { indentRange } from '@codemirror/language';
 import { EditorState } from '@codemirror/state';
 
+import { createSyntaxSupport } from './extensions/syntax';
 import { createTypingTransaction, restoreTypedText } from './extensions/typing';
 import { findTextChange } from './findTextChange';
 import { UndoGrouper } from './UndoGrouper';
@@ -84,3 +86,17 @@ test.each([
     expect(findTextChange(oldText, newText)).toEqual(expectedChange);
   },
 );
+
+test.each([
+  ['csharp', 'class A\n{\n  void Run()\n  {\n    Stop();\n  }\n}'],
+  ['java', 'class A {\n\tvoid run() {\n\t\tstop();\n\t}\n}'],
+  ['cpp', 'class A {\npublic:\n    void run() {\n        stop();\n    }\n};'],
+])('%s code is indented with the unit that its file uses', (language, source) => {
+  const state = EditorState.create({
+    doc: source.replace(/^[ \t]+/gm, ''),
+    extensions: createSyntaxSupport(language, source),
+  });
+  expect(state.update({ changes: indentRange(state, 0, state.doc.length) }).newDoc.toString()).toBe(
+    source,
+  );
+});

@@ -32,10 +32,24 @@ function defineLanguage(parser: StreamParser<unknown>): StreamLanguage<unknown> 
   });
 }
 
+/** Also aligns an access label such as `public:` with its class. */
+const cppParser: StreamParser<unknown> = {
+  ...cpp,
+  indent(state, textAfter, context) {
+    const column = cpp.indent?.(state, textAfter, context) ?? null;
+    const isAccessLabel = /^(?:public|protected|private):/.test(textAfter);
+    return column !== null && isAccessLabel ? Math.max(0, column - context.unit) : column;
+  },
+  languageData: {
+    ...cpp.languageData,
+    indentOnInput: /^\s*(?:(?:case .*?|default|public|protected|private):|\{\}?|\})$/,
+  },
+};
+
 const LANGUAGES = {
   csharp: defineLanguage(csharp),
   java: defineLanguage(java),
-  cpp: defineLanguage(cpp),
+  cpp: defineLanguage(cppParser),
 };
 
 const HIGHLIGHT_STYLE = HighlightStyle.define([
@@ -49,7 +63,7 @@ const HIGHLIGHT_STYLE = HighlightStyle.define([
 
 /** Returns the indentation of the first line inside a block. */
 function detectIndentUnit(source: string): string {
-  return /\{\n+(\t| {2,4})\S/.exec(source)?.[1] ?? DEFAULT_INDENT_UNIT;
+  return /\{\n+(?:\w+:\n)?(\t| {2,4})\S/.exec(source)?.[1] ?? DEFAULT_INDENT_UNIT;
 }
 
 export function createSyntaxSupport(language: ScriptLanguage, source: string): Extension {

@@ -1,5 +1,9 @@
 import type { ApiEntry } from '@glowsmith/engine/codeEditor/apiReference';
-import { listApiEntries, searchApiEntries } from '@glowsmith/engine/codeEditor/apiReference';
+import {
+  listApiEntries,
+  searchApiEntries,
+  sortApiSections,
+} from '@glowsmith/engine/codeEditor/apiReference';
 import { splitSignature } from '@glowsmith/engine/codeEditor/splitSignature';
 import type { ScriptLanguage } from '@glowsmith/engine/project/primitives';
 import { FlashList } from '@shopify/flash-list';
@@ -44,7 +48,7 @@ export function ApiReferenceSheet({
   const translateOption = useTranslator(projectOptionMessages);
   const language = useLanguage();
   const { data: frontEnd, error, refetch } = useFrontEnd(scriptLanguage);
-  const sections = useMemo(() => frontEnd?.listApiReference() ?? [], [frontEnd]);
+  const sections = useMemo(() => sortApiSections(frontEnd?.listApiReference() ?? []), [frontEnd]);
   const entries = useMemo(() => listApiEntries(sections, language), [sections, language]);
   const [query, setQuery] = useState(initialQuery);
 
