@@ -1,57 +1,107 @@
-import { mkdirSync } from 'node:fs';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
-import { LOCAL_LAYOUT } from '@glowsmith/engine/project/storage/localLayout';
-import { buildNewProject, PROJECT_TEMPLATES } from '@glowsmith/engine/templates/projectTemplates';
-import { chromium, expect } from '@playwright/test';
+import { addElement, updateElement } from '@glowsmith/engine/project/edits/elementEdits';
+import { listScenes, setMainScene } from '@glowsmith/engine/project/edits/sceneEdits';
+import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 
-import { openApp, tapButton } from '../support/app';
-import { CHROMIUM_OPTIONS, PHONE_CONTEXT_OPTIONS } from '../support/chromium';
-import { readPreviewFiles } from '../support/previewFiles';
-import startPreviewServer from '../support/previewServer';
+import { CHROMIUM_OPTIONS } from '../support/chromium';
+import { advanceFrames, openStandaloneGame } from '../support/standaloneGame';
+import { buildTemplate } from '../templates/buildTemplate';
 
 // Usage: npx tsx test/screenshots/renderTemplateThumbnails.ts [<template key>...]
-// Opens each template in the editor, and keeps the thumbnail that the editor saves for it.
+// Plays a moment of each template in the player, without its widgets.
 
 const OUTPUT_DIRECTORY = 'mobile/assets/templates';
 const THUMBNAIL_SIZE = { width: 560, height: 350 };
 
-const requestedKeys = process.argv.slice(2);
-const templates = PROJECT_TEMPLATES.filter(
-  ({ key }) => requestedKeys.length === 0 || requestedKeys.includes(key),
-);
-const projects = await Promise.all(
-  templates.map((template) =>
-    buildNewProject(
-      { ...template, name: template.key, scriptMode: template.scriptModes[0], language: 'en' },
-      template,
-    ),
-  ),
-);
+interface Shot {
+  sceneIndex: number;
+  /** Overrides of the scene's camera. */
+  camera: object;
+  /** Each key is held for its number of frames. */
+  keyPresses: [code: string, frameCount: number][];
+}
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-const stopPreviewServer = await startPreviewServer();
+const SHOTS: Record<string, Shot> = {
+  platformer: {
+    sceneIndex: 1,
+    camera: { props: { zoom: 1.4 } },
+    keyPresses: [
+      ['Shift', 19],
+      ['ArrowRight', 56],
+      ['Space', 12],
+    ],
+  },
+  flappy: {
+    sceneIndex: 1,
+    camera: { props: { zoom: 1.6 }, transform: { pos: { x: 0, y: 0, z: 0 } } },
+    keyPresses: [
+      ['Space', 40],
+      ['Space', 40],
+      ['Space', 40],
+      ['Space', 12],
+    ],
+  },
+  'top-down-shooter': {
+    sceneIndex: 1,
+    camera: { props: { zoom: 1.8 }, transform: { pos: { x: 0, y: -0.2, z: 0 } } },
+    keyPresses: [
+      ['Shift', 290],
+      ['KeyF', 24],
+    ],
+  },
+  'physics-puzzle': { sceneIndex: 2, camera: { props: { zoom: 1.05 } }, keyPresses: [] },
+  'collector-3d': {
+    sceneIndex: 1,
+    camera: { props: { fieldOfView: 48 } },
+    keyPresses: [['ArrowDown', 14]],
+  },
+  'falling-box': {
+    sceneIndex: 0,
+    camera: { props: { zoom: 2.4 }, transform: { pos: { x: 0, y: 1.6, z: 0 } } },
+    keyPresses: [['Shift', 38]],
+  },
+};
+
+async function buildShotProject(key: string) {
+  const project = await buildTemplate(key);
+  project.store.runEdit((transaction) => {
+    const sceneId = listScenes(transaction)[SHOTS[key].sceneIndex].id;
+    setMainScene(transaction, sceneId);
+    const elements = transaction.listInContainer('element', sceneId);
+    for (const { id, kind, parentId } of elements)
+      if (kind === 'ui' && parentId === null) updateElement(transaction, id, { visible: false });
+    const camera =
+      elements.find(({ kind }) => kind === 'camera') ??
+      addElement(transaction, { kind: 'camera', name: 'Camera', containerId: sceneId });
+    updateElement(transaction, camera.id, SHOTS[key].camera);
+  });
+  return project;
+}
+
+await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+const siteDirectory = await mkdtemp(path.join(tmpdir(), 'template-thumbnails-'));
 const browser = await chromium.launch(CHROMIUM_OPTIONS);
 try {
-  const page = await browser.newPage(PHONE_CONTEXT_OPTIONS);
-  let localIds: string[];
-  await openApp(page, { projects, editFiles: async (_fileSystem, ids) => void (localIds = ids) });
-  for (const [index, { key }] of templates.entries()) {
-    await tapButton(page, key);
-    await tapButton(page, 'Back');
-    await expect(async () => {
-      const files = await readPreviewFiles(page);
-      const thumbnailPath = files
-        .listPaths()
-        .find((path) => path.endsWith(`${localIds[index]}/${LOCAL_LAYOUT.thumbnail}`));
-      await sharp(await files.readBytes(thumbnailPath))
-        .resize(THUMBNAIL_SIZE)
-        .webp({ quality: 88 })
-        .toFile(`${OUTPUT_DIRECTORY}/${key}.webp`);
-    }).toPass({ timeout: 30_000 });
+  for (const key of process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SHOTS)) {
+    const page = await browser.newPage({ viewport: THUMBNAIL_SIZE });
+    await openStandaloneGame(page, path.join(siteDirectory, key), await buildShotProject(key));
+    await advanceFrames(page, 5);
+    for (const [code, frameCount] of SHOTS[key].keyPresses) {
+      await page.keyboard.down(code);
+      await advanceFrames(page, frameCount);
+      await page.keyboard.up(code);
+    }
+    await sharp(await page.screenshot())
+      .webp({ quality: 90 })
+      .toFile(`${OUTPUT_DIRECTORY}/${key}.webp`);
+    await page.close();
     console.log(`${OUTPUT_DIRECTORY}/${key}.webp`);
   }
 } finally {
   await browser.close();
-  await stopPreviewServer();
+  await rm(siteDirectory, { recursive: true });
 }

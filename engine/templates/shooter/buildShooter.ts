@@ -63,7 +63,7 @@ function addStarfield(
     behaviors: { parallax: { autoScrollVelocity: { x: 0, y: -speed }, repeatAxes: 'both' } },
   });
   const planetLayer = {
-    ...builder.describeSprite('planet', `space/planet-${planet}.png`, { tint: '#B9B0D9' }),
+    ...builder.describeSprite('planet', `space/planet-${planet}.png`, { tint: '#E0D8F0' }),
     transform: { pos: toVector(3.2, 5.2) },
     behaviors: { oscillate: { amplitude: 0.3, period: 12 } },
   };
