@@ -3,7 +3,7 @@ import { CostSummary } from './CostSummary';
 import { emitArithmetic, emitConversion, emitUnary } from './emitArithmetic';
 import { emitLiteral } from './emitLiteral';
 import type { ProgramSymbols } from './ProgramSymbols';
-import { checkExternalName } from './ProgramSymbols';
+import { checkExternalName, CONSTRUCTED_OBJECT } from './ProgramSymbols';
 
 type ExpressionOf<Kind> = Extract<Expression, { kind: Kind }>;
 
@@ -74,7 +74,7 @@ export class ExpressionEmitter {
       case 'sequence':
         return `(${this.emitList([...node.effects, node.result])})`;
       case 'call':
-        return `${symbols.functions.getName(node.target)}(${this.emitList(node.arguments)})`;
+        return this.emitDirectCall(node);
       case 'callClosure':
         return `(0,${this.emit(node.callee)})(${this.emitList(node.arguments)})`;
       case 'callVirtual':
@@ -132,6 +132,7 @@ export class ExpressionEmitter {
 
   /** Returns the identifier of a variable, which names its cell if its address is taken. */
   getVariableName(variable: Variable): string {
+    if (variable === CONSTRUCTED_OBJECT) return 'this';
     if (variable.storage === 'global') return this.symbols.globals.getName(variable);
     const name = this.symbols.locals.getName(variable);
     if (variable.storage === 'temporary')
@@ -198,6 +199,22 @@ export class ExpressionEmitter {
         ? [this.emit(place.object), emitLiteral(this.symbols.getMemberName(place.member))]
         : this.emitElementOperands(place);
     return `${this.symbols.getLibraryName('createSlotReference')}(${operands.join(',')})`;
+  }
+
+  /** An object that is allocated after its constructor's arguments is initialized without barriers. */
+  private emitDirectCall({ target, arguments: values }: ExpressionOf<'call'>): string {
+    const name = this.symbols.functions.getName(target);
+    const [first, ...others] = values;
+    if (
+      first?.kind !== 'newObject' ||
+      others.every(({ kind }) => kind === 'constant' || kind === 'variable')
+    )
+      return `${name}(${this.emitList(values)})`;
+    const temporaryNames = others.map(() => this.createTemporaryName());
+    const assignments = others.map(
+      (value, index) => `${temporaryNames[index]}=${this.emit(value)}`,
+    );
+    return `(${assignments.join(',')},${name}(${[this.emit(first), ...temporaryNames].join(',')}))`;
   }
 
   private emitVirtualCall(node: ExpressionOf<'callVirtual'>): string {

@@ -18,6 +18,9 @@ class NameTable<Key> {
   }
 }
 
+/** `this` in a class's constructor function, whose assignments to it tell the engine the object's size. */
+export const CONSTRUCTED_OBJECT: Variable = { storage: 'local', isNeverNull: true };
+
 const EXTERNAL_NAME_PATTERN = /^(?!constructor$|prototype$)[a-z][A-Za-z0-9]*$/;
 
 export function checkExternalName(name: string): string {

@@ -14,7 +14,7 @@ const MAX_STEP = 1024;
  * `i` nor `n`. `assignmentCounts` covers the whole loop, which must call no closure.
  */
 export function findCountedLoop(
-  { condition, update: increment, isPostTest }: Extract<Statement, { kind: 'loop' }>,
+  { condition, update, isPostTest }: Extract<Statement, { kind: 'loop' }>,
   assignmentCounts: ReadonlyMap<Variable, number>,
 ): CountedLoop | null {
   const isLocal = (node: Expression, assignmentCount: number) =>
@@ -23,6 +23,7 @@ export function findCountedLoop(
     !node.variable.isAddressTaken &&
     (assignmentCounts.get(node.variable) ?? 0) === assignmentCount;
 
+  const increment = update?.kind === 'sequence' ? update.result : update;
   let test = condition;
   while (test?.kind === 'logical' && test.operator === '&&') test = test.left;
   if (

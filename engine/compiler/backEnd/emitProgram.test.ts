@@ -19,7 +19,7 @@ import {
 } from '../ir/builders';
 import type { ArithmeticOperator, Expression, IrFunction, Statement } from '../ir/nodes';
 import { INTEGER_LAYOUTS, wrapInteger } from '../ir/numericTypes';
-import { convertNumber, createArithmetic } from '../ir/operations';
+import { convertNumber, createArithmetic, createComparison } from '../ir/operations';
 import { runIrProgram } from '../testing/runSource';
 import { emitLiteral } from './emitLiteral';
 
@@ -157,4 +157,19 @@ test('runaway recursion is a stack overflow at the recursive call', () => {
     kind: 'stackOverflow',
     location,
   });
+});
+
+test('a counted loop whose counter wraps around still exceeds the budget', () => {
+  const counter = createLocal();
+  const index = readVariable(counter);
+  const loop: Statement = {
+    kind: 'loop',
+    label: {},
+    body: [],
+    condition: createComparison('<=', index, createConstant(2 ** 31 - 1)),
+    update: createAssignment(index, createArithmetic('+', 'int32', index, createConstant(1))),
+  };
+  expect(
+    runBody([declareVariable(counter, createConstant(2 ** 31 - 5)), loop], 5).failure?.kind,
+  ).toBe('budgetExceeded');
 });

@@ -1,10 +1,10 @@
 import type { IrClass, IrField, IrFunction, IrProgram, IrScript, Statement } from '../ir/nodes';
-import { createAssignment, createLocal, evaluate, readField, readVariable } from '../ir/builders';
+import { createAssignment, evaluate, readField, readVariable } from '../ir/builders';
 import type { ProgramCode } from '../programInterface';
 import { CostAnalysis } from './CostSummary';
 import { emitLiteral } from './emitLiteral';
 import { FunctionEmitter, POLL_INTERVAL } from './FunctionEmitter';
-import { ProgramSymbols } from './ProgramSymbols';
+import { CONSTRUCTED_OBJECT, ProgramSymbols } from './ProgramSymbols';
 
 function listFields(irClass: IrClass): IrField[] {
   return irClass.base ? [...listFields(irClass.base), ...irClass.fields] : irClass.fields;
@@ -100,13 +100,10 @@ class ProgramEmitter {
     const name = symbols.classes.getName(irClass);
     if (irClass.base) this.emitClass(irClass.base);
 
-    const self = createLocal();
     const body: Statement[] = listFields(irClass).map(({ member, initialValue }) =>
-      evaluate(createAssignment(readField(readVariable(self), member), initialValue)),
+      evaluate(createAssignment(readField(readVariable(CONSTRUCTED_OBJECT), member), initialValue)),
     );
-    const emitter = new FunctionEmitter(symbols, { parameters: [], body });
-    emitter.expressions.temporaryNames.add(`${symbols.locals.getName(self)}=this`);
-    this.constructors.set(irClass, emitter);
+    this.constructors.set(irClass, new FunctionEmitter(symbols, { parameters: [], body }));
 
     const members = [
       ...[irClass, ...irClass.interfaces].map(

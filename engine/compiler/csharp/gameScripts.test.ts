@@ -118,6 +118,12 @@ describe('the gameplay API', () => {
     expect(listMessages()).toEqual(['True Hero 1']);
   });
 
+  test('a Random without a seed follows the seed of the simulation', async () => {
+    const draw = async () =>
+      (await playScript('void Start() => Game.Log(new Random().Next());')).listMessages();
+    expect(await draw()).toEqual(await draw());
+  });
+
   test('a script calls the script of another element', async () => {
     const scene = new TestScene();
     addScripted(scene, 'Door', 'public void Open() => Element.Y = 3;');

@@ -53,6 +53,18 @@ function listPrimaryParameters({ declarations }: TypeDefinition): PrimaryParamet
   );
 }
 
+/** A parameter that only initializers use needs no field. A false match just keeps the field. */
+function isMentionedInBodies({ declarations }: TypeDefinition, name: string): boolean {
+  return declarations.some(({ syntax, context: { file } }) =>
+    syntax.members.some(
+      (member) =>
+        member.kind !== 'field' &&
+        !(member.kind === 'method' && member.isPrimary) &&
+        file.source.slice(member.start, member.end).includes(name),
+    ),
+  );
+}
+
 function declaresMethod(definition: TypeDefinition, name: string, parameterType?: Type): boolean {
   return listDeclaredMethods(definition.selfType, name).some(
     ({ member: { parameters } }) =>
@@ -202,7 +214,11 @@ export function synthesizeMembers(
       parameter.name,
       (member) => member.accessibility !== 'private',
     ).length > 0;
-  const storedParameters = parameters.filter((parameter) => !isDeclared(parameter));
+  const storedParameters = parameters.filter(
+    (parameter) =>
+      !isDeclared(parameter) &&
+      (syntax.isRecord || isMentionedInBodies(definition, parameter.name)),
+  );
   const fieldNames = [
     ...storedParameters,
     ...members.fields.filter((field) => !field.isStatic),

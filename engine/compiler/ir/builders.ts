@@ -99,7 +99,16 @@ export function callExternal(
 /** Gives `value`, or raises the fault `nullReference`. */
 export function requireNonNull(value: Expression): Expression {
   if (value.kind === 'constant' && value.value !== null) return value;
-  return { kind: 'logical', operator: '??', left: value, right: callLibrary('throwNullReference') };
+  const failure = callLibrary('throwNullReference');
+  // One comparison is cheaper than `??`, which also tests for undefined.
+  return value.kind === 'variable'
+    ? {
+        kind: 'conditional',
+        condition: { kind: 'compare', operator: '!=', left: value, right: NULL },
+        whenTrue: value,
+        whenFalse: failure,
+      }
+    : { kind: 'logical', operator: '??', left: value, right: failure };
 }
 
 export function evaluate(expression: Expression): Statement {

@@ -12,6 +12,7 @@ function createProgramHost(game: Game): ProgramHost {
     findElement: (elementId, owner) =>
       ((owner as Entity | null)?.scope ?? game.world.scope).findEntity(elementId),
     startTask: (instance, task) => game.world.scripts.startTask(instance, task),
+    getRandom: () => game.random.getBetween(0, 1),
     log: (level, message) => game.log.write({ level, message }),
   };
 }

@@ -35,6 +35,8 @@ interface Iteration {
   condition?: Expression;
   update?: Expression;
   current: Value;
+  /** Runs after the body, also after `continue`. */
+  epilogue?: Expression;
   finalizer?: Statement[];
 }
 
@@ -82,12 +84,12 @@ function needsDisposal(binder: Binder, { type }: Value): boolean {
   );
 }
 
-function iterateByIndex(binder: Binder, { type, code }: Value): Iteration {
+function iterateByIndex(binder: Binder, { type, code }: Value, count?: Expression): Iteration {
   const [items, index] = [createLocal(), createLocal()];
   const [readItems, readIndex] = [readVariable(items), readVariable(index)];
   return {
     setup: [declareVariable(items, code), declareVariable(index, createConstant(0))],
-    condition: createComparison('<', readIndex, readField(readItems, LENGTH)),
+    condition: createComparison('<', readIndex, count ?? readField(readItems, LENGTH)),
     update: createAssignment(
       readIndex,
       createArithmetic('+', 'int32', readIndex, createConstant(1)),
@@ -103,27 +105,27 @@ function iterateByIndex(binder: Binder, { type, code }: Value): Iteration {
   };
 }
 
-/** Needs no iterator object. The version lets `HasListItem` detect a change during the loop. */
+/** Walks the list's array. A change of the list fails the check that ends each iteration. */
 function iterateList(binder: Binder, { type, code }: Value, span: Span): Iteration {
-  const variables = [createLocal(), createLocal(), createLocal()];
-  const [list, index, version] = variables.map((variable, position) =>
-    createValue(position === 0 ? type : binder.getRole('int32'), readVariable(variable)),
+  const setup: Statement[] = [];
+  function declareCopy(value: Value): Value {
+    const variable = createLocal();
+    setup.push(declareVariable(variable, value.code));
+    return createValue(value.type, readVariable(variable));
+  }
+  const list = declareCopy(createValue(type, code));
+  const [count, version] = ['GetListCount', 'GetListVersion'].map((name) =>
+    declareCopy(binder.callHelper(name, [], [list], span)),
   );
-  const initialValues = [
-    code,
-    createConstant(0),
-    binder.callHelper('GetListVersion', [], [list], span).code,
-  ];
+  const iteration = iterateByIndex(
+    binder,
+    binder.callHelper('GetListItems', [], [list], span),
+    count.code,
+  );
   return {
-    setup: variables.map((variable, position) =>
-      declareVariable(variable, initialValues[position]),
-    ),
-    condition: binder.callHelper('HasListItem', [], [list, index, version], span).code,
-    update: createAssignment(
-      readVariable(variables[1]),
-      createArithmetic('+', 'int32', index.code, createConstant(1)),
-    ),
-    current: binder.callHelper('ReadListItem', [], [list, index], span),
+    ...iteration,
+    setup: [...setup, ...iteration.setup],
+    epilogue: binder.callHelper('CheckListVersion', [], [list, version], span).code,
   };
 }
 
@@ -204,7 +206,7 @@ function declareLoopVariable(
 }
 
 function bindForEach(binder: Binder, syntax: StatementOf<'forEach'>, label: Label): Statement[] {
-  const { setup, condition, update, current, finalizer } = iterate(
+  const { setup, condition, update, current, epilogue, finalizer } = iterate(
     binder,
     binder.bindValue(syntax.collection),
     syntax.collection,
@@ -213,7 +215,16 @@ function bindForEach(binder: Binder, syntax: StatementOf<'forEach'>, label: Labe
     ...declareLoopVariable(binder, syntax.variable, current),
     ...binder.bindBlock(syntax.body),
   ];
-  const loop = binder.locate({ kind: 'loop', label, condition, update, body }, syntax);
+  const loop = binder.locate(
+    {
+      kind: 'loop',
+      label,
+      condition,
+      update: update && createSequence(epilogue ? [epilogue] : [], update),
+      body,
+    },
+    syntax,
+  );
   return [...setup, finalizer ? { kind: 'try', body: [loop], finalizer } : loop];
 }
 

@@ -17,11 +17,9 @@ static partial class Helpers {
   public static Range CreateRange(Index start, Index end) => new Range(start, end);
   public static List<T> CreateList<T>() => new List<T>();
   public static int GetListVersion<T>(List<T> list) => list.version;
-  public static T ReadListItem<T>(List<T> list, int index) => Native.ReadUnchecked(list.items, index);
-  public static bool HasListItem<T>(List<T> list, int index, int version) {
-    CollectionErrors.CheckVersion(list.version, version);
-    return index < list.size;
-  }
+  public static int GetListCount<T>(List<T> list) => list.size;
+  public static T[] GetListItems<T>(List<T> list) => list.items;
+  public static void CheckListVersion<T>(List<T> list, int version) => CollectionErrors.CheckVersion(list.version, version);
   public static void AddAll<TSource, T>(ICollection<T> target, IEnumerable<TSource> items, Func<TSource, T> convert) {
     foreach (TSource item in items) target.Add(convert(item));
   }

@@ -143,8 +143,9 @@ public class List<T> : IList<T>, IReadOnlyList<T>, ICollection {
     internal Enumerator(List<T> list) { this.list = list; version = list.version; }
     public T Current { get; private set; }
     public bool MoveNext() {
-      if (!Helpers.HasListItem(list, index, version)) return false;
-      Current = Helpers.ReadListItem(list, index++);
+      Helpers.CheckListVersion(list, version);
+      if (index >= list.size) return false;
+      Current = Native.ReadUnchecked(list.items, index++);
       return true;
     }
     public void Reset() => index = 0;

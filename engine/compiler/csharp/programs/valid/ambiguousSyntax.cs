@@ -1,0 +1,12 @@
+int a = 1, b = 2;
+object boxed = 5;
+string text = null;
+int[] missing = null;
+static string Both(bool first, bool second) => $"{first}{second}";
+List<List<int>> nested = new() { new() { 8 } };
+Console.WriteLine(Both(a < b, b > a) + (nested[0][0] >> b) + (a) + -b + (int)+2.5);
+Console.WriteLine(boxed is int ? "int" : "other");
+Console.WriteLine(text?.Length > 0 ? "some" : "none");
+Console.WriteLine(missing?[0] ?? (boxed as int?) ?? 0);
+int from = 1, select = 2, record = 3, value = from + select * record;
+Console.WriteLine(value + 1.ToString() + 1.5.ToString());
