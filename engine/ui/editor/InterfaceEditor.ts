@@ -166,13 +166,13 @@ export class InterfaceEditor {
     this.requestRedraw();
   }
 
-  /** Shows the whole device in `area` of the canvas. */
-  frameDevice(area: ScreenRectangle): void {
+  /** Centres the device in `area` of the canvas, as large as fits but at `minZoom` at least. */
+  frameDevice(area: ScreenRectangle, minZoom = MIN_ZOOM): void {
     const { device } = this;
     this.isCameraManual = false;
     const zoom = clamp(
       Math.min(area.width / device.width, area.height / device.height),
-      MIN_ZOOM,
+      minZoom,
       MAX_ZOOM,
     );
     this.camera = {

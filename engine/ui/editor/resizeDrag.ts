@@ -13,7 +13,7 @@ import { getAnchorOffset, getCoordinate, mapScreenAxes, SCREEN_AXES } from './pl
 import type { EditorWidget } from './WidgetTree';
 
 /** In dp. Handles stand off from the edge, so that a small widget can still be dragged by its middle. */
-const HANDLE_CLEARANCE = 4;
+const HANDLE_CLEARANCE = 6;
 /** In dp. A shorter side has handles at its corners only. */
 const MIN_SIDE_FOR_EDGE_HANDLE = 72;
 /** In interface units. */

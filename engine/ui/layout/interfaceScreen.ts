@@ -3,7 +3,7 @@ import type { ScreenRectangle } from './rectangles';
 import { createRectangle, intersectRectangles } from './rectangles';
 
 /** The length in interface units of the design resolution's short side. */
-export const DESIGN_SHORT_SIDE = 900;
+const DESIGN_SHORT_SIDE = 900;
 
 /** The strips of the screen that a notch or a system bar covers, in screen pixels. */
 export interface SafeInsets {

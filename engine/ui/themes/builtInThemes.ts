@@ -35,7 +35,8 @@ const neon: Theme = {
     ...DEFAULT_TEXT,
     fontFamily: 'orbitron',
     titleBottomColor: '#6FF0FF',
-    titleShadowColor: '#19C8FFB3',
+    titleOutlineColor: '#082536',
+    titleShadowColor: '#19C8FFCC',
     backdropColor: '#040912C7',
   },
   surfaces: {

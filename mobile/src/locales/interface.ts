@@ -42,12 +42,12 @@ export const interfaceMessages = defineMessages({
     ar: 'المحفوظة',
   },
   emptyTitle: {
-    en: 'Menus, buttons and scores go here',
-    es: 'Aquí van menús, botones y puntos',
-    fr: 'Menus, boutons et scores se placent ici',
-    pt: 'Menus, botões e pontos ficam aqui',
-    ru: 'Здесь будут меню, кнопки и счёт',
-    ar: 'هنا توضع القوائم والأزرار والنقاط',
+    en: 'Menus and buttons go here',
+    es: 'Aquí van menús y botones',
+    fr: 'Menus et boutons vont ici',
+    pt: 'Menus e botões ficam aqui',
+    ru: 'Здесь будут меню и кнопки',
+    ar: 'هنا توضع القوائم والأزرار',
   },
   emptyMessage: {
     en: 'Start with a ready-made screen. It works without any blocks.',

@@ -19,6 +19,8 @@ import { useInterfaceEditor } from './useInterfaceEditor';
 // The space that the tools and the handles need around the device, in dp.
 const TOOL_ROW_HEIGHT = 70;
 const EDGE_MARGIN = 20;
+/** At a lower zoom, the handles would cover a button. */
+const MIN_EDITING_ZOOM = 0.4;
 /** In a lower canvas, the bottom tools overlap the device. */
 const MIN_HEIGHT_FOR_TOOL_MARGINS = 300;
 
@@ -41,7 +43,9 @@ function useCameraFraming(editor: InterfaceEditor, layout: StageLayout): () => v
   const orientation = useStore(editor.state, (state) => state.orientation);
   const freeArea = getFreeArea(layout, coveredHeight);
   const frameDevice = useEffectEvent(() =>
-    editor.frameDevice(selectedIds.length > 0 ? getFreeArea(layout, collapsedHeight) : freeArea),
+    selectedIds.length > 0
+      ? editor.frameDevice(getFreeArea(layout, collapsedHeight), MIN_EDITING_ZOOM)
+      : editor.frameDevice(freeArea),
   );
   const revealSelection = useEffectEvent(() => editor.revealSelection(freeArea));
   const hasSelection = selectedIds.length > 0;

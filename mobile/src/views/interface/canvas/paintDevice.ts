@@ -6,7 +6,7 @@ import { ClipOp, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia
 import { withDisposal } from '~/graphics/skia/skiaImages';
 
 // Lengths are in the device's own dp.
-export const BEZEL_WIDTH = 10;
+const BEZEL_WIDTH = 10;
 const BEZEL_COLOR = '#05080B';
 const EDGE_COLOR = '#3A4D5E';
 const NOTCH_SIZE = { length: 120, thickness: 30 };

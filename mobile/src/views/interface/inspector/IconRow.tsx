@@ -14,14 +14,15 @@ export function IconRow({ elementIds }: { elementIds: readonly string[] }): Reac
   const labels = useCatalogLabels();
   const updateElements = useUpdateElements(elementIds);
   const selectedIcon = useCommonWidgetProp(elementIds, 'icon');
+  const label = labels.getPropertyLabel('widget', 'icon');
   return (
-    <PropertyRow label={labels.getPropertyLabel('widget', 'icon')} layout="stacked">
+    <PropertyRow label={label} layout="stacked">
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         {widgetProperties.properties.icon.options.map((icon) => (
           <IconButton
             key={icon}
             icon={APP_ICON_NAMES[icon]}
-            accessibilityLabel={labels.getOptionLabel('widget', icon)}
+            accessibilityLabel={`${label}: ${labels.getOptionLabel('widget', icon)}`}
             isSelected={icon === selectedIcon}
             onPress={() => updateElements({ props: { icon, image: null } })}
           />
