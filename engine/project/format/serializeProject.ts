@@ -48,8 +48,28 @@ function storeRecords(records: AnyRecord[]): object[] {
   return sortById(records).map(omitImpliedFields);
 }
 
+const sortedElementIds = new WeakMap<AnyRecord, string[]>();
+
+/** Most edits add and remove no element, so the order of the previous save usually still holds. */
+function listSortedElements(reader: ProjectReader, container: AnyRecord): ElementRecord[] {
+  const elements = reader.listInContainer('element', container.id);
+  const previousElements = sortedElementIds
+    .get(container)
+    ?.map((id) => reader.findRecord('element', id));
+  const hasSameIds =
+    previousElements?.length === elements.length &&
+    previousElements.every((element) => element?.containerId === container.id);
+  if (hasSameIds) return previousElements as ElementRecord[];
+  sortById(elements);
+  sortedElementIds.set(
+    container,
+    elements.map(({ id }) => id),
+  );
+  return elements;
+}
+
 function storeContainer(reader: ProjectReader, container: AnyRecord): object {
-  const elements = sortById(reader.listInContainer('element', container.id));
+  const elements = listSortedElements(reader, container);
   return {
     ...omitImpliedFields(container),
     elements: elements.map((element) => storeElement(reader, element)),
