@@ -30,6 +30,8 @@ export function useSaveAsset<Document>({
   const { canAddToScene, addToScene } = useAssetPlacement();
 
   function placeAsset(asset: AssetRecord): void {
+    // The toast that offers this can outlast the open project.
+    if (!navigation.getState()?.routes.some(({ name }) => name === 'Editor')) return;
     const animation = store
       .listRecords('asset')
       .find((other) => other.type === 'animation' && findEditingTool(other)?.assetId === asset.id);

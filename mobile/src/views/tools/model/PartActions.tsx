@@ -12,6 +12,7 @@ import type { Part } from '@glowsmith/engine/tools/model/modelDocument';
 import type { ModelEditor } from '@glowsmith/engine/tools/model/ModelEditor';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '~/atoms/Icon';
 import { useDialogs } from '~/contexts/DialogContext';
@@ -52,12 +53,14 @@ export function PartActions({
     icon: IconName,
     command: (editor: ModelEditor) => unknown,
   ): Tile {
-    async function onPress(): Promise<void> {
-      setIsBusy(true);
-      await runCommand(() => command(editor));
-      setIsBusy(false);
-    }
-    return { label: translate(labelKey), icon, onPress };
+    return { label: translate(labelKey), icon, onPress: () => runCommand(() => command(editor)) };
+  }
+
+  /** A boolean operation blocks the JavaScript thread, so the spinner is mounted first. */
+  async function runWithSpinner(command: (editor: ModelEditor) => Promise<void>): Promise<void> {
+    setIsBusy(true);
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    await command(editor).finally(() => setIsBusy(false));
   }
 
   function showMirrorMenu(): void {
@@ -79,14 +82,25 @@ export function PartActions({
     : createAction('group', 'group', groupParts);
   const tiles = [
     createAction('duplicate', 'copy', duplicateParts),
-    createAction('mirror', 'unfold-horizontal', showMirrorMenu),
+    createAction('mirror', 'carets-from-axis-dashed-horizontal', showMirrorMenu),
     parts.length > 1 ? groupAction : createAction('faces', 'square-mouse-pointer', enterFaceMode),
-    createAction('union', 'squares-unite', uniteSelectedParts),
-    createAction('subtract', 'squares-subtract', subtractSelectedParts),
+    createAction('union', 'squares-unite', () => runWithSpinner(uniteSelectedParts)),
+    createAction('subtract', 'squares-subtract', () => runWithSpinner(subtractSelectedParts)),
     {
       ...createAction('delete', 'trash', () => replaceSelectedParts(editor, [])),
       tint: colors.error,
     },
   ];
-  return <TileRow tiles={tiles} isDisabled={isBusy} />;
+  return (
+    <View>
+      <TileRow tiles={tiles} isDisabled={isBusy} />
+      {isBusy && (
+        <ActivityIndicator
+          aria-label={translate('loading')}
+          color={colors.accent}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
 }

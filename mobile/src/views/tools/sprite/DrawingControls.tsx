@@ -59,7 +59,7 @@ export function DrawingControls({ editor }: { editor: SpriteEditor }): ReactElem
           />
         ))}
         <IconButton
-          icon="unfold-horizontal"
+          icon="carets-from-axis-dashed-horizontal"
           accessibilityLabel={translate('mirror')}
           isSelected={isMirrored}
           onPress={() => state.setState({ isMirrored: !isMirrored })}
