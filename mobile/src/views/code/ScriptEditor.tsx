@@ -85,27 +85,22 @@ export function ScriptEditor({
       }
     />
   );
-  // The panel collapses when the keyboard or the search bar takes space from the code.
-  const isCompact = isKeyboardVisible || searchQuery !== null;
-  const problemPanel = <ProblemPanel key={String(isCompact)} isInitiallyExpanded={!isCompact} />;
-  const tools = (
-    <>
-      {isLandscape && problemPanel}
-      {searchQuery ? (
-        <FindBar
-          query={searchQuery}
-          matchCount={matchCount}
-          onChange={setSearchQuery}
-          onRunCommand={runCommand}
-        />
-      ) : (
-        <SymbolRow
-          onTypeText={(text) => channel?.sendEvent('typeText', text)}
-          onRunCommand={runCommand}
-        />
-      )}
-    </>
+  const tools = searchQuery ? (
+    <FindBar
+      query={searchQuery}
+      matchCount={matchCount}
+      onChange={setSearchQuery}
+      onRunCommand={runCommand}
+    />
+  ) : (
+    <SymbolRow
+      onTypeText={(text) => channel?.sendEvent('typeText', text)}
+      onRunCommand={runCommand}
+    />
   );
+  // The error panel collapses while the code has little height, and in landscape yields to the keyboard.
+  const isCompact = isLandscape || isKeyboardVisible || searchQuery !== null;
+  const hasProblemPanel = !(isLandscape && isKeyboardVisible);
   return (
     <LogicLayout segments={tabs} hasFlushSegments tools={tools}>
       <View style={styles.fill}>
@@ -116,7 +111,7 @@ export function ScriptEditor({
           </ScrollView>
         )}
       </View>
-      {!isLandscape && problemPanel}
+      {hasProblemPanel && <ProblemPanel key={String(isCompact)} isInitiallyExpanded={!isCompact} />}
     </LogicLayout>
   );
 }
