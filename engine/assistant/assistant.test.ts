@@ -83,7 +83,8 @@ describe('a proposal', () => {
       (type) => store.listRecords(type).length,
     );
     history.undo();
-    expect([counts, getRecordsById(store)]).toEqual([[4, 1, 1, 1], original]);
+    // The controller brings a joystick and a jump button.
+    expect([counts, getRecordsById(store)]).toEqual([[6, 1, 1, 1], original]);
   });
 
   test('keeps the axes of a vector that it does not name', async () => {
