@@ -9,7 +9,6 @@ const UNTRANSPILED_PACKAGES = [
   '@noble',
   'fractional-indexing',
   'make-plural',
-  'nanoid',
   'earcut',
   'three',
 ];
