@@ -3,8 +3,8 @@ import { setTiles } from '../../project/tileChunks';
 import type { GameBuilder } from '../GameBuilder';
 
 const TILESET_COLUMN_COUNT = 4;
-/** The map's lowest row continues down to this one, below the view. */
-const LOWEST_ROW = -4;
+/** The map's lowest row continues down to this one, below the view of a tall screen. */
+const LOWEST_ROW = -15;
 
 /** Along each axis the tileset has four variants: alone, first, middle and last. */
 function getVariantIndex(hasPrevious: boolean, hasNext: boolean): number {

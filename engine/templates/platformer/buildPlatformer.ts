@@ -8,19 +8,18 @@ import { addHillBackdrop } from '../shared/skies';
 import type { MapSymbol } from './addPlatformerPrefabs';
 import { addPlatformerPrefabs } from './addPlatformerPrefabs';
 import { addTerrain } from './addTerrain';
-import type { LevelMap } from './levelMaps';
 import { LEVEL_MAPS, LEVEL_WIDTH, MENU_MAP } from './levelMaps';
 
 /** The top of the map's lowest row. */
 const GROUND_Y = 1;
+const START_VIEW_X = 8;
 
 function addMap(
   builder: GameBuilder,
   sceneId: string,
-  { sky, rows }: LevelMap,
+  rows: string[],
   symbols: Record<string, MapSymbol | undefined>,
 ): void {
-  addHillBackdrop(builder, sceneId, { sky, horizonY: GROUND_Y, centerX: 8 });
   addTerrain(builder, sceneId, rows);
   rows.forEach((characters, rowIndex) => {
     [...characters].forEach((character, column) => {
@@ -62,18 +61,26 @@ export function buildPlatformer(builder: GameBuilder): void {
     },
   });
 
-  addMap(builder, menuSceneId, MENU_MAP, symbols);
+  const menuCenterX = MENU_MAP.rows[0].length / 2;
+  addHillBackdrop(builder, menuSceneId, {
+    sky: MENU_MAP.sky,
+    horizonY: GROUND_Y,
+    centerX: menuCenterX,
+  });
+  addMap(builder, menuSceneId, MENU_MAP.rows, symbols);
   builder.addElement(menuSceneId, {
     nameKey: 'camera',
     kind: 'camera',
-    transform: { pos: toVector(MENU_MAP.rows[0].length / 2, 4.2) },
+    transform: { pos: toVector(menuCenterX, 4.2) },
   });
   levelIds.forEach((sceneId, index) => {
-    addMap(builder, sceneId, LEVEL_MAPS[index], symbols);
+    const { sky, rows } = LEVEL_MAPS[index];
+    addHillBackdrop(builder, sceneId, { sky, horizonY: GROUND_Y, centerX: START_VIEW_X });
+    addMap(builder, sceneId, rows, symbols);
     builder.addElement(sceneId, {
       nameKey: 'camera',
       kind: 'camera',
-      transform: { pos: toVector(8, 2.7) },
+      transform: { pos: toVector(START_VIEW_X, 2.7) },
       behaviors: {
         cameraFollow: {
           offset: toVector(1.5, -0.5),
