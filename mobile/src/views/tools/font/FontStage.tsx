@@ -19,7 +19,7 @@ import { ToolGroup } from '~/views/scene/tools/ToolGroup';
 import { CanvasArea } from '../frame/CanvasArea';
 import { useTextRasterizer } from '~/graphics/skia/useTextRasterizer';
 
-const MAX_FONT_SIZE = 72;
+const MAX_FONT_SIZE = 56;
 /** A game's backdrop does not follow the app's theme. */
 export const DARK_BACKDROP = '#24405C';
 const LIGHT_BACKDROP = '#CDEEFF';

@@ -22,11 +22,12 @@ export interface Tile {
 export function TileRow({
   tiles,
   isDisabled,
-  minTileWidth = 50,
+  hasEqualWidths,
 }: {
   tiles: readonly Tile[];
   isDisabled?: boolean;
-  minTileWidth?: number;
+  /** Otherwise a longer label gets a wider tile. */
+  hasEqualWidths?: boolean;
 }): ReactElement {
   const styles = useStyles();
   return (
@@ -38,7 +39,11 @@ export function TileRow({
           aria-selected={isSelected}
           isDisabled={isDisabled}
           onPress={() => onPress()}
-          style={[styles.tile, isSelected && styles.selectedTile, { minWidth: minTileWidth }]}
+          style={[
+            styles.tile,
+            isSelected && styles.selectedTile,
+            hasEqualWidths && styles.equalTile,
+          ]}
         >
           <Icon name={icon} size={21} color="accent" tint={tint} />
           <AppText variant="caption" numberOfLines={1} style={styles.label}>
@@ -53,6 +58,7 @@ export function TileRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
+    minWidth: 50,
     minHeight: 58,
     alignItems: 'center',
     justifyContent: 'center',
@@ -63,6 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  equalTile: { width: 76 },
   selectedTile: { borderColor: colors.outline, backgroundColor: colors.selectedFill },
   label: { fontSize: 11 },
 }));

@@ -28,11 +28,12 @@ function SelectionTools({ editor }: { editor: ModelEditor }): ReactElement {
   const translate = useTranslator(MESSAGES);
   const { state, selection } = editor;
   const isFaceMode = useStore(selection, (current) => current.isFaceMode);
+  const hasFace = useStore(selection, ({ faceIndex }) => faceIndex !== null);
   const isMultiSelecting = useStore(state, (current) => current.isMultiSelecting);
   if (isFaceMode)
     return (
       <ModeBar
-        hint={translate('faceHint')}
+        hint={hasFace ? undefined : translate('faceHint')}
         onDone={() =>
           editor.selectParts(
             editor.listSelectedParts().flatMap((part) => editor.listGroupParts(part)),

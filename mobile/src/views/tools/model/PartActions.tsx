@@ -82,7 +82,7 @@ export function PartActions({
     : createAction('group', 'group', groupParts);
   const tiles = [
     createAction('duplicate', 'copy', duplicateParts),
-    createAction('mirror', 'carets-from-axis-dashed-horizontal', showMirrorMenu),
+    createAction('mirror', 'carets-from-axis-dashed-vertical', showMirrorMenu),
     parts.length > 1 ? groupAction : createAction('faces', 'square-mouse-pointer', enterFaceMode),
     createAction('union', 'squares-unite', () => runWithSpinner(uniteSelectedParts)),
     createAction('subtract', 'squares-subtract', () => runWithSpinner(subtractSelectedParts)),

@@ -80,7 +80,7 @@ export function SoundControls({
       {PRESET_ROWS.map((presets) => (
         <TileRow
           key={presets[0]}
-          minTileWidth={76}
+          hasEqualWidths
           tiles={presets.map((preset) => ({
             label: translate(preset),
             icon: PRESET_ICONS[preset],

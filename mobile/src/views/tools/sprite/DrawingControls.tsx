@@ -59,7 +59,7 @@ export function DrawingControls({ editor }: { editor: SpriteEditor }): ReactElem
           />
         ))}
         <IconButton
-          icon="carets-from-axis-dashed-horizontal"
+          icon="carets-from-axis-dashed-vertical"
           accessibilityLabel={translate('mirror')}
           isSelected={isMirrored}
           onPress={() => state.setState({ isMirrored: !isMirrored })}
