@@ -15,14 +15,12 @@ import { ISLAND_LEVELS, MENU_ISLANDS } from './islandLevels';
 
 const LEVEL_SECONDS = 45;
 const COIN_HEIGHT = 0.8;
+// Near the islands, because the editor opens on everything that a scene holds.
 const CLOUD_POSITIONS = [
-  toVector(-11, -5, -3),
-  toVector(12, -5, -2),
-  toVector(-17, -3, -19),
-  toVector(19, -2, -22),
-  toVector(-2, -7, -20),
-  toVector(3, -1, -36),
-  toVector(-20, 1, -38),
+  toVector(-9, -5, -3),
+  toVector(9, -5, -2),
+  toVector(-2, -6, -13),
+  toVector(9, -4, -13),
 ];
 
 function addIslands(
@@ -36,9 +34,6 @@ function addIslands(
     skyColor,
     horizonColor,
     ambientColor: sceneryTint,
-    hasFog: true,
-    fogColor: horizonColor,
-    fogRange: { min: 22, max: 70 },
   });
   builder.addElement(sceneId, {
     nameKey: 'background',

@@ -60,18 +60,6 @@ export const MENU_ISLANDS: Island[] = [
     },
   },
   { size: 'small', center: [-11, 1, -9], props: { coin: [[0.5, 0.5]], pine: [[-0.6, -0.6]] } },
-  {
-    size: 'large',
-    center: [19, -1, -17],
-    props: {
-      slime: [[0, 0]],
-      pine: [
-        [-3, -2],
-        [2.8, -2.5],
-      ],
-      rock: [[2.5, 2]],
-    },
-  },
 ];
 
 export const ISLAND_LEVELS: IslandLevel[] = [
