@@ -17,7 +17,7 @@ import {
 import { CASE_FRAME_COUNT, LANGUAGE_CASES } from '../testing/languageCases';
 import { convertBlocksToScripts } from './convertBlocksToScripts';
 
-const LANGUAGES = ['csharp'];
+const LANGUAGES = ['csharp', 'java', 'cpp'];
 
 /** C# holds the components of a vector as `float`, which has 7 significant digits. */
 function roundNumbers(_, value) {

@@ -8,7 +8,7 @@ import {
 } from '../../ir/operations';
 import { resolveType } from '../declarations/resolveType';
 import type { Context } from '../model/Compilation';
-import { fail } from '../model/Compilation';
+import { fail, findEnclosingFunction } from '../model/Compilation';
 import { getLayout } from '../model/layout';
 import { findName } from '../model/lookup';
 import type { Operand } from '../model/operands';
@@ -29,6 +29,7 @@ import {
 import { bindThrow } from '../statements/exceptions';
 import type { ArgumentNode, ExpressionNode, ExpressionOf, TypeNode } from '../syntax/syntaxTree';
 import { isTypeNode } from '../syntax/syntaxTree';
+import { isPreludeToken } from '../syntax/tokens';
 import { expandPack, findPack } from '../templates/packs';
 import { bindDelete, bindNew } from './allocation';
 import { bindCall, callOverloads, formatOperandTypes } from './calls';
@@ -38,6 +39,7 @@ import { resolveFunctionOperand } from './functionValues';
 import { bindLambda } from './lambdas';
 import { createList } from './listInitialization';
 import { bindLiteral, bindStringLiteral } from './literals';
+import { findMemberPointer } from './memberPointers';
 import { bindMember, bindName, getSelf } from './names';
 import { applyBinary, applyPostfix, applyUnary } from './operators';
 import { decayOperand, unifyPointers } from './pointers';
@@ -172,12 +174,6 @@ function bindFold(context: Context, { operator, left, right }: ExpressionOf<'fol
     : operands.reduce((result, operand) => applyBinary(context, operator, result, operand));
 }
 
-function findEnclosingFunctionName({ scope }: Context): string {
-  for (let current: typeof scope | null = scope; current; current = current.parent)
-    if (current.function) return current.function.node.token.text;
-  return '';
-}
-
 function bindNode(context: Context, node: ExpressionNode): Operand {
   switch (node.kind) {
     case 'literal':
@@ -189,7 +185,7 @@ function bindNode(context: Context, node: ExpressionNode): Operand {
     }
     case 'name':
       return /^__(func|FUNCTION)__$/.test(node.token.text)
-        ? bindStringLiteral(context, findEnclosingFunctionName(context))
+        ? bindStringLiteral(context, findEnclosingFunction(context.scope)?.node.token.text ?? '')
         : bindName(context, node.name);
     case 'parenthesized':
       return bindExpression(context, node.operand);
@@ -198,7 +194,10 @@ function bindNode(context: Context, node: ExpressionNode): Operand {
     case 'designated':
       return { ...bindExpression(context, node.operand), designator: node.token.text };
     case 'unary':
-      return applyUnary(context, node.operator, bindExpression(context, node.operand));
+      return (
+        (node.operator === '&' ? findMemberPointer(context, node.operand) : null) ??
+        applyUnary(context, node.operator, bindExpression(context, node.operand))
+      );
     case 'postfix':
       return applyPostfix(context, node.operator, bindExpression(context, node.operand));
     case 'binary':
@@ -240,11 +239,23 @@ function bindNode(context: Context, node: ExpressionNode): Operand {
   }
 }
 
+/** Binds an expression whose value is not used. For a scalar, `i++` then is `++i`, which needs no temporary. */
+export function bindDiscarded(context: Context, node: ExpressionNode): Operand {
+  if (node.kind !== 'postfix') return bindExpression(context, node);
+  const operand = bindExpression(context, node.operand);
+  return (
+    operand.type.kind === 'class' || operand.type.kind === 'enum' ? applyPostfix : applyUnary
+  )(context, node.operator, operand);
+}
+
 export function bindExpression(context: Context, node: ExpressionNode): Operand {
   const { compilation } = context;
   const { site } = compilation;
   compilation.moveSite(node.token);
   const operand = bindNode(context, node);
+  // A script must never hold a JavaScript value, which it could pass off as another type.
+  if (operand.type.kind === 'opaque' && !isPreludeToken(node.token))
+    fail(context, 'inaccessibleMember', { name: node.token.text });
   compilation.site = site;
   return operand;
 }

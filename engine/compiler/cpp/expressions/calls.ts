@@ -4,7 +4,7 @@ import { requestFunction } from '../declarations/functionBodies';
 import { getReturnType, getSignature, isPassedByValue } from '../declarations/functions';
 import { callVirtual } from '../declarations/virtualFunctions';
 import type { Context } from '../model/Compilation';
-import { fail } from '../model/Compilation';
+import { fail, isLibraryCode } from '../model/Compilation';
 import {
   checkAccess,
   failUnknownName,
@@ -13,7 +13,7 @@ import {
   listAssociatedFunctions,
 } from '../model/lookup';
 import type { Operand } from '../model/operands';
-import { createResult, hasSideEffects } from '../model/operands';
+import { createLvalue, createResult, hasSideEffects } from '../model/operands';
 import type { FunctionSymbol } from '../model/symbols';
 import { hasReceiver, isConstructor, listOverloads } from '../model/symbols';
 import type { Type } from '../model/types';
@@ -24,7 +24,7 @@ import { isPreludeToken } from '../syntax/tokens';
 import { resolveTemplateArguments } from '../templates/instantiation';
 import { bindArguments, bindExpression } from './bindExpression';
 import { bindConstruction } from './casts';
-import { convertOperand, getStoredValue } from './conversions';
+import { convertOperand, findBaseDistance, getStoredValue } from './conversions';
 import { inlineCall } from './inlineCall';
 import { findIntrinsic } from './intrinsics';
 import { materialize } from './lifetimes';
@@ -89,10 +89,7 @@ export function emitArguments(
       operand,
     ),
   );
-  return call.isLeftToRight ||
-    isPreludeToken(context.scope.function?.node.token ?? context.compilation.site)
-    ? values
-    : reverseEvaluation(values, effects);
+  return call.isLeftToRight || isLibraryCode(context) ? values : reverseEvaluation(values, effects);
 }
 
 export function emitCall(context: Context, match: Match): Operand {
@@ -166,6 +163,17 @@ export function callOverloads(
   return emitCall(context, selectOverload(context, name, candidates, call));
 }
 
+/** `std::function` and `std::bind` call a pointer to a member with a pointer to the object. */
+function dereferenceReceiver(context: Context, operand: Operand, parameter: Type): Operand {
+  const { type, code } = operand;
+  const isReceiver =
+    type.kind === 'pointer' &&
+    parameter.kind === 'reference' &&
+    parameter.target.kind === 'class' &&
+    findBaseDistance(context, type.target, parameter.target) !== null;
+  return isReceiver ? createLvalue(type.target, code) : operand;
+}
+
 /** Calls a function's name, a function pointer or an object with `operator()`. */
 export function callOperand(context: Context, callee: Operand, operands: Operand[]): Operand {
   const { type } = callee;
@@ -190,7 +198,14 @@ export function callOperand(context: Context, callee: Operand, operands: Operand
   const values = target.parameters.map((parameter, index) =>
     getStoredValue(
       parameter,
-      materialize(context, convertOperand(context, operands[index], parameter)),
+      materialize(
+        context,
+        convertOperand(
+          context,
+          index === 0 ? dereferenceReceiver(context, operands[0], parameter) : operands[index],
+          parameter,
+        ),
+      ),
     ),
   );
   const call: Expression = {

@@ -21,7 +21,7 @@ import type { Operand } from '../model/operands';
 import { createResult, createValue, getArrayStorage, getZero } from '../model/operands';
 import type { TemplateSymbol } from '../model/symbols';
 import type { Type, TypeOf } from '../model/types';
-import { formatType, hasIdentity, removeReference, setConst, VOID } from '../model/types';
+import { CHAR, formatType, hasIdentity, removeReference, setConst, VOID } from '../model/types';
 import type { ExpressionOf, Initializer, TypeNode } from '../syntax/syntaxTree';
 import { deduceAuto, deduceClass } from '../templates/functionTemplates';
 import { bindArguments, bindExpression, callPreludeFunction } from './bindExpression';
@@ -92,6 +92,13 @@ function castPointer(
   if (from.kind === 'void') return castVoidPointer(context, code, to);
   if (to.kind === 'void') return callLibrary('createVoidPointer', code, getPointeeKey(from));
   if (keyword === 'static_cast') return null;
+  if ([from, to].every((target) => target.kind === 'arithmetic' && target.rank === CHAR.rank))
+    return callLibrary(
+      'reinterpretBytes',
+      code,
+      createConstant(from.key !== 'unsigned char'),
+      createConstant(to.key !== 'unsigned char'),
+    );
   let element = from;
   while (element.kind === 'array') element = element.target;
   // The elements of a multidimensional array can be addressed in one run.

@@ -4,7 +4,7 @@ import { compareWithNull } from '../../ir/operations';
 import { completeClass } from '../declarations/classes';
 import { getReturnType } from '../declarations/functions';
 import type { Context } from '../model/Compilation';
-import { fail } from '../model/Compilation';
+import { fail, isLibraryCode } from '../model/Compilation';
 import type { Operand } from '../model/operands';
 import { createCell, createValue, getReference } from '../model/operands';
 import type { Type, TypeOf } from '../model/types';
@@ -183,6 +183,7 @@ export function findConversion(
     (source.kind === 'class' && source.symbol.captures && type.kind === 'pointer')
   )
     return findFunctionConversion(context, operand, type, allowsUserDefined);
+  if (type.kind === 'opaque' && source.kind !== 'opaque' && !isLibraryCode(context)) return null;
   if (type.kind === 'opaque')
     return {
       rank: source.kind === 'opaque' ? RANKS.exact : RANKS.userDefined,

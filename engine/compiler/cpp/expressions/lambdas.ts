@@ -8,11 +8,11 @@ import type { Context } from '../model/Compilation';
 import { findUnqualified } from '../model/lookup';
 import type { Operand } from '../model/operands';
 import { createValue } from '../model/operands';
-import type { FieldSymbol } from '../model/symbols';
 import { createFunctionSymbol, hasReceiver, listOverloads } from '../model/symbols';
 import { createReferenceType, decayType, setConst } from '../model/types';
 import type { ExpressionOf, LambdaCapture } from '../syntax/syntaxTree';
 import { createName } from '../syntax/syntaxTree';
+import { expandPack, findPack } from '../templates/packs';
 import { bindExpression } from './bindExpression';
 import { initialize } from './initialization';
 import { bindName, getSelf } from './names';
@@ -28,10 +28,11 @@ function listCaptures(
     const usesThis =
       !!context.self &&
       (text === 'this' || symbol?.kind === 'field' || listOverloads(symbol).some(hasReceiver));
+    const variable = symbol?.kind === 'pack' ? symbol.items[0] : symbol;
     const isLocal =
-      symbol?.kind === 'value' &&
-      symbol.frame === context.frame &&
-      symbol.getOperand().code.kind !== 'constant';
+      variable?.kind === 'value' &&
+      variable.frame === context.frame &&
+      variable.getOperand().code.kind !== 'constant';
     const name = usesThis ? 'this' : text;
     if ((usesThis || isLocal) && !capturesByName.has(name))
       capturesByName.set(name, {
@@ -42,6 +43,13 @@ function listCaptures(
   return [...capturesByName.values()];
 }
 
+function bindCaptured(context: Context, { name, value }: LambdaCapture): Operand {
+  if (name.text !== 'this')
+    return value ? bindExpression(context, value) : bindName(context, createName(name));
+  context.frame.exposesThis = true;
+  return getSelf(context);
+}
+
 export function bindLambda(context: Context, node: ExpressionOf<'lambda'>): Operand {
   const { compilation } = context;
   const closure = createClassSymbol(
@@ -50,30 +58,30 @@ export function bindLambda(context: Context, node: ExpressionOf<'lambda'>): Oper
     context.scope,
   );
   const membership = { owner: closure, access: 'public' } as const;
-  const values = listCaptures(context, node).map(({ name, isByReference, value }) => {
-    const isThis = name.text === 'this';
-    if (isThis) context.frame.exposesThis = true;
-    const operand = isThis
-      ? getSelf(context)
-      : value
-        ? bindExpression(context, value)
-        : bindName(context, createName(name));
-    const type =
-      isThis || isByReference
-        ? createReferenceType(operand.type)
-        : value
-          ? decayType(operand.type)
-          : setConst(operand.type, false);
-    const field: FieldSymbol = {
-      kind: 'field',
-      token: name,
-      name: name.text,
-      type,
-      member: {},
-      membership,
-    };
-    closure.fields.push(field);
-    return initialize(context, type, [operand], 'direct');
+  const values = listCaptures(context, node).flatMap((capture) => {
+    const { name, isByReference, value } = capture;
+    const pack = value ? undefined : findPack(context.scope, name.text);
+    const operands = pack
+      ? expandPack(context, [name.text]).map((inner) => bindCaptured(inner, capture))
+      : [bindCaptured(context, capture)];
+    return operands.map((operand) => {
+      const type =
+        name.text === 'this' || isByReference
+          ? createReferenceType(operand.type)
+          : value
+            ? decayType(operand.type)
+            : setConst(operand.type, false);
+      closure.fields.push({
+        kind: 'field',
+        token: name,
+        name: name.text,
+        type,
+        member: {},
+        membership,
+        isPackElement: !!pack,
+      });
+      return initialize(context, type, [operand], 'direct');
+    });
   });
   closure.captures = closure.fields;
 

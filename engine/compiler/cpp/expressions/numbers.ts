@@ -1,4 +1,4 @@
-import { createSequence } from '../../ir/builders';
+import { callLibrary, createConstant, createSequence } from '../../ir/builders';
 import type { ArithmeticOperator, ComparisonOperator, Expression } from '../../ir/nodes';
 import type { ArithmeticType as IrArithmeticType } from '../../ir/numericTypes';
 import { isBigIntType, isFloatType, isInRange } from '../../ir/numericTypes';
@@ -43,6 +43,13 @@ function findTruncated(code: Expression): Expression | null {
   return left && right && createArithmetic(code.operator, 'int32', left, right);
 }
 
+/** The IR's integers without a width stand for `__int128`, so their results are wrapped here. */
+export function wrapResult(code: Expression, { numeric, key }: ArithmeticType): Expression {
+  return numeric === 'bigInteger'
+    ? callLibrary('wrapInt128', code, createConstant(!key.startsWith('unsigned')))
+    : code;
+}
+
 export function convertArithmetic(
   code: Expression,
   from: ArithmeticType,
@@ -64,7 +71,7 @@ export function convertArithmetic(
       : null;
   return truncated
     ? convertNumber(truncated, 'int32', to.numeric)
-    : convertNumber(code, from.numeric, to.numeric);
+    : wrapResult(convertNumber(code, from.numeric, to.numeric), to);
 }
 
 /** Converts an array index, a length or a pointer offset to `int`. */
@@ -116,11 +123,14 @@ export function applyArithmetic(operator: string, left: Operand, right: Operand)
     return createValue(BOOL, compareNumbers(operator, type, first, second));
   return createValue(
     type,
-    createArithmetic(
-      operator as ArithmeticOperator,
-      type.numeric as IrArithmeticType,
-      first,
-      second,
+    wrapResult(
+      createArithmetic(
+        operator as ArithmeticOperator,
+        type.numeric as IrArithmeticType,
+        first,
+        second,
+      ),
+      type,
     ),
   );
 }

@@ -36,7 +36,13 @@ import { emitCall, formatOperandTypes } from './calls';
 import { convert, convertToBoolean, convertToScalar } from './conversions';
 import { resolveFunctionOperand } from './functionValues';
 import { materialize } from './lifetimes';
-import { applyArithmetic, convertArithmetic, convertToIndex, isComparison } from './numbers';
+import {
+  applyArithmetic,
+  convertArithmetic,
+  convertToIndex,
+  isComparison,
+  wrapResult,
+} from './numbers';
 import { findBestOverload } from './overloadResolution';
 import { applyPointerOperator, dereferencePointer, takeAddress } from './pointers';
 
@@ -134,7 +140,8 @@ function assignScalar(
     : createValue(target.type, convert(context, source, target.type));
   const isOrderObservable =
     (isCompound || target.code.kind !== 'variable') &&
-    (hasSideEffects(right.code) || hasSideEffects(target.code));
+    (hasSideEffects(right.code) ||
+      (target.code.kind !== 'conditional' && hasSideEffects(target.code)));
   const value = isOrderObservable ? captureValue(right.code, effects) : right.code;
   const place =
     !isCompound && isPlace(target.code) ? target.code : captureLvalue(target.code, effects);
@@ -265,6 +272,9 @@ export function applyUnary(context: Context, operator: string, operand: Operand)
     promoted,
     operator === '+'
       ? value
-      : createUnary(operator as '-' | '~', promoted.numeric as ArithmeticType, value),
+      : wrapResult(
+          createUnary(operator as '-' | '~', promoted.numeric as ArithmeticType, value),
+          promoted,
+        ),
   );
 }

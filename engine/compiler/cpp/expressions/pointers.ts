@@ -54,9 +54,21 @@ export function decayOperand(operand: Operand): Operand {
   return type.kind === 'function' ? createValue(decayType(type), code) : operand;
 }
 
+function isFirstElement(
+  code: Expression,
+): code is Expression & { kind: 'element'; index: { kind: 'constant' } } {
+  return code.kind === 'element' && code.index.kind === 'constant' && code.index.value === 0;
+}
+
 export function takeAddress(context: Context, { type, category, code }: Operand): Operand {
   if (category !== 'lvalue') fail(context, 'cppLvalueRequired', { operator: '&' });
   const getAddress = (target: Expression): Expression => {
+    // `&grid[0][0]` is the usual way to address all elements of a multidimensional array.
+    if (isFirstElement(target) && isFirstElement(target.array) && !hasIdentity(type))
+      return callLibrary(
+        'flattenPointer',
+        callLibrary('getObjectAddress', target.array.array, target.index),
+      );
     if (target.kind === 'element') return getElementAddress(type, target.array, target.index);
     if (target.kind === 'callLibrary' && target.name === 'getPointedObject')
       return { ...target, name: 'offsetObjectPointer' };

@@ -23,5 +23,6 @@ export const cppLibrary = {
   computeExpm1: Math.expm1,
   computeLog1p: Math.log1p,
   joinTexts: (first: string, second: string): string => first + second,
-  getNativeTypeName: (value: unknown): string => typeof value,
+  wrapInt128: (value: bigint, isSigned: boolean): bigint =>
+    isSigned ? BigInt.asIntN(128, value) : BigInt.asUintN(128, value),
 };

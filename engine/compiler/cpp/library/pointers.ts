@@ -10,6 +10,8 @@ export interface Container<Item = unknown> {
   readonly length: number;
   /** The pointers past the elements, by index. Keeping them lets identity compare them. */
   sentinels?: Map<number, ObjectPointer>;
+  /** The result of `flattenPointer` for this row. */
+  flattened?: Pointer;
   /** The content of a string literal. */
   text?: string;
 }
@@ -141,6 +143,10 @@ export function subtractPointers(
   second: Pointer | ObjectPointer | null,
 ): number {
   if (first === second) return 0;
+  // In `*(&items + 1) - items`, the first pointer is into the array that would follow the second's.
+  const row = first?.container as ObjectPointer | undefined;
+  if (second?.container && row?.container?.[(row.key ?? 0) - 1] === second.container)
+    return second.container.length + (first?.key ?? 0) - (second.key ?? 0);
   if (!first?.container || first.container !== second?.container)
     throwFault('unsupported', 'The subtracted pointers belong to different arrays');
   return (first.key ?? 0) - (second.key ?? 0);
@@ -220,6 +226,7 @@ export function castVoidPointer(
 /** Views the rows of a multidimensional array, from `row` on, as one array of their elements. */
 export function flattenPointer(row: (Container & ObjectPointer) | null): Pointer | null {
   if (row === null) return null;
+  if (row.flattened) return row.flattened;
   const listInnermost = (array: Container): Container[] =>
     Array.isArray(array[0]) || ArrayBuffer.isView(array[0])
       ? Array.from(array as Container<Container>).flatMap(listInnermost)
@@ -235,5 +242,24 @@ export function flattenPointer(row: (Container & ObjectPointer) | null): Pointer
       return true;
     },
   };
-  return new Pointer(new Proxy({ length: rows.length * width }, handler), 0);
+  return (row.flattened = new Pointer(new Proxy({ length: rows.length * width }, handler), 0));
+}
+
+/** Views `char` elements as `unsigned char`, or the reverse. */
+export function reinterpretBytes(
+  pointer: Pointer<number> | null,
+  isSourceSigned: boolean,
+  isSigned: boolean,
+): Pointer<number> | null {
+  if (pointer === null || isSourceSigned === isSigned) return pointer;
+  const convertByte = (byte: number, toSigned: boolean) =>
+    toSigned ? (byte << 24) >> 24 : byte & 0xff;
+  const handler: ProxyHandler<Container<number>> = {
+    get(target, name) {
+      const value = Reflect.get(target, name);
+      return typeof value === 'number' && name !== 'length' ? convertByte(value, isSigned) : value;
+    },
+    set: (target, name, value) => Reflect.set(target, name, convertByte(value, isSourceSigned)),
+  };
+  return new Pointer(new Proxy(pointer.container, handler), pointer.key);
 }

@@ -39,6 +39,7 @@ export interface Context {
 export const PROBE_NAME = '__probe';
 
 const MAX_INSTANTIATION_COUNT = 50_000;
+const MAX_INSTANTIATION_DEPTH = 900;
 
 export class Compilation {
   readonly diagnostics = new DiagnosticList();
@@ -60,6 +61,8 @@ export class Compilation {
   /** Called when `PROBE_NAME` is looked up. `memberScope` is null for an unqualified name. */
   onProbe?: (context: Context, memberScope: Scope | null) => void;
   private readonly pendingActions: (() => void)[] = [];
+  /** The length of the chain of deferred actions that led to the running one. */
+  private actionDepth = 0;
   private idCount = 0;
 
   /** `site` is the token of the creator's code at which an error is reported. */
@@ -90,8 +93,11 @@ export class Compilation {
   /** Runs `action` after all declarations, with the current `site`. */
   defer(action: () => void): void {
     const { site } = this;
+    const depth = this.actionDepth + 1;
+    if (depth > MAX_INSTANTIATION_DEPTH) throw new CompileError(site, 'tooComplex');
     this.pendingActions.push(() => {
       this.site = site;
+      this.actionDepth = depth;
       action();
     });
   }
@@ -99,7 +105,7 @@ export class Compilation {
   runDeferredActions(): void {
     for (let index = 0; index < this.pendingActions.length; index++)
       this.recover(this.pendingActions[index]);
-    this.pendingActions.length = 0;
+    this.pendingActions.length = this.actionDepth = 0;
   }
 }
 
@@ -127,6 +133,15 @@ export function attempt<Result>({ compilation }: Context, action: () => Result):
   } finally {
     compilation.site = site;
   }
+}
+
+export function findEnclosingFunction(scope: Scope | null): FunctionSymbol | undefined {
+  return scope ? (scope.function ?? findEnclosingFunction(scope.parent)) : undefined;
+}
+
+export function isLibraryCode({ scope }: Context): boolean {
+  const symbol = findEnclosingFunction(scope);
+  return !!symbol && isPreludeToken(symbol.node.token);
 }
 
 export function enterScope(context: Context, symbols?: Iterable<[string, NameSymbol]>): Context {

@@ -137,7 +137,9 @@ export function getZero(type: Type): Expression {
 }
 
 export function getArrayStorage(elementType: Type): ArrayStorage {
-  return elementType.kind === 'arithmetic' && elementType.key !== BOOL.key
-    ? (elementType.numeric as ArrayStorage)
+  return elementType.kind === 'arithmetic' &&
+    elementType.key !== BOOL.key &&
+    elementType.numeric !== 'bigInteger'
+    ? elementType.numeric
     : 'any';
 }

@@ -66,6 +66,8 @@ export interface FieldSymbol extends SymbolBase {
   member: Member;
   membership: Membership;
   node?: VariableNode;
+  /** Set on each of the captures that a pack became. */
+  isPackElement?: boolean;
 }
 
 export interface PackSymbol extends SymbolBase {

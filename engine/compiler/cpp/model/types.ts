@@ -54,9 +54,9 @@ export const LONG = defineArithmetic('long', 'int64', 5, 8);
 export const SIZE = defineArithmetic('unsigned long', 'uint64', 6, 8);
 export const LONG_LONG = defineArithmetic('long long', 'int64', 7, 8);
 export const UNSIGNED_LONG_LONG = defineArithmetic('unsigned long long', 'uint64', 8, 8);
-export const FLOAT = defineArithmetic('float', 'float32', 9, 4);
-export const DOUBLE = defineArithmetic('double', 'float64', 10, 8);
-export const LONG_DOUBLE = defineArithmetic('long double', 'float64', 11, 16);
+export const FLOAT = defineArithmetic('float', 'float32', 11, 4);
+export const DOUBLE = defineArithmetic('double', 'float64', 12, 8);
+export const LONG_DOUBLE = defineArithmetic('long double', 'float64', 13, 16);
 
 export const BUILTIN_TYPES: ReadonlyMap<string, Type> = new Map(
   [
@@ -73,6 +73,8 @@ export const BUILTIN_TYPES: ReadonlyMap<string, Type> = new Map(
     FLOAT,
     DOUBLE,
     LONG_DOUBLE,
+    defineArithmetic('__int128', 'bigInteger', 9, 16),
+    defineArithmetic('unsigned __int128', 'bigInteger', 10, 16),
     defineArithmetic('signed char', 'int8', 1, 1),
     defineArithmetic('unsigned char', 'uint8', 1, 1),
     defineArithmetic('short', 'int16', 2, 2),

@@ -67,6 +67,10 @@ template <class It, class Out> Out copy_backward(It first, It last, Out out) { w
 template <class It, class Out> Out move_backward(It first, It last, Out out) { while (first != last) *--out = std::move(*--last); return out; }
 template <class It, class Out, class P> Out copy_if(It first, It last, Out out, P test) { for (; first != last; ++first) if (test(*first)) *out = *first, ++out; return out; }
 template <class It, class Out, class P> Out remove_copy_if(It first, It last, Out out, P test) { for (; first != last; ++first) if (!test(*first)) *out = *first, ++out; return out; }
+template <class It, class Out, class T> Out remove_copy(It first, It last, Out out, const T& value) { return std::copy_if(first, last, out, [&](auto& item) { return !(item == value); }); }
+template <class It, class Out, class T> Out replace_copy(It first, It last, Out out, const T& old_value, const T& new_value) { for (; first != last; ++first, ++out) *out = *first == old_value ? new_value : *first; return out; }
+template <class It, class Out> Out unique_copy(It first, It last, Out out) { for (It kept = last; first != last; ++first) if (kept == last || !(*kept == *first)) *out = *(kept = first), ++out; return out; }
+template <class It, class Out> Out rotate_copy(It first, It middle, It last, Out out) { return std::copy(first, middle, std::copy(middle, last, out)); }
 template <class It, class Out> Out reverse_copy(It first, It last, Out out) { for (; first != last; ++out) *out = *--last; return out; }
 template <class It, class T> It fill_n(It first, int count, const T& value) {
   if constexpr (__is_pointer<It>()) { for (int i = 0; i < count; i++) first[i] = value; return first + count; }

@@ -87,6 +87,8 @@ int __builtin_ctz${suffix}(${type} value) { return __countSetBits(~value & (valu
 int __builtin_clz${suffix}(${type} value) { int count = 8 * sizeof(value); for (; value; value >>= 1) count--; return count; }`,
 )}
 ${writeEach(CHARACTER_CLASSES, ([name, test, value]) => `int ${name}(int c) { return ${test} ? ${value} : 0; }`)}
+int isascii(int c) { return c >= 0 && c < 128; }
+namespace std { template <class T> T __lg(T value) { return 63 - __builtin_clzll(value); } }
 int toupper(int c) { return islower(c) ? c - 32 : c; }
 int tolower(int c) { return isupper(c) ? c + 32 : c; }
 `;

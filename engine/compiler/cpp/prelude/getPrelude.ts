@@ -17,6 +17,7 @@ import { SORTING } from './sorting';
 import { NATIVE_STREAM, STREAMS } from './streams';
 import { STRINGS } from './strings';
 import { UTILITY } from './utility';
+import { VOCABULARY_TYPES } from './vocabularyTypes';
 
 // The standard library is written in C++, with these extensions:
 // - A free function without a body calls the function of library/ that has its name without `__`.
@@ -41,7 +42,11 @@ const SOURCES = [
   STREAMS,
   C_LIBRARY,
   RANDOM,
+  VOCABULARY_TYPES,
 ];
+
+/** A name that starts with two underscores, apart from g++'s extensions and what `assert` calls. */
+const INTERNAL_NAME = /\b__(?!builtin_|u?int128|gcd\b|lg\b|fail_assertion\b)\w+/g;
 
 /** Parses library code that follows `previous`. Throws if it has a syntax error. */
 export function parseLibrary(
@@ -58,7 +63,8 @@ export function parseLibrary(
         )
         .join('\n'),
     );
-  return unit;
+  const reserved = new Set([...unit.knownNames.reserved, ...(source.match(INTERNAL_NAME) ?? [])]);
+  return { ...unit, knownNames: { ...unit.knownNames, reserved } };
 }
 
 let prelude: ParsedUnit | undefined;
@@ -68,6 +74,7 @@ export function getPrelude(): ParsedUnit {
     types: new Set([NATIVE.key]),
     memberTypes: new Set<string>(),
     templates: new Set(INTRINSIC_NAMES),
+    reserved: new Set(INTRINSIC_NAMES),
   };
   return (prelude ??= parseLibrary(SOURCES.join('\n'), { knownNames, macros: new Map() }));
 }

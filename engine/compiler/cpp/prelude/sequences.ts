@@ -95,7 +95,9 @@ public:
   }
   vector(int count, const T& value) {
     reserve(count);
-    if constexpr (__is_scalar<T>()) items = __createFilledArray(count, value); else resize(count, value);
+    if constexpr (__is_floating<T>()) items = __createPackedArray(count, value);
+    else if constexpr (__is_scalar<T>()) items = __createFilledArray(count, value);
+    else resize(count, value);
   }
   template <class It> vector(It first, It last) requires(!__is_arithmetic<It>()) {
     if constexpr (__is_random_access_v<It> || __is_callable<__decrement, It&>()) reserve(std::distance(first, last));

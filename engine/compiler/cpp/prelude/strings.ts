@@ -21,6 +21,7 @@ const FIXED_MESSAGES = Object.entries({
   bad_cast: 'std::bad_cast',
   bad_function_call: 'bad_function_call',
   bad_optional_access: 'bad optional access',
+  bad_variant_access: 'std::get: wrong index for variant',
   bad_weak_ptr: 'bad_weak_ptr',
 });
 const INTEGER_PARSERS = Object.entries({
@@ -42,6 +43,7 @@ __native __convertCharacterToText(char character);
 __native __readCString(const char* text);
 __native __sliceCharacters(__native characters, int start, int count);
 __native __createFilledArray(int length, __native value);
+__native __createPackedArray(int length, double value);
 __native __formatPrintf(__native format, __native values);
 __native __encodeByteText(__native text);
 __native __decodeByteText(__native text);
@@ -55,6 +57,7 @@ __native __mangleTypeName(__native key);
 
 namespace std {
 
+class string_view;
 class string {
   __native items;
   inline int __count() const { return __length(items) - 1; }
@@ -79,6 +82,8 @@ public:
   string(const string& other) : items(__call<__native>(other.items, "slice")) {}
   string(string&& other) : items(other.items) { other.items = __array(0); }
   string(const string& other, int start, int count = -1) : string(other.substr(start, count)) {}
+  template <class View> explicit string(const View& view) requires(__is_same<View, string_view>()) : string(view.begin(), view.end()) {}
+  template <class View> string& operator=(const View& view) requires(__is_same<View, string_view>()) { return *this = string(view); }
   string(initializer_list<char> characters) : string(characters.begin(), characters.end()) {}
   template <class It> string(It first, It last) requires(!__is_arithmetic<It>()) : string() { for (; first != last; ++first) push_back(*first); }
   static inline string __from_text(__native text) { return string(__adopted(), __convertTextToCharacters(text)); }
@@ -172,7 +177,6 @@ public:
   string_view(const char* text = "") : characters(text), count(__length(__readCString(text))) {}
   string_view(const char* text, int length) : characters(text), count(length) {}
   string_view(const string& text) : characters(text.data()), count(text.size()) {}
-  explicit operator string() const { return string(characters, count); }
   inline size_t size() const { return count; }
   inline size_t length() const { return count; }
   inline bool empty() const { return count == 0; }

@@ -72,6 +72,8 @@ typedef short int16_t, int_least16_t;
 typedef unsigned short uint16_t, uint_least16_t;
 typedef signed char int8_t;
 typedef unsigned char uint8_t;
+typedef __int128 __int128_t;
+typedef unsigned __int128 __uint128_t;
 void __throwFault(__native kind, __native detail);
 
 namespace std {
@@ -214,6 +216,11 @@ template <class T> constexpr size_t tuple_size_v = tuple_size<remove_const_t<T>>
 template <class F, class T, class... A> auto apply(F&& function, T&& values, A&... earlier) {
   if constexpr (tuple_size_v<decay_t<T>> == 0) return function(earlier...); else return std::apply(function, values.tail, earlier..., values.head);
 }
+template <class A, class B> auto tuple_cat(A first, B second) { return std::apply([&](auto&... a) { return std::apply([&](auto&... b) { return std::make_tuple(a..., b...); }, second); }, first); }
+template <class F> auto not_fn(F test) { return [test](auto&&... values) { return !test(values...); }; }
+template <class F> auto not1(F test) { return std::not_fn(test); }
+template <class A, class R> auto ptr_fun(R (*function)(A)) { return function; }
+template <class F> F mem_fn(F member) { return member; }
 template <class... A, class... B> bool operator==(const tuple<A...>& a, const tuple<B...>& b) { if constexpr (sizeof...(A) == 0) return true; else return a.head == b.head && a.tail == b.tail; }
 template <class... A, class... B> bool operator<(const tuple<A...>& a, const tuple<B...>& b) { if constexpr (sizeof...(A) == 0) return false; else return a.head < b.head || (!(b.head < a.head) && a.tail < b.tail); }
 ${writeEach(Object.entries({ '!=': '!(a == b)', '>': 'b < a', '<=': '!(b < a)', '>=': '!(a < b)' }), ([operator, result]) => `template <class... A, class... B> bool operator${operator}(const tuple<A...>& a, const tuple<B...>& b) { return ${result}; }`)}

@@ -3,7 +3,7 @@ import type { Expression, Statement } from '../../ir/nodes';
 import type { SourceLocation } from '../../programInterface';
 import { declare } from '../declarations/declare';
 import { getSignature } from '../declarations/functions';
-import { bindExpression } from '../expressions/bindExpression';
+import { bindDiscarded, bindExpression } from '../expressions/bindExpression';
 import { findConstant } from '../expressions/constants';
 import { convert, convertToBoolean, findConversion } from '../expressions/conversions';
 import { bindExpressionStatement, bindFullExpression } from '../expressions/lifetimes';
@@ -142,7 +142,7 @@ function bindStatement(context: Context, node: StatementNode): Statement {
   switch (node.kind) {
     case 'expression':
       return bindExpressionStatement(context, () => {
-        const operand = bindExpression(context, node.expression);
+        const operand = bindDiscarded(context, node.expression);
         return operand.type.kind === 'list' ||
           (operand.type.kind === 'overloads' && operand.type.receiver)
           ? fail(context, 'invalidStatement')

@@ -1,7 +1,7 @@
 import { createIf } from '../../ir/builders';
 import type { Statement } from '../../ir/nodes';
 import { createNot } from '../../ir/operations';
-import { bindExpression } from '../expressions/bindExpression';
+import { bindDiscarded, bindExpression } from '../expressions/bindExpression';
 import { bindFullExpression, materialize } from '../expressions/lifetimes';
 import type { Context } from '../model/Compilation';
 import { fail } from '../model/Compilation';
@@ -39,7 +39,7 @@ export function bindLoop(outer: Context, node: StatementOf<'loop'>): Statement {
         if (update)
           loop.update = bindFullExpression(
             context,
-            () => materialize(context, bindExpression(context, update)).code,
+            () => materialize(context, bindDiscarded(context, update)).code,
           );
       });
       loop.body = bindBlock(

@@ -15,7 +15,7 @@ export interface Macro {
 /** `hiddenNames` are the macros whose expansion produced the token. */
 type ExpandedToken = CppToken & { hiddenNames?: readonly string[] };
 
-const MAX_EXPANDED_TOKEN_COUNT = 1_000_000;
+const MAX_EXPANDED_TOKEN_COUNT = 200_000;
 
 export function spellTokens(tokens: readonly CppToken[]): string {
   return tokens

@@ -13,6 +13,8 @@ export interface KnownNames {
   /** The library's member types, such as `iterator`, which a program names only after `::`. */
   memberTypes: ReadonlySet<string>;
   templates: ReadonlySet<string>;
+  /** The library's internal names, which no script may use. */
+  reserved: ReadonlySet<string>;
 }
 
 /** A cursor that knows which names are types and templates, as the C++ grammar requires. */
@@ -21,6 +23,7 @@ export class Parser extends TokenCursor {
   readonly types: Set<string>;
   readonly memberTypes: Set<string>;
   readonly templates: Set<string>;
+  readonly reserved: ReadonlySet<string>;
   /** Tells where a variable hides a type, and where a class template's name needs no arguments. */
   scope = new Scope<'type' | 'value'>();
   className = '';
@@ -32,6 +35,7 @@ export class Parser extends TokenCursor {
     super(tokens, tokens[0].file, diagnostics);
     this.file = tokens[0].file;
     this.types = new Set(knownNames?.types);
+    this.reserved = knownNames?.reserved ?? new Set();
     this.memberTypes = new Set(knownNames?.memberTypes);
     this.templates = new Set(knownNames?.templates);
   }

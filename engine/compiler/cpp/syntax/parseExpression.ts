@@ -181,15 +181,31 @@ function parsePrimary(parser: Parser): ExpressionNode {
   };
 }
 
+/** `object.*member` is parsed as `member(object)`, and `(object.*member)(value)` as `member(object, value)`. */
+function createCall(callee: ExpressionNode, values: ArgumentNode[]): ExpressionNode {
+  const inner = callee.kind === 'parenthesized' ? callee.operand : callee;
+  const isMemberAccess =
+    inner !== callee &&
+    inner.kind === 'call' &&
+    inner.token.kind === 'punctuator' &&
+    inner.token.text.endsWith('*');
+  return isMemberAccess
+    ? { ...inner, arguments: [...inner.arguments, ...values] }
+    : { kind: 'call', token: callee.token, callee, arguments: values };
+}
+
 function parsePostfix(parser: Parser): ExpressionNode {
   for (let operand = parsePrimary(parser); ; parser.enterLevel()) {
     const { token } = parser;
-    if (parser.isAt('('))
+    if (parser.isAt('(')) operand = createCall(operand, parseArguments(parser, ')'));
+    else if (parser.accept('.*') || parser.accept('->*'))
       operand = {
         kind: 'call',
-        token: operand.token,
-        callee: operand,
-        arguments: parseArguments(parser, ')'),
+        token,
+        callee: parsePostfix(parser),
+        arguments: [
+          token.text === '.*' ? operand : { kind: 'unary', token, operator: '*', operand },
+        ],
       };
     else if (parser.accept('[')) {
       operand = {
@@ -211,7 +227,6 @@ function parsePostfix(parser: Parser): ExpressionNode {
       };
     } else if (parser.isAtAny('++ --'))
       operand = { kind: 'postfix', token, operator: parser.advance().text, operand };
-    else if (parser.isAtAny('.* ->*')) parser.failUnsupported(token.text);
     else return operand;
   }
 }

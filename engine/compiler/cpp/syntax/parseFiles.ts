@@ -32,12 +32,12 @@ export function parseFiles(
   const tokens = preprocessor.preprocess();
   const parser = new Parser(tokens, diagnostics, previous.knownNames);
   const declarations = parseTranslationUnit(parser);
-  const { types, memberTypes, templates } = parser;
+  const { types, memberTypes, templates, reserved } = parser;
   return {
     declarations,
     diagnostics: diagnostics.listDiagnostics(),
     firstToken: tokens[0],
-    knownNames: { types, memberTypes, templates },
+    knownNames: { types, memberTypes, templates, reserved },
     macros: preprocessor.expander.macros,
   };
 }

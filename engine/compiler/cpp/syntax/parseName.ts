@@ -1,7 +1,15 @@
 import { parseTemplateValue, parseWithExpansion } from './parseExpression';
 import type { Parser } from './Parser';
-import { isAtType, parsePointerOperators, parseTypeId, parseTypeSpecifiers } from './parseType';
+import {
+  BUILTIN_KEYWORDS,
+  isAtType,
+  parsePointerOperators,
+  parseTypeId,
+  parseTypeSpecifiers,
+} from './parseType';
 import type { ExpressionNode, Name, NamePart, TemplateArgumentNode, TypeNode } from './syntaxTree';
+import type { CppToken } from './tokens';
+import { isPreludeToken } from './tokens';
 
 /** Parses a type or a constant that ends at `,` or `>`. */
 export function parseTemplateArgument(
@@ -43,6 +51,13 @@ function parseOperatorName(parser: Parser): NamePart {
   return { token, text: `operator${text}${closer}` };
 }
 
+export function takeUnreservedIdentifier(parser: Parser): CppToken {
+  const token = parser.takeIdentifier();
+  return parser.reserved.has(token.text) && !isPreludeToken(token)
+    ? parser.fail('unknownName', { name: token.text }, token)
+    : token;
+}
+
 function parseNamePart(parser: Parser, isType: boolean, isMember: boolean): NamePart {
   const hasTemplateKeyword = parser.accept('template');
   if (parser.isAt('operator')) {
@@ -52,17 +67,27 @@ function parseNamePart(parser: Parser, isType: boolean, isMember: boolean): Name
     return part;
   }
   if (parser.accept('~')) return { token: parser.takeIdentifier(), text: '~' };
-  const token = parser.takeIdentifier();
+  const token = takeUnreservedIdentifier(parser);
   const part: NamePart = { token, text: token.text };
   if (!parser.isAt('<')) return part;
   if (isType || hasTemplateKeyword)
     return { ...part, templateArguments: parseTemplateArguments(parser, true) };
   const { index } = parser;
   const isHidden = !isMember && parser.scope.find(token.text) === 'value';
-  if (isHidden || !parser.templates.has(token.text) || parser.comparisonIndexes.has(index))
+  // An unknown name before `<int>` is parsed as a template, so that it is reported by name.
+  const precedesType =
+    (parser.isAtAny(BUILTIN_KEYWORDS, 1) || parser.mayBeType(parser.peek(1).text)) &&
+    !parser.isAtAny('( {', 2) &&
+    !parser.isAt('::', 2) &&
+    parser.scope.find(parser.peek(1).text) !== 'value';
+  if (
+    isHidden ||
+    !(precedesType || parser.templates.has(token.text)) ||
+    parser.comparisonIndexes.has(index)
+  )
     return part;
   // A field that is declared later, such as `count`, can have the name of a function template.
-  const isCertain = parser.types.has(token.text) || token.text.endsWith('_v');
+  const isCertain = precedesType || parser.types.has(token.text) || token.text.endsWith('_v');
   part.templateArguments =
     parser.attempt(() => {
       const templateArguments = parseTemplateArguments(parser, isCertain);

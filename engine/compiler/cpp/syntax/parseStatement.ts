@@ -21,7 +21,10 @@ const DECLARATION_KEYWORDS = `${BUILTIN_KEYWORDS} ${SPECIFIER_KEYWORDS} const vo
 
 function isAtDeclaration(parser: Parser): boolean {
   const isFunctionalCast =
-    parser.isAtAny(BUILTIN_KEYWORDS) && parser.isAtAny('( {', 1) && !parser.isAtAny('* &', 2);
+    parser.isAtAny(BUILTIN_KEYWORDS) &&
+    parser.isAtAny('( {', 1) &&
+    !parser.isAtAny('* &', 2) &&
+    !(parser.isAt('::', 3) && parser.isAt('*', 4));
   if (parser.isAtAny(DECLARATION_KEYWORDS)) return !isFunctionalCast;
   if (!parser.isAtIdentifier() && !parser.isAt('::')) return false;
   const { index } = parser;

@@ -1,6 +1,6 @@
 import { parseClass, parseEnum } from './parseClass';
 import { parseAssignment, parseExpression } from './parseExpression';
-import { parseName } from './parseName';
+import { parseName, takeUnreservedIdentifier } from './parseName';
 import type { Parser } from './Parser';
 import type {
   DeclarationNode,
@@ -9,9 +9,10 @@ import type {
   ParameterNode,
   TypeNode,
 } from './syntaxTree';
-import { isQualified } from './syntaxTree';
+import { createName, isQualified } from './syntaxTree';
 
-export const BUILTIN_KEYWORDS = 'void bool char short int long signed unsigned float double';
+export const BUILTIN_KEYWORDS =
+  'void bool char short int long signed unsigned float double __int128';
 const TYPE_KEYWORDS = `${BUILTIN_KEYWORDS} const volatile auto decltype typename struct class enum union wchar_t char16_t char32_t`;
 export const SPECIFIER_KEYWORDS =
   'static extern inline constexpr virtual explicit friend typedef mutable register thread_local';
@@ -50,7 +51,7 @@ export function isAtType(parser: Parser): boolean {
 
 function getBuiltinName(words: string[]): string {
   const longCount = words.filter((word) => word === 'long').length;
-  const base = words.find((word) => /^(void|bool|char|short|float|double)$/.test(word));
+  const base = words.find((word) => /^(void|bool|char|short|float|double|__int128)$/.test(word));
   if (base === 'double' && longCount > 0) return 'long double';
   const name = base ?? ['int', 'long', 'long long'][Math.min(longCount, 2)];
   if (words.includes('unsigned')) return `unsigned ${name}`;
@@ -111,6 +112,7 @@ export function parseTypeSpecifiers(parser: Parser, allowsSpecialFunction = fals
       result.specifiers.add(parser.advance().text);
     else if (!namedType && parser.isAtAny(BUILTIN_KEYWORDS)) words.push(parser.advance().text);
     else if (namedType || words.length > 0) break;
+    else if (allowsSpecialFunction && parser.isAt('main') && parser.isAt('(', 1)) words.push('int');
     else if (allowsSpecialFunction && isAtSpecialFunction(parser))
       return { ...result, specifiers: result.specifiers.add('untyped') };
     else namedType = parseNamedType(parser, result);
@@ -122,9 +124,34 @@ export function parseTypeSpecifiers(parser: Parser, allowsSpecialFunction = fals
   };
 }
 
+/** Parses `Class::*`, as the function pointer that expressions/memberPointers.ts describes. */
+function parseMemberPointer(parser: Parser, member: TypeNode): TypeNode {
+  const owner: TypeNode = { kind: 'namedType', name: createName(takeUnreservedIdentifier(parser)) };
+  parser.index += 2;
+  const type: FunctionTypeNode =
+    member.kind === 'functionType'
+      ? member
+      : {
+          kind: 'functionType',
+          target: { kind: 'lvalueReferenceType', target: member },
+          parameters: [],
+          qualifiers: new Set(['const']),
+        };
+  const receiver: TypeNode = {
+    kind: 'lvalueReferenceType',
+    target: type.qualifiers.has('const') ? { kind: 'constType', target: owner } : owner,
+  };
+  return {
+    kind: 'pointerType',
+    target: { ...type, parameters: [{ name: null, type: receiver }, ...type.parameters] },
+  };
+}
+
 export function parsePointerOperators(parser: Parser, target: TypeNode): TypeNode {
   for (let type = target; ;) {
     if (parser.accept('*')) type = { kind: 'pointerType', target: type };
+    else if (parser.isAtIdentifier() && parser.isAt('::', 1) && parser.isAt('*', 2))
+      type = parseMemberPointer(parser, type);
     else if (parser.accept('&')) type = { kind: 'lvalueReferenceType', target: type };
     else if (parser.accept('&&')) type = { kind: 'rvalueReferenceType', target: type };
     else if (parser.accept('const')) type = { kind: 'constType', target: type };
@@ -214,9 +241,10 @@ export function parseDeclarator(
 ): Declarator {
   return parser.parseNested(() => {
     const type = parsePointerOperators(parser, baseType);
-    if (parser.isAt('(') && parser.isAtIdentifier(1) && parser.isAt('::', 2) && parser.isAt('*', 3))
-      parser.failUnsupported(`${parser.peek(1).text}::*`);
-    if (parser.isAt('(') && parser.isAtAny('* &', 1)) {
+    if (
+      parser.isAt('(') &&
+      (parser.isAtAny('* &', 1) || (parser.isAt('::', 2) && parser.isAt('*', 3)))
+    ) {
       // The suffixes after the parentheses apply first, so the inner declarator is parsed last.
       const innerIndex = parser.index + 1;
       parser.skipBalanced('(', ')');

@@ -22,7 +22,7 @@ export const KEYWORDS: ReadonlySet<string> = new Set(
   default delete do double dynamic_cast else enum explicit extern false float for friend goto if inline int long mutable
   namespace new noexcept nullptr operator private protected public register reinterpret_cast return short signed sizeof static
   static_assert static_cast struct switch template this thread_local throw true try typedef typeid typename union unsigned using
-  virtual void volatile wchar_t while`.split(/\s+/),
+  virtual void volatile wchar_t while __int128`.split(/\s+/),
 );
 
 const ALTERNATIVE_SPELLINGS = new Map(

@@ -1,14 +1,15 @@
+import { createConstant } from '../../ir/builders';
 import { getSignature } from '../declarations/functions';
 import { AUTO_NAME, resolveType } from '../declarations/resolveType';
 import type { Context } from '../model/Compilation';
 import { attempt, enterScope, fail } from '../model/Compilation';
 import { getStandardScope } from '../model/lookup';
 import type { Operand } from '../model/operands';
-import { getExpressionType } from '../model/operands';
+import { createValue, getExpressionType } from '../model/operands';
 import type { FunctionSymbol, TemplateArgument, TemplateSymbol } from '../model/symbols';
-import { createFunctionSymbol, createTypeSymbol } from '../model/symbols';
+import { createFunctionSymbol, createTypeSymbol, createValueSymbol } from '../model/symbols';
 import type { Type } from '../model/types';
-import { decayType } from '../model/types';
+import { decayType, INT } from '../model/types';
 import type { DeclarationNode, Initializer, TypeNode } from '../syntax/syntaxTree';
 import { Deduction } from './Deduction';
 import {
@@ -49,12 +50,20 @@ export function deduceFunction(
   });
 }
 
-export function instantiateStandardClass(context: Context, name: string, types: Type[]): Type {
+export function instantiateStandardClass(
+  context: Context,
+  name: string,
+  values: (Type | number)[],
+): Type {
   const template = getStandardScope(context).symbols.get(name) as TemplateSymbol;
   const instance = instantiateTemplate(
     context,
     template,
-    types.map((type) => createTypeSymbol(type)),
+    values.map((value) =>
+      typeof value === 'number'
+        ? createValueSymbol(createValue(INT, createConstant(value)))
+        : createTypeSymbol(value),
+    ),
   );
   return instance.kind === 'type' ? instance.getType() : fail(context, 'unknownType', { name });
 }
@@ -91,6 +100,9 @@ export function deduceClass(
     only.type.symbol.instanceOf?.template === template
   )
     return decayType(only.type);
+  // `std::array` is an aggregate, whose length is the number of items.
+  if (only && template === getStandardScope(context).symbols.get('array'))
+    return instantiateStandardClass(context, 'array', [decayType(only.type), items.length]);
   const members: DeclarationNode[] =
     (template.node.kind === 'class' && template.node.members) || [];
   const parameterLists = members.flatMap((member) =>

@@ -1,0 +1,4 @@
+import { defineConformanceTests } from '../testing/defineConformanceTests';
+import { cppFrontEnd } from './cppFrontEnd';
+
+defineConformanceTests('cpp', cppFrontEnd);

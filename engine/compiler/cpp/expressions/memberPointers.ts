@@ -1,0 +1,77 @@
+import { createHelperFunction } from '../declarations/functionBodies';
+import { getReturnType, getSignature } from '../declarations/functions';
+import type { Context } from '../model/Compilation';
+import { failUnsupported } from '../model/Compilation';
+import { checkAccess, findName } from '../model/lookup';
+import type { Operand } from '../model/operands';
+import { createResult, createValue } from '../model/operands';
+import { hasReceiver, listOverloads } from '../model/symbols';
+import type { Type } from '../model/types';
+import {
+  createFunctionType,
+  createPointerType,
+  createReferenceType,
+  setConst,
+} from '../model/types';
+import type { ExpressionNode } from '../syntax/syntaxTree';
+import { callOverloads } from './calls';
+import { getStoredValue } from './conversions';
+import { getFieldOperand } from './names';
+
+// A pointer to a member is a pointer to a function whose first parameter is the object. For a
+// field, that function returns a reference. The parser rewrites the types and `.*` to match.
+
+function createAccessor(
+  context: Context,
+  returns: Type,
+  parameters: Type[],
+  access: (context: Context, operands: Operand[]) => Operand,
+): Operand {
+  const target = createHelperFunction(
+    { ...context, self: null },
+    parameters.length,
+    (inner, ...values) =>
+      getStoredValue(
+        returns,
+        access(
+          inner,
+          values.map((value, index) => createResult(parameters[index], value)),
+        ),
+      ),
+  );
+  return createValue(createPointerType(createFunctionType(returns, parameters)), {
+    kind: 'functionValue',
+    target,
+  });
+}
+
+/** Binds `&Class::member`, given the operand of `&`. Returns null if that is anything else. */
+export function findMemberPointer(context: Context, node: ExpressionNode): Operand | null {
+  const symbol =
+    node.kind === 'name' && node.name.qualifiers.length > 0
+      ? findName(context, node.name)
+      : undefined;
+  if (symbol?.kind === 'field') {
+    checkAccess(context, symbol.name, symbol.membership);
+    return createAccessor(
+      context,
+      createReferenceType(symbol.type),
+      [createReferenceType(setConst(symbol.membership.owner.type, true))],
+      (_inner, [object]) => getFieldOperand(object, symbol),
+    );
+  }
+  const [method, overload] = listOverloads(symbol);
+  if (!method?.membership || !hasReceiver(method)) return null;
+  if (overload || method.template)
+    failUnsupported(context, `&${method.membership.owner.name}::${method.name}`);
+  const receiverType = createReferenceType(
+    setConst(method.membership.owner.type, method.node.type.qualifiers.has('const')),
+  );
+  return createAccessor(
+    context,
+    getReturnType(context, method),
+    [receiverType, ...getSignature(context, method).parameters],
+    (inner, [receiver, ...operands]) =>
+      callOverloads(inner, method.name, [method], { receiver, operands }),
+  );
+}

@@ -1,0 +1,84 @@
+import { describe, expect, test } from '@jest/globals';
+
+import { standardLibrary } from '../library/standardLibrary';
+import { runSource } from '../testing/runSource';
+import { cppFrontEnd } from './cppFrontEnd';
+import { cppLibrary } from './library/cppLibrary';
+
+function findFirstError(source) {
+  return cppFrontEnd.check({ files: [{ path: 'main.cpp', source }], target: 'console' })[0];
+}
+
+function runMain(statements) {
+  return runSource(cppFrontEnd, [
+    { path: 'main.cpp', source: `struct Point { int x; };\nint main() {\n${statements}\n}` },
+  ]);
+}
+
+describe('an unsupported construct is an error that names it', () => {
+  test.each([
+    ['union Number { int whole; };', 'union'],
+    ['struct Flags { int isSet : 1; };', 'isSet : 1'],
+    ['int log(const char* format, ...);', '(...)'],
+    ['wchar_t letter;', 'wchar_t'],
+    ['int main() { std::ifstream file("a"); }', 'std::ifstream'],
+    ['int main() { std::valarray<int> values; }', 'std::valarray'],
+    ['int main() { float f; int bits = *(int*)&f; }', 'reinterpret_cast<int*>(float*)'],
+    ['template <template <class> class C> struct Holder {};', 'template <template>'],
+    ['struct Pool { void* operator new(size_t size); };', 'operator new'],
+  ])('%s', (source, construct) => {
+    expect(findFirstError(source)).toMatchObject({
+      code: 'unsupportedConstruct',
+      parameters: { construct },
+    });
+  });
+});
+
+describe('undefined behaviour is a runtime error on its line', () => {
+  test.each([
+    ['int items[3]; items[3] = 1;', 'Index 3 out of bounds'],
+    ['int items[3], *end = items + 3; return *end;', 'Index 3 out of bounds'],
+    ['Point points[2]; return (points + 2)->x;', 'Index 2 out of bounds'],
+    ['std::stack<int> empty; return empty.top();', 'out of bounds'],
+    ['std::map<int, int> empty; return empty.begin()->first;', 'end of a container'],
+    ['char name[2]; strcpy(name, "long");', 'out of bounds'],
+    ['int* missing = nullptr; try { *missing = 1; } catch (...) {}', 'Null pointer dereference'],
+    ['int zero = 0; return 1 / zero;', 'division by zero'],
+    ['int value; void* raw = &value; return *(double*)raw;', "cast to a pointer to 'double'"],
+    ['assert(1 > 2);', 'Assertion failed: 1 > 2'],
+    ['throw std::out_of_range("too far");', 'Uncaught out_of_range: too far'],
+  ])('%s', (statements, message) => {
+    expect(runMain(statements).failure).toMatchObject({
+      message: expect.stringContaining(message),
+      location: { line: 3 },
+    });
+  });
+});
+
+describe('a program past a limit gets a diagnostic', () => {
+  test.each([
+    ['parentheses', `int a = ${'('.repeat(2000)}1${')'.repeat(2000)};`, 'nestingTooDeep'],
+    ['blocks', `int main() ${'{'.repeat(2000)}${'}'.repeat(2000)}`, 'nestingTooDeep'],
+    [
+      'template recursion',
+      'template <int N> struct A { enum { value = A<N + 1>::value }; }; int a = A<0>::value;',
+      'tooComplex',
+    ],
+    [
+      'function template recursion',
+      'template <class T> void f(T value) { f(&value); } int main() { f(1); }',
+      'tooComplex',
+    ],
+    [
+      'macro expansion',
+      `#define D(x) x x x x\nint a = ${'D('.repeat(30)}+1${')'.repeat(30)};`,
+      'tooComplex',
+    ],
+  ])('%s', (_title, source, code) => {
+    expect(findFirstError(source)?.code).toBe(code);
+  });
+});
+
+test('no other language replaces a function of the C++ runtime library', () => {
+  expect(standardLibrary).toMatchObject(cppLibrary);
+});

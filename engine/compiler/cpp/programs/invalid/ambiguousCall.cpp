@@ -1,0 +1,5 @@
+void show(long) {}
+void show(double) {}
+int main() {
+    show(1);
+}

@@ -1,0 +1,4 @@
+int main() {
+    const int limit = 1;
+    limit = 2;
+}

@@ -1,0 +1,7 @@
+struct Counter {
+    int count;
+    void increment() const {
+        count++;
+    }
+};
+int main() {}

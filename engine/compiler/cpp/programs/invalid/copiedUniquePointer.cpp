@@ -1,0 +1,5 @@
+#include <memory>
+int main() {
+    auto first = std::make_unique<int>(1);
+    auto second = first;
+}

@@ -1,0 +1,5 @@
+struct Node { int value; };
+int main() {
+    Node *node = new Node;
+    return node.value;
+}

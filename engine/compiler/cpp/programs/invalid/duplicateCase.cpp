@@ -1,0 +1,6 @@
+int main() {
+    switch (1) {
+        case 1: break;
+        case 1: break;
+    }
+}

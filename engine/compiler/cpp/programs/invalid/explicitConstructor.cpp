@@ -1,0 +1,4 @@
+struct Meters { explicit Meters(int) {} };
+int main() {
+    Meters length = 5;
+}

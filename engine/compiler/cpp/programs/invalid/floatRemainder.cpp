@@ -1,0 +1,4 @@
+int main() {
+    double length = 5;
+    return length % 2;
+}

@@ -1,0 +1,4 @@
+int main() {
+    int value = 1;
+    int *pointer = value;
+}

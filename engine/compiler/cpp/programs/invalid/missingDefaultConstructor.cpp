@@ -1,0 +1,4 @@
+struct Point { Point(int, int) {} };
+int main() {
+    Point origin;
+}

@@ -1,0 +1,5 @@
+struct Counter { void reset() {} };
+int main() {
+    const Counter counter{};
+    counter.reset();
+}

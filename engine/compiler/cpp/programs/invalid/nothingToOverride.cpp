@@ -1,0 +1,5 @@
+struct Base { virtual void run(int) {} };
+struct Derived : Base {
+    void run(double) override {}
+};
+int main() {}

@@ -1,0 +1,5 @@
+class Safe { int code = 1; };
+int main() {
+    Safe safe;
+    return safe.code;
+}

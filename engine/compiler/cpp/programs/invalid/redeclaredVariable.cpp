@@ -1,0 +1,4 @@
+int main() {
+    int value = 1;
+    double value = 2;
+}

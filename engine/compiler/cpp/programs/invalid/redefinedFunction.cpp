@@ -1,0 +1,3 @@
+void run() {}
+void run() {}
+int main() {}

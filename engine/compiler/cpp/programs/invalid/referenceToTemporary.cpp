@@ -1,0 +1,4 @@
+void increment(int &value) { value++; }
+int main() {
+    increment(5);
+}

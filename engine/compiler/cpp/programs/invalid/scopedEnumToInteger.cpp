@@ -1,0 +1,4 @@
+enum class Color { Red };
+int main() {
+    int code = Color::Red;
+}

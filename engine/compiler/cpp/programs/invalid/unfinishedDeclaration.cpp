@@ -1,0 +1,4 @@
+int main() {
+    int count = 1
+    int other = 2;
+}

@@ -1,0 +1,3 @@
+#include <iostream>
+#include "missing.h"
+int main() {}

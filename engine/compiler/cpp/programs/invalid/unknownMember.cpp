@@ -1,0 +1,5 @@
+struct Point { int x; };
+int main() {
+    Point point;
+    point.y = 1;
+}

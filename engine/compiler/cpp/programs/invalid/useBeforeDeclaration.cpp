@@ -1,0 +1,4 @@
+int main() {
+    return later();
+}
+int later() { return 0; }

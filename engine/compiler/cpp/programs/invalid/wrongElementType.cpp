@@ -1,0 +1,5 @@
+#include <vector>
+int main() {
+    std::vector<int> counts;
+    counts.push_back("one");
+}

@@ -1,0 +1,12 @@
+#include <iostream>
+#include <complex>
+#include <vector>
+using namespace std;
+
+typedef complex<double> cd;
+int main() {
+    cd a(3, 4), b = polar(2.0, 0.0);
+    vector<cd> values{1, {0, 1}};
+    a *= values[1];
+    cout << a << ' ' << abs(a) << ' ' << conj(a) + b << ' ' << (a / b).real() << ' ' << norm(a) << ' ' << a * 2.0 << imag(a) << endl;
+}
