@@ -7,11 +7,10 @@ import type { MemberSyntax, ParameterSyntax } from '../classModel/syntaxTree';
 import { CONSTRUCTOR_NAME, STATIC_CONSTRUCTOR_NAME } from '../classModel/syntaxTree';
 import { DiagnosticList } from '../diagnostics/DiagnosticList';
 import { SourceFile } from '../diagnostics/SourceFile';
-import { Lexer } from '../syntax/Lexer';
 import type { JavaClass } from './syntax/javaNodes';
 import { hasConstantForm } from './syntax/javaNodes';
 import { JavaParser } from './syntax/JavaParser';
-import { LEXICAL_GRAMMAR } from './syntax/lexicalGrammar';
+import { scanTokens } from './syntax/lexicalGrammar';
 import { createCanonicalConstructor, parseMember } from './syntax/parseMember';
 import { HELPERS_NAME } from './syntax/parsePrimary';
 
@@ -23,7 +22,7 @@ function parseSynthesized(
   const { start } = syntax.name;
   const diagnostics = new DiagnosticList();
   const file = new SourceFile({ path: context.file.path, source: `{${source}}` });
-  const tokens = new Lexer(file, LEXICAL_GRAMMAR, diagnostics).scanAllTokens();
+  const tokens = scanTokens(file, diagnostics);
   const parser = new JavaParser(
     tokens.map((token) => ({ ...token, start, end: start })),
     file,

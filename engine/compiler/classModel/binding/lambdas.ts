@@ -1,3 +1,4 @@
+import { isSubtype } from '../symbols/typeRelations';
 import { createLocal } from '../../ir/builders';
 import type { IrFunction } from '../../ir/nodes';
 import { canComplete } from '../../ir/controlFlow';
@@ -7,6 +8,7 @@ import {
   constructType,
   ERROR_TYPE,
   getTypeListKey,
+  isReferenceType,
   isSameType,
   VOID_TYPE,
 } from '../symbols/types';
@@ -95,6 +97,16 @@ export function bindLambda(binder: Binder, syntax: ExpressionOf<'lambda'>): Targ
     return isVoid ? VOID_TYPE : findCommonType(binder, results);
   }
 
+  /** With erased generics, `expected` may be the bound of a wildcard. */
+  function acceptsExplicitType(declared: Type, expected: Type): boolean {
+    const canWiden =
+      binder.dialect.hasErasedGenerics && isReferenceType(expected) && isReferenceType(declared);
+    return canWiden
+      ? isSubtype(binder.compilation, expected, declared) ||
+          isSubtype(binder.compilation, declared, expected)
+      : isSameType(declared, expected);
+  }
+
   function acceptsParameters(type: Type, parameterTypes: readonly Type[]): boolean {
     const modes = binder.dialect
       .findFunctionalMethod(type)
@@ -105,7 +117,7 @@ export function bindLambda(binder: Binder, syntax: ExpressionOf<'lambda'>): Targ
         parameters.every(
           ({ mode = 'value' }, index) =>
             mode === modes?.[index] &&
-            (!explicitTypes || isSameType(explicitTypes[index], parameterTypes[index])),
+            (!explicitTypes || acceptsExplicitType(explicitTypes[index], parameterTypes[index])),
         ))
     );
   }

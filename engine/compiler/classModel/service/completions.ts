@@ -152,8 +152,8 @@ export function listScopeCompletions(
   const members = listStaticImports(binder).flatMap((source) =>
     listMembers(compilation, context, source, (member) => member.isStatic),
   );
+  let hasInstance = !!binder.environment.thisValue;
   for (let type = context.enclosingType; type; type = type.outer) {
-    const hasInstance = type === context.enclosingType && !!binder.environment.thisValue;
     members.push(
       ...listMembers(
         compilation,
@@ -162,6 +162,7 @@ export function listScopeCompletions(
         (member) => member.isStatic || hasInstance,
       ),
     );
+    hasInstance &&= type.modifiers.has('inner');
   }
   const locals = [...binder.scope.listVisible().values()].filter(
     ({ name }) => !name.text.startsWith('.'),

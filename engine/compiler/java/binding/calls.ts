@@ -32,11 +32,17 @@ export function findMethods(
 function canBeOverridden({ userTrees }: Compilation, method: MethodSymbol): boolean {
   if (method.context.isLibrary || method.isAbstract || method.owner.category === 'interface')
     return true;
-  return userTrees.some(({ file }) =>
-    getFileIndex(file)
-      .subclassMethods.get(method.name)
-      ?.some((other) => other !== method.syntax),
-  );
+  // Local classes are declared only as bodies are bound, so subclasses are found by name.
+  const classNames = new Set([method.owner.name]);
+  for (const className of classNames) {
+    for (const { name, methodNames } of userTrees.flatMap(
+      ({ file }) => getFileIndex(file).subclasses.get(className) ?? [],
+    )) {
+      if (methodNames.has(method.name)) return true;
+      classNames.add(name);
+    }
+  }
+  return false;
 }
 
 /** `receiver` is null after a type name and in a static context. */

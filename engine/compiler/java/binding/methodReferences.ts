@@ -19,6 +19,7 @@ import {
   createExpressionFunction,
   createLocal,
   createTemporary,
+  NULL,
   readVariable,
   requireNonNull,
 } from '../../ir/builders';
@@ -254,7 +255,12 @@ export function bindMethodReference(binder: Binder, syntax: MethodReferenceSynta
       ? { kind: 'type', type: binder.resolveType(syntax.target.type) }
       : binder.bindOperand(syntax.target.expression);
   const target = operand.kind === 'type' ? operand : binder.toValue(operand, syntax);
-  binder.compilation.observer.visitQualifiedName?.(binder.context, name, target);
+  // Completion lists the instance methods, which a type name can refer to as well.
+  binder.compilation.observer.visitQualifiedName?.(
+    binder.context,
+    name,
+    createValue(target.type, NULL),
+  );
   if (isError(target)) return ERROR_VALUE;
   const { type } = target;
   if (target.kind === 'type') {

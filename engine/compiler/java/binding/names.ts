@@ -18,7 +18,7 @@ import {
 } from '../../classModel/symbols/types';
 import type { ExpressionOf, Identifier } from '../../classModel/syntaxTree';
 import { CONSTRUCTOR_NAME } from '../../classModel/syntaxTree';
-import { createSequence, createTemporary, isPlace, LENGTH, readField } from '../../ir/builders';
+import { createSequence, createTemporary, isPlace, readField } from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import { hasConstantForm } from '../syntax/javaNodes';
 import { recordCapture } from './effectivelyFinal';
@@ -167,8 +167,7 @@ export function bindJavaMember(binder: Binder, syntax: ExpressionOf<'member'>): 
     return bindMemberOf(binder, target, { name, typeArguments: [] });
   const { type } = target;
   const receiver = target.kind === 'value' ? target : null;
-  if (receiver && type.kind === 'array' && name.text === 'length')
-    return createValue(binder.getRole('int32'), readField(receiver.code, LENGTH));
+
   const field = findField(binder, type, name.text);
   if (field) return accessJavaField(binder, name, field, receiver);
   const nested =

@@ -21,6 +21,7 @@ import {
   readVariable,
 } from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
+import { getBoxedType } from './boxing';
 import { canCast } from './conversions';
 
 /** An array of references does not keep its element type, so only `Object[]` can be tested. */
@@ -83,7 +84,15 @@ export function bindInstanceOf(
 /** Binds `Type.class`. The class of an enum knows its constants. */
 export function bindClassLiteral(binder: Binder, syntax: TypeSyntax): Value {
   const type = binder.resolveType(syntax);
-  if (type.kind !== 'named') return binder.fail(syntax, 'expectedType');
+  if (type.kind !== 'named')
+    return binder.failUnsupported(syntax, `${binder.formatType(type)}.class`);
+  if (isPrimitive(type))
+    return binder.callHelper(
+      'getPrimitiveClass',
+      [getBoxedType(binder, type)],
+      [createValue(binder.getRole('string'), createConstant(type.definition.name))],
+      syntax,
+    );
   const { generator } = binder;
   const constants = type.definition.modifiers.has('enum')
     ? emitCall(binder, { ...listDeclaredMethods(type, 'values')[0], typeArguments: [] }, null, [])

@@ -2,4 +2,11 @@ import * as numberText from './javaNumberText';
 import { compileJavaPattern } from './javaPatterns';
 import * as values from './javaValues';
 
-export const javaLibrary = { ...numberText, ...values, compileJavaPattern };
+export const javaLibrary = {
+  ...numberText,
+  ...values,
+
+  compileJavaPattern,
+  expm1: Math.expm1,
+  log1p: Math.log1p,
+};

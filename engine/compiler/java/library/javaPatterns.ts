@@ -25,6 +25,7 @@ const POSIX_CLASSES = new Map(
 const ESCAPES = new Map(
   Object.entries({ A: '(?<![^])', z: '(?![^])', Z: '(?=\\n?(?![^]))', R: '(?:\\r\\n|[\\n-\\r])' }),
 );
+const CLASS_SUBTRACTION = /\[([^[\]]+)&&\[\^([^[\]]+)\]\]/g;
 const TOKEN = /\\Q[^]*?(?:\\E|$)|\\[pP]\{\w+\}|\\[^]|&&|\{\d+(?:,\d*)?\}\+?|[*+?]\+|[^]/gu;
 
 function escapeLiteral(text: string): string {
@@ -42,7 +43,7 @@ function translateEscape(token: string, isInClass: boolean): string {
 }
 
 function translatePattern(pattern: string, isMultiline: boolean): string {
-  const tokens = pattern.match(TOKEN) ?? [];
+  const tokens = pattern.replace(CLASS_SUBTRACTION, '(?:(?![$2])[$1])').match(TOKEN) ?? [];
   let isInClass = false;
   return tokens
     .map((token, index) => {

@@ -1,4 +1,5 @@
 import { throwFault } from '../../library/faults';
+import type { RuntimeClass } from '../../library/objects';
 
 const ARRAY_CONSTRUCTORS = {
   int8: Int8Array,
@@ -19,6 +20,11 @@ export function isJavaArray(value: unknown, storage: JavaArrayStorage): boolean 
 
 export function castJavaArray(value: unknown, storage: JavaArrayStorage): unknown {
   return value === null || isJavaArray(value, storage) ? value : throwFault('invalidCast');
+}
+
+/** Returns null for the root class. */
+export function getBaseClass(runtimeClass: RuntimeClass): RuntimeClass | null {
+  return Object.getPrototypeOf(runtimeClass);
 }
 
 /** Formats null, a string, a truth value or an integer. */

@@ -27,6 +27,28 @@ public interface Enumeration<E> {
 
 public interface RandomAccess {}
 
+// It only carries a sequence to StreamSupport.
+public final class Spliterator<T> {
+  public static final int ORDERED = 16;
+  final Iterable<T> items;
+  Spliterator(Iterable<T> items) { this.items = items; }
+}
+
+public final class Spliterators {
+  private Spliterators() {}
+  public static <T> Spliterator<T> spliteratorUnknownSize(Iterator<? extends T> items, int characteristics) { return new Spliterator<T>(() -> items); }
+}
+
+public interface PrimitiveIterator {
+  ${writeEach(
+    STREAM_TYPES,
+    ({ type, prefix, box }) => `interface Of${prefix} extends Iterator<${box}> {
+    ${type} next${prefix}();
+    default ${box} next() { return next${prefix}(); }
+  }`,
+  )}
+}
+
 public interface Comparator<T> {
   int compare(T first, T second);
   default Comparator<T> reversed() { return (a, b) -> compare(b, a); }

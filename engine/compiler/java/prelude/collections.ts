@@ -101,6 +101,11 @@ public final class Collections {
   }
   public static <T> boolean replaceAll(List<T> list, T old, T value) { boolean isFound = list.contains(old); list.replaceAll(item -> Objects.equals(item, old) ? value : item); return isFound; }
   public static <T> boolean addAll(Collection<? super T> target, T... items) { return target.addAll(Arrays.asList(items)); }
+  public static int indexOfSubList(List<?> list, List<?> part) {
+    for (int start = 0; start + part.size() <= list.size(); start++) if (list.subList(start, start + part.size()).equals(part)) return start;
+    return -1;
+  }
+  public static <T> Set<T> newSetFromMap(Map<T, Boolean> map) { return new KeySet<T>(map, true); }
   public static int frequency(Collection<?> items, Object value) { return (int) items.stream().filter(Predicate.isEqual(value)).count(); }
   public static boolean disjoint(Collection<?> first, Collection<?> second) { return first.stream().noneMatch(second::contains); }
   public static <T> ArrayList<T> list(Enumeration<T> items) { ArrayList<T> list = new ArrayList<>(); while (items.hasMoreElements()) list.add(items.nextElement()); return list; }

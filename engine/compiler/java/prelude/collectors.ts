@@ -74,6 +74,7 @@ public final class Collectors {
   public static <T, K, U, M extends Map<K, U>> Collector<T, ?, M> toMap(Function<? super T, ? extends K> getKey, Function<? super T, ? extends U> getValue, BinaryOperator<U> merge, Supplier<M> create) {
     return Collector.<T, M>of(create, (map, item) -> map.merge(getKey.apply(item), getValue.apply(item), merge), null);
   }
+  public static <T, K, U> Collector<T, ?, Map<K, U>> toUnmodifiableMap(Function<? super T, ? extends K> getKey, Function<? super T, ? extends U> getValue) { return collectingAndThen(toMap(getKey, getValue), Map::copyOf); }
   public static <T, K> Collector<T, ?, Map<K, List<T>>> groupingBy(Function<? super T, ? extends K> getKey) { return groupingBy(getKey, toList()); }
   public static <T, K, A, D> Collector<T, ?, Map<K, D>> groupingBy(Function<? super T, ? extends K> getKey, Collector<? super T, A, D> downstream) { return groupingBy(getKey, HashMap::new, downstream); }
   public static <T, K, D, A, M extends Map<K, D>> Collector<T, ?, M> groupingBy(Function<? super T, ? extends K> getKey, Supplier<M> create, Collector<? super T, A, D> downstream) {

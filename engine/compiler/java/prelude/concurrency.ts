@@ -33,8 +33,27 @@ function writeAtomicMembers(
   public String toString() { return "" + value; }`;
 }
 
+const TIME_UNITS = ['Nanos', 'Micros', 'Millis', 'Seconds', 'Minutes', 'Hours', 'Days'];
+
 export const CONCURRENCY = `package java.util.concurrent;
 public interface Callable<V> { V call() throws Exception; }
+public class ConcurrentLinkedQueue<E> extends ArrayDeque<E> {
+  public ConcurrentLinkedQueue() {}
+  public ConcurrentLinkedQueue(Collection<? extends E> items) { super(items); }
+}
+public class CopyOnWriteArrayList<E> extends ArrayList<E> {
+  public CopyOnWriteArrayList() {}
+  public CopyOnWriteArrayList(Collection<? extends E> items) { super(items); }
+  public Iterator<E> iterator() { return Arrays.asList(items.clone()).iterator(); }
+  
+}
+public enum TimeUnit {
+  NANOSECONDS(1), MICROSECONDS(1000), MILLISECONDS(1000_000), SECONDS(1000_000_000), MINUTES(60_000_000_000L), HOURS(3600_000_000_000L), DAYS(86400_000_000_000L);
+  private final long nanoseconds;
+  TimeUnit(long nanoseconds) { this.nanoseconds = nanoseconds; }
+  public long convert(long duration, TimeUnit unit) { return (long) ((NativeInteger) duration * unit.nanoseconds / nanoseconds); }
+  ${writeEach([...TIME_UNITS.entries()], ([index, unit]) => `public long to${unit}(long duration) { return values()[${index}].convert(duration, this); }`)}
+}
 public final class ThreadLocalRandom extends Random {
   private static final ThreadLocalRandom instance = new ThreadLocalRandom();
   private ThreadLocalRandom() {}
@@ -49,3 +68,13 @@ ${writeEach(STREAM_TYPES.slice(0, 2), writeAtomicNumber)}
 public class AtomicBoolean { ${writeAtomicMembers('AtomicBoolean', 'boolean')} }
 public class AtomicReference<V> { ${writeAtomicMembers('AtomicReference', 'V', 'UnaryOperator<V>', 'apply')} }
 `;
+
+/** Only a console program has this, where a pause changes no output. A script calls `waitSeconds`. */
+export const THREAD = `package java.lang;
+public final class Thread {
+  private Thread() {}
+  public static void sleep(long milliseconds) throws InterruptedException {}
+  public static Thread currentThread() { return new Thread(); }
+  public String getName() { return "main"; }
+  public void interrupt() {}
+}`;

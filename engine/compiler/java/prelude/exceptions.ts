@@ -67,7 +67,7 @@ public class AssertionError extends Error {
 ${writeExceptions({
   Throwable: 'Exception Error',
   Exception:
-    'RuntimeException InterruptedException CloneNotSupportedException ClassNotFoundException IllegalAccessException',
+    'RuntimeException InterruptedException CloneNotSupportedException ClassNotFoundException IllegalAccessException InstantiationException NoSuchFieldException NoSuchMethodException',
   RuntimeException:
     'ArithmeticException ClassCastException IllegalArgumentException IllegalStateException IndexOutOfBoundsException NegativeArraySizeException NullPointerException UnsupportedOperationException SecurityException',
   IllegalArgumentException: 'NumberFormatException',

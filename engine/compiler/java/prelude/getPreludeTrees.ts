@@ -8,8 +8,10 @@ import { BIG_NUMBERS } from './bigNumbers';
 import { COLLECTION_INTERFACES } from './collectionInterfaces';
 import { COLLECTIONS } from './collections';
 import { COLLECTORS } from './collectors';
-import { ATOMICS, CONCURRENCY } from './concurrency';
+import { ATOMICS, CONCURRENCY, THREAD } from './concurrency';
+import { DATE_UNITS, DATES } from './dates';
 import { DECIMAL_FORMAT } from './decimalFormat';
+import { BASE_64, CHARSETS } from './encodings';
 import { EXCEPTIONS, IO_EXCEPTIONS, UTILITY_EXCEPTIONS } from './exceptions';
 import { FORMAT_STRING } from './formatString';
 import { FUNCTIONS } from './functions';
@@ -19,11 +21,12 @@ import { writeHelpers } from './helpers';
 import { IO } from './io';
 import { LISTS } from './lists';
 import { MAPS } from './maps';
-import { MATH } from './math';
+import { writeMath } from './math';
 import { NATIVE } from './native';
 import { NUMBERS } from './numbers';
 import { OBJECTS } from './objects';
 import { OPTIONALS } from './optionals';
+import { POINTS } from './points';
 import { PRIMITIVE_TYPES } from './primitives';
 import { PRIMITIVE_STREAMS } from './primitiveStreams';
 import { QUEUES } from './queues';
@@ -39,6 +42,11 @@ import { writeCustomBlocks, writeGameplayApi } from './writeGameplayApi';
 const STANDARD_SOURCES = {
   ARRAYS,
   ATOMICS,
+  BASE_64,
+  CHARSETS,
+  DATE_UNITS,
+  DATES,
+  POINTS,
   BIG_NUMBERS,
   COLLECTION_INTERFACES,
   COLLECTIONS,
@@ -53,7 +61,6 @@ const STANDARD_SOURCES = {
   IO_EXCEPTIONS,
   LISTS,
   MAPS,
-  MATH,
   NATIVE,
   NUMBERS,
   OBJECTS,
@@ -71,7 +78,16 @@ const STANDARD_SOURCES = {
 };
 
 const IMPORTS = writeEach(
-  ['io', 'math', 'util', 'util.function', 'util.regex', 'util.stream'],
+  [
+    'io',
+    'math',
+    'nio.charset',
+    'util',
+    'util.function',
+    'util.regex',
+    'nio.charset',
+    'util.stream',
+  ],
   (name) => `import java.${name}.*;`,
   ' ',
 );
@@ -111,9 +127,17 @@ function createPrimitiveTree(): SyntaxTree {
 export function getPreludeTrees({ target, customBlocks = [] }: CompilationInput): SyntaxTree[] {
   standardTrees ??= [createPrimitiveTree(), ...parseSources(STANDARD_SOURCES)];
   if (target === 'console')
-    return [...standardTrees, ...(consoleTrees ??= parseSources({ HELPERS: writeHelpers('') }))];
+    return [
+      ...standardTrees,
+      ...(consoleTrees ??= parseSources({
+        THREAD,
+        MATH: writeMath(true),
+        HELPERS: writeHelpers(''),
+      })),
+    ];
   gameTrees ??= parseSources({
     GAME_TYPES,
+    MATH: writeMath(false),
     HELPERS: writeHelpers(GAME_HELPERS),
     GAMEPLAY_API: writeGameplayApi(),
   });

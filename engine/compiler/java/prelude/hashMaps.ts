@@ -98,19 +98,20 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
 
   Entry<K, V> findEntry(Object key) { return findNode(getHash(key), key); }
   public int size() { return size; }
-  public V get(Object key) { return getOrDefault(key, null); }
+  public V get(Object key) { HashNode<K, V> node = accessNode(getHash(key), key); return node == null ? null : node.value; }
   public V getOrDefault(Object key, V fallback) { HashNode<K, V> node = accessNode(getHash(key), key); return node == null ? fallback : node.value; }
-  public V put(K key, V value) {
+  public V put(K key, V value) { return store(key, value); }
+  private V store(K key, V value) {
     int hash = getHash(key);
     HashNode<K, V> node = accessNode(hash, key);
-    if (node != null) return node.setValue(value);
+    if (node != null) { V old = node.value; node.value = value; return old; }
     insert(hash, key, value, false);
     return null;
   }
   public void putAll(Map<? extends K, ? extends V> other) {
     if (buckets == null && !other.isEmpty()) capacity = Math.max(capacity, roundCapacity((int) (other.size() / loadFactor + 1)));
     while (buckets != null && isOverfull(other.size())) grow();
-    super.putAll(other);
+    other.forEach(this::store);
   }
   public V remove(Object key) {
     HashNode<K, V> node = findNode(getHash(key), key);

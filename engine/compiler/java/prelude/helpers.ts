@@ -16,6 +16,7 @@ final class Helpers {
     type.test = Native.cast(test);
     return type;
   }
+  public static <T> Class<T> getPrimitiveClass(String name) { return Class.getNamed(name); }
   public static void closeResource(AutoCloseable resource, Throwable failure) {
     try {
       if (resource != null) resource.close();

@@ -40,19 +40,28 @@ public abstract class OutputStream implements Closeable {
   public void flush() {}
 }
 
-public final class PrintStream extends OutputStream {
+public final class BufferedOutputStream extends OutputStream {
+  private final OutputStreamWriter buffer;
+  public BufferedOutputStream(OutputStream target) { buffer = new OutputStreamWriter(target); }
+  void write(String text) { buffer.write(text); }
+  public void flush() { buffer.flush(); }
+  public void close() { buffer.close(); }
+}
+
+public final class PrintStream extends OutputStream implements Appendable {
   private final boolean isError;
   private boolean isClosed;
   PrintStream(boolean isError) { this.isError = isError; }
   void write(String text) { if (isClosed) return; if (isError) Native.writeError(text); else Native.writeOutput(text); }
   private void finishLine() {}
   ${writePrintMethods('PrintStream')}
-  public PrintStream append(Object value) { print(value); return this; }
+  public PrintStream append(CharSequence text) { print(text); return this; }
+  public PrintStream append(char character) { print(character); return this; }
   public void write(int character) { print((char) (character & 0xff)); }
   public void close() { isClosed = true; }
 }
 
-public abstract class Writer implements Closeable {
+public abstract class Writer implements Closeable, Appendable {
   Writer() {}
   public abstract void write(String text) throws IOException;
   public void write(int character) throws IOException { write("" + (char) character); }
@@ -77,7 +86,7 @@ public class OutputStreamWriter extends Writer {
   public void write(String text) throws IOException {
     for (buffer += text; buffer.length() > BUFFER_LENGTH; buffer = buffer.substring(BUFFER_LENGTH)) target.write(buffer.substring(0, BUFFER_LENGTH));
   }
-  public void flush() throws IOException { target.write(buffer); buffer = ""; }
+  public void flush() throws IOException { target.write(buffer); buffer = ""; target.flush(); }
   public void close() throws IOException { flush(); target.close(); }
 }
 
@@ -117,6 +126,7 @@ public abstract class Reader implements Closeable {
 
 public class InputStreamReader extends Reader {
   public InputStreamReader(InputStream source) {}
+  public InputStreamReader(InputStream source, Charset charset) {}
   public int read() throws IOException { return Native.readInputCharacter(); }
 }
 

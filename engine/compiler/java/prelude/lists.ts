@@ -74,22 +74,60 @@ abstract class GrowableList<E> extends AbstractList<E> implements RandomAccess, 
   void checkIndex(int index) { Helpers.checkIndex(index, items.length); }
   public int size() { return items.length; }
   public E get(int index) { if (index < 0 || index >= items.length) checkIndex(index); return Native.readUnchecked(items, index); }
-  public E set(int index, E item) { E old = get(index); items[index] = item; return old; }
+  public E set(int index, E item) { checkIndex(index); E old = items[index]; items[index] = item; return old; }
   public boolean add(E item) { modCount++; Native.asList(items).push(item); return true; }
   public void add(int index, E item) { checkPosition(index, items.length + 1); modCount++; Native.asList(items).splice(index, 0, item); }
-  public E remove(int index) {
-    E item = get(index);
+  public E remove(int index) { return removeAt(index); }
+  private E removeAt(int index) {
+    checkIndex(index);
+    E item = items[index];
     modCount++;
     if (index == items.length - 1) Native.asList(items).pop();
     else Native.asList(items).splice(index, 1);
     return item;
   }
+  public boolean addAll(Collection<? extends E> added) {
+    int oldSize = items.length;
+    for (Object item : added.toArray()) Native.asList(items).push((E) item);
+    modCount++;
+    return items.length > oldSize;
+  }
+  public boolean remove(Object item) { int index = indexOf(item); if (index >= 0) removeAt(index); return index >= 0; }
+  public boolean removeIf(Predicate<? super E> test) {
+    E[] kept = (E[]) Arrays.stream(items).filter(test.negate()).toArray();
+    if (kept.length == items.length) return false;
+    items = kept;
+    modCount++;
+    return true;
+  }
+  public Iterator<E> iterator() { return new ArrayIterator<>(this); }
   public void clear() { modCount++; Native.asList(items).length = 0; }
   public Object[] toArray() { return items.clone(); }
   public void sort(Comparator<? super E> order) { Arrays.sort(items, order); modCount++; }
   public void ensureCapacity(int capacity) {}
   public void trimToSize() {}
   public Object clone() { GrowableList<E> copy = Native.cast(Native.cloneObject(this)); copy.items = items.clone(); return copy; }
+}
+
+// It reads the array directly, because for-each loops depend on its speed.
+final class ArrayIterator<E> implements Iterator<E> {
+  private final GrowableList<E> list;
+  private int cursor, expectedModCount;
+  private boolean canRemove;
+  ArrayIterator(GrowableList<E> list) { this.list = list; expectedModCount = list.modCount; }
+  public boolean hasNext() { return cursor != list.items.length; }
+  public E next() {
+    if (list.modCount != expectedModCount) throw new ConcurrentModificationException();
+    if (cursor >= list.items.length) throw new NoSuchElementException();
+    canRemove = true;
+    return Native.readUnchecked(list.items, cursor++);
+  }
+  public void remove() {
+    if (!canRemove) throw new IllegalStateException();
+    list.remove(--cursor);
+    canRemove = false;
+    expectedModCount = list.modCount;
+  }
 }
 
 public class ArrayList<E> extends GrowableList<E> implements Serializable {

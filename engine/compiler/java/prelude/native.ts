@@ -16,6 +16,7 @@ final class Native {
   static native boolean isNativeString(Object value);
   static native boolean isJavaArray(Object value, String storage);
   static native RuntimeClass getClassOf(Object value);
+  static native RuntimeClass getBaseClass(RuntimeClass type);
   static native int getIdentityHash(Object value);
   static native Object cloneObject(Object value);
   static native void throwFault(String kind, String detail);
@@ -31,6 +32,7 @@ final class Native {
   static native String formatNativeValue(NativeInteger value);
   static native NativeInteger raiseBigInteger(NativeInteger value, int exponent);
   static native int countSetBits(NativeInteger value);
+  static native double createFloat64FromBits(long bits);
   static native int clz32(int value);
   static native long getFloat64Bits(double value);
   static native int getFloat32Bits(float value);

@@ -12,6 +12,7 @@ function writeBoxMembers(type: string, isNative: boolean): string {
   static ${box} construct(String text) { return ${parser}(text); }`
     : `private final ${type} value;
   public ${box}(${type} value) { this.value = value; }
+  ${type === 'char' ? '' : `public ${box}(String text) { this(${parser}(text)); }`}
   ${
     type === 'float' || type === 'double'
       ? `public static ${box} valueOf(${type} value) { return new ${box}(value); }`
@@ -25,6 +26,7 @@ function writeBoxMembers(type: string, isNative: boolean): string {
   return `${creation}
   ${type === 'char' ? '' : `public static ${box} valueOf(String text) { return ${parser}(text); }`}
   ${writeEach(NUMBER_TYPES.includes(type) ? NUMBER_TYPES : [type], (target) => `public ${target} ${target}Value() { return (${target}) (${type}) this; }`)}
+  
   public static String toString(${type} value) { return "" + value; }
   public String toString() { return "" + (${type}) this; }
   public int hashCode() { return hashCode(this); }
@@ -50,6 +52,13 @@ function writeInteger(type: string, bitCount: number): string {
   public static ${box} valueOf(String text, int radix) { return ${parser}(text, radix); }
   public static ${type} ${parser}(String text) { return ${parser}(text, 10); }
   public static ${type} ${parser}(String text, int radix) { return (${type}) parseInRange(text, radix, MIN_VALUE, MAX_VALUE); }
+  public static ${type} parseUnsigned${capitalize(type)}(String text) { return parseUnsigned${capitalize(type)}(text, 10); }
+  public static ${type} parseUnsigned${capitalize(type)}(String text, int radix) { return (${type}) parseInRange(text, radix, 0, toUnsigned(-1)); }
+  public static ${box} decode(String text) {
+    String digits = text.replaceFirst("^([-+]?)(0[xX]|#)", "$1");
+    return ${parser}(digits, digits != text ? 16 : text.matches("[-+]?0.+") ? 8 : 10);
+  }
+  public static ${type} reverseBytes(${type} value) { ${type} result = 0; for (int bit = 0; bit < SIZE; bit += 8) result = result << 8 | value >>> bit & 0xff; return result; }
   public static int hashCode(${type} value) { return ${type === 'int' ? 'value' : '(int) (value ^ value >>> 32)'}; }
   public static int compare(${type} a, ${type} b) { return a < b ? -1 : a == b ? 0 : 1; }
   public static int compareUnsigned(${type} a, ${type} b) { return compare(a + MIN_VALUE, b + MIN_VALUE); }
@@ -97,6 +106,7 @@ function writeFloat(type: string, bitCount: number, limits: string): string {
   ${writeArithmetic(type)}
   public static final ${type} ${limits}, NaN = 0f / 0, POSITIVE_INFINITY = 1f / 0, NEGATIVE_INFINITY = -1f / 0;
   public static final int SIZE = ${bitCount}, BYTES = ${bitCount / 8};
+  public static final int MAX_EXPONENT = ${bitCount === 32 ? 127 : 1023}, MIN_EXPONENT = 1 - MAX_EXPONENT;
   public static ${type} parse${box}(String text) {
     if (text.isBlank()) throw new NumberFormatException("empty String");
     Object value = Native.parseFloat64(text.trim().replaceAll("(?<=[\\\\d.])[fFdD]$", ""));
@@ -129,7 +139,7 @@ public abstract class Number implements Serializable {
   public abstract double doubleValue();
   public byte byteValue() { return (byte) intValue(); }
   public short shortValue() { return (short) intValue(); }
-  static NativeInteger parseInRange(String text, int radix, long minimum, long maximum) {
+  static NativeInteger parseInRange(String text, int radix, NativeInteger minimum, NativeInteger maximum) {
     if (text == null) throw new NumberFormatException("Cannot parse null string");
     Object parsed = Native.parseInteger(text, radix);
     NativeInteger value = Native.readNativeInteger(parsed);
@@ -142,7 +152,7 @@ ${writeSmallInteger('byte', 8)}
 ${writeSmallInteger('short', 16)}
 ${writeInteger('int', 32)}
 ${writeInteger('long', 64)}
-${writeFloat('float', 32, 'MAX_VALUE = 3.4028235e38f, MIN_VALUE = 1.4e-45f')}
+${writeFloat('float', 32, 'MAX_VALUE = 3.4028235e38f, MIN_VALUE = 1.4e-45f, MIN_NORMAL = 1.17549435e-38f')}
 ${writeFloat('double', 64, 'MAX_VALUE = 1.7976931348623157e308, MIN_VALUE = 4.9e-324, MIN_NORMAL = 2.2250738585072014e-308')}
 
 public final class Boolean implements Comparable<Boolean>, Serializable {
@@ -177,6 +187,12 @@ public final class Character implements Comparable<Character>, Serializable {
   public static int toLowerCase(int c) { return Native.changeCharacterCase(c, false); }
   public static char toUpperCase(char c) { return (char) toUpperCase((int) c); }
   public static char toLowerCase(char c) { return (char) toLowerCase((int) c); }
+  public static boolean isJavaIdentifierStart(int c) { return isLetter(c) || c == '_' || c == '$'; }
+  public static boolean isJavaIdentifierPart(int c) { return isJavaIdentifierStart(c) || isDigit(c); }
+  public static boolean isHighSurrogate(char c) { return c >> 10 == 0xd800 >> 10; }
+  public static boolean isLowSurrogate(char c) { return c >> 10 == 0xdc00 >> 10; }
+  public static boolean isSurrogate(char c) { return isHighSurrogate(c) || isLowSurrogate(c); }
+  public static int charCount(int codePoint) { return codePoint > 0xffff ? 2 : 1; }
   public static int getNumericValue(int c) { return digit(c, 36); }
   public static int digit(int c, int radix) {
     int value = c >= 128 ? -1 : isDigit(c) ? c - '0' : isLetter(c) ? (c | 32) - 'a' + 10 : -1;

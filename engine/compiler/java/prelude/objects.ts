@@ -14,6 +14,7 @@ public class Object {
 }
 
 final class ArrayObject<T> implements Cloneable, Serializable {
+  public final native int length;
   @Library("slice") private native T[] copy();
   public T[] clone() { return copy(); }
 }
@@ -21,10 +22,16 @@ final class ArrayObject<T> implements Cloneable, Serializable {
 public final class Class<T> {
   private static final Map<Object, Class> classes = new HashMap<>();
   private final String name;
+  private RuntimeClass runtimeClass;
   T[] constants;
   Predicate<Object> test;
   private Class(String name) { this.name = name; }
-  static <T> Class<T> from(RuntimeClass runtimeClass) { return classes.computeIfAbsent(runtimeClass.typeName, name -> new Class((String) name)); }
+  static <T> Class<T> from(RuntimeClass runtimeClass) {
+    Class<T> type = getNamed(runtimeClass.typeName);
+    type.runtimeClass = runtimeClass;
+    return type;
+  }
+  static <T> Class<T> getNamed(String name) { return classes.computeIfAbsent(name, same -> new Class(name)); }
   public String getName() {
     if (name.startsWith("[")) Native.throwFault("unsupported", "the class name of an array");
     return name;
@@ -36,6 +43,11 @@ public final class Class<T> {
     while (start < name.length() && Character.isDigit(name.charAt(start))) start++;
     return name.substring(start);
   }
+  public Class<?> getSuperclass() {
+    RuntimeClass base = runtimeClass == null ? null : Native.getBaseClass(runtimeClass);
+    if (base != null && name.startsWith("java.util.")) Native.throwFault("unsupported", "the superclass of " + name);
+    return base == null ? null : from(base);
+  }
   public boolean isArray() { return name.startsWith("["); }
   public boolean isInstance(Object value) {
     if (test == null) Native.throwFault("unsupported", "isInstance() of a class that is no literal");
@@ -46,7 +58,8 @@ public final class Class<T> {
     return (T) value;
   }
   public T[] getEnumConstants() { return constants == null ? null : constants.clone(); }
-  public String toString() { return "class " + getName(); }
+  public boolean isPrimitive() { return name.matches("byte|short|int|long|float|double|char|boolean"); }
+  public String toString() { return isPrimitive() ? name : "class " + getName(); }
 }
 
 // The compiler sets the first two fields before a constructor runs.
@@ -64,12 +77,18 @@ public abstract class Enum<E extends Enum<E>> implements Comparable<E>, Serializ
 }
 
 public abstract class Record {}
+public final class Void { private Void() {} }
 public interface Cloneable {}
+public interface Appendable {
+  Appendable append(CharSequence text) throws IOException;
+  Appendable append(char character) throws IOException;
+}
 public interface Runnable { void run(); }
 public interface AutoCloseable { void close() throws Exception; }
 public interface Comparable<T> { int compareTo(T other); }
 public interface Iterable<T> {
   Iterator<T> iterator();
+  default Spliterator<T> spliterator() { return new Spliterator<>(this); }
   default void forEach(Consumer<? super T> action) { for (T item : this) action.accept(item); }
 }
 
@@ -80,6 +99,11 @@ public final class System {
   @Library("exitProgram") public static native void exit(int status);
   public static long currentTimeMillis() { return (long) Native.getCurrentTime(); }
   public static long nanoTime() { return currentTimeMillis() * 1000000; }
+  public static void gc() {}
+  public static String getProperty(String name) {
+    if (name != "line.separator") Native.throwFault("unsupported", "the system property " + name);
+    return lineSeparator();
+  }
   public static String lineSeparator() { return "\n"; }
   public static int identityHashCode(Object value) { return value == null ? 0 : Native.isNativeString(value) || value instanceof Number ? value.hashCode() : Native.getIdentityHash(value); }
   public static void arraycopy(Object source, int sourceIndex, Object target, int targetIndex, int length) {

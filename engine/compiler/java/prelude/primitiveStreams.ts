@@ -49,7 +49,13 @@ function writePrimitiveStream(streamType: StreamType): string {
   ${writeEach(STREAM_TYPES.slice(STREAM_TYPES.indexOf(streamType) + 1), (wider) => `public ${wider.prefix}Stream as${wider.prefix}Stream() { return mapTo${wider.prefix}(value -> value); }`)}
   public <R> Stream<R> mapToObj(${prefix}Function<? extends R> function) { return items.map(function::apply); }
   public Stream<${box}> boxed() { return items; }
-  public Iterator<${box}> iterator() { return items.iterator(); }
+  public PrimitiveIterator.Of${prefix} iterator() {
+    Iterator<${box}> boxes = items.iterator();
+    return new PrimitiveIterator.Of${prefix}() {
+      public boolean hasNext() { return boxes.hasNext(); }
+      public ${type} next${prefix}() { return boxes.next(); }
+    };
+  }
   ${writeEach(['forEach', 'forEachOrdered'], (terminal) => `public void ${terminal}(${prefix}Consumer action) { items.forEach(action::accept); }`)}
   ${writeEach(['anyMatch', 'allMatch', 'noneMatch'], (terminal) => `public boolean ${terminal}(${prefix}Predicate test) { return items.${terminal}(test::test); }`)}
   ${writeEach(['findFirst', 'findAny'], (terminal) => `public ${optional} ${terminal}() { return new ${optional}(items.findFirst().orElse(null)); }`)}

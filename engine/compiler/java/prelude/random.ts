@@ -18,6 +18,7 @@ public class Random implements Serializable {
   public boolean nextBoolean() { return next(1) != 0; }
   public float nextFloat() { return next(24) / (float) (1 << 24); }
   public double nextDouble() { return (next(26) * (double) (1 << 27) + next(27)) / (1L << 53); }
+  public void nextBytes(byte[] bytes) { for (int index = 0, bits = 0; index < bytes.length; index++, bits >>= 8) bytes[index] = (byte) (index % 4 == 0 ? bits = nextInt() : bits); }
   public int nextInt(int bound) {
     if (bound <= 0) throw new IllegalArgumentException("bound must be positive");
     int bits = next(31);

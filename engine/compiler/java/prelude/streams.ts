@@ -5,7 +5,20 @@ import { STREAM_TYPES } from './primitives';
 export const STREAMS = String.raw`
 package java.util.stream;
 
+public final class StreamSupport {
+  private StreamSupport() {}
+  public static <T> Stream<T> stream(Spliterator<T> source, boolean isParallel) { return Stream.from(source.items); }
+}
+
 public final class Stream<T> implements AutoCloseable {
+  public static final class Builder<T> implements Consumer<T> {
+    private final List<T> items = new ArrayList<>();
+    private Builder() {}
+    public void accept(T item) { items.add(item); }
+    public Builder<T> add(T item) { accept(item); return this; }
+    public Stream<T> build() { return items.stream(); }
+  }
+
   private static final Object END = new Object();
   // Gives the next element, or END.
   private Supplier<Object> source;
@@ -28,6 +41,7 @@ public final class Stream<T> implements AutoCloseable {
     });
   }
   public static <T> Stream<T> of(T... items) { return Arrays.stream(items); }
+  public static <T> Builder<T> builder() { return new Builder<>(); }
   public static <T> Stream<T> empty() { return of(); }
   public static <T> Stream<T> ofNullable(T item) { return item == null ? empty() : List.<T>of(item).stream(); }
   public static <T> Stream<T> generate(Supplier<? extends T> supplier) { return new Stream<T>(supplier); }

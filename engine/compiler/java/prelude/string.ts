@@ -22,6 +22,7 @@ public final class String implements CharSequence, Comparable<String>, Serializa
     for (int index = 0; index < bytes.length; index++) unsigned[index] = (char) (bytes[index] & 0xff);
     return Native.decodeUtf8(unsigned);
   }
+  static String construct(byte[] bytes, Charset charset) { return construct(bytes); }
   static String construct(int[] codePoints, int start, int count) { return Arrays.stream(codePoints, start, start + count).mapToObj(Character::toString).collect(Collectors.joining()); }
   ${writeEach(['int', 'long', 'float', 'double', 'char', 'boolean', 'Object'], (type) => `public static String valueOf(${type} value) { return "" + value; }`)}
   public static String valueOf(char[] characters) { return valueOf(characters, 0, characters.length); }
@@ -30,6 +31,7 @@ public final class String implements CharSequence, Comparable<String>, Serializa
     return Native.joinCharacters(characters, start, count);
   }
   public static String copyValueOf(char[] characters) { return valueOf(characters); }
+  public static String copyValueOf(char[] characters, int start, int count) { return valueOf(characters, start, count); }
   public static String format(String format, Object... values) { return FormatString.format(format, values); }
   public static String format(Locale locale, String format, Object... values) { return format(format, values); }
   public String formatted(Object... values) { return format(this, values); }
@@ -122,6 +124,7 @@ public final class String implements CharSequence, Comparable<String>, Serializa
   public <R> R transform(Function<? super String, ? extends R> function) { return function.apply(this); }
   public char[] toCharArray() { return Native.listCharacters(this); }
   public void getChars(int start, int end, char[] target, int targetIndex) { System.arraycopy(toCharArray(), start, target, targetIndex, end - start); }
+  public byte[] getBytes(Charset charset) { return getBytes(); }
   public byte[] getBytes() {
     byte[] unsigned = Native.encodeUtf8(this), bytes = new byte[unsigned.length];
     System.arraycopy(unsigned, 0, bytes, 0, bytes.length);

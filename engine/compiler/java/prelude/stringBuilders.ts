@@ -4,7 +4,7 @@ const APPENDED_TYPES = ['int', 'long', 'float', 'double', 'char', 'boolean', 'ch
 
 /** The capacity has no effect, but programs print it. */
 function writeBuilder(name: string): string {
-  return `public final class ${name} implements CharSequence, Comparable<${name}>, Serializable {
+  return `public final class ${name} implements CharSequence, Appendable, Comparable<${name}>, Serializable {
   private String text = "";
   private int capacity = 16;
   public ${name}() {}
@@ -20,6 +20,7 @@ function writeBuilder(name: string): string {
     (type) => `public ${name} append(${type} value) { return append(String.valueOf(value)); }
   public ${name} insert(int index, ${type} value) { return insertText(index, String.valueOf(value)); }`,
   )}
+  public ${name} append(CharSequence value) { return append("" + value); }
   public ${name} append(CharSequence value, int start, int end) { return append(value.subSequence(start, end)); }
   public ${name} append(char[] value, int start, int count) { return append(String.valueOf(value, start, count)); }
   public ${name} appendCodePoint(int codePoint) { return append(Character.toString(codePoint)); }
@@ -54,6 +55,8 @@ function writeBuilder(name: string): string {
     return store(reversed);
   }
   public int length() { return text.length(); }
+  public int codePointAt(int index) { return text.codePointAt(index); }
+  public void getChars(int start, int end, char[] target, int targetIndex) { text.getChars(start, end, target, targetIndex); }
   public int indexOf(String part) { return text.indexOf(part); }
   public int indexOf(String part, int start) { return text.indexOf(part, start); }
   public int lastIndexOf(String part) { return text.lastIndexOf(part); }

@@ -41,6 +41,12 @@ public final class Scanner implements Iterator<String>, Closeable {
     index = tokenEnd;
     return token;
   }
+  public Scanner skip(String pattern) {
+    NativeMatch match = Pattern.compile(pattern).compiled.match(getText(), index, "prefix");
+    if (match == null) throw new NoSuchElementException();
+    index = match.end;
+    return this;
+  }
   public boolean hasNextLine() { return index < getText().length(); }
   public String nextLine() {
     if (!hasNextLine()) throw new NoSuchElementException("No line found");
@@ -106,6 +112,15 @@ public class StringTokenizer implements Enumeration<Object> {
   public boolean hasMoreElements() { return hasMoreTokens(); }
   public Object nextElement() { return nextToken(); }
   public int countTokens() { return tokens.size(); }
+}
+
+public final class Formatter implements Closeable {
+  private final Appendable output;
+  public Formatter() { this(new StringBuilder()); }
+  public Formatter(Appendable output) { this.output = output; }
+  public Formatter format(String format, Object... values) { FormatString.formatInto(output::append, format, values); return this; }
+  public void close() {}
+  public String toString() { return output.toString(); }
 }
 
 public final class StringJoiner {

@@ -57,8 +57,8 @@ export interface SwitchSyntax extends Span {
 export class FileIndex {
   /** The code whose exceptions are handled. Null `types` handle all, as the caller of a lambda must. */
   readonly handlers: (Span & { types: TypeSyntax[] | null })[] = [];
-  /** The methods of classes that have a base class, by name. */
-  readonly subclassMethods = new Map<string, MethodSyntax[]>();
+  /** By the simple name of a base class: the names of its subclasses, and of their methods. */
+  readonly subclasses = new Map<string, { name: string; methodNames: Set<string> }[]>();
   readonly assignedNames = new Set<string>();
   /** By the name in the declaration of a local variable. Null if it has no initializer. */
   readonly initializers = new Map<Identifier, ExpressionSyntax | null>();

@@ -1,5 +1,8 @@
 import type { TypeRole } from '../../classModel/dialect';
-import type { Lexer, LexicalGrammar, Token } from '../../syntax/Lexer';
+import type { DiagnosticList } from '../../diagnostics/DiagnosticList';
+import type { SourceFile } from '../../diagnostics/SourceFile';
+import type { LexicalGrammar, Token } from '../../syntax/Lexer';
+import { Lexer } from '../../syntax/Lexer';
 
 export const KEYWORDS =
   `abstract assert boolean break byte case catch char class const continue default do double else enum
@@ -52,7 +55,7 @@ function scanTextBlock(lexer: Lexer): Token | null {
   return lexer.createToken('string', text, start);
 }
 
-export const LEXICAL_GRAMMAR: LexicalGrammar = {
+const LEXICAL_GRAMMAR: LexicalGrammar = {
   keywords: new Set(KEYWORDS),
   punctuators: new Set(
     '{ } [ ] ( ) . ... , : ; @ + - * / % & | ^ ! ~ = < > ? :: ++ -- && || -> == != <= += -= *= /= %= &= |= ^= << <<='.split(
@@ -60,7 +63,25 @@ export const LEXICAL_GRAMMAR: LexicalGrammar = {
     ),
   ),
   escapePattern: /['"\\bfnrst]|[0-3][0-7]{0,2}|[4-7][0-7]?|u[\da-fA-F]{4}/y,
-  numberPattern: /0[xX]\w+|(\d[\d_]*(\.(\d[\d_]*)?)?|\.\d[\d_]*)([eE][+-]?\d+)?\w*/y,
+  numberPattern:
+    /0[xX][\da-fA-F.]+[pP][+-]?\d+[fFdD]?|0[xX]\w+|(\d[\d_]*(\.(\d[\d_]*)?)?|\.\d[\d_]*)([eE][+-]?\d+)?\w*/y,
   specialStarts: '"',
   scanSpecial: scanTextBlock,
 };
+
+/** A Java name can contain `$`. */
+class JavaLexer extends Lexer {
+  override scanIdentifier(): string | null {
+    const start = this.offset;
+    super.scanIdentifier();
+    while (this.source[this.offset] === '$') {
+      this.match(/[$\d]+/y);
+      super.scanIdentifier();
+    }
+    return this.offset > start ? this.source.slice(start, this.offset) : null;
+  }
+}
+
+export function scanTokens(file: SourceFile, diagnostics: DiagnosticList): Token[] {
+  return new JavaLexer(file, LEXICAL_GRAMMAR, diagnostics).scanAllTokens();
+}

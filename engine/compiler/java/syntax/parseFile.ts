@@ -2,9 +2,8 @@ import type { ImportSyntax, NamespaceSyntax, SyntaxTree } from '../../classModel
 import { DiagnosticList } from '../../diagnostics/DiagnosticList';
 import type { SourceText } from '../../diagnostics/SourceFile';
 import { SourceFile } from '../../diagnostics/SourceFile';
-import { Lexer } from '../../syntax/Lexer';
 import { JavaParser } from './JavaParser';
-import { LEXICAL_GRAMMAR } from './lexicalGrammar';
+import { scanTokens } from './lexicalGrammar';
 import { parseNamedType } from './parseType';
 import { parseTopLevelClass } from './parseTypeDeclaration';
 
@@ -25,11 +24,7 @@ function parseImport(parser: JavaParser): ImportSyntax {
 export function parseFile(text: SourceText, isLibrary = false): SyntaxTree {
   const file = new SourceFile(text);
   const diagnostics = new DiagnosticList();
-  const parser = new JavaParser(
-    new Lexer(file, LEXICAL_GRAMMAR, diagnostics).scanAllTokens(),
-    file,
-    diagnostics,
-  );
+  const parser = new JavaParser(scanTokens(file, diagnostics), file, diagnostics);
   parser.isLibrary = isLibrary;
   const declared: NamespaceSyntax = { path: [], imports: [], namespaces: [], types: [] };
   const root: NamespaceSyntax = { path: [], imports: [], namespaces: [declared], types: [] };

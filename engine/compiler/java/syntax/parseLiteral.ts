@@ -4,6 +4,7 @@ import type { JavaParser } from './JavaParser';
 type Literal = Pick<ExpressionOf<'literal'>, 'value' | 'role'>;
 
 const INTEGER = /^(0x[\da-f]+|0b[01]+|0[0-7]*|[1-9]\d*)(l?)$/i;
+const HEXADECIMAL_FLOAT = /^0x([\da-f]*)\.?([\da-f]*)p([+-]?\d+)([fd]?)$/i;
 const FLOAT = /^((?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?)([fd]?)$/i;
 
 /** The magnitude of the smallest integer is valid only after a minus sign. */
@@ -21,6 +22,12 @@ function decodeNumber(spelling: string, isNegated: boolean): Literal | null {
     const value = BigInt.asIntN(bitCount, magnitude);
     return longSuffix ? { role: 'int64', value } : { role: 'int32', value: Number(value) };
   }
+  const [, whole, fraction, exponent, suffix] = HEXADECIMAL_FLOAT.exec(text) ?? [];
+  if (exponent)
+    return decodeNumber(
+      `${parseInt(whole + fraction, 16) * 2 ** (Number(exponent) - 4 * fraction.length)}${suffix || 'd'}`,
+      false,
+    );
   const [, decimal, floatSuffix] = /^\d+$/.test(text) ? [] : (FLOAT.exec(text) ?? []);
   const isSingle = floatSuffix?.toLowerCase() === 'f';
   const value = isSingle ? Math.fround(Number(decimal)) : Number(decimal);

@@ -153,6 +153,8 @@ function parseMethod(
   const thrownTypes = parser.accept('throws')
     ? parser.parseSeparated(',', () => parseType(parser))
     : [];
+  // An annotation type is an interface whose methods can have default values, which only reflection reads.
+  if (owner.isInterface && parser.accept('default')) parseInitializer(parser);
   const body = parser.isAt('{') ? parser.parseBlock().statements : null;
   if (!body) parser.expect(';');
   if (keywords.has('native') && !parser.isLibrary) parser.failUnsupported('native', signature.name);

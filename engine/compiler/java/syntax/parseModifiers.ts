@@ -19,7 +19,9 @@ function parseAnnotation(parser: JavaParser): AttributeSyntax {
   const values = parser.accept('(')
     ? parser.parseList(')', () => {
         if (parser.isAt('=', 1)) parser.index += 2;
-        return parseInitializer(parser);
+        return parser.isAt('@')
+          ? parser.failUnsupported('nested annotation')
+          : parseInitializer(parser);
       })
     : [];
   return { name: names[names.length - 1], arguments: values };
@@ -29,7 +31,10 @@ export function parseModifiers(parser: JavaParser): ModifierList {
   const list: ModifierList = { start: parser.current.start, keywords: new Set(), attributes: [] };
   for (;;) {
     const { kind, text } = parser.current;
-    if (parser.isAt('@') && parser.isAt('interface', 1)) parser.failUnsupported('@interface');
+    if (parser.isAt('@') && parser.isAt('interface', 1)) {
+      parser.advance();
+      return list;
+    }
     if (parser.accept('@')) list.attributes.push(parseAnnotation(parser));
     else if (kind === 'keyword' && MODIFIERS.has(text)) list.keywords.add(parser.advance().text);
     else if (

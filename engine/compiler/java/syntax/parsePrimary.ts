@@ -63,7 +63,7 @@ function parseCreation(
     outer,
     initializer: null,
     arguments: parseArguments(parser),
-    body: parser.isAt('{') ? parseAnonymousClass(parser) : undefined,
+    body: parser.isAt('{') ? parseAnonymousClass(parser, type.name.text) : undefined,
     ...parser.getSpanFrom(start),
   };
   return creation;
@@ -102,9 +102,13 @@ function parseTypeOperand(parser: JavaParser): ExpressionSyntax | null {
     return parser.isAt('::') || (parser.isAt('.') && parser.isAt('class', 1)) ? candidate : null;
   });
   if (!type) return null;
-  return parser.accept('::')
-    ? parseMethodReference(parser, { type }, start)
-    : parser.failUnsupported(`${parser.file.source.slice(type.start, type.end)}.class`, type);
+  if (parser.accept('::')) return parseMethodReference(parser, { type }, start);
+  parser.index += 2;
+  return {
+    kind: 'custom',
+    bind: (binder) => bindClassLiteral(binder, type),
+    ...parser.getSpanFrom(start),
+  };
 }
 
 function parsePrimary(parser: JavaParser): ExpressionSyntax {

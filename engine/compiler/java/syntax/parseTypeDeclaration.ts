@@ -37,7 +37,7 @@ function parseEnumConstants(parser: JavaParser, enumName: string): FieldSyntax[]
       initializer: null,
       enumConstant: { name: name.text, ordinal: constants.length },
       arguments: parser.isAt('(') ? parseArguments(parser) : [],
-      body: parser.isAt('{') ? parseAnonymousClass(parser) : undefined,
+      body: parser.isAt('{') ? parseAnonymousClass(parser, enumName) : undefined,
       ...parser.getSpanFrom(name.start),
     };
     constants.push({
@@ -71,13 +71,18 @@ function parseBody(
   return members.flat();
 }
 
-function recordSubclassMethods({ fileIndex }: JavaParser, members: readonly MemberSyntax[]): void {
-  for (const member of members) {
-    if (member.kind !== 'method') continue;
-    const namesakes = fileIndex.subclassMethods.get(member.name.text) ?? [];
-    namesakes.push(member);
-    fileIndex.subclassMethods.set(member.name.text, namesakes);
-  }
+function recordSubclass(
+  { fileIndex }: JavaParser,
+  baseName: string,
+  name: string,
+  members: readonly MemberSyntax[],
+): void {
+  const methodNames = new Set(
+    members.flatMap((member) => (member.kind === 'method' ? [member.name.text] : [])),
+  );
+  const siblings = fileIndex.subclasses.get(baseName) ?? [];
+  siblings.push({ name, methodNames });
+  fileIndex.subclasses.set(baseName, siblings);
 }
 
 function parseTypeList(parser: JavaParser, keyword: string): TypeSyntax[] {
@@ -136,8 +141,8 @@ function parseTypeDeclaration(
     modifiers.add('inner');
     members.unshift(createHiddenField(ENCLOSING_FIELD_NAME, name));
   }
-  if (extended.length > 0 && !isInterface) {
-    recordSubclassMethods(parser, members);
+  if (extended[0]?.kind === 'name' && !isInterface) {
+    recordSubclass(parser, extended[0].name.text, name.text, members);
     members.unshift(...createBaseInitializers(members, name));
   }
   if (keyword === 'enum') {
@@ -224,7 +229,7 @@ export function parseLocalClass(parser: JavaParser, head: ModifierList): JavaCla
 }
 
 /** The binder adds the base type, which may have inferred type arguments. */
-export function parseAnonymousClass(parser: JavaParser): JavaClass {
+export function parseAnonymousClass(parser: JavaParser, baseName: string): JavaClass {
   const {
     index,
     current: { start, end },
@@ -232,7 +237,7 @@ export function parseAnonymousClass(parser: JavaParser): JavaClass {
   const binaryName = parser.createLocalBinaryName('');
   const name = { start, end, text: binaryName };
   const members = parseBody(parser, { name: binaryName }, binaryName);
-  recordSubclassMethods(parser, members);
+  recordSubclass(parser, baseName, binaryName, members);
   return {
     kind: 'type',
     category: 'class',
