@@ -18,28 +18,13 @@ namespace System.Collections {
     }
     public void AddRange(IEnumerable c) => base.AddRange(c.Cast<object>());
     public void InsertRange(int index, IEnumerable c) => base.InsertRange(index, c.Cast<object>());
+    public object Clone() => new ArrayList(this);
     public void Sort(IComparer comparer) => Sort((first, second) => comparer.Compare(first, second));
   }
   public readonly record struct DictionaryEntry(object Key, object Value) {
     public override string ToString() => "[" + Key + ", " + Value + "]";
   }
 
-  /// It cannot be enumerated, because the order in .NET differs from run to run.
-  public class Hashtable : IEnumerable {
-    readonly Dictionary<object, object> entries = new();
-    public int Count => entries.Count;
-    public object this[object key] { get => entries.GetValueOrDefault(key); set => entries[key] = value; }
-    public void Add(object key, object value) => entries.Add(key, value);
-    public void Remove(object key) => entries.Remove(key);
-    public void Clear() => entries.Clear();
-    public bool Contains(object key) => entries.ContainsKey(key);
-    public bool ContainsKey(object key) => entries.ContainsKey(key);
-    public bool ContainsValue(object value) => entries.ContainsValue(value);
-    IEnumerator IEnumerable.GetEnumerator() {
-      Native.ThrowFault("unsupported", "Hashtable.GetEnumerator()");
-      return null;
-    }
-  }
   public class SortedList : SortedList<object, object> {
     public new object this[object key] { get => GetValueOrDefault(key); set => base[key] = value; }
     public bool Contains(object key) => ContainsKey(key);
@@ -47,8 +32,12 @@ namespace System.Collections {
     public object GetByIndex(int index) => GetValueAtIndex(index);
     public new IEnumerator<DictionaryEntry> GetEnumerator() => this.Select(pair => new DictionaryEntry(pair.Key, pair.Value)).GetEnumerator();
   }
-  public class Stack(IEnumerable col = null) : Stack<object>(col?.Cast<object>() ?? []) {}
-  public class Queue(IEnumerable col = null) : Queue<object>(col?.Cast<object>() ?? []) {}
+  public class Stack(IEnumerable col = null) : Stack<object>(col?.Cast<object>() ?? []) {
+    public object Clone() => new Stack(this.Reverse());
+  }
+  public class Queue(IEnumerable col = null) : Queue<object>(col?.Cast<object>() ?? []) {
+    public object Clone() => new Queue(this);
+  }
 
   public sealed class BitArray : IEnumerable {
     readonly bool[] bits;

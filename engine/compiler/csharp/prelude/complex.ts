@@ -21,6 +21,12 @@ public readonly record struct Complex(double Real, double Imaginary) : IFormatta
       ? new((a.Real + a.Imaginary * ratio) / divisor, (a.Imaginary - a.Real * ratio) / divisor)
       : new((a.Imaginary + a.Real * ratio) / divisor, (a.Imaginary * ratio - a.Real) / divisor);
   }
+  public static Complex Add(Complex left, Complex right) => left + right;
+  public static Complex Subtract(Complex left, Complex right) => left - right;
+  public static Complex Multiply(Complex left, Complex right) => left * right;
+  public static Complex Divide(Complex dividend, Complex divisor) => dividend / divisor;
+  public static Complex Negate(Complex value) => -value;
+  public static Complex Reciprocal(Complex value) => value == Zero ? Zero : One / value;
   public static double Abs(Complex value) => value.Magnitude;
   public static Complex Conjugate(Complex value) => new(value.Real, -value.Imaginary);
   public static Complex FromPolarCoordinates(double magnitude, double phase) => new(magnitude * Math.Cos(phase), magnitude * Math.Sin(phase));

@@ -34,6 +34,9 @@ namespace System {
     public static ConsoleColor BackgroundColor { get; set; }
     public static string Title { get; set; }
     public static Encoding OutputEncoding { get; set; }
+    public static Encoding InputEncoding { get; set; }
+    public static bool CursorVisible { set {} }
+    public static void Beep() {}
     public static void ResetColor() {}
     public static void Clear() {}
   }

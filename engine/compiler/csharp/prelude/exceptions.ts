@@ -16,6 +16,7 @@ const SYSTEM_EXCEPTIONS: ExceptionRow[] = [
   ['NotImplemented', 'System', 'The method or operation is not implemented.'],
   ['NotSupported', 'System', 'Specified method is not supported.'],
   ['NullReference', 'System', 'Object reference not set to an instance of an object.'],
+  ['OperationCanceled', 'System', 'The operation was canceled.'],
   ['OutOfMemory', 'System', 'Insufficient memory to continue the execution of the program.'],
   ['StackOverflow', 'System', 'Operation caused a stack overflow.'],
   ['Timeout', 'System', 'The operation has timed out.'],
@@ -84,6 +85,14 @@ namespace System {
 
   public class ObjectDisposedException(string objectName, string message = "Cannot access a disposed object.")
     : InvalidOperationException(message + (string.IsNullOrEmpty(objectName) ? "" : "\nObject name: '" + objectName + "'.")) {}
+
+  public class AggregateException(string message, IEnumerable<Exception> innerExceptions) : Exception(message, innerExceptions.FirstOrDefault()) {
+    public AggregateException(params Exception[] innerExceptions) : this(innerExceptions.AsEnumerable()) {}
+    public AggregateException(IEnumerable<Exception> innerExceptions) : this("One or more errors occurred.", innerExceptions) {}
+    public AggregateException(string message, params Exception[] innerExceptions) : this(message, innerExceptions.AsEnumerable()) {}
+    public Collections.ObjectModel.ReadOnlyCollection<Exception> InnerExceptions { get; } = new(innerExceptions.ToList());
+    public override string Message => base.Message + string.Concat(InnerExceptions.Select(inner => " (" + inner.Message + ")"));
+  }
 
   ${writeEach(SYSTEM_EXCEPTIONS, writeException)}
 }

@@ -7,17 +7,19 @@ import { COLLECTION_INTERFACES } from './collectionInterfaces';
 import { COMPLEX } from './complex';
 import { CONSOLE } from './console';
 import { CONVERT } from './convert';
+import { DATE_PARSING } from './dateParsing';
 import { DECIMAL } from './decimal';
 import { ENUMS } from './enums';
 import { EXCEPTIONS } from './exceptions';
 import { GAME_MATH } from './gameMath';
 import { GAME_SCRIPTS } from './gameScripts';
 import { HASH_COLLECTIONS } from './hashCollections';
+import { HASHTABLE } from './hashtable';
 import { HELPERS } from './helpers';
 import { LINQ } from './linq';
 import { LINQ_GROUPING } from './linqGrouping';
 import { LIST } from './list';
-import { MATH } from './math';
+import { writeMath } from './math';
 import { NATIVE } from './native';
 import { NUMBERS } from './numbers';
 import { OBJECTS } from './objects';
@@ -35,15 +37,16 @@ const STANDARD_SOURCES = {
   COMPLEX,
   CONSOLE,
   CONVERT,
+  DATE_PARSING,
   DECIMAL,
   ENUMS,
   EXCEPTIONS,
   HASH_COLLECTIONS,
+  HASHTABLE,
   HELPERS,
   LINQ,
   LINQ_GROUPING,
   LIST,
-  MATH,
   NATIVE,
   NUMBERS,
   OBJECTS,
@@ -56,6 +59,7 @@ const STANDARD_SOURCES = {
 };
 
 let standardTrees: SyntaxTree[] | undefined;
+let consoleTrees: SyntaxTree[] | undefined;
 let gameTrees: SyntaxTree[] | undefined;
 
 function parseSources(sources: Record<string, string>): SyntaxTree[] {
@@ -68,8 +72,16 @@ function parseSources(sources: Record<string, string>): SyntaxTree[] {
 
 export function getPreludeTrees({ target, customBlocks = [] }: CompilationInput): SyntaxTree[] {
   standardTrees ??= parseSources(STANDARD_SOURCES);
-  if (target === 'console') return standardTrees;
-  gameTrees ??= parseSources({ GAME_SCRIPTS, GAME_MATH, GAMEPLAY_API: writeGameplayApi() });
+  if (target === 'console') {
+    consoleTrees ??= [...standardTrees, ...parseSources({ MATH: writeMath(target) })];
+    return consoleTrees;
+  }
+  gameTrees ??= parseSources({
+    MATH: writeMath(target),
+    GAME_SCRIPTS,
+    GAME_MATH,
+    GAMEPLAY_API: writeGameplayApi(),
+  });
   return [
     ...standardTrees,
     ...gameTrees,

@@ -1,9 +1,13 @@
+import type { CompilationInput } from '../../languageFrontEnd';
 import { writeEach } from './writeRepeated';
 
 const UNARY_FUNCTIONS =
   'Sqrt Cbrt Sin Cos Tan Asin Acos Atan Sinh Cosh Tanh Asinh Acosh Atanh Exp Log Log10 Log2 Floor'.split(
     ' ',
   );
+
+/** The functions that have a correctly rounded version in the library, named `precise<Name>`. */
+const PRECISE_FUNCTIONS = new Set(['Sin', 'Cos', 'Tan', 'Exp', 'Log', 'Pow']);
 
 function writeOrdering(type: string): string {
   return `public static ${type} Min(${type} val1, ${type} val2) => val1 <= val2 ? val1 : val2;
@@ -31,18 +35,22 @@ function writeSignedInteger(type: string): string {
     }`;
 }
 
-export const MATH = String.raw`
+/** A console program gets correctly rounded functions, and a game the engine's faster ones. */
+export function writeMath(target: CompilationInput['target']): string {
+  const writeLibraryName = (name: string) =>
+    target === 'console' && PRECISE_FUNCTIONS.has(name) ? `[Library("precise${name}")]` : '';
+  return String.raw`
 namespace System;
 
 public enum MidpointRounding { ToEven, AwayFromZero, ToZero, ToNegativeInfinity, ToPositiveInfinity }
 
 public static class Math {
   public const double PI = 3.141592653589793, E = 2.718281828459045, Tau = 2 * PI;
-  ${writeEach(UNARY_FUNCTIONS, (name) => `public static extern double ${name}(double value);`)}
+  ${writeEach(UNARY_FUNCTIONS, (name) => `${writeLibraryName(name)} public static extern double ${name}(double value);`)}
   [Library("ceil")] public static extern double Ceiling(double value);
   [Library("trunc")] public static extern double Truncate(double value);
   public static extern double Atan2(double y, double x);
-  public static extern double Pow(double x, double y);
+  ${writeLibraryName('Pow')} public static extern double Pow(double x, double y);
   public static double Log(double a, double newBase) => newBase == 1 ? double.NaN : Log(a) / Log(newBase);
   public static double IEEERemainder(double x, double y) => x - y * Round(x / y);
   public static double CopySign(double x, double y) => y < 0 || 1 / y < 0 ? -Abs(x) : Abs(x);
@@ -124,3 +132,4 @@ public class Random {
   }
 }
 `;
+}

@@ -76,6 +76,12 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   public string Replace(string oldValue, string newValue) => oldValue.Length > 0
     ? Native.ReplaceAllText(this, oldValue, newValue ?? "")
     : throw new ArgumentException("The value cannot be an empty string.", "oldValue");
+  public string Replace(string oldValue, string newValue, StringComparison comparisonType) {
+    ArgumentException.ThrowIfNullOrEmpty(oldValue);
+    (string text, int start) = ("", 0);
+    for (int index; (index = IndexOf(oldValue, start, comparisonType)) >= 0; start = index + oldValue.Length) text += Slice(start, index) + newValue;
+    return text + Substring(start);
+  }
   public string ToUpper(CultureInfo culture = null) => Native.ChangeTextCase(this, true);
   public string ToLower(CultureInfo culture = null) => Native.ChangeTextCase(this, false);
   public string ToUpperInvariant() => ToUpper();

@@ -107,16 +107,24 @@ namespace System.Text {
     public StringBuilder Append(char[] value) => Append(new string(value));
     public StringBuilder Append(char value, int repeatCount) => Append(new string(value, repeatCount));
     public StringBuilder Append(string value, int startIndex, int count) => Append(value.Substring(startIndex, count));
+    public StringBuilder Append(char[] value, int startIndex, int charCount) => Append(new string(value, startIndex, charCount));
     public StringBuilder AppendLine(string value = "") => Append(value).Append("\n");
     public StringBuilder AppendFormat(string format, params object[] args) => Append(string.Format(format, args));
     public StringBuilder AppendJoin<T>(string separator, IEnumerable<T> values) => Append(string.Join(separator, values));
     public StringBuilder AppendJoin<T>(char separator, IEnumerable<T> values) => Append(string.Join(separator, values));
+    public StringBuilder AppendJoin(string separator, params object[] values) => Append(string.Join(separator, values));
+    public StringBuilder AppendJoin(char separator, params object[] values) => Append(string.Join(separator, values));
     public StringBuilder Insert<T>(int index, T value) => SetText(ToString().Insert(index, Helpers.ToText(value)));
     public StringBuilder Insert(int index, char[] value) => Insert(index, new string(value));
     public StringBuilder Insert(int index, string value, int count) => Insert(index, value.Repeat(count));
     public StringBuilder Remove(int startIndex, int length) => SetText(ToString().Remove(startIndex, length));
     public StringBuilder Replace(char oldChar, char newChar) => SetText(ToString().Replace(oldChar, newChar));
     public StringBuilder Replace(string oldValue, string newValue) => SetText(ToString().Replace(oldValue, newValue));
+    public StringBuilder Replace(char oldChar, char newChar, int startIndex, int count) => Replace(oldChar.ToString(), newChar.ToString(), startIndex, count);
+    public StringBuilder Replace(string oldValue, string newValue, int startIndex, int count) {
+      string replaced = ToString(startIndex, count).Replace(oldValue, newValue);
+      return Remove(startIndex, count).Insert(startIndex, replaced);
+    }
     public StringBuilder Clear() => SetText("");
     public bool Equals(StringBuilder sb) => ToString() == sb?.ToString();
   }

@@ -16,7 +16,7 @@ function writeTickComparisons(type: string): string {
     public int CompareTo(object value) => Helpers.CompareWithObject(this, value);
     public static int Compare(${type} t1, ${type} t2) => t1.CompareTo(t2);
     public bool Equals(${type} value) => this == value;
-    public override string ToString() => ToString(null);`;
+    public override string ToString() => ToString("");`;
 }
 
 export const TIME = String.raw`
@@ -30,6 +30,7 @@ namespace System {
     public TimeSpan(int days, int hours, int minutes, int seconds, int milliseconds = 0)
       : this(((((days * 24L + hours) * 60 + minutes) * 60 + seconds) * 1000 + milliseconds) * TicksPerMillisecond) {}
     public static TimeSpan Zero => default;
+    public static TimeSpan FromTicks(long value) => new(value);
     ${writeEach(
       UNITS,
       ([unit, ticks, count]) => `public const long TicksPer${unit} = ${ticks};
@@ -44,6 +45,8 @@ namespace System {
     public static TimeSpan operator -(TimeSpan a, TimeSpan b) => new(a.Ticks - b.Ticks);
     public static TimeSpan operator -(TimeSpan a) => new(-a.Ticks);
     public static TimeSpan operator *(TimeSpan a, double factor) => new((long)Math.Round(a.Ticks * factor));
+    public static TimeSpan operator /(TimeSpan a, double divisor) => new((long)Math.Round(a.Ticks / divisor));
+    public static double operator /(TimeSpan a, TimeSpan b) => (double)a.Ticks / b.Ticks;
     ${writeTickComparisons('TimeSpan')}
     public string ToString(string format, IFormatProvider provider = null) {
       TimeSpan size = Duration();
@@ -82,8 +85,8 @@ namespace System {
   }
 
   /// A date of the Gregorian calendar without a time zone. The clock gives universal time.
-  public readonly struct DateTime : IFormattable, ${writeValueInterfaces('DateTime')} {
-    const string MonthNames = "January February March April May June July August September October November December";
+  public readonly partial struct DateTime : IFormattable, ${writeValueInterfaces('DateTime')} {
+    internal const string MonthNames = "January February March April May June July August September October November December";
     public long Ticks { get; }
     public DateTime(long ticks) { Ticks = ticks >= 0 && ticks < 3155378976000000000 ? ticks : throw new ArgumentOutOfRangeException("ticks"); }
     public DateTime(int year, int month, int day, int hour = 0, int minute = 0, int second = 0, int millisecond = 0) {
@@ -100,6 +103,7 @@ namespace System {
     public static bool IsLeapYear(int year) => year % 4 == 0 && (year % 100 != 0 || year % 400 == 0);
     public static int DaysInMonth(int year, int month) => month == 2 ? (IsLeapYear(year) ? 29 : 28) : 30 + (month + month / 8) % 2;
     public static DateTime MinValue => default;
+    public static DateTime MaxValue => new(3155378975999999999);
     public static DateTime UtcNow => new DateTime(1970, 1, 1).AddMilliseconds(Native.GetCurrentTime());
     public static DateTime Now => UtcNow;
     public static DateTime Today => Now.Date;
@@ -125,6 +129,7 @@ namespace System {
     }
     ${writeEach(UNITS.slice(0, -1), ([unit]) => `public int ${unit} => TimeOfDay.${unit}s;`)}
     ${writeEach(UNITS, ([unit]) => `public DateTime Add${unit}s(double value) => this + TimeSpan.From${unit}s(value);`)}
+    public DateTime AddTicks(long value) => new(Ticks + value);
     public DateTime AddYears(int value) => AddMonths(12 * value);
     public DateTime AddMonths(int months) {
       (int year, int monthIndex) = Math.DivRem(Year * 12 + Month - 1 + months, 12);
@@ -138,6 +143,7 @@ namespace System {
     public static TimeSpan operator -(DateTime a, DateTime b) => new(a.Ticks - b.Ticks);
     ${writeTickComparisons('DateTime')}
 
+    public string ToString(IFormatProvider provider) => ToString();
     public string ToShortDateString() => ToString("d");
     public string ToLongDateString() => ToString("D");
     public string ToShortTimeString() => ToString("t");
@@ -152,6 +158,10 @@ namespace System {
       "t" => ToString("HH:mm"),
       "T" => ToString("HH:mm:ss"),
       "s" => ToString("yyyy-MM-ddTHH:mm:ss"),
+      "m" or "M" => ToString("MMMM dd"),
+      "y" or "Y" => ToString("yyyy MMMM"),
+      "r" or "R" => ToString("ddd, dd MMM yyyy HH:mm:ss 'GMT'"),
+      "u" => ToString("yyyy-MM-dd HH:mm:ss'Z'"),
       { Length: 1 } => TimePattern.Refuse(format),
       _ => TimePattern.Format(format, FormatRun),
     };
