@@ -1,6 +1,6 @@
+import { findBlockPath } from '@glowsmith/engine/blocks/blockTree';
 import { deriveId } from '@glowsmith/engine/project/primitives';
 import type { ProjectReader } from '@glowsmith/engine/project/ProjectReader';
-import type { Block } from '@glowsmith/engine/project/records/blocks';
 
 import type { NavigationTarget } from '~/state/editorState';
 
@@ -13,22 +13,12 @@ export function prefixSourceName(position: SourcePosition, text: string): string
   return 'path' in position ? `${position.path.split('/').at(-1)}:${position.line}: ${text}` : text;
 }
 
-function containsBlock(block: Block, blockId: string): boolean {
-  return (
-    block.id === blockId ||
-    block.children.some((child) => containsBlock(child, blockId)) ||
-    Object.values(block.args).some(
-      (argument) => 'block' in argument && containsBlock(argument.block, blockId),
-    )
-  );
-}
-
 function findBlockOwnerId(reader: ProjectReader, blockId: string): string | undefined {
   return (
-    reader.listRecords('eventBlock').find((block) => containsBlock(block, blockId))?.ownerId ??
+    reader.listRecords('eventBlock').find((block) => findBlockPath(block, blockId))?.ownerId ??
     reader
       .listRecords('customBlock')
-      .find(({ id, body }) => id === blockId || body.some((block) => containsBlock(block, blockId)))
+      .find(({ id, body }) => id === blockId || body.some((block) => findBlockPath(block, blockId)))
       ?.id
   );
 }
