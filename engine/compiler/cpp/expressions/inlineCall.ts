@@ -71,11 +71,13 @@ export function inlineCall(
         )
       : null;
   const isOrderObservable = operands.some(({ code }) => hasSideEffects(code));
+  // `std::max` returns a reference to one of its arguments.
+  const mayReturnArgument = !symbol.membership && signature.returns?.kind === 'reference';
   const captureArgument = (operand: Operand, index: number): Operand => {
     const type = signature.parameters[index];
     const isValue =
       !hasIdentity(removeReference(type)) &&
-      (type.kind !== 'reference' || isPassedByValue(symbol, type));
+      (type.kind !== 'reference' || (isPassedByValue(symbol, type) && !mayReturnArgument));
     const isStable = operand.code.kind === 'variable' && !isOrderObservable;
     return createLvalue(
       removeReference(type),

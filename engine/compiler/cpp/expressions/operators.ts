@@ -116,8 +116,16 @@ function applyBuiltinBinary(
   const [first, second] = [left, right].map((operand) =>
     convertToScalar(context, resolveFunctionOperand(context, operand)),
   );
+  // g++ reads a variable after the other operand of a commutative operator, which may change it.
+  const isSwapped =
+    (operator === '+' || operator === '*') &&
+    first.code.kind === 'variable' &&
+    first.type.key === second.type.key &&
+    hasSideEffects(second.code);
   return (
-    applyArithmetic(operator, first, second) ??
+    (isSwapped
+      ? applyArithmetic(operator, second, first)
+      : applyArithmetic(operator, first, second)) ??
     applyPointerOperator(context, operator, first, second) ??
     failOperands(context, operator, [left, right])
   );

@@ -33,7 +33,8 @@ function formatGeneral(exact: DecimalDigits, { precision, keepsPoint }: FloatFor
 
 export function formatFloat(value: number, format: FloatFormat): string {
   const sign = value < 0 || Object.is(value, -0) ? '-' : '';
-  if (!Number.isFinite(value)) return Number.isNaN(value) ? 'nan' : `${sign}inf`;
+  // JavaScript hides the sign of a NaN. An invalid operation sets it on x86-64.
+  if (!Number.isFinite(value)) return Number.isNaN(value) ? '-nan' : `${sign}inf`;
   const { conversion, precision, keepsPoint, isLongDouble } = format;
   const exact = getExactDigits(value);
   const digitCount = conversion === 'f' ? exact.pointIndex + precision : precision + 1;

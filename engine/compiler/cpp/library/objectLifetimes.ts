@@ -43,7 +43,9 @@ export function joinArrays(first: ArrayLike<never>, second: never[] | Int8Array)
 }
 
 export function createFilledArray(length: number, value: unknown): unknown[] {
-  return new Array(checkArrayLength(length)).fill(value);
+  const items = new Array(checkArrayLength(length));
+  for (let index = 0; index < length; index++) items[index] = value;
+  return items;
 }
 
 /** The result of `new Array(length)` can have holes, and an engine boxes each double that it reads from one. */

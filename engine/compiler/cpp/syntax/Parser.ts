@@ -17,6 +17,8 @@ export interface KnownNames {
   reserved: ReadonlySet<string>;
 }
 
+const choicesByTexts = new Map<string, ReadonlySet<string>>();
+
 /** A cursor that knows which names are types and templates, as the C++ grammar requires. */
 export class Parser extends TokenCursor {
   override file: SourceFile;
@@ -56,9 +58,13 @@ export class Parser extends TokenCursor {
     return this.peek(distance).kind === 'identifier';
   }
 
+  /** `texts` are punctuators and keywords, separated by spaces. */
   isAtAny(texts: string, distance = 0): boolean {
-    const { kind, text } = this.peek(distance);
-    return (kind === 'punctuator' || kind === 'keyword') && ` ${texts} `.includes(` ${text} `);
+    const { kind, text } = distance === 0 ? this.tokens[this.index] : this.peek(distance);
+    if (kind !== 'punctuator' && kind !== 'keyword') return false;
+    let choices = choicesByTexts.get(texts);
+    if (!choices) choicesByTexts.set(texts, (choices = new Set(texts.split(' '))));
+    return choices.has(text);
   }
 
   /** Macro expansion moves tokens, so adjacency comes from `hasSpaceBefore` instead of offsets. */

@@ -171,7 +171,10 @@ function parsePrimary(parser: Parser): ExpressionNode {
   if (/^(L|u|U|u8)$/.test(token.text) && /^(string|character)$/.test(parser.peek(1).kind))
     parser.failUnsupported(`${token.text}"…"`);
   const name = parseName(parser, 'expression');
-  if (!parser.isAt('{') || !(parser.mayBeType(name.last.text) || name.qualifiers.length > 0))
+  if (
+    !parser.isAt('{') ||
+    (name.qualifiers.length === 0 && parser.scope.find(name.last.text) === 'value')
+  )
     return { kind: 'name', token: name.last.token, name };
   return {
     kind: 'construct',
