@@ -1,3 +1,4 @@
+import type { Iteration } from './binding/loops';
 import type { Operand, Value } from './binding/operands';
 import type { SourceText, Span } from '../diagnostics/SourceFile';
 import type { Expression } from '../ir/nodes';
@@ -72,6 +73,8 @@ export interface LanguageRules {
     definition: TypeDefinition,
     target: MethodSymbol,
   ): MemberReference<MethodSymbol>;
+  /** Replaces how a for-each loop uses `iterator`. */
+  refineIteration(binder: Binder, iteration: Iteration, iterator: Expression): Iteration;
   /** Runs after the shared checks of a creator's type. */
   validateDefinition(compilation: Compilation, definition: TypeDefinition): void;
   /** Where a method whose end is reachable without a result is reported. */

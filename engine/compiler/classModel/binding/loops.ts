@@ -30,7 +30,7 @@ import type { Value } from './operands';
 import { createValue, ERROR_VALUE, isError } from './operands';
 
 /** How a for-each loop walks its collection. */
-interface Iteration {
+export interface Iteration {
   setup: Statement[];
   condition?: Expression;
   update?: Expression;
@@ -159,7 +159,7 @@ function iterate(binder: Binder, collection: Value, span: Span): Iteration {
   const variable = createLocal();
   const iterator = createValue(created.type, readVariable(variable), 'variable');
   const current = bindNamedMember(binder, iterator, names.current, span);
-  return {
+  const iteration = {
     setup: [declareVariable(variable, created.code)],
     condition: binder.convert(
       callNamedMethod(binder, iterator, names.advance, [], span),
@@ -174,6 +174,7 @@ function iterate(binder: Binder, collection: Value, span: Span): Iteration {
       ? disposeResource(binder, iterator, span)
       : undefined,
   };
+  return binder.dialect.rules?.refineIteration(binder, iteration, iterator.code) ?? iteration;
 }
 
 function declareLoopVariable(

@@ -4,6 +4,8 @@ import type { MemberReference, MethodSymbol } from '../../classModel/symbols/mem
 import type { TypeDefinition } from '../../classModel/symbols/TypeDefinition';
 import { listNamedSupertypes } from '../../classModel/symbols/typeRelations';
 import type { NamedType, Type } from '../../classModel/symbols/types';
+import type { AttributeSyntax, FieldSyntax } from '../../classModel/syntaxTree';
+import type { Span } from '../../diagnostics/SourceFile';
 import { captureValue, createAssignment, createSequence, readField } from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import { createHiddenField } from '../syntax/parseMember';
@@ -41,6 +43,17 @@ export function findFunctionalMethod(type: Type): MemberReference<MethodSymbol> 
     : null;
 }
 
+/** The library function `findClosure` reads the field by its external name. */
+function createClosureField(span: Span): FieldSyntax {
+  const attributes: AttributeSyntax[] = [
+    {
+      name: 'Library',
+      arguments: [{ ...span, kind: 'literal', role: 'string', value: 'closure' }],
+    },
+  ];
+  return { ...createHiddenField(CLOSURE_FIELD_NAME, span, ['extern']), attributes };
+}
+
 /** All lambdas of one interface share a class, whose abstract method calls the closure in its field. */
 function getLambdaClass({ compilation }: Binder, { definition }: NamedType): TypeDefinition {
   const key = `lambda ${definition.selfType.id}`;
@@ -57,7 +70,7 @@ function getLambdaClass({ compilation }: Binder, { definition }: NamedType): Typ
         attributes: [],
         typeParameters: [],
         baseTypes: [{ ...name, kind: 'resolved', type: definition.selfType }],
-        members: [createHiddenField(CLOSURE_FIELD_NAME, name)],
+        members: [createClosureField(name)],
       },
       definition.context,
       true,

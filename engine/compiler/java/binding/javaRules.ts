@@ -11,6 +11,7 @@ import { findCommonType, findConversion } from './conversions';
 import { bindConstructorChain, bindCreation } from './creation';
 import { bindThrowStatement } from './exceptions';
 import { findJavaImplementation, validateJavaClass } from './inheritance';
+import { inlineListIteration } from './listIteration';
 import { bindJavaMember, bindJavaName } from './names';
 import {
   bindAssignmentOperator,
@@ -59,6 +60,7 @@ export const javaRules: LanguageRules = {
   bindExpression,
   findConversion,
   findCommonType,
+  refineIteration: inlineListIteration,
   bindConstructorCall: bindConstructorChain,
   findImplementation: findJavaImplementation,
   validateDefinition: validateJavaClass,

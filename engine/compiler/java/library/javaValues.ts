@@ -27,6 +27,11 @@ export function getBaseClass(runtimeClass: RuntimeClass): RuntimeClass | null {
   return Object.getPrototypeOf(runtimeClass);
 }
 
+/** Returns the function inside a lambda, or null for an object of a declared class. */
+export function findClosure(lambda: { closure?: unknown }): unknown {
+  return lambda.closure ?? null;
+}
+
 /** Formats null, a string, a truth value or an integer. */
 export function formatNativeValue(value: string | number | bigint | boolean | null): string {
   return `${value}`;

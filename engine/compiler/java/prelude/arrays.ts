@@ -84,13 +84,10 @@ public final class Arrays {
   public static <T> void sort(T[] items, Comparator<? super T> order) { sort(items, 0, items.length, order); }
   public static <T> void sort(T[] items, int start, int end, Comparator<? super T> order) {
     checkRange(items.length, start, end);
-    if (end - start < INSERTION_SORT_LENGTH) { sortByInsertion(items, start, end, order); return; }
-    int middle = start + end >>> 1;
-    sort(items, start, middle, order);
-    sort(items, middle, end, order);
-    T[] left = copyOfRange(items, start, middle);
-    for (int leftIndex = 0, rightIndex = middle, index = start; leftIndex < left.length; index++)
-      items[index] = rightIndex < end && Helpers.compareWith(order, items[rightIndex], left[leftIndex]) < 0 ? items[rightIndex++] : left[leftIndex++];
+    Object closure = order == null ? null : Native.findClosure(order);
+    Comparator<T> compare = (a, b) -> Helpers.compareWith(order, a, b);
+    if (end - start < INSERTION_SORT_LENGTH) sortByInsertion(items, start, end, order);
+    else Native.sortStable(items, start, end - start, closure != null ? closure : Native.findClosure(compare));
   }
   // A short array sees the JVM's sequence of comparisons, so even an inconsistent comparator gives its result.
   private static final int INSERTION_SORT_LENGTH = 32;

@@ -13,6 +13,7 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
   private HashNode<K, V>[] buckets;
   private int capacity, size, modCount;
   private double loadFactor = 0.75;
+  boolean isAccessOrdered;
   public HashMap() {}
   public HashMap(int capacity) {
     if (capacity < 0) throw new IllegalArgumentException("Illegal initial capacity: " + capacity);
@@ -57,7 +58,7 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
   }
   private HashNode<K, V> accessNode(int hash, Object key) {
     HashNode<K, V> node = findNode(hash, key);
-    if (node != null) handleAccess(node);
+    if (isAccessOrdered && node != null) handleAccess(node);
     return node;
   }
   // put() appends to a chain and grows afterwards. The compute methods grow beforehand and prepend.
@@ -170,7 +171,7 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
 
 public class LinkedHashMap<K, V> extends HashMap<K, V> {
   private HashNode<K, V> eldest, youngest;
-  private boolean isAccessOrdered;
+  
   public LinkedHashMap() {}
   public LinkedHashMap(int capacity) {}
   public LinkedHashMap(int capacity, float loadFactor) {}
@@ -191,7 +192,7 @@ public class LinkedHashMap<K, V> extends HashMap<K, V> {
     if (node.later == null) youngest = node.earlier;
     else node.later.earlier = node.earlier;
   }
-  void handleAccess(HashNode<K, V> node) { if (isAccessOrdered && node != youngest) { handleRemoval(node); linkLast(node); recordReordering(); } }
+  void handleAccess(HashNode<K, V> node) { if (node != youngest) { handleRemoval(node); linkLast(node); recordReordering(); } }
   HashNode<K, V> findSuccessor(HashNode<K, V> node) { return node == null ? eldest : node.later; }
   public Object clone() { return new LinkedHashMap<>(this); }
 }

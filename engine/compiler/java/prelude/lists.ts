@@ -109,7 +109,7 @@ abstract class GrowableList<E> extends AbstractList<E> implements RandomAccess, 
   public Object clone() { GrowableList<E> copy = Native.cast(Native.cloneObject(this)); copy.items = items.clone(); return copy; }
 }
 
-// It reads the array directly, because for-each loops depend on its speed.
+// A for-each loop reads the fields of this class, and does its work inline.
 final class ArrayIterator<E> implements Iterator<E> {
   private final GrowableList<E> list;
   private int cursor, expectedModCount;

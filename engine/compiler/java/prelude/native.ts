@@ -21,6 +21,8 @@ final class Native {
   static native Object cloneObject(Object value);
   static native void throwFault(String kind, String detail);
   static native void copyElements(Object source, int from, Object target, int to, int count);
+  static native void sortStable(Object items, int start, int count, Object compare);
+  static native Object findClosure(Object lambda);
   static native void sortNumbers(Object items, int start, int count);
 
   static native String formatInteger(NativeInteger value, int radix);
@@ -66,6 +68,8 @@ final class NativeList<T> {
   native void splice(int index, int removedCount);
   native void splice(int index, int removedCount, T item);
 }
+
+
 
 final class RuntimeClass { native String typeName; }
 

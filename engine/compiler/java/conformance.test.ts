@@ -1,0 +1,93 @@
+import { listPreludeProblems } from '../classModel/testing/listPreludeProblems';
+import { MAX_NESTING_DEPTH } from '../syntax/TokenCursor';
+import { defineConformanceTests } from '../testing/defineConformanceTests';
+import { runSource } from '../testing/runSource';
+import { javaDialect } from './javaDialect';
+import { javaFrontEnd } from './javaFrontEnd';
+
+defineConformanceTests('java', javaFrontEnd);
+
+function createFiles(statements) {
+  return [
+    {
+      path: 'Main.java',
+      source: `import java.util.*; class Main { public static void main(String[] args) { ${statements} } }`,
+    },
+  ];
+}
+
+function findFirstProblem(statements) {
+  return javaFrontEnd.check({ files: createFiles(statements), target: 'console' })[0];
+}
+
+test.each(['game', 'console'])(
+  'the prelude of a %s passes the parser and the type checker',
+  (target) => {
+    expect(listPreludeProblems(javaDialect, target)).toEqual([]);
+  },
+);
+
+test('a class of another package is used through its import', () => {
+  const files = [
+    {
+      path: 'app/Main.java',
+      source:
+        'package app; import shapes.Square; class Main { public static void main(String[] args) { System.out.print(new Square(3)); } }',
+    },
+    { path: 'shapes/Square.java', source: 'package shapes; public record Square(int side) {}' },
+  ];
+  expect(runSource(javaFrontEnd, files).output).toBe('Square[side=3]');
+});
+
+describe('what would differ from the JVM', () => {
+  test.each([
+    ['a missing class', 'WeakHashMap map = null;', 'unknownType', { name: 'WeakHashMap' }],
+    ['a missing method', 'Thread.currentThread().join();', 'unknownMember', { name: 'join' }],
+    [
+      'catching a stack overflow',
+      'try {} catch (StackOverflowError error) {}',
+      'unknownType',
+      { name: 'StackOverflowError' },
+    ],
+    [
+      'testing for an array of one class',
+      'boolean matches = (Object) args instanceof String[];',
+      'unsupportedConstruct',
+      { construct: 'instanceof String[]' },
+    ],
+    [
+      '== between strings of unknown origin',
+      'boolean matches = args[0] == "a";',
+      'stringIdentity',
+      {},
+    ],
+  ])('%s is a compile error', (_description, statements, code, parameters) => {
+    expect(findFirstProblem(statements)).toMatchObject({ code, parameters });
+  });
+
+  test.each([
+    [
+      '== between equal large boxes',
+      'List<Integer> list = List.of(500, 500); boolean matches = list.get(0) == list.get(1);',
+    ],
+    [
+      'the message of a null dereference',
+      'try { args = null; args[0] = ""; } catch (NullPointerException error) { error.getMessage(); }',
+    ],
+    ['a possessive quantifier', '"a".matches("a++");'],
+  ])('%s stops the program', (_description, statements) => {
+    expect(runSource(javaFrontEnd, createFiles(statements)).failure?.message).toMatch(
+      /^Not supported/,
+    );
+  });
+});
+
+test.each([
+  ['parentheses', (count) => `int a = ${'('.repeat(count)}1${')'.repeat(count)};`],
+  ['blocks', (count) => '{'.repeat(count) + '}'.repeat(count)],
+  ['array initializers', (count) => `int[] a = ${'{'.repeat(count)}${'}'.repeat(count)};`],
+  ['anonymous classes', (count) => `${'new Object() {{ '.repeat(count)}${'}};'.repeat(count)}`],
+  ['calls', (count) => `""${'.trim()'.repeat(count)};`],
+])('nesting %s past the limit is a diagnostic', (_description, write) => {
+  expect(findFirstProblem(write(20 * MAX_NESTING_DEPTH)).code).toBe('nestingTooDeep');
+});

@@ -1,0 +1,8 @@
+public class Main {
+    @Override
+    public String tostring() {
+        return "";
+    }
+
+    public static void main(String[] args) {}
+}
