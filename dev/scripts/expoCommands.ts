@@ -12,6 +12,7 @@ const EXPO_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
   // One bundle, as on a phone: a dynamic import then needs no network.
   EXPO_NO_METRO_LAZY: '1',
+  EXPO_NO_BUNDLE_SPLITTING: '1',
 };
 
 /** Writes the page archives, and copies CanvasKit to dev/public. */
