@@ -116,11 +116,9 @@ async function publishPack(
   });
   const path = join(app.get(StorageService).incomingDirectory, uploadKey);
   await writeFile(path, bytes);
-  await app
-    .get(UploadsService)
-    .createListing(ownerId, upload, {
-      file: [{ path, originalname: fileName, size: bytes.length }],
-    });
+  await app.get(UploadsService).createListing(ownerId, upload, {
+    file: [{ path, originalname: fileName, size: bytes.length }],
+  });
 }
 
 /** Creates the test accounts and publishes the bundled packs. A second run changes nothing. */

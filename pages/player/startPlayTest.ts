@@ -26,12 +26,10 @@ function formatValue(value: unknown): string {
 }
 
 function listVariables(game: Game): VariableSnapshot[] {
-  return game
-    .listVariables()
-    .map(({ value, ...variable }) => ({
-      ...variable,
-      valueText: formatValue(value).slice(0, MAX_VALUE_LENGTH),
-    }));
+  return game.listVariables().map(({ value, ...variable }) => ({
+    ...variable,
+    valueText: formatValue(value).slice(0, MAX_VALUE_LENGTH),
+  }));
 }
 
 /** Serves the app's play tests for as long as the page is loaded. */

@@ -189,12 +189,17 @@ test('the scene canvas shows nothing of a frame’s neighbours at 3.5 times its 
 
   const findFrame = async () => findColorRegion(await capturePixels(page), FRAME_COLORS[1], 60);
   await expect.poll(findFrame).not.toBeNull();
-  const { x, y, pixelCount } = await findFrame();
-  await pinchFingers(page, { x, y }, 100, (100 * 56) / Math.sqrt(pixelCount));
-  const center = await findFrame();
+  const { toPage } = await getOpeningView(page, project);
+  const center = toPage(0, 0);
+  // The grid is drawn over the scene, so its lines would tint the samples.
+  await tapButton(page, 'View and grid');
+  await page.getByRole('switch', { name: 'Show the grid' }).tap();
+  await tapButton(page, 'Close');
+  await pinchFingers(page, center, 100, (100 * 56) / (toPage(1, 0).x - center.x));
+  await expect.poll(async () => (await findFrame()).pixelCount).toBeGreaterThan(54 ** 2);
   const pixels = await capturePixels(page);
   // The frame's red channel is 0x3C, and that of the gaps and the frames beside it is over 0xE0.
-  // The samples cross all four edges, and miss the grid's axes in the middle.
+  // The samples cross all four edges.
   const distances = Array.from({ length: 16 }, (_value, index) => 20 + index);
   for (const offset of distances.flatMap((distance) => [-distance, distance])) {
     for (const point of [

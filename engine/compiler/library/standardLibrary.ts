@@ -9,6 +9,7 @@ import { createHashTable } from './HashTable';
 import * as numbers from './numbers';
 import * as objects from './objects';
 import { pow } from './power';
+import { preciseMath } from './preciseMath';
 import { readScriptField } from './scriptFields';
 import { createSortedTable } from './SortedTable';
 import * as strings from './strings';
@@ -24,6 +25,7 @@ export const standardLibrary: Readonly<Record<string, unknown>> = {
   ...javaLibrary,
   ...numbers,
   ...objects,
+  ...preciseMath,
   ...strings,
   createHashTable,
   createSortedTable,

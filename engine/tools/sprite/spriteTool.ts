@@ -60,12 +60,10 @@ function updateAnimation(
         asset.type === 'animation' && asset.imageId === image.id && asset.recipe?.tool === 'sprite',
     );
   if (existingAnimation?.type === 'animation') {
-    const otherClips = existingAnimation.clips
-      .slice(1)
-      .map((clip) => ({
-        ...clip,
-        frames: clip.frames.filter(({ index }) => index < frames.length),
-      }));
+    const otherClips = existingAnimation.clips.slice(1).map((clip) => ({
+      ...clip,
+      frames: clip.frames.filter(({ index }) => index < frames.length),
+    }));
     const name = existingAnimation.clips.at(0)?.name ?? DEFAULT_CLIP_NAME;
     transaction.putRecord({
       ...existingAnimation,

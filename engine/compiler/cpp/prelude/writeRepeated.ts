@@ -1,4 +1,4 @@
-import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 export { writeEach };
 

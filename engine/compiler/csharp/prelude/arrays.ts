@@ -1,4 +1,4 @@
-import { listIntegers, writeEach } from './writeRepeated';
+import { listIntegers, writeEach } from '../../classModel/writeRepeated';
 
 /** The binder reads the elements from the first field, at the index that `GetOffset` returns. */
 function writeRectangularArray(rank: number): string {

@@ -1,6 +1,6 @@
 import type { IntegerRow } from './numbers';
 import { INTEGER_ROWS } from './numbers';
-import { writeEach } from './writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 function writeIntegerConversions({ keyword, name }: IntegerRow): string {
   return `public static ${keyword} To${name}<T>(T value) => ${keyword}.Narrow(ToInteger(value));

@@ -1,5 +1,5 @@
 import { INTEGER_ROWS, writeNumberMembers, writeValueInterfaces } from './numbers';
-import { writeEach } from './writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 export const DECIMAL = String.raw`
 namespace System;

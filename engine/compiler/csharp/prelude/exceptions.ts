@@ -1,4 +1,4 @@
-import { writeEach } from './writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 /** The name, the base class and the default message. */
 type ExceptionRow = readonly [string, string, string];

@@ -1,4 +1,4 @@
-import { writeEach } from './writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 const DIRECTIONS = Object.entries({
   Zero: '0, 0, 0',

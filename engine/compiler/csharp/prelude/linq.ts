@@ -1,4 +1,4 @@
-import { writeEach } from './writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 /** The item type, the type of its running total, and the type of its average. */
 const SUMMABLE_TYPES = [

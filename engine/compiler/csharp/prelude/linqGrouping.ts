@@ -1,4 +1,4 @@
-import { writeEach } from './writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 function writeOrdering([suffix, isDescending]: [string, boolean]): string {
   return `public static IOrderedEnumerable<T> Order${suffix}<T>(this IEnumerable<T> source, IComparer<T> comparer = null) => source.OrderBy${suffix}(item => item, comparer);

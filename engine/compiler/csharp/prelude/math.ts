@@ -1,5 +1,5 @@
 import type { CompilationInput } from '../../languageFrontEnd';
-import { writeEach } from './writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 const UNARY_FUNCTIONS =
   'Sqrt Cbrt Sin Cos Tan Asin Acos Atan Sinh Cosh Tanh Asinh Acosh Atanh Exp Log Log10 Log2 Floor'.split(

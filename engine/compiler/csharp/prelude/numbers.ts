@@ -1,6 +1,6 @@
 import type { IntegerType } from '../../ir/numericTypes';
 import { getIntegerRange, INTEGER_LAYOUTS } from '../../ir/numericTypes';
-import { writeEach } from './writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 export interface IntegerRow {
   keyword: string;

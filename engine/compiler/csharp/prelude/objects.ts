@@ -1,4 +1,4 @@
-import { listIntegers, writeEach } from './writeRepeated';
+import { listIntegers, writeEach } from '../../classModel/writeRepeated';
 
 function writeDelegates(count: number): string {
   const indexes = listIntegers(1, count);

@@ -1,5 +1,5 @@
 import { writeValueInterfaces } from './numbers';
-import { writeEach } from './writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 const CHARACTER_TESTS = Object.entries({
   Digit: `c < 128 ? IsAsciiDigit(c) : Native.IsInCharacterClass(c, "digit")`,

@@ -1,5 +1,5 @@
 import { writeValueInterfaces } from './numbers';
-import { writeEach } from './writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 /** The name of a unit, its length in ticks, and how many of it make the next one. */
 const UNITS = [

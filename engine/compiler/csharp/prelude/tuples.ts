@@ -1,4 +1,4 @@
-import { listIntegers, writeEach } from './writeRepeated';
+import { listIntegers, writeEach } from '../../classModel/writeRepeated';
 
 const MAX_TUPLE_LENGTH = 8;
 

@@ -8,7 +8,7 @@ import type {
 import { parseColor } from '../../../math/color';
 import { capitalize, createIdentifiers, hasDoublePrecision } from '../../gameplayNames';
 import type { SharedSignature } from '../../languageFrontEnd';
-import { writeEach } from './writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 /** Every other value type is a string. */
 const TYPE_NAMES: Partial<Record<ValueType, string>> = {

@@ -1,4 +1,4 @@
-import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 import { getBoxName, NUMBER_TYPES, PRIMITIVE_TYPES, STREAM_TYPES } from './primitives';
 
 /** `type` is a primitive type, or `T` for every reference type. */

@@ -1,4 +1,4 @@
-import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 import { STREAM_TYPES } from './primitives';
 
 export const COLLECTION_INTERFACES = String.raw`

@@ -1,4 +1,4 @@
-import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 const REFUSED_COLLECTION_METHODS = [
   'boolean add(E item)',

@@ -1,4 +1,4 @@
-import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 import { STREAM_TYPES } from './primitives';
 
 /** Streams are sequential, so a collector needs no combiner. */

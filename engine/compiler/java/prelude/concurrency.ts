@@ -1,4 +1,4 @@
-import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 import type { StreamType } from './primitives';
 import { STREAM_TYPES } from './primitives';
 

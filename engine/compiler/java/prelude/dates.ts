@@ -1,4 +1,4 @@
-import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 export const DATES = String.raw`
 package java.time;

@@ -1,4 +1,4 @@
-import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 export const DECIMAL_FORMAT = String.raw`
 package java.text;

@@ -1,4 +1,4 @@
-import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 /** Each entry is a base class and the names of its subclasses. */
 function writeExceptions(subclassesByBase: Record<string, string>): string {

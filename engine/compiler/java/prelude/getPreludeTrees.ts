@@ -1,5 +1,5 @@
 import type { SyntaxTree, TypeDeclarationSyntax } from '../../classModel/syntaxTree';
-import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 import { SourceFile } from '../../diagnostics/SourceFile';
 import type { CompilationInput } from '../../languageFrontEnd';
 import { parseFile } from '../syntax/parseFile';

@@ -1,4 +1,4 @@
-import { listIntegers, writeEach } from '../../csharp/prelude/writeRepeated';
+import { listIntegers, writeEach } from '../../classModel/writeRepeated';
 
 function writeMapFactory(count: number): string {
   const indexes = listIntegers(1, count);

@@ -1,4 +1,4 @@
-import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 import { STREAM_TYPES } from './primitives';
 
 /** The linear congruential generator that the documentation of `java.util.Random` specifies. */

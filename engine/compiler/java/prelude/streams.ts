@@ -1,4 +1,4 @@
-import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 import { STREAM_TYPES } from './primitives';
 
 /** A stream pulls one element at a time through its stages, which gives the JVM's order of effects. */

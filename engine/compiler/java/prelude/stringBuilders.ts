@@ -1,4 +1,4 @@
-import { writeEach } from '../../csharp/prelude/writeRepeated';
+import { writeEach } from '../../classModel/writeRepeated';
 
 const APPENDED_TYPES = ['int', 'long', 'float', 'double', 'char', 'boolean', 'char[]', 'Object'];
 

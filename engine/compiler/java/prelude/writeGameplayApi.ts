@@ -5,7 +5,7 @@ import type {
   ValueType,
 } from '../../../catalog/gameplayDeclarations';
 import { parseColor } from '../../../math/color';
-import { listIntegers, writeEach } from '../../csharp/prelude/writeRepeated';
+import { listIntegers, writeEach } from '../../classModel/writeRepeated';
 import { createIdentifiers } from '../../gameplayNames';
 import type { SharedSignature } from '../../languageFrontEnd';
 import { KEYWORDS } from '../syntax/lexicalGrammar';

@@ -17,9 +17,20 @@ export function PlayButton(): ReactElement {
   const errorCount = useCompileProblems().filter(({ severity }) => severity === 'error').length;
   return (
     <View>
-      <IconButton icon="play" variant="glow" accessibilityLabel={translate('play')} isDisabled={errorCount > 0} onPress={playScene} onLongPress={showPlayMenu} />
+      <IconButton
+        icon="play"
+        variant="glow"
+        accessibilityLabel={translate('play')}
+        isDisabled={errorCount > 0}
+        onPress={playScene}
+        onLongPress={showPlayMenu}
+      />
       {errorCount > 0 && (
-        <Touchable accessibilityLabel={translate('errorCount', { total: errorCount })} onPress={explainErrors} style={StyleSheet.absoluteFill}>
+        <Touchable
+          accessibilityLabel={translate('errorCount', { total: errorCount })}
+          onPress={explainErrors}
+          style={StyleSheet.absoluteFill}
+        >
           <CountBadge count={errorCount} color="error" />
         </Touchable>
       )}

@@ -36,7 +36,9 @@ export function PlayerHost({ children }: { children: ReactNode }): ReactElement 
   return (
     <PlayTestContext value={playTest}>
       <View style={styles.fill}>
-        <View aria-hidden={isPlaying} style={styles.fill}>{children}</View>
+        <View aria-hidden={isPlaying} style={styles.fill}>
+          {children}
+        </View>
         <View aria-hidden={!isPlaying} style={[styles.player, !isPlaying && styles.hiddenPlayer]}>
           {hasPage && <PlayerPage />}
           {isPlaying && <PlayOverlay />}

@@ -37,13 +37,11 @@ export function listReferenceChoices(
         leading: <ElementThumbnail elementId={id} size={THUMBNAIL_SIZE} />,
       }));
     case 'prefab':
-      return reader
-        .listRecords('prefab')
-        .map(({ id, name }) => ({
-          value: id,
-          title: name,
-          leading: <PrefabThumbnail prefabId={id} size={THUMBNAIL_SIZE} />,
-        }));
+      return reader.listRecords('prefab').map(({ id, name }) => ({
+        value: id,
+        title: name,
+        leading: <PrefabThumbnail prefabId={id} size={THUMBNAIL_SIZE} />,
+      }));
     case 'scene':
       return listScenes(reader).map(({ id, name }) => ({
         value: id,
