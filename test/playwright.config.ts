@@ -7,6 +7,8 @@ export default defineConfig({
   outputDir: process.env.TEST_OUTPUT_DIRECTORY ?? 'test-results',
   globalSetup: './support/previewServer.ts',
   workers: 1,
+  // A test that passes only on its retry is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 10_000 },
