@@ -1,5 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 import { particleProperties } from '../catalog/elements/particles';
+import { getDefaultValues } from '../catalog/propertyDeclarations';
 import { createIdentityMatrix } from '../math/matrix4';
 import { ParticleEmitter } from './particles/ParticleEmitter';
 import { expectNear, expectVector } from './testing/matchers';
