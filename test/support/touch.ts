@@ -7,6 +7,7 @@ export interface Point {
 
 const STEP_COUNT = 8;
 const LONG_PRESS_MILLISECONDS = 700;
+const FLING_SETTLE_MILLISECONDS = 300;
 
 export async function getCenter(locator: Locator): Promise<Point> {
   const { x, y, width, height } = await locator.boundingBox();
@@ -40,6 +41,8 @@ async function moveFingers(
   await beforeRelease?.();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
+  // Chromium treats a tap during the fling that follows a drag as stopping it, and sends no click.
+  await page.waitForTimeout(FLING_SETTLE_MILLISECONDS);
 }
 
 export function dragFinger(page: Page, start: Point, end: Point): Promise<void> {
