@@ -19,6 +19,7 @@ import {
   drawSvg,
   FRAME_COLORS,
 } from '../support/sampleAssets';
+import { getOpeningView } from '../support/sceneCanvas';
 import { getCenter, longPress, pinchFingers } from '../support/touch';
 
 const GRID = { columnCount: 4, rowCount: 2, margin: 1, spacing: 2 };
