@@ -3,13 +3,14 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { EventEmitter } from 'eventemitter3';
 
 import type { RelayMessage } from '../tcpRelay/relayProtocol';
-import { TCP_RELAY_PORT } from '../tcpRelay/relayProtocol';
+import { TCP_RELAY_PORT, TCP_RELAY_PORT_KEY } from '../tcpRelay/relayProtocol';
 
 /** Listens through the relay that `npm run dev` starts, which opens the connector's port. */
 export const browserTcpListener: TcpListener = {
   listen: (_port, onConnection) =>
     new Promise((resolve, reject) => {
-      const relay = new WebSocket(`ws://127.0.0.1:${TCP_RELAY_PORT}`);
+      const relayPort = localStorage.getItem(TCP_RELAY_PORT_KEY) ?? TCP_RELAY_PORT;
+      const relay = new WebSocket(`ws://127.0.0.1:${relayPort}`);
       const emitters = new Map<number, EventEmitter>();
       const sendMessage = (message: RelayMessage): void =>
         void (relay.readyState === WebSocket.OPEN && relay.send(JSON.stringify(message)));
@@ -24,7 +25,7 @@ export const browserTcpListener: TcpListener = {
       }
 
       relay.onclose = () =>
-        reject(new Error(`The TCP relay on port ${TCP_RELAY_PORT} is not listening`));
+        reject(new Error(`The TCP relay on port ${relayPort} is not listening`));
       relay.onmessage = ({ data }) => {
         const message: RelayMessage = JSON.parse(data);
         if (message.type === 'listening') resolve(() => relay.close());

@@ -39,10 +39,13 @@ function relayConnections(page: WebSocket): void {
  * A browser cannot listen on a port, so this listens on loopback for the preview at
  * `previewOrigins`, while the preview is connected. Returns the function that stops it.
  */
-export function startTcpRelay(previewOrigins: readonly string[]): () => void {
+export function startTcpRelay(
+  previewOrigins: readonly string[],
+  port = TCP_RELAY_PORT,
+): () => void {
   const relay = new WebSocketServer({
     host: '127.0.0.1',
-    port: TCP_RELAY_PORT,
+    port,
     verifyClient: ({ origin }: { origin: string }) => previewOrigins.includes(origin),
   });
   relay.on('connection', relayConnections);

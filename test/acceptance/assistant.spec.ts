@@ -3,9 +3,8 @@ import { createTestProject } from '@glowsmith/engine/project/testing/createTestP
 import { getRecordsById } from '@glowsmith/engine/project/testing/randomEdits';
 
 import { SECURE_STORE_PREFIX } from '../../dev/browser/storageLayout';
-import { startTcpRelay } from '../../dev/tcpRelay/startTcpRelay';
-import { getPreviewUrl, goOffline, openApp, restartApp, tapButton } from '../support/app';
-import { createAssistantStorage } from '../support/assistant';
+import { goOffline, openApp, restartApp, tapButton } from '../support/app';
+import { createAssistantStorage, startTestRelay } from '../support/assistant';
 import { expect } from '../support/fixtures';
 import { readSavedProject } from '../support/previewFiles';
 import { createSignedInStorage, test } from '../support/server';
@@ -98,9 +97,9 @@ test('a provider added in Settings passes its test, and its key is in secure sto
 test('a coding agent pairs with the code in Settings, and its change waits on a diff card', async ({
   page,
 }) => {
-  const stopRelay = startTcpRelay([getPreviewUrl()]);
+  const { stopRelay, storage } = startTestRelay();
   try {
-    await openApp(page, { project: createTestProject(), tab: 'more' });
+    await openApp(page, { project: createTestProject(), tab: 'more', storage });
     await tapButton(page, 'Settings');
     await page.getByRole('switch', { name: 'Allow a coding agent' }).tap();
     const code = await page.getByText(/^\d{6}$/).textContent();

@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { PREFERENCE_PREFIX, SECURE_STORE_PREFIX } from '../../dev/browser/storageLayout';
+import { TCP_RELAY_PORT, TCP_RELAY_PORT_KEY } from '../../dev/tcpRelay/relayProtocol';
+import { startTcpRelay } from '../../dev/tcpRelay/startTcpRelay';
+import { getPreviewUrl } from './app';
 import { createSignedInStorage } from './server';
 
 let accountCount = 0;
@@ -19,5 +22,14 @@ export async function createAssistantStorage(page: Page, server, apiKey = 'test-
     ...(await createSignedInStorage(page, server, `assistant-${accountCount}@example.com`)),
     [`${PREFERENCE_PREFIX}aiProviders`]: JSON.stringify([provider]),
     [`${SECURE_STORE_PREFIX}aiKey.fake`]: apiKey,
+  };
+}
+
+/** Starts a relay beside the one of a running `npm run dev`. `storage` points the app at it. */
+export function startTestRelay() {
+  const port = TCP_RELAY_PORT + 1;
+  return {
+    stopRelay: startTcpRelay([getPreviewUrl()], port),
+    storage: { [TCP_RELAY_PORT_KEY]: String(port) },
   };
 }

@@ -1,5 +1,6 @@
 import { defineMessages } from '../../i18n/messages';
 
+// U+200F keeps an Arabic line right-to-left when its subject is a Latin name.
 export const changeMessages = defineMessages({
   added: {
     en: '%{subject}: add %{item}',
@@ -7,7 +8,7 @@ export const changeMessages = defineMessages({
     fr: '%{subject} : ajouter %{item}',
     pt: '%{subject}: adicionar %{item}',
     ru: '%{subject}: добавить «%{item}»',
-    ar: '%{subject}: إضافة %{item}',
+    ar: '\u200f%{subject}: إضافة %{item}',
   },
   removed: {
     en: '%{subject}: remove %{item}',
@@ -15,7 +16,7 @@ export const changeMessages = defineMessages({
     fr: '%{subject} : retirer %{item}',
     pt: '%{subject}: remover %{item}',
     ru: '%{subject}: убрать «%{item}»',
-    ar: '%{subject}: إزالة %{item}',
+    ar: '\u200f%{subject}: إزالة %{item}',
   },
   changed: {
     en: '%{subject}: change %{item}',
@@ -23,7 +24,7 @@ export const changeMessages = defineMessages({
     fr: '%{subject} : modifier %{item}',
     pt: '%{subject}: alterar %{item}',
     ru: '%{subject}: изменить «%{item}»',
-    ar: '%{subject}: تغيير %{item}',
+    ar: '\u200f%{subject}: تغيير %{item}',
   },
   blocks: { en: 'blocks', es: 'bloques', fr: 'des blocs', pt: 'blocos', ru: 'блоки', ar: 'لبنات' },
   settings: {

@@ -1,12 +1,11 @@
 import { createTestProject } from '@glowsmith/engine/project/testing/createTestProject';
 
-import { startTcpRelay } from '../../../dev/tcpRelay/startTcpRelay';
 import { assistantMessages } from '../../../mobile/src/locales/assistant';
 import { commonMessages } from '../../../mobile/src/locales/common';
 import { connectorMessages } from '../../../mobile/src/locales/connector';
 import { editorShellMessages } from '../../../mobile/src/locales/editorShell';
-import { getButton, getPreviewUrl, goOffline, tapButton } from '../../support/app';
-import { createAssistantStorage } from '../../support/assistant';
+import { getButton, goOffline, tapButton } from '../../support/app';
+import { createAssistantStorage, startTestRelay } from '../../support/assistant';
 import { startTestServer } from '../../support/server';
 import type { Scenario } from '../Scenario';
 
@@ -18,12 +17,12 @@ export const captureAssistant: Scenario = async ({ page, openApp, capture, getTr
     ...assistantMessages,
   });
   const server = await startTestServer();
-  const stopRelay = startTcpRelay([getPreviewUrl()]);
+  const { stopRelay, storage } = startTestRelay();
   try {
     await openApp({
       project: createTestProject(),
       tab: 'more',
-      storage: await createAssistantStorage(page, server),
+      storage: { ...storage, ...(await createAssistantStorage(page, server)) },
     });
     await tapButton(page, translate('settings'));
     await page.getByRole('switch', { name: translate('enable') }).tap();
