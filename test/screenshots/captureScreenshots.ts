@@ -15,7 +15,7 @@ import type { Scenario } from './Scenario';
 
 const USAGE =
   'Usage: npm run screenshots -- <output_directory> [filter] [--size 390x844]... [--theme dark|light] [--language en] [--scale 1]';
-const SETTLE_MILLISECONDS = 250;
+const SETTLE_MILLISECONDS = 700;
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,

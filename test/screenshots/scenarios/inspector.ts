@@ -78,7 +78,7 @@ export const captureInspector: Scenario = async ({ page, openApp, capture, getTr
   }
   await tapButton(page, translate('addVariable'));
   await capture('new-variable');
-  await tapButton(page, translate('cancel'));
+  await page.keyboard.press('Escape');
   await openTab(page, translate('more'));
   await tapButton(page, translate('title'));
   await capture('project-settings');
