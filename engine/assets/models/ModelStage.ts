@@ -21,6 +21,7 @@ import { Environment3d } from '../../render/3d/Environment3d';
 import type { Model } from '../../render/3d/loadModel';
 import { disposeModel } from '../../render/3d/loadModel';
 import { ModelAnimator } from '../../render/3d/ModelAnimator';
+import { readNodeMatrix } from '../../render/3d/ModelCopy';
 import type { ModelBounds } from './modelConversion';
 
 const FIELD_OF_VIEW_DEGREES = 30;
@@ -79,6 +80,12 @@ export class ModelStage {
     holder.scale.setScalar(scale);
     holder.position.addVectors(min, max).multiplyScalar(-scale / 2);
     this.scene.add(holder);
+    holder.updateMatrix();
+    this.environment.modelLighting.addSource({
+      lights: model.lights,
+      matrix: holder.matrix,
+      readPosedMatrix: (nodeName, target) => readNodeMatrix(holder, nodeName, target),
+    });
   }
 
   /** Adds a background, a floor grid and the outline of a collider. A mesh collider is the model itself. */
@@ -123,7 +130,7 @@ export class ModelStage {
     camera.lookAt(0, 0, 0);
     camera.updateProjectionMatrix();
     camera.updateMatrixWorld();
-    this.environment.placeSun(camera);
+    this.environment.placeLights(camera);
     return camera;
   }
 

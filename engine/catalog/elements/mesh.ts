@@ -26,5 +26,6 @@ export const meshProperties = definePropertySet({
     emissive: { type: 'color', default: '#000000', visibleWhen: WHEN_PRIMITIVE },
     castsShadow: { type: 'boolean', default: true },
     receivesShadow: { type: 'boolean', default: true },
+    usesModelLights: { type: 'boolean', default: true, visibleWhen: { source: ['model'] } },
   },
 });

@@ -267,6 +267,14 @@ export const propertyMessages = defineMessages({
     ru: 'Принимает тени',
     ar: 'يستقبل الظلال',
   },
+  'property.usesModelLights': {
+    en: 'Model’s lights',
+    es: 'Luces del modelo',
+    fr: 'Lumières du modèle',
+    pt: 'Luzes do modelo',
+    ru: 'Свет из модели',
+    ar: 'أضواء النموذج',
+  },
   'property.lightType': { en: 'Type', es: 'Tipo', fr: 'Type', pt: 'Tipo', ru: 'Тип', ar: 'النوع' },
   'property.color': {
     en: 'Colour',

@@ -5,24 +5,26 @@ import type { SceneRecord } from '../../project/records/scene';
 import { createGradientTexture, getBackgroundColors } from '../background';
 import { applySampling } from './AssetCache3d';
 import { createRgbaTexture } from './loadModel';
+import { ModelLighting, SUN_STRENGTH } from './ModelLighting';
 import { setHexColor } from './setHexColor';
 import { configureShadow, fitDirectionalLight } from './shadows';
 
 const DIRECTION_TO_SUN = new Vector3(0.4, 0.82, 0.41).normalize();
-// With both at their defaults, a surface that faces up shows its own colour.
-const SUN_STRENGTH = 0.55;
+// With this and the sun at their defaults, a surface that faces up shows its own colour.
 const AMBIENT_STRENGTH = 0.55;
 /** The ambient light from below, relative to that from above. */
 const GROUND_BOUNCE = 0.45;
 
-/** A scene's background, ambient light, sun and fog. */
+/** A scene's background, ambient light, sun and fog, and the lights that its models bring. */
 export class Environment3d {
   hasShadows = true;
+  readonly modelLighting: ModelLighting;
   private readonly ambientLight = new HemisphereLight();
-  private readonly sun = new DirectionalLight(0xfffaf0, SUN_STRENGTH * Math.PI);
+  private readonly sun = new DirectionalLight(0xfffaf0);
   private background: Texture | null = null;
 
   constructor(private readonly scene: Scene) {
+    this.modelLighting = new ModelLighting(scene);
     configureShadow(this.sun);
     scene.add(this.ambientLight, this.sun, this.sun.target);
   }
@@ -51,7 +53,9 @@ export class Environment3d {
   }
 
   /** Call it before each frame. */
-  placeSun(camera: Camera): void {
+  placeLights(camera: Camera): void {
+    const sunFactor = this.modelLighting.placeLights(camera, this.sun.visible);
+    this.sun.intensity = sunFactor * SUN_STRENGTH * Math.PI;
     fitDirectionalLight(this.sun, DIRECTION_TO_SUN, camera);
   }
 

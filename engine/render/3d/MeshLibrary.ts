@@ -72,7 +72,7 @@ function createPrimitiveModel(props: MeshProps, texture: Texture | null): Model 
     side,
   });
   setHexColor(material.emissive, props.emissive);
-  return { root: new Mesh(geometry, addAmbientReflection(material)), clips: [] };
+  return { root: new Mesh(geometry, addAmbientReflection(material)), clips: [], lights: [] };
 }
 
 /** Creates and shares the templates of one scene. A missing model or texture gives a chequered placeholder. */

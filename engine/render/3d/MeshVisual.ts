@@ -1,5 +1,5 @@
 import type { Object3D } from 'three';
-import { Color } from 'three';
+import { Color, Matrix4 as ThreeMatrix4 } from 'three';
 
 import type { Matrix4 } from '../../math/matrix4';
 import { getDeterminant } from '../../math/matrix4';
@@ -10,6 +10,8 @@ import type { BatchMember, InstanceBatch } from './InstanceBatch';
 import type { MeshLibrary, MeshTemplate } from './MeshLibrary';
 import type { ModelPose } from './ModelAnimator';
 import { ModelCopy } from './ModelCopy';
+import type { ModelLighting, ModelLightSource } from './ModelLighting';
+import type { ModelLight } from './modelLights';
 import { setHexColor } from './setHexColor';
 
 /** A mesh element. It is an instance of a batch unless it is translucent, mirrored, posed or deformable. */
@@ -19,6 +21,7 @@ export class MeshVisual implements ElementVisual<VisibleElementOfKind<'mesh'>>, 
   private template: MeshTemplate | null = null;
   private batch: InstanceBatch | null = null;
   private copy: ModelCopy | null = null;
+  private lightSource: ModelLightSource | null = null;
   private readonly tint = new Color();
   private opacity = 1;
   private isMirrored = false;
@@ -27,6 +30,7 @@ export class MeshVisual implements ElementVisual<VisibleElementOfKind<'mesh'>>, 
   constructor(
     private readonly parent: Object3D,
     private readonly library: MeshLibrary,
+    private readonly lighting: ModelLighting,
   ) {}
 
   setAppearance({ props }: VisibleElementOfKind<'mesh'>): boolean {
@@ -36,6 +40,7 @@ export class MeshVisual implements ElementVisual<VisibleElementOfKind<'mesh'>>, 
     this.template = template === LOADING ? null : template;
     this.opacity = setHexColor(this.tint, props.tint) * props.opacity;
     this.attach();
+    this.setLights(props.usesModelLights ? this.template?.model.lights : undefined);
     return template !== LOADING;
   }
 
@@ -44,6 +49,7 @@ export class MeshVisual implements ElementVisual<VisibleElementOfKind<'mesh'>>, 
       this.isMirrored = !this.isMirrored;
       this.attach();
     }
+    this.lightSource?.matrix.fromArray(matrices, offset);
     if (this.batch) this.batch.setMatrix(this, matrices, offset);
     else if (this.copy) setObjectMatrix(this.copy.object, matrices, offset);
   }
@@ -60,8 +66,22 @@ export class MeshVisual implements ElementVisual<VisibleElementOfKind<'mesh'>>, 
   }
 
   dispose(): void {
+    this.setLights(undefined);
     this.detach();
     if (this.template) this.library.releaseTemplate(this.template);
+  }
+
+  private setLights(lights: readonly ModelLight[] | undefined): void {
+    if (lights === this.lightSource?.lights) return;
+    if (this.lightSource) this.lighting.removeSource(this.lightSource);
+    this.lightSource = null;
+    if (!lights?.length) return;
+    this.lightSource = {
+      lights,
+      matrix: new ThreeMatrix4(),
+      readPosedMatrix: (nodeName, target) => this.copy?.readNodeMatrix(nodeName, target) ?? false,
+    };
+    this.lighting.addSource(this.lightSource);
   }
 
   private getCopy(): ModelCopy | null {

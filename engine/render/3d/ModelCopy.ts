@@ -1,4 +1,4 @@
-import type { Color, Material, SkinnedMesh } from 'three';
+import type { Color, Material, Object3D, SkinnedMesh } from 'three';
 import { Group, Matrix4, PropertyBinding } from 'three';
 import { clone as cloneWithSkeletons } from 'three/addons/utils/SkeletonUtils.js';
 
@@ -11,6 +11,20 @@ import { ModelAnimator } from './ModelAnimator';
 type ColoredMaterial = Material & { color: Color };
 
 const scratchMatrix = new Matrix4();
+
+/** Writes the matrix of a node in the space of its ancestor `holder`. Returns false if there is no such node. */
+export function readNodeMatrix(holder: Object3D, nodeName: string, target: Float64Array): boolean {
+  let node =
+    holder.getObjectByName(nodeName) ??
+    holder.getObjectByName(PropertyBinding.sanitizeNodeName(nodeName));
+  if (!node) return false;
+  for (scratchMatrix.identity(); node !== holder; node = node.parent!) {
+    node.updateMatrix();
+    scratchMatrix.premultiply(node.matrix);
+  }
+  target.set(scratchMatrix.elements);
+  return true;
+}
 
 /** A model with its own nodes and materials, for an element that cannot be drawn as an instance. */
 export class ModelCopy {
@@ -47,16 +61,7 @@ export class ModelCopy {
 
   /** Writes the posed matrix of a node in the model's space. Returns false if there is no such node. */
   readNodeMatrix(nodeName: string, target: Float64Array): boolean {
-    let node =
-      this.object.getObjectByName(nodeName) ??
-      this.object.getObjectByName(PropertyBinding.sanitizeNodeName(nodeName));
-    if (!node) return false;
-    for (scratchMatrix.identity(); node !== this.object; node = node.parent!) {
-      node.updateMatrix();
-      scratchMatrix.premultiply(node.matrix);
-    }
-    target.set(scratchMatrix.elements);
-    return true;
+    return readNodeMatrix(this.object, nodeName, target);
   }
 
   dispose(): void {

@@ -93,7 +93,7 @@ export class Scene3d {
       for (const [key, { element, matrix }] of [...this.pendingElements])
         this.setElement(key, element, matrix);
     }
-    this.environment.placeSun(camera);
+    this.environment.placeLights(camera);
     let shadowCount = 0;
     for (let index = 0; index < this.lights.length; index += 1) {
       const visual = this.lights[index];
@@ -114,7 +114,7 @@ export class Scene3d {
   private createVisual(kind: VisibleElement['kind']): AnyVisual | undefined {
     switch (kind) {
       case 'mesh':
-        return new MeshVisual(this.scene, this.meshLibrary);
+        return new MeshVisual(this.scene, this.meshLibrary, this.environment.modelLighting);
       case 'sprite':
       case 'tilemap':
         return new FlatVisual(kind, this.scene, this.spriteModels, this.assets);

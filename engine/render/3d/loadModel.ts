@@ -15,6 +15,8 @@ import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
 
 import type { RgbaImage } from '../2d/textureSources';
 import { addAmbientReflection } from './ambientReflection';
+import type { ModelLight } from './modelLights';
+import { extractModelLights } from './modelLights';
 
 /** Decodes PNG, JPEG or WebP to a texture whose first row is the top, with alpha that is not premultiplied. */
 export type ImageDecoder = (bytes: Uint8Array) => Promise<Texture>;
@@ -22,6 +24,7 @@ export type ImageDecoder = (bytes: Uint8Array) => Promise<Texture>;
 export interface Model {
   root: Object3D;
   clips: AnimationClip[];
+  lights: ModelLight[];
 }
 
 const GLTF_NEAREST = 9728;
@@ -31,6 +34,9 @@ const WRAPPING_BY_GLTF_CODE: Record<number, Wrapping> = {
 };
 /** The opacity that stands in for fully transmissive glass. */
 const GLASS_OPACITY = 0.35;
+/** The linear grey and the roughness of a primitive that has no material. */
+const DEFAULT_SHADE = 0.6;
+const DEFAULT_ROUGHNESS = 0.8;
 
 export function createRgbaTexture({ rgba, width, height }: RgbaImage): Texture {
   const texture = new DataTexture(rgba, width, height);
@@ -79,6 +85,24 @@ function createTexturePlugin(parser: GLTFParser, decodeImage: ImageDecoder): GLT
   return { name: 'EXT_texture_webp', loadTexture: loadTexture as GLTFLoaderPlugin['loadTexture'] };
 }
 
+/** glTF's default material is a white metal, which shows no shape without an environment map. */
+function createDefaultMaterialPlugin({ json }: GLTFParser): GLTFLoaderPlugin {
+  function addMaterial(shade: number): number {
+    const pbrMetallicRoughness = {
+      baseColorFactor: [shade, shade, shade, 1],
+      metallicFactor: 0,
+      roughnessFactor: DEFAULT_ROUGHNESS,
+    };
+    return (json.materials ??= []).push({ pbrMetallicRoughness }) - 1;
+  }
+  const [plainIndex, vertexColorIndex] = [addMaterial(DEFAULT_SHADE), addMaterial(1)];
+  for (const mesh of json.meshes ?? []) {
+    for (const primitive of mesh.primitives)
+      primitive.material ??= 'COLOR_0' in primitive.attributes ? vertexColorIndex : plainIndex;
+  }
+  return { name: 'default_material' };
+}
+
 function adaptMaterial(material: Material): void {
   addAmbientReflection(material);
   // Transmission needs a multisampled render target, which expo-gl lacks, and a second pass.
@@ -90,21 +114,24 @@ function adaptMaterial(material: Material): void {
   }
 }
 
-/** Parses an imported GLB without a DOM. The file's own lights are switched off. */
+/** Parses an imported GLB without a DOM. */
 export async function loadModel(bytes: Uint8Array, decodeImage: ImageDecoder): Promise<Model> {
-  const loader = new GLTFLoader().register((parser) => createTexturePlugin(parser, decodeImage));
+  const loader = new GLTFLoader()
+    .register((parser) => createTexturePlugin(parser, decodeImage))
+    .register(createDefaultMaterialPlugin);
   const { scene: root, animations: clips } = await loader.parseAsync(
     new Uint8Array(bytes).buffer,
     '',
   );
-  for (const light of root.getObjectsByProperty('isLight', true)) light.layers.disableAll();
+  // A clip addresses an unnamed node by its uuid, which a copy of the model does not keep.
+  root.traverse((node) => (node.name ||= node.uuid));
   for (const mesh of listMeshes(root)) {
     listMaterials(mesh).forEach(adaptMaterial);
     // The bounds of a skinned mesh are those of one pose.
     mesh.frustumCulled = !('isSkinnedMesh' in mesh);
   }
   root.updateMatrixWorld(true);
-  return { root, clips };
+  return { root, clips, lights: extractModelLights(root) };
 }
 
 /** Frees the GPU memory of a model and of every copy that shares its geometry. */

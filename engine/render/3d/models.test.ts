@@ -1,0 +1,192 @@
+import { PerspectiveCamera, Vector3 } from 'three';
+
+import { createTriangleGlb } from '../../assets/testing/sampleFiles';
+import { composeTransform } from '../../math/matrix4';
+import { estimateLineWidth } from '../../math/textMetrics';
+import { createId } from '../../project/primitives';
+import { DEFAULT_TRANSFORM } from '../../project/records/element';
+import { createTestProject } from '../../project/testing/createTestProject';
+import { AssetCache3d } from './AssetCache3d';
+import { listMeshes, loadModel } from './loadModel';
+import { Scene3d } from './Scene3d';
+
+const SCENE_SUN_INTENSITY = 0.55 * Math.PI;
+const ORIGIN = { x: 0, y: 0, z: 0 };
+const accessors = [
+  { bufferView: 0, componentType: 5126, type: 'VEC3', count: 3, min: [0, 0, 0], max: [1, 2, 0] },
+  // Of the triangle's nine floats, these read the times (0, 1) and the translations (1, 0, 0), (0, 2, 0).
+  { bufferView: 0, byteOffset: 8, componentType: 5126, type: 'SCALAR', count: 2 },
+  { bufferView: 0, byteOffset: 12, componentType: 5126, type: 'VEC3', count: 2 },
+];
+const moveSecondNode = {
+  name: 'move',
+  samplers: [{ input: 1, output: 2 }],
+  channels: [{ sampler: 0, target: { node: 1, path: 'translation' } }],
+};
+const END_POSE = {
+  clipName: 'move',
+  timeSeconds: 1,
+  previousClipName: '',
+  previousTimeSeconds: 0,
+  blendWeight: 1,
+};
+
+function createLitGlb(light, node = {}) {
+  return createTriangleGlb({
+    extensionsUsed: ['KHR_lights_punctual'],
+    extensions: { KHR_lights_punctual: { lights: [light] } },
+    scenes: [{ nodes: [0, 1] }],
+    nodes: [{ mesh: 0 }, { extensions: { KHR_lights_punctual: { light: 0 } }, ...node }],
+    accessors,
+    animations: [moveSecondNode],
+  });
+}
+
+async function openScene(bytes) {
+  const { store, history, add } = createTestProject({ dimension: '3d' });
+  const asset = {
+    recordType: 'asset',
+    type: 'glb',
+    id: createId(),
+    path: 'assets/model.glb',
+    sizeBytes: bytes.length,
+    storeListingId: null,
+    contentHash: '0'.repeat(64),
+    triangleCount: 1,
+    textureCount: 0,
+    bounds: { min: ORIGIN, max: ORIGIN },
+    clips: [],
+    defaultScale: 1,
+  };
+  history.applyEdit((transaction) => transaction.putRecord(asset));
+  const assets = new AssetCache3d({
+    measureLine: estimateLineWidth,
+    readAssetContent: async () => bytes,
+    onAssetSettled() {},
+  });
+  await assets.loadAsset(asset);
+  const scene3d = new Scene3d(store, assets);
+  return {
+    scene3d,
+    addCopy: ({ x = 0, scale = 1, ...props } = {}) =>
+      scene3d.setElement(
+        x,
+        add({ kind: 'mesh', props: { source: 'model', model: asset.id, ...props } }),
+        composeTransform({
+          ...DEFAULT_TRANSFORM,
+          pos: { ...ORIGIN, x },
+          scale: { x: scale, y: scale, z: scale },
+        }),
+      ),
+    listShiningLights(type) {
+      const camera = new PerspectiveCamera();
+      scene3d.prepareFrame(camera);
+      return scene3d.scene
+        .getObjectsByProperty('type', type)
+        .filter(({ layers }) => layers.test(camera.layers));
+    },
+  };
+}
+
+describe('a model’s lights', () => {
+  test('a point light moves and grows with its element', async () => {
+    const { addCopy, listShiningLights } = await openScene(
+      createLitGlb({ type: 'point', range: 3 }, { translation: [1, 2, 0] }),
+    );
+    addCopy({ x: 10, scale: 2 });
+    expect(listShiningLights('PointLight')).toMatchObject([
+      { position: { x: 12, y: 4, z: 0 }, distance: 6 },
+    ]);
+  });
+
+  test('a spot light shines along the -z axis of its node, with its cone', async () => {
+    const { addCopy, listShiningLights } = await openScene(
+      createLitGlb(
+        { type: 'spot', spot: { innerConeAngle: 0.25, outerConeAngle: 0.5 } },
+        { rotation: [0, 1, 0, 0] },
+      ),
+    );
+    addCopy();
+    const [{ target, angle, penumbra }] = listShiningLights('SpotLight');
+    expect([target.getWorldPosition(new Vector3()).z, angle, penumbra]).toEqual([1, 0.5, 0.5]);
+  });
+
+  test('a lamp in candela shines like the same lamp in display units', async () => {
+    const [photometric, display] = await Promise.all(
+      [683, 1].map((intensity) => loadModel(createLitGlb({ type: 'point', intensity }))),
+    );
+    expect(photometric.lights[0].range).toBeCloseTo(display.lights[0].range);
+    expect(photometric.lights[0].strength).toBeCloseTo(1 / Math.PI);
+  });
+
+  test('a sun of 100,000 lux and the scene’s sun together are as bright as the scene’s alone', async () => {
+    const { addCopy, listShiningLights } = await openScene(
+      createLitGlb({ type: 'directional', intensity: 100_000 }),
+    );
+    addCopy();
+    const [first, second] = listShiningLights('DirectionalLight');
+    expect(first.intensity + second.intensity).toBeCloseTo(SCENE_SUN_INTENSITY);
+  });
+
+  test('many copies of a model bring its sun once', async () => {
+    const { addCopy, listShiningLights } = await openScene(createLitGlb({ type: 'directional' }));
+    for (const x of [1, 2, 3]) addCopy({ x });
+    expect(listShiningLights('DirectionalLight')).toHaveLength(2);
+  });
+
+  test('the eight point lights nearest to the camera shine', async () => {
+    const { addCopy, listShiningLights } = await openScene(createLitGlb({ type: 'point' }));
+    for (let x = 20; x > 0; x -= 1) addCopy({ x });
+    expect(listShiningLights('PointLight').map(({ position }) => position.x)).toEqual([
+      1, 2, 3, 4, 5, 6, 7, 8,
+    ]);
+  });
+
+  test('removing the element restores the scene’s sun', async () => {
+    const { scene3d, addCopy, listShiningLights } = await openScene(
+      createLitGlb({ type: 'directional' }),
+    );
+    addCopy();
+    listShiningLights('DirectionalLight');
+    scene3d.removeElement(0);
+    expect(listShiningLights('DirectionalLight')).toMatchObject([
+      { intensity: SCENE_SUN_INTENSITY },
+    ]);
+  });
+
+  test('an element can switch them off', async () => {
+    const { addCopy, listShiningLights } = await openScene(createLitGlb({ type: 'point' }));
+    addCopy({ usesModelLights: false });
+    expect(listShiningLights('PointLight')).toEqual([]);
+  });
+
+  test('a light follows the clip that moves its node', async () => {
+    const { addCopy, listShiningLights } = await openScene(createLitGlb({ type: 'point' }));
+    addCopy().applyPose(END_POSE);
+    expect(listShiningLights('PointLight')).toMatchObject([{ position: { x: 0, y: 2, z: 0 } }]);
+  });
+});
+
+test('a clip moves a node that has no name', async () => {
+  const { scene3d, addCopy } = await openScene(
+    createTriangleGlb({
+      scenes: [{ nodes: [1] }],
+      nodes: [{ mesh: 0 }, { children: [0] }],
+      accessors,
+      animations: [moveSecondNode],
+    }),
+  );
+  addCopy().applyPose(END_POSE);
+  const mesh = scene3d.scene.getObjectByProperty('name', 'mesh_0');
+  expect(mesh.getWorldPosition(new Vector3())).toEqual(new Vector3(0, 2, 0));
+});
+
+test.each([
+  ['a grey', { POSITION: 0 }, 0.6],
+  ['its vertex colours on a white', { POSITION: 0, COLOR_0: 0 }, 1],
+])('a primitive without a material shows %s non-metal', async (_name, attributes, shade) => {
+  const { root } = await loadModel(
+    createTriangleGlb({ materials: undefined, meshes: [{ primitives: [{ attributes }] }] }),
+  );
+  expect(listMeshes(root)[0].material).toMatchObject({ metalness: 0, color: { r: shade } });
+});
