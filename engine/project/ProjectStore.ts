@@ -1,5 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 
+import type { Steps } from '../tasks/steps';
 import type { ChangeSet, RecordChange } from './changeSet';
 import { squashChanges } from './changeSet';
 import { propagateTemplateChange } from './prefabs/propagateTemplateChange';
@@ -20,6 +21,16 @@ export class ProjectStore extends RecordTable implements Transaction {
   private pendingChanges: RecordChange[] | null = null;
   private isPropagating = false;
   private readonly listeners = new Set<(changes: ChangeSet) => void>();
+
+  /** Like the constructor, with one step for each record. */
+  static *createInSteps(records: readonly AnyRecord[]): Steps<ProjectStore> {
+    const store = new ProjectStore([]);
+    for (const record of records) {
+      store.writeRecord(record.id, record);
+      yield;
+    }
+    return store;
+  }
 
   /** Returns the function that unsubscribes. */
   subscribe = (listener: (changes: ChangeSet) => void): (() => void) => {

@@ -6,10 +6,11 @@ import type { FileSystem } from '../../files/FileSystem';
 import { listFiles } from '../../files/listFiles';
 import { getParentPath, joinPath } from '../../files/paths';
 import { isProjectTextPath } from '../../project/format/filePaths';
-import { parseProject } from '../../project/format/parseProject';
+import { parseProjectInSteps } from '../../project/format/parseProject';
 import { type FileOperation, Journal } from '../../project/storage/Journal';
 import { LOCAL_LAYOUT } from '../../project/storage/localLayout';
 import { readProjectTexts } from '../../project/storage/projectDirectory';
+import { runInSlices } from '../../tasks/steps';
 import type { RepositoryLocation } from '../GitClient';
 import { computeBlobIds, type Sha1Function } from './computeBlobIds';
 import { type FileTree, isRegularFile, listChangedPaths, REGULAR_FILE_MODE } from './FileTree';
@@ -130,7 +131,7 @@ export class WorkingTree {
       else textByPath.delete(path);
     }
     try {
-      parseProject(textByPath);
+      await runInSlices(parseProjectInSteps(textByPath));
     } catch (cause) {
       const isFileError =
         hasErrorCode(cause, 'project.fileDamaged') || hasErrorCode(cause, 'project.fileMissing');

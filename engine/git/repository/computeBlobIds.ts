@@ -5,10 +5,10 @@ import { z } from 'zod';
 import type { FileSystem } from '../../files/FileSystem';
 import { joinPath } from '../../files/paths';
 import { ASSET_INDEX_PATH } from '../../project/format/filePaths';
-import { assetIndexSchema } from '../../project/format/fileSchemas';
-import { parseJsonFile } from '../../project/format/parseJsonFile';
+import { parseAssetIndex } from '../../project/format/parseProject';
 import { isFileAsset } from '../../project/records/asset';
 import { readStateFile, writeStateFile } from '../../files/stateFile';
+import { runInSlices } from '../../tasks/steps';
 import type { RepositoryLocation } from '../GitClient';
 
 const CACHE_FILE_NAME = 'git-blob-ids.json';
@@ -59,10 +59,6 @@ async function readAssetContentHashes(
 ): Promise<Map<string, string>> {
   const indexPath = joinPath(filesDirectory, ASSET_INDEX_PATH);
   if (!(await fileSystem.getStatus(indexPath))) return new Map();
-  const { assets } = parseJsonFile(
-    ASSET_INDEX_PATH,
-    await fileSystem.readText(indexPath),
-    assetIndexSchema,
-  );
+  const assets = await runInSlices(parseAssetIndex(await fileSystem.readText(indexPath)));
   return new Map(assets.filter(isFileAsset).map((asset) => [asset.path, asset.contentHash]));
 }

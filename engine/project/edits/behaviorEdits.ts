@@ -20,8 +20,15 @@ export function addBehavior(
   return id;
 }
 
-export function isBodyMissing(element: ElementRecord, declaration: BehaviorDeclaration): boolean {
-  return !!declaration.body && !element.body;
+/** A controller replaces a body that it cannot walk with. Any other behavior only adds a missing one. */
+export function getBodyChange(
+  { body }: ElementRecord,
+  declaration: BehaviorDeclaration,
+): 'add' | 'replace' | null {
+  if (!declaration.body) return null;
+  if (!body) return 'add';
+  const needsSolidBody = !!declaration.controls && declaration.body.type === 'dynamic';
+  return needsSolidBody && (body.sensor || body.type !== 'dynamic') ? 'replace' : null;
 }
 
 /** Lists the on-screen controls that a behavior with these parameters is played with. */
@@ -42,8 +49,8 @@ export function addBehaviorRequirements(
   declaration: BehaviorDeclaration,
 ): void {
   const element = transaction.getRecord('element', elementId);
-  if (isBodyMissing(element, declaration))
-    updateElement(transaction, elementId, { body: declaration.body });
+  if (getBodyChange(element, declaration))
+    updateElement(transaction, elementId, { body: { sensor: false, ...declaration.body } });
   // Controls inside a prefab would appear once for each instance.
   if (!declaration.controls || !transaction.findRecord('scene', element.containerId)) return;
   const params = element.behaviors.find(

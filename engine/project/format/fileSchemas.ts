@@ -6,19 +6,28 @@ import { uiThemeSchema } from '../records/interfaceStyles';
 import { jointSchema } from '../records/joint';
 import { projectSchema } from '../records/project';
 import { prefabSchema, sceneSchema } from '../records/scene';
-import { storedElementSchema } from '../records/storedElement';
 import { variableSchema } from '../records/variable';
 
 export const FORMAT_VERSION = 1;
 
 // A file implies the `recordType` and the `containerId` of the records in it.
-const storedVariableSchema = variableSchema.omit({ recordType: true, containerId: true });
+export const storedVariableSchema = variableSchema.omit({ recordType: true, containerId: true });
+
+export const storedJointSchema = jointSchema.omit({ recordType: true, containerId: true });
+export const storedEventSchema = eventBlockSchema.omit({ recordType: true, containerId: true });
+export const storedAssetSchema = z
+  .looseObject({})
+  .transform((asset): unknown => ({ ...asset, recordType: 'asset' }))
+  .pipe(assetSchema);
+
+/** An array that can be long. `parseArrayItems` validates its items in steps. */
+const longArraySchema = z.custom<unknown[]>(Array.isArray, 'Expected an array');
 
 const containerContentSchema = z.object({
-  elements: z.array(storedElementSchema),
-  joints: z.array(jointSchema.omit({ recordType: true, containerId: true })),
-  variables: z.array(storedVariableSchema),
-  events: z.array(eventBlockSchema.omit({ recordType: true, containerId: true })),
+  elements: longArraySchema,
+  joints: longArraySchema,
+  variables: longArraySchema,
+  events: longArraySchema,
 });
 export type ContainerContent = z.infer<typeof containerContentSchema>;
 
@@ -39,11 +48,4 @@ export const prefabFileSchema = prefabSchema
   .extend(containerContentSchema.shape);
 export const customBlockFileSchema = customBlockSchema.omit({ recordType: true });
 
-export const assetIndexSchema = z.strictObject({
-  assets: z.array(
-    z
-      .looseObject({})
-      .transform((asset): unknown => ({ ...asset, recordType: 'asset' }))
-      .pipe(assetSchema),
-  ),
-});
+export const assetIndexSchema = z.strictObject({ assets: longArraySchema });

@@ -21,34 +21,28 @@ function formatIndented(value: unknown, indentation: string): string {
   return JSON.stringify(sortKeys(value), null, 2).replace(/\n/g, `\n${indentation}`);
 }
 
-const textsByItem = new WeakMap<object, string>();
-
-/**
- * Formats an item of a file's top-level array. Items are immutable and their texts are cached, so
- * a save formats only the records that changed since the last one.
- */
-export function formatArrayItem(item: unknown): string {
-  if (typeof item !== 'object' || item === null) return JSON.stringify(item ?? null);
-  let text = textsByItem.get(item);
-  if (text === undefined) {
-    text = formatIndented(item, '    ');
-    textsByItem.set(item, text);
-  }
-  return text;
+/** Formats an item of a file's top-level array. */
+export function formatArrayItem(item: object): string {
+  return formatIndented(item, '    ');
 }
 
-function formatField(value: unknown): string {
-  return Array.isArray(value) && value.length > 0
-    ? `[\n    ${value.map(formatArrayItem).join(',\n    ')}\n  ]`
-    : formatIndented(value, '  ');
+export function joinArrayItems(itemTexts: readonly string[]): string {
+  return itemTexts.join(',\n    ');
 }
 
-/** Formats an immutable value with a stable key order, so that one edit is a small diff. */
-export function formatJson(value: object): string {
-  const fields = Object.entries(value).filter(([, field]) => field !== undefined);
+/** The key of a top-level array, and its items as `formatArrayItem` or `joinArrayItems` returned them. */
+type FormattedArray = [key: string, itemTexts: readonly string[]];
+
+/** Formats `value`, with `arrays` as further fields, in a stable key order, so that one edit is a small diff. */
+export function formatJson(value: object, arrays: readonly FormattedArray[] = []): string {
+  const fields = Object.entries(value)
+    .filter(([, field]) => field !== undefined)
+    .map(([key, field]) => [key, formatIndented(field, '  ')]);
+  for (const [key, itemTexts] of arrays)
+    fields.push([key, itemTexts.length > 0 ? `[\n    ${joinArrayItems(itemTexts)}\n  ]` : '[]']);
   if (Array.isArray(value) || fields.length === 0) return `${formatIndented(value, '')}\n`;
   const lines = fields
     .sort(([first], [second]) => compareKeys(first, second))
-    .map(([key, field]) => `  ${JSON.stringify(key)}: ${formatField(field)}`);
+    .map(([key, text]) => `  ${JSON.stringify(key)}: ${text}`);
   return `{\n${lines.join(',\n')}\n}\n`;
 }

@@ -1,20 +1,44 @@
 import type { z } from 'zod';
 
 import { AppError } from '../../errors/AppError';
+import type { Steps } from '../../tasks/steps';
+import { mapInSteps } from '../../tasks/steps';
 import { formatSchemaError } from '../records/validateRecord';
 
 export function createDamagedFileError(path: string, detail: string): AppError {
   return new AppError('project.fileDamaged', { path, detail });
 }
 
-/** Throws `project.fileDamaged` if `text` is not JSON that `schema` accepts. */
-export function parseJsonFile<Value>(path: string, text: string, schema: z.ZodType<Value>): Value {
+/** `readValue` throws for invalid JSON, and `schema` for a value that is nested too deeply. */
+function parseValue<Value>(
+  path: string,
+  readValue: () => unknown,
+  schema: z.ZodType<Value>,
+  keyPath: readonly PropertyKey[] = [],
+): Value {
   let result;
   try {
-    result = schema.safeParse(JSON.parse(text.replace(/^\uFEFF/, '')));
+    result = schema.safeParse(readValue());
   } catch (error) {
     throw createDamagedFileError(path, (error as Error).message);
   }
-  if (!result.success) throw createDamagedFileError(path, formatSchemaError(result.error));
+  if (!result.success) throw createDamagedFileError(path, formatSchemaError(result.error, keyPath));
   return result.data;
+}
+
+/** Throws `project.fileDamaged` if `text` is not JSON that `schema` accepts. */
+export function parseJsonFile<Value>(path: string, text: string, schema: z.ZodType<Value>): Value {
+  return parseValue(path, () => JSON.parse(text.replace(/^\uFEFF/, '')), schema);
+}
+
+/** Validates the array `file[key]` with one step for each item. Throws `project.fileDamaged`. */
+export function parseArrayItems<Key extends string, Item>(
+  path: string,
+  file: Record<Key, unknown[]>,
+  key: Key,
+  itemSchema: z.ZodType<Item>,
+): Steps<Item[]> {
+  return mapInSteps(file[key], (item, index) =>
+    parseValue(path, () => item, itemSchema, [key, index]),
+  );
 }

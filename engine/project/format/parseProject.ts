@@ -1,5 +1,9 @@
 import { AppError } from '../../errors/AppError';
+import type { Steps } from '../../tasks/steps';
+import { runAllSteps } from '../../tasks/steps';
+import type { AssetRecord } from '../records/asset';
 import type { AnyRecord } from '../records/recordTypes';
+import { storedElementSchema } from '../records/storedElement';
 import {
   createScriptRecord,
   createWorkflowRecord,
@@ -16,8 +20,12 @@ import {
   prefabFileSchema,
   projectFileSchema,
   sceneFileSchema,
+  storedAssetSchema,
+  storedEventSchema,
+  storedJointSchema,
+  storedVariableSchema,
 } from './fileSchemas';
-import { createDamagedFileError, parseJsonFile } from './parseJsonFile';
+import { createDamagedFileError, parseArrayItems, parseJsonFile } from './parseJsonFile';
 import type { ContainedElement } from './resolveElements';
 import { resolveElements } from './resolveElements';
 
@@ -50,29 +58,45 @@ function listProjectRecords({
   ];
 }
 
-/** Leaves out a joint, variable or block whose element a Git merge has removed. */
-function listContainerContent(container: AnyRecord, content: ContainerContent): FileContent {
-  const containerId = container.id;
-  const ownerIds = new Set<string | null>([containerId, ...content.elements.map(({ id }) => id)]);
-  const joints = content.joints.filter(({ aId, bId }) => ownerIds.has(aId) && ownerIds.has(bId));
-  const variables = content.variables.filter(({ ownerId }) => ownerIds.has(ownerId));
-  const events = content.events.filter(({ ownerId }) => ownerIds.has(ownerId));
-  return {
-    records: [
-      container,
-      ...joints.map((joint) => ({ recordType: 'joint' as const, containerId, ...joint })),
-      ...variables.map((variable) => ({
-        recordType: 'variable' as const,
-        containerId,
-        ...variable,
-      })),
-      ...events.map((event) => ({ recordType: 'eventBlock' as const, containerId, ...event })),
-    ],
-    elements: content.elements.map((stored) => ({ containerId, stored })),
-  };
+/** Throws `project.fileDamaged`. */
+export function parseAssetIndex(text: string): Steps<AssetRecord[]> {
+  const file = parseJsonFile(ASSET_INDEX_PATH, text, assetIndexSchema);
+  return parseArrayItems(ASSET_INDEX_PATH, file, 'assets', storedAssetSchema);
 }
 
-function parseRecordFile(path: string, text: string, directory: string): FileContent {
+/** Leaves out a joint, variable or block whose element a Git merge has removed. */
+function* parseContainerContent(
+  path: string,
+  container: AnyRecord,
+  content: ContainerContent,
+): Steps<Required<FileContent>> {
+  const containerId = container.id;
+  const elements: ContainedElement[] = [];
+  const ownerIds = new Set<string | null>([containerId]);
+  for (const stored of yield* parseArrayItems(path, content, 'elements', storedElementSchema)) {
+    elements.push({ containerId, stored });
+    ownerIds.add(stored.id);
+    yield;
+  }
+  const joints = yield* parseArrayItems(path, content, 'joints', storedJointSchema);
+  const variables = yield* parseArrayItems(path, content, 'variables', storedVariableSchema);
+  const events = yield* parseArrayItems(path, content, 'events', storedEventSchema);
+  const records = [
+    container,
+    ...joints
+      .filter(({ aId, bId }) => ownerIds.has(aId) && ownerIds.has(bId))
+      .map((joint) => ({ recordType: 'joint' as const, containerId, ...joint })),
+    ...variables
+      .filter(({ ownerId }) => ownerIds.has(ownerId))
+      .map((variable) => ({ recordType: 'variable' as const, containerId, ...variable })),
+    ...events
+      .filter(({ ownerId }) => ownerIds.has(ownerId))
+      .map((event) => ({ recordType: 'eventBlock' as const, containerId, ...event })),
+  ];
+  return { records, elements };
+}
+
+function* parseRecordFile(path: string, text: string, directory: string): Steps<FileContent> {
   if (directory === 'blocks') {
     return {
       records: [{ recordType: 'customBlock', ...parseJsonFile(path, text, customBlockFileSchema) }],
@@ -81,24 +105,25 @@ function parseRecordFile(path: string, text: string, directory: string): FileCon
   if (directory === 'scenes') {
     const file = parseJsonFile(path, text, sceneFileSchema);
     const { elements, joints, variables, events, ...scene } = file;
-    return listContainerContent({ recordType: 'scene', ...scene }, file);
+    return yield* parseContainerContent(path, { recordType: 'scene', ...scene }, file);
   }
   const file = parseJsonFile(path, text, prefabFileSchema);
-  const rootCount = file.elements.filter((element) => !element.parentId).length;
+  const prefab = { recordType: 'prefab' as const, id: file.id, name: file.name };
+  const content = yield* parseContainerContent(path, prefab, file);
+  const rootCount = content.elements.filter(({ stored }) => !stored.parentId).length;
   if (rootCount !== 1)
     throw createDamagedFileError(path, `expected 1 root element, found ${rootCount}`);
-  return listContainerContent({ recordType: 'prefab', id: file.id, name: file.name }, file);
+  return content;
 }
 
-function parseFile(path: string, text: string): FileContent {
+function* parseFile(path: string, text: string): Steps<FileContent> {
   if (path === PROJECT_FILE_PATH) return { records: [] };
-  if (path === ASSET_INDEX_PATH)
-    return { records: parseJsonFile(path, text, assetIndexSchema).assets };
+  if (path === ASSET_INDEX_PATH) return { records: yield* parseAssetIndex(text) };
   if (isScriptPath(path)) return { records: [createScriptRecord(path, text)] };
   if (isWorkflowPath(path)) return { records: [createWorkflowRecord(path, text)] };
   const location = parseRecordFilePath(path);
   if (!location) return { records: [] };
-  const content = parseRecordFile(path, text, location.directory);
+  const content = yield* parseRecordFile(path, text, location.directory);
   const [{ id }] = content.records;
   if (id !== location.id) throw createDamagedFileError(path, `expected the file name ${id}.json`);
   return content;
@@ -109,6 +134,11 @@ function parseFile(path: string, text: string): FileContent {
  * `project.fileDamaged` with the `path` at fault.
  */
 export function parseProject(textByPath: ReadonlyMap<string, string>): AnyRecord[] {
+  return runAllSteps(parseProjectInSteps(textByPath));
+}
+
+/** Like `parseProject`, with about one step for each record. */
+export function* parseProjectInSteps(textByPath: ReadonlyMap<string, string>): Steps<AnyRecord[]> {
   const projectText = textByPath.get(PROJECT_FILE_PATH);
   if (projectText === undefined)
     throw new AppError('project.fileMissing', { path: PROJECT_FILE_PATH });
@@ -125,10 +155,13 @@ export function parseProject(textByPath: ReadonlyMap<string, string>): AnyRecord
     return id;
   }
   for (const [path, text] of textByPath) {
-    const { records, elements = [] } = parseFile(path, text);
+    const { records, elements = [] } = yield* parseFile(path, text);
     for (const record of records) recordsById.set(requireNewId(path, record.id), record);
-    for (const element of elements)
+    for (const element of elements) {
       elementsById.set(requireNewId(path, element.stored.id), element);
+      yield;
+    }
+    yield;
   }
-  return [...recordsById.values(), ...resolveElements(elementsById)];
+  return [...recordsById.values(), ...(yield* resolveElements(elementsById))];
 }

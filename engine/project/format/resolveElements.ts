@@ -1,3 +1,4 @@
+import type { Steps } from '../../tasks/steps';
 import type { ElementRecord } from '../records/element';
 import { getDefaultContent } from '../records/element';
 import { applyOverrides } from '../records/elementOverrides';
@@ -12,9 +13,9 @@ export interface ContainedElement {
  * Fills in each element's values from its template or its defaults. A Git merge can leave a link
  * to a removed element or form a cycle; such a parent or template link is dropped.
  */
-export function resolveElements(
+export function* resolveElements(
   elementsById: ReadonlyMap<string, ContainedElement>,
-): ElementRecord[] {
+): Steps<ElementRecord[]> {
   const resolvedById = new Map<string, ElementRecord>();
   const visitingIds = new Set<string>();
 
@@ -44,6 +45,9 @@ export function resolveElements(
     return element;
   }
 
-  for (const id of elementsById.keys()) resolveLink(id);
+  for (const id of elementsById.keys()) {
+    resolveLink(id);
+    yield;
+  }
   return [...resolvedById.values()];
 }

@@ -1,111 +1,148 @@
+import type { Steps } from '../../tasks/steps';
+import type { ChangeSet } from '../changeSet';
 import { deriveId } from '../primitives';
 import type { ProjectReader } from '../ProjectReader';
-import type { ElementContent, ElementRecord } from '../records/element';
+import type { ElementRecord } from '../records/element';
 import { getDefaultContent } from '../records/element';
-import type { AnyRecord } from '../records/recordTypes';
+import type { AnyRecord, ContainedRecordType } from '../records/recordTypes';
 import type { StoredElement } from '../records/storedElement';
 import { toStoredElement } from '../records/storedElement';
 import {
   ASSET_INDEX_PATH,
   findRecordFilePath,
+  listChangedRecords,
   parseRecordFilePath,
   PROJECT_FILE_PATH,
 } from './filePaths';
 import { FORMAT_VERSION } from './fileSchemas';
 import { formatArrayItem, formatJson } from './formatJson';
+import { RecordArrayText } from './RecordArrayText';
 
-const storedElements = new WeakMap<
-  ElementRecord,
-  { base: ElementContent; stored: StoredElement }
->();
+const CONTAINER_FIELDS: Record<string, ContainedRecordType> = {
+  elements: 'element',
+  joints: 'joint',
+  variables: 'variable',
+  events: 'eventBlock',
+};
 
 function storeElement(reader: ProjectReader, element: ElementRecord): StoredElement {
   const base =
     reader.findRecord('element', element.templateElementId) ?? getDefaultContent(element.kind);
-  const cached = storedElements.get(element);
-  if (cached?.base === base) return cached.stored;
   const stored = toStoredElement(element, base);
   // An instance keeps its position when the template's root moves.
   if (element.prefabId) stored.transform = { ...stored.transform, pos: element.transform.pos };
-  storedElements.set(element, { base, stored });
   return stored;
-}
-
-/** Caches the element's text, so that serializing its file later takes less time. */
-export function prepareElementText(reader: ProjectReader, element: ElementRecord): void {
-  formatArrayItem(storeElement(reader, element));
 }
 
 function omitImpliedFields(record: AnyRecord): object {
   return { ...record, recordType: undefined, containerId: undefined };
 }
 
-function sortById<Item extends { id: string }>(items: Item[]): Item[] {
-  return items.sort((first, second) => (first.id < second.id ? -1 : 1));
-}
-
 function storeRecords(records: AnyRecord[]): object[] {
-  return sortById(records).map(omitImpliedFields);
+  return records.sort((first, second) => (first.id < second.id ? -1 : 1)).map(omitImpliedFields);
 }
 
-const sortedElementIds = new WeakMap<AnyRecord, string[]>();
-
-/** Most edits add and remove no element, so the order of the previous save usually still holds. */
-function listSortedElements(reader: ProjectReader, container: AnyRecord): ElementRecord[] {
-  const elements = reader.listInContainer('element', container.id);
-  const previousElements = sortedElementIds
-    .get(container)
-    ?.map((id) => reader.findRecord('element', id));
-  const hasSameIds =
-    previousElements?.length === elements.length &&
-    previousElements.every((element) => element?.containerId === container.id);
-  if (hasSameIds) return previousElements as ElementRecord[];
-  sortById(elements);
-  sortedElementIds.set(
-    container,
-    elements.map(({ id }) => id),
-  );
-  return elements;
+function findContainerId(record: AnyRecord): string | null {
+  return 'containerId' in record ? record.containerId : null;
 }
 
-function storeContainer(reader: ProjectReader, container: AnyRecord): object {
-  const elements = listSortedElements(reader, container);
-  return {
-    ...omitImpliedFields(container),
-    elements: elements.map((element) => storeElement(reader, element)),
-    joints: storeRecords(reader.listInContainer('joint', container.id)),
-    variables: storeRecords(reader.listInContainer('variable', container.id)),
-    events: storeRecords(reader.listInContainer('eventBlock', container.id)),
-  };
-}
+/** Formats the files of a project. After `markChanged`, it formats only the records that changed. */
+export class ProjectSerializer {
+  /** By record type and container id. */
+  private readonly arraysByKey = new Map<string, RecordArrayText>();
 
-/** Returns the text of one project file, or null if no record belongs in it. */
-export function serializeProjectFile(reader: ProjectReader, path: string): string | null {
-  if (path === PROJECT_FILE_PATH) {
-    return formatJson({
-      formatVersion: FORMAT_VERSION,
-      ...omitImpliedFields(reader.getProject()),
-      variables: storeRecords(reader.listOwnedBy('variable', null)),
-      uiThemes: storeRecords(reader.listRecords('uiTheme')),
-    });
-  }
-  if (path === ASSET_INDEX_PATH)
-    return formatJson({ assets: storeRecords(reader.listRecords('asset')) });
+  constructor(private readonly reader: ProjectReader) {}
 
-  const location = parseRecordFilePath(path);
-  if (!location) {
-    const id = deriveId(path);
-    return (reader.findRecord('script', id) ?? reader.findRecord('workflow', id))?.source ?? null;
+  /** Call it after the project has applied `changes`. */
+  markChanged(changes: ChangeSet): void {
+    if (this.arraysByKey.size === 0) return;
+    for (const record of listChangedRecords(changes)) this.markOutdated(record);
+    // An instance is stored as its difference from the template.
+    for (const { id } of changes)
+      for (const instance of this.reader.listInstancesOf(id)) this.markOutdated(instance);
   }
-  if (location.directory === 'blocks') {
-    const customBlock = reader.findRecord('customBlock', location.id);
-    return customBlock ? formatJson(omitImpliedFields(customBlock)) : null;
+
+  /** Does in advance the part of `serializeFile` that takes long. The steps can be abandoned. */
+  *prepareFile(path: string): Steps {
+    for (const [, array] of this.listArrays(path)) yield* array.updateTexts();
   }
-  const container = reader.findRecord(
-    location.directory === 'scenes' ? 'scene' : 'prefab',
-    location.id,
-  );
-  return container ? formatJson(storeContainer(reader, container)) : null;
+
+  /** Returns the text of one project file, or null if no record belongs in it. */
+  serializeFile(path: string): string | null {
+    const { reader } = this;
+    if (path === PROJECT_FILE_PATH) {
+      return formatJson({
+        formatVersion: FORMAT_VERSION,
+        ...omitImpliedFields(reader.getProject()),
+        variables: storeRecords(reader.listOwnedBy('variable', null)),
+        uiThemes: storeRecords(reader.listRecords('uiTheme')),
+      });
+    }
+    if (path === ASSET_INDEX_PATH) return this.formatFile(path, {});
+
+    const location = parseRecordFilePath(path);
+    if (!location) {
+      const id = deriveId(path);
+      return (reader.findRecord('script', id) ?? reader.findRecord('workflow', id))?.source ?? null;
+    }
+    const type = ({ blocks: 'customBlock', scenes: 'scene', prefabs: 'prefab' } as const)[
+      location.directory
+    ];
+    const record = reader.findRecord(type, location.id);
+    return record ? this.formatFile(path, omitImpliedFields(record)) : null;
+  }
+
+  private formatFile(path: string, fields: object): string {
+    return formatJson(
+      fields,
+      this.listArrays(path).map(([key, array]) => [key, array.listItemTexts()]),
+    );
+  }
+
+  private listArrays(path: string): [key: string, array: RecordArrayText][] {
+    if (path === ASSET_INDEX_PATH) return [['assets', this.getArray('asset', null)]];
+    const location = parseRecordFilePath(path);
+    if (!location || location.directory === 'blocks') return [];
+    return Object.entries(CONTAINER_FIELDS).map(([key, type]) => [
+      key,
+      this.getArray(type, location.id),
+    ]);
+  }
+
+  private getArray(
+    type: ContainedRecordType | 'asset',
+    containerId: string | null,
+  ): RecordArrayText {
+    const key = `${type} ${containerId}`;
+    let array = this.arraysByKey.get(key);
+    if (!array) {
+      const records: AnyRecord[] =
+        type === 'asset'
+          ? this.reader.listRecords(type)
+          : this.reader.listInContainer(type, containerId as string);
+      array = new RecordArrayText(
+        records.map(({ id }) => id),
+        (id) => this.formatRecord(this.reader.findRecord(type, id), containerId),
+      );
+      this.arraysByKey.set(key, array);
+    }
+    return array;
+  }
+
+  private formatRecord(record: AnyRecord | undefined, containerId: string | null): string | null {
+    if (!record || findContainerId(record) !== containerId) return null;
+    return formatArrayItem(
+      record.recordType === 'element'
+        ? storeElement(this.reader, record)
+        : omitImpliedFields(record),
+    );
+  }
+
+  private markOutdated(record: AnyRecord): void {
+    this.arraysByKey
+      .get(`${record.recordType} ${findContainerId(record)}`)
+      ?.markOutdated(record.id);
+  }
 }
 
 /** Returns the text of every project file by its path. Asset contents are not included. */
@@ -118,5 +155,6 @@ export function serializeProject(reader: ProjectReader): Map<string, string> {
     ASSET_INDEX_PATH,
     ...fileRecords.map((record) => findRecordFilePath(reader, record) as string),
   ];
-  return new Map(paths.sort().map((path) => [path, serializeProjectFile(reader, path) as string]));
+  const serializer = new ProjectSerializer(reader);
+  return new Map(paths.sort().map((path) => [path, serializer.serializeFile(path) as string]));
 }

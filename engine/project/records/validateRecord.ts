@@ -28,8 +28,10 @@ const SCHEMA_BY_TYPE = {
   uiTheme: uiThemeSchema,
 };
 
-export function formatSchemaError(error: z.ZodError): string {
-  const [{ path, message }] = error.issues;
+/** `keyPath` locates the parsed value in its file. */
+export function formatSchemaError(error: z.ZodError, keyPath: readonly PropertyKey[] = []): string {
+  const [{ path: issuePath, message }] = error.issues;
+  const path = [...keyPath, ...issuePath];
   return path.length > 0 ? `${path.join('.')}: ${message}` : message;
 }
 

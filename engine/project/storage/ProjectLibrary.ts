@@ -2,10 +2,10 @@ import { AppError } from '../../errors/AppError';
 import type { FileSystem } from '../../files/FileSystem';
 import { listFiles } from '../../files/listFiles';
 import { getParentPath, joinPath } from '../../files/paths';
+import { runInSlices } from '../../tasks/steps';
 import { findProjectNameError } from '../createProject';
 import { PROJECT_FILE_PATH } from '../format/filePaths';
-import { parseProject } from '../format/parseProject';
-import { serializeProjectFile } from '../format/serializeProject';
+import { ProjectSerializer } from '../format/serializeProject';
 import { createId } from '../primitives';
 import type { ProjectReader } from '../ProjectReader';
 import { ProjectStore } from '../ProjectStore';
@@ -13,7 +13,12 @@ import { Journal } from './Journal';
 import { readProjectWithRepair } from './lastGoodCopy';
 import { LOCAL_LAYOUT } from './localLayout';
 import type { AssetContents } from './projectDirectory';
-import { readProjectTexts, writeFiles, writeProjectDirectory } from './projectDirectory';
+import {
+  loadProjectStore,
+  readProjectTexts,
+  writeFiles,
+  writeProjectDirectory,
+} from './projectDirectory';
 import { ProjectSession } from './ProjectSession';
 import type { ProjectSummary } from './projectSummary';
 import { readProjectSummary } from './projectSummary';
@@ -92,13 +97,8 @@ export class ProjectLibrary {
       ...(wasInterrupted ? [new AppError('project.saveInterrupted')] : []),
       ...(restoredPaths.length > 0 ? [new AppError('project.fileRestored')] : []),
     ];
-    return new ProjectSession(
-      this.fileSystem,
-      directory,
-      localId,
-      new ProjectStore(records),
-      notices,
-    );
+    const store = await runInSlices(ProjectStore.createInSteps(records));
+    return new ProjectSession(this.fileSystem, directory, localId, store, notices);
   }
 
   /** Throws the error of `findProjectNameError`. `ownLocalId` may keep its name. */
@@ -166,12 +166,12 @@ export class ProjectLibrary {
   private async finishProject(directory: string, localId: string, name?: string): Promise<string> {
     const filesDirectory = joinPath(directory, LOCAL_LAYOUT.files);
     const textByPath = await readProjectTexts(this.fileSystem, filesDirectory);
-    const store = new ProjectStore(parseProject(textByPath));
+    const store = await loadProjectStore(textByPath);
     const project = store.getProject();
     await this.requireAvailableName(name ?? project.name);
     if (name !== undefined && name.trim() !== project.name) {
       store.runEdit((transaction) => transaction.putRecord({ ...project, name: name.trim() }));
-      const text = serializeProjectFile(store, PROJECT_FILE_PATH) as string;
+      const text = new ProjectSerializer(store).serializeFile(PROJECT_FILE_PATH) as string;
       textByPath.set(PROJECT_FILE_PATH, text);
       await this.fileSystem.writeText(joinPath(filesDirectory, PROJECT_FILE_PATH), text);
     }

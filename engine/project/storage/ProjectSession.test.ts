@@ -29,7 +29,7 @@ test('an edit is saved without being asked', async () => {
   expect((await library.openProject(localId)).store.listRecords('element')).toHaveLength(1);
 });
 
-test('autosave writes every element of a scene that takes several batches', async () => {
+test('autosave writes every element of a large scene', async () => {
   const { session, library, localId } = await openTestSession();
   for (let index = 0; index < 250; index += 1) addSprite(session);
   await jest.runAllTimersAsync();

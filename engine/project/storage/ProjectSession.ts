@@ -1,8 +1,9 @@
 import { AppError } from '../../errors/AppError';
 import type { FileSystem } from '../../files/FileSystem';
 import { joinPath } from '../../files/paths';
+import { runInSlices, runSlice } from '../../tasks/steps';
 import { squashChanges } from '../changeSet';
-import { parseProject } from '../format/parseProject';
+import { parseProjectInSteps } from '../format/parseProject';
 import { ProjectHistory } from '../ProjectHistory';
 import type { ProjectStore } from '../ProjectStore';
 import type { FileAsset } from '../records/asset';
@@ -50,7 +51,10 @@ export class ProjectSession {
     return () => this.saveStateListeners.delete(listener);
   };
 
-  /** Writes all changes now. Rejects with `project.saveFailed`, and keeps them for a retry. */
+  /**
+   * Writes all changes now. Rejects with `project.saveFailed`, and keeps them for a retry. It waits
+   * for no timer, because timers stop while the app is in the background.
+   */
   save(): Promise<void> {
     clearTimeout(this.autosaveTimer);
     return this.enqueueTask(async () => {
@@ -101,7 +105,8 @@ export class ProjectSession {
   reload(): Promise<void> {
     return this.enqueueTask(async () => {
       const textByPath = await readProjectTexts(this.fileSystem, this.filesDirectory);
-      const additions = parseProject(textByPath).map((after) => ({
+      const records = await runInSlices(parseProjectInSteps(textByPath));
+      const additions = records.map((after) => ({
         id: after.id,
         before: null,
         after,
@@ -136,8 +141,8 @@ export class ProjectSession {
   private runAutosave(): void {
     // The end of the gesture schedules the save again.
     if (this.history.isGestureActive) return;
-    // Touches are handled between batches. `saveState` reports a failure.
-    if (this.writer.prepareNextBatch())
+    // Touches are handled between slices. `saveState` reports a failure.
+    if (!runSlice(this.writer.prepareChanges()).done)
       this.autosaveTimer = setTimeout(() => this.runAutosave(), 0);
     else this.save().catch(() => undefined);
   }

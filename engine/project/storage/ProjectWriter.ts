@@ -1,18 +1,16 @@
 import type { FileSystem } from '../../files/FileSystem';
+import type { Steps } from '../../tasks/steps';
 import type { ChangeSet } from '../changeSet';
-import { findRecordFilePath, listChangedRecords, parseRecordFilePath } from '../format/filePaths';
-import { prepareElementText, serializeProjectFile } from '../format/serializeProject';
+import { findRecordFilePath, listChangedRecords } from '../format/filePaths';
+import { ProjectSerializer } from '../format/serializeProject';
 import type { ProjectReader } from '../ProjectReader';
 import type { FileAsset } from '../records/asset';
 import { isFileAsset } from '../records/asset';
-import type { ElementRecord } from '../records/element';
 import type { AnyRecord } from '../records/recordTypes';
 import { AssetContentStore } from './AssetContentStore';
 import { Journal } from './Journal';
 import { createTextOperation } from './lastGoodCopy';
 import { LOCAL_LAYOUT } from './localLayout';
-
-const ELEMENTS_PER_BATCH = 100;
 
 function asFileAsset(record: AnyRecord | null): FileAsset | undefined {
   return record?.recordType === 'asset' && isFileAsset(record) ? record : undefined;
@@ -24,8 +22,7 @@ export class ProjectWriter {
   private readonly journal: Journal;
   private changedTextPaths = new Set<string>();
   private changedAssetPaths = new Set<string>();
-  private readonly preparedPaths = new Set<string>();
-  private unpreparedElements: ElementRecord[] = [];
+  private readonly serializer: ProjectSerializer;
 
   constructor(
     fileSystem: FileSystem,
@@ -34,6 +31,7 @@ export class ProjectWriter {
   ) {
     this.journal = new Journal(fileSystem, directory);
     this.assetContents = new AssetContentStore(fileSystem, directory);
+    this.serializer = new ProjectSerializer(reader);
     this.markAllSaved();
   }
 
@@ -48,6 +46,7 @@ export class ProjectWriter {
   }
 
   markChanged(changes: ChangeSet): void {
+    this.serializer.markChanged(changes);
     for (const record of listChangedRecords(changes)) {
       const path = findRecordFilePath(this.reader, record);
       if (path) this.changedTextPaths.add(path);
@@ -61,22 +60,9 @@ export class ProjectWriter {
     }
   }
 
-  /**
-   * The first write of a scene formats all of its elements. This does one batch of that work in
-   * advance, and returns whether more is left.
-   */
-  prepareNextBatch(): boolean {
-    for (const path of this.changedTextPaths) {
-      const containerId = parseRecordFilePath(path)?.id;
-      if (!containerId || this.preparedPaths.has(path)) continue;
-      this.preparedPaths.add(path);
-      this.unpreparedElements = this.unpreparedElements.concat(
-        this.reader.listInContainer('element', containerId),
-      );
-    }
-    for (const element of this.unpreparedElements.splice(-ELEMENTS_PER_BATCH))
-      prepareElementText(this.reader, element);
-    return this.unpreparedElements.length > 0;
+  /** Formats the changed records in advance. The first write of a scene formats all of its records. */
+  *prepareChanges(): Steps {
+    for (const path of this.changedTextPaths) yield* this.serializer.prepareFile(path);
   }
 
   /** If it fails, the same files are written by the next call. Calls must not overlap. */
@@ -89,7 +75,7 @@ export class ProjectWriter {
       // Everything is read from the project before the first await, so the files agree.
       const assets = this.listFileAssets();
       const textOperations = [...textPaths].flatMap((path) => {
-        const text = serializeProjectFile(this.reader, path);
+        const text = this.serializer.serializeFile(path);
         return [LOCAL_LAYOUT.files, LOCAL_LAYOUT.lastGood].map((directory) =>
           createTextOperation(directory, path, text),
         );

@@ -1,7 +1,8 @@
 import { hasErrorCode } from '../../errors/AppError';
 import type { FileSystem } from '../../files/FileSystem';
 import { joinPath } from '../../files/paths';
-import { parseProject } from '../format/parseProject';
+import { runInSlices } from '../../tasks/steps';
+import { parseProjectInSteps } from '../format/parseProject';
 import type { AnyRecord } from '../records/recordTypes';
 import type { FileOperation } from './Journal';
 import { Journal } from './Journal';
@@ -43,7 +44,7 @@ export async function readProjectWithRepair(
 
   async function parseOrRestore(): Promise<AnyRecord[]> {
     try {
-      return parseProject(textByPath);
+      return await runInSlices(parseProjectInSteps(textByPath));
     } catch (error) {
       if (
         !hasErrorCode(error, 'project.fileDamaged') &&

@@ -1,8 +1,9 @@
 import type { FileSystem } from '../../files/FileSystem';
 import { listFiles } from '../../files/listFiles';
 import { getParentPath, joinPath } from '../../files/paths';
+import { runInSlices } from '../../tasks/steps';
 import { isProjectTextPath } from '../format/filePaths';
-import { parseProject } from '../format/parseProject';
+import { parseProjectInSteps } from '../format/parseProject';
 import { serializeProject } from '../format/serializeProject';
 import type { ProjectReader } from '../ProjectReader';
 import { ProjectStore } from '../ProjectStore';
@@ -22,12 +23,20 @@ export async function readProjectTexts(
   return new Map(paths.map((path, index) => [path, texts[index]]));
 }
 
+/** Works in slices. Throws as `parseProject` does. */
+export async function loadProjectStore(
+  textByPath: ReadonlyMap<string, string>,
+): Promise<ProjectStore> {
+  const records = await runInSlices(parseProjectInSteps(textByPath));
+  return runInSlices(ProjectStore.createInSteps(records));
+}
+
 /** Throws as `parseProject` does. */
 export async function readProjectDirectory(
   fileSystem: FileSystem,
   directory: string,
 ): Promise<ProjectStore> {
-  return new ProjectStore(parseProject(await readProjectTexts(fileSystem, directory)));
+  return loadProjectStore(await readProjectTexts(fileSystem, directory));
 }
 
 export async function writeFiles(
