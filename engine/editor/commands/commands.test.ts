@@ -1,8 +1,9 @@
+import { expectVector } from '../../runtime/testing/matchers';
 import { containsPoint } from '../geometry/screenPoints';
 import { createTestEditor } from '../testing/createTestEditor';
 import { addPreset } from './addCommands';
 import { dropSelectionToSurface, duplicateSelection, nudgeSelection } from './selectionCommands';
-import { getFocusCamera, getRevealCamera } from './viewCommands';
+import { getFocusCamera, getOpeningCamera, getRevealCamera } from './viewCommands';
 import { listBoundsCorners } from '../geometry/boxes';
 
 const at = (x, y, z = 0) => ({ transform: { pos: { x, y, z } } });
@@ -70,4 +71,17 @@ describe.each(['2d', '3d'])('in %s', (dimension) => {
       ),
     ).toBe(true);
   });
+});
+
+test.each([
+  [-30, [-Math.sqrt(3) / 2, -0.5, 0]],
+  [0, [-1, 0, 0]],
+  [90, [0, 1, 0]],
+])('a 3D scene opens looking from its game camera, pitched by %d degrees', (pitch, forward) => {
+  const { editor, add } = createTestEditor({ dimension: '3d' });
+  add({ kind: 'mesh', ...at(-300, 0) });
+  add({ kind: 'camera', transform: { pos: { x: 8, y: 5, z: 2 }, rot: { x: pitch, y: 90, z: 0 } } });
+  editor.state.setState({ camera: getOpeningCamera(editor) });
+  expectVector(editor.projection.position, [8, 5, 2]);
+  expectVector(editor.projection.forward, forward);
 });

@@ -1,24 +1,30 @@
+import { DEGREES_PER_RADIAN } from '../../math/angles';
 import type { Bounds } from '../../math/elementBounds';
 import type { Vector2 } from '../../project/primitives';
+import { clamp } from '../../runtime/vectorMath';
 import { createBounds, getBoundsCenter, getLongestSide, mergeBounds } from '../geometry/boxes';
 import type { ScreenRectangle } from '../geometry/screenPoints';
 import { getRectangleCenter } from '../geometry/screenPoints';
-import { ZERO_VECTOR } from '../geometry/vectors';
-import { getGameCameraView, listViewCorners } from '../scene/gameCamera';
-import type { SceneIndex } from '../scene/SceneIndex';
+import { addVectors, normalizeVector, ZERO_VECTOR } from '../geometry/vectors';
+import { findGameCamera, getGameCameraView, listViewCorners } from '../scene/gameCamera';
+import type { SceneEntry, SceneIndex } from '../scene/SceneIndex';
+import { getWorldPosition } from '../scene/SceneIndex';
 import { getSubtreeBounds } from '../scene/subtreeBounds';
 import type { SceneEditor } from '../SceneEditor';
 import type { ViewOrientation } from '../viewport/cameraMoves';
 import { applyPinch, frameBounds, revealBounds, VIEW_ORIENTATIONS } from '../viewport/cameraMoves';
 import { createFrustumTest } from '../viewport/createFrustumTest';
 import type { ViewportCamera } from '../viewport/Projection';
-import { Projection } from '../viewport/Projection';
+import { FOCAL_LENGTH, Projection } from '../viewport/Projection';
 
 // These functions return a camera and change nothing, so that the caller can animate to it.
 
 const MAX_FRAMING_PIXELS_PER_METER = 110;
 /** On a small screen, the game's whole view would leave a 1 m element too small for a finger. */
 const MIN_OPENING_PIXELS_PER_METER = 32;
+/** In metres. The limits of the distance from a 3D game camera to the point that the view orbits. */
+const MIN_ORBIT_DISTANCE = 2;
+const MAX_ORBIT_DISTANCE = 20;
 /** In dp. Revealing a selection also makes room for its gizmo, where the area allows. */
 const GIZMO_MARGIN = 64;
 
@@ -51,7 +57,26 @@ export function getFocusCamera(editor: SceneEditor): ViewportCamera {
   return frameBounds(projection, bounds, visibleArea, maxScale);
 }
 
-/** A 2D scene opens on what its game camera shows. A 3D scene or a prefab opens on all of its content. */
+/** Looks from a 3D camera element along its axis, and orbits the point where that meets y = 0. */
+function getCameraAtElement(entry: SceneEntry): ViewportCamera {
+  const position = getWorldPosition(entry);
+  const [x, y, z] = entry.worldMatrix.slice(8, 11);
+  const forward = normalizeVector({ x: -x, y: -y, z: -z });
+  const groundDistance = -position.y / forward.y;
+  const distance =
+    groundDistance > 0
+      ? clamp(groundDistance, MIN_ORBIT_DISTANCE, MAX_ORBIT_DISTANCE)
+      : MAX_ORBIT_DISTANCE;
+  return {
+    target: addVectors(position, forward, distance),
+    yaw: Math.atan2(x, z) * DEGREES_PER_RADIAN,
+    pitch: Math.atan2(-y, Math.hypot(x, z)) * DEGREES_PER_RADIAN,
+    pixelsPerMeter: FOCAL_LENGTH / distance,
+    isOrthographic: false,
+  };
+}
+
+/** A scene opens on what its game camera shows. A prefab, or a 3D scene without a camera, opens on all of its content. */
 export function getOpeningCamera(editor: SceneEditor): ViewportCamera {
   const { projection, visibleArea, index, store, dimension } = editor;
   const isScene = store.findRecord('scene', index.containerId) !== undefined;
@@ -65,6 +90,8 @@ export function getOpeningCamera(editor: SceneEditor): ViewportCamera {
       zoomFactor,
     });
   }
+  const gameCamera = isScene && findGameCamera(index);
+  if (gameCamera) return getCameraAtElement(gameCamera);
   const bounds = findContentBounds(index) ?? createBounds(ZERO_VECTOR, ZERO_VECTOR);
   return frameBounds(
     projection,

@@ -13,13 +13,15 @@ export function createCameraView(
   return view;
 }
 
-/** Returns the view that play starts with: that of the first active camera in tree order. */
+/** Returns the camera that play starts with: the first active one in tree order. */
+export function findGameCamera(index: SceneIndex): SceneEntry | undefined {
+  return index
+    .listEntriesOfKind('camera')
+    .find(({ element }) => element.kind === 'camera' && element.props.isActive);
+}
+
 export function getGameCameraView(index: SceneIndex): CameraView {
-  const cameras = index.listEntriesOfKind('camera');
-  return createCameraView(
-    index,
-    cameras.find(({ element }) => element.kind === 'camera' && element.props.isActive),
-  );
+  return createCameraView(index, findGameCamera(index));
 }
 
 /** Returns the closed outline of what `view` shows at `depth` metres in front of it. */
