@@ -1,6 +1,8 @@
 import type { Bounds } from '../../math/elementBounds';
+import type { Vector2 } from '../../project/primitives';
 import { createBounds, getBoundsCenter, getBoundsSize, overlapsInPlane } from '../geometry/boxes';
 import { addVectors, scaleVector } from '../geometry/vectors';
+import { getRepeatAxes, listCopyOffsets } from './parallaxCopies';
 import type { SceneEntry, SceneIndex } from './SceneIndex';
 import { compareDrawOrder } from './SceneIndex';
 
@@ -47,7 +49,10 @@ export class DrawPlan {
       addVectors(size, { x: 2, y: 2, z: 0 }, EFFECT_REACH),
     );
     const entries = [
-      ...index.querySurfaces((bounds) => overlapsInPlane(bounds, this.region)),
+      ...new Set([
+        ...index.querySurfaces((bounds) => overlapsInPlane(bounds, this.region)),
+        ...index.listRepeatingEntries(),
+      ]),
       ...index.queryIcons((bounds) => overlapsInPlane(bounds, this.effectRegion)),
     ];
     for (const entry of entries.filter(isDrawn).sort(compareDrawOrder)) {
@@ -71,6 +76,12 @@ export class DrawPlan {
     return isInside && (max.x - min.x) * REGION_RATIO ** 2 > region.max.x - region.min.x;
   }
 
+  /** Lists the offsets at which to draw an element that repeats. Returns null for any other. */
+  findCopyOffsets({ element, hasSurface, worldBounds }: SceneEntry): Vector2[] | null {
+    const axes = getRepeatAxes(element);
+    return hasSurface && axes !== 'none' ? listCopyOffsets(worldBounds, axes, this.region) : null;
+  }
+
   findRun(id: string): DrawRun | undefined {
     return this.placementsById.get(id)?.run;
   }
@@ -81,9 +92,9 @@ export class DrawPlan {
     const placement = this.placementsById.get(id);
     if (!entry || !isDrawn(entry)) return !placement;
     if (!placement)
-      return !overlapsInPlane(
-        entry.worldBounds,
-        entry.hasSurface ? this.region : this.effectRegion,
+      return (
+        getRepeatAxes(entry.element) === 'none' &&
+        !overlapsInPlane(entry.worldBounds, entry.hasSurface ? this.region : this.effectRegion)
       );
     return (
       entry.treeKey === placement.entry.treeKey &&

@@ -6,6 +6,7 @@ import { createBounds, overlapsInPlane } from '../geometry/boxes';
 import { LooseOctree } from '../geometry/LooseOctree';
 import { findDropTarget, listHierarchyRows } from '../hierarchy/hierarchyRows';
 import { createTestEditor } from '../testing/createTestEditor';
+import { createId } from '../../project/primitives';
 import { DrawPlan } from './DrawPlan';
 import { SceneIndex } from './SceneIndex';
 
@@ -69,6 +70,23 @@ describe('a draw plan', () => {
       sibling.id,
       front.id,
     ]);
+  });
+
+  test.each([
+    [{}, [-104, -96, -88]],
+    [{ repeatAxes: 'none' }, []],
+  ])('draws a distant parallax sprite with %j at the offsets %j', (params, expectedOffsets) => {
+    const { editor, add } = createTestEditor();
+    add({
+      transform: { pos: { x: 96, y: 0, z: 0 } },
+      props: { size: { x: 8, y: 2 } },
+      behaviors: [{ id: createId(), behaviorKey: 'parallax', params }],
+    });
+    const plan = new DrawPlan(editor.index, VIEW);
+    const entries = editor.index.listEntries(plan.runs.flatMap(({ ids }) => ids));
+    expect(entries.flatMap((entry) => plan.findCopyOffsets(entry)).map(({ x }) => x)).toEqual(
+      expectedOffsets,
+    );
   });
 
   test.each([

@@ -13,6 +13,7 @@ import { applyOverrides } from '../../project/records/elementOverrides';
 import type { PreviewPose } from '../canvasRequests';
 import { LooseOctree } from '../geometry/LooseOctree';
 import { ZERO_VECTOR } from '../geometry/vectors';
+import { getRepeatAxes } from './parallaxCopies';
 
 /** An element with what it inherits from its ancestors. An entry is replaced whenever any of it changes. */
 export interface SceneEntry {
@@ -71,6 +72,7 @@ export class SceneIndex {
   private readonly surfaceTree = new LooseOctree<string>();
   private readonly iconTree = new LooseOctree<string>();
   private readonly idsByKind = { camera: new Set<string>(), light: new Set<string>() };
+  private readonly repeatingIds = new Set<string>();
   private pose: PreviewPose | null = null;
 
   constructor(
@@ -99,6 +101,11 @@ export class SceneIndex {
     return this.listEntries([...this.idsByKind[kind]]).sort((first, second) =>
       first.treeKey < second.treeKey ? -1 : 1,
     );
+  }
+
+  /** Lists the sprites and tile maps that a parallax behavior repeats, hidden ones included. */
+  listRepeatingEntries(): SceneEntry[] {
+    return this.listEntries([...this.repeatingIds]);
   }
 
   /** Lists the visible sprites, meshes and tile maps whose world bounds pass `intersects`. */
@@ -164,6 +171,7 @@ export class SceneIndex {
     this.iconTree.removeItem(id);
     this.idsByKind.camera.delete(id);
     this.idsByKind.light.delete(id);
+    this.repeatingIds.delete(id);
     updatedIds.add(id);
   }
 
@@ -180,6 +188,8 @@ export class SceneIndex {
       if (entry.isVisible) tree.setItem(id, entry.worldBounds);
       else tree.removeItem(id);
       if (record.kind === 'camera' || record.kind === 'light') this.idsByKind[record.kind].add(id);
+      if (entry.hasSurface && getRepeatAxes(record) !== 'none') this.repeatingIds.add(id);
+      else this.repeatingIds.delete(id);
       this.entriesById.set(id, entry);
       updatedIds.add(id);
     } else {

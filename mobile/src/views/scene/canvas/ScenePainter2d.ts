@@ -7,6 +7,7 @@ import type { SceneEntry, SceneIndex } from '@glowsmith/engine/editor/scene/Scen
 import { getWorldPosition } from '@glowsmith/engine/editor/scene/SceneIndex';
 import type { Projection } from '@glowsmith/engine/editor/viewport/Projection';
 import type { Bounds } from '@glowsmith/engine/math/elementBounds';
+import type { Vector2 } from '@glowsmith/engine/project/primitives';
 import { Lighting } from '@glowsmith/engine/render/2d/Lighting';
 import { getBackgroundColors } from '@glowsmith/engine/render/background';
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
@@ -21,6 +22,15 @@ import type { ScenePainter } from './ScenePainter';
 
 /** A frame spends at most this long on refining pictures for a new zoom, so that a pinch stays smooth. */
 const REFINING_MILLISECONDS = 6;
+
+function drawCopies(canvas: SkCanvas, picture: SkPicture, offsets: readonly Vector2[]): void {
+  for (const { x, y } of offsets) {
+    canvas.save();
+    canvas.translate(x, y);
+    canvas.drawPicture(picture);
+    canvas.restore();
+  }
+}
 
 /** Paints a 2D scene with Skia. A frame records only the elements that changed, and replays the rest. */
 export class ScenePainter2d implements ScenePainter {
@@ -128,12 +138,16 @@ export class ScenePainter2d implements ScenePainter {
     if (cached && (cached.pixelsPerUnit === pixelsPerUnit || Date.now() > deadline))
       return cached.picture;
     this.removeRunPicture(run);
-    const elementPictures = this.index
-      .listEntries(run.ids)
-      .map((entry) => this.pictures.getPicture(entry, pixelsPerUnit));
-    const picture = recordPicture((canvas) =>
-      elementPictures.forEach((elementPicture) => canvas.drawPicture(elementPicture)),
-    );
+    const elementPictures = this.index.listEntries(run.ids).map((entry) => ({
+      picture: this.pictures.getPicture(entry, pixelsPerUnit),
+      copyOffsets: this.plan?.findCopyOffsets(entry),
+    }));
+    const picture = recordPicture((canvas) => {
+      for (const { picture: elementPicture, copyOffsets } of elementPictures) {
+        if (copyOffsets) drawCopies(canvas, elementPicture, copyOffsets);
+        else canvas.drawPicture(elementPicture);
+      }
+    });
     this.picturesByRun.set(run, { picture, pixelsPerUnit });
     return picture;
   }
