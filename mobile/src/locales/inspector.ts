@@ -318,6 +318,14 @@ export const inspectorMessages = defineMessages({
     ru: 'Добавить со всем нужным',
     ar: 'إضافة مع ما يلزمه',
   },
+  replacesBody: {
+    en: 'A solid, dynamic body replaces its own',
+    es: 'Un cuerpo sólido y dinámico sustituye al suyo',
+    fr: 'Un corps solide et dynamique remplace le sien',
+    pt: 'Um corpo sólido e dinâmico substitui o atual',
+    ru: 'Тело заменяется твёрдым динамическим',
+    ar: 'يحل جسم صلب ديناميكي محل جسمه',
+  },
   addAlone: {
     en: 'Add only the behavior',
     es: 'Añadir solo el comportamiento',

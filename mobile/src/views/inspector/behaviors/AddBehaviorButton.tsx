@@ -2,7 +2,7 @@ import type { BehaviorDeclaration } from '@glowsmith/engine/behaviors/behaviorDe
 import {
   addBehavior,
   addBehaviorRequirements,
-  isBodyMissing,
+  getBodyChange,
 } from '@glowsmith/engine/project/edits/behaviorEdits';
 import type { ReactElement } from 'react';
 
@@ -40,8 +40,10 @@ export function AddBehaviorButton({ elementIds }: { elementIds: readonly string[
     if (!declaration) return;
     // Only a controller asks, because it also changes the scene's interface.
     if (!declaration.controls) return addToSelection(declaration, true);
+    const bodyChange = getBodyChange(element, declaration);
     const requirements = [
-      isBodyMissing(element, declaration) && getSetLabel('body'),
+      bodyChange === 'add' && getSetLabel('body'),
+      bodyChange === 'replace' && translate('replacesBody'),
       translate('screenControls'),
     ].filter(Boolean);
     showActionMenu({
