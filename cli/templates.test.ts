@@ -78,6 +78,11 @@ test.each(['fr', 'ar'])('flappy compiles as C# with its names in language %s', a
   expect((await compileProject(store)).problems).toEqual([]);
 });
 
+test('a Russian project names its scripts after their elements, in Latin letters', async () => {
+  const { store } = await buildTemplate('flappy', { language: 'ru', scriptMode: 'csharp' });
+  expect(store.listRecords('script').map(({ path }) => path)).toContain('scripts/Ptica.cs');
+});
+
 /** Each is called once a second, and plays badly. */
 const LOSING_MOVES = {
   platformer: (player) => {

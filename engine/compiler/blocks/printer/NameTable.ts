@@ -1,3 +1,5 @@
+import slugify from 'slugify';
+
 import { GAMEPLAY_EVENTS, GAMEPLAY_FUNCTIONS } from '../../../catalog/gameplay/gameplayCatalog';
 import { capitalize } from '../../gameplayNames';
 
@@ -20,6 +22,8 @@ const API_NAMES = [
   'getElement',
 ];
 
+const CYRILLIC_OR_ARABIC_WORD = /[\u0400-\u04ff\u0600-\u06ff]+/g;
+
 const KEYWORD_SET = new Set(KEYWORDS.split(' '));
 const API_NAME_SET = new Set(
   [
@@ -29,10 +33,11 @@ const API_NAME_SET = new Set(
   ].map((name) => name.toLowerCase()),
 );
 
-/** Turns a creator's name into ASCII camelCase. `fallback` names one that has no Latin letter. */
+/** Transliterates a creator's name into ASCII camelCase. `fallback` names one that is left with no letter. */
 function toCamelCase(text: string, fallback: string): string {
   const words =
     text
+      .replace(CYRILLIC_OR_ARABIC_WORD, (word) => slugify(word))
       .normalize('NFD')
       .replace(/[\u0300-\u036f]/g, '')
       .match(/[A-Za-z\d]+/g) ?? [];
