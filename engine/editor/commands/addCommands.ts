@@ -13,7 +13,7 @@ import { convertTransform, roundVector } from '../../project/worldTransform';
 import { ZERO_VECTOR } from '../geometry/vectors';
 import { SceneIndex } from '../scene/SceneIndex';
 import type { SceneEditor } from '../SceneEditor';
-import { getPlacementPoint } from './surfacePlacement';
+import { findSolidTop, getPlacementPoint } from './surfacePlacement';
 import { findContentBounds } from './viewCommands';
 
 /** An element before it has a scene or a position. */
@@ -56,10 +56,10 @@ function getWorldTransform(
   }
   // A tile map's cells line up with the world grid.
   if (element.kind === 'tilemap') return element.transform;
-  return {
-    ...element.transform,
-    pos: roundVector(editor.dimension === '3d' ? { ...point, y: point.y + restingHeight } : point),
-  };
+  // In 2D, an element that would start inside a floor rests on it instead.
+  const surfaceHeight = editor.dimension === '3d' ? point.y : findSolidTop(editor, point);
+  const y = surfaceHeight === undefined ? point.y : surfaceHeight + restingHeight;
+  return { ...element.transform, pos: roundVector({ ...point, y }) };
 }
 
 function positionElement(

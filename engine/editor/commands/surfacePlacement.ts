@@ -44,6 +44,18 @@ export function getSupportHeight(
   return heights.length > 0 ? Math.max(...heights) : 0;
 }
 
+/** Returns the top of the solid 2D sprites whose bounds hold `point`, or undefined if none does. */
+export function findSolidTop({ index }: SceneEditor, point: Vector3): number | undefined {
+  const tops = index
+    .querySurfaces(
+      ({ min, max }) =>
+        min.x <= point.x && point.x <= max.x && min.y <= point.y && point.y <= max.y,
+    )
+    .filter(({ element: { kind, body } }) => kind === 'sprite' && body && !body.sensor)
+    .map(({ worldBounds }) => worldBounds.max.y);
+  return tops.length > 0 ? Math.max(...tops) : undefined;
+}
+
 /** Returns the world point at the centre of the visible area: on the grid and, in 3D, on the surface that is there. */
 export function getPlacementPoint(editor: SceneEditor): Vector3 {
   const { projection, dimension, visibleArea } = editor;

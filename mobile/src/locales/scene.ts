@@ -44,6 +44,14 @@ export const sceneMessages = defineMessages({
     ar: 'الخصائص',
   },
   panel: { en: 'Panel', es: 'Panel', fr: 'Panneau', pt: 'Painel', ru: 'Панель', ar: 'اللوحة' },
+  collapsePanel: {
+    en: 'Collapse the panel',
+    es: 'Contraer el panel',
+    fr: 'Réduire le panneau',
+    pt: 'Recolher o painel',
+    ru: 'Свернуть панель',
+    ar: 'طيّ اللوحة',
+  },
   horizontalLayout: {
     en: 'Put the panel at the side',
     es: 'Poner el panel al lado',
@@ -466,6 +474,22 @@ export const sceneMessages = defineMessages({
     pt: 'Prefabs',
     ru: 'Префабы',
     ar: 'القوالب الجاهزة',
+  },
+  readyMadeArt: {
+    en: 'Art packs',
+    es: 'Paquetes',
+    fr: 'Packs',
+    pt: 'Pacotes',
+    ru: 'Наборы',
+    ar: 'حزم جاهزة',
+  },
+  modelFile: {
+    en: 'Model file',
+    es: 'Modelo 3D',
+    fr: 'Modèle 3D',
+    pt: 'Modelo 3D',
+    ru: '3D-модель',
+    ar: 'ملف مجسّم',
   },
   picture: { en: 'Picture', es: 'Imagen', fr: 'Image', pt: 'Imagem', ru: 'Картинка', ar: 'صورة' },
   importFile: {

@@ -17,6 +17,7 @@ import type { BlockOwner } from '~/views/logic/useBlockOwner';
 import { InheritedBlocksBanner } from './InheritedBlocksBanner';
 import { AddBlockButton } from './list/AddBlockButton';
 import { BlockList } from './list/BlockList';
+import { MissingBodyBanner } from './MissingBodyBanner';
 import { PaletteBar } from './palette/PaletteBar';
 import type { PaletteChoice, PaletteStart } from './palette/PaletteSheet';
 import { PaletteSheet } from './palette/PaletteSheet';
@@ -38,7 +39,7 @@ export function BlockEditor({
   const { showDialog } = useDialogs();
   const { rows, selectedRow } = useBlockRows(owner.id);
   const commands = useBlockCommands(owner);
-  const { editSlot } = useSlotEditor();
+  const { editSlot, fillEmptySlot } = useSlotEditor();
   const openMenu = useBlockMenu(commands, openPalette);
   const hasEvents = owner.recordType !== 'customBlock';
 
@@ -46,8 +47,10 @@ export function BlockEditor({
     const choice = await showDialog<PaletteChoice | null>((close) => (
       <PaletteSheet ownerId={owner.id} start={start} onClose={close} />
     ));
-    if (choice && 'block' in choice) commands.addBlock(choice.block, position);
-    else if (choice) commands.pasteBlocks(choice.copiedBlocks, position);
+    if (!choice) return;
+    if ('copiedBlocks' in choice) return commands.pasteBlocks(choice.copiedBlocks, position);
+    const address = commands.addBlock(choice.block, position);
+    if (address) await fillEmptySlot(address);
   }
   const addEvent = () => openPalette(null, 'event');
 
@@ -82,7 +85,12 @@ export function BlockEditor({
   );
   return (
     <LogicLayout segments={segments} tools={tools}>
-      {owner.recordType === 'element' && <InheritedBlocksBanner element={owner} />}
+      {owner.recordType === 'element' && (
+        <View style={styles.banners}>
+          <InheritedBlocksBanner element={owner} />
+          <MissingBodyBanner element={owner} />
+        </View>
+      )}
       {rows.length === 0 ? (
         <ScrollView contentContainerStyle={styles.emptyContent}>
           <EmptyState
@@ -118,5 +126,6 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingTop: 14,
   },
+  banners: { gap: 6, paddingHorizontal: 12, paddingTop: 2 },
   emptyContent: { flexGrow: 1 },
 });

@@ -1,7 +1,6 @@
 import { listTemplateElements } from '@glowsmith/engine/project/prefabs/instances';
 import type { ElementRecord } from '@glowsmith/engine/project/records/element';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '~/components/Banner';
 import { useProjectSession } from '~/contexts/ProjectContext';
@@ -29,16 +28,12 @@ export function InheritedBlocksBanner({
   });
   if (!template) return null;
   return (
-    <View style={styles.frame}>
-      <Banner
-        icon="package"
-        message={translate('inheritedBlocks', {
-          name: store.findRecord('prefab', template.containerId)?.name ?? '',
-        })}
-        action={{ label: translateCommon('open'), onPress: () => openBlocks(template.id) }}
-      />
-    </View>
+    <Banner
+      icon="package"
+      message={translate('inheritedBlocks', {
+        name: store.findRecord('prefab', template.containerId)?.name ?? '',
+      })}
+      action={{ label: translateCommon('open'), onPress: () => openBlocks(template.id) }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ frame: { paddingHorizontal: 12, paddingTop: 6 } });

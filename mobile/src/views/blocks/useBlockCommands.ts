@@ -19,7 +19,8 @@ import { useUsageConfirmation } from '~/views/references/useUsageConfirmation';
 /** Each command is one undo entry, and selects the block that it adds or moves. */
 export interface BlockCommands {
   selectBlock(address: BlockAddress | null): void;
-  addBlock(block: Block, position: BlockPosition | null): void;
+  /** Returns null if the edit was refused. */
+  addBlock(block: Block, position: BlockPosition | null): BlockAddress | null;
   pasteBlocks(blocks: readonly Block[], position: BlockPosition | null): void;
   moveBlock(row: StatementRow, position: BlockPosition): void;
   duplicateBlock(row: StatementRow): void;
@@ -36,7 +37,12 @@ export function useBlockCommands(owner: BlockOwner): BlockCommands {
   const logicStore = useLogicStore();
   const confirmRemoval = useUsageConfirmation();
   const selectBlock = (selection: BlockAddress | null) => logicStore.setState({ selection });
-  const applyAndSelect = (edit: Edit<BlockAddress>) => selectBlock(applyEdit(edit) ?? null);
+
+  function applyAndSelect(edit: Edit<BlockAddress>): BlockAddress | null {
+    const address = applyEdit(edit) ?? null;
+    selectBlock(address);
+    return address;
+  }
 
   return {
     selectBlock,

@@ -1,7 +1,7 @@
 import type { PaletteRequest, PaletteSection } from '@glowsmith/engine/blocks/blockPalette';
 import { PALETTE_SECTIONS } from '@glowsmith/engine/blocks/blockPalette';
 import { resolveDeclaration } from '@glowsmith/engine/blocks/declarations/blockCatalog';
-import { matchesQuery } from '@glowsmith/engine/i18n/matchesQuery';
+import { matchesQuery, normalizeSearchText } from '@glowsmith/engine/i18n/matchesQuery';
 import type { Block } from '@glowsmith/engine/project/records/blocks';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
@@ -160,13 +160,13 @@ export function PaletteSheet({ start, onClose, ...request }: PaletteSheetProps):
   );
 }
 
-/** Matches in a block's sentence come before matches in its help. */
+/** Lists the sentences that start with `query`, then those that contain it, then matches in the help. */
 function searchItems(items: PaletteItem[], query: string): PaletteItem[] {
+  const prefix = normalizeSearchText(query.trim());
+  const getRank = ({ label }: PaletteItem) =>
+    normalizeSearchText(label).startsWith(prefix) ? 0 : matchesQuery(query, label) ? 1 : 2;
   const matches = items.filter(({ label, help }) => matchesQuery(query, `${label} ${help}`));
-  return [
-    ...matches.filter(({ label }) => matchesQuery(query, label)),
-    ...matches.filter(({ label }) => !matchesQuery(query, label)),
-  ];
+  return [0, 1, 2].flatMap((rank) => matches.filter((item) => getRank(item) === rank));
 }
 
 const styles = StyleSheet.create({

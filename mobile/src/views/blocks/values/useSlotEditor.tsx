@@ -1,7 +1,8 @@
 import type { StatementRow } from '@glowsmith/engine/blocks/blockRows';
 import { getTextConstant } from '@glowsmith/engine/blocks/blockTree';
-import { renameLocal } from '@glowsmith/engine/blocks/edits/argumentEdits';
-import { updateBlock } from '@glowsmith/engine/blocks/edits/blockEdits';
+import { getBlockScope, renameLocal } from '@glowsmith/engine/blocks/edits/argumentEdits';
+import type { BlockAddress } from '@glowsmith/engine/blocks/edits/blockEdits';
+import { getBlock, updateBlock } from '@glowsmith/engine/blocks/edits/blockEdits';
 import type {
   ExpressionDraft,
   ResolvedSlot,
@@ -10,6 +11,7 @@ import {
   createDraft,
   findNestedBlock,
   isNameBlock,
+  listSlots,
   setFocusedArgument,
 } from '@glowsmith/engine/blocks/expressions/expressionDraft';
 
@@ -22,26 +24,30 @@ import { commonMessages } from '~/locales/common';
 import { hasPicker, useArgumentPicker } from './useArgumentPicker';
 import { ValueSheet } from './ValueSheet';
 
+type EditedStatement = Pick<StatementRow, 'address' | 'scope' | 'block'>;
+
 interface SlotEditor {
   /** Opens the picker of the slot's type, or else the value sheet. */
-  editSlot(row: StatementRow, slot: ResolvedSlot): Promise<void>;
+  editSlot(row: EditedStatement, slot: ResolvedSlot): Promise<void>;
   /** Opens the value sheet. */
-  calculateSlot(row: StatementRow, slot: ResolvedSlot): Promise<void>;
+  calculateSlot(row: EditedStatement, slot: ResolvedSlot): Promise<void>;
+  /** Opens the picker of the statement's first empty slot that is required, if it has one. */
+  fillEmptySlot(address: BlockAddress): Promise<void>;
 }
 
 /** Each visit to a picker or to the value sheet is one undo entry. */
 export function useSlotEditor(): SlotEditor {
   const translateCommon = useTranslator(commonMessages);
-  const { history } = useProjectSession();
+  const { history, store } = useProjectSession();
   const { showDialog, promptText } = useDialogs();
   const applyEdit = useApplyEdit();
   const { pickArgument } = useArgumentPicker();
 
-  function saveDraft({ address }: StatementRow, { root: { args } }: ExpressionDraft): void {
+  function saveDraft({ address }: EditedStatement, { root: { args } }: ExpressionDraft): void {
     applyEdit((transaction) => updateBlock(transaction, address, (block) => ({ ...block, args })));
   }
 
-  async function calculateSlot(row: StatementRow, slot: ResolvedSlot): Promise<void> {
+  async function calculateSlot(row: EditedStatement, slot: ResolvedSlot): Promise<void> {
     saveDraft(
       row,
       await showDialog<ExpressionDraft>((close) => (
@@ -50,7 +56,7 @@ export function useSlotEditor(): SlotEditor {
     );
   }
 
-  async function editSlot(row: StatementRow, slot: ResolvedSlot): Promise<void> {
+  async function editSlot(row: EditedStatement, slot: ResolvedSlot): Promise<void> {
     const nested = findNestedBlock(slot.argument);
     if (slot.type === 'localName') {
       await promptText({
@@ -73,5 +79,14 @@ export function useSlotEditor(): SlotEditor {
     } else await calculateSlot(row, slot);
   }
 
-  return { editSlot, calculateSlot };
+  async function fillEmptySlot(address: BlockAddress): Promise<void> {
+    const scope = getBlockScope(store, address);
+    const block = getBlock(store, address);
+    const emptySlot = listSlots(scope, block).find(
+      ({ argument, slot, type }) => !argument && !slot.isOptional && hasPicker(type),
+    );
+    if (emptySlot) await editSlot({ address, scope, block }, emptySlot);
+  }
+
+  return { editSlot, calculateSlot, fillEmptySlot };
 }

@@ -15,7 +15,7 @@ import { AssetThumbnail } from '~/views/files/thumbnails/AssetThumbnail';
 import { useAssetSources } from '~/views/files/useAssetSources';
 import { useAddWidgetSheet } from '~/views/interface/add/AddWidgetSheet';
 
-import { useSceneEditor } from '../SceneWorkspace';
+import { useSceneEditor, useSceneWorkspace } from '../SceneWorkspace';
 import { PrefabThumbnail } from '../thumbnails/PrefabThumbnail';
 import { SubjectThumbnail } from '../thumbnails/SubjectThumbnail';
 import { useRunCommand } from '../useRunCommand';
@@ -26,12 +26,20 @@ export interface AddChoices {
   elements: Choice[];
   assets: Choice[];
   prefabs: Choice[];
-  /** If the import gave exactly one asset that a scene can show, adds it. */
+  /** Adds the imported asset to the scene if there is one, and shows the assets if there are several. */
   addImportedAssets(assets: AssetRecord[]): void;
 }
 
 function sortByLabel(choices: Choice[]): Choice[] {
   return choices.sort((first, second) => first.label.localeCompare(second.label));
+}
+
+/** An animation stands for its sheet image, which nobody places whole. */
+function omitSheetImages(assets: readonly AssetRecord[]): AssetRecord[] {
+  const sheetImageIds = new Set(
+    assets.flatMap((asset) => (asset.type === 'animation' ? asset.imageId : [])),
+  );
+  return assets.filter(({ id }) => !sheetImageIds.has(id));
 }
 
 /** Each choice adds its element at the centre of the view, after calling `onChoose`. */
@@ -40,7 +48,8 @@ export function useAddChoices(onChoose: () => void): AddChoices {
   const labels = useCatalogLabels();
   const runCommand = useRunCommand();
   const { store, dimension } = useSceneEditor();
-  const { importPhotos } = useAssetSources();
+  const { importDocuments, importPhotos, browsePacks } = useAssetSources();
+  const workspace = useSceneWorkspace();
   const setTab = useEditorState((state) => state.setTab);
   const showWidgetSheet = useAddWidgetSheet();
   const assets = useProjectSelector((reader) => reader.listRecords('asset'));
@@ -58,8 +67,11 @@ export function useAddChoices(onChoose: () => void): AddChoices {
     });
   }
   function addImportedAssets(importedAssets: AssetRecord[]): void {
-    const presets = importedAssets.flatMap((asset) => createAssetPreset(store, asset) ?? []);
+    const presets = omitSheetImages(importedAssets).flatMap(
+      (asset) => createAssetPreset(store, asset) ?? [],
+    );
     if (presets.length === 1) choosePreset(presets[0]);
+    else if (presets.length > 1) workspace.state.setState({ addPage: 'assets' });
   }
 
   const pictureChoice: Choice = {
@@ -72,6 +84,18 @@ export function useAddChoices(onChoose: () => void): AddChoices {
       ))
         choosePreset(preset);
     },
+  };
+  const packChoice: Choice = {
+    key: 'packs',
+    label: translate('readyMadeArt'),
+    renderPicture: (size) => <SubjectThumbnail subject={null} icon="package-open" size={size} />,
+    onPress: async () => addImportedAssets(await browsePacks()),
+  };
+  const modelChoice: Choice = {
+    key: 'model',
+    label: translate('modelFile'),
+    renderPicture: (size) => <SubjectThumbnail subject={null} icon="file-box" size={size} />,
+    onPress: async () => addImportedAssets(await importDocuments()),
   };
   const widgetChoice: Choice = {
     key: 'widget',
@@ -93,7 +117,7 @@ export function useAddChoices(onChoose: () => void): AddChoices {
       onPress: () => choosePreset(preset),
     }),
   );
-  const assetChoices = assets.flatMap((asset): Choice[] => {
+  const assetChoices = omitSheetImages(assets).flatMap((asset): Choice[] => {
     const preset = createAssetPreset(store, asset);
     const renderPicture: Choice['renderPicture'] = (size) => (
       <AssetThumbnail assetId={asset.id} size={size} />
@@ -116,7 +140,13 @@ export function useAddChoices(onChoose: () => void): AddChoices {
     onPress: () => choose((editor) => addInstance(editor, id)),
   }));
   return {
-    elements: [pictureChoice, ...presetChoices, widgetChoice],
+    elements: [
+      packChoice,
+      ...(dimension === '3d' ? [modelChoice] : []),
+      pictureChoice,
+      ...presetChoices,
+      widgetChoice,
+    ],
     assets: sortByLabel(assetChoices),
     prefabs: sortByLabel(prefabChoices),
     addImportedAssets,
