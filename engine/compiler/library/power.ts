@@ -1,29 +1,7 @@
-/** A number with twice the precision of a double, as the unevaluated sum of two. */
-type DoubleDouble = readonly [high: number, low: number];
+import type { DoubleDouble } from './doubleDouble';
+import { dividePairs, multiplyPairs } from './doubleDouble';
 
-const SPLITTER = 2 ** 27 + 1;
 const MAX_EXACT_EXPONENT = 4096;
-
-/** Dekker's algorithm: the rounding error of `first * second`. */
-function getProductError(first: number, second: number): number {
-  const firstHigh = SPLITTER * first - (SPLITTER * first - first);
-  const secondHigh = SPLITTER * second - (SPLITTER * second - second);
-  const [firstLow, secondLow] = [first - firstHigh, second - secondHigh];
-  return (
-    firstHigh * secondHigh -
-    first * second +
-    firstHigh * secondLow +
-    firstLow * secondHigh +
-    firstLow * secondLow
-  );
-}
-
-function multiply(first: DoubleDouble, second: DoubleDouble): DoubleDouble {
-  const product = first[0] * second[0];
-  const error = getProductError(first[0], second[0]) + first[0] * second[1] + first[1] * second[0];
-  const high = product + error;
-  return [high, error - (high - product)];
-}
 
 /**
  * `Math.pow`, correctly rounded for an integer exponent as C libraries are. JavaScript engines can
@@ -38,12 +16,8 @@ export function pow(base: number, exponent: number): number {
   let result: DoubleDouble = [1, 0];
   let square: DoubleDouble = [base, 0];
   for (let remaining = Math.abs(exponent); remaining > 0; remaining >>= 1) {
-    if (remaining & 1) result = multiply(result, square);
-    if (remaining > 1) square = multiply(square, square);
+    if (remaining & 1) result = multiplyPairs(result, square);
+    if (remaining > 1) square = multiplyPairs(square, square);
   }
-  if (exponent >= 0) return result[0];
-  const reciprocal = 1 / result[0];
-  const residual =
-    1 - reciprocal * result[0] - getProductError(reciprocal, result[0]) - reciprocal * result[1];
-  return reciprocal + reciprocal * residual;
+  return exponent >= 0 ? result[0] : dividePairs([1, 0], result)[0];
 }

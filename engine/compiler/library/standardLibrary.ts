@@ -6,6 +6,7 @@ import * as arrays from './arrays';
 import * as delegates from './delegates';
 import * as faults from './faults';
 import { createHashTable } from './HashTable';
+import { libm } from './libm';
 import * as numbers from './numbers';
 import * as objects from './objects';
 import { pow } from './power';
@@ -23,6 +24,7 @@ export const standardLibrary: Readonly<Record<string, unknown>> = {
   ...delegates,
   ...faults,
   ...javaLibrary,
+  ...libm,
   ...numbers,
   ...objects,
   ...preciseMath,

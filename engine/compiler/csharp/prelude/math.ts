@@ -1,13 +1,11 @@
 import type { CompilationInput } from '../../languageFrontEnd';
 import { writeEach } from '../../classModel/writeRepeated';
+import { libm } from '../../library/libm';
 
 const UNARY_FUNCTIONS =
   'Sqrt Cbrt Sin Cos Tan Asin Acos Atan Sinh Cosh Tanh Asinh Acosh Atanh Exp Log Log10 Log2 Floor'.split(
     ' ',
   );
-
-/** The functions that have a correctly rounded version in the library, named `precise<Name>`. */
-const PRECISE_FUNCTIONS = new Set(['Sin', 'Cos', 'Tan', 'Exp', 'Log', 'Pow']);
 
 function writeOrdering(type: string): string {
   return `public static ${type} Min(${type} val1, ${type} val2) => val1 <= val2 ? val1 : val2;
@@ -35,10 +33,10 @@ function writeSignedInteger(type: string): string {
     }`;
 }
 
-/** A console program gets correctly rounded functions, and a game the engine's faster ones. */
+/** A console program gets the C library's results, and a game the engine's faster ones. */
 export function writeMath(target: CompilationInput['target']): string {
   const writeLibraryName = (name: string) =>
-    target === 'console' && PRECISE_FUNCTIONS.has(name) ? `[Library("precise${name}")]` : '';
+    target === 'console' && `libm${name}` in libm ? `[Library("libm${name}")]` : '';
   return String.raw`
 namespace System;
 
@@ -49,7 +47,7 @@ public static class Math {
   ${writeEach(UNARY_FUNCTIONS, (name) => `${writeLibraryName(name)} public static extern double ${name}(double value);`)}
   [Library("ceil")] public static extern double Ceiling(double value);
   [Library("trunc")] public static extern double Truncate(double value);
-  public static extern double Atan2(double y, double x);
+  ${writeLibraryName('Atan2')} public static extern double Atan2(double y, double x);
   ${writeLibraryName('Pow')} public static extern double Pow(double x, double y);
   public static double Log(double a, double newBase) => newBase == 1 ? double.NaN : Log(a) / Log(newBase);
   public static double IEEERemainder(double x, double y) => x - y * Round(x / y);

@@ -1,6 +1,5 @@
-// No angle is a multiple of pi, where the C library of .NET does not round Tan correctly.
 for (int step = 1; step <= 30; step++)
 {
-    double value = step * Math.PI / 31;
+    double value = step * Math.PI / 7;
     Console.WriteLine($"{Math.Sin(value)} {Math.Cos(value)} {Math.Tan(value)} {Math.Exp(value)} {Math.Log(value)} {Math.Pow(value, 1.7)}");
 }
