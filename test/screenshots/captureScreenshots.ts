@@ -4,18 +4,20 @@ import { parseArgs } from 'node:util';
 
 import { createTranslator } from '@glowsmith/engine/i18n/createTranslator';
 import type { Language } from '@glowsmith/engine/i18n/messages';
-import type { Browser } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 import { chromium } from '@playwright/test';
 
 import { openApp } from '../support/app';
 import { CHROMIUM_OPTIONS, PHONE_CONTEXT_OPTIONS } from '../support/chromium';
 import { collectPageErrors } from '../support/fixtures';
 import startPreviewServer from '../support/previewServer';
+import { applyTextScale } from './applyTextScale';
+import { findLayoutFaults } from './findLayoutFaults';
 import type { Scenario } from './Scenario';
 
 const USAGE =
-  'Usage: npm run screenshots -- <output_directory> [filter] [--size 390x844]... [--theme dark|light] [--language en] [--scale 1]';
-const SETTLE_MILLISECONDS = 700;
+  'Usage: npm run screenshots -- <output_directory> [filter]... [--size 390x844]... [--theme dark|light] [--language en] [--text-scale 1] [--scale 1]';
+const SETTLE_MILLISECONDS = 250;
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
@@ -23,17 +25,19 @@ const { values: options, positionals } = parseArgs({
     size: { type: 'string', multiple: true, default: ['390x844'] },
     theme: { type: 'string', default: 'dark' },
     language: { type: 'string', default: 'en' },
+    'text-scale': { type: 'string', default: '1' },
     scale: { type: 'string', default: '1' },
   },
 });
-const [outputArgument, filter = ''] = positionals;
+const [outputArgument, ...filters] = positionals;
 if (!outputArgument) throw new Error(USAGE);
 const outputDirectory = path.resolve(process.env.INIT_CWD ?? '.', outputArgument);
 const language = options.language as Language;
 const theme = options.theme as 'dark' | 'light';
+const textScale = Number(options['text-scale']);
 
 /** `filter` is `<file>` or `<file>/<function>`; each part matches as a prefix. */
-async function listScenarios(): Promise<[string, Scenario][]> {
+async function listScenarios(filter: string): Promise<[string, Scenario][]> {
   const [filePrefix, functionPrefix = ''] = filter.split('/');
   const fileNames = await readdir(new URL('scenarios', import.meta.url));
   const scenarios = [];
@@ -45,6 +49,14 @@ async function listScenarios(): Promise<[string, Scenario][]> {
   }
   if (scenarios.length === 0) throw new Error(`No scenario matches "${filter}"`);
   return scenarios;
+}
+
+/** Waits for layout events, the renders that they cause, and the next paint of the canvases. */
+async function waitUntilSettled(page: Page): Promise<void> {
+  await page.waitForTimeout(SETTLE_MILLISECONDS);
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 700 })),
+  );
 }
 
 /** Returns the errors that the scenario threw or the page reported. */
@@ -64,15 +76,21 @@ async function runScenario(browser: Browser, name: string, scenario: Scenario): 
     const scenarioViewport = page.viewportSize();
     for (const [index, viewport] of [scenarioViewport, ...viewports.slice(1)].entries()) {
       if (index > 0) await page.setViewportSize(viewport);
-      await page.waitForTimeout(SETTLE_MILLISECONDS);
+      await waitUntilSettled(page);
+      if (textScale !== 1) {
+        await applyTextScale(page, textScale);
+        await waitUntilSettled(page);
+      }
       const filePath = path.join(
         outputDirectory,
         `${captureName}-${viewport.width}x${viewport.height}-${theme}-${language}.png`,
       );
       await page.screenshot({ path: filePath });
       console.log(filePath);
+      for (const fault of await findLayoutFaults(page)) console.log(`  ${fault}`);
     }
     await page.setViewportSize(scenarioViewport);
+    if (viewports.length > 1) await waitUntilSettled(page);
   }
 
   try {
@@ -90,7 +108,9 @@ async function runScenario(browser: Browser, name: string, scenario: Scenario): 
   return errors;
 }
 
-const scenarios = await listScenarios();
+const scenarios = (
+  await Promise.all((filters.length > 0 ? filters : ['']).map(listScenarios))
+).flat();
 const stopPreviewServer = await startPreviewServer();
 const browser = await chromium.launch(CHROMIUM_OPTIONS);
 try {

@@ -45,8 +45,14 @@ async function moveFingers(
   await page.waitForTimeout(FLING_SETTLE_MILLISECONDS);
 }
 
-export function dragFinger(page: Page, start: Point, end: Point): Promise<void> {
-  return moveFingers(page, [[start, end]]);
+/** Keeps the finger down until `beforeRelease` resolves. */
+export function dragFinger(
+  page: Page,
+  start: Point,
+  end: Point,
+  beforeRelease?: () => Promise<void>,
+): Promise<void> {
+  return moveFingers(page, [[start, end]], 0, beforeRelease);
 }
 
 /** With `end`, drags there after the press, and keeps the finger down until `beforeRelease` resolves. */

@@ -7,7 +7,7 @@ import { newProjectMessages } from '../../../mobile/src/locales/newProject';
 import { projectSettingsMessages } from '../../../mobile/src/locales/projectSettings';
 import { settingsMessages } from '../../../mobile/src/locales/settings';
 import { openTab, tapButton } from '../../support/app';
-import { setWritesFailing } from '../../support/failures';
+import { setSettingsScreenFailing, setWritesFailing } from '../../support/failures';
 import type { Scenario } from '../Scenario';
 
 export const captureFirstRun: Scenario = async ({ page, openApp, capture, getTranslator }) => {
@@ -82,4 +82,15 @@ export const captureSaveFailure: Scenario = async ({ page, openApp, capture, get
   await capture('editor-save-failed');
   await tapButton(page, translate('back'));
   await capture('editor-leave-unsaved');
+};
+
+export const captureRecovery: Scenario = async ({ page, openApp, capture, getTranslator }) => {
+  const translate = getTranslator(editorShellMessages);
+  await openApp({ project: createTestProject(), tab: 'more' });
+  await setSettingsScreenFailing(page, true);
+  // The injected failure is reported on the console, where it would fail the run.
+  await page.evaluate(() => void (console.error = console.debug));
+  await tapButton(page, translate('settings'));
+  await page.getByText(translate('recoveryTitle')).waitFor();
+  await capture('recovery');
 };

@@ -1,40 +1,13 @@
-import { sectionMessages } from '@glowsmith/engine/locales/catalog/sections';
 import { createTestProject } from '@glowsmith/engine/project/testing/createTestProject';
 
-import { commonMessages } from '../../../mobile/src/locales/common';
-import { inspectorMessages } from '../../../mobile/src/locales/inspector';
-import { sceneMessages } from '../../../mobile/src/locales/scene';
-import { getButton, tapButton } from '../../support/app';
+import { tapButton } from '../../support/app';
 import { createSampleLevel2d, createSampleLevel3d } from '../../support/sampleLevels';
-import type { Scenario, ScenarioContext } from '../Scenario';
-
-function createSteps({ page, getTranslator }: ScenarioContext) {
-  const translate = getTranslator({
-    ...sectionMessages,
-    ...inspectorMessages,
-    ...commonMessages,
-    ...sceneMessages,
-  });
-  const tap = (key) => tapButton(page, translate(key));
-  return {
-    translate,
-    tap,
-    tapOption: (key) => page.getByRole('radio', { name: translate(key), exact: true }).tap(),
-    goBack: () => page.keyboard.press('Escape'),
-    async selectInHierarchy(name: string) {
-      await tap('hierarchy');
-      await page.getByRole('textbox').fill(name);
-      await getButton(page, name).first().tap();
-      await page.getByRole('textbox').fill('');
-      await page.keyboard.press('Escape');
-      await tap('hierarchy');
-    },
-  };
-}
+import type { Scenario } from '../Scenario';
+import { createSceneSteps } from '../sceneSteps';
 
 export const captureEmptyScene: Scenario = async (context) => {
   const { openApp, capture } = context;
-  const { tap, tapOption } = createSteps(context);
+  const { tap, tapOption } = createSceneSteps(context);
   await openApp({ project: createTestProject() });
   await capture('scene-empty');
   await tap('addElement');
@@ -50,7 +23,7 @@ export const captureEmptyScene: Scenario = async (context) => {
 
 export const captureLevel2d: Scenario = async (context) => {
   const { page, openApp, capture } = context;
-  const { tap, goBack, selectInHierarchy } = createSteps(context);
+  const { tap, goBack, selectInHierarchy } = createSceneSteps(context);
   await openApp({ project: createSampleLevel2d() });
   await capture('scene-2d');
   await selectInHierarchy('Hero');
@@ -74,7 +47,7 @@ export const captureLevel2d: Scenario = async (context) => {
 
 export const captureCanvasModes: Scenario = async (context) => {
   const { openApp, capture } = context;
-  const { tap, goBack, selectInHierarchy } = createSteps(context);
+  const { tap, goBack, selectInHierarchy } = createSceneSteps(context);
   await openApp({ project: createSampleLevel2d() });
   await selectInHierarchy('Ground');
   await tap('paintTiles');
@@ -88,12 +61,14 @@ export const captureCanvasModes: Scenario = async (context) => {
   await capture('scene-collider');
   await tap('done');
   await tap('horizontalLayout');
+  await capture('scene-side-panel-collapsed');
+  await tap('inspector');
   await capture('scene-side-panel');
 };
 
 export const captureLevel3d: Scenario = async (context) => {
   const { openApp, capture } = context;
-  const { tap, tapOption, goBack, selectInHierarchy } = createSteps(context);
+  const { tap, tapOption, goBack, selectInHierarchy } = createSceneSteps(context);
   await openApp({ project: createSampleLevel3d() });
   await capture('scene-3d');
   await selectInHierarchy('Robot');

@@ -28,7 +28,12 @@ export const captureStore: Scenario = async ({ page, openApp, capture, getTransl
         'jump.wav': createWav(),
       }),
     });
+    let releaseRequests;
+    const released = new Promise((resolve) => (releaseRequests = resolve));
+    await page.route(`${server.url}/**`, (route) => released.then(() => route.fallback()));
     await tapButton(page, translate('store'));
+    await capture('store-loading');
+    releaseRequests();
     await page.waitForLoadState('networkidle');
     await capture('store');
     await openPage('uploads');
@@ -55,6 +60,8 @@ export const captureStore: Scenario = async ({ page, openApp, capture, getTransl
     await capture('store-listing');
     await tapButton(page, translate('back'));
     await capture('store-uploads');
+    await openPage('library');
+    await capture('store-library');
     await goOffline(page);
     await openPage('browse');
     await page.getByText(translate('offlineMessage')).waitFor();
