@@ -5,7 +5,6 @@ import {
   addVector,
   copyVector,
   createVector,
-  limitLength,
   ORIGIN,
   scaleVector,
   subtractVector,
@@ -16,6 +15,7 @@ import { declareBehavior } from '../behaviorDeclarations';
 import { AXIS_OPTIONS, restrictToAxes } from '../shared/axisLimits';
 import { findTaggedAt } from '../shared/locomotion';
 import { declareDistance, declareFlag, declareTag } from '../shared/parameters';
+import { DragJoint } from './DragJoint';
 
 const declaration = declareBehavior({
   key: 'draggable',
@@ -33,10 +33,6 @@ const declaration = declareBehavior({
   functions: { isDragged: { returns: 'boolean' } },
 });
 
-/** A dynamic body is pulled as by a damped spring: this many times the gap, each second. */
-const PULL_RATE = 20;
-const MAX_PULL_SPEED = 40;
-
 const goal = createVector();
 const position = createVector();
 
@@ -46,6 +42,7 @@ export class Draggable
 {
   static readonly declaration = declaration;
   private pointer: Pointer | null = null;
+  private joint: DragJoint | null = null;
   private readonly startPosition = createVector();
   private readonly grabOffset = createVector();
 
@@ -57,7 +54,6 @@ export class Draggable
       copyVector(this.grabOffset, this.startPosition),
       this.world.game.input.pointers.getWorldPosition(pointer, goal, this.startPosition),
     );
-    this.entity.body?.setHasGravity(false);
     this.raiseEvent('grabbed');
   }
 
@@ -66,14 +62,9 @@ export class Draggable
     if (!pointer) return;
     if (!pointer.isDown) return this.onRelease(pointer);
     this.computeGoal(pointer);
-    if (entity.body?.isDynamic())
-      entity.body.setVelocity(
-        limitLength(
-          scaleVector(subtractVector(goal, entity.getPosition(position)), PULL_RATE),
-          MAX_PULL_SPEED,
-        ),
-      );
-    else entity.setPosition(goal);
+    if (!entity.body?.isDynamic()) return entity.setPosition(goal);
+    this.joint ??= new DragJoint(entity.body, this.getGripOffset());
+    this.joint.pullTowards(goal);
   }
 
   override onRelease(pointer: Pointer): void {
@@ -93,11 +84,18 @@ export class Draggable
 
   override stop(): void {
     this.pointer = null;
-    this.entity.body?.setHasGravity(true);
+    this.joint?.destroy();
+    this.joint = null;
   }
 
   isDragged(): boolean {
     return this.pointer !== null;
+  }
+
+  /** A body swings about the touched point, unless its own position must snap or keep to an axis. */
+  private getGripOffset(): Vector3 {
+    const isFree = this.params.snapSize === 0 && this.params.axes === 'both';
+    return scaleVector(copyVector(createVector(), this.grabOffset), isFree ? -1 : 0);
   }
 
   private computeGoal(pointer: Pointer): Vector3 {

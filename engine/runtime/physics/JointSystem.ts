@@ -17,7 +17,7 @@ import type { BackendJoint, JointDefinition, JointSettings, Pose } from './physi
 import type { PhysicsSystem } from './PhysicsSystem';
 import { createPose, readWorldPose } from './poses';
 
-const DEFAULT_JOINT_SETTINGS = getDefaultValues(jointProperties);
+export const DEFAULT_JOINT_SETTINGS = getDefaultValues(jointProperties);
 const MIN_LENGTH = 0.01;
 /** A hinge limit cannot reach half a turn, where the measured angle wraps. */
 const MAX_LIMIT_DEGREES = 178;
@@ -69,7 +69,8 @@ function convertSettings(
 }
 
 function setMotor({ type, handle }: Joint, speed: number, maxForce: number): void {
-  if (type === 'weld' || type === 'filter' || !Number.isFinite(speed + maxForce)) return;
+  if (type === 'weld' || type === 'filter' || type === 'drag' || !Number.isFinite(speed + maxForce))
+    return;
   handle.setMotor(type === 'revolute' ? speed * RADIANS_PER_DEGREE : speed, Math.max(0, maxForce));
 }
 

@@ -56,9 +56,15 @@ export interface BackendBody {
 
 export type JointSettings = PropertyValues<typeof jointProperties>;
 
+/** In metres. Times a `drag` joint's `maxMotorForce`, it gives the torque that slows the rotation. */
+export const DRAG_FRICTION_LEVER = 0.005;
+
 export interface JointDefinition {
-  /** A `filter` joint only keeps its two bodies from colliding. */
-  type: JointType | 'filter';
+  /**
+   * A `filter` joint only keeps its two bodies from colliding. A `drag` joint pulls the frames together
+   * with a spring of at most `maxMotorForce`, and slows the rotation between them.
+   */
+  type: JointType | 'filter' | 'drag';
   first: BackendBody;
   second: BackendBody;
   /** In each body's space. The x axis of a frame is the hinge (3D) or slide axis. */

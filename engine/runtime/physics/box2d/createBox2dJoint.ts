@@ -1,4 +1,5 @@
 import type { BackendJoint, JointDefinition, Pose } from '../physicsBackend';
+import { DRAG_FRICTION_LEVER } from '../physicsBackend';
 import { getPlanarAngle } from '../poses';
 import type { Box2dBody } from './Box2dBody';
 import type {
@@ -31,6 +32,7 @@ function createJointId(
     springFrequency,
     springDamping,
     length,
+    maxMotorForce,
     collidesConnected,
   } = definition.settings;
   function create<Native extends { base: CommonDefinition; delete(): void }>(
@@ -77,6 +79,17 @@ function createJointId(
     }
     case 'weld':
       return create(box2d.b2DefaultWeldJointDef(), {}, box2d.b2CreateWeldJoint);
+    case 'drag':
+      return create(
+        box2d.b2DefaultMotorJointDef(),
+        {
+          linearHertz: springFrequency,
+          linearDampingRatio: springDamping,
+          maxSpringForce: maxMotorForce,
+          maxVelocityTorque: maxMotorForce * DRAG_FRICTION_LEVER,
+        },
+        box2d.b2CreateMotorJoint,
+      );
     case 'filter':
       return create(box2d.b2DefaultFilterJointDef(), {}, box2d.b2CreateFilterJoint);
   }

@@ -12,6 +12,7 @@ import {
   subtractVector,
 } from '../../vectorMath';
 import type { BackendJoint, JointDefinition, Pose } from '../physicsBackend';
+import { DRAG_FRICTION_LEVER } from '../physicsBackend';
 import type { RapierBody } from './RapierBody';
 import type { RapierWorld } from './RapierWorld';
 
@@ -57,7 +58,8 @@ export class RapierJoint implements BackendJoint {
     this.second = (definition.second as RapierBody).rigidBody;
     this.axis = type === 'revolute' ? JointAxis.AngX : JointAxis.LinX;
     this.mainPart = this.addPart();
-    if (type === 'weld' || type === 'filter') return;
+    if (type === 'drag') this.configureDrag();
+    if (type === 'weld' || type === 'filter' || type === 'drag') return;
     const restPosition = type === 'distance' ? settings.length : 0;
     if (settings.hasSpring)
       this.setSpring(this.mainPart, restPosition, settings.springFrequency, settings.springDamping);
@@ -115,23 +117,39 @@ export class RapierJoint implements BackendJoint {
     for (const part of this.parts) this.world.native.removeImpulseJoint(part, true);
   }
 
+  private configureDrag(): void {
+    const { JointAxis } = this.world.rapier;
+    const { raw } = this.world.native.impulseJoints;
+    const { springFrequency, springDamping, maxMotorForce } = this.definition.settings;
+    const { handle } = this.mainPart;
+    for (const axis of [JointAxis.LinX, JointAxis.LinY, JointAxis.LinZ] as number[]) {
+      this.setSpring(this.mainPart, 0, springFrequency, springDamping, axis);
+      raw.jointSetMotorMaxForce(handle, axis, maxMotorForce);
+    }
+    for (const axis of [JointAxis.AngX, JointAxis.AngY, JointAxis.AngZ] as number[]) {
+      raw.jointConfigureMotor(handle, axis, 0, 0, 0, MOTOR_GAIN);
+      raw.jointSetMotorMaxForce(handle, axis, maxMotorForce * DRAG_FRICTION_LEVER);
+    }
+  }
+
   private setSpring(
     { handle }: ImpulseJoint,
     restPosition: number,
     frequency: number,
     dampingRatio: number,
+    axis = this.axis,
   ): void {
     const { raw } = this.world.native.impulseJoints;
     const angularFrequency = 2 * Math.PI * frequency;
     raw.jointConfigureMotor(
       handle,
-      this.axis,
+      axis,
       restPosition,
       0,
       angularFrequency ** 2,
       2 * dampingRatio * angularFrequency,
     );
-    raw.jointSetMotorMaxForce(handle, this.axis, frequency > 0 ? UNLIMITED_FORCE : 0);
+    raw.jointSetMotorMaxForce(handle, axis, frequency > 0 ? UNLIMITED_FORCE : 0);
   }
 
   private addPart(data = this.describePart()): ImpulseJoint {
@@ -165,6 +183,7 @@ export class RapierJoint implements BackendJoint {
       case 'weld':
         return JointData.fixed(ORIGIN, createQuaternion(), ORIGIN, createQuaternion());
       case 'filter':
+      case 'drag':
         return JointData.generic(ORIGIN, ORIGIN, X_AXIS, 0 as number);
     }
   }
