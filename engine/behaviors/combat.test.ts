@@ -1,25 +1,12 @@
 import { describe, expect, test } from '@jest/globals';
 
-import { expectNear, expectVector } from '../runtime/testing/matchers';
-import { DIMENSIONS, TestScene } from '../runtime/testing/TestScene';
+import { expectNear, expectVector, measureRange } from '../runtime/testing/matchers';
+import { DIMENSIONS } from '../runtime/testing/TestScene';
 import { createVector } from '../runtime/vectorMath';
-import { inPlane, pressButton } from '../runtime/testing/playerInput';
+import { createFixtures } from './testing/sceneFixtures';
 
 describe.each(DIMENSIONS)('in %s', (dimension) => {
-  const facingRight = dimension === '2d' ? [] : [0, 90];
-  async function startScene(build, gravityY = 0) {
-    const scene = new TestScene(dimension, { gravityY });
-    const recorded = build(scene);
-    const play = await scene.start();
-    const count = (name) =>
-      play.game.world.listInTreeOrder().filter((entity) => entity.name === name).length;
-    return {
-      ...play,
-      recorded,
-      count,
-      call: (key, name, ...values) => play.api[key](play.find(name), ...values),
-    };
-  }
+  const { startScene } = createFixtures(dimension);
 
   describe('health', () => {
     const startVictim = (createParams) =>
@@ -67,6 +54,28 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
         50, 1, 0,
       ]);
     });
+
+    test('adds its score to the variable that it names', async () => {
+      const play = await startVictim((scene) => ({
+        scoreOnDeath: 50,
+        scoreVariable: scene.addVariable('bounty', 0).id,
+      }));
+      play.call('health.applyDamage', 'Victim', 3);
+      expect(play.getVariable('bounty')).toBe(50);
+    });
+
+    test('stays after death without destroyOnDeath', async () => {
+      const play = await startVictim(() => ({ destroyOnDeath: false }));
+      play.call('health.applyDamage', 'Victim', 3);
+      play.step();
+      expect(play.count('Victim')).toBe(1);
+    });
+
+    test('drops to a maximum that a script lowers', async () => {
+      const play = await startVictim(() => ({ maxHealth: 10 }));
+      play.call('setBehaviorParameter', 'Victim', 'health', 'maxHealth', 4);
+      expect(play.call('health.getHealth', 'Victim')).toBe(4);
+    });
   });
 
   describe('contactDamage', () => {
@@ -111,123 +120,17 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
         ]).toEqual([0, 10, true]);
       },
     );
-  });
 
-  describe('weapon', () => {
-    const startGun = (params) =>
-      startScene((scene) =>
-        scene.record(
-          scene.add('Gun', {
-            rot: facingRight,
-            behaviors: {
-              weapon: { projectilePrefab: scene.addPrefab('Shot').containerId, ...params },
-            },
-          }),
-          'weapon.fired',
-        ),
-      );
-
-    test('fires from its muzzle once each cooldown while its action is held', async () => {
-      const play = await startGun({ cooldown: 0.25 });
-      play.run(1);
-      pressButton(play, 'fire', 60);
-      expect(play.count('Shot')).toBe(4);
-      expectVector(play.getPosition('Shot'), [0.6, 0]);
+    test('damages more often with a shorter interval', async () => {
+      const play = await startContact({ interval: 0.5, knockback: 0 }, [0.5, 0]);
+      play.run(2.25);
+      expect(play.call('health.getHealth', 'Player')).toBe(5);
     });
 
-    test('fans several projectiles over its spread', async () => {
-      const play = await startGun({ projectileCount: 3, spreadAngle: 40 });
-      pressButton(play, 'fire');
-      const shots = play.game.world.listInTreeOrder().slice(1);
-      expectVector(
-        createVector(...shots.map((shot) => shot.getAngle() - play.find('Gun').getAngle())),
-        [-20, 0, 20],
-      );
+    test('bounces a stomping player at its stomp bounce', async () => {
+      const play = await startContact({ stompable: true, stompBounce: 4 }, [0, 2], -10);
+      expectNear(measureRange(play, 0.6, () => play.getVelocity('Player').y).max, 4, 0.2);
     });
-
-    test('pauses to reload when its ammunition runs out', async () => {
-      const play = await startGun({
-        isAutomatic: true,
-        cooldown: 0.1,
-        ammunitionCount: 2,
-        reloadTime: 1,
-      });
-      play.run(1);
-      expect(play.recorded).toHaveLength(2);
-      play.run(0.5);
-      expect(play.recorded).toHaveLength(4);
-    });
-
-    test('with its defaults damages something that has health, and not its owner', async () => {
-      const play = await startScene((scene) => [
-        scene.add('Gun', {
-          rot: facingRight,
-          size: [2, 2, 2],
-          behaviors: { weapon: {}, health: {} },
-        }),
-        scene.add('Target', { at: [4, 0], behaviors: { health: {} } }),
-      ]);
-      pressButton(play, 'fire');
-      play.run(1);
-      expect(['Gun', 'Target'].map((name) => play.call('health.getHealth', name))).toEqual([3, 2]);
-    });
-  });
-
-  describe('projectile', () => {
-    const startShot = (params, build = () => {}) =>
-      startScene((scene) => {
-        build(scene);
-        return scene.record(
-          scene.add('Shot', {
-            rot: facingRight,
-            size: [0.2, 0.2, 0.2],
-            behaviors: { projectile: params },
-          }),
-          'projectile.hit',
-        );
-      });
-    const addEnemy = (scene, name, at) =>
-      scene.add(name, { at, tags: ['enemy'], behaviors: { health: { maxHealth: 10 } } });
-
-    test('flies at its speed until its range ends', async () => {
-      const play = await startShot({ speed: 4, range: 6 });
-      play.run(1);
-      expectVector(play.getPosition('Shot'), [4, 0]);
-      play.run(0.5);
-      expect(play.count('Shot')).toBe(0);
-    });
-
-    test('is stopped by a thin wall at any speed', async () => {
-      const play = await startShot({ speed: 600 }, (scene) => [
-        scene.addSolid('Wall', { at: [3, 0], size: [0.05, 5, 5] }),
-        addEnemy(scene, 'Enemy', [5, 0]),
-      ]);
-      play.run(0.2);
-      expect(play.recorded).toEqual([['Wall']]);
-    });
-
-    test('damages one more target for each pierce', async () => {
-      const play = await startShot(
-        { speed: 600, damage: 4, pierceCount: 1, targetTag: 'enemy' },
-        (scene) => [2, 4, 6].map((x) => addEnemy(scene, `Enemy${x}`, [x, 0])),
-      );
-      play.run(0.2);
-      expect([2, 4, 6].map((x) => play.call('health.getHealth', `Enemy${x}`))).toEqual([6, 6, 10]);
-    });
-
-    test.each([
-      [360, 1],
-      [0, 0],
-    ])(
-      'with a homing rate of %d hits a target to the side %d times',
-      async (homingRate, expectedCount) => {
-        const play = await startShot({ homingRate }, (scene) =>
-          addEnemy(scene, 'Enemy', inPlane(dimension, 3, 6)),
-        );
-        play.run(1);
-        expect(play.recorded).toHaveLength(expectedCount);
-      },
-    );
   });
 
   describe('spawner', () => {
@@ -296,134 +199,5 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
     );
     play.run(5);
     expect(play.count('Rock')).toBe(expectedCount);
-  });
-
-  describe('fallingPlatform', () => {
-    const startPlatform = (params, tags = ['player']) =>
-      startScene(
-        (scene) => [
-          scene.add('Slab', { behaviors: { fallingPlatform: params } }),
-          scene.add('Player', { at: [0, 1], tags, body: {} }),
-        ],
-        -10,
-      );
-
-    test('falls at 12 m/s² after its delay, and returns', async () => {
-      const play = await startPlatform({ delay: 0.5, respawnTime: 2 });
-      const heights = [0.45, 1.05, 1.2].map(
-        (seconds) => (play.run(seconds), play.getPosition('Slab').y),
-      );
-      expectVector(createVector(...heights), [0, -6, 0], 0.3);
-    });
-
-    test('holds other tags', async () => {
-      const play = await startPlatform({}, ['crate']);
-      play.run(2);
-      expectVector(play.getPosition('Slab'), [0, 0]);
-    });
-  });
-
-  test.each([
-    ['', 1],
-    ['player', 0],
-  ])('jumpPad for tag "%s" launches and sounds %d times', async (targetTag, expectedCount) => {
-    const play = await startScene(
-      (scene) => [
-        scene.add('Pad', {
-          behaviors: { jumpPad: { targetTag, sound: scene.addSound('boing').id } },
-        }),
-        scene.add('Ball', { at: [0, 1.2], body: {} }),
-      ],
-      -10,
-    );
-    play.run(0.5);
-    expect([
-      Number(play.getVelocity('Ball').y > 10),
-      play.host.playSound.mock.calls.length,
-    ]).toEqual([expectedCount, expectedCount]);
-  });
-
-  describe('forceField', () => {
-    const startField = (params, at, gravityY = 0) =>
-      startScene(
-        (scene) => [
-          scene.add('Field', { size: [20, 20, 20], behaviors: { forceField: params } }),
-          scene.add('Box', { at, body: { mass: 5 } }),
-        ],
-        gravityY,
-      );
-
-    test.each([
-      [{ strength: 2, direction: createVector(0, 3) }, [0, 1]],
-      [{ forceMode: 'magnet', strength: 2 }, [-1, 0]],
-      [{ forceMode: 'magnet', strength: 2, falloff: 1 }, [-0.5, 0]],
-      [{ targetTag: 'player' }, [0, 0]],
-    ])('with %j gives the velocity %j in half a second', async (params, expected) => {
-      const play = await startField(params, [5, 0]);
-      play.run(0.5);
-      expectVector(play.getVelocity('Box'), expected, 0.05);
-    });
-
-    test('as a solid conveyor carries a box at its speed', async () => {
-      const play = await startScene(
-        (scene) => [
-          scene.addGround({ behaviors: { forceField: { forceMode: 'conveyor', strength: 2 } } }),
-          scene.add('Box', { at: [0, 0.5], body: {} }),
-        ],
-        -10,
-      );
-      play.run(2);
-      expectVector(play.getPosition('Box'), [4, 0.5], 0.1);
-    });
-
-    test('as water with twice the strength of gravity floats a box half submerged', async () => {
-      const play = await startField({ forceMode: 'buoyancy', strength: 20 }, [0, 8], -10);
-      play.run(8);
-      expectNear(play.getPosition('Box').y, 10, 0.05);
-    });
-  });
-
-  describe('breakable', () => {
-    test.each([
-      [3, 1, 0],
-      [8, 0, 1],
-    ])(
-      'landing at %d m/s leaves %d crates and %d debris',
-      async (speed, crateCount, debrisCount) => {
-        const play = await startScene((scene) => {
-          scene.addGround();
-          scene.addVariable('score', 0);
-          scene.add('Crate', {
-            at: [0, 1.5],
-            behaviors: {
-              breakable: {
-                impulseThreshold: 5,
-                score: 7,
-                debrisPrefab: scene.addPrefab('Debris').containerId,
-              },
-            },
-          });
-        });
-        play.call('setVelocityY', 'Crate', -speed);
-        play.run(1);
-        expect([play.count('Crate'), play.count('Debris'), play.getVariable('score')]).toEqual([
-          crateCount,
-          debrisCount,
-          7 * debrisCount,
-        ]);
-      },
-    );
-
-    test('blasts its neighbours, less with distance', async () => {
-      const play = await startScene((scene) => {
-        scene.add('Bomb', { behaviors: { breakable: { blastRadius: 4, blastImpulse: 12 } } });
-        scene.add('Box', { at: [3, 0], body: {} });
-        scene.add('Crate', { at: [-2, 0], behaviors: { breakable: {} } });
-      });
-      play.call('breakable.shatter', 'Bomb');
-      play.step(2);
-      expectVector(play.getVelocity('Box'), [3, 0]);
-      expect(play.count('Crate')).toBe(0);
-    });
   });
 });

@@ -4,6 +4,7 @@ import { expectNear, expectVector, measureRange } from '../runtime/testing/match
 import { DIMENSIONS, TestScene } from '../runtime/testing/TestScene';
 import { createVector, getLength } from '../runtime/vectorMath';
 import { BEHAVIORS } from './behaviorRegistry';
+import { listPlayedSounds } from './testing/sceneFixtures';
 
 async function runScene(scene, seconds, options) {
   const play = await scene.start(options);
@@ -77,6 +78,21 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
         expect((await runScene(scene, 2, { savedData })).getVariable('score')).toBe(expectedScore);
       },
     );
+
+    test('adds to the variable that it names, rather than to the score', async () => {
+      const scene = createScene();
+      const variable = scene.addVariable('keys', 0).id;
+      scene.add('Key', { at: [2, 0], behaviors: { collectible: { variable } } });
+      const play = await runScene(scene, 2);
+      expect(['keys', 'score'].map(play.getVariable)).toEqual([1, 0]);
+    });
+
+    test('plays its sound once', async () => {
+      const scene = createScene();
+      const sound = scene.addSound('coin').id;
+      scene.add('Coin', { at: [2, 0], behaviors: { collectible: { sound } } });
+      expect(listPlayedSounds(await runScene(scene, 2))).toEqual(['assets/coin.wav']);
+    });
   });
 
   describe('respawn', () => {
@@ -138,6 +154,22 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
       scene.add('Flag', { at: [2, 0], behaviors: { checkpoint: { persist: true } } });
       const { savedData } = (await runScene(scene, 2)).host;
       expectVector((await runScene(scene, 0, { savedData })).getPosition('Player'), [2, 0]);
+    });
+  });
+
+  describe.each([
+    ['checkpoint', 'activated'],
+    ['scenePortal', 'entered'],
+  ])('%s', (key, eventName) => {
+    test.each([
+      ['player', [['Player']]],
+      ['enemy', []],
+    ])(`with the player tag %s raises ${eventName} for %j`, async (playerTag, expected) => {
+      const scene = createScene();
+      const element = scene.add('Post', { at: [2, 0], behaviors: { [key]: { playerTag } } });
+      const payloads = scene.record(element, `${key}.${eventName}`);
+      await runScene(scene, 2);
+      expect(payloads).toEqual(expected);
     });
   });
 
@@ -229,6 +261,14 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
     expect((await runScene(scene, 0, { savedData })).getVariable('best')).toBe(expectedBest);
   });
 
+  test('highScore follows the variable that it names, rather than the score', async () => {
+    const scene = createScene();
+    const scoreVariable = scene.addVariable('height', 12).id;
+    scene.add('Record', { behaviors: { highScore: { scoreVariable } } });
+    const play = await runScene(scene, 0.1);
+    expect(play.api['highScore.getBest'](play.find('Record'))).toBe(12);
+  });
+
   describe('variableBinding', () => {
     async function showScore(score, params, fields = {}, childCount = 0, seconds = 0.1) {
       const scene = createScene();
@@ -261,6 +301,13 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
       expect(
         (await showScore(2, {}, { kind: 'empty' }, 3)).children.map(({ isShown }) => isShown),
       ).toEqual([true, true, false]);
+    });
+
+    test('shows the variable that it names, rather than the score', async () => {
+      const scene = createScene();
+      const variable = scene.addVariable('gems', 7).id;
+      scene.add('Display', { ...TEXT, behaviors: { variableBinding: { variable } } });
+      expect((await runScene(scene, 0.1)).find('Display').props.text).toBe('7');
     });
   });
 });

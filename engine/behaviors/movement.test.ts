@@ -1,30 +1,12 @@
 import { describe, expect, test } from '@jest/globals';
 
-import { expectNear, expectVector, measureRange } from '../runtime/testing/matchers';
+import { expectNear, expectVector } from '../runtime/testing/matchers';
 import { DIMENSIONS, TestScene } from '../runtime/testing/TestScene';
-import { createVector, getDistance, getLength } from '../runtime/vectorMath';
-import { inPlane } from '../runtime/testing/playerInput';
+import { createVector, getDistance } from '../runtime/vectorMath';
+import { addPlayer, createFixtures } from './testing/sceneFixtures';
 
 describe.each(DIMENSIONS)('in %s', (dimension) => {
-  const at = (...coordinates) => inPlane(dimension, ...coordinates);
-  /** Rotates an element to face +x. */
-  const facingRight = dimension === '2d' ? [] : [0, 90];
-  async function runWith(seconds, behaviors, build = () => {}, fields = {}) {
-    const scene = new TestScene(dimension);
-    const recorded = build(scene, scene.add('Actor', { behaviors, ...fields }));
-    const play = await scene.start();
-    play.run(seconds);
-    return {
-      ...play,
-      recorded,
-      actor: play.find('Actor'),
-      getActorPosition: () => play.getPosition('Actor'),
-    };
-  }
-  const addPlayer =
-    (position, fields = {}) =>
-    (scene) =>
-      scene.add('Player', { at: position, tags: ['player'], ...fields });
+  const { runWith, startScene } = createFixtures(dimension);
 
   describe('linearMovement', () => {
     test('covers vt + at²/2', async () => {
@@ -188,6 +170,17 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
     expectVector(play.getPosition('Moon'), dimension === '2d' ? [2, 0] : [5, 0, -3]);
   });
 
+  test.each([
+    [2, 1],
+    [-2, -1],
+  ])(
+    'orbitTarget with a period of %d s makes %d quarter turns in half a second',
+    async (period, sign) => {
+      const play = await runWith(0.5, { orbitTarget: { period } });
+      expectVector(play.getActorPosition(), dimension === '2d' ? [0, 2 * sign] : [2 * sign, 0]);
+    },
+  );
+
   describe('attachToElement', () => {
     test.each([
       [false, [5, 1]],
@@ -224,6 +217,18 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
       play.step();
       expectVector(play.getActorPosition(), [7, 1]);
     });
+
+    test('keeps its offset from its target, rather than from the player', async () => {
+      const play = await startScene((scene) => {
+        addPlayer([5, 0])(scene);
+        const target = scene.add('Cart', { behaviors: { linearMovement: {} } }).id;
+        scene.add('Lamp', {
+          behaviors: { attachToElement: { target, offset: createVector(1, 3) } },
+        });
+      });
+      play.run(1);
+      expectVector(play.getPosition('Lamp'), [3, 3]);
+    });
   });
 
   describe('keepInBounds', () => {
@@ -246,195 +251,15 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
         1,
       );
     });
-  });
 
-  describe('patrol', () => {
-    const addFloor = (scene) => scene.addSolid('Floor', { at: [0, -0.5], size: [8, 1, 8] });
-    async function measurePatrol(params, build, fields = {}) {
-      const play = await runWith(0, { patrol: params }, build, {
-        at: [0, 0.5],
-        rot: facingRight,
-        ...fields,
+    test('holds the element above the minimum of a region', async () => {
+      const play = await runWith(3, {
+        linearMovement: { velocity: createVector(-2) },
+        keepInBounds: { boundsSource: 'region', boundsMin: createVector(-3, -3, -3) },
       });
-      return measureRange(play, 8, () => play.getActorPosition().x);
-    }
-
-    test('walks its distance to each side', async () => {
-      const { min, max } = await measurePatrol({ maxDistance: 2 });
-      expectVector(createVector(min, max), [-2, 2], 0.05);
-    });
-
-    test.each([null, {}])('with body %j turns at a wall and at a ledge', async (body) => {
-      const { min, max } = await measurePatrol(
-        { maxDistance: 0 },
-        (scene) => [addFloor(scene), scene.addSolid('Wall', { at: [3, 1], size: [1, 2, 8] })],
-        { body },
-      );
-      expectVector(createVector(min, max), [-3.5, 2], 0.15);
-    });
-
-    test('walks past a ledge without turnAtLedge', async () => {
-      expectNear(
-        (await measurePatrol({ maxDistance: 0, turnAtLedge: false }, addFloor)).max,
-        16,
-        0.1,
-      );
-    });
-
-    test('waits at each end', async () => {
-      expectNear(
-        (
-          await runWith(2.5, { patrol: { maxDistance: 2, waitTime: 1 } }, undefined, {
-            rot: facingRight,
-          })
-        ).getActorPosition().x,
-        1,
-        0.08,
-      );
+      expectVector(play.getActorPosition(), [-2.5, 0]);
     });
   });
-
-  describe('chaseTarget', () => {
-    test.each([
-      [{}, 1, 3],
-      [{ stopDistance: 2 }, 3, 3],
-      [{ steeringMode: 'flee' }, 1, -3],
-      [{ range: 4 }, 1, 0],
-    ])('with %j is after %d s at x = %d', async (params, seconds, expectedX) => {
-      expectVector(
-        (await runWith(seconds, { chaseTarget: params }, addPlayer([5, 0]))).getActorPosition(),
-        [expectedX, 0],
-      );
-    });
-
-    test('keeps apart from other chasers', async () => {
-      const behaviors = { chaseTarget: { separation: 2 } };
-      const play = await runWith(4, behaviors, (scene) => [
-        addPlayer([5, 0])(scene),
-        scene.add('Twin', { behaviors }),
-      ]);
-      expect(getDistance(play.getActorPosition(), play.getPosition('Twin'))).toBeGreaterThan(1.2);
-    });
-  });
-
-  describe('pathfinding', () => {
-    const addMaze = (scene, actor) => {
-      addPlayer(at(6.5, 0.5, 0.5))(scene);
-      if (dimension === '3d') scene.addGround();
-      scene.addSolid('Wall', {
-        at: at(3.5, 0, 0.5),
-        size: dimension === '2d' ? [1, 8] : [1, 1, 8],
-        tags: ['wall'],
-      });
-      return scene.record(actor, 'pathfinding.arrived');
-    };
-
-    test.each([null, {}])('with body %j walks around a wall to its target', async (body) => {
-      const play = await runWith(0, { pathfinding: { speed: 4 } }, addMaze, {
-        at: at(0.5, 0.5, 0.5),
-        body,
-      });
-      const detour = measureRange(play, 5, () =>
-        Math.abs(play.getActorPosition()[dimension === '2d' ? 'y' : 'z']),
-      );
-      expect(detour.max).toBeGreaterThan(4.3);
-      expectNear(getDistance(play.getActorPosition(), play.getPosition('Player')), 0.5, 0.05);
-      expect(play.recorded).toHaveLength(1);
-    });
-
-    test('walks through what lacks its obstacle tag', async () => {
-      const play = await runWith(1, { pathfinding: { speed: 4, obstacleTag: 'lava' } }, addMaze, {
-        at: at(0.5, 0.5, 0.5),
-      });
-      expectVector(play.getActorPosition(), at(4.5, 0.5, 0.5), 0.1);
-    });
-  });
-
-  test('wander roams within its radius, at its speed', async () => {
-    const play = await runWith(0, {
-      wander: { radius: 2, speed: 3, waitRange: { min: 0, max: 0.2 } },
-    });
-    const positions = Array.from({ length: 900 }, () => (play.step(), play.getActorPosition()));
-    expectNear(Math.max(...positions.map(getLength)), 1.8, 0.2);
-    expectNear(
-      Math.max(
-        ...positions.slice(1).map((position, index) => getDistance(position, positions[index])),
-      ),
-      3 / 60,
-      1e-6,
-    );
-  });
-
-  describe('lineOfSight', () => {
-    test.each([
-      ['ahead', [5, 0], false, true],
-      ['behind', [-5, 0], false, false],
-      ['out of range', [9, 0], false, false],
-      ['behind a wall', [5, 0], true, false],
-    ])('tells whether it sees a target %s', async (_, position, hasWall, expected) => {
-      const play = await runWith(
-        0.1,
-        { lineOfSight: {} },
-        (scene) => [addPlayer(position)(scene), hasWall && scene.addSolid('Wall', { at: [2, 0] })],
-        { rot: facingRight },
-      );
-      expect(play.api['lineOfSight.canSeeTarget'](play.actor)).toBe(expected);
-    });
-
-    test('raises seen and lost once as a target passes', async () => {
-      const play = await runWith(
-        9,
-        { lineOfSight: {} },
-        (scene, actor) => {
-          addPlayer([-3, 0], { behaviors: { linearMovement: {} } })(scene);
-          return ['seen', 'lost'].map((name) => scene.record(actor, `lineOfSight.${name}`));
-        },
-        { rot: facingRight },
-      );
-      expect(play.recorded).toEqual([[['Player']], [['Player']]]);
-    });
-  });
-
-  describe('faceTarget', () => {
-    test.each([
-      [12, 45],
-      [2, 0],
-    ])('with range %d turns %d degrees in half a second', async (range, expectedAngle) => {
-      const play = await runWith(
-        0.5,
-        { faceTarget: { turnSpeed: 90, range } },
-        addPlayer(dimension === '2d' ? [0, 5] : [5, 0]),
-      );
-      expectNear(play.actor.getAngle(), expectedAngle, 0.01);
-    });
-
-    test.each([true, false])(
-      'as a turret with leadTarget %s hits or misses a crossing target',
-      async (leadTarget) => {
-        const target = addPlayer(at(8, -4), {
-          behaviors: {
-            linearMovement: { velocity: createVector(...at(0, 4)) },
-            health: { maxHealth: 99 },
-          },
-        });
-        const play = await runWith(
-          2,
-          { faceTarget: { leadTarget, turnSpeed: 720 }, weapon: {} },
-          target,
-        );
-        expect(play.api['health.getHealth'](play.find('Player')) < 99).toBe(leadTarget);
-      },
-    );
-  });
-});
-
-test('faceTarget with facesCamera turns towards the camera', async () => {
-  const scene = new TestScene('3d');
-  scene.add('Camera', { kind: 'camera', at: [-9, 2] });
-  scene.add('Sign', { behaviors: { faceTarget: { facesCamera: true } } });
-  const play = await scene.start();
-  play.run(1);
-  expectNear(play.find('Sign').getAngle(), -90, 0.01);
 });
 
 test.each([

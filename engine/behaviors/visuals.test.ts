@@ -1,9 +1,9 @@
 import { describe, expect, test } from '@jest/globals';
 
 import { expectNear, expectVector } from '../runtime/testing/matchers';
-import { DIMENSIONS, TestScene } from '../runtime/testing/TestScene';
-import { createVector } from '../runtime/vectorMath';
 import { pressButton, pushStick, swipe, touch } from '../runtime/testing/playerInput';
+import { DIMENSIONS, TestScene } from '../runtime/testing/TestScene';
+import { createVector, getDistance, getLength } from '../runtime/vectorMath';
 
 describe.each(DIMENSIONS)('in %s', (dimension) => {
   async function runItem(behaviors, seconds, build = () => {}) {
@@ -38,6 +38,29 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
       const play = await runItem({ linearMovement: {}, cameraFollow: { smoothing: 0 } }, 2);
       const { x, y } = play.game.cameraView.projectPoint(play.getPosition('Item'), createVector());
       expectVector(createVector(x, y), [450, 800], 1);
+    });
+
+    async function runCamera(createParams) {
+      return runItem({}, 0.1, (scene) =>
+        scene.add('Camera', {
+          kind: 'camera',
+          behaviors: { cameraFollow: { offset: createVector(), ...createParams(scene) } },
+        }),
+      );
+    }
+
+    test('follows its target, rather than the player', async () => {
+      const play = await runCamera((scene) => ({ target: scene.add('Ball', { at: [7, 1] }).id }));
+      expectVector(play.getPosition('Camera'), [7, 1]);
+    });
+
+    test('stays above the minimum of its bounds', async () => {
+      const play = await runCamera(() => ({
+        hasBounds: true,
+        boundsMin: createVector(3, -10, -10),
+      }));
+      // The 2D view is 9 m wide, and its edge stays within the bounds.
+      expectVector(play.getPosition('Camera'), [dimension === '2d' ? 7.5 : 3, 0]);
     });
   });
 
@@ -113,7 +136,45 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
     },
   );
 
-  test('movementAnimator plays idle, run, jump and fall on a child', async () => {
+  describe.each([
+    ['tween', ({ item, api }) => api.getScale(item).x !== 1],
+    ['shake', ({ getPosition }) => getLength(getPosition('Item')) > 0],
+    ['flash', ({ item }) => item.props.tint !== '#FFFFFF'],
+  ])('%s with a message as its trigger', (key, isPlaying) => {
+    test.each([
+      ['go', true],
+      ['stop', false],
+    ])('plays for the message "%s": %s', async (message, expected) => {
+      const play = await runItem({ [key]: { trigger: 'message', message: 'go' } }, 1);
+      play.api.broadcastMessage(message, 0);
+      play.step(2);
+      expect(isPlaying(play)).toBe(expected);
+    });
+  });
+
+  test('movementAnimator fades into the next clip over its blend time', async () => {
+    const scene = new TestScene(dimension);
+    const parent = scene.add('Bat', {
+      kind: 'empty',
+      behaviors: { linearMovement: {}, movementAnimator: { blendTime: 1 } },
+    });
+    const tracks = { opacity: [{ time: 0, value: 0, easing: 'linear' }] };
+    scene.add('Visual', {
+      parent,
+      animation: { keyframeClips: [{ name: 'run', duration: 1, tracks }] },
+    });
+    const play = await scene.start();
+    play.run(0.5);
+    expectNear(play.find('Visual').props.opacity, 0.5, 0.05);
+  });
+
+  test.each([
+    [{}, ['Idle', 'Run', 'Jump', 'Fall']],
+    [
+      { idleClip: 'Sit', runClip: 'Trot', jumpClip: 'Leap', fallClip: 'Glide' },
+      ['Sit', 'Trot', 'Leap', 'Glide'],
+    ],
+  ])('movementAnimator with %j plays %j on a child', async (params, expectedNames) => {
     const scene = new TestScene(dimension);
     scene.addGround();
     const parent = scene.add('Hero', {
@@ -121,13 +182,13 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
       at: [0, 0.5],
       behaviors: {
         [dimension === '2d' ? 'platformerController' : 'thirdPersonController']: { jumpHeight: 2 },
-        movementAnimator: {},
+        movementAnimator: params,
       },
     });
     scene.add('Visual', {
       parent,
       animation: {
-        keyframeClips: ['Idle', 'Run', 'Jump', 'Fall'].map((name) => ({
+        keyframeClips: expectedNames.map((name) => ({
           name,
           duration: 1,
           tracks: {},
@@ -145,18 +206,50 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
       play.run(0.25);
       return play.api.getClipName(play.find('Hero'));
     });
-    expect(clipNames).toEqual(['Idle', 'Run', 'Jump', 'Fall']);
+    expect(clipNames).toEqual(expectedNames);
   });
 });
 
-test('movementAnimator flips a sprite that moves left', async () => {
-  const scene = new TestScene();
-  scene.add('Bat', {
-    behaviors: { linearMovement: { velocity: createVector(-1) }, movementAnimator: {} },
+test.each([true, false])(
+  'movementAnimator with flipWithDirection %s flips a sprite that moves left, or does not',
+  async (flipWithDirection) => {
+    const scene = new TestScene();
+    scene.add('Bat', {
+      behaviors: {
+        linearMovement: { velocity: createVector(-1) },
+        movementAnimator: { flipWithDirection },
+      },
+    });
+    const play = await scene.start();
+    play.step(3);
+    expect(play.find('Bat').props.flipX).toBe(flipWithDirection);
+  },
+);
+
+test.each([
+  [{}, [0, -0.6, -0.8]],
+  [{ looksAtTarget: false }, [0, 0, -1]],
+  [{ axes: 'vertical' }, [12 / 13, -3 / 13, -4 / 13]],
+])('a 3D cameraFollow with %j looks along %j', async (params, expected) => {
+  const scene = new TestScene('3d');
+  scene.add('Player', { at: [12, 0], tags: ['player'] });
+  scene.add('Camera', {
+    kind: 'camera',
+    behaviors: { cameraFollow: { offset: createVector(0, 3, 4), ...params } },
   });
   const play = await scene.start();
-  play.step(3);
-  expect(play.find('Bat').props.flipX).toBe(true);
+  play.step();
+  expectVector(play.api.getForward(play.find('Camera')), expected);
+});
+
+test('orbitCamera orbits its target, rather than the player', async () => {
+  const scene = new TestScene('3d');
+  scene.add('Player', { tags: ['player'] });
+  const target = scene.add('Statue', { at: [20, 0] }).id;
+  scene.add('Camera', { kind: 'camera', behaviors: { orbitCamera: { target } } });
+  const play = await scene.start();
+  play.step();
+  expectNear(getDistance(play.getPosition('Camera'), createVector(20, 1)), 8, 0.01);
 });
 
 describe('orbitCamera', () => {
@@ -229,3 +322,13 @@ test.each([
     expect(play.find('Hero').sortKey > play.find('Tree').sortKey).toBe(expected);
   },
 );
+
+test.each([
+  ['vertical', { x: 0, y: 3 }],
+  ['both', { x: 12, y: 3 }],
+  ['none', null],
+])('parallax with the repeat axes %s repeats at %j', async (repeatAxes, expected) => {
+  const scene = new TestScene();
+  scene.add('Hills', { size: [12, 3], behaviors: { parallax: { repeatAxes } } });
+  expect((await scene.start()).find('Hills').repeat).toEqual(expected);
+});

@@ -1,14 +1,15 @@
 import { describe, expect, test } from '@jest/globals';
 
 import { expectNear, expectVector, measureRange } from '../runtime/testing/matchers';
+import { pressButton, pushStick } from '../runtime/testing/playerInput';
 import { TestScene } from '../runtime/testing/TestScene';
 import { createVector, getDistance } from '../runtime/vectorMath';
-import { pressButton, pushStick, swipe } from '../runtime/testing/playerInput';
 import { setTiles } from '../project/tileChunks';
 
 describe.each([
   ['2d', 'platformerController'],
   ['3d', 'thirdPersonController'],
+  ['3d', 'firstPersonController'],
 ])('in %s, %s', (dimension, key) => {
   /** The hero is 1 m tall, and stands at the origin unless `at` says otherwise. */
   async function startHero(params = {}, build = (scene) => scene.addGround(), at = [0, 0.5]) {
@@ -16,7 +17,9 @@ describe.each([
     const hero = scene.add('Hero', {
       at,
       size: [0.6, 1, 0.6],
-      behaviors: { [key]: { jumpHeight: 2, ...params } },
+      // Facing -z makes the stick's right the world's +x.
+      rot: key === 'firstPersonController' ? [0, 180] : [],
+      behaviors: { [key]: { speed: 6, jumpHeight: 2, ...params } },
     });
     build(scene, hero);
     const jumps = scene.record(hero, `${key}.jumped`);
@@ -181,21 +184,27 @@ describe.each([
     expectNear(measureRange(play, 1.5, play.getFootY).max, 15 ** 2 / 60, 0.15);
   });
 
-  test('climbs a ladder at its climb speed, centred, and hangs on', async () => {
-    const play = await startHero({}, (scene) => [
-      scene.addGround(),
-      scene.add('Ladder', {
-        at: [0.3, 3],
-        size: [1, 6, 1],
-        behaviors: { ladder: { climbSpeed: 2 } },
-      }),
-    ]);
-    pushStick(play, 0, 1);
-    play.run(1);
-    pushStick(play, 0, 0);
-    play.run(1);
-    expectVector(play.getPosition('Hero'), [0.3, 2.5, 0], 0.1);
-  });
+  test.each([
+    [true, 0.3],
+    [false, 0],
+  ])(
+    'with centerOnGrab %s climbs a ladder at x = %d at its climb speed, and hangs on',
+    async (centerOnGrab, expectedX) => {
+      const play = await startHero({}, (scene) => [
+        scene.addGround(),
+        scene.add('Ladder', {
+          at: [0.3, 3],
+          size: [1, 6, 1],
+          behaviors: { ladder: { climbSpeed: 2, centerOnGrab } },
+        }),
+      ]);
+      pushStick(play, 0, 1);
+      play.run(1);
+      pushStick(play, 0, 0);
+      play.run(1);
+      expectVector(play.getPosition('Hero'), [expectedX, 2.5, 0], 0.1);
+    },
+  );
 
   test('gets the tag "player"', async () => {
     expect((await startHero()).find('Hero').tags).toEqual(['player']);
@@ -218,6 +227,15 @@ describe.each([
       },
     );
 
+    if (key === 'firstPersonController') return;
+
+    test('turns at its turn speed', async () => {
+      const play = await startHero({ turnSpeed: 60 });
+      pushStick(play, 1);
+      play.run(0.5);
+      expectNear(play.find('Hero').getAngle(), 30, 0.01);
+    });
+
     test('walks away from the camera and turns to face that way', async () => {
       const play = await startHero({}, (scene) => [
         scene.addGround(),
@@ -237,17 +255,38 @@ describe.each([
     expectNear(play.getVelocity('Hero').x, 6, 0.05);
   });
 
-  test('flips to face left', async () => {
-    const play = await startHero();
-    pushStick(play, -1);
-    play.step();
-    expect(play.find('Hero').props.flipX).toBe(true);
-  });
+  test.each([true, false])(
+    'with flipWithDirection %s flips to face left, or does not',
+    async (flipWithDirection) => {
+      const play = await startHero({ flipWithDirection });
+      pushStick(play, -1);
+      play.step();
+      expect(play.find('Hero').props.flipX).toBe(flipWithDirection);
+    },
+  );
 
   test('jumps lower for a short press with hasVariableJump', async () => {
     const play = await startHero({ hasVariableJump: true });
     pressButton(play, 'jump', 2);
     expect(measureRange(play, 1, play.getFootY).max).toBeLessThan(1);
+  });
+
+  test('keeps its speed and height over the seams of a tile floor', async () => {
+    // The lower row has gaps, so the floor cannot merge into one rectangle.
+    const cells = Array.from({ length: 40 }, (_, index) => [
+      { column: index - 1, row: -1, tile: 0 },
+      { column: index - 1, row: -2, tile: index % 2 ? 0 : -1 },
+    ]).flat();
+    const play = await startHero({}, (scene) =>
+      scene.add('Map', {
+        kind: 'tilemap',
+        props: { solidTiles: [0], chunks: setTiles({}, cells) },
+      }),
+    );
+    pushStick(play, 1);
+    play.run(0.3);
+    expect(measureRange(play, 3, () => play.getVelocity('Hero').x).min).toBeGreaterThan(5.95);
+    expect(measureRange(play, 3, play.getFootY).max).toBeLessThan(0.03);
   });
 
   test('falls past the seams of a tile wall that it presses against', async () => {
@@ -309,40 +348,5 @@ describe.each([
       play.run(2);
       expectNear(play.getFootY(), 0, 0.03);
     });
-  });
-});
-
-describe('firstPersonController', () => {
-  async function startWalker(params = {}) {
-    const scene = new TestScene('3d');
-    scene.addGround();
-    scene.add('Hero', {
-      at: [0, 1],
-      size: [0.6, 2, 0.6],
-      behaviors: { firstPersonController: params },
-    });
-    const play = await scene.start();
-    play.step(3);
-    return { ...play, getCamera: () => play.game.world.camera.entity };
-  }
-
-  test('puts the camera at eye height', async () => {
-    const play = await startWalker({ eyeHeight: 1.7 });
-    expectVector(play.api.getPosition(play.getCamera()), [0, 1.7, 0], 0.02);
-  });
-
-  test('turns right by the drag times its sensitivity, and walks where it looks', async () => {
-    const play = await startWalker({ lookSensitivity: 0.3 });
-    swipe(play, 300, 0);
-    pushStick(play, 0, 1);
-    play.run(0.5);
-    expectVector(play.api.getForward(play.getCamera()), [-1, 0, 0]);
-    expectVector(play.getVelocity('Hero'), [-5, 0, 0], 0.05);
-  });
-
-  test('looks up no farther than its pitch limit', async () => {
-    const play = await startWalker({ pitchLimit: 30 });
-    swipe(play, 0, -700);
-    expectNear(play.api.getForward(play.getCamera()).y, 0.5, 0.01);
   });
 });

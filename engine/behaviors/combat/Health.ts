@@ -54,6 +54,10 @@ export class Health
     this.setHealth(this.health);
   }
 
+  override onParameterChange(): void {
+    this.setHealth(this.health);
+  }
+
   override update(deltaSeconds: number): void {
     if (this.params.regeneration > 0 && this.health > 0)
       this.heal(this.params.regeneration * deltaSeconds);

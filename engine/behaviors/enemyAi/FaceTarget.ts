@@ -57,8 +57,16 @@ export class FaceTarget
   private isAimed = false;
 
   override start(): void {
-    const weapon = findWeapon(this.entity);
-    if (weapon && !this.params.facesCamera) weapon.isTurret = true;
+    this.setControlsWeapon(!this.params.facesCamera);
+  }
+
+  override resume(): void {
+    this.start();
+  }
+
+  override stop(): void {
+    this.isAimed = false;
+    this.setControlsWeapon(false);
   }
 
   override lateUpdate(deltaSeconds: number): void {
@@ -82,5 +90,10 @@ export class FaceTarget
 
   isOnTarget(): boolean {
     return this.isAimed;
+  }
+
+  private setControlsWeapon(isTurret: boolean): void {
+    const weapon = findWeapon(this.entity);
+    if (weapon) weapon.isTurret = isTurret;
   }
 }

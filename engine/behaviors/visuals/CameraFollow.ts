@@ -9,6 +9,7 @@ import {
   getSmoothingFraction,
   interpolateVectors,
   scaleVector,
+  subtractVector,
 } from '../../runtime/vectorMath';
 import { faceDirection } from '../../runtime/world/orientation';
 import { Behavior } from '../Behavior';
@@ -97,8 +98,9 @@ export class CameraFollow extends Behavior<typeof declaration> {
         this.hasFocus ? getSmoothingFraction(params.smoothing, deltaSeconds) : 1,
       ),
     );
+    // The direction is taken from the goal, so that smoothing does not swing the view.
     if (world.dimension === '3d' && params.looksAtTarget)
-      faceDirection(camera, scaleVector(copyVector(goal, params.offset), -1));
+      faceDirection(camera, subtractVector(addVector(copyVector(position, focus), lead), goal));
     this.hasFocus = true;
   }
 
