@@ -7,34 +7,48 @@ import { useLanguage } from '~/contexts/SettingsContext';
 import type { ColorName } from '~/theme/theme';
 import { useTheme } from '~/theme/ThemeContext';
 import type { TextVariant } from '~/theme/typography';
-import { getTextStyle, MAX_FONT_SCALE } from '~/theme/typography';
+import {
+  getTextStyle,
+  markRightToLeft,
+  MAX_DENSE_FONT_SCALE,
+  MAX_FONT_SCALE,
+} from '~/theme/typography';
+
+import { useIsRightToLeft } from './DirectionView';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'start' | 'center' | 'end';
+  /** Limits the system's font scale, for text in a control of fixed size. */
+  isDense?: boolean;
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
   align = 'start',
+  isDense,
   style,
+  children,
   ...props
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const language = useLanguage();
   const { textDirection } = useServices();
+  const isRightToLeft = useIsRightToLeft();
   const textAlign = align === 'center' ? align : textDirection.textAlign[align];
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isDense ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE}
       {...props}
       style={[
-        getTextStyle(variant, language, props.children),
+        getTextStyle(variant, language, children),
         { color: colors[color], textAlign },
         style,
       ]}
-    />
+    >
+      {isRightToLeft && typeof children === 'string' ? markRightToLeft(children) : children}
+    </Text>
   );
 }

@@ -24,6 +24,7 @@ export function Chip({ label, onPress, icon, iconTint, isSelected }: ChipProps):
     <Touchable
       accessibilityLabel={label}
       aria-selected={isSelected}
+      hasPressFeedback={isSelected !== undefined}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selectedChip]}
     >

@@ -46,6 +46,7 @@ export function IconButton({
     <Touchable
       {...props}
       aria-selected={isSelected}
+      hasPressFeedback={isSelected !== undefined}
       onPress={() => onPress()}
       style={[
         styles.button,

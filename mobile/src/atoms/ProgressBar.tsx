@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useAnimatedNumber } from '~/theme/motion';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
 interface ProgressBarProps {
@@ -12,6 +14,8 @@ interface ProgressBarProps {
 export function ProgressBar({ accessibilityLabel, progress }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const percentage = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const shownPercentage = useAnimatedNumber(percentage);
+  const fillStyle = useAnimatedStyle(() => ({ width: `${shownPercentage.get()}%` }));
   return (
     <View
       accessible
@@ -22,7 +26,7 @@ export function ProgressBar({ accessibilityLabel, progress }: ProgressBarProps):
       aria-valuenow={percentage}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percentage}%` }]} />
+      <Animated.View style={[styles.fill, fillStyle]} />
     </View>
   );
 }

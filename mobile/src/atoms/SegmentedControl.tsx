@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, RADII } from '~/theme/theme';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
 import { AppText } from './AppText';
+import { Highlight } from './Highlight';
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -47,9 +48,11 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.content, isSelected && styles.selectedContent]}>
+            <Highlight isActive={isSelected} style={styles.highlight} />
+            <View style={styles.content}>
               {option.icon && <Icon name={option.icon} size={16} color={color} />}
               <AppText
+                isDense
                 variant="label"
                 color={color}
                 align="center"
@@ -67,8 +70,10 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Segments that do not fit go on a second row, so that no label breaks.
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.border,
@@ -76,7 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     padding: 3,
@@ -86,10 +91,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: 6,
-    borderRadius: RADII.control - 3,
+    gap: 5,
+    paddingHorizontal: 3,
   },
-  selectedContent: { backgroundColor: colors.selectedFill },
+  highlight: {
+    position: 'absolute',
+    inset: 3,
+    borderRadius: RADII.control - 3,
+    backgroundColor: colors.selectedFill,
+  },
   label: { flexShrink: 1, fontSize: 13, lineHeight: 18 },
 }));

@@ -6,6 +6,7 @@ import { Button } from '~/atoms/Button';
 import { CircuitTraces } from '~/atoms/CircuitTraces';
 import type { IconName } from '~/atoms/Icon';
 import { Icon } from '~/atoms/Icon';
+import { useIsCompactHeight } from '~/hooks/useWindowClass';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
 interface EmptyStateProps {
@@ -27,9 +28,10 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompactHeight();
   return (
-    <View style={styles.state}>
-      <View style={styles.illustration}>
+    <View style={[styles.state, isCompact && styles.compactState]}>
+      <View style={[styles.illustration, isCompact && styles.compactIllustration]}>
         <CircuitTraces pattern="radial" />
         <View style={styles.iconFrame}>
           <Icon name={icon} size={32} color={tone} />
@@ -39,7 +41,11 @@ export function EmptyState({
         {title}
       </AppText>
       {!!message && (
-        <AppText color="mutedText" align="center" style={styles.text}>
+        <AppText
+          color="mutedText"
+          align="center"
+          style={isCompact ? styles.compactText : styles.text}
+        >
           {message}
         </AppText>
       )}
@@ -52,6 +58,8 @@ export function EmptyState({
 const useStyles = createThemedStyles(({ colors }) => ({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 16 },
   illustration: { width: 280, height: 120, alignItems: 'center', justifyContent: 'center' },
+  compactState: { gap: 4, paddingVertical: 8 },
+  compactIllustration: { marginVertical: -28, transform: [{ scale: 0.62 }] },
   iconFrame: {
     width: 72,
     height: 72,
@@ -63,5 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   text: { maxWidth: 320 },
+  compactText: { maxWidth: 520 },
   action: { marginTop: 8, paddingHorizontal: 20 },
 }));

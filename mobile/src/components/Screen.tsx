@@ -13,6 +13,8 @@ import { ScrollContent } from './ScrollContent';
 interface ScreenProps extends ScreenHeaderProps {
   /** False when the children scroll themselves, as a FlashList does. */
   isScrollable?: boolean;
+  /** Leaves room for `Columns`. */
+  isWide?: boolean;
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -21,6 +23,7 @@ interface ScreenProps extends ScreenHeaderProps {
 /** The frame of a stack screen: safe areas, header, scrolling and keyboard avoidance. */
 export function Screen({
   isScrollable = true,
+  isWide,
   footer,
   children,
   ...headerProps
@@ -32,7 +35,7 @@ export function Screen({
       <SafeAreaView style={styles.fill}>
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
-          <ScrollContent>{children}</ScrollContent>
+          <ScrollContent isWide={isWide}>{children}</ScrollContent>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -32,11 +32,11 @@ export function ScreenHeader({
         onPress={onBack ?? navigation.goBack}
       />
       <View style={styles.titles}>
-        <AppText variant="title" role="heading" numberOfLines={1}>
+        <AppText isDense variant="title" role="heading" numberOfLines={1}>
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="caption" color="mutedText" numberOfLines={1}>
+          <AppText isDense variant="caption" color="mutedText" numberOfLines={1}>
             {subtitle}
           </AppText>
         )}

@@ -1,12 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { MAX_CONTENT_WIDTH } from '~/theme/theme';
+import { MAX_CONTENT_WIDTH, MAX_WIDE_CONTENT_WIDTH } from '~/theme/theme';
+
+interface ScrollContentProps {
+  /** Leaves room for `Columns`. */
+  isWide?: boolean;
+  children: ReactNode;
+}
 
 /** A padded, centered column that scrolls. */
-export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+export function ScrollContent({ isWide, children }: ScrollContentProps): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, isWide && styles.wideContent]}
+    >
       {children}
     </ScrollView>
   );
@@ -22,4 +31,5 @@ const styles = StyleSheet.create({
     padding: 16,
     paddingTop: 8,
   },
+  wideContent: { maxWidth: MAX_WIDE_CONTENT_WIDTH },
 });

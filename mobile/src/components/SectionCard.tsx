@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '~/atoms/AppText';
 import { Card } from '~/atoms/Card';
+import { useIsRightToLeft } from '~/atoms/DirectionView';
 import type { IconName } from '~/atoms/Icon';
 import { Icon } from '~/atoms/Icon';
 import { Touchable } from '~/atoms/Touchable';
+import { useAnimatedNumber } from '~/theme/motion';
 
 interface SectionCardProps {
   title: string;
@@ -26,6 +29,9 @@ export function SectionCard({
   children,
 }: SectionCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const collapsedDegrees = useIsRightToLeft() ? 90 : -90;
+  const degrees = useAnimatedNumber(isExpanded ? 0 : collapsedDegrees);
+  const chevronStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${degrees.get()}deg` }] }));
   return (
     <Card isFlush>
       <View style={styles.header}>
@@ -39,7 +45,9 @@ export function SectionCard({
           <AppText variant="heading" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
-          <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} size={18} color="mutedText" />
+          <Animated.View style={chevronStyle}>
+            <Icon name="chevron-down" size={18} color="mutedText" />
+          </Animated.View>
         </Touchable>
         {trailing}
       </View>

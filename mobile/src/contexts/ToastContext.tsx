@@ -10,6 +10,7 @@ import { Toast } from '~/components/overlays/Toast';
 import { useErrorText } from '~/hooks/useErrorText';
 
 import { createRequiredContext } from './createRequiredContext';
+import { useServices } from './ServicesContext';
 
 export type ToastOptions = Omit<BannerProps, 'trailing'>;
 
@@ -44,6 +45,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
 function ToastsProvider({ children }: { children: ReactNode }): ReactElement {
   const { show, close, closeAll } = useToastQueue();
+  const { haptics } = useServices();
   const getErrorText = useErrorText();
   const toasts = useMemo<Toasts>(() => {
     function showToast(options: ToastOptions): void {
@@ -55,6 +57,7 @@ function ToastsProvider({ children }: { children: ReactNode }): ReactElement {
         duration: needsAttention ? LONG_DURATION_MILLISECONDS : SHORT_DURATION_MILLISECONDS,
         render: ({ id }) => <Toast {...options} onClose={() => close(id)} />,
       });
+      if (options.tone === 'success' || options.tone === 'error') haptics.play(options.tone);
       AccessibilityInfo.announceForAccessibility(options.message);
     }
     return {
@@ -64,6 +67,6 @@ function ToastsProvider({ children }: { children: ReactNode }): ReactElement {
           showToast({ tone: 'error', message: getErrorText(error) });
       },
     };
-  }, [show, close, closeAll, getErrorText]);
+  }, [show, close, closeAll, getErrorText, haptics]);
   return <ToastContext value={toasts}>{children}</ToastContext>;
 }

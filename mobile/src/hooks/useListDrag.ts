@@ -4,8 +4,6 @@ import type { RefObject } from 'react';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { View, ViewProps } from 'react-native';
 
-import { useServices } from '~/contexts/ServicesContext';
-
 /** In dp. Within this distance of the list's top or bottom, a drag scrolls it by up to `MAX_SCROLL_STEP` a frame. */
 const SCROLL_ZONE = 48;
 const MAX_SCROLL_STEP = 14;
@@ -56,7 +54,6 @@ export function useListDrag<Item>({
   onDrop,
   onRelease,
 }: ListDragOptions<Item>): ListDrag<Item> {
-  const { haptics } = useServices();
   const holdRef = useRef<Hold<Item> | null>(null);
   const [heldItem, setHeldItem] = useState<Item | null>(null);
 
@@ -104,7 +101,6 @@ export function useListDrag<Item>({
       );
       holdRef.current = hold;
       setHeldItem(item);
-      haptics.play('impact');
     },
     releaseItem() {
       // The row's press also ends when the frame takes the touch over for a drag.

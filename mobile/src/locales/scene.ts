@@ -429,9 +429,9 @@ export const sceneMessages = defineMessages({
   },
   searchElements: {
     en: 'Search by name or tag',
-    es: 'Buscar por nombre o etiqueta',
-    fr: 'Chercher par nom ou étiquette',
-    pt: 'Buscar por nome ou etiqueta',
+    es: 'Nombre o etiqueta',
+    fr: 'Nom ou étiquette',
+    pt: 'Nome ou etiqueta',
     ru: 'Поиск по имени или тегу',
     ar: 'بحث بالاسم أو الوسم',
   },

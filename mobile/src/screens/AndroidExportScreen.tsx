@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '~/atoms/Button';
+import { Columns } from '~/components/Columns';
 import { ErrorState } from '~/components/ErrorState';
 import { LoadingState } from '~/components/LoadingState';
 import { Screen } from '~/components/Screen';
@@ -64,6 +65,7 @@ function AndroidExportForm({
 
   return (
     <Screen
+      isWide
       title={translate(format)}
       subtitle={translate(`${format}Summary`)}
       footer={
@@ -75,12 +77,18 @@ function AndroidExportForm({
         />
       }
     >
-      <Section title={translate('appSection')}>
-        <AppDetailsCard control={form.control} />
-      </Section>
-      <Section title={translate('signingSection')}>
-        <SigningCard form={form} />
-      </Section>
+      <Columns
+        start={
+          <Section title={translate('appSection')}>
+            <AppDetailsCard control={form.control} />
+          </Section>
+        }
+        end={
+          <Section title={translate('signingSection')}>
+            <SigningCard form={form} />
+          </Section>
+        }
+      />
     </Screen>
   );
 }

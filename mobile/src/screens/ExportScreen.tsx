@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '~/atoms/Button';
 import { Banner } from '~/components/Banner';
+import { Columns } from '~/components/Columns';
 import { Screen } from '~/components/Screen';
 import { Section } from '~/components/Section';
 import { useCompileProblems } from '~/hooks/useCompileProblems';
@@ -39,6 +40,7 @@ export function ExportScreen(): ReactElement {
     : { label: translate('exportAndShare'), onPress: () => exportProject(format).catch(showError) };
   return (
     <Screen
+      isWide
       title={translate('title')}
       subtitle={projectName}
       footer={
@@ -56,12 +58,18 @@ export function ExportScreen(): ReactElement {
           action={{ label: translate('showError'), onPress: showCompileError }}
         />
       )}
-      <Section title={translate('format')}>
-        <FormatPicker value={format} onChange={setFormat} />
-      </Section>
-      <Section title={translate('pastExports')}>
-        <PastExports {...pastExports} />
-      </Section>
+      <Columns
+        start={
+          <Section title={translate('format')}>
+            <FormatPicker value={format} onChange={setFormat} />
+          </Section>
+        }
+        end={
+          <Section title={translate('pastExports')}>
+            <PastExports {...pastExports} />
+          </Section>
+        }
+      />
     </Screen>
   );
 }

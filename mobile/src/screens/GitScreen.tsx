@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { SegmentedControl } from '~/atoms/SegmentedControl';
+import { Columns } from '~/components/Columns';
 import { EmptyState } from '~/components/EmptyState';
 import { ErrorState } from '~/components/ErrorState';
 import { LoadingState } from '~/components/LoadingState';
@@ -56,7 +57,7 @@ export function GitScreen(): ReactElement {
   }
 
   return (
-    <Screen title={translate('title')} subtitle={projectName}>
+    <Screen isWide title={translate('title')} subtitle={projectName}>
       {renderContent()}
     </Screen>
   );
@@ -75,30 +76,38 @@ function RepositoryContent({
   const changeCount = state.changes.length;
   useDiscardConfirmation(commitForm.formState.isDirty && changeCount > 0);
   return (
-    <>
-      <RemoteCard state={state} actions={actions} />
-      {state.conflicts && <ConflictsPanel conflicts={state.conflicts} actions={actions} />}
-      <SegmentedControl<typeof panel>
-        accessibilityLabel={translate('title')}
-        value={panel}
-        onChange={setPanel}
-        options={[
-          {
-            value: 'changes',
-            label:
-              changeCount > 0 ? `${translate('changes')} · ${changeCount}` : translate('changes'),
-          },
-          { value: 'history', label: translate('history') },
-        ]}
-      />
-      {panel === 'changes' ? (
-        <ChangesPanel state={state} actions={actions} commitForm={commitForm} />
-      ) : (
-        <HistoryPanel commits={state.commits} />
-      )}
-      <Section title={translate('setup')}>
-        <SetupCard remoteUrl={state.remote.url} onWorkflowAdded={actions.refresh} />
-      </Section>
-    </>
+    <Columns
+      start={
+        <>
+          <RemoteCard state={state} actions={actions} />
+          {state.conflicts && <ConflictsPanel conflicts={state.conflicts} actions={actions} />}
+          <SegmentedControl<typeof panel>
+            accessibilityLabel={translate('title')}
+            value={panel}
+            onChange={setPanel}
+            options={[
+              {
+                value: 'changes',
+                label:
+                  changeCount > 0
+                    ? `${translate('changes')} · ${changeCount}`
+                    : translate('changes'),
+              },
+              { value: 'history', label: translate('history') },
+            ]}
+          />
+          {panel === 'changes' ? (
+            <ChangesPanel state={state} actions={actions} commitForm={commitForm} />
+          ) : (
+            <HistoryPanel commits={state.commits} />
+          )}
+        </>
+      }
+      end={
+        <Section title={translate('setup')}>
+          <SetupCard remoteUrl={state.remote.url} onWorkflowAdded={actions.refresh} />
+        </Section>
+      }
+    />
   );
 }

@@ -6,6 +6,7 @@ import { AppText } from '~/atoms/AppText';
 import { Badge } from '~/atoms/Badge';
 import { Button } from '~/atoms/Button';
 import { Card } from '~/atoms/Card';
+import { Columns } from '~/components/Columns';
 import { LoadingState } from '~/components/LoadingState';
 import { Screen } from '~/components/Screen';
 import { useSession } from '~/hooks/account/useSession';
@@ -72,48 +73,59 @@ function LoadedListing({ listing }: { listing: ListingDetail }): ReactElement {
 
   return (
     <Screen
+      isWide
       title={translate('store')}
       actions={isOwner && listing.status !== 'removed' && <OwnerMenuButton listing={listing} />}
       footer={footer}
     >
-      {fileBytes && isModel ? (
-        <ModelPreview bytes={fileBytes} />
-      ) : (
-        <Card isFlush style={styles.picture}>
-          <ListingPicture listing={listing} />
-        </Card>
-      )}
-      <View style={styles.heading}>
-        <View style={styles.titles}>
-          <AppText variant="title" role="heading">
-            {listing.title}
-          </AppText>
-          <AppText color="mutedText">
-            {translate('byPublisher', { name: listing.ownerName || translateAccount('anonymous') })}
-          </AppText>
-        </View>
-        <Badge
-          label={listing.status === 'published' ? priceText : translate(listing.status)}
-          color="accent"
-        />
-      </View>
-      {!!listing.description && <AppText>{listing.description}</AppText>}
-      {canDownload && !fileBytes && (isModel || isPack) && (
-        <Button
-          label={translate(isModel ? 'viewModel' : 'viewPack')}
-          icon={isModel ? 'rotate-3d' : 'package-open'}
-          isDisabled={isBusy}
-          onPress={loadFile}
-        />
-      )}
-      {fileBytes && isPack && <PackPreview bytes={fileBytes} />}
-      <ListingFacts listing={listing} />
+      <Columns
+        start={
+          fileBytes && isModel ? (
+            <ModelPreview bytes={fileBytes} />
+          ) : (
+            <Card isFlush style={styles.picture}>
+              <ListingPicture listing={listing} />
+            </Card>
+          )
+        }
+        end={
+          <>
+            <View style={styles.heading}>
+              <View style={styles.titles}>
+                <AppText variant="title" role="heading">
+                  {listing.title}
+                </AppText>
+                <AppText color="mutedText">
+                  {translate('byPublisher', {
+                    name: listing.ownerName || translateAccount('anonymous'),
+                  })}
+                </AppText>
+              </View>
+              <Badge
+                label={listing.status === 'published' ? priceText : translate(listing.status)}
+                color="accent"
+              />
+            </View>
+            {!!listing.description && <AppText>{listing.description}</AppText>}
+            {canDownload && !fileBytes && (isModel || isPack) && (
+              <Button
+                label={translate(isModel ? 'viewModel' : 'viewPack')}
+                icon={isModel ? 'rotate-3d' : 'package-open'}
+                isDisabled={isBusy}
+                onPress={loadFile}
+              />
+            )}
+            {fileBytes && isPack && <PackPreview bytes={fileBytes} />}
+            <ListingFacts listing={listing} />
+          </>
+        }
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '100%', maxWidth: 420, alignSelf: 'center' },
+  picture: { width: '100%', maxWidth: 520, alignSelf: 'center' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   titles: { flex: 1 },
 });

@@ -12,6 +12,7 @@ import { Button } from '~/atoms/Button';
 import type { IconName } from '~/atoms/Icon';
 import { SegmentedControl } from '~/atoms/SegmentedControl';
 import { TextField } from '~/atoms/TextField';
+import { Columns } from '~/components/Columns';
 import { Screen } from '~/components/Screen';
 import { Section } from '~/components/Section';
 import { useToast } from '~/contexts/ToastContext';
@@ -75,6 +76,7 @@ export function NewProjectScreen(): ReactElement {
 
   return (
     <Screen
+      isWide
       title={translateHome('newProject')}
       footer={
         <Button
@@ -85,44 +87,56 @@ export function NewProjectScreen(): ReactElement {
         />
       }
     >
-      <Controller
-        control={control}
-        name="name"
-        rules={{ validate: validateName }}
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={translate('name')}
-            placeholder={translate('namePlaceholder')}
-            value={field.value}
-            onChangeText={field.onChange}
-            onBlur={field.onBlur}
-            errorText={fieldState.error?.message}
-            enterKeyHint="done"
-          />
-        )}
+      <Columns
+        start={
+          <>
+            <Controller
+              control={control}
+              name="name"
+              rules={{ validate: validateName }}
+              render={({ field, fieldState }) => (
+                <TextField
+                  ref={field.ref}
+                  label={translate('name')}
+                  placeholder={translate('namePlaceholder')}
+                  value={field.value}
+                  onChangeText={field.onChange}
+                  onBlur={field.onBlur}
+                  errorText={fieldState.error?.message}
+                  enterKeyHint="done"
+                />
+              )}
+            />
+            <OptionField
+              label={translate('dimension')}
+              options={DIMENSIONS}
+              value={dimension}
+              onChange={selectDimension}
+            />
+            <OptionField
+              label={translate('scriptMode')}
+              options={SCRIPT_MODES.filter((mode) => template?.scriptModes.includes(mode) ?? true)}
+              value={scriptMode}
+              onChange={(mode) => setValue('scriptMode', mode)}
+            />
+            <OptionField
+              label={translate('orientation')}
+              options={template ? [template.orientation] : ORIENTATIONS}
+              value={orientation}
+              onChange={(option) => setValue('orientation', option)}
+            />
+          </>
+        }
+        end={
+          <Section title={translate('startWith')}>
+            <TemplatePicker
+              dimension={dimension}
+              selectedKey={templateKey}
+              onSelect={selectTemplate}
+            />
+          </Section>
+        }
       />
-      <OptionField
-        label={translate('dimension')}
-        options={DIMENSIONS}
-        value={dimension}
-        onChange={selectDimension}
-      />
-      <OptionField
-        label={translate('scriptMode')}
-        options={SCRIPT_MODES.filter((mode) => template?.scriptModes.includes(mode) ?? true)}
-        value={scriptMode}
-        onChange={(mode) => setValue('scriptMode', mode)}
-      />
-      <OptionField
-        label={translate('orientation')}
-        options={template ? [template.orientation] : ORIENTATIONS}
-        value={orientation}
-        onChange={(option) => setValue('orientation', option)}
-      />
-      <Section title={translate('startWith')}>
-        <TemplatePicker dimension={dimension} selectedKey={templateKey} onSelect={selectTemplate} />
-      </Section>
     </Screen>
   );
 }

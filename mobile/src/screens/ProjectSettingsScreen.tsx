@@ -13,6 +13,7 @@ import { Button } from '~/atoms/Button';
 import { Card } from '~/atoms/Card';
 import { Chip } from '~/atoms/Chip';
 import { ChipRow } from '~/components/ChipRow';
+import { Columns } from '~/components/Columns';
 import { Screen } from '~/components/Screen';
 import { Section } from '~/components/Section';
 import { useProjectSelector } from '~/hooks/useProjectSelector';
@@ -37,66 +38,76 @@ export function ProjectSettingsScreen(): ReactElement {
   }
 
   return (
-    <Screen title={translate('title')} subtitle={project.name}>
-      <ScreenSection project={project} />
-      <Section title={translate('inputActions')}>
-        <AppText variant="caption" color="mutedText">
-          {translate('inputActionsHint')}
-        </AppText>
-        {project.inputActions.map((action) => (
-          <InputActionCard key={action.name} action={action} />
-        ))}
-        <ChipRow>
-          <Chip
-            label={translate('addButton')}
-            icon="plus"
-            onPress={() =>
-              promptName(translate('addButton'), (transaction, name) =>
-                addInputAction(transaction, 'button', name),
-              )
-            }
-          />
-          <Chip
-            label={translate('addStick')}
-            icon="plus"
-            onPress={() =>
-              promptName(translate('addStick'), (transaction, name) =>
-                addInputAction(transaction, 'stick', name),
-              )
-            }
-          />
-        </ChipRow>
-      </Section>
-      <Section title={translate('tags')}>
-        <ChipRow>
-          {project.tags.map((tag) => (
-            <Chip key={tag} label={tag} icon="tag" onPress={() => showTagMenu(tag)} />
-          ))}
-          <Chip
-            label={translate('addTag')}
-            icon="plus"
-            onPress={() => promptName(translate('addTag'), addTag)}
-          />
-        </ChipRow>
-      </Section>
-      <Section title={translate('collisions')}>
-        <AppText variant="caption" color="mutedText">
-          {translate('collisionsHint')}
-        </AppText>
-        <Card>
-          <CollisionMatrix project={project} />
-        </Card>
-        <Button
-          label={translate('addGroup')}
-          icon="plus"
-          isDisabled={groupCount >= MAX_COLLISION_GROUP_COUNT}
-          onPress={() =>
-            promptName(translate('addGroup'), (transaction, name) =>
-              setCollisionGroupName(transaction, groupCount, name),
-            )
-          }
-        />
-      </Section>
+    <Screen isWide title={translate('title')} subtitle={project.name}>
+      <Columns
+        start={
+          <>
+            <ScreenSection project={project} />
+            <Section title={translate('inputActions')}>
+              <AppText variant="caption" color="mutedText">
+                {translate('inputActionsHint')}
+              </AppText>
+              {project.inputActions.map((action) => (
+                <InputActionCard key={action.name} action={action} />
+              ))}
+              <ChipRow>
+                <Chip
+                  label={translate('addButton')}
+                  icon="plus"
+                  onPress={() =>
+                    promptName(translate('addButton'), (transaction, name) =>
+                      addInputAction(transaction, 'button', name),
+                    )
+                  }
+                />
+                <Chip
+                  label={translate('addStick')}
+                  icon="plus"
+                  onPress={() =>
+                    promptName(translate('addStick'), (transaction, name) =>
+                      addInputAction(transaction, 'stick', name),
+                    )
+                  }
+                />
+              </ChipRow>
+            </Section>
+          </>
+        }
+        end={
+          <>
+            <Section title={translate('tags')}>
+              <ChipRow>
+                {project.tags.map((tag) => (
+                  <Chip key={tag} label={tag} icon="tag" onPress={() => showTagMenu(tag)} />
+                ))}
+                <Chip
+                  label={translate('addTag')}
+                  icon="plus"
+                  onPress={() => promptName(translate('addTag'), addTag)}
+                />
+              </ChipRow>
+            </Section>
+            <Section title={translate('collisions')}>
+              <AppText variant="caption" color="mutedText">
+                {translate('collisionsHint')}
+              </AppText>
+              <Card>
+                <CollisionMatrix project={project} />
+              </Card>
+              <Button
+                label={translate('addGroup')}
+                icon="plus"
+                isDisabled={groupCount >= MAX_COLLISION_GROUP_COUNT}
+                onPress={() =>
+                  promptName(translate('addGroup'), (transaction, name) =>
+                    setCollisionGroupName(transaction, groupCount, name),
+                  )
+                }
+              />
+            </Section>
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useForm } from 'react-hook-form';
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
 import { Banner } from '~/components/Banner';
+import { Columns } from '~/components/Columns';
 import { EmptyState } from '~/components/EmptyState';
 import { LoadingState } from '~/components/LoadingState';
 import { Screen } from '~/components/Screen';
@@ -144,16 +145,22 @@ function PublishForm({
     );
 
   return (
-    <Screen title={translate('publishAsset')} footer={footer}>
-      <Section title={translate('whatToPublish')}>
-        <AppText variant="caption" color="mutedText">
-          {translate('whatToPublishHint')}
-        </AppText>
-        <AssetChecklist assets={assets} selectedIds={assetIds} onChange={selectAssets} />
-      </Section>
-      <Section title={translate('details')}>
-        <ListingFields control={control} />
-      </Section>
+    <Screen isWide title={translate('publishAsset')} footer={footer}>
+      <Columns
+        start={
+          <Section title={translate('whatToPublish')}>
+            <AppText variant="caption" color="mutedText">
+              {translate('whatToPublishHint')}
+            </AppText>
+            <AssetChecklist assets={assets} selectedIds={assetIds} onChange={selectAssets} />
+          </Section>
+        }
+        end={
+          <Section title={translate('details')}>
+            <ListingFields control={control} />
+          </Section>
+        }
+      />
     </Screen>
   );
 }

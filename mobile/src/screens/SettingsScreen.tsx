@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Columns } from '~/components/Columns';
 import { Screen } from '~/components/Screen';
 import { useTranslator } from '~/hooks/useTranslator';
 import { editorShellMessages } from '~/locales/editorShell';
@@ -11,11 +12,21 @@ import { AccountSection } from '~/views/store/AccountSection';
 export function SettingsScreen(): ReactElement {
   const translate = useTranslator(editorShellMessages);
   return (
-    <Screen title={translate('settings')}>
-      <AppearanceSection />
-      <AccountSection />
-      <AssistantSettingsSections />
-      <AboutSection />
+    <Screen isWide title={translate('settings')}>
+      <Columns
+        start={
+          <>
+            <AppearanceSection />
+            <AccountSection />
+          </>
+        }
+        end={
+          <>
+            <AssistantSettingsSections />
+            <AboutSection />
+          </>
+        }
+      />
     </Screen>
   );
 }

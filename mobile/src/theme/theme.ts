@@ -87,3 +87,5 @@ export const RADII = { small: 8, control: 12, card: 14, sheet: 20 } as const;
 export const MIN_TOUCH_SIZE = 44;
 /** Forms and lists stop growing at this width on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 640;
+/** The same limit for content in two columns. */
+export const MAX_WIDE_CONTENT_WIDTH = 1120;

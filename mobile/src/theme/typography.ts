@@ -21,6 +21,8 @@ export type TextVariant =
 export const MONOSPACE_FONT: FontFamily = 'JetBrainsMono_400Regular';
 export const WORDMARK_FONT: FontFamily = 'Orbitron_600SemiBold';
 export const MAX_FONT_SCALE = 1.5;
+/** For bars, segments, tiles and number fields, which cannot grow with their text. */
+export const MAX_DENSE_FONT_SCALE = 1.15;
 
 const LATIN_FONTS: FontSet = {
   regular: 'Poppins_400Regular',
@@ -66,6 +68,9 @@ export const TEXT_STYLES: Record<Language, Record<TextVariant, TextStyle>> = {
   ar: createTextStyles(RUBIK_FONTS, 0),
 };
 
+const ARABIC_LETTER = /[\u0620-\u064A]/;
+const RIGHT_TO_LEFT_MARK = '\u200F';
+
 /** Russian or Arabic `content`, such as a project's name, gets its own font in any interface language. */
 export function getTextStyle(
   variant: TextVariant,
@@ -73,6 +78,18 @@ export function getTextStyle(
   content: unknown,
 ): TextStyle {
   const isNonLatin = typeof content === 'string' && /[\u0400-\u04FF\u0620-\u064A]/.test(content);
+  // JetBrains Mono has no Arabic.
+  if (variant === 'mono' && isNonLatin && ARABIC_LETTER.test(content))
+    return TEXT_STYLES.ar.caption;
   const styles = TEXT_STYLES[language];
   return (isNonLatin && styles === LATIN_STYLES ? TEXT_STYLES.ar : styles)[variant];
+}
+
+/**
+ * A paragraph takes the direction of its first letter, so Arabic that starts with a Latin name, as
+ * `Hero.cs:6: …` does, would run from left to right. This prefixes it with a right-to-left mark.
+ */
+export function markRightToLeft(text: string): string {
+  const startsWithLatin = /^[^\u0620-\u064A]*[A-Za-z]/.test(text);
+  return startsWithLatin && ARABIC_LETTER.test(text) ? RIGHT_TO_LEFT_MARK + text : text;
 }

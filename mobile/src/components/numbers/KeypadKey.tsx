@@ -21,11 +21,16 @@ export function KeypadKey({ label, icon, tone, ...handlers }: KeypadKeyProps): R
   const styles = useStyles();
   const color = CONTENT_COLORS[tone];
   return (
-    <Touchable {...handlers} accessibilityLabel={label} style={[styles.key, styles[tone]]}>
+    <Touchable
+      {...handlers}
+      hasPressFeedback
+      accessibilityLabel={label}
+      style={[styles.key, styles[tone]]}
+    >
       {icon ? (
         <Icon name={icon} size={24} color={color} />
       ) : (
-        <AppText variant="mono" color={color} style={styles.label}>
+        <AppText isDense variant="mono" color={color} style={styles.label}>
           {label}
         </AppText>
       )}

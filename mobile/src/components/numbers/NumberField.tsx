@@ -8,6 +8,7 @@ import { AppText } from '~/atoms/AppText';
 import { DirectionView } from '~/atoms/DirectionView';
 import { Touchable } from '~/atoms/Touchable';
 import { useDialogs } from '~/contexts/DialogContext';
+import { useServices } from '~/contexts/ServicesContext';
 import { useToast } from '~/contexts/ToastContext';
 import type { ColorName } from '~/theme/theme';
 import { MIN_TOUCH_SIZE, RADII } from '~/theme/theme';
@@ -56,6 +57,7 @@ export function NumberField({
 }: NumberFieldProps): ReactElement {
   const styles = useStyles();
   const { promptNumber } = useDialogs();
+  const { haptics } = useServices();
   const { showError } = useToast();
   const [scrubStartValue, setScrubStartValue] = useState<number | null>(null);
   const limits = { min, max, isInteger };
@@ -79,7 +81,9 @@ export function NumberField({
         limits,
       );
       try {
-        if (scrubbedValue !== value) onChange(scrubbedValue);
+        if (scrubbedValue === value) return;
+        onChange(scrubbedValue);
+        haptics.play('selection');
       } catch (error) {
         showError(error);
       }
@@ -98,11 +102,12 @@ export function NumberField({
             style={[styles.field, scrubStartValue !== null && styles.scrubbedField]}
           >
             {!!prefix && (
-              <AppText variant="captionStrong" color={prefixColor}>
+              <AppText isDense variant="captionStrong" color={prefixColor}>
                 {prefix}
               </AppText>
             )}
             <AppText
+              isDense
               variant="mono"
               align="end"
               numberOfLines={1}
@@ -112,7 +117,7 @@ export function NumberField({
               {text}
             </AppText>
             {!!unit && (
-              <AppText variant="caption" color="mutedText">
+              <AppText isDense variant="caption" color="mutedText">
                 {unit}
               </AppText>
             )}
@@ -129,8 +134,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
-    paddingHorizontal: 9,
+    gap: 3,
+    paddingHorizontal: 7,
     borderRadius: RADII.control - 2,
     borderWidth: 1,
     borderColor: colors.field,

@@ -6,9 +6,11 @@ import { AppText } from '~/atoms/AppText';
 import { DirectionView } from '~/atoms/DirectionView';
 import { TextField } from '~/atoms/TextField';
 import { ModalSheet } from '~/components/overlays/ModalSheet';
+import { useServices } from '~/contexts/ServicesContext';
 import { useErrorText } from '~/hooks/useErrorText';
 import { useIsLandscape } from '~/hooks/useIsLandscape';
 import { useTranslator } from '~/hooks/useTranslator';
+import { useIsTablet } from '~/hooks/useWindowClass';
 import { commonMessages } from '~/locales/common';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
@@ -51,7 +53,9 @@ export function NumberKeypad({
   const styles = useStyles();
   const translate = useTranslator(commonMessages);
   const getErrorText = useErrorText();
-  const isLandscape = useIsLandscape();
+  const { haptics } = useServices();
+  const isTablet = useIsTablet();
+  const isLandscape = useIsLandscape() && !isTablet;
   // Until the first key, a digit or a minus replaces the current value and an operator extends it.
   const [draft, setDraft] = useState<string | null>(null);
   const [errorText, setErrorText] = useState<string | null>(null);
@@ -76,6 +80,7 @@ export function NumberKeypad({
       onSubmit?.(submittedValue);
       onClose(submittedValue);
     } catch (error) {
+      haptics.play('error');
       setErrorText(getErrorText(error));
     }
   }

@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useEffect, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackButton } from '~/hooks/useBackButton';
+import { useModalBackButton } from '~/hooks/useBackButton';
+import { EXIT_ANIMATION, useEntryProgress } from '~/theme/motion';
 import { createThemedStyles } from '~/theme/ThemeContext';
+
+const SLIDE_DISTANCE = 160;
 
 interface ModalLayerProps {
   accessibilityLabel: string;
@@ -20,12 +23,15 @@ interface ModalLayerProps {
  * the file picker, while another is closing. Its children see only the contexts of the app's root.
  */
 export function ModalLayer(props: ModalLayerProps): ReactElement {
-  useBackButton(true, props.onClose);
+  const styles = useStyles();
+  useModalBackButton(props.onClose);
   // This runs before the portal's content mounts, so a field in it can still take the focus.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <ModalContent {...props} />
+      <Animated.View exiting={EXIT_ANIMATION} style={styles.passThrough}>
+        <ModalContent {...props} />
+      </Animated.View>
     </Portal>
   );
 }
@@ -38,11 +44,14 @@ function ModalContent({
 }: ModalLayerProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const progress = useSharedValue(0);
-  useEffect(() => progress.set(withTiming(1, { duration: 160 })), [progress]);
+  const progress = useEntryProgress();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * 32 }],
+    transform: [
+      placement === 'bottom'
+        ? { translateY: (1 - progress.get()) * SLIDE_DISTANCE }
+        : { scale: 0.94 + 0.06 * progress.get() },
+    ],
   }));
   return (
     <Animated.View

@@ -7,7 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '~/atoms/AppText';
 import { IconButton } from '~/atoms/IconButton';
 import { useTranslator } from '~/hooks/useTranslator';
+import { useIsTablet } from '~/hooks/useWindowClass';
 import { commonMessages } from '~/locales/common';
+import { SURFACE_TIMING } from '~/theme/motion';
 import { MAX_CONTENT_WIDTH, RADII } from '~/theme/theme';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
@@ -29,10 +31,12 @@ interface ModalSheetProps {
   children: ReactNode;
 }
 
+/** Rises from the bottom of a phone, and floats in the middle of a tablet. */
 export function ModalSheet({ isOpen = true, ...props }: ModalSheetProps): ReactElement | null {
+  const placement = useIsTablet() ? 'center' : 'bottom';
   if (!isOpen) return null;
   return (
-    <ModalLayer accessibilityLabel={props.title} placement="bottom" onClose={props.onClose}>
+    <ModalLayer accessibilityLabel={props.title} placement={placement} onClose={props.onClose}>
       <SheetSurface {...props} />
     </ModalLayer>
   );
@@ -50,6 +54,7 @@ function SheetSurface({
   const styles = useStyles();
   const translate = useTranslator(commonMessages);
   const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dismissGesture = Gesture.Pan()
@@ -57,7 +62,7 @@ function SheetSurface({
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      dragOffset.set(withTiming(0));
+      dragOffset.set(withTiming(0, SURFACE_TIMING));
       if (translationY > DISMISS_DISTANCE) onClose();
     });
 
@@ -66,7 +71,8 @@ function SheetSurface({
       style={[
         styles.sheet,
         layout === 'fill' && styles.fill,
-        { paddingBottom: insets.bottom },
+        isTablet ? styles.floatingSheet : { paddingBottom: insets.bottom },
+        isTablet && layout === 'scroll' && styles.narrowSheet,
         dragStyle,
       ]}
     >
@@ -106,7 +112,7 @@ function SheetSurface({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, elevation }) => ({
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -118,6 +124,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.sheet,
   },
+  floatingSheet: {
+    maxHeight: 760,
+    marginVertical: 16,
+    overflow: 'hidden',
+    borderBottomLeftRadius: RADII.sheet,
+    borderBottomRightRadius: RADII.sheet,
+    borderBottomWidth: 1,
+    boxShadow: elevation,
+  },
+  narrowSheet: { maxWidth: 520 },
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', paddingStart: 16, paddingEnd: 6 },
   content: { gap: 12, padding: 16, paddingTop: 6 },

@@ -5,8 +5,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Touchable } from '~/atoms/Touchable';
+import { useServices } from '~/contexts/ServicesContext';
 import { useTranslator } from '~/hooks/useTranslator';
 import { commonMessages } from '~/locales/common';
+import { SURFACE_TIMING } from '~/theme/motion';
 import { RADII } from '~/theme/theme';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
@@ -19,12 +21,13 @@ const NEXT_DETENTS: Record<SheetDetent, SheetDetent> = {
   half: 'full',
   full: 'collapsed',
 };
-const ANIMATION = { duration: 200 };
 
 interface PanelSheetProps {
   heights: SheetHeights;
   detent: SheetDetent;
   onDetentChange(detent: SheetDetent): void;
+  /** Makes it a side panel of this width in its parent's row, without remounting `children`. */
+  dockedWidth?: number;
   /** Stays visible when the sheet is collapsed, and drags the sheet. */
   header?: ReactNode;
   children: ReactNode;
@@ -35,17 +38,21 @@ export function PanelSheet({
   heights,
   detent,
   onDetentChange,
+  dockedWidth,
   header,
   children,
 }: PanelSheetProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslator(commonMessages);
+  const { haptics } = useServices();
+  const isDocked = dockedWidth !== undefined;
   const restingHeight = heights[detent];
   const height = useSharedValue(restingHeight);
-  useEffect(() => height.set(withTiming(restingHeight, ANIMATION)), [height, restingHeight]);
-  const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
+  useEffect(() => height.set(withTiming(restingHeight, SURFACE_TIMING)), [height, restingHeight]);
+  const heightStyle = useAnimatedStyle(() => ({ height: isDocked ? '100%' : height.get() }));
 
   const resizeGesture = Gesture.Pan()
+    .enabled(!isDocked)
     .runOnJS(true)
     .activeOffsetY([-8, 8])
     .onUpdate(({ translationY }) =>
@@ -53,22 +60,27 @@ export function PanelSheet({
     )
     .onEnd(({ translationY, velocityY }) => {
       const nearestDetent = findNearestDetent(heights, restingHeight - translationY, velocityY);
-      height.set(withTiming(heights[nearestDetent], ANIMATION));
+      height.set(withTiming(heights[nearestDetent], SURFACE_TIMING));
+      if (nearestDetent !== detent) haptics.play('selection');
       onDetentChange(nearestDetent);
     });
 
   return (
-    <Animated.View style={[styles.sheet, heightStyle]}>
+    <Animated.View
+      style={[isDocked ? styles.dockedPanel : styles.sheet, { width: dockedWidth }, heightStyle]}
+    >
       <GestureDetector gesture={resizeGesture}>
         <View collapsable={false}>
-          <Touchable
-            accessibilityLabel={translate('resizePanel')}
-            hitSlop={{ bottom: 26 }}
-            onPress={() => onDetentChange(NEXT_DETENTS[detent])}
-            style={styles.handleTarget}
-          >
-            <SheetHandle />
-          </Touchable>
+          {!isDocked && (
+            <Touchable
+              accessibilityLabel={translate('resizePanel')}
+              hitSlop={{ bottom: 26 }}
+              onPress={() => onDetentChange(NEXT_DETENTS[detent])}
+              style={styles.handleTarget}
+            >
+              <SheetHandle />
+            </Touchable>
+          )}
           {header}
         </View>
       </GestureDetector>
@@ -90,6 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.sheet,
   },
+  dockedPanel: { borderStartWidth: 1, borderColor: colors.border, backgroundColor: colors.sheet },
   handleTarget: { height: 18 },
   content: { flex: 1 },
 }));

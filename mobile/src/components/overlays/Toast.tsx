@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BannerProps } from '~/components/Banner';
 import { Banner } from '~/components/Banner';
 import { useIsLandscape } from '~/hooks/useIsLandscape';
+import { useEntryProgress } from '~/theme/motion';
 import { RADII } from '~/theme/theme';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
@@ -21,6 +23,11 @@ export function Toast({
   const width = Math.min(useWindowDimensions().width - 24, MAX_TOAST_WIDTH);
   const marginBottom =
     useSafeAreaInsets().bottom + (useIsLandscape() ? 12 : PORTRAIT_BOTTOM_OFFSET);
+  const progress = useEntryProgress();
+  const entryStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * 16 }],
+  }));
   const closingAction = action && {
     label: action.label,
     onPress() {
@@ -29,9 +36,11 @@ export function Toast({
     },
   };
   return (
-    <View style={[styles.toast, !action && styles.passThrough, { width, marginBottom }]}>
+    <Animated.View
+      style={[styles.toast, !action && styles.passThrough, { width, marginBottom }, entryStyle]}
+    >
       <Banner {...bannerProps} action={closingAction} />
-    </View>
+    </Animated.View>
   );
 }
 

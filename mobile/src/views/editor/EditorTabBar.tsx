@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
+import { Highlight } from '~/atoms/Highlight';
 import type { IconName } from '~/atoms/Icon';
 import { Icon } from '~/atoms/Icon';
 import { Touchable } from '~/atoms/Touchable';
@@ -39,13 +40,13 @@ export function EditorTabBar({ isRail }: { isRail: boolean }): ReactElement {
             onPress={() => setTab(tab)}
             style={styles.tab}
           >
-            {isActive && <View style={styles.glow} />}
+            <Highlight isActive={isActive} style={styles.glow} />
             <Icon name={TAB_ICONS[tab]} size={22} color={color} />
             <AppText
+              isDense
               variant="captionStrong"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
               style={styles.label}
             >
               {translate(tab)}

@@ -51,24 +51,38 @@ export function EditorTopBar({
   const titles = (
     <>
       <View style={styles.titleRow}>
-        <AppText variant="heading" role="heading" numberOfLines={1} style={styles.shrinking}>
+        <AppText
+          isDense
+          variant="heading"
+          role="heading"
+          numberOfLines={1}
+          style={styles.shrinking}
+        >
           {title}
         </AppText>
         {onTitlePress && <Icon name="chevron-down" size={16} />}
       </View>
       <View style={styles.subtitleRow}>
-        <AppText variant="caption" color="mutedText" numberOfLines={1} style={styles.shrinking}>
+        <AppText
+          isDense
+          variant="caption"
+          color="mutedText"
+          numberOfLines={1}
+          style={styles.shrinking}
+        >
           {subtitle ?? projectName}
         </AppText>
         {subtitle === undefined && (
           <>
-            <AppText variant="caption" color="mutedText">
+            <AppText isDense variant="caption" color="mutedText">
               ·
             </AppText>
             <AppText
+              isDense
               variant="caption"
               color={saveState === 'failed' ? 'error' : 'mutedText'}
               numberOfLines={1}
+              style={styles.saveState}
             >
               {translate(saveState)}
             </AppText>
@@ -140,5 +154,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   subtitleRow: { flexDirection: 'row', gap: 3, marginTop: -2 },
   shrinking: { flexShrink: 1 },
+  saveState: { flexShrink: 0 },
   notice: { padding: 8, paddingTop: 0 },
 }));

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Card } from '~/atoms/Card';
+import { Columns } from '~/components/Columns';
 import { ListRow } from '~/components/ListRow';
 import { ScrollContent } from '~/components/ScrollContent';
 import { Section } from '~/components/Section';
@@ -20,30 +21,39 @@ export function MoreTab(): ReactElement {
   return (
     <>
       <EditorTopBar title={translate('more')} />
-      <ScrollContent>
-        <Section title={translate('projectSection')}>
-          <Card isFlush>
-            <ExportRows />
-            <ProjectSettingsRows />
-          </Card>
-        </Section>
-        <Section title={translate('assetsSection')}>
-          <Card isFlush>
-            <StoreRow />
-            <ToolRows />
-          </Card>
-        </Section>
-        <Section title={translate('appSection')}>
-          <Card isFlush>
-            <ListRow
-              icon="settings"
-              title={translate('settings')}
-              subtitle={translate('settingsSummary')}
-              hasChevron
-              onPress={() => navigation.navigate('Settings')}
-            />
-          </Card>
-        </Section>
+      <ScrollContent isWide>
+        <Columns
+          start={
+            <>
+              {' '}
+              <Section title={translate('projectSection')}>
+                <Card isFlush>
+                  <ExportRows />
+                  <ProjectSettingsRows />
+                </Card>
+              </Section>
+              <Section title={translate('appSection')}>
+                <Card isFlush>
+                  <ListRow
+                    icon="settings"
+                    title={translate('settings')}
+                    subtitle={translate('settingsSummary')}
+                    hasChevron
+                    onPress={() => navigation.navigate('Settings')}
+                  />
+                </Card>
+              </Section>
+            </>
+          }
+          end={
+            <Section title={translate('assetsSection')}>
+              <Card isFlush>
+                <StoreRow />
+                <ToolRows />
+              </Card>
+            </Section>
+          }
+        />
       </ScrollContent>
     </>
   );

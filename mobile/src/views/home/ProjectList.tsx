@@ -1,5 +1,4 @@
 import type { ProjectSummary } from '@glowsmith/engine/project/storage/projectSummary';
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -38,7 +37,7 @@ export function ProjectList({
   const translate = useTranslator(homeMessages);
   const translateCommon = useTranslator(commonMessages);
   const isSearching = query !== null;
-  useBackButton(useIsFocused() && isSearching, () => onQueryChange(null));
+  useBackButton(isSearching, () => onQueryChange(null));
 
   const listHeader = (
     <View style={styles.header}>

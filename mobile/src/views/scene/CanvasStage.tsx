@@ -1,12 +1,13 @@
 import type { ViewportSize } from '@glowsmith/engine/editor/viewport/Projection';
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { getSheetHeights } from '~/components/overlays/sheetDetents';
 
-import { BottomPanel, useSheetDetent } from './panel/BottomPanel';
+import { EditorPanel } from './panel/EditorPanel';
+import { useSheetDetent } from './panel/useSheetDetent';
 
 // Sizes of the uncovered canvas, in dp.
 const MIN_WIDTH_FOR_TOOL_ROWS = 310;
@@ -29,13 +30,16 @@ export interface StageLayout {
 /** A canvas with its floating tools. */
 export type StageComponent = ComponentType<{ layout: StageLayout }>;
 
-/** Measures the space for `stage` and, in the vertical layout, puts the sheet over its bottom. */
+/** Measures the space for `stage`, and puts the panel over its bottom or beside it. */
 export function CanvasStage({
   stage: Stage,
   hasSheet,
+  topBar,
 }: {
   stage: StageComponent;
   hasSheet: boolean;
+  /** Sits above the stage and beside a side panel. */
+  topBar: ReactNode;
 }): ReactElement {
   const [size, setSize] = useState<ViewportSize>({ width: 0, height: 0 });
   const detent = useSheetDetent();
@@ -58,16 +62,23 @@ export function CanvasStage({
     if (layout.width > 0 && layout.height > 0)
       setSize({ width: layout.width, height: layout.height });
   }
+  // The stage and the panel keep their positions in this tree, so a rotation remounts neither.
   return (
-    <View style={styles.stage} onLayout={handleLayout}>
-      {size.width > 0 && (
-        <>
-          <Stage layout={stageLayout} />
-          {hasSheet && <BottomPanel heights={sheetHeights} detent={detent} />}
-        </>
+    <View style={styles.row}>
+      <View style={styles.fill}>
+        {topBar}
+        <View style={styles.fill} onLayout={handleLayout}>
+          {size.width > 0 && <Stage layout={stageLayout} />}
+        </View>
+      </View>
+      {(!hasSheet || size.width > 0) && (
+        <EditorPanel isSheet={hasSheet} heights={sheetHeights} detent={detent} />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ stage: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1, overflow: 'hidden' },
+});

@@ -1,5 +1,4 @@
 import { createDirectoryEntry, ROOT_DIRECTORIES } from '@glowsmith/engine/assets/projectTree';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -21,8 +20,7 @@ export function DirectoryBar({ directory }: { directory: string }): ReactElement
   const { showEntryMenu } = useEntryActions();
   const entry = createDirectoryEntry(directory);
   const isRoot = entry.parentPath === '';
-  const isFocused = useIsFocused();
-  useBackButton(isFocused && !isRoot, () => openDirectory(entry.parentPath));
+  useBackButton(!isRoot, () => openDirectory(entry.parentPath));
 
   if (isRoot) {
     return (

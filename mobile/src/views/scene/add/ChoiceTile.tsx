@@ -21,7 +21,7 @@ export function ChoiceTile({ choice, width }: { choice: Choice; width: number })
       style={[styles.tile, { width }]}
     >
       {choice.renderPicture(width - 16)}
-      <AppText variant="caption" align="center" numberOfLines={2}>
+      <AppText isDense variant="caption" align="center" numberOfLines={2}>
         {choice.label}
       </AppText>
     </Touchable>

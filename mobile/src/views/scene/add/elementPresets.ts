@@ -97,10 +97,13 @@ export function listPresetChoices(
   const drawnPresets: ElementPreset[] = [
     createFloor(dimension, floorName),
     ...(dimension === '2d' ? listShapes(labels) : listPrimitives(labels)),
-    { kind: 'sprite', name: textName, props: { appearance: 'text', text: textName } },
   ];
   return [
     ...drawnPresets.map((preset) => ({ preset })),
+    {
+      icon: 'type',
+      preset: { kind: 'sprite', name: textName, props: { appearance: 'text', text: textName } },
+    },
     { preset: { kind: 'tilemap', name: labels.getSetLabel('tilemap') } },
     { preset: { kind: 'particles', name: labels.getSetLabel('particles') } },
     ...listLights(dimension, labels),

@@ -112,7 +112,11 @@ export function useAddChoices(onChoose: () => void): AddChoices {
       key: `preset ${index}`,
       label: preset.name,
       renderPicture: (size) => (
-        <SubjectThumbnail subject={createPresetSubject(store, preset)} icon={icon} size={size} />
+        <SubjectThumbnail
+          subject={icon ? null : createPresetSubject(store, preset)}
+          icon={icon}
+          size={size}
+        />
       ),
       onPress: () => choosePreset(preset),
     }),

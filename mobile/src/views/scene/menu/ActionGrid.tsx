@@ -6,6 +6,7 @@ import type { IconName } from '~/atoms/Icon';
 import { Icon } from '~/atoms/Icon';
 import { Touchable } from '~/atoms/Touchable';
 import { useIsLandscape } from '~/hooks/useIsLandscape';
+import { useIsTablet } from '~/hooks/useWindowClass';
 import { RADII } from '~/theme/theme';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
@@ -25,7 +26,8 @@ export function ActionGrid({
   onChoose(): void;
 }): ReactElement {
   const styles = useStyles();
-  const width = useIsLandscape() ? '20%' : '33.33%';
+  const phoneWidth = useIsLandscape() ? '20%' : '33.33%';
+  const width = useIsTablet() ? '25%' : phoneWidth;
   return (
     <View style={styles.grid}>
       {actions.map(({ label, icon, isDestructive, onPress }) => (
@@ -39,7 +41,12 @@ export function ActionGrid({
             }}
           >
             <Icon name={icon} color={isDestructive ? 'error' : 'accent'} />
-            <AppText variant="caption" color={isDestructive ? 'error' : 'text'} align="center">
+            <AppText
+              isDense
+              variant="caption"
+              color={isDestructive ? 'error' : 'text'}
+              align="center"
+            >
               {label}
             </AppText>
           </Touchable>

@@ -27,10 +27,16 @@ export function PanelHeader({
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText variant="heading" numberOfLines={1}>
+        <AppText isDense variant="heading" numberOfLines={1}>
           {title}
         </AppText>
-        <AppText variant="caption" color="mutedText" numberOfLines={1} style={styles.subtitle}>
+        <AppText
+          isDense
+          variant="caption"
+          color="mutedText"
+          numberOfLines={1}
+          style={styles.subtitle}
+        >
           {subtitle}
         </AppText>
       </View>

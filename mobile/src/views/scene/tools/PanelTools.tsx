@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '~/atoms/IconButton';
 import { useEditorLayout } from '~/hooks/useEditorLayout';
 import { useTranslator } from '~/hooks/useTranslator';
+import { useIsCompactWidth } from '~/hooks/useWindowClass';
 import { sceneMessages } from '~/locales/scene';
 
 import { useSceneWorkspace, useWorkspaceState } from '../SceneWorkspace';
@@ -12,9 +13,10 @@ export function PanelTools({ isVertical }: { isVertical: boolean }): ReactElemen
   const translate = useTranslator(sceneMessages);
   const { state } = useSceneWorkspace();
   const { layout, toggleLayout } = useEditorLayout();
+  const isCollapsible = useIsCompactWidth() || layout === 'vertical';
   const showsHierarchy = useWorkspaceState(
     ({ panelTab, chosenDetent }) =>
-      panelTab === 'hierarchy' && (layout === 'horizontal' || chosenDetent !== 'collapsed'),
+      panelTab === 'hierarchy' && (!isCollapsible || chosenDetent !== 'collapsed'),
   );
   function toggleHierarchy(): void {
     const { chosenDetent } = state.getState();
