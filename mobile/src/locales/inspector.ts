@@ -14,10 +14,10 @@ export const inspectorMessages = defineMessages({
   },
   emptyText: {
     en: 'Tap to write',
-    es: 'Toca para escribir',
-    fr: 'Touchez pour écrire',
-    pt: 'Toque para escrever',
-    ru: 'Нажмите, чтобы ввести',
+    es: 'Escribir…',
+    fr: 'Écrire…',
+    pt: 'Escrever…',
+    ru: 'Ввести…',
     ar: 'انقر للكتابة',
   },
   nothingToChoose: {

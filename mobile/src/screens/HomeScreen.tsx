@@ -19,6 +19,7 @@ import { ScrollContent } from '~/components/ScrollContent';
 import { useIsLandscape } from '~/hooks/useIsLandscape';
 import { useProjectList } from '~/hooks/useProjectList';
 import { useTranslator } from '~/hooks/useTranslator';
+import { useIsTablet } from '~/hooks/useWindowClass';
 import { homeMessages } from '~/locales/home';
 import { MAX_CONTENT_WIDTH } from '~/theme/theme';
 import { ImportProjectButtons } from '~/views/export/ImportProjectButtons';
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactElement {
   const translate = useTranslator(homeMessages);
   const navigation = useNavigation();
   const isLandscape = useIsLandscape();
+  const isTablet = useIsTablet();
   const { height } = useWindowDimensions();
   const { data: summaries = [], error, isPending, refetch } = useProjectList();
   const actions = useProjectActions(summaries);
@@ -40,14 +42,25 @@ export function HomeScreen(): ReactElement {
   const isEmpty = !isPending && summaries.length === 0;
   const isSideBySide = isEmpty && isLandscape;
   const recentSummary = summaries.find((summary) => summary.error === null);
+  const otherSummaries = summaries.filter((summary) => summary !== recentSummary);
+  const hasRecentColumn =
+    isLandscape && !!recentSummary && (!isTablet || otherSummaries.length > 0);
+  const areButtonsBelowRecent = hasRecentColumn && isTablet;
   const recentCard = recentSummary && (
     <RecentProjectCard
       summary={recentSummary}
       actions={actions}
-      thumbnailHeight={Math.round(height * (isLandscape ? 0.44 : 0.21))}
+      thumbnailHeight={Math.round(height * (isLandscape ? 0.44 : isTablet ? 0.3 : 0.21))}
     />
   );
-  const otherSummaries = summaries.filter((summary) => summary !== recentSummary);
+  const newProjectButton = (
+    <Button
+      variant="primary"
+      icon="plus"
+      label={translate('newProject')}
+      onPress={() => navigation.navigate('NewProject')}
+    />
+  );
   const listedSummaries = query === null ? otherSummaries : filterProjects(summaries, query);
 
   function renderContent(): ReactElement {
@@ -68,12 +81,10 @@ export function HomeScreen(): ReactElement {
           />
         </ScrollView>
       );
-    const header = isLandscape ? (
-      <ImportProjectButtons />
-    ) : (
+    const header = (
       <>
-        {recentCard}
-        <ImportProjectButtons />
+        {!hasRecentColumn && recentCard}
+        {!areButtonsBelowRecent && <ImportProjectButtons />}
       </>
     );
     return (
@@ -93,18 +104,23 @@ export function HomeScreen(): ReactElement {
       <SafeAreaView style={styles.fill}>
         <HomeHeader />
         <View style={styles.columns}>
-          {isLandscape && recentCard && <View style={styles.recentColumn}>{recentCard}</View>}
+          {hasRecentColumn && (
+            <View style={styles.recentColumn}>
+              {recentCard}
+              {areButtonsBelowRecent && (
+                <>
+                  <ImportProjectButtons />
+                  {newProjectButton}
+                </>
+              )}
+            </View>
+          )}
           <View style={isSideBySide ? styles.sideBySide : styles.listColumn}>
             <View style={styles.fill}>{renderContent()}</View>
-            {query === null && (
+            {query === null && !areButtonsBelowRecent && (
               <View style={[styles.footer, isSideBySide && styles.sideFooter]}>
                 {isEmpty && <ImportProjectButtons />}
-                <Button
-                  variant="primary"
-                  icon="plus"
-                  label={translate('newProject')}
-                  onPress={() => navigation.navigate('NewProject')}
-                />
+                {newProjectButton}
               </View>
             )}
           </View>
@@ -119,7 +135,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   traces: { top: -16, end: -36 },
   columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
-  recentColumn: { flex: 1, maxWidth: MAX_CONTENT_WIDTH, paddingStart: 16 },
+  recentColumn: { flex: 1, maxWidth: MAX_CONTENT_WIDTH, gap: 12, paddingStart: 16 },
   listColumn: { flex: 1, maxWidth: MAX_CONTENT_WIDTH },
   sideBySide: { flex: 1, flexDirection: 'row', maxWidth: 880 },
   sideFooter: { flex: 1, justifyContent: 'center' },

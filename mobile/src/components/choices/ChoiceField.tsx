@@ -35,7 +35,7 @@ export function ChoiceField({
       style={styles.field}
     >
       {leading}
-      <AppText color={color} numberOfLines={2} style={styles.value}>
+      <AppText isDense color={color} numberOfLines={2} style={styles.value}>
         {valueText}
       </AppText>
       <Icon name={icon} size={16} color="mutedText" />

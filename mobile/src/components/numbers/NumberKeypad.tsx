@@ -8,9 +8,8 @@ import { TextField } from '~/atoms/TextField';
 import { ModalSheet } from '~/components/overlays/ModalSheet';
 import { useServices } from '~/contexts/ServicesContext';
 import { useErrorText } from '~/hooks/useErrorText';
-import { useIsLandscape } from '~/hooks/useIsLandscape';
 import { useTranslator } from '~/hooks/useTranslator';
-import { useIsTablet } from '~/hooks/useWindowClass';
+import { useIsCompactHeight } from '~/hooks/useWindowClass';
 import { commonMessages } from '~/locales/common';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
@@ -54,8 +53,7 @@ export function NumberKeypad({
   const translate = useTranslator(commonMessages);
   const getErrorText = useErrorText();
   const { haptics } = useServices();
-  const isTablet = useIsTablet();
-  const isLandscape = useIsLandscape() && !isTablet;
+  const isLandscape = useIsCompactHeight();
   // Until the first key, a digit or a minus replaces the current value and an operator extends it.
   const [draft, setDraft] = useState<string | null>(null);
   const [errorText, setErrorText] = useState<string | null>(null);

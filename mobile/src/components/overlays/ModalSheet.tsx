@@ -81,11 +81,11 @@ function SheetSurface({
           <SheetHandle />
           <View style={styles.header}>
             <View style={styles.fill}>
-              <AppText variant="heading" role="heading" numberOfLines={2}>
+              <AppText isDense variant="heading" role="heading" numberOfLines={2}>
                 {title}
               </AppText>
               {!!subtitle && (
-                <AppText variant="caption" color="mutedText" numberOfLines={2}>
+                <AppText isDense variant="caption" color="mutedText" numberOfLines={2}>
                   {subtitle}
                 </AppText>
               )}
@@ -135,6 +135,12 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
   },
   narrowSheet: { maxWidth: 520 },
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', paddingStart: 16, paddingEnd: 6 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: 16,
+    paddingEnd: 6,
+    paddingBottom: 2,
+  },
   content: { gap: 12, padding: 16, paddingTop: 6 },
 }));

@@ -21,8 +21,8 @@ import { IconButton } from '~/atoms/IconButton';
 import { SegmentedControl } from '~/atoms/SegmentedControl';
 import { TextField } from '~/atoms/TextField';
 import { ModalSheet } from '~/components/overlays/ModalSheet';
-import { useIsLandscape } from '~/hooks/useIsLandscape';
 import { useTranslator } from '~/hooks/useTranslator';
+import { useIsCompactHeight } from '~/hooks/useWindowClass';
 import { blockEditorMessages } from '~/locales/blocks';
 import { commonMessages } from '~/locales/common';
 
@@ -60,7 +60,7 @@ export function ValueSheet({ initialDraft, onClose }: ValueSheetProps): ReactEle
   const translate = useTranslator(blockEditorMessages);
   const translateCommon = useTranslator(commonMessages);
   const texts = useBlockTexts();
-  const isLandscape = useIsLandscape();
+  const isSideBySide = useIsCompactHeight();
   const { pickArgument } = useArgumentPicker();
   const [draft, setDraft] = useState(initialDraft);
   const { scope } = draft;
@@ -91,8 +91,8 @@ export function ValueSheet({ initialDraft, onClose }: ValueSheetProps): ReactEle
 
   return (
     <ModalSheet title={translate('chooseValue')} onClose={saveDraft}>
-      <View style={isLandscape ? styles.columns : styles.column}>
-        <View style={[styles.column, isLandscape && styles.half]}>
+      <View style={isSideBySide ? styles.columns : styles.column}>
+        <View style={[styles.column, isSideBySide && styles.half]}>
           <BlockFace
             scope={scope}
             block={draft.root}
@@ -105,7 +105,7 @@ export function ValueSheet({ initialDraft, onClose }: ValueSheetProps): ReactEle
           {!slot.slot.isConstant && <ValueChips scope={scope} slot={slot} onChoose={choose} />}
           <ConditionKeys draft={draft} onChange={setDraft} />
         </View>
-        <View style={[styles.column, isLandscape && styles.half]}>
+        <View style={[styles.column, isSideBySide && styles.half]}>
           {takesAnyKind(slot) && (
             <SegmentedControl
               accessibilityLabel={translate('valueKind')}

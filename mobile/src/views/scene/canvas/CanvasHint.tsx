@@ -26,10 +26,10 @@ export function CanvasHint({
   return (
     <View style={[styles.layer, { bottom: coveredHeight }]}>
       <View style={styles.card}>
-        <AppText variant="heading" role="heading" align="center">
+        <AppText isDense variant="heading" role="heading" align="center">
           {title}
         </AppText>
-        <AppText variant="caption" color="mutedText" align="center">
+        <AppText isDense variant="caption" color="mutedText" align="center">
           {message}
         </AppText>
         <Button
@@ -55,9 +55,9 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     pointerEvents: 'box-none',
   },
   card: {
-    width: 270,
+    maxWidth: 310,
     gap: 2,
-    padding: 16,
+    padding: 14,
     borderRadius: RADII.sheet,
     borderWidth: 1,
     borderColor: colors.border,
