@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import type { ResizeRequest } from '@glowsmith/engine/assets/images/ImageResizer';
 import { JPEG_QUALITY } from '@glowsmith/engine/assets/images/ImageResizer';
 import type { AssetConverter } from '@glowsmith/engine/assets/import/decodeAssetFile';
+import { inspectModel } from '@glowsmith/engine/assets/models/checkModelStructure';
 import { convertModel } from '@glowsmith/engine/assets/models/convertModel';
 import { AppError } from '@glowsmith/engine/errors/AppError';
 import { createModelCodecs } from '@glowsmith/pages/worker/codecs/createModelCodecs';
@@ -34,5 +35,5 @@ export function createNodeConverter(): AssetConverter {
     basisBinary: readPackageFile('three/examples/jsm/libs/basis/basis_transcoder.wasm'),
     resizeImage,
   });
-  return { resizeImage, convertModel: (request) => convertModel(request, codecs) };
+  return { resizeImage, inspectModel, convertModel: (request) => convertModel(request, codecs) };
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { AppError } from '../errors/AppError';
+import { yieldToEventLoop } from '../tasks/steps';
 import { Channel } from './Channel';
-import { bytesSchema, CHUNK_BYTE_COUNT } from './messages';
+import { bytesSchema, CHUNK_BYTE_COUNT, isFullChunk } from './messages';
 
 const filesSchema = z.object({ files: z.array(bytesSchema) });
 const page = {
@@ -53,6 +54,19 @@ test('a message does not overtake a large transfer', async () => {
   void appChannel.sendRequest('echoFiles', { files: [createBytes(9 * CHUNK_BYTE_COUNT)] });
   await appChannel.sendRequest('doubleNumber', 1);
   expect(receivedNames).toEqual(['files', 'number']);
+});
+
+test('a sender waits for the receiver after four chunks', async () => {
+  const postedTexts = [];
+  const channel = new Channel({
+    local: app,
+    remote: page,
+    handlers: {},
+    postText: (text) => postedTexts.push(text),
+  });
+  void channel.sendRequest('echoFiles', { files: [createBytes(9 * CHUNK_BYTE_COUNT)] });
+  for (let turn = 0; turn < 9; turn += 1) await yieldToEventLoop();
+  expect(postedTexts.filter(isFullChunk)).toHaveLength(4);
 });
 
 test('text that looks like a byte array marker stays text', async () => {

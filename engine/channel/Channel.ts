@@ -1,7 +1,7 @@
 import type { ErrorCode } from '../errors/AppError';
 import { AppError } from '../errors/AppError';
 import type { ChannelMessage } from './messages';
-import { encodeMessage, MessageDecoder } from './messages';
+import { CHUNK_ACKNOWLEDGEMENT, encodeMessage, isFullChunk, MessageDecoder } from './messages';
 import type {
   EndpointDeclaration,
   EndpointHandlers,
@@ -10,6 +10,12 @@ import type {
   RequestParameters,
   RequestResult,
 } from './protocol';
+
+/**
+ * A page encodes faster than Hermes decodes. Without this limit its chunks would queue up in the
+ * app's event loop, ahead of the user's touches.
+ */
+const MAX_UNACKNOWLEDGED_CHUNK_COUNT = 4;
 
 export interface ChannelOptions<
   Local extends EndpointDeclaration,
@@ -38,6 +44,8 @@ export class Channel<Local extends EndpointDeclaration, Remote extends EndpointD
   private readonly pendingRequests = new Map<number, PendingRequest>();
   private readonly outbox: ReturnType<typeof encodeMessage>[] = [];
   private nextRequestId = 0;
+  private unacknowledgedChunkCount = 0;
+  private isAwaitingAcknowledgement = false;
   private closeReason: Error | null = null;
 
   constructor(private readonly options: ChannelOptions<Local, Remote>) {}
@@ -64,7 +72,10 @@ export class Channel<Local extends EndpointDeclaration, Remote extends EndpointD
 
   /** Takes each string that the other end posted. Throws on a malformed message or event. */
   receiveText(text: string): void {
-    const message = this.closeReason ? null : this.decoder.decodeText(text);
+    if (this.closeReason) return;
+    if (text === CHUNK_ACKNOWLEDGEMENT) return this.receiveAcknowledgement();
+    const message = this.decoder.decodeText(text);
+    if (isFullChunk(text)) this.options.postText(CHUNK_ACKNOWLEDGEMENT);
     if (!message) return;
     if (message.type === 'event') {
       const { events } = this.options.local;
@@ -124,14 +135,28 @@ export class Channel<Local extends EndpointDeclaration, Remote extends EndpointD
 
   private flushOutbox(): void {
     while (this.outbox.length > 0) {
-      const { done, value } = this.outbox[0].next();
+      const { done, value: text } = this.outbox[0].next();
       if (done) this.outbox.shift();
-      else this.options.postText(value.text);
-      // Encoding is slow without a JIT, so the interface gets a turn after each full chunk.
-      if (value?.isFullChunk) {
-        setTimeout(() => this.flushOutbox(), 0);
-        return;
-      }
+      else if (isFullChunk(text)) return this.postFullChunk(text);
+      else this.options.postText(text);
     }
+  }
+
+  private postFullChunk(text: string): void {
+    this.unacknowledgedChunkCount += 1;
+    this.options.postText(text);
+    this.scheduleFlush();
+  }
+
+  private receiveAcknowledgement(): void {
+    this.unacknowledgedChunkCount -= 1;
+    if (this.isAwaitingAcknowledgement) this.scheduleFlush();
+  }
+
+  /** Encoding is slow without a JIT, so the interface gets a turn after each full chunk. */
+  private scheduleFlush(): void {
+    this.isAwaitingAcknowledgement =
+      this.unacknowledgedChunkCount >= MAX_UNACKNOWLEDGED_CHUNK_COUNT;
+    if (!this.isAwaitingAcknowledgement) setTimeout(() => this.flushOutbox(), 0);
   }
 }

@@ -1,12 +1,22 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { z } from 'zod';
 
-/** A multiple of 3, so that each chunk is base64 without padding. Hermes encodes one in about a frame. */
-export const CHUNK_BYTE_COUNT = 3 * 16 * 1024;
+/** A multiple of 3, so that each chunk is base64 without padding. Hermes encodes one in about 5 ms. */
+export const CHUNK_BYTE_COUNT = 3 * 6 * 1024;
 
 /** What a page sends once it can receive messages. */
 export const READY_MESSAGE = 'ready';
+/** What a receiver answers to each full chunk. */
+export const CHUNK_ACKNOWLEDGEMENT = 'ack';
 const CHUNK_PREFIX = 'chunk ';
+/** Announces a byte array by its length, so that the receiver can copy each chunk as it arrives. */
+const LENGTH_PREFIX = 'length ';
+/** The length of the text of a full chunk. */
+const FULL_CHUNK_TEXT_LENGTH = CHUNK_PREFIX.length + (CHUNK_BYTE_COUNT / 3) * 4;
+
+export function isFullChunk(text: string): boolean {
+  return text.length === FULL_CHUNK_TEXT_LENGTH && text.startsWith(CHUNK_PREFIX);
+}
 
 export const bytesSchema = z.custom<Uint8Array>(
   (value) => value instanceof Uint8Array,
@@ -40,55 +50,61 @@ function findByteArrays(value: unknown, byteArrays: Uint8Array[]): Uint8Array[] 
   return byteArrays;
 }
 
-/** Yields the base64 chunks of each byte array in `message`, then its JSON. */
-export function* encodeMessage(
-  message: ChannelMessage,
-): Generator<{ text: string; isFullChunk: boolean }> {
+/** Yields the length and the base64 chunks of each byte array in `message`, then its JSON. */
+export function* encodeMessage(message: ChannelMessage): Generator<string, void> {
   const byteArrays = findByteArrays(message, []);
   for (const bytes of byteArrays) {
-    for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
-      yield {
-        text: CHUNK_PREFIX + fromByteArray(bytes.subarray(start, start + CHUNK_BYTE_COUNT)),
-        isFullChunk: start + CHUNK_BYTE_COUNT <= bytes.length,
-      };
-    }
+    yield LENGTH_PREFIX + bytes.length;
+    for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT)
+      yield CHUNK_PREFIX + fromByteArray(bytes.subarray(start, start + CHUNK_BYTE_COUNT));
   }
   // `this[key]` is the value before `toJSON`, which a Node Buffer has.
   function replaceBytes(this: Record<string, unknown>, key: string, value: unknown): unknown {
     const original = this[key];
     return original instanceof Uint8Array ? { $byteCount: original.length } : value;
   }
-  yield {
-    text: byteArrays.length > 0 ? JSON.stringify(message, replaceBytes) : JSON.stringify(message),
-    isFullChunk: false,
-  };
+  yield byteArrays.length > 0 ? JSON.stringify(message, replaceBytes) : JSON.stringify(message);
+}
+
+interface IncomingBytes {
+  bytes: Uint8Array;
+  receivedCount: number;
 }
 
 /** Reassembles the strings of `encodeMessage`, which must arrive in order. */
 export class MessageDecoder {
-  private chunks: Uint8Array[] = [];
+  private incomingArrays: IncomingBytes[] = [];
 
   /** Returns null until a message is complete. Throws if `text` is malformed. */
   decodeText(text: string): ChannelMessage | null {
-    if (text.startsWith(CHUNK_PREFIX)) {
-      this.chunks.push(toByteArray(text.slice(CHUNK_PREFIX.length)));
+    if (text.startsWith(LENGTH_PREFIX)) {
+      const bytes = new Uint8Array(Number(text.slice(LENGTH_PREFIX.length)));
+      this.incomingArrays.push({ bytes, receivedCount: 0 });
       return null;
     }
-    const chunks = this.chunks;
-    this.chunks = [];
+    if (text.startsWith(CHUNK_PREFIX)) {
+      this.appendChunk(toByteArray(text.slice(CHUNK_PREFIX.length)));
+      return null;
+    }
+    const incomingArrays = this.incomingArrays;
+    this.incomingArrays = [];
     const restoreBytes = (_key: string, value: { $byteCount?: unknown } | null): unknown =>
-      typeof value?.$byteCount === 'number' ? takeBytes(chunks, value.$byteCount) : value;
+      typeof value?.$byteCount === 'number' ? takeBytes(incomingArrays, value.$byteCount) : value;
     const hasBytes = text.includes('{"$byteCount":');
     return messageSchema.parse(hasBytes ? JSON.parse(text, restoreBytes) : JSON.parse(text));
   }
+
+  private appendChunk(chunk: Uint8Array): void {
+    const incoming = this.incomingArrays.at(-1);
+    if (!incoming) throw new Error('Received a chunk before the length of its byte array');
+    incoming.bytes.set(chunk, incoming.receivedCount);
+    incoming.receivedCount += chunk.length;
+  }
 }
 
-function takeBytes(chunks: Uint8Array[], byteCount: number): Uint8Array {
-  const ownChunks = chunks.splice(0, Math.ceil(byteCount / CHUNK_BYTE_COUNT));
-  const receivedCount = ownChunks.reduce((sum, chunk) => sum + chunk.length, 0);
-  if (receivedCount !== byteCount)
-    throw new Error(`Expected ${byteCount} bytes, received ${receivedCount}`);
-  const bytes = new Uint8Array(byteCount);
-  ownChunks.forEach((chunk, index) => bytes.set(chunk, index * CHUNK_BYTE_COUNT));
-  return bytes;
+function takeBytes(incomingArrays: IncomingBytes[], byteCount: number): Uint8Array {
+  const incoming = incomingArrays.shift();
+  if (incoming?.receivedCount !== byteCount || incoming.bytes.length !== byteCount)
+    throw new Error(`Expected ${byteCount} bytes, received ${incoming?.receivedCount ?? 0}`);
+  return incoming.bytes;
 }

@@ -4,6 +4,10 @@ import { modelSummarySchema } from '../assets/models/modelConversion';
 import { bytesSchema } from '../channel/messages';
 
 export const assetTasks = {
+  inspectModel: {
+    parameters: z.object({ jsonChunk: bytesSchema, binaryLength: z.int() }),
+    result: z.array(z.string()),
+  },
   convertModel: {
     parameters: z.object({
       bytes: bytesSchema,

@@ -27,9 +27,9 @@ test.each(['puzzle', 'islands', 'sounds'])(
   },
 );
 
-test('a synthesized sound lasts until its last tone ends', () => {
+test('a synthesized sound lasts until its last tone ends', async () => {
   const samples = mixTones([
     { waveform: 'sine', frequency: 440, startSeconds: 0.5, durationSeconds: 1, volume: 1 },
   ]);
-  expect(readSoundHeader(encodeWav(samples), 'WAV').durationSeconds).toBeCloseTo(1.5);
+  expect((await readSoundHeader(encodeWav(samples), 'WAV')).durationSeconds).toBeCloseTo(1.5);
 });

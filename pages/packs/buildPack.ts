@@ -52,6 +52,8 @@ export async function buildPack(packKey: BundledPackKey): Promise<Uint8Array> {
     author: 'Glowsmith',
     license: 'CC0-1.0',
   };
-  const preview = await readFile(new URL(`previews/${packKey}.png`, import.meta.url));
+  const preview = await readFile(
+    new URL(`../../mobile/assets/packs/${packKey}.png`, import.meta.url),
+  );
   return writeResourcePack(details, await generateFiles(packKey), preview);
 }

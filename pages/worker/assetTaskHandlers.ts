@@ -1,3 +1,4 @@
+import { inspectModel } from '@glowsmith/engine/assets/models/checkModelStructure';
 import { convertModel } from '@glowsmith/engine/assets/models/convertModel';
 import type { assetTasks } from '@glowsmith/engine/worker/assetTasks';
 import type { WorkerTaskHandlers } from '@glowsmith/engine/worker/workerProtocol';
@@ -16,6 +17,7 @@ const codecs = createModelCodecs({
 });
 
 export const assetTaskHandlers: WorkerTaskHandlers<keyof typeof assetTasks> = {
+  inspectModel,
   convertModel: (request) => convertModel(request, codecs),
   resizeImage: resizeOnCanvas,
 };

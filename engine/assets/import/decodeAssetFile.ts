@@ -8,16 +8,17 @@ import type { ImageResizer } from '../images/ImageResizer';
 import type { ImageSize } from '../images/imageSize';
 import type { NormalizedImage } from '../images/normalizeImage';
 import { normalizeImage } from '../images/normalizeImage';
-import { checkModelStructure } from '../models/checkModelStructure';
 import type {
   ModelConversion,
   ModelConversionRequest,
+  ModelInspectionRequest,
   ModelSummary,
 } from '../models/modelConversion';
-import { listExternalUris, readGlbContainer } from '../models/readGlbContainer';
+import { readGlbChunks } from '../models/readGlbContainer';
 import { parseJsonBytes } from '../parseJsonBytes';
 import { readSheetClips } from '../sheets/readSheetClips';
 import { readSheetFrames } from '../sheets/readSheetFrames';
+import type { SheetFile } from '../sheets/sheetFileSchema';
 import { parseSheetFile } from '../sheets/sheetFileSchema';
 import type { SoundHeader } from '../sounds/readSoundHeader';
 import { readSoundHeader } from '../sounds/readSoundHeader';
@@ -25,6 +26,7 @@ import type { SourceFile } from './SourceFile';
 
 /** The steps that need WebAssembly or a JIT. The app runs them in the worker page. */
 export interface AssetConverter {
+  inspectModel(request: ModelInspectionRequest): Promise<string[]>;
   convertModel(request: ModelConversionRequest): Promise<ModelConversion>;
   resizeImage: ImageResizer;
 }
@@ -72,6 +74,11 @@ function normalizeSeparators(path: string): string {
   return path.replace(/\\/g, '/');
 }
 
+/** Returns the path of a sheet's image, relative to the sheet file at `sheetPath`. */
+export function getSheetImagePath(sheet: SheetFile, sheetPath: string): string {
+  return normalizeSeparators(sheet.meta?.image || `${getFileStem(sheetPath)}.png`);
+}
+
 /** Some exporters leave a literal `%` unescaped, so a URI that does not decode is a plain path. */
 function decodeUri(uri: string): string {
   try {
@@ -86,10 +93,10 @@ async function decodeModel(
   converter: AssetConverter,
   resolver: DependencyResolver<ImageSize>,
 ): Promise<{ bytes: Uint8Array; summary: ModelSummary }> {
-  const container = readGlbContainer(bytes);
-  checkModelStructure(container);
+  const { jsonChunk, binaryChunk } = readGlbChunks(bytes);
+  const uris = await converter.inspectModel({ jsonChunk, binaryLength: binaryChunk?.length ?? 0 });
   const externalFiles = [];
-  for (const uri of listExternalUris(container.json))
+  for (const uri of uris)
     externalFiles.push({
       uri,
       bytes: await resolver.readModelFile(normalizeSeparators(decodeUri(uri))),
@@ -111,14 +118,13 @@ export async function decodeAssetFile<Image extends ImageSize>(
     case 'image':
       return { type, ...(await normalizeImage(bytes, expectedFormat, converter.resizeImage)) };
     case 'sound':
-      return { type, bytes, ...readSoundHeader(bytes, expectedFormat) };
+      return { type, bytes, ...(await readSoundHeader(bytes, expectedFormat)) };
     case 'glb':
       return { type, extension: 'glb', ...(await decodeModel(bytes, converter, resolver)) };
     case 'animation': {
       const sheet = parseSheetFile(parseJsonBytes(bytes));
       const clips = readSheetClips(sheet);
-      const imagePath = sheet.meta?.image || `${getFileStem(file.path)}.png`;
-      const image = await resolver.resolveSheetImage(normalizeSeparators(imagePath));
+      const image = await resolver.resolveSheetImage(getSheetImagePath(sheet, file.path));
       return { type, extension: 'json', image, frames: readSheetFrames(sheet, image), clips };
     }
   }

@@ -2,6 +2,7 @@ import { describe, expect, jest, test } from '@jest/globals';
 
 import { describeError } from '../../errors/describeError';
 import { listExternalUris, readGlbContainer } from '../models/readGlbContainer';
+import { listPrimaryEntries } from '../packs/listPrimaryEntries';
 import { packProjectAssets } from '../packs/packProjectAssets';
 import { planPackImport, readResourcePack } from '../packs/readResourcePack';
 import { writeResourcePack } from '../packs/writeResourcePack';
@@ -205,6 +206,11 @@ describe('a resource pack', () => {
       'assets/Forest/sprites/sheet.png',
       'assets/Forest/sprites/walk.json',
     ]);
+  });
+
+  test('lists an animation without its image', async () => {
+    const files = await listPrimaryEntries(await readResourcePack(packBytes, packWorker));
+    expect(files.map(({ path }) => path)).toEqual(['sprites/walk.json', 'jump.wav']);
   });
 
   test('adds one animation together with its image', async () => {

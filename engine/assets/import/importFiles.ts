@@ -1,16 +1,13 @@
 import { throwIfCancelled } from '../../errors/cancellation';
 import { getFileName } from '../../files/paths';
 import type { Transaction } from '../../project/ProjectReader';
+import { yieldToEventLoop } from '../../tasks/steps';
 import { findImportableType } from '../assetFormats';
 import { collectUsedPaths, reserveAssetPath } from '../assetPaths';
 import type { BatchStorage } from './ImportBatch';
 import { ImportBatch } from './ImportBatch';
 import type { ImportedFile, ImportOptions, ImportReport, ImportTarget } from './importContract';
 import type { SourceFile } from './SourceFile';
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 function addPreparedFiles(
   transaction: Transaction,

@@ -8,8 +8,8 @@ import {
   MAX_NODE_DEPTH,
 } from '../assetLimits';
 import { isSupportedExtension } from './modelExtensions';
-import type { GlbContainer } from './readGlbContainer';
-import { createDamagedModelError } from './readGlbContainer';
+import type { ModelInspectionRequest } from './modelConversion';
+import { createDamagedModelError, listExternalUris, parseJsonChunk } from './readGlbContainer';
 
 const COMPONENT_COUNT_BY_TYPE = {
   SCALAR: 1,
@@ -91,12 +91,12 @@ function checkDecodedSize({ accessors = [], bufferViews = [] }: GLTF.IGLTF): voi
     });
 }
 
-function checkByteRanges({ json, binaryChunk }: GlbContainer): void {
+function checkByteRanges(json: GLTF.IGLTF, binaryLength: number): void {
   for (const view of json.bufferViews ?? []) {
     const buffer = getItem(json.buffers, view.buffer);
     // The other buffers are files, or the targets of meshopt decompression.
     const isBinaryChunk = view.buffer === 0 && buffer.uri === undefined && !buffer.extensions;
-    const bufferLength = isBinaryChunk ? (binaryChunk?.length ?? 0) : buffer.byteLength;
+    const bufferLength = isBinaryChunk ? binaryLength : buffer.byteLength;
     if ((view.byteOffset ?? 0) + view.byteLength > bufferLength)
       throw new AppError('assets.truncatedFile');
   }
@@ -112,8 +112,7 @@ function checkByteRanges({ json, binaryChunk }: GlbContainer): void {
 }
 
 /** Refuses a model that is malformed, unsupported or past a limit, before anything is decoded. */
-export function checkModelStructure(container: GlbContainer): void {
-  const { json } = container;
+export function checkModelStructure(json: GLTF.IGLTF, binaryLength: number): void {
   try {
     const { version } = json.asset;
     if (!version.startsWith('2.')) throw new AppError('assets.unsupportedGltfVersion', { version });
@@ -122,8 +121,18 @@ export function checkModelStructure(container: GlbContainer): void {
     checkNodeTree(json);
     checkVertexCount(json);
     checkDecodedSize(json);
-    checkByteRanges(container);
+    checkByteRanges(json, binaryLength);
   } catch (error) {
     throw error instanceof AppError ? error : createDamagedModelError(error);
   }
+}
+
+/** Checks a model by its JSON chunk alone, and returns the URIs of the files that it refers to. */
+export async function inspectModel({
+  jsonChunk,
+  binaryLength,
+}: ModelInspectionRequest): Promise<string[]> {
+  const json = parseJsonChunk(jsonChunk);
+  checkModelStructure(json, binaryLength);
+  return listExternalUris(json);
 }

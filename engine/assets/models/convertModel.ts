@@ -120,7 +120,7 @@ export async function convertModel(
   codecs: ModelCodecs,
 ): Promise<ModelConversion> {
   const container = readGlbContainer(request.bytes);
-  checkModelStructure(container);
+  checkModelStructure(container.json, container.binaryChunk?.length ?? 0);
   try {
     return await convertContainer(container, request, codecs);
   } catch (error) {

@@ -2,9 +2,15 @@ import { z } from 'zod';
 
 import { vector3Schema } from '../../project/primitives';
 
+export interface ModelInspectionRequest {
+  jsonChunk: Uint8Array;
+  /** The length of the binary chunk, or 0. */
+  binaryLength: number;
+}
+
 export interface ModelConversionRequest {
   bytes: Uint8Array;
-  /** The content of each file that `listExternalUris` names. */
+  /** The content of each file that `inspectModel` names. */
   externalFiles: { uri: string; bytes: Uint8Array }[];
 }
 

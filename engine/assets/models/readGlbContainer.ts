@@ -16,7 +16,7 @@ export function createDamagedModelError(cause?: unknown): AppError {
   return new AppError('assets.damagedFile', { format: 'GLB' }, { cause });
 }
 
-function parseJsonChunk(bytes: Uint8Array): GLTF.IGLTF {
+export function parseJsonChunk(bytes: Uint8Array): GLTF.IGLTF {
   try {
     return parseJsonBytes(bytes) as GLTF.IGLTF;
   } catch (cause) {
@@ -24,8 +24,11 @@ function parseJsonChunk(bytes: Uint8Array): GLTF.IGLTF {
   }
 }
 
-/** Splits a GLB file into its chunks. `checkModelStructure` validates the JSON. */
-export function readGlbContainer(bytes: Uint8Array): GlbContainer {
+/** Splits a GLB file into its chunks, and parses neither. */
+export function readGlbChunks(bytes: Uint8Array): {
+  jsonChunk: Uint8Array;
+  binaryChunk: Uint8Array | undefined;
+} {
   const reader = new ByteReader(bytes);
   if (!reader.hasText(0, 'glTF')) throw createDamagedModelError();
   const version = reader.readUint32(4, 'little');
@@ -38,10 +41,13 @@ export function readGlbContainer(bytes: Uint8Array): GlbContainer {
   const jsonChunk = readChunk(HEADER_LENGTH);
   const binaryOffset = HEADER_LENGTH + CHUNK_HEADER_LENGTH + jsonChunk.length;
   const hasBinaryChunk = reader.hasText(binaryOffset + 4, 'BIN\0');
-  return {
-    json: parseJsonChunk(jsonChunk),
-    binaryChunk: hasBinaryChunk ? readChunk(binaryOffset) : undefined,
-  };
+  return { jsonChunk, binaryChunk: hasBinaryChunk ? readChunk(binaryOffset) : undefined };
+}
+
+/** `checkModelStructure` validates the JSON. */
+export function readGlbContainer(bytes: Uint8Array): GlbContainer {
+  const { jsonChunk, binaryChunk } = readGlbChunks(bytes);
+  return { json: parseJsonChunk(jsonChunk), binaryChunk };
 }
 
 /** Lists the files that the model refers to, as its JSON spells them. */

@@ -1,4 +1,5 @@
 import { AppError } from '../../errors/AppError';
+import type { Steps } from '../../tasks/steps';
 import type { ByteReader } from '../ByteReader';
 
 const MPEG1_KILOBITS_PER_SECOND = [
@@ -10,6 +11,7 @@ const MPEG1_SAMPLE_RATES = [44_100, 48_000, 32_000];
 const SAMPLE_RATE_DIVISORS = [4, 0, 2, 1];
 const LAYER_3 = 1;
 const MAX_PADDING_LENGTH = 64 * 1024;
+const FRAMES_PER_STEP = 1000;
 
 interface Frame {
   length: number;
@@ -77,12 +79,12 @@ function findDeclaredFrameCount(reader: ByteReader, frameOffset: number): number
 }
 
 /** Sums the frames, so a variable bit rate needs no header. Returns undefined for other data. */
-export function readMp3Duration(reader: ByteReader): number | undefined {
+export function* readMp3Duration(reader: ByteReader): Steps<number | undefined> {
   let offset = findNextFrameOffset(reader, skipId3Tags(reader));
   if (offset === undefined) return undefined;
   const declaredFrameCount = findDeclaredFrameCount(reader, offset);
 
-  // A file has few distinct headers, and parsing each of its frames would stall Hermes.
+  // A file has few distinct headers, and parsing each of its frames is slow on Hermes.
   const frameByHeader = new Map<number, Frame>();
   const { bytes } = reader;
   let frameCount = 0;
@@ -98,6 +100,7 @@ export function readMp3Duration(reader: ByteReader): number | undefined {
     const isHeaderFrame = frameCount === 0 && declaredFrameCount !== undefined;
     if (!isHeaderFrame) durationSeconds += frame.durationSeconds;
     frameCount += 1;
+    if (frameCount % FRAMES_PER_STEP === 0) yield;
     offset += frame.length;
     if (offset > bytes.length) throw new AppError('assets.truncatedFile');
   }

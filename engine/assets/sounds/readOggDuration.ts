@@ -1,4 +1,5 @@
 import { AppError } from '../../errors/AppError';
+import type { Steps } from '../../tasks/steps';
 import type { ByteReader } from '../ByteReader';
 
 const PAGE_HEADER_LENGTH = 27;
@@ -19,7 +20,7 @@ function readCodecHeader(reader: ByteReader): { sampleRate: number; skippedSampl
   throw new AppError('assets.unsupportedCodec');
 }
 
-export function readOggDuration(reader: ByteReader): number {
+export function* readOggDuration(reader: ByteReader): Steps<number> {
   const { sampleRate, skippedSampleCount } = readCodecHeader(reader);
   if (sampleRate === 0) throw new AppError('assets.damagedFile', { format: 'OGG' });
   let sampleCount = 0;
@@ -37,6 +38,7 @@ export function readOggDuration(reader: ByteReader): number {
       segmentLengths.length +
       segmentLengths.reduce((sum, length) => sum + length, 0);
     reader.requireLength(offset);
+    yield;
   }
   if (sampleCount === 0) throw new AppError('assets.truncatedFile');
   return Math.max(0, sampleCount - skippedSampleCount) / sampleRate;

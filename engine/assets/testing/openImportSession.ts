@@ -6,6 +6,7 @@ import { inflateEntry } from '../../export/zip/entryCodec';
 import { openTestSession } from '../../project/testing/openTestSession';
 import { importFiles } from '../import/importFiles';
 import { createSourceFile } from '../import/SourceFile';
+import { inspectModel } from '../models/checkModelStructure';
 import { convertModel } from '../models/convertModel';
 
 async function rejectDecoding(): Promise<never> {
@@ -20,6 +21,7 @@ const codecs = {
 };
 
 export const plainConverter = {
+  inspectModel,
   convertModel: (request) => convertModel(request, codecs),
   resizeImage: rejectDecoding,
 };

@@ -19,9 +19,12 @@ test.each(SOUND_PRESETS)('the preset %s gives a valid document', (preset) => {
   expect(soundDocumentSchema.safeParse(generateSound(preset)).error).toBeUndefined();
 });
 
-test('the saved WAV has the recorded duration', () => {
+test('the saved WAV has the recorded duration', async () => {
   const { bytes, fields } = soundTool.createOutput(createSound({}));
-  expect(readSoundHeader(bytes, 'WAV').durationSeconds).toBeCloseTo(fields.durationSeconds, 4);
+  expect((await readSoundHeader(bytes, 'WAV')).durationSeconds).toBeCloseTo(
+    fields.durationSeconds,
+    4,
+  );
 });
 
 test('the duration is the sum of the stages of the envelope', () => {

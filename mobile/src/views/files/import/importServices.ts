@@ -10,6 +10,7 @@ export function createAssetConverter(
   signal?: AbortSignal,
 ): AssetConverter {
   return {
+    inspectModel: (request) => runWorkerTask('inspectModel', request, signal),
     convertModel: (request) => runWorkerTask('convertModel', request, signal),
     resizeImage: (request) => runWorkerTask('resizeImage', request, signal),
   };

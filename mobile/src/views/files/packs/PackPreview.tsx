@@ -1,4 +1,5 @@
 import { getAssetName } from '@glowsmith/engine/assets/assetPaths';
+import { listPrimaryEntries } from '@glowsmith/engine/assets/packs/listPrimaryEntries';
 import { readResourcePack } from '@glowsmith/engine/assets/packs/readResourcePack';
 import type { AssetRecord } from '@glowsmith/engine/project/records/asset';
 import type { ReactElement } from 'react';
@@ -48,15 +49,17 @@ export function PackPreview({
   const runWorkerTask = useWorkerTasks();
   const { showDialog } = useDialogs();
   const playback = useSoundPlayback();
-  const { data: inspector, error } = useBytesQuery('resourcePack', bytes, async () => {
+  const { data, error } = useBytesQuery('resourcePack', bytes, async () => {
     const pack = await readResourcePack(bytes, createZipWorker(runWorkerTask));
-    return new PackInspector(pack, new PreviewCache(services), {
+    const inspector = new PackInspector(pack, new PreviewCache(services), {
       converter: createAssetConverter(runWorkerTask),
       hashBytes: services.cryptography.computeSha256,
     });
+    return { inspector, entryFiles: await listPrimaryEntries(pack) };
   });
   if (error) return <ErrorState error={error} />;
-  if (!inspector) return <LoadingState />;
+  if (!data) return <LoadingState />;
+  const { inspector, entryFiles } = data;
 
   function handleEntryPress(path: string, asset: AssetRecord, sheetImage?: AssetRecord): void {
     if (onSelectionChange)
@@ -74,7 +77,7 @@ export function PackPreview({
     ));
   }
 
-  const { manifest, entryFiles } = inspector.pack;
+  const { manifest } = inspector.pack;
   const details = [
     translateFiles('itemCount', { count: entryFiles.length }),
     manifest.author,

@@ -3,8 +3,10 @@ import { checkFileSize } from '@glowsmith/engine/assets/import/decodeAssetFile';
 import { readResourcePack } from '@glowsmith/engine/assets/packs/readResourcePack';
 import { translateMessage } from '@glowsmith/engine/i18n/createTranslator';
 import type { AssetRecord } from '@glowsmith/engine/project/records/asset';
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '~/atoms/Card';
 import { Banner } from '~/components/Banner';
@@ -19,6 +21,7 @@ import { assetImportMessages } from '~/locales/assetImport';
 import { filesMessages } from '~/locales/files';
 import { createZipWorker } from '~/services/worker/createExportWorker';
 import { useWorkerTasks } from '~/services/worker/workerTasks';
+import { RADII } from '~/theme/theme';
 
 import { removePickedFiles } from '../import/importServices';
 import { BUNDLED_PACKS } from './bundledPacks';
@@ -77,13 +80,13 @@ export function ResourcePacksSheet({
     <ModalSheet title={translateFiles('resourcePacks')} onClose={() => onClose([])}>
       {!!error && <Banner tone="error" message={getErrorText(error)} />}
       <Card isFlush>
-        {BUNDLED_PACKS.map(({ fileName, icon, ...texts }) => {
+        {BUNDLED_PACKS.map(({ fileName, picture, ...texts }) => {
           const title = translateMessage(texts.title, language);
           return (
             <ListRow
               key={fileName}
               hasChevron
-              icon={icon}
+              leading={<Image source={picture} style={styles.picture} />}
               title={title}
               subtitle={translateMessage(texts.description, language)}
               isDisabled={isLoading}
@@ -105,3 +108,7 @@ export function ResourcePacksSheet({
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { width: 80, height: 60, borderRadius: RADII.control },
+});
