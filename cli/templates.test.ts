@@ -3,12 +3,15 @@ import { readFileSync } from 'node:fs';
 import { compileProject } from '@glowsmith/engine/compiler/compileProject';
 import { MemoryFileSystem } from '@glowsmith/engine/files/testing/MemoryFileSystem';
 import { listScenes } from '@glowsmith/engine/project/edits/sceneEdits';
+import { listProgramRecordTexts } from '@glowsmith/engine/project/programRecords';
+import { RecordTable } from '@glowsmith/engine/project/RecordTable';
 import {
   readProjectDirectory,
   writeProjectDirectory,
 } from '@glowsmith/engine/project/storage/projectDirectory';
 import { replaySchema } from '@glowsmith/engine/runtime/input/replaySchema';
 import { startCompiledGame } from '@glowsmith/engine/runtime/testing/startGame';
+import { runAllSteps } from '@glowsmith/engine/tasks/steps';
 import { PROJECT_TEMPLATES } from '@glowsmith/engine/templates/projectTemplates';
 
 import { buildTemplate } from '../test/templates/buildTemplate';
@@ -60,6 +63,15 @@ test('the menu of flappy shows the high score of an earlier run', async () => {
   expect(firstRun.getVariable('score')).toBeGreaterThan(0);
   expect(secondRun.getVariable('best')).toBe(firstRun.getVariable('score'));
 });
+
+test.each(GAMES.map(({ key }) => key))(
+  '%s compiles to the same program from the records that the worker page receives',
+  async (key) => {
+    const store = await openTemplate(key);
+    const records = runAllSteps(listProgramRecordTexts(store)).map((text) => JSON.parse(text));
+    expect(await compileProject(new RecordTable(records))).toEqual(await compileProject(store));
+  },
+);
 
 test('a template in a code mode has scripts and no blocks', async () => {
   const { store } = await buildTemplate('flappy', { scriptMode: 'csharp' });

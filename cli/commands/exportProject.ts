@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { dirname } from 'node:path';
 
 import type { ExportRequest } from '@glowsmith/engine/export/Builder';
+import { compileProject } from '@glowsmith/engine/compiler/compileProject';
 import { createLocalExportWorker } from '@glowsmith/engine/export/createLocalExportWorker';
 import { EXPORT_FORMATS, isAndroidFormat } from '@glowsmith/engine/export/exportFormats';
 import { ProjectBuilder } from '@glowsmith/engine/export/ProjectBuilder';
@@ -56,6 +57,7 @@ export async function exportProject(
   const builder = new ProjectBuilder({
     fileSystem: nodeFileSystem,
     worker: createLocalExportWorker(randomBytes),
+    compileProject,
     loadPlayerArchive: buildPlayerArchive,
   });
   await builder.build({ format, reader, filesDirectory, outputPath, signing, language: 'en' });

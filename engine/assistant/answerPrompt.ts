@@ -28,6 +28,7 @@ async function createSystemPrompt({
   containerId,
   selectedElementIds,
   language,
+  compileProject,
 }: PromptRequest): Promise<string> {
   const selection = selectedElementIds
     .flatMap((id) => store.findRecord('element', id) ?? [])
@@ -38,7 +39,7 @@ async function createSystemPrompt({
     `# Project\n${joinWithinBudget(listProjectLines(store))}`,
     `# Open scene\n${joinWithinBudget(listSceneLines(store, containerId))}`,
     `# Selected elements\n${joinWithinBudget(selection) || 'None.'}`,
-    `# Errors\n${joinWithinBudget(await listProblemLines(store))}`,
+    `# Errors\n${joinWithinBudget(listProblemLines(await compileProject(store)))}`,
   ].join('\n\n');
 }
 

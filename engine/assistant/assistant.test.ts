@@ -1,3 +1,4 @@
+import { compileProject } from '../compiler/compileProject';
 import { createSceneRecord } from '../project/createProject';
 import { addElement, removeElement, updateElement } from '../project/edits/elementEdits';
 import { openTestSession } from '../project/testing/openTestSession';
@@ -26,7 +27,7 @@ async function openAssistant() {
     }),
   );
   await session.close();
-  const context = { store, containerId: sceneId, language: 'en' };
+  const context = { store, containerId: sceneId, language: 'en', compileProject };
   const conversation = await Conversation.open(fileSystem, session);
   const propose = (...changes) =>
     runTool(context, 'propose_changes', { summary: 'Summary', changes });

@@ -1,17 +1,17 @@
 import { z } from 'zod';
 
-import { compileProject } from '../compiler/compileProject';
 import { describeProblem, formatProblem } from '../compiler/diagnostics/describeProblem';
 import type { Problem } from '../compiler/diagnostics/DiagnosticList';
-import type { Language } from '../i18n/messages';
 import type { ChangeSet } from '../project/changeSet';
 import { formatJson } from '../project/format/formatJson';
 import { deriveId } from '../project/primitives';
 import { ProjectStore } from '../project/ProjectStore';
+import { runInSlices } from '../tasks/steps';
 import { ChangeDescriber, changeLineSchema } from './ChangeDescriber';
 import { applyPatch } from './patch/applyPatch';
 import type { Patch } from './patch/patchSchema';
 import { patchSchema } from './patch/patchSchema';
+import type { ToolContext } from './tools/projectTools';
 
 export const proposalSchema = z.object({
   patch: patchSchema,
@@ -69,15 +69,12 @@ function listPatchErrors(
 
 /** Validates and compiles a patch on a copy of the project. Throws an error for the model to read. */
 export async function createProposal(
-  store: ProjectStore,
+  { store, containerId, language, compileProject }: ToolContext,
   patch: Patch,
-  containerId: string,
-  language: Language,
 ): Promise<Proposal> {
-  const [before, after] = [
-    new ProjectStore(store.listAllRecords()),
-    new ProjectStore(store.listAllRecords()),
-  ];
+  const records = store.listAllRecords();
+  const before = await runInSlices(ProjectStore.createInSteps(records));
+  const after = await runInSlices(ProjectStore.createInSteps(records));
   const { changes } = after.runEdit((transaction) => applyPatch(transaction, patch, containerId));
   if (changes.length === 0) throw new Error('The changes leave the project as it is.');
   const errors = listPatchErrors(

@@ -1,8 +1,15 @@
 import { strFromU8, unzipSync } from 'fflate';
 
-/** Returns the HTML in a ZIP that `npm run build:pages` wrote. */
-export function readPageHtml(archive: Uint8Array): string {
-  return strFromU8(unzipSync(archive)['index.html']);
+import { mapByteChunks, runInSlices } from '../tasks/steps';
+
+/**
+ * Returns the HTML in a ZIP that `npm run build:pages` wrote. A page is ASCII, so it is decoded as
+ * Latin-1: Expo's UTF-8 decoder is JavaScript, and takes seconds for megabytes.
+ */
+export async function readPageHtml(archive: Uint8Array): Promise<string> {
+  const bytes = unzipSync(archive)['index.html'];
+  const parts = await runInSlices(mapByteChunks(bytes, (chunk) => strFromU8(chunk, true)));
+  return parts.join('');
 }
 
 /** Returns the one script of a built page. */

@@ -11,6 +11,7 @@ import { Client as Client1 } from '@modelcontextprotocol/sdk/client/index.js';
 import { StreamableHTTPClientTransport as Transport1 } from '@modelcontextprotocol/sdk/client/streamableHttp.js';
 
 import { Conversation } from '../assistant/Conversation';
+import { compileProject } from '../compiler/compileProject';
 import { openTestSession } from '../project/testing/openTestSession';
 import { Connector, IDLE_TIMEOUT_MILLISECONDS } from './Connector';
 import { createMcpTools } from './createMcpTools';
@@ -25,6 +26,7 @@ async function startConnector() {
   const project = {
     store: session.store,
     containerId: sceneId,
+    compileProject,
     language: 'en',
     conversation,
     onProposal: () => undefined,

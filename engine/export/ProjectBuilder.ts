@@ -1,5 +1,5 @@
 import { BYTES_PER_MEGABYTE } from '../assets/assetLimits';
-import { compileProject } from '../compiler/compileProject';
+import type { ProjectCompilation } from '../compiler/compileProject';
 import { describeProblem, formatProblem } from '../compiler/diagnostics/describeProblem';
 import { AppError } from '../errors/AppError';
 import { throwIfCancelled } from '../errors/cancellation';
@@ -8,6 +8,7 @@ import { listFiles } from '../files/listFiles';
 import { getExtension, joinPath } from '../files/paths';
 import { listStandaloneFiles } from '../player/standaloneFiles';
 import type { Dimension } from '../project/primitives';
+import type { ProjectReader } from '../project/ProjectReader';
 import { isFileAsset } from '../project/records/asset';
 import { writeAab } from './android/aab/writeAab';
 import { writeApk } from './android/apk/writeApk';
@@ -27,6 +28,7 @@ const STEP_FRACTIONS = { checking: 0, compiling: 0.08, packing: 0.15, signing: 0
 export interface BuilderServices {
   fileSystem: FileSystem;
   worker: ExportWorker;
+  compileProject(reader: ProjectReader): Promise<ProjectCompilation>;
   /** Returns the player page's ZIP, as `npm run build:pages` writes it. */
   loadPlayerArchive(dimension: Dimension): Promise<Uint8Array>;
 }
@@ -119,7 +121,7 @@ export class ProjectBuilder implements Builder {
     language,
     onProgress,
   }: ExportRequest): Promise<ArchiveFile[]> {
-    const { fileSystem, loadPlayerArchive } = this.services;
+    const { fileSystem, compileProject, loadPlayerArchive } = this.services;
     onProgress?.({ step: 'compiling', fraction: STEP_FRACTIONS.compiling });
     const { code, problems } = await compileProject(reader);
     if (code === null) {

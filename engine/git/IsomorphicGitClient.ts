@@ -20,8 +20,8 @@ import type { Resolution } from './merge/conflicts';
 import type { GitTransport } from './remote/GitTransport';
 import { DEFAULT_BRANCH, normalizeBranchName } from './remote/remoteAddress';
 import { RemoteConnection } from './remote/RemoteConnection';
-import type { Sha1Function } from './repository/computeBlobIds';
 import { type FileTree, listChangedPaths } from './repository/FileTree';
+import type { ObjectEncoder } from './repository/ObjectEncoder';
 import { getBranchRef, getTrackingRef, Repository } from './repository/Repository';
 import { WorkingTree } from './repository/WorkingTree';
 
@@ -41,10 +41,10 @@ export class IsomorphicGitClient implements GitClient {
     fileSystem: FileSystem,
     private readonly transport: GitTransport,
     location: RepositoryLocation,
-    computeSha1: Sha1Function,
+    encoder: ObjectEncoder,
   ) {
-    this.repository = new Repository(fileSystem, location.filesDirectory);
-    this.workingTree = new WorkingTree(fileSystem, location, this.repository, computeSha1);
+    this.repository = new Repository(fileSystem, location.filesDirectory, encoder);
+    this.workingTree = new WorkingTree(fileSystem, location, this.repository, encoder);
     this.merger = new BranchMerger(fileSystem, this.repository, this.workingTree);
   }
 
@@ -218,7 +218,9 @@ export class IsomorphicGitClient implements GitClient {
         changes.push({
           path,
           kind: headFile ? 'modified' : 'added',
-          recordName: await findRecordName(path, () => this.workingTree.readBytes(path)),
+          recordName: await findRecordName(path, (byteCount) =>
+            this.workingTree.readLeadingBytes(path, byteCount),
+          ),
         });
       }
     }

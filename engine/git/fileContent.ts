@@ -4,6 +4,9 @@ import { isRecordFilePath, parseRecordFilePath } from '../project/format/filePat
 import type { JsonValue } from '../project/primitives';
 
 const MAX_TEXT_BYTES = 8 * 1024 * 1024;
+const NAME_SEARCH_BYTES = 4096;
+/** The app writes `id` and `name` as the first fields of a file. */
+const LEADING_NAME_PATTERN = /^\uFEFF?\s*\{\s*"id":\s*"[^"]*",\s*"name":\s*("(?:[^"\\]|\\.)*")/;
 
 export type JsonObject = { [key: string]: JsonValue };
 
@@ -29,12 +32,17 @@ export function parseRecordFile(path: string, text: string | null): JsonObject |
   }
 }
 
-/** Returns the name of the scene, prefab or custom block in a file that is named by its id. */
+/**
+ * Returns the name of the scene, prefab or custom block in a file that is named by its id. It
+ * decodes only the start of the file, of which `readLeadingBytes` returns at least `byteCount`.
+ */
 export async function findRecordName(
   path: string,
-  readBytes: () => Promise<Uint8Array>,
+  readLeadingBytes: (byteCount: number) => Promise<Uint8Array>,
 ): Promise<string | null> {
   if (!parseRecordFilePath(path)) return null;
-  const name = parseRecordFile(path, decodeText(await readBytes()))?.name;
+  const bytes = await readLeadingBytes(NAME_SEARCH_BYTES);
+  const match = LEADING_NAME_PATTERN.exec(strFromU8(bytes.subarray(0, NAME_SEARCH_BYTES)));
+  const name = match && parseRecordFile(path, `{"name":${match[1]}}`)?.name;
   return typeof name === 'string' ? name : null;
 }

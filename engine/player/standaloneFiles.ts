@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { fromByteArray } from 'base64-js';
 import { strToU8 } from 'fflate';
 
@@ -5,6 +6,8 @@ import { extractPageScript, readPageHtml } from '../channel/pageArchive';
 import { playerErrorMessages } from '../locales/errors/player';
 import type { ProjectReader } from '../project/ProjectReader';
 import type { FileAsset } from '../project/records/asset';
+import type { Steps } from '../tasks/steps';
+import { mapByteChunks, runInSlices } from '../tasks/steps';
 import { isGameRecord, listGameFiles } from './gameRecords';
 import { PLAYER_FAILURE_CODES } from './playerProtocol';
 import type { StandaloneGame } from './standaloneGame';
@@ -23,6 +26,8 @@ export interface StandaloneFile {
   path: string;
   readContent(): Promise<Uint8Array>;
 }
+
+const RECORDS_PER_STATEMENT = 100;
 
 // `'self'` matches nothing on a page that was opened from `file://`.
 const SECURITY_POLICY =
@@ -49,18 +54,38 @@ function createIndexHtml(title: string, scriptPaths: readonly string[]): string 
   ].join('\n');
 }
 
-function createGameScript({ reader, code }: StandaloneSources): string {
+/** JSON parses faster than an object literal, and gives `__proto__` no special meaning. */
+function formatJsonExpression(value: unknown): string {
+  return `JSON.parse(${JSON.stringify(JSON.stringify(value))})`;
+}
+
+function* encodeGameScript({ reader, code }: StandaloneSources): Steps<Uint8Array> {
   const failureMessages = Object.fromEntries(
     PLAYER_FAILURE_CODES.map((failureCode) => [failureCode, playerErrorMessages[failureCode]]),
   );
   const game: StandaloneGame = {
-    records: reader.listAllRecords().filter(isGameRecord),
+    records: [],
     code,
     files: {},
     failureMessages: failureMessages as StandaloneGame['failureMessages'],
   };
-  // JSON parses faster than an object literal, and gives `__proto__` no special meaning.
-  return `window.glowsmithGame = JSON.parse(${JSON.stringify(JSON.stringify(game))});\n`;
+  const statements = [strToU8(`window.glowsmithGame = ${formatJsonExpression(game)};\n`)];
+  const records = reader.listAllRecords().filter(isGameRecord);
+  for (let start = 0; start < records.length; start += RECORDS_PER_STATEMENT) {
+    yield;
+    const expression = formatJsonExpression(records.slice(start, start + RECORDS_PER_STATEMENT));
+    statements.push(strToU8(`glowsmithGame.records.push(...${expression});\n`));
+  }
+  return concatBytes(...statements);
+}
+
+function* encodeAssetScript({ contentHash }: FileAsset, content: Uint8Array): Steps<Uint8Array> {
+  const base64Chunks = yield* mapByteChunks(content, (chunk) => strToU8(fromByteArray(chunk)));
+  return concatBytes(
+    strToU8(`glowsmithGame.files["${contentHash}"] = "`),
+    ...base64Chunks,
+    strToU8('";\n'),
+  );
 }
 
 /**
@@ -70,17 +95,14 @@ function createGameScript({ reader, code }: StandaloneSources): string {
 export function listStandaloneFiles(sources: StandaloneSources): StandaloneFile[] {
   const { reader, playerArchive, readAssetContent } = sources;
   const scripts: StandaloneFile[] = [
-    { path: 'game.js', readContent: async () => strToU8(createGameScript(sources)) },
+    { path: 'game.js', readContent: () => runInSlices(encodeGameScript(sources)) },
     ...listGameFiles(reader).map((asset) => ({
       path: `files/${asset.contentHash}.js`,
-      readContent: async () =>
-        strToU8(
-          `glowsmithGame.files["${asset.contentHash}"] = "${fromByteArray(await readAssetContent(asset))}";\n`,
-        ),
+      readContent: async () => runInSlices(encodeAssetScript(asset, await readAssetContent(asset))),
     })),
     {
       path: 'player.js',
-      readContent: async () => strToU8(extractPageScript(readPageHtml(playerArchive))),
+      readContent: async () => strToU8(extractPageScript(await readPageHtml(playerArchive))),
     },
   ];
   const html = createIndexHtml(

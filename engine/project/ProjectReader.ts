@@ -11,6 +11,7 @@ import type {
 /** Each query costs in proportion to its result. Only `listChildIds` has a defined order. */
 export interface ProjectReader {
   getProject(): ProjectRecord;
+  findAnyRecord(id: string): AnyRecord | undefined;
   findRecord<Type extends RecordType>(
     type: Type,
     id: string | null,

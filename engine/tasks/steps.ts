@@ -3,6 +3,8 @@ import { throwIfCancelled } from '../errors/cancellation';
 
 /** A slice ends at the first step boundary after this time. */
 export const SLICE_MILLISECONDS = 16;
+/** A multiple of 3, so that the base64 of each chunk has no padding. */
+const STEP_BYTE_COUNT = 3 * 8 * 1024;
 
 /** A computation that can be suspended at each `yield`. A step should take well under a slice. */
 export type Steps<Result = void> = Generator<void, Result, void>;
@@ -48,6 +50,19 @@ export function* mapInSteps<Item, Result>(
   const results: Result[] = [];
   for (const item of items) {
     results.push(mapItem(item, results.length));
+    yield;
+  }
+  return results;
+}
+
+/** Maps consecutive chunks of `bytes`, with one step for each. */
+export function* mapByteChunks<Result>(
+  bytes: Uint8Array,
+  mapChunk: (chunk: Uint8Array) => Result,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  for (let start = 0; start < bytes.length; start += STEP_BYTE_COUNT) {
+    results.push(mapChunk(bytes.subarray(start, start + STEP_BYTE_COUNT)));
     yield;
   }
   return results;

@@ -4,10 +4,11 @@ import { bytesSchema } from '../channel/messages';
 import type { RequestParameters, RequestResult } from '../channel/protocol';
 import { definePageProtocol } from '../channel/protocol';
 import { assetTasks } from './assetTasks';
+import { editorTasks } from './editorTasks';
 import { exportTasks } from './exportTasks';
 
 /** The tasks that run in the page's Web Worker. pages/worker/taskWorker.ts implements them. */
-export const backgroundTasks = { ...assetTasks, ...exportTasks };
+export const backgroundTasks = { ...assetTasks, ...editorTasks, ...exportTasks };
 
 /** Web Audio exists only on a page's main thread. */
 const mainThreadTasks = {

@@ -16,7 +16,7 @@ beforeAll(async () => {
   const directory = await mkdtemp(path.join(tmpdir(), 'glowsmith-page-'));
   await writeFile(
     path.join(directory, 'main.ts'),
-    `globalThis.text = String.raw\`${UNSAFE_TEXTS.join('')}\`;`,
+    `globalThis.text = String.raw\`${UNSAFE_TEXTS.join('')}\`; globalThis.pattern = /^[–—]$/;`,
   );
   html = await bundlePage({ name: 'test', entryPoint: 'main.ts' }, directory);
   await rm(directory, { recursive: true });
@@ -30,6 +30,12 @@ test('escaping leaves the value of a raw string as it was', () => {
   const globals = {};
   runInNewContext(extractPageScript(html), globals);
   expect(globals.text).toBe(UNSAFE_TEXTS.join(''));
+});
+
+test('the page is ASCII, and a regular expression still matches its other characters', () => {
+  const globals = {};
+  runInNewContext(extractPageScript(html), globals);
+  expect([Buffer.byteLength(html), globals.pattern.test('—')]).toEqual([html.length, true]);
 });
 
 test('the security policy allows the script by its hash', () => {

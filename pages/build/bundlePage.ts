@@ -73,11 +73,19 @@ function createSecurityPolicy(script: string, allowedSources: Record<string, str
     .join('; ');
 }
 
+/** esbuild escapes strings and names, but not regular expressions. `readPageHtml` requires ASCII. */
+function escapeNonAscii(script: string): string {
+  return script.replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 /** Returns the page as one HTML document that loads nothing else. */
 export async function bundlePage(config: PageConfig, directory: string): Promise<string> {
   const bundle = await bundleScript(path.join(directory, config.entryPoint), config.buildOptions);
   // esbuild escapes `</script`. A comment opener would also change how HTML parses the script.
-  const script = bundle.script.replaceAll('<!--', '\\x3C!--');
+  const script = escapeNonAscii(bundle.script).replaceAll('<!--', '\\x3C!--');
   return [
     '<!doctype html><html><head><meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${createSecurityPolicy(script, config.allowedSources ?? {})}">`,

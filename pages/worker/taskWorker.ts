@@ -5,11 +5,13 @@ import type {
 } from '@glowsmith/engine/worker/workerProtocol';
 
 import { assetTaskHandlers } from './assetTaskHandlers';
+import { editorTaskHandlers } from './editorTaskHandlers';
 import { exportTaskHandlers } from './exportTaskHandlers';
 import type { TaskReply, TaskRequest } from './taskMessages';
 
 const handlers: WorkerTaskHandlers<BackgroundTaskName> = {
   ...assetTaskHandlers,
+  ...editorTaskHandlers,
   ...exportTaskHandlers,
 };
 

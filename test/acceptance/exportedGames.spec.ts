@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 
+import { compileProject } from '@glowsmith/engine/compiler/compileProject';
 import { createLocalExportWorker } from '@glowsmith/engine/export/createLocalExportWorker';
 import { ProjectBuilder } from '@glowsmith/engine/export/ProjectBuilder';
 import { MemoryFileSystem } from '@glowsmith/engine/files/testing/MemoryFileSystem';
@@ -31,7 +32,7 @@ async function exportFiles({ store, assetContents }, format, signing?) {
     readFile(
       new URL(`../../mobile/assets/generated/${getPlayerPageName(dimension)}.zip`, import.meta.url),
     );
-  await new ProjectBuilder({ fileSystem, worker, loadPlayerArchive }).build({
+  await new ProjectBuilder({ fileSystem, worker, compileProject, loadPlayerArchive }).build({
     format,
     signing,
     reader: store,

@@ -1,4 +1,4 @@
-import { compileProject } from '../../compiler/compileProject';
+import type { ProjectCompilation } from '../../compiler/compileProject';
 import { formatProblem } from '../../compiler/diagnostics/describeProblem';
 import { listScenes } from '../../project/edits/sceneEdits';
 import { listDescendants } from '../../project/elementTree';
@@ -98,8 +98,7 @@ export function listProjectLines(reader: ProjectReader): string[] {
   ];
 }
 
-export async function listProblemLines(reader: ProjectReader): Promise<string[]> {
-  const { problems } = await compileProject(reader);
+export function listProblemLines({ problems }: ProjectCompilation): string[] {
   return problems.length > 0
     ? problems.map((problem) => formatProblem(problem, 'en'))
     : ['No errors.'];

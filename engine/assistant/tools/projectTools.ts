@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import type { ProjectCompilation } from '../../compiler/compileProject';
 import { matchesQuery } from '../../i18n/matchesQuery';
 import type { Language } from '../../i18n/messages';
 import { deriveId } from '../../project/primitives';
+import type { ProjectReader } from '../../project/ProjectReader';
 import type { ProjectStore } from '../../project/ProjectStore';
 import type { ToolDefinition } from '../chatProtocol';
 import { PROPOSE_TOOL_NAME } from '../chatProtocol';
@@ -25,6 +27,7 @@ export interface ToolContext {
   containerId: string;
   /** The language of a proposal's diff card. */
   language: Language;
+  compileProject(reader: ProjectReader): Promise<ProjectCompilation>;
 }
 
 export interface ToolResult {
@@ -104,7 +107,7 @@ const TOOLS = new Map<string, Tool>(
     list_errors: defineReadingTool(
       'Compiles the code and the blocks, and lists the errors and warnings.',
       {},
-      ({ store }) => listProblemLines(store),
+      async ({ store, compileProject }) => listProblemLines(await compileProject(store)),
     ),
     read_reference: defineReadingTool(
       'Lists element properties, behaviors, blocks or the code API, with types and defaults.',
@@ -119,9 +122,9 @@ const TOOLS = new Map<string, Tool>(
       description:
         'Validates and compiles a list of changes, then shows it to the user, who applies or discards it. Nothing changes before that.',
       inputSchema: patchSchema,
-      run: async ({ store, containerId, language }, input) => ({
+      run: async (context, input) => ({
         text: "The proposal is valid, and waits for the user's review.",
-        proposal: await createProposal(store, patchSchema.parse(input), containerId, language),
+        proposal: await createProposal(context, patchSchema.parse(input)),
       }),
     } satisfies Tool,
   }),

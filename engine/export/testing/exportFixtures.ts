@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { strToU8, zipSync } from 'fflate';
 
+import { compileProject } from '../../compiler/compileProject';
 import { openTestSession } from '../../project/testing/openTestSession';
 import { createLocalExportWorker } from '../createLocalExportWorker';
 import { ProjectBuilder } from '../ProjectBuilder';
@@ -15,6 +16,7 @@ export async function openExportFixture(projectOptions = {}) {
   const builder = new ProjectBuilder({
     fileSystem,
     worker: localWorker,
+    compileProject,
     loadPlayerArchive: async (dimension) =>
       zipSync({ 'index.html': strToU8(`<script>play${dimension}()</script>`) }),
   });

@@ -7,6 +7,7 @@ import { isSafeRelativePath, joinPath } from '../../files/paths';
 import type { GitAuthor, GitRemote } from '../GitClient';
 import { createGitFileSystem } from './createGitFileSystem';
 import { type FileTree, REGULAR_FILE_MODE, type TreeFile } from './FileTree';
+import { addBlobHeader, type ObjectEncoder } from './ObjectEncoder';
 
 export const REMOTE_NAME = 'origin';
 const REMOTE_URL_KEY = `remote.${REMOTE_NAME}.url`;
@@ -26,6 +27,7 @@ export class Repository {
   constructor(
     private readonly fileSystem: FileSystem,
     filesDirectory: string,
+    private readonly encoder: ObjectEncoder,
   ) {
     this.gitDirectory = joinPath(filesDirectory, '.git');
     this.gitOptions = { fs: createGitFileSystem(fileSystem), dir: filesDirectory, cache: {} };
@@ -98,8 +100,12 @@ export class Repository {
   }
 
   async writeFile(content: Uint8Array | string, mode = REGULAR_FILE_MODE): Promise<TreeFile> {
-    const blob = typeof content === 'string' ? strToU8(content) : content;
-    return { oid: await git.writeBlob({ ...this.gitOptions, blob }), mode };
+    const blob = addBlobHeader(typeof content === 'string' ? strToU8(content) : content);
+    const oid = await this.encoder.computeSha1(blob);
+    // `git.writeBlob` would hash and compress on the calling thread.
+    const object = await this.encoder.compress(blob);
+    await git.writeObject({ ...this.gitOptions, format: 'deflated', oid, object });
+    return { oid, mode };
   }
 
   /** Returns the new commit's id, and moves no ref. */

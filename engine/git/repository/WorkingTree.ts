@@ -12,8 +12,9 @@ import { LOCAL_LAYOUT } from '../../project/storage/localLayout';
 import { readProjectTexts } from '../../project/storage/projectDirectory';
 import { runInSlices } from '../../tasks/steps';
 import type { RepositoryLocation } from '../GitClient';
-import { computeBlobIds, type Sha1Function } from './computeBlobIds';
+import { computeBlobIds } from './computeBlobIds';
 import { type FileTree, isRegularFile, listChangedPaths, REGULAR_FILE_MODE } from './FileTree';
+import type { ObjectEncoder } from './ObjectEncoder';
 import { getBranchRef, type Repository } from './Repository';
 
 const CHECKOUT_DIRECTORY_NAME = 'git-checkout';
@@ -32,7 +33,7 @@ export class WorkingTree {
     private readonly fileSystem: FileSystem,
     private readonly location: RepositoryLocation,
     private readonly repository: Repository,
-    private readonly computeSha1: Sha1Function,
+    private readonly encoder: ObjectEncoder,
   ) {
     this.journal = new Journal(fileSystem, getParentPath(location.filesDirectory));
   }
@@ -41,13 +42,21 @@ export class WorkingTree {
     return this.fileSystem.readBytes(joinPath(this.location.filesDirectory, path));
   }
 
+  readLeadingBytes(path: string, byteCount: number): Promise<Uint8Array> {
+    return this.fileSystem.readByteRange(
+      joinPath(this.location.filesDirectory, path),
+      0,
+      byteCount,
+    );
+  }
+
   /** Returns the tree that a commit on top of `headFiles` would have. */
   async readFileTree(headFiles: FileTree): Promise<FileTree> {
     const paths: string[] = [];
     for (const path of await this.listPaths()) {
       if (headFiles.has(path) || !(await this.isExcluded(path))) paths.push(path);
     }
-    const blobIds = await computeBlobIds(this.fileSystem, this.location, paths, this.computeSha1);
+    const blobIds = await computeBlobIds(this.fileSystem, this.location, paths, this.encoder);
     const files: FileTree = new Map([...headFiles].filter(([, file]) => !isRegularFile(file)));
     paths.forEach((path, index) => {
       const headFile = headFiles.get(path);

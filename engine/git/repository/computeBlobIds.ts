@@ -1,5 +1,3 @@
-import { concatBytes } from '@noble/hashes/utils.js';
-import { strToU8 } from 'fflate';
 import { z } from 'zod';
 
 import type { FileSystem } from '../../files/FileSystem';
@@ -10,13 +8,11 @@ import { isFileAsset } from '../../project/records/asset';
 import { readStateFile, writeStateFile } from '../../files/stateFile';
 import { runInSlices } from '../../tasks/steps';
 import type { RepositoryLocation } from '../GitClient';
+import { addBlobHeader, type ObjectEncoder } from './ObjectEncoder';
 
 const CACHE_FILE_NAME = 'git-blob-ids.json';
 /** Android's file times have whole seconds, so a younger file can change again unnoticed. */
 const MIN_CACHEABLE_AGE_MILLISECONDS = 3000;
-
-/** Returns the digest in lower-case hexadecimal. JavaScript is too slow for this on Hermes, so the app's is native. */
-export type Sha1Function = (bytes: Uint8Array) => Promise<string>;
 
 const cacheSchema = z.record(z.string(), z.string());
 
@@ -25,7 +21,7 @@ export async function computeBlobIds(
   fileSystem: FileSystem,
   { filesDirectory, localDirectory }: RepositoryLocation,
   paths: string[],
-  computeSha1: Sha1Function,
+  encoder: ObjectEncoder,
 ): Promise<string[]> {
   const cachePath = joinPath(localDirectory, CACHE_FILE_NAME);
   const previousCache = (await readStateFile(fileSystem, cachePath, cacheSchema)) ?? {};
@@ -41,16 +37,12 @@ export async function computeBlobIds(
     const key = [path, sizeBytes, modifiedAt, contentHashes.get(path)].join(':');
     const blobId =
       previousCache[key] ??
-      (await computeSha1(addBlobHeader(await fileSystem.readBytes(absolutePath))));
+      (await encoder.computeSha1(addBlobHeader(await fileSystem.readBytes(absolutePath))));
     if (isCacheable) nextCache[key] = blobId;
     blobIds.push(blobId);
   }
   await writeStateFile(fileSystem, cachePath, nextCache);
   return blobIds;
-}
-
-function addBlobHeader(content: Uint8Array): Uint8Array {
-  return concatBytes(strToU8(`blob ${content.length}\0`), content);
 }
 
 async function readAssetContentHashes(

@@ -23,6 +23,7 @@ import { ModelEditor } from './ModelEditor';
 import { listModelHandles } from './modelGizmo';
 import { modelTool } from './modelTool';
 import { getShapeMesh } from './partGeometry';
+import { localOperator } from './testing/localOperator';
 
 function createEditor(...primitives) {
   const editor = new ModelEditor(new DocumentHistory(modelTool.initialDocument));
@@ -139,19 +140,19 @@ describe('parts', () => {
 describe('boolean operations', () => {
   test('a union counts the overlap once', async () => {
     const editor = createOverlappingBoxes();
-    await uniteSelectedParts(editor);
+    await uniteSelectedParts(editor, localOperator);
     expect(await measureVolume(editor)).toBeCloseTo(2 - 0.125);
   });
 
   test('a subtraction removes the overlap and the last part', async () => {
     const editor = createOverlappingBoxes();
-    await subtractSelectedParts(editor);
+    await subtractSelectedParts(editor, localOperator);
     expect(await measureVolume(editor)).toBeCloseTo(1 - 0.125);
   });
 
   test('each plane of a result is one face', async () => {
     const editor = createOverlappingBoxes();
-    await subtractSelectedParts(editor);
+    await subtractSelectedParts(editor, localOperator);
     expect(getShapeMesh(editor.parts[0].shape).faces).toHaveLength(6 + 3);
   });
 
@@ -162,13 +163,13 @@ describe('boolean operations', () => {
     const editor = createEditor('box', 'box');
     setTransform(editor, transform);
     editor.selectParts(editor.parts);
-    await expect(subtractSelectedParts(editor)).rejects.toMatchObject({ code });
+    await expect(subtractSelectedParts(editor, localOperator)).rejects.toMatchObject({ code });
   });
 
   test('operands past the triangle limit are refused', async () => {
-    const editor = createEditor(...Array(14).fill('sphere'));
+    const editor = createEditor(...Array(100).fill('sphere'));
     editor.selectParts(editor.parts);
-    await expect(uniteSelectedParts(editor)).rejects.toMatchObject({
+    await expect(uniteSelectedParts(editor, localOperator)).rejects.toMatchObject({
       code: 'tools.tooManyTriangles',
     });
   });
@@ -216,7 +217,7 @@ describe('the GLB', () => {
     const editor = createEditor('box', 'sphere');
     setTransform(editor, { pos: { x: 0.2, y: 1, z: 0 } });
     editor.selectParts(editor.parts);
-    await subtractSelectedParts(editor);
+    await subtractSelectedParts(editor, localOperator);
     selectFaceAt(editor, { x: 0, y: 0.2, z: 0.5 });
     updateSelectedFace(editor, (face) => extrudeFace(face, 0));
     for (const primitive of MODEL_PRIMITIVES) addPrimitive(editor, primitive);

@@ -21,8 +21,8 @@ import { getPointBounds, getShapeMesh } from './partGeometry';
 
 type Solid = geometries.geom3.Geom3;
 
-/** The time of an operation grows with the square of its operands' triangle count. */
-export const MAX_OPERAND_TRIANGLE_COUNT = 3000;
+/** An operation of this size takes several seconds with a JIT. */
+export const MAX_OPERAND_TRIANGLE_COUNT = 20_000;
 /** In cubic metres. */
 const VOLUME_TOLERANCE = 1e-9;
 

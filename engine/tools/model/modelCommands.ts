@@ -145,17 +145,28 @@ export function ungroupParts(editor: ModelEditor): void {
   updateSelectedParts(editor, () => ({ groupId: null }));
 }
 
-export async function uniteSelectedParts(editor: ModelEditor): Promise<void> {
-  const { uniteParts } = await import('./booleanOperations');
-  replaceSelectedParts(editor, [uniteParts(requireSeveralParts(editor))]);
+/** Computes the functions of booleanOperations.ts. They take seconds, so the app runs them in the worker page. */
+export interface BooleanOperator {
+  uniteParts(parts: readonly Part[]): Promise<readonly Part[]>;
+  subtractParts(targets: readonly Part[], cutters: readonly Part[]): Promise<readonly Part[]>;
 }
 
-/** Cuts the part or group that was selected last out of the other selected parts. */
-export async function subtractSelectedParts(editor: ModelEditor): Promise<void> {
-  const { subtractParts } = await import('./booleanOperations');
+/** The caller keeps the model and the selection from changing until it settles. */
+export async function uniteSelectedParts(
+  editor: ModelEditor,
+  operator: BooleanOperator,
+): Promise<void> {
+  replaceSelectedParts(editor, await operator.uniteParts(requireSeveralParts(editor)));
+}
+
+/** Like `uniteSelectedParts`, and cuts the part or group that was selected last out of the others. */
+export async function subtractSelectedParts(
+  editor: ModelEditor,
+  operator: BooleanOperator,
+): Promise<void> {
   const parts = requireSeveralParts(editor);
   const cutters = editor.listGroupParts(parts[parts.length - 1]);
   const targets = parts.filter((part) => !cutters.includes(part));
   if (targets.length === 0) throw new AppError('tools.selectSeveral');
-  replaceSelectedParts(editor, subtractParts(targets, cutters));
+  replaceSelectedParts(editor, await operator.subtractParts(targets, cutters));
 }

@@ -7,6 +7,8 @@ import { useTranslator } from '~/hooks/useTranslator';
 import { connectorMessages } from '~/locales/connector';
 import { openConversation } from '~/services/assistant/openConversation';
 import type { ConnectorCallbacks, ConnectorStatus } from '~/services/assistant/startConnector';
+import { compileInWorker } from '~/services/worker/compileInWorker';
+import { useWorkerTasks } from '~/services/worker/workerTasks';
 import { ConnectorIndicator } from '~/views/connector/ConnectorIndicator';
 
 import { createRequiredContext } from './createRequiredContext';
@@ -33,6 +35,7 @@ export function ConnectorProvider({ children }: { children: ReactNode }): ReactE
   const navigation = useNavigation();
   const project = useContext(ProjectContext);
   const { showToast, showError } = useToast();
+  const runWorkerTask = useWorkerTasks();
   const [status, setStatus] = useState<ConnectorStatus | null>(null);
   const connectorRef = useRef<Promise<Connector | null> | null>(null);
 
@@ -64,6 +67,7 @@ export function ConnectorProvider({ children }: { children: ReactNode }): ReactE
           store: project.session.store,
           containerId: project.editorStore.getState().containerId,
           language,
+          compileProject: (reader) => compileInWorker(runWorkerTask, reader),
           conversation,
           onProposal: announceProposal,
         };

@@ -68,6 +68,14 @@ export const modelMakerMessages = defineMessages({
     ar: 'المس الأجزاء. «طرح» يقتطع الأخير من البقية.',
   },
   union: { en: 'Merge', es: 'Unir', fr: 'Fusionner', pt: 'Unir', ru: 'Слить', ar: 'دمج' },
+  computingShape: {
+    en: 'Working out the new shape…',
+    es: 'Calculando la nueva forma…',
+    fr: 'Calcul de la nouvelle forme…',
+    pt: 'Calculando a nova forma…',
+    ru: 'Расчёт новой формы…',
+    ar: 'جارٍ حساب الشكل الجديد…',
+  },
   subtract: {
     en: 'Subtract',
     es: 'Restar',

@@ -6,6 +6,7 @@ import {
 } from '@glowsmith/engine/tools/model/modelCommands';
 import { ModelEditor } from '@glowsmith/engine/tools/model/ModelEditor';
 import { modelTool } from '@glowsmith/engine/tools/model/modelTool';
+import { localOperator } from '@glowsmith/engine/tools/model/testing/localOperator';
 import { soundTool } from '@glowsmith/engine/tools/sound/soundTool';
 import { resizeCanvas } from '@glowsmith/engine/tools/sprite/spriteCommands';
 import { SpriteEditor } from '@glowsmith/engine/tools/sprite/SpriteEditor';
@@ -20,7 +21,7 @@ export async function run(): Promise<unknown> {
     transform: { ...transform, pos: { x: 0.2, y: 1, z: 0.1 } },
   }));
   modelEditor.selectParts(modelEditor.parts);
-  await subtractSelectedParts(modelEditor);
+  await subtractSelectedParts(modelEditor, localOperator);
   const spriteEditor = new SpriteEditor(
     new DocumentHistory({ ...spriteTool.initialDocument, frames: ['01.'.padEnd(256, '2')] }),
   );

@@ -10,6 +10,8 @@ import { useLanguage } from '~/contexts/SettingsContext';
 import type { AiProvider } from '~/services/assistant/providerStorage';
 import { readConnection } from '~/services/assistant/providerStorage';
 import { sendChat } from '~/services/assistant/sendChat';
+import { compileInWorker } from '~/services/worker/compileInWorker';
+import { useWorkerTasks } from '~/services/worker/workerTasks';
 
 import { useServerClient } from '../useServerClient';
 
@@ -26,6 +28,7 @@ export function useAssistantReply(conversation: Conversation): AssistantReply {
   const client = useServerClient();
   const language = useLanguage();
   const { session, editorStore } = useCurrentProject();
+  const runWorkerTask = useWorkerTasks();
   const controllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
@@ -41,6 +44,7 @@ export function useAssistantReply(conversation: Conversation): AssistantReply {
         containerId,
         selectedElementIds,
         language,
+        compileProject: (reader) => compileInWorker(runWorkerTask, reader, controller.signal),
         entries: conversation.entries.getState(),
         sendChat: (request) =>
           sendChat(client, { ...request, provider: connection }, controller.signal),

@@ -5,6 +5,7 @@ import { IsomorphicGitClient } from '@glowsmith/engine/git/IsomorphicGitClient';
 
 import type { DeviceServices } from '~/services/DeviceServices';
 import { readPreference } from '~/services/storedPreferences';
+import type { RunWorkerTask } from '~/services/worker/WorkerTaskQueue';
 
 import { createGitHttpClient } from './createGitHttpClient';
 import { getCredentialsPreference } from './gitCredentials';
@@ -12,6 +13,7 @@ import { getCredentialsPreference } from './gitCredentials';
 /** Loads isomorphic-git, so import this module only from code that loads on first use. */
 export function createGitClient(
   { cryptography, fileSystem, secureStore }: DeviceServices,
+  runTask: RunWorkerTask,
   location: RepositoryLocation,
 ): GitClient {
   const findCredentials = (origin: string) =>
@@ -20,6 +22,9 @@ export function createGitClient(
     fileSystem,
     { createHttpClient: createGitHttpClient, findCredentials },
     location,
-    cryptography.computeSha1,
+    {
+      computeSha1: cryptography.computeSha1,
+      compress: (content) => runTask('compressGitObject', { content }),
+    },
   );
 }

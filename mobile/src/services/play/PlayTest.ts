@@ -17,7 +17,7 @@ import type { PlayerChannel } from './PlayerSynchronizer';
 import { PlayerSynchronizer } from './PlayerSynchronizer';
 import type { LogRow } from './playLog';
 import { appendLogEntries } from './playLog';
-import { getProjectCompiler } from './ProjectCompiler';
+import type { ProjectCompiler } from './ProjectCompiler';
 import { SavedGameFile } from './SavedGameFile';
 
 export const RESPONSE_TIMEOUT_SECONDS = 10;
@@ -28,6 +28,8 @@ const STALL_SECONDS = 2;
 
 export interface PlayTestState {
   phase: 'stopped' | 'starting' | 'running' | 'failed';
+  /** Whether Play waits for the compiler. The phase changes only if there are no errors. */
+  isCompiling: boolean;
   /** While starting: the share of the files that have been sent, or null if there are none to send. */
   progress: number | null;
   error: unknown;
@@ -49,6 +51,7 @@ export interface PlayerPage {
 
 const INITIAL_STATE: PlayTestState = {
   phase: 'stopped',
+  isCompiling: false,
   progress: null,
   error: null,
   logRows: [],
@@ -77,6 +80,7 @@ export class PlayTest {
       DeviceServices,
       'fileSystem' | 'haptics' | 'lifecycle' | 'tiltSensor'
     >,
+    private readonly compiler: Pick<ProjectCompiler, 'compileProject'>,
   ) {
     this.savedGame = new SavedGameFile(services.fileSystem, session.localDirectory);
   }
@@ -110,7 +114,10 @@ export class PlayTest {
 
   /** Resolves with false, and plays nothing, if the project has compile errors. */
   async startGame(sceneId: string): Promise<boolean> {
-    const { code } = await getProjectCompiler(this.session).compileProject();
+    this.store.setState({ isCompiling: true });
+    const { code } = await this.compiler
+      .compileProject()
+      .finally(() => this.store.setState({ isCompiling: false }));
     if (code === null) return false;
     this.endRun();
     this.run = new AbortController();

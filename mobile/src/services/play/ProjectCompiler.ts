@@ -3,6 +3,9 @@ import type { Problem } from '@glowsmith/engine/compiler/diagnostics/DiagnosticL
 import type { RecordChange } from '@glowsmith/engine/project/changeSet';
 import type { ProjectSession } from '@glowsmith/engine/project/storage/ProjectSession';
 
+import { compileInWorker } from '~/services/worker/compileInWorker';
+import type { RunWorkerTask } from '~/services/worker/WorkerTaskQueue';
+
 export const COMPILE_DELAY_MILLISECONDS = 600;
 
 type CompilerSession = Pick<ProjectSession, 'store' | 'history'>;
@@ -24,7 +27,10 @@ export class ProjectCompiler {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private readonly listeners = new Set<() => void>();
 
-  constructor(private readonly session: CompilerSession) {
+  constructor(
+    private readonly session: CompilerSession,
+    private readonly runTask: RunWorkerTask,
+  ) {
     session.store.subscribe((changes) => {
       if (!changes.some(affectsProgram)) return;
       this.compilation = null;
@@ -46,19 +52,18 @@ export class ProjectCompiler {
 
   /** Returns the compilation of the project as it is now. */
   async compileProject(): Promise<ProjectCompilation> {
-    const compilation = (this.compilation ??= this.runCompiler());
-    const result = await compilation;
+    const compilation = (this.compilation ??= compileInWorker(this.runTask, this.session.store));
+    const result = await compilation.catch((error: unknown) => {
+      // The worker page may have crashed, so the next call compiles again.
+      if (compilation === this.compilation) this.compilation = null;
+      throw error;
+    });
     if (compilation !== this.compilation) return this.compileProject();
     if (result.problems !== this.problems && result.problems.length + this.problems.length > 0) {
       this.problems = result.problems;
       for (const listener of [...this.listeners]) listener();
     }
     return result;
-  }
-
-  private async runCompiler(): Promise<ProjectCompilation> {
-    const { compileProject } = await import('@glowsmith/engine/compiler/compileProject');
-    return compileProject(this.session.store);
   }
 
   private scheduleCompilation(): void {
@@ -74,8 +79,11 @@ export class ProjectCompiler {
 
 const compilers = new WeakMap<CompilerSession, ProjectCompiler>();
 
-export function getProjectCompiler(session: CompilerSession): ProjectCompiler {
-  const compiler = compilers.get(session) ?? new ProjectCompiler(session);
+export function getProjectCompiler(
+  session: CompilerSession,
+  runTask: RunWorkerTask,
+): ProjectCompiler {
+  const compiler = compilers.get(session) ?? new ProjectCompiler(session, runTask);
   compilers.set(session, compiler);
   return compiler;
 }

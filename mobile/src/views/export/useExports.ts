@@ -12,6 +12,7 @@ import { useToast } from '~/contexts/ToastContext';
 import { useProgressDialog } from '~/hooks/useProgressDialog';
 import { useTranslator } from '~/hooks/useTranslator';
 import { exportMessages } from '~/locales/export';
+import { compileInWorker } from '~/services/worker/compileInWorker';
 import { createExportWorker } from '~/services/worker/createExportWorker';
 import { useWorkerTasks } from '~/services/worker/workerTasks';
 
@@ -56,6 +57,7 @@ export function useExports(): Exports {
       const builder = new ProjectBuilder({
         fileSystem,
         worker: createExportWorker(runWorkerTask, cryptography, signal),
+        compileProject: (reader) => compileInWorker(runWorkerTask, reader, signal),
         loadPlayerArchive: (dimension) => loadBundledFile(`${getPlayerPageName(dimension)}.zip`),
       });
       return history.runJob(builder, {

@@ -4,6 +4,7 @@ import { useDialogs } from '~/contexts/DialogContext';
 import { useServices } from '~/contexts/ServicesContext';
 import { useTranslator } from '~/hooks/useTranslator';
 import { gitMessages } from '~/locales/git';
+import { useWorkerTasks } from '~/services/worker/workerTasks';
 import { useAddProject } from '~/views/export/useAddProject';
 
 import { RemoteDialog } from './RemoteDialog';
@@ -15,13 +16,14 @@ export function useCloneRepository(): () => void {
   const translate = useTranslator(gitMessages);
   const { showDialog } = useDialogs();
   const runTransfer = useTransfer();
+  const runWorkerTask = useWorkerTasks();
   const addProject = useAddProject();
 
   function cloneRepository(remote: GitRemote): Promise<void> {
     return addProject((project) =>
       runTransfer(translate('cloneRepo'), async (options) => {
         const { createGitClient } = await import('~/services/git/createGitClient');
-        await createGitClient(services, project).clone(remote, options);
+        await createGitClient(services, runWorkerTask, project).clone(remote, options);
       }),
     );
   }

@@ -13,6 +13,7 @@ import { useProgressDialog } from '~/hooks/useProgressDialog';
 import { useTranslator } from '~/hooks/useTranslator';
 import { gitMessages } from '~/locales/git';
 import { createGitClient } from '~/services/git/createGitClient';
+import { useWorkerTasks } from '~/services/worker/workerTasks';
 
 import { useGitAuthor } from './useGitAuthor';
 import { useTransfer } from './useTransfer';
@@ -49,9 +50,10 @@ export function useGitRepository(): {
   const { author, editAuthor } = useGitAuthor();
   const runTransfer = useTransfer();
   const runWithProgress = useProgressDialog();
+  const runWorkerTask = useWorkerTasks();
   const git = useMemo(
-    () => new GitSession(session, createGitClient(services, session)),
-    [services, session],
+    () => new GitSession(session, createGitClient(services, runWorkerTask, session)),
+    [services, runWorkerTask, session],
   );
   const state = useQuery({
     queryKey: ['gitState', session.localId],

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useEditorState } from '~/contexts/EditorStateContext';
 import { useProjectSession } from '~/contexts/ProjectContext';
 import { useServices } from '~/contexts/ServicesContext';
+import { useProjectCompiler } from '~/hooks/useProjectCompiler';
 import { PlayTest } from '~/services/play/PlayTest';
 
 import { PlayerPage } from './PlayerPage';
@@ -20,7 +21,8 @@ const PRELOAD_DELAY_MILLISECONDS = 1500;
 export function PlayerHost({ children }: { children: ReactNode }): ReactElement {
   const session = useProjectSession();
   const services = useServices();
-  const [playTest] = useState(() => new PlayTest(session, services));
+  const compiler = useProjectCompiler();
+  const [playTest] = useState(() => new PlayTest(session, services, compiler));
   const isPlaying = useStore(playTest.store, ({ phase }) => phase !== 'stopped');
   const [hasPage, setHasPage] = useState(false);
   if (isPlaying && !hasPage) setHasPage(true);

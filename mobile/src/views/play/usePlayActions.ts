@@ -4,12 +4,12 @@ import { useDialogs } from '~/contexts/DialogContext';
 import { useCurrentProject } from '~/contexts/ProjectContext';
 import { useLanguage } from '~/contexts/SettingsContext';
 import { useToast } from '~/contexts/ToastContext';
+import { useProjectCompiler } from '~/hooks/useProjectCompiler';
 import { useShowSource } from '~/hooks/useShowSource';
 import { useTranslator } from '~/hooks/useTranslator';
 import { commonMessages } from '~/locales/common';
 import { playMessages } from '~/locales/play';
 import { prefixSourceName } from '~/services/play/sourcePositions';
-import { getProjectCompiler } from '~/services/play/ProjectCompiler';
 
 import { usePlayTest } from './PlayTestContext';
 
@@ -30,14 +30,13 @@ export function usePlayActions(): PlayActions {
   const translate = useTranslator(playMessages);
   const translateCommon = useTranslator(commonMessages);
   const language = useLanguage();
+  const compiler = useProjectCompiler();
   const showSource = useShowSource();
 
   async function explainErrors(): Promise<void> {
     const { describeProblem } =
       await import('@glowsmith/engine/compiler/diagnostics/describeProblem');
-    const problem = getProjectCompiler(session)
-      .getProblems()
-      .find(({ severity }) => severity === 'error');
+    const problem = compiler.getProblems().find(({ severity }) => severity === 'error');
     if (!problem) return;
     const text = prefixSourceName(problem.location, describeProblem(problem, language));
     showToast({

@@ -12,9 +12,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useProjectSession } from '~/contexts/ProjectContext';
+import { useProjectCompiler } from '~/hooks/useProjectCompiler';
 import { useTranslator } from '~/hooks/useTranslator';
 import { blockEditorMessages } from '~/locales/blocks';
-import { getProjectCompiler } from '~/services/play/ProjectCompiler';
 
 import { useBlockTexts } from '../useBlockTexts';
 
@@ -42,9 +42,10 @@ function createOwnerScope(reader: ProjectReader, ownerId: string): BlockScope {
 
 function useCodeFunctions(): readonly SharedSignature[] | undefined {
   const session = useProjectSession();
+  const compiler = useProjectCompiler();
   return useQuery({
     queryKey: ['codeFunctions', session.filesDirectory],
-    queryFn: async () => (await getProjectCompiler(session).compileProject()).codeFunctions,
+    queryFn: async () => (await compiler.compileProject()).codeFunctions,
     networkMode: 'always',
     staleTime: 0,
   }).data;

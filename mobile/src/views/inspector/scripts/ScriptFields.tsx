@@ -2,19 +2,17 @@ import type { PropertySet } from '@glowsmith/engine/catalog/propertyDeclarations
 import { getDefaultValues } from '@glowsmith/engine/catalog/propertyDeclarations';
 import type { ScriptRecord } from '@glowsmith/engine/project/records/textFiles';
 import type { ReactElement } from 'react';
-import { useMemo } from 'react';
 
 import { AppText } from '~/atoms/AppText';
 import { Banner } from '~/components/Banner';
 import { LoadingState } from '~/components/LoadingState';
 import { useErrorText } from '~/hooks/useErrorText';
-import { useFrontEnd } from '~/hooks/useFrontEnd';
-import { useProjectSelector } from '~/hooks/useProjectSelector';
 import { useTranslator } from '~/hooks/useTranslator';
 import { codeMessages } from '~/locales/code';
 
 import { ElementProperties } from '../ElementProperties';
 import { createAttachmentSection } from '../elementSections';
+import { useScriptFields } from './useScriptFields';
 
 export const SCRIPT_SECTION = { key: 'script', icon: 'file-code' };
 
@@ -25,22 +23,10 @@ interface ScriptFieldsProps {
 }
 
 /** Edits the values that one element gives to the public fields of a script. */
-export function ScriptFields({
-  elementId,
-  attachmentId,
-  script: { path, language },
-}: ScriptFieldsProps): ReactElement {
+export function ScriptFields({ elementId, attachmentId, script }: ScriptFieldsProps): ReactElement {
   const translate = useTranslator(codeMessages);
   const getErrorText = useErrorText();
-  const { data: frontEnd, error } = useFrontEnd(language);
-  // A base class or an enum may be declared in another file.
-  const files = useProjectSelector((reader) =>
-    reader.listRecords('script').filter((script) => script.language === language),
-  );
-  const fields = useMemo(
-    () => frontEnd?.listScriptFields({ files, target: 'game' }, path),
-    [frontEnd, files, path],
-  );
+  const { data: fields, error } = useScriptFields(script);
 
   if (error) return <Banner tone="error" message={getErrorText(error)} />;
   if (fields === undefined) return <LoadingState />;

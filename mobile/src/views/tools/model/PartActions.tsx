@@ -1,3 +1,4 @@
+import type { BooleanOperator } from '@glowsmith/engine/tools/model/modelCommands';
 import {
   duplicateParts,
   flipParts,
@@ -11,16 +12,16 @@ import {
 import type { Part } from '@glowsmith/engine/tools/model/modelDocument';
 import type { ModelEditor } from '@glowsmith/engine/tools/model/ModelEditor';
 import type { ReactElement } from 'react';
-import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '~/atoms/Icon';
 import { useDialogs } from '~/contexts/DialogContext';
+import { useProgressDialog } from '~/hooks/useProgressDialog';
 import { useTranslator } from '~/hooks/useTranslator';
 import { commonMessages } from '~/locales/common';
 import { modelMakerMessages } from '~/locales/modelMaker';
 import { sceneMessages } from '~/locales/scene';
 import { toolsMessages } from '~/locales/tools';
+import { useWorkerTasks } from '~/services/worker/workerTasks';
 import { useTheme } from '~/theme/ThemeContext';
 
 import type { Tile } from '../frame/TileRow';
@@ -46,7 +47,8 @@ export function PartActions({
   const { colors } = useTheme();
   const { showActionMenu } = useDialogs();
   const runCommand = useToolCommand();
-  const [isBusy, setIsBusy] = useState(false);
+  const runWorkerTask = useWorkerTasks();
+  const runWithProgress = useProgressDialog();
 
   function createAction(
     labelKey: keyof typeof MESSAGES,
@@ -56,11 +58,22 @@ export function PartActions({
     return { label: translate(labelKey), icon, onPress: () => runCommand(() => command(editor)) };
   }
 
-  /** A boolean operation blocks the JavaScript thread, so the spinner is mounted first. */
-  async function runWithSpinner(command: (editor: ModelEditor) => Promise<void>): Promise<void> {
-    setIsBusy(true);
-    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-    await command(editor).finally(() => setIsBusy(false));
+  /** The dialog keeps the model from changing while the worker page computes. */
+  function createBooleanAction(
+    labelKey: 'union' | 'subtract',
+    icon: IconName,
+    command: (editor: ModelEditor, operator: BooleanOperator) => Promise<void>,
+  ): Tile {
+    const description = { title: translate(labelKey), message: translate('computingShape') };
+    return createAction(labelKey, icon, () =>
+      runWithProgress(description, (signal) =>
+        command(editor, {
+          uniteParts: (operands) => runWorkerTask('uniteParts', { parts: operands }, signal),
+          subtractParts: (targets, cutters) =>
+            runWorkerTask('subtractParts', { targets, cutters }, signal),
+        }),
+      ),
+    );
   }
 
   function showMirrorMenu(): void {
@@ -84,23 +97,12 @@ export function PartActions({
     createAction('duplicate', 'copy', duplicateParts),
     createAction('mirror', 'carets-from-axis-dashed-vertical', showMirrorMenu),
     parts.length > 1 ? groupAction : createAction('faces', 'square-mouse-pointer', enterFaceMode),
-    createAction('union', 'squares-unite', () => runWithSpinner(uniteSelectedParts)),
-    createAction('subtract', 'squares-subtract', () => runWithSpinner(subtractSelectedParts)),
+    createBooleanAction('union', 'squares-unite', uniteSelectedParts),
+    createBooleanAction('subtract', 'squares-subtract', subtractSelectedParts),
     {
       ...createAction('delete', 'trash', () => replaceSelectedParts(editor, [])),
       tint: colors.error,
     },
   ];
-  return (
-    <View>
-      <TileRow tiles={tiles} isDisabled={isBusy} />
-      {isBusy && (
-        <ActivityIndicator
-          aria-label={translate('loading')}
-          color={colors.accent}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
-  );
+  return <TileRow tiles={tiles} />;
 }
