@@ -16,18 +16,28 @@ export function createCallPatternSource(type: ReferenceType): string {
   return `\\b(?:${callees.join('|')})\\s*\\(\\s*`;
 }
 
-/** Replaces `oldName` where a script passes it as a string literal to a gameplay call. */
+/** Matches source that ends with a script's own element as the receiver of a call. */
+const OWN_ELEMENT_PATTERN =
+  /(?:^|[^\w.>])(?:this(?:\.|->))?(?:Element|(?:getE|e)lement\(\))\s*\.\s*$/;
+const RECEIVER_CONTEXT_LENGTH = 80;
+
+/** Replaces `oldName` where a script passes it as a string literal to a gameplay call that `isAffected`. */
 export function renameCodeReferences(
   transaction: Transaction,
   type: ReferenceType,
   oldName: string,
   newName: string,
+  isAffected: (scriptPath: string, isOnOwnElement: boolean) => boolean = () => true,
 ): void {
   const pattern = new RegExp(`(${createCallPatternSource(type)})("(?:[^"\\\\\\n]|\\\\.)*")`, 'gi');
   for (const script of transaction.listRecords('script')) {
-    const source = script.source.replace(pattern, (call, prefix, literal) =>
-      literal === JSON.stringify(oldName) ? prefix + JSON.stringify(newName) : call,
-    );
+    const source = script.source.replace(pattern, (call, prefix, literal, offset) => {
+      if (literal !== JSON.stringify(oldName)) return call;
+      const context = script.source.slice(Math.max(0, offset - RECEIVER_CONTEXT_LENGTH), offset);
+      return isAffected(script.path, OWN_ELEMENT_PATTERN.test(context))
+        ? prefix + JSON.stringify(newName)
+        : call;
+    });
     transaction.putRecord({ ...script, source });
   }
 }

@@ -1,20 +1,25 @@
 import { findBehavior } from '../../behaviors/behaviorRegistry';
+import { createScriptScope } from '../../blocks/blockScope';
 import { listAllScripts, updateRootBlock } from '../../blocks/blockScripts';
 import { findConstant, mapBlocks, setArgument } from '../../blocks/blockTree';
 import { findBlockDeclaration } from '../../blocks/declarations/blockCatalog';
+import { findTargetElement } from '../../blocks/slotChoices';
 import { propertiesByKind } from '../../catalog/elements/elementKinds';
 import type { PropertySet } from '../../catalog/propertyDeclarations';
 import type { JsonObject } from '../primitives';
 import type { Transaction } from '../ProjectReader';
 import type { Block } from '../records/blocks';
+import type { ElementRecord } from '../records/element';
 import { renameCodeReferences } from './codeReferences';
 import { updateElement } from './elementEdits';
 
-/** Tags and input actions are referred to by name. */
+/** Tags, input actions and clips are referred to by name. */
 export interface Renaming {
-  type: 'tag' | 'inputAction';
+  type: 'tag' | 'inputAction' | 'clip';
   oldName: string;
   newName: string;
+  /** Whether a reference that acts on `element`, or on one not known before the game runs, is meant. */
+  appliesTo?(element: ElementRecord | undefined): boolean;
 }
 
 function getRenamedValues(
@@ -36,22 +41,46 @@ function renameInBlock(block: Block, { type, oldName, newName }: Renaming): Bloc
     .reduce((result, { name }) => setArgument(result, name, { value: newName }), block);
 }
 
+function renameInElement(
+  transaction: Transaction,
+  element: ElementRecord,
+  renaming: Renaming,
+): void {
+  const { type, oldName, newName } = renaming;
+  const startsWithClip = type === 'clip' && element.animation?.clip === oldName;
+  updateElement(transaction, element.id, {
+    tags: element.tags.map((tag) => (type === 'tag' && tag === oldName ? newName : tag)),
+    props: getRenamedValues(propertiesByKind[element.kind], element.props, renaming),
+    behaviors: element.behaviors.map(({ id, behaviorKey, params }) => ({
+      id,
+      params: getRenamedValues(findBehavior(behaviorKey), params, renaming),
+    })),
+    ...(startsWithClip && { animation: { clip: newName } }),
+  });
+}
+
 /** Updates every element, behavior, block and script that uses the old name. */
 export function renameNamedReferences(transaction: Transaction, renaming: Renaming): void {
-  const { type, oldName, newName } = renaming;
-  for (const element of transaction.listRecords('element')) {
-    updateElement(transaction, element.id, {
-      tags: element.tags.map((tag) => (type === 'tag' && tag === oldName ? newName : tag)),
-      props: getRenamedValues(propertiesByKind[element.kind], element.props, renaming),
-      behaviors: element.behaviors.map(({ id, behaviorKey, params }) => ({
-        id,
-        params: getRenamedValues(findBehavior(behaviorKey), params, renaming),
-      })),
-    });
-  }
-  for (const { id } of listAllScripts(transaction))
-    updateRootBlock(transaction, id, (root) =>
-      mapBlocks(root, (block) => renameInBlock(block, renaming)),
+  const { type, oldName, newName, appliesTo = () => true } = renaming;
+  const elements = transaction.listRecords('element');
+  for (const element of elements.filter(appliesTo)) renameInElement(transaction, element, renaming);
+
+  for (const script of listAllScripts(transaction)) {
+    const scope = createScriptScope(transaction, script);
+    updateRootBlock(transaction, script.id, (root) =>
+      mapBlocks(root, (block) => {
+        const renamedBlock = renameInBlock(block, renaming);
+        return renamedBlock !== block && appliesTo(findTargetElement(scope, block))
+          ? renamedBlock
+          : block;
+      }),
     );
-  renameCodeReferences(transaction, type, oldName, newName);
+  }
+
+  renameCodeReferences(transaction, type, oldName, newName, (scriptPath, isOnOwnElement) => {
+    const hosts = isOnOwnElement
+      ? elements.filter(({ scripts }) => scripts.some(({ path }) => path === scriptPath))
+      : [];
+    return appliesTo(undefined) || (hosts.length > 0 && hosts.every(appliesTo));
+  });
 }

@@ -1,6 +1,6 @@
 import { createClip, setFrameDuration } from '@glowsmith/engine/assets/sheets/clipEdits';
 import { getClipDuration } from '@glowsmith/engine/assets/sheets/readSheetClips';
-import { renameSheetClip } from '@glowsmith/engine/assets/sheets/renameSheetClip';
+import { renameSheetClip } from '@glowsmith/engine/project/edits/clipRenaming';
 import type { AssetOfType, SheetClip } from '@glowsmith/engine/project/records/asset';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -79,7 +79,9 @@ export function ClipEditor({
   async function renameClip(currentName: string): Promise<void> {
     const name = await promptName(translate('renameClip'), currentName);
     if (name)
-      applyEdit((transaction) => renameSheetClip(transaction, animation, currentName, name));
+      applyEdit((transaction) =>
+        renameSheetClip(transaction, animation.id, { oldName: currentName, newName: name }),
+      );
   }
 
   return (

@@ -1,5 +1,6 @@
 import type { KeyframeClip } from '@glowsmith/engine/catalog/elements/animation';
 import { listClipNames } from '@glowsmith/engine/project/clipNames';
+import { renameKeyframeClip } from '@glowsmith/engine/project/edits/clipRenaming';
 import { updateElement } from '@glowsmith/engine/project/edits/elementEdits';
 import { createUniqueName, parseName } from '@glowsmith/engine/project/edits/recordNames';
 import type { ReactElement } from 'react';
@@ -57,7 +58,7 @@ export function KeyframeClips({ elementId }: { elementId: string }): ReactElemen
   /** A `replacement` of null removes the clip. */
   function replaceClip(clip: KeyframeClip, replacement: KeyframeClip | null): void {
     const clips = keyframeClips.flatMap((other) => (other === clip ? (replacement ?? []) : other));
-    writeClips(clips, startClipName === clip.name ? (replacement?.name ?? '') : startClipName);
+    writeClips(clips, !replacement && startClipName === clip.name ? '' : startClipName);
   }
 
   function promptName(clip: KeyframeClip): void {
@@ -66,7 +67,13 @@ export function KeyframeClips({ elementId }: { elementId: string }): ReactElemen
       title: translateCommon('rename'),
       label: translateCommon('name'),
       initialValue: clip.name,
-      onSubmit: (text) => replaceClip(clip, { ...clip, name: parseName(text, otherNames) }),
+      onSubmit: (text) =>
+        history.applyEdit((transaction) =>
+          renameKeyframeClip(transaction, elementId, {
+            oldName: clip.name,
+            newName: parseName(text, otherNames),
+          }),
+        ),
     });
   }
 
