@@ -7,6 +7,7 @@ import { ListRow } from '~/components/ListRow';
 import { ScrollContent } from '~/components/ScrollContent';
 import { Section } from '~/components/Section';
 import { useTranslator } from '~/hooks/useTranslator';
+import { useIsCompactWidth } from '~/hooks/useWindowClass';
 import { editorShellMessages } from '~/locales/editorShell';
 import { ExportRows } from '~/views/export/ExportRows';
 import { ProjectSettingsRows } from '~/views/projectSettings/ProjectSettingsRows';
@@ -18,6 +19,20 @@ import { EditorTopBar } from './EditorTopBar';
 export function MoreTab(): ReactElement {
   const translate = useTranslator(editorShellMessages);
   const navigation = useNavigation();
+  const isSingleColumn = useIsCompactWidth();
+  const appSection = (
+    <Section title={translate('appSection')}>
+      <Card isFlush>
+        <ListRow
+          icon="settings"
+          title={translate('settings')}
+          subtitle={translate('settingsSummary')}
+          hasChevron
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Card>
+    </Section>
+  );
   return (
     <>
       <EditorTopBar title={translate('more')} />
@@ -25,24 +40,13 @@ export function MoreTab(): ReactElement {
         <Columns
           start={
             <>
-              {' '}
               <Section title={translate('projectSection')}>
                 <Card isFlush>
                   <ExportRows />
                   <ProjectSettingsRows />
                 </Card>
               </Section>
-              <Section title={translate('appSection')}>
-                <Card isFlush>
-                  <ListRow
-                    icon="settings"
-                    title={translate('settings')}
-                    subtitle={translate('settingsSummary')}
-                    hasChevron
-                    onPress={() => navigation.navigate('Settings')}
-                  />
-                </Card>
-              </Section>
+              {!isSingleColumn && appSection}
             </>
           }
           end={
@@ -54,6 +58,7 @@ export function MoreTab(): ReactElement {
             </Section>
           }
         />
+        {isSingleColumn && appSection}
       </ScrollContent>
     </>
   );
