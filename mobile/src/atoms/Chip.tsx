@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADII } from '~/theme/theme';
-import { createThemedStyles } from '~/theme/ThemeContext';
+import { BLOCK_COLORS, MIN_TOUCH_SIZE, RADII } from '~/theme/theme';
+import { createThemedStyles, useTheme } from '~/theme/ThemeContext';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -12,6 +13,7 @@ interface ChipProps {
   label: string;
   onPress(): void;
   icon?: IconName;
+  /** A block color. In the light theme it fills a square behind the icon, for contrast. */
   iconTint?: string;
   isSelected?: boolean;
 }
@@ -19,6 +21,7 @@ interface ChipProps {
 /** A filter or a choice. `Badge` is the label that cannot be pressed. */
 export function Chip({ label, onPress, icon, iconTint, isSelected }: ChipProps): ReactElement {
   const styles = useStyles();
+  const { isDark } = useTheme();
   const color = isSelected ? 'accent' : 'text';
   return (
     <Touchable
@@ -28,8 +31,15 @@ export function Chip({ label, onPress, icon, iconTint, isSelected }: ChipProps):
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selectedChip]}
     >
-      {icon && <Icon name={icon} size={16} color={color} tint={iconTint} />}
-      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+      {icon &&
+        (iconTint && !isDark ? (
+          <View style={[styles.iconFrame, { backgroundColor: iconTint }]}>
+            <Icon name={icon} size={14} tint={BLOCK_COLORS.text} />
+          </View>
+        ) : (
+          <Icon name={icon} size={16} color={color} tint={iconTint} />
+        ))}
+      <AppText isDense variant="label" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -51,5 +61,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   selectedChip: { borderColor: colors.outline, backgroundColor: colors.selectedFill },
+  iconFrame: { padding: 4, marginStart: -4, borderRadius: 7 },
   label: { flexShrink: 1, fontSize: 13 },
 }));

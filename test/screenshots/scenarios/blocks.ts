@@ -44,6 +44,8 @@ export const captureBlockEditor: Scenario = async ({ page, openApp, capture, get
   await tapButton(page, translate('data'));
   await capture('blocks-palette');
   await dialog.getByRole('button', { name: /0$/ }).first().tap();
+  await capture('blocks-variable-picker');
+  await closeSheet();
   await getButton(page, translate('errorCount', { count: 1 })).tap();
   await capture('blocks-problem');
   await tapButton(page, translate('moreActions'));

@@ -11,8 +11,8 @@ import { IconButton } from '~/atoms/IconButton';
 import { ErrorState } from '~/components/ErrorState';
 import { LoadingState } from '~/components/LoadingState';
 import { useProjectSession } from '~/contexts/ProjectContext';
-import { useIsLandscape } from '~/hooks/useIsLandscape';
 import { useTranslator } from '~/hooks/useTranslator';
+import { useIsCompactHeight } from '~/hooks/useWindowClass';
 import { codeMessages } from '~/locales/code';
 import { commonMessages } from '~/locales/common';
 import { useIsKeyboardVisible } from '~/views/editor/useIsKeyboardVisible';
@@ -41,7 +41,7 @@ export function ScriptEditor({
   const translateCommon = useTranslator(commonMessages);
   const codeViewStore = useCodeViewStore();
   const createScript = useCreateScript();
-  const isLandscape = useIsLandscape();
+  const isCompactHeight = useIsCompactHeight();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [searchQuery, setSearchQuery] = useState<CodeSearchQuery | null>(null);
   const [matchCount, setMatchCount] = useState<MatchCount>({ currentNumber: 0, total: 0 });
@@ -98,9 +98,9 @@ export function ScriptEditor({
       onRunCommand={runCommand}
     />
   );
-  // The error panel collapses while the code has little height, and in landscape yields to the keyboard.
-  const isCompact = isLandscape || isKeyboardVisible || searchQuery !== null;
-  const hasProblemPanel = !(isLandscape && isKeyboardVisible);
+  // The error panel collapses while the code has little height, and on a phone in landscape yields to the keyboard.
+  const isCompact = isCompactHeight || isKeyboardVisible || searchQuery !== null;
+  const hasProblemPanel = !(isCompactHeight && isKeyboardVisible);
   return (
     <LogicLayout segments={tabs} hasFlushSegments tools={tools}>
       <View style={styles.fill}>

@@ -63,7 +63,7 @@ export function SymbolRow({ onTypeText, onRunCommand }: SymbolRowProps): ReactEl
         {isCommand(key) ? (
           <Icon name={COMMAND_ICONS[key]} size={17} color="accent" />
         ) : (
-          <AppText variant="mono" style={styles.symbol}>
+          <AppText isDense variant="mono" style={styles.symbol}>
             {key}
           </AppText>
         )}
@@ -102,7 +102,7 @@ export function SymbolRow({ onTypeText, onRunCommand }: SymbolRowProps): ReactEl
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', paddingVertical: 4 },
   rowContent: { paddingHorizontal: 6 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', padding: 6 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 6, paddingStart: 17 },
   key: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 2.5 },
   keyCap: {
     flex: 1,

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { Chip } from '~/atoms/Chip';
 import { useTranslator } from '~/hooks/useTranslator';
 import { blockEditorMessages } from '~/locales/blocks';
-import { useTheme } from '~/theme/ThemeContext';
 
 import { SECTION_APPEARANCES } from '../blockAppearance';
 
@@ -16,15 +15,13 @@ interface SectionChipProps {
 
 export function SectionChip({ section, ...chipProps }: SectionChipProps): ReactElement {
   const translate = useTranslator(blockEditorMessages);
-  const { isDark } = useTheme();
   const appearance = section === 'recent' ? undefined : SECTION_APPEARANCES[section];
-  // The block colours have too little contrast on a light chip.
   return (
     <Chip
       {...chipProps}
       label={translate(section)}
       icon={appearance?.icon ?? 'clock'}
-      iconTint={isDark ? appearance?.color : undefined}
+      iconTint={appearance?.color}
     />
   );
 }
