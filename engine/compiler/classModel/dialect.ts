@@ -73,8 +73,8 @@ export interface LanguageRules {
     definition: TypeDefinition,
     target: MethodSymbol,
   ): MemberReference<MethodSymbol>;
-  /** Replaces how a for-each loop uses `iterator`. */
-  refineIteration(binder: Binder, iteration: Iteration, iterator: Expression): Iteration;
+  /** Plans a for-each loop over a `collection` that is no array. */
+  iterate(binder: Binder, collection: Value, span: Span): Iteration;
   /** Runs after the shared checks of a creator's type. */
   validateDefinition(compilation: Compilation, definition: TypeDefinition): void;
   /** Where a method whose end is reachable without a result is reported. */

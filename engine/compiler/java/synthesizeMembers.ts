@@ -10,7 +10,7 @@ import { SourceFile } from '../diagnostics/SourceFile';
 import type { JavaClass } from './syntax/javaNodes';
 import { hasConstantForm } from './syntax/javaNodes';
 import { JavaParser } from './syntax/JavaParser';
-import { scanTokens } from './syntax/lexicalGrammar';
+import { createLexer } from './syntax/lexicalGrammar';
 import { createCanonicalConstructor, parseMember } from './syntax/parseMember';
 import { HELPERS_NAME } from './syntax/parsePrimary';
 
@@ -22,7 +22,7 @@ function parseSynthesized(
   const { start } = syntax.name;
   const diagnostics = new DiagnosticList();
   const file = new SourceFile({ path: context.file.path, source: `{${source}}` });
-  const tokens = scanTokens(file, diagnostics);
+  const tokens = createLexer(file, diagnostics).scanAllTokens();
   const parser = new JavaParser(
     tokens.map((token) => ({ ...token, start, end: start })),
     file,

@@ -115,7 +115,7 @@ export function emitCall(
       selector: generator.getSelector(instance),
       receiver: code,
       arguments: values,
-      mayBeNative: mayBeNative(receiverType),
+      mayBeNative: mayBeNative(compilation, receiverType),
     };
   }
   // A null element is left to the gameplay function, which warns and goes on.

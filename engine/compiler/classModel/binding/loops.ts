@@ -130,15 +130,21 @@ function iterateList(binder: Binder, { type, code }: Value, span: Span): Iterati
 }
 
 function iterate(binder: Binder, collection: Value, span: Span): Iteration {
+  const { type } = collection;
+  if (type.kind === 'array' || (hasRole(type, 'string') && findSequenceElementType(binder, type)))
+    return iterateByIndex(binder, collection);
+  if (hasRole(type, 'list')) return iterateList(binder, collection, span);
+  return (binder.dialect.rules?.iterate ?? iterateByIterator)(binder, collection, span);
+}
+
+/** The one statement of the result's `setup` declares the iterator. */
+export function iterateByIterator(binder: Binder, collection: Value, span: Span): Iteration {
   const {
     compilation,
     dialect: { iteration: names },
   } = binder;
   const { type } = collection;
   const elementType = findSequenceElementType(binder, type);
-  if (type.kind === 'array' || (hasRole(type, 'string') && elementType))
-    return iterateByIndex(binder, collection);
-  if (hasRole(type, 'list')) return iterateList(binder, collection, span);
   const hasPattern =
     lookUpMembers(compilation, type, names.getIterator, (member) =>
       isMemberAccessible(binder.context, member),
@@ -159,7 +165,7 @@ function iterate(binder: Binder, collection: Value, span: Span): Iteration {
   const variable = createLocal();
   const iterator = createValue(created.type, readVariable(variable), 'variable');
   const current = bindNamedMember(binder, iterator, names.current, span);
-  const iteration = {
+  return {
     setup: [declareVariable(variable, created.code)],
     condition: binder.convert(
       callNamedMethod(binder, iterator, names.advance, [], span),
@@ -174,7 +180,6 @@ function iterate(binder: Binder, collection: Value, span: Span): Iteration {
       ? disposeResource(binder, iterator, span)
       : undefined,
   };
-  return binder.dialect.rules?.refineIteration(binder, iteration, iterator.code) ?? iteration;
 }
 
 function declareLoopVariable(

@@ -12,7 +12,8 @@ import {
 } from '../../ir/builders';
 import type { ArrayStorage, Expression } from '../../ir/nodes';
 import { compareWithNull, createConditional, createLogical } from '../../ir/operations';
-import { getObjectType, isSubtype } from '../symbols/typeRelations';
+import type { Compilation } from '../Compilation';
+import { derivesFrom, getObjectType, isSubtype } from '../symbols/typeRelations';
 import type { NamedType, Type } from '../symbols/types';
 import {
   findNumericType,
@@ -57,15 +58,19 @@ export function copyValue(generator: Generator, code: Expression, type: Type): E
 }
 
 /** Whether a value of this reference type can be a primitive, an array, a closure or an element. */
-export function mayBeNative(type: Type): boolean {
+export function mayBeNative(compilation: Compilation, type: Type): boolean {
   if (type.kind !== 'named') return true;
   const { definition } = type;
-  return (
-    definition.category === 'delegate' ||
-    hasNativeBox(type) ||
-    (definition.isLibrary &&
-      (definition.isAbstract || definition.role === 'object' || definition.role === 'arrayObject'))
-  );
+  if (definition.category === 'delegate' || hasNativeBox(type)) return true;
+  if (!definition.isLibrary) return false;
+  if (definition.role === 'object' || definition.role === 'arrayObject') return true;
+  if (!compilation.dialect.hasErasedGenerics) return definition.isAbstract;
+  const nativeTypes = [
+    compilation.getRole('string'),
+    compilation.getRole('boxedInt32'),
+    compilation.constructRole('arrayObject', [type]),
+  ];
+  return nativeTypes.some((native) => derivesFrom(native.definition, definition));
 }
 
 /** The type whose class the values of `type` have. All delegates share one. */
@@ -112,7 +117,7 @@ export function testType(generator: Generator, code: Expression, from: Type, to:
     kind: 'isInstance',
     class: generator.getTestedClass(getClassType(generator, target)),
     operand,
-    mayBeNative: mayBeNative(source),
+    mayBeNative: mayBeNative(generator.compilation, source),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { SyntaxTree } from '../../classModel/syntaxTree';
 import type { CompilationInput } from '../../languageFrontEnd';
-import { createDeferringGrammar } from '../syntax/deferredBodies';
+import { createDeferringGrammar } from '../../syntax/deferredBodies';
+import { createLexicalGrammar } from '../syntax/lexicalGrammar';
 import { parseFile } from '../syntax/parseFile';
 import { ARRAYS } from './arrays';
 import { COLLECTION_INTERFACES } from './collectionInterfaces';
@@ -66,7 +67,7 @@ function parseSources(sources: Record<string, string>): SyntaxTree[] {
   const imports =
     'using System.Collections; using System.Globalization; using System.Numerics; using System.Text;';
   return Object.entries(sources).map(([path, source]) =>
-    parseFile({ path, source: imports + source }, createDeferringGrammar()),
+    parseFile({ path, source: imports + source }, createDeferringGrammar(createLexicalGrammar())),
   );
 }
 

@@ -7,10 +7,9 @@ import type {
   TypeSyntax,
 } from '../../classModel/syntaxTree';
 import { CONSTRUCTOR_NAME } from '../../classModel/syntaxTree';
-import type { Token } from '../../syntax/Lexer';
+import { DEFERRED_BODY, parseDeferredBody } from '../../syntax/deferredBodies';
 import { Lexer } from '../../syntax/Lexer';
 import type { CSharpParser } from './CSharpParser';
-import { DEFERRED_BODY } from './deferredBodies';
 import { createLexicalGrammar } from './lexicalGrammar';
 import { parseArguments } from './parseArguments';
 import type { Prefix } from './parseMember';
@@ -103,16 +102,9 @@ function deferMembers(
   const { start, end } = parser.advance();
   function parseBody(): MemberSyntax[] {
     const lexer = new Lexer(file, createLexicalGrammar(), diagnostics);
-    const tokens: Token[] = [];
-    for (lexer.offset = start; lexer.offset < end;) tokens.push(lexer.scanToken());
-    const parsed = parseMembers(
-      parser.createInnerParser([...tokens, lexer.createToken('end', '', end)]),
-      head.name.text,
+    const parsed = parseDeferredBody(lexer, { start, end }, diagnostics, (tokens) =>
+      parseMembers(parser.createInnerParser(tokens), head.name.text),
     );
-    if (diagnostics.count > 0)
-      throw new Error(
-        `The prelude has syntax errors: ${JSON.stringify(diagnostics.listDiagnostics())}`,
-      );
     return [...primaryConstructors, ...parsed];
   }
   let members: MemberSyntax[] | undefined;

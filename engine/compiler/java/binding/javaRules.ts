@@ -11,7 +11,7 @@ import { findCommonType, findConversion } from './conversions';
 import { bindConstructorChain, bindCreation } from './creation';
 import { bindThrowStatement } from './exceptions';
 import { findJavaImplementation, validateJavaClass } from './inheritance';
-import { inlineListIteration } from './listIteration';
+import { iterateCollection } from './listIteration';
 import { bindJavaMember, bindJavaName } from './names';
 import {
   bindAssignmentOperator,
@@ -60,7 +60,7 @@ export const javaRules: LanguageRules = {
   bindExpression,
   findConversion,
   findCommonType,
-  refineIteration: inlineListIteration,
+  iterate: iterateCollection,
   bindConstructorCall: bindConstructorChain,
   findImplementation: findJavaImplementation,
   validateDefinition: validateJavaClass,

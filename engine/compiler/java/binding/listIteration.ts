@@ -1,7 +1,13 @@
 import type { Binder } from '../../classModel/binding/Binder';
 import type { Iteration } from '../../classModel/binding/loops';
+import { iterateByIterator } from '../../classModel/binding/loops';
+import type { Value } from '../../classModel/binding/operands';
+import { createValue } from '../../classModel/binding/operands';
+import { lookUpMembers } from '../../classModel/symbols/memberLookup';
 import type { FieldSymbol } from '../../classModel/symbols/members';
-import type { TypeDefinition } from '../../classModel/symbols/TypeDefinition';
+import { derivesFrom } from '../../classModel/symbols/typeRelations';
+import type { NamedType } from '../../classModel/symbols/types';
+import type { Span } from '../../diagnostics/SourceFile';
 import {
   createAssignment,
   createConstant,
@@ -13,59 +19,50 @@ import {
   readVariable,
   TRUE,
 } from '../../ir/builders';
-import type { Expression } from '../../ir/nodes';
-import {
-  compareWithNull,
-  createArithmetic,
-  createComparison,
-  createConditional,
-  createLogical,
-} from '../../ir/operations';
+import type { Expression, Member } from '../../ir/nodes';
+import { createArithmetic, createComparison, createConditional } from '../../ir/operations';
 
-function readNamedField({ members }: TypeDefinition, object: Expression, name: string): Expression {
-  return readField(object, (members.byName.get(name)?.[0] as FieldSymbol).member);
-}
+const RUNTIME_CLASS: Member = { externalName: 'runtimeClass' };
 
 /**
- * Where the iterator turns out to be that of an `ArrayList`, the loop reads its array in place of
- * calling it. After a modification it calls `next` again, which throws.
+ * Walks the array of `collection` if its class is exactly `listType`, and otherwise follows
+ * `iteration`. It fails after a modification as the iterator of the list does.
  */
-export function inlineListIteration(
+function inlineListIteration(
   binder: Binder,
+  listType: NamedType,
+  collection: Expression,
   iteration: Iteration,
-  iterator: Expression,
+  span: Span,
 ): Iteration {
-  const [[iteratorClass], [listClass], [baseClass]] = [
-    'ArrayIterator',
-    'GrowableList',
-    'AbstractList',
-  ].map((name) => binder.compilation.findDefinitions(`java.util.${name}`));
   const variables = [createLocal(), createLocal(), createLocal()];
-  const [list, index, expectedModCount] = variables.map(readVariable);
-  const isList = compareWithNull('!=', list);
-  const items = readNamedField(listClass, list, 'items');
-  const isArrayIterator: Expression = {
-    kind: 'isInstance',
-    class: binder.generator.getClass(iteratorClass.selfType),
-    operand: iterator,
-  };
-  const setup = ['list', 'cursor', 'expectedModCount'].map((name, position) =>
-    declareVariable(
-      variables[position],
-      createConditional(
-        isArrayIterator,
-        readNamedField(iteratorClass, iterator, name),
-        position === 0 ? NULL : createConstant(0),
-      ),
+  const [isList, index, expectedModCount] = variables.map(readVariable);
+  const [items, modCount] = ['items', 'modCount'].map((name) =>
+    readField(
+      collection,
+      (lookUpMembers(binder.compilation, listType, name)[0].member as FieldSymbol).member,
     ),
   );
-  const isUnchanged = createLogical(
-    '&&',
-    isList,
-    createComparison('==', readNamedField(baseClass, list, 'modCount'), expectedModCount),
+  const hasListClass = createComparison('==', readField(collection, RUNTIME_CLASS), {
+    kind: 'classValue',
+    class: binder.generator.getClass(listType),
+  });
+  const item = createConditional(
+    createComparison('==', modCount, expectedModCount),
+    { kind: 'element', array: items, index, isUnchecked: true },
+    binder.callHelper('throwConcurrentModification', [], [], span).code,
   );
   return {
-    setup: [...iteration.setup, ...setup],
+    setup: [
+      declareVariable(variables[0], hasListClass),
+      declareVariable(variables[1], createConstant(0)),
+      declareVariable(variables[2], createConditional(isList, modCount, createConstant(0))),
+      ...iteration.setup.map((statement) =>
+        statement.kind === 'declare'
+          ? { ...statement, value: createConditional(isList, NULL, statement.value) }
+          : statement,
+      ),
+    ],
     condition: createConditional(
       isList,
       createComparison('!=', index, readField(items, LENGTH)),
@@ -74,11 +71,21 @@ export function inlineListIteration(
     update: createAssignment(index, createArithmetic('+', 'int32', index, createConstant(1))),
     current: {
       ...iteration.current,
-      code: createConditional(
-        isUnchanged,
-        { kind: 'element', array: items, index, isUnchecked: true },
-        iteration.current.code,
-      ),
+      code: createConditional(isList, item, iteration.current.code),
     },
   };
+}
+
+/** Plans a for-each loop over an `Iterable`. Java never closes the iterator. */
+export function iterateCollection(binder: Binder, source: Value, span: Span): Iteration {
+  const variable = createLocal();
+  const collection = createValue(source.type, readVariable(variable));
+  const listType = binder.compilation.findDefinitions('java.util.ArrayList')[0].selfType;
+  const general = iterateByIterator(binder, collection, span);
+  const canBeList =
+    source.type.kind === 'named' && derivesFrom(listType.definition, source.type.definition);
+  const { setup, condition, update, current } = canBeList
+    ? inlineListIteration(binder, listType, collection.code, general, span)
+    : general;
+  return { setup: [declareVariable(variable, source.code), ...setup], condition, update, current };
 }

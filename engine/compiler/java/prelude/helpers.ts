@@ -25,6 +25,7 @@ final class Helpers {
       failure.addSuppressed(secondary);
     }
   }
+  public static Object throwConcurrentModification() { throw new ConcurrentModificationException(); }
   static void checkIndex(int index, int length) {
     if (index < 0 || index >= length) throw new IndexOutOfBoundsException("Index " + index + " out of bounds for length " + length);
   }
@@ -38,14 +39,14 @@ final class Helpers {
       case "indexOutOfRange": return new ArrayIndexOutOfBoundsException(detail);
       case "divideByZero": return new ArithmeticException("/ by zero");
       case "negativeLength": return new NegativeArraySizeException(detail);
-      case "invalidCast": return detail.isEmpty() ? new ClassCastException().withUnknownMessage() : new ClassCastException(describeCast(detail.split("\n")));
+      case "invalidCast": return detail.isEmpty() ? new ClassCastException().withUnknownMessage() : new ClassCastException(describeCast(detail.slice(0, detail.find("\n", 0)), detail.slice(detail.find("\n", 0) + 1, detail.length())));
       default: return null;
     }
   }
-  static String describeCast(String[] names) {
-    String first = describeModule(names[0]), second = describeModule(names[1]);
-    String modules = first == second ? names[0] + " and " + names[1] + " are in " + first : names[0] + " is in " + first + "; " + names[1] + " is in " + second;
-    return "class " + names[0] + " cannot be cast to class " + names[1] + " (" + modules + ")";
+  static String describeCast(String source, String target) {
+    String first = describeModule(source), second = describeModule(target);
+    String modules = first == second ? source + " and " + target + " are in " + first : source + " is in " + first + "; " + target + " is in " + second;
+    return "class " + source + " cannot be cast to class " + target + " (" + modules + ")";
   }
   static String describeModule(String className) {
     return className.startsWith("java.") ? "module java.base of loader 'bootstrap'" : "unnamed module of loader 'app'";

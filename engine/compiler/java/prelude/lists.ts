@@ -70,7 +70,7 @@ final class SubList<E> extends AbstractList<E> {
 }
 
 abstract class GrowableList<E> extends AbstractList<E> implements RandomAccess, Cloneable {
-  E[] items = (E[]) new Object[0];
+  E[] items = {};
   void checkIndex(int index) { Helpers.checkIndex(index, items.length); }
   public int size() { return items.length; }
   public E get(int index) { if (index < 0 || index >= items.length) checkIndex(index); return Native.readUnchecked(items, index); }
@@ -109,7 +109,6 @@ abstract class GrowableList<E> extends AbstractList<E> implements RandomAccess, 
   public Object clone() { GrowableList<E> copy = Native.cast(Native.cloneObject(this)); copy.items = items.clone(); return copy; }
 }
 
-// A for-each loop reads the fields of this class, and does its work inline.
 final class ArrayIterator<E> implements Iterator<E> {
   private final GrowableList<E> list;
   private int cursor, expectedModCount;
@@ -130,6 +129,7 @@ final class ArrayIterator<E> implements Iterator<E> {
   }
 }
 
+// A for-each loop reads the fields of this class in place of creating its iterator.
 public class ArrayList<E> extends GrowableList<E> implements Serializable {
   public ArrayList() {}
   public ArrayList(int capacity) { if (capacity < 0) throw new IllegalArgumentException("Illegal Capacity: " + capacity); }

@@ -73,7 +73,7 @@ public class ArrayDeque<E> extends AbstractCollection<E> implements Deque<E>, Cl
 
 // A binary heap. Programs print its array, so ties are broken as on the JVM.
 public class PriorityQueue<E> extends AbstractCollection<E> implements Queue<E>, Serializable {
-  private E[] heap = (E[]) new Object[0];
+  private E[] heap = {};
   private Comparator<? super E> order;
   public PriorityQueue() {}
   public PriorityQueue(int capacity) { if (capacity < 1) throw new IllegalArgumentException(); }

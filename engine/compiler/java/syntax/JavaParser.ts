@@ -1,4 +1,5 @@
 import type { ExpressionSyntax, StatementSyntax } from '../../classModel/syntaxTree';
+import type { Token } from '../../syntax/Lexer';
 import { TokenCursor } from '../../syntax/TokenCursor';
 import { getFileIndex } from './javaNodes';
 import { parseExpression } from './parseExpression';
@@ -34,6 +35,13 @@ export class JavaParser extends TokenCursor {
       statements: this.parseBraced(() => this.parseStatement()),
       ...this.getSpanFrom(start),
     };
+  }
+
+  /** Returns a parser for `tokens`, which are another part of the same file. */
+  createInnerParser(tokens: Token[]): JavaParser {
+    const parser = new JavaParser(tokens, this.file, this.diagnostics);
+    parser.isLibrary = this.isLibrary;
+    return parser;
   }
 
   /** Parses one or more items that `separator` divides. */

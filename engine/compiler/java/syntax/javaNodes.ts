@@ -24,6 +24,8 @@ export interface JavaClass extends TypeDeclarationSyntax {
   /** Of a local or anonymous class: every identifier in it, which covers what it captures. */
   mentionedNames?: ReadonlySet<string>;
   interfaceTypes?: TypeSyntax[];
+  /** The `permits` clause. */
+  permittedTypes?: TypeSyntax[];
   /** Of a record. */
   components?: ParameterSyntax[];
 }

@@ -1,6 +1,7 @@
 import type { TypeRole } from '../../classModel/dialect';
 import type { DiagnosticList } from '../../diagnostics/DiagnosticList';
 import type { SourceFile } from '../../diagnostics/SourceFile';
+import { createDeferringGrammar } from '../../syntax/deferredBodies';
 import type { LexicalGrammar, Token } from '../../syntax/Lexer';
 import { Lexer } from '../../syntax/Lexer';
 
@@ -64,7 +65,7 @@ const LEXICAL_GRAMMAR: LexicalGrammar = {
   ),
   escapePattern: /['"\\bfnrst]|[0-3][0-7]{0,2}|[4-7][0-7]?|u[\da-fA-F]{4}/y,
   numberPattern:
-    /0[xX][\da-fA-F.]+[pP][+-]?\d+[fFdD]?|0[xX]\w+|(\d[\d_]*(\.(\d[\d_]*)?)?|\.\d[\d_]*)([eE][+-]?\d+)?\w*/y,
+    /0[xX][\da-fA-F._]+[pP][+-]?\d+[fFdD]?|0[xX]\w+|(\d[\d_]*(\.(\d[\d_]*)?)?|\.\d[\d_]*)([eE][+-]?\d+)?\w*/y,
   specialStarts: '"',
   scanSpecial: scanTextBlock,
 };
@@ -82,6 +83,12 @@ class JavaLexer extends Lexer {
   }
 }
 
-export function scanTokens(file: SourceFile, diagnostics: DiagnosticList): Token[] {
-  return new JavaLexer(file, LEXICAL_GRAMMAR, diagnostics).scanAllTokens();
+/** With `defersBodies`, the body of each class is one token. */
+export function createLexer(
+  file: SourceFile,
+  diagnostics: DiagnosticList,
+  defersBodies = false,
+): Lexer {
+  const grammar = defersBodies ? createDeferringGrammar(LEXICAL_GRAMMAR) : LEXICAL_GRAMMAR;
+  return new JavaLexer(file, grammar, diagnostics);
 }

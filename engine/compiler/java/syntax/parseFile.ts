@@ -3,7 +3,7 @@ import { DiagnosticList } from '../../diagnostics/DiagnosticList';
 import type { SourceText } from '../../diagnostics/SourceFile';
 import { SourceFile } from '../../diagnostics/SourceFile';
 import { JavaParser } from './JavaParser';
-import { scanTokens } from './lexicalGrammar';
+import { createLexer } from './lexicalGrammar';
 import { parseNamedType } from './parseType';
 import { parseTopLevelClass } from './parseTypeDeclaration';
 
@@ -24,7 +24,8 @@ function parseImport(parser: JavaParser): ImportSyntax {
 export function parseFile(text: SourceText, isLibrary = false): SyntaxTree {
   const file = new SourceFile(text);
   const diagnostics = new DiagnosticList();
-  const parser = new JavaParser(scanTokens(file, diagnostics), file, diagnostics);
+  const tokens = createLexer(file, diagnostics, isLibrary).scanAllTokens();
+  const parser = new JavaParser(tokens, file, diagnostics);
   parser.isLibrary = isLibrary;
   const declared: NamespaceSyntax = { path: [], imports: [], namespaces: [], types: [] };
   const root: NamespaceSyntax = { path: [], imports: [], namespaces: [declared], types: [] };

@@ -1,9 +1,11 @@
 import type { FieldSyntax, MemberSyntax, TypeSyntax } from '../../classModel/syntaxTree';
 import type { Span } from '../../diagnostics/SourceFile';
+import { DEFERRED_BODY, parseDeferredBody } from '../../syntax/deferredBodies';
 import { bindBaseInitialization } from '../binding/creation';
 import type { JavaClass, JavaCreation } from './javaNodes';
 import { createNamedType, ENCLOSING_FIELD_NAME } from './javaNodes';
 import type { JavaParser } from './JavaParser';
+import { createLexer } from './lexicalGrammar';
 import type { MemberOwner } from './parseMember';
 import {
   createField,
@@ -110,11 +112,37 @@ interface Placement {
   getBinaryName(name: string): string;
 }
 
-function parseTypeDeclaration(
-  parser: JavaParser,
-  head: ModifierList,
-  placement: Placement,
-): JavaClass {
+/** An enum is final unless a constant has a body, and abstract if all have one. */
+function listEnumModifiers(members: readonly MemberSyntax[]): string[] {
+  const bodies = members.flatMap((member) =>
+    member.kind === 'field' && member.modifiers.has('enumConstant')
+      ? [(member.initializer as JavaCreation).body]
+      : [],
+  );
+  if (!bodies.some(Boolean)) return ['enum', 'sealed'];
+  return bodies.every(Boolean) ? ['enum', 'abstract'] : ['enum'];
+}
+
+/** Parses the body at the cursor when the members of `declaration` are first read. */
+function deferMembers(parser: JavaParser, declaration: JavaClass, owner: MemberOwner): JavaClass {
+  const { file, diagnostics } = parser;
+  const body = parser.advance();
+  const parseMembers = () => [
+    ...declaration.members,
+    ...parseDeferredBody(createLexer(file, diagnostics), body, diagnostics, (tokens) =>
+      parseBody(parser.createInnerParser(tokens), owner, declaration.binaryName as string),
+    ),
+  ];
+  let members: MemberSyntax[] | undefined;
+  return Object.defineProperty(
+    { ...declaration, end: body.end, deferred: { hasExtensions: false } },
+    'members',
+    { get: () => (members ??= parseMembers()) },
+  );
+}
+
+/** Parses up to the body. The result has the members that the header implies. */
+function parseHeader(parser: JavaParser, head: ModifierList, placement: Placement): JavaClass {
   const { text: keyword } = parser.advance();
   const name = parser.requireIdentifier();
   const typeParameters = parseTypeParameters(parser);
@@ -124,64 +152,57 @@ function parseTypeDeclaration(
       : undefined;
   const extended = parseTypeList(parser, 'extends');
   const implemented = parseTypeList(parser, 'implements');
-  parseTypeList(parser, 'permits');
-  const isInterface = keyword === 'interface';
-  const binaryName = placement.getBinaryName(name.text);
-  const members = parseBody(
-    parser,
-    { name: name.text, isInterface, components },
-    binaryName,
-    keyword === 'enum',
-  );
-
+  const permittedTypes = parseTypeList(parser, 'permits');
   const modifiers = new Set([placement.access]);
-  if (head.keywords.has('abstract')) modifiers.add('abstract');
+  const members: MemberSyntax[] = (components ?? []).map((component) =>
+    createField(component.name, component.type as TypeSyntax, ['private', 'readonly']),
+  );
+  for (const modifier of ['abstract', 'protected', 'restricted', 'unrestricted'])
+    if (head.keywords.has(modifier)) modifiers.add(modifier);
   if (head.keywords.has('final') || components) modifiers.add('sealed');
   if (keyword === 'class' && placement.canBeInner && !head.keywords.has('static')) {
     modifiers.add('inner');
-    members.unshift(createHiddenField(ENCLOSING_FIELD_NAME, name));
+    members.push(createHiddenField(ENCLOSING_FIELD_NAME, name));
   }
-  if (extended[0]?.kind === 'name' && !isInterface) {
-    recordSubclass(parser, extended[0].name.text, name.text, members);
-    members.unshift(...createBaseInitializers(members, name));
-  }
-  if (keyword === 'enum') {
-    modifiers.add('enum');
-    const hasConstantBody = members.some(
-      (member) =>
-        member.kind === 'field' &&
-        member.modifiers.has('enumConstant') &&
-        (member.initializer as JavaCreation).body,
-    );
-    const hasPlainConstant = members.some(
-      (member) =>
-        member.kind === 'field' &&
-        member.modifiers.has('enumConstant') &&
-        !(member.initializer as JavaCreation).body,
-    );
-    if (!hasConstantBody) modifiers.add('sealed');
-    else if (!hasPlainConstant) modifiers.add('abstract');
+  if (keyword === 'enum')
     extended.unshift(createNamedType('java.lang.Enum', name, [createNamedType(name.text, name)]));
-  }
-  if (components) {
-    extended.unshift(createNamedType('java.lang.Record', name));
-    members.unshift(
-      ...components.map((component) =>
-        createField(component.name, component.type as TypeSyntax, ['private', 'readonly']),
-      ),
-    );
-  }
+  if (components) extended.unshift(createNamedType('java.lang.Record', name));
   return {
     kind: 'type',
-    category: isInterface ? 'interface' : 'class',
+    category: keyword === 'interface' ? 'interface' : 'class',
     name,
-    binaryName,
+    binaryName: placement.getBinaryName(name.text),
     modifiers,
     attributes: head.attributes,
     typeParameters,
     components,
     baseTypes: [...extended, ...implemented],
-    interfaceTypes: isInterface ? extended : implemented,
+    interfaceTypes: keyword === 'interface' ? extended : implemented,
+    permittedTypes,
+    members,
+    ...parser.getSpanFrom(head.start),
+  };
+}
+
+function parseTypeDeclaration(
+  parser: JavaParser,
+  head: ModifierList,
+  placement: Placement,
+): JavaClass {
+  const [isEnum, isClass] = [parser.isAt('enum'), parser.isAt('class')];
+  const header = parseHeader(parser, head, placement);
+  const { name, category, components, binaryName, baseTypes, interfaceTypes } = header;
+  const owner = { name: name.text, isInterface: category === 'interface', components };
+  if (parser.isAt(DEFERRED_BODY)) return deferMembers(parser, header, owner);
+  const members = [...header.members, ...parseBody(parser, owner, binaryName as string, isEnum)];
+  const [base] = baseTypes;
+  if (isClass && base?.kind === 'name' && !interfaceTypes?.includes(base)) {
+    recordSubclass(parser, base.name.text, name.text, members);
+    members.unshift(...createBaseInitializers(members, name));
+  }
+  return {
+    ...header,
+    modifiers: new Set([...header.modifiers, ...(isEnum ? listEnumModifiers(members) : [])]),
     members,
     ...parser.getSpanFrom(head.start),
   };

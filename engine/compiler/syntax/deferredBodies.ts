@@ -1,12 +1,13 @@
-import type { Lexer, LexicalGrammar, Token } from '../../syntax/Lexer';
-import { createLexicalGrammar } from './lexicalGrammar';
+import type { DiagnosticList } from '../diagnostics/DiagnosticList';
+import type { Span } from '../diagnostics/SourceFile';
+import type { Lexer, LexicalGrammar, Token } from './Lexer';
 
 // A program uses a small part of the prelude, and lexing all of it takes seconds on Hermes. So the
 // body of a prelude type is one token at first, and is parsed when its members are first needed.
 
 export const DEFERRED_BODY = '{…}';
 
-const TYPE_KEYWORD = /\b(class|struct|interface|enum) [A-Z]/;
+const TYPE_KEYWORD = /\b(class|struct|interface|enum|record) [A-Z]/;
 const BRACE_OR_LITERAL = /[{}]|@"[^"]*"|"(\\.|[^"\\])*"|'(\\.|[^'\\])*'|\/\/.*/g;
 
 function findEndOfBraces(source: string, start: number): number {
@@ -33,8 +34,7 @@ function scanDeferredBody(lexer: Lexer, headerStart: number): Token | null {
 }
 
 /** For the prelude only: it reports no error inside a deferred body. */
-export function createDeferringGrammar(): LexicalGrammar {
-  const grammar = createLexicalGrammar();
+export function createDeferringGrammar(grammar: LexicalGrammar): LexicalGrammar {
   let headerStart = 0;
   return {
     ...grammar,
@@ -46,4 +46,21 @@ export function createDeferringGrammar(): LexicalGrammar {
       return token;
     },
   };
+}
+
+/** Scans the tokens of the deferred `body`, and returns what `parse` makes of them. */
+export function parseDeferredBody<Node>(
+  lexer: Lexer,
+  body: Span,
+  diagnostics: DiagnosticList,
+  parse: (tokens: Token[]) => Node,
+): Node {
+  const tokens: Token[] = [];
+  for (lexer.offset = body.start; lexer.offset < body.end;) tokens.push(lexer.scanToken());
+  const parsed = parse([...tokens, lexer.createToken('end', '', body.end)]);
+  if (diagnostics.count > 0)
+    throw new Error(
+      `The prelude has syntax errors: ${JSON.stringify(diagnostics.listDiagnostics())}`,
+    );
+  return parsed;
 }
