@@ -44,6 +44,8 @@ export function createBrowserSharing(fileSystem: BrowserFileSystem): FileSharing
 
 export function createBrowserAudio(fileSystem: BrowserFileSystem): AudioPlayback {
   return {
+    // Like iOS, so that the preview exercises the conversion.
+    canPlayOgg: false,
     async playFile(path, onStatus) {
       const audio = new Audio(URL.createObjectURL(fileSystem.getBlob(path)));
       audio.ontimeupdate = () =>

@@ -16,6 +16,7 @@ const mainThreadTasks = {
     parameters: z.object({ bytes: bytesSchema, barCount: z.int().positive() }),
     result: z.array(z.number()),
   },
+  convertSoundToWav: { parameters: z.object({ bytes: bytesSchema }), result: bytesSchema },
 };
 
 export const workerProtocol = definePageProtocol({

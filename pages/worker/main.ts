@@ -6,7 +6,7 @@ import type {
 import { backgroundTasks, workerProtocol } from '@glowsmith/engine/worker/workerProtocol';
 
 import { connectToApp } from '../channel/connectToApp';
-import { decodeWaveform } from './decodeWaveform';
+import { soundTaskHandlers } from './soundTaskHandlers';
 import type { TaskReply, TaskRequest } from './taskMessages';
 import workerSource from './taskWorker?script';
 
@@ -36,4 +36,4 @@ const backgroundHandlers = Object.fromEntries(
   ]),
 ) as WorkerTaskHandlers<BackgroundTaskName>;
 
-connectToApp(workerProtocol, { ...backgroundHandlers, computeWaveform: decodeWaveform });
+connectToApp(workerProtocol, { ...backgroundHandlers, ...soundTaskHandlers });

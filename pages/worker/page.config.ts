@@ -20,7 +20,10 @@ export const pages: PageConfig[] = [
     entryPoint: 'main.ts',
     // The Basis transcoder's Emscripten bindings generate code.
     allowedSources: { 'worker-src': ['blob:'], 'script-src': ["'unsafe-eval'"] },
-    // The decoders import Node modules only when they run in Node.
-    buildOptions: { external: ['node:*'], plugins: [transcoderTextPlugin] },
+    // The decoders import Node modules only when they run in Node, and Opus needs no speech enhancement.
+    buildOptions: {
+      external: ['node:*', '@wasm-audio-decoders/opus-ml'],
+      plugins: [transcoderTextPlugin],
+    },
   },
 ];

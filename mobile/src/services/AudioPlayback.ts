@@ -1,7 +1,11 @@
+import type { AppError } from '@glowsmith/engine/errors/AppError';
+
 export interface PlaybackStatus {
   positionSeconds: number;
   durationSeconds: number;
   hasFinished: boolean;
+  /** Set if playback finished because it failed. */
+  error?: AppError;
 }
 
 export interface PlayingSound {
@@ -10,6 +14,7 @@ export interface PlayingSound {
 }
 
 export interface AudioPlayback {
-  /** Plays a file once. iOS picks the decoder by the extension of `path`, and has none for Ogg. */
+  canPlayOgg: boolean;
+  /** Plays a file once. iOS picks the decoder by the extension of `path`. */
   playFile(path: string, onStatus?: (status: PlaybackStatus) => void): Promise<PlayingSound>;
 }

@@ -1,4 +1,6 @@
+import { AppError } from '@glowsmith/engine/errors/AppError';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import type { AudioPlayback } from '../AudioPlayback';
 import { convertPathToUri } from './fileUris';
@@ -6,6 +8,7 @@ import { convertPathToUri } from './fileUris';
 const STATUS_INTERVAL_MILLISECONDS = 100;
 
 export const deviceAudio: AudioPlayback = {
+  canPlayOgg: Platform.OS === 'android',
   async playFile(path, onStatus) {
     // The user asked for this sound, so the ring switch does not silence it.
     await setAudioModeAsync({ playsInSilentMode: true });
@@ -25,15 +28,18 @@ export const deviceAudio: AudioPlayback = {
       player.release();
     }
 
+    // Both platforms report a file that they cannot decode only through this event.
     const subscription = player.addListener(
       'playbackStatusUpdate',
-      ({ currentTime, duration, didJustFinish }) => {
+      ({ currentTime, duration, didJustFinish, error }) => {
+        const hasFinished = didJustFinish || !!error;
         onStatus?.({
           positionSeconds: currentTime,
           durationSeconds: duration,
-          hasFinished: didJustFinish,
+          hasFinished,
+          ...(error && { error: new AppError('assets.unsupportedCodec', {}, { cause: error }) }),
         });
-        if (didJustFinish) stop();
+        if (hasFinished) stop();
       },
     );
     player.play();

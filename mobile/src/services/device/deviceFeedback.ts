@@ -8,10 +8,13 @@ import {
 } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
-import { Vibration } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 
 import type { HapticFeedback, Haptics } from '../Haptics';
 import type { ScreenControl } from '../ScreenControl';
+
+/** iOS ignores the duration of a vibration, and always takes this long. */
+const IOS_VIBRATION_MILLISECONDS = 400;
 
 const HAPTIC_PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
   selection: () => selectionAsync(),
@@ -29,7 +32,13 @@ function warnOnRefusal(effect: Promise<void>): void {
 
 export const deviceHaptics: Haptics = {
   play: (feedback) => warnOnRefusal(HAPTIC_PLAYERS[feedback]()),
-  vibrate: (durationMilliseconds) => Vibration.vibrate(durationMilliseconds),
+  vibrate(durationMilliseconds) {
+    // Android throws on its native thread for a duration under 1 ms.
+    if (durationMilliseconds < 1) return;
+    if (Platform.OS === 'ios' && durationMilliseconds < IOS_VIBRATION_MILLISECONDS / 2)
+      warnOnRefusal(impactAsync(ImpactFeedbackStyle.Heavy));
+    else Vibration.vibrate(durationMilliseconds);
+  },
 };
 
 export const deviceScreen: ScreenControl = {

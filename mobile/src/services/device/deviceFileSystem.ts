@@ -18,6 +18,9 @@ import { convertPathToUri } from './fileUris';
 /** A write that fails with less free space than its size plus this margin failed for lack of space. */
 const FREE_SPACE_MARGIN_BYTES = 1024 * 1024;
 
+/** Expo's modules write and hash on the JavaScript thread, so one call gets at most this much. */
+export const MAX_SYNCHRONOUS_BYTE_COUNT = 2 * 1024 * 1024;
+
 function getFile(path: string): File {
   return new File(convertPathToUri(path));
 }
@@ -44,18 +47,36 @@ async function getFreeSpaceBytes(): Promise<number> {
   return (await getFSInfo()).freeSpace;
 }
 
+async function hasSpaceFor(content: string | Uint8Array): Promise<boolean> {
+  return (await getFreeSpaceBytes()) >= content.length + FREE_SPACE_MARGIN_BYTES;
+}
+
 async function writeContent(
   path: string,
   content: string | Uint8Array,
   append: boolean,
 ): Promise<void> {
+  // On a full disk, iOS appends with a call that raises an exception which Swift cannot catch.
+  if (append && !(await hasSpaceFor(content))) throw new AppError('device.storageFull');
   try {
     getFile(path).write(content, { append });
   } catch (error) {
     // The native message is localized on iOS, so it cannot identify the cause.
-    const isStorageFull = (await getFreeSpaceBytes()) < content.length + FREE_SPACE_MARGIN_BYTES;
-    throw isStorageFull ? new AppError('device.storageFull', {}, { cause: error }) : error;
+    throw (await hasSpaceFor(content))
+      ? error
+      : new AppError('device.storageFull', {}, { cause: error });
   }
+}
+
+async function writeInSlices(path: string, bytes: Uint8Array, append: boolean): Promise<void> {
+  await writeContent(path, bytes.subarray(0, MAX_SYNCHRONOUS_BYTE_COUNT), append);
+  // Each append first awaits a native call, which lets the event loop handle touches.
+  for (
+    let start = MAX_SYNCHRONOUS_BYTE_COUNT;
+    start < bytes.length;
+    start += MAX_SYNCHRONOUS_BYTE_COUNT
+  )
+    await writeContent(path, bytes.subarray(start, start + MAX_SYNCHRONOUS_BYTE_COUNT), true);
 }
 
 /**
@@ -75,8 +96,8 @@ export const deviceFileSystem: FileSystem = {
     }
   },
   writeText: (path, text) => writeContent(path, text, false),
-  writeBytes: (path, bytes) => writeContent(path, bytes, false),
-  appendBytes: (path, bytes) => writeContent(path, bytes, true),
+  writeBytes: (path, bytes) => writeInSlices(path, bytes, false),
+  appendBytes: (path, bytes) => writeInSlices(path, bytes, true),
   getStatus: async (path) => ((await exists(path)) ? convertStatus(await stat(path)) : null),
   listDirectory: async (path) =>
     (await readDir(path)).map((item) => ({ name: item.name, ...convertStatus(item) })),

@@ -1,10 +1,12 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { randomBytes } from 'node:crypto';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { pathToFileURL } from 'node:url';
 
 import { ProjectLibrary } from '@glowsmith/engine/project/storage/ProjectLibrary';
 import { createTestProject } from '@glowsmith/engine/project/testing/createTestProject';
 import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 
 import { deviceFilePicker } from './deviceFilePicker';
@@ -25,6 +27,11 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+}));
+
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 let directory;
@@ -83,6 +90,21 @@ describe('the file system', () => {
     expect(device.openHandleCount).toBe(0);
   });
 
+  test('a large file is written whole, in calls of at most 2 MB', async () => {
+    const bytes = randomBytes(5 * 2 ** 20);
+    await fileSystem.writeBytes(`${directory}/file`, bytes);
+    expect(bytes.equals(await fileSystem.readBytes(`${directory}/file`))).toBe(true);
+    expect(device.largestWriteLength).toBe(2 * 2 ** 20);
+  });
+
+  test('an append on a full device is refused before the native call', async () => {
+    Object.assign(device, { freeSpaceBytes: 2, largestWriteLength: 0 });
+    await expect(
+      fileSystem.appendBytes(`${directory}/file`, new Uint8Array(3)),
+    ).rejects.toMatchObject({ code: 'device.storageFull' });
+    expect(device.largestWriteLength).toBe(0);
+  });
+
   test('a missing path has no status', async () => {
     expect(await fileSystem.getStatus(`${directory}/missing`)).toBeNull();
   });
@@ -136,6 +158,38 @@ describe('the file picker', () => {
     expect(await deviceFilePicker.pickImages({ allowsMultiple: false })).toMatchObject([
       { name: 'IMG_1.jpg' },
     ]);
+  });
+
+  function pickPhoto(mimeType, renderAsync) {
+    requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+    launchImageLibraryAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ fileName: 'IMG_1.heic', mimeType, uri: createCachedCopy('copy.jpeg') }],
+    });
+    ImageManipulator.manipulate.mockReturnValue({ renderAsync, release() {} });
+    return deviceFilePicker.pickImages({ allowsMultiple: true });
+  }
+
+  test.each([
+    ['image/heic', 'jpeg'],
+    ['image/gif', 'png'],
+  ])('a photo of type %s is replaced by its conversion to %s', async (mimeType, extension) => {
+    const files = await pickPhoto(mimeType, async () => ({
+      saveAsync: async ({ format }) => ({ uri: createCachedCopy(`converted.${format}`) }),
+      release() {},
+    }));
+    expect(files).toMatchObject([
+      { name: `IMG_1.${extension}`, path: `${directory}/converted.${extension}` },
+    ]);
+    expect(readdirSync(directory)).toEqual([`converted.${extension}`]);
+  });
+
+  test('a photo that the phone cannot decode is passed on for import to report', async () => {
+    expect(
+      await pickPhoto('image/x-adobe-dng', () =>
+        Promise.reject(new Error('Could not load the image')),
+      ),
+    ).toMatchObject([{ path: `${directory}/copy.jpeg` }]);
   });
 
   test('a denied permission picks images with the system file picker', async () => {

@@ -1,5 +1,7 @@
+import { createHash } from 'node:crypto';
+
 import { createRef } from 'react';
-import { AppState, BackHandler, Linking, Platform } from 'react-native';
+import { AppState, BackHandler, Linking, Platform, Vibration } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { act, create } from 'react-test-renderer';
 
@@ -13,6 +15,15 @@ import { phone, resetPhone } from './testing/expoModuleMocks';
 
 jest.mock('expo-audio', () => jest.requireActual('./testing/expoModuleMocks').audioMock);
 jest.mock('expo-clipboard', () => jest.requireActual('./testing/expoModuleMocks').clipboardMock);
+jest.mock(
+  '@dr.pogodin/react-native-fs',
+  () => jest.requireActual('./testing/nativeFileMocks').reactNativeFsMock,
+);
+jest.mock(
+  'expo-file-system',
+  () => jest.requireActual('./testing/nativeFileMocks').expoFileSystemMock,
+);
+jest.mock('../resolveBundledAsset', () => ({}));
 jest.mock('expo-crypto', () => jest.requireActual('./testing/expoModuleMocks').cryptoMock);
 jest.mock('expo-haptics', () => jest.requireActual('./testing/expoModuleMocks').hapticsMock);
 jest.mock('expo-keep-awake', () => jest.requireActual('./testing/expoModuleMocks').keepAwakeMock);
@@ -195,6 +206,37 @@ test('a sound that finishes releases its player', async () => {
   await deviceAudio.playFile('/documents/jump.wav');
   phone.events.emit('playbackStatusUpdate', { currentTime: 1, duration: 1, didJustFinish: true });
   expect(phone.audioPlayerCount).toBe(0);
+});
+
+test('a sound that the phone cannot decode finishes with an error', async () => {
+  const onStatus = jest.fn();
+  await deviceAudio.playFile('/documents/jump.wav', onStatus);
+  phone.events.emit('playbackStatusUpdate', { didJustFinish: false, error: 'Cannot Open' });
+  expect(onStatus.mock.lastCall[0]).toMatchObject({
+    hasFinished: true,
+    error: { code: 'assets.unsupportedCodec' },
+  });
+});
+
+test('data that is hashed from a temporary file has the SHA-256 that Node computes', async () => {
+  const bytes = new Uint8Array(3 * 2 ** 20).fill(7);
+  expect(await deviceCryptography.computeSha256(bytes)).toBe(
+    createHash('sha256').update(bytes).digest('hex'),
+  );
+});
+
+test.each([
+  ['android', 0, []],
+  ['android', 30, ['vibration']],
+  ['ios', 30, ['impact']],
+  ['ios', 500, ['vibration']],
+])('on %s a vibration of %d ms gives %j', (platform, durationMilliseconds, expectedEffects) => {
+  const effects = [];
+  jest.replaceProperty(Platform, 'OS', platform);
+  jest.spyOn(Vibration, 'vibrate').mockImplementation(() => effects.push('vibration'));
+  phone.events.on('impact', () => effects.push('impact'));
+  deviceHaptics.vibrate(durationMilliseconds);
+  expect(effects).toEqual(expectedEffects);
 });
 
 test('stopping a sound twice does not use the released player', async () => {

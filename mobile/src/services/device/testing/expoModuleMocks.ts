@@ -56,8 +56,11 @@ export const cryptoMock = {
 };
 
 export const hapticsMock = {
-  ImpactFeedbackStyle: { Medium: 'medium' },
-  impactAsync: () => Promise.reject(new Error('The method is not available on this device')),
+  ImpactFeedbackStyle: { Medium: 'medium', Heavy: 'heavy' },
+  async impactAsync(style) {
+    if (style !== 'heavy') throw new Error('The method is not available on this device');
+    phone.events.emit('impact');
+  },
 };
 
 export const keepAwakeMock = {

@@ -1,9 +1,16 @@
+import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
+import { tmpdir } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 // Both mocks use real files, and follow the Android and iOS sources of the libraries.
 
-export const device = { platform: 'android', freeSpaceBytes: 2 ** 34, openHandleCount: 0 };
+export const device = {
+  platform: 'android',
+  freeSpaceBytes: 2 ** 34,
+  openHandleCount: 0,
+  largestWriteLength: 0,
+};
 
 function describeFile(path) {
   const status = fs.statSync(path);
@@ -22,6 +29,9 @@ function refuseExistingOnIos(path) {
 }
 
 export const reactNativeFsMock = {
+  CachesDirectoryPath: tmpdir(),
+  hash: async (path, algorithm) =>
+    createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),
   exists: async (path) => fs.existsSync(path),
   stat: async (path) => describeFile(path),
   readDir: async (path) =>
@@ -55,6 +65,7 @@ class File {
   }
 
   write(content, { append }) {
+    device.largestWriteLength = Math.max(device.largestWriteLength, content.length);
     if (content.length > device.freeSpaceBytes) throw new Error('Le volume est plein.');
     fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' });
   }

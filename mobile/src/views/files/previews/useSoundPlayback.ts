@@ -1,9 +1,11 @@
 import { AppError } from '@glowsmith/engine/errors/AppError';
+import { getExtension } from '@glowsmith/engine/files/paths';
 import type { AssetOfType } from '@glowsmith/engine/project/records/asset';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '~/contexts/ServicesContext';
 import { useToast } from '~/contexts/ToastContext';
+import { useWorkerTasks } from '~/services/worker/workerTasks';
 
 import { useAssetFiles } from './useAssetFiles';
 
@@ -19,18 +21,26 @@ export interface SoundPlayback {
 /** Playback stops when the component unmounts. */
 export function useSoundPlayback(): SoundPlayback {
   const { audio } = useServices();
-  const { getPath } = useAssetFiles();
+  const { cache, getPath, readBytes } = useAssetFiles();
+  const runWorkerTask = useWorkerTasks();
   const { showError } = useToast();
   const [playingSound, setPlayingSound] = useState<Sound | null>(null);
   const [positionSeconds, setPositionSeconds] = useState(0);
 
   useEffect(() => {
     if (!playingSound) return;
-    const playback = getPath(playingSound)
+    const needsConversion = !audio.canPlayOgg && getExtension(playingSound.path) === 'ogg';
+    const playablePath = needsConversion
+      ? cache.ensureFile(`${playingSound.contentHash}.wav`, async () =>
+          runWorkerTask('convertSoundToWav', { bytes: await readBytes(playingSound) }),
+        )
+      : getPath(playingSound);
+    const playback = playablePath
       .then((path) =>
         audio.playFile(path, (status) => {
           setPositionSeconds(status.positionSeconds);
           if (status.hasFinished) setPlayingSound(null);
+          if (status.error) showError(status.error);
         }),
       )
       .catch((cause: unknown) => {
@@ -42,7 +52,7 @@ export function useSoundPlayback(): SoundPlayback {
         );
       });
     return () => void playback.then((sound) => sound?.stop());
-  }, [audio, getPath, playingSound, showError]);
+  }, [audio, cache, getPath, playingSound, readBytes, runWorkerTask, showError]);
 
   return {
     playingSound,
