@@ -6,6 +6,7 @@ import { openTestSession } from '../project/testing/openTestSession';
 import { findEditingTool } from './assetTool';
 import { DocumentHistory } from './DocumentHistory';
 import { FONT_PRESETS, fontTool } from './font/fontTool';
+import { localToolEncoder } from './localToolEncoder';
 import { spriteTool } from './sprite/spriteTool';
 import { ToolSession } from './ToolSession';
 
@@ -17,6 +18,7 @@ async function openProject() {
   const environment = {
     project,
     fileSystem,
+    encoder: localToolEncoder,
     hashBytes: async (bytes) => bytesToHex(sha256(bytes)),
   };
   const openTool = (tool, assetId = null) => ToolSession.open(environment, tool, assetId);

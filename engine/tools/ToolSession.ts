@@ -13,10 +13,12 @@ import type { AssetTool } from './assetTool';
 import { DocumentHistory } from './DocumentHistory';
 import { DraftFile } from './DraftFile';
 import { putToolAsset } from './putToolAsset';
+import type { ToolEncoder } from './ToolEncoder';
 
 export interface ToolEnvironment {
   project: ProjectSession;
   fileSystem: FileSystem;
+  encoder: ToolEncoder;
   /** Returns the SHA-256 of `bytes` in lower-case hexadecimal. */
   hashBytes(bytes: Uint8Array): Promise<string>;
 }
@@ -79,7 +81,7 @@ export class ToolSession<Document> {
   }
 
   private constructor(
-    private readonly environment: ToolEnvironment,
+    readonly environment: ToolEnvironment,
     readonly tool: AssetTool<Document>,
     initialState: ToolSessionState<Document>,
     document: Document,
@@ -98,10 +100,11 @@ export class ToolSession<Document> {
 
   /** Saves as one undo entry of the project. `pathStem`, a path without its extension, applies to a new asset. */
   async saveAsset(pathStem: string): Promise<AssetRecord> {
-    const { project, hashBytes } = this.environment;
+    const { project, encoder, hashBytes } = this.environment;
     const { document } = this.history;
     const { assetId } = this.state.getState();
-    const output = this.tool.createOutput(document);
+    this.tool.requireContent?.(document);
+    const output = await this.tool.createOutput(document, encoder);
     const contentHash = output.bytes && (await hashBytes(output.bytes));
     if (output.bytes && contentHash) await project.addAssetContent(contentHash, output.bytes);
     // A font's record already holds its whole document.

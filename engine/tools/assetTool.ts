@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import type { Transaction } from '../project/ProjectReader';
 import type { AssetOfType, AssetRecord } from '../project/records/asset';
+import type { ToolEncoder } from './ToolEncoder';
 
 export const TOOL_KEYS = ['model', 'sprite', 'sound', 'font'] as const;
 export type ToolKey = (typeof TOOL_KEYS)[number];
@@ -28,7 +29,8 @@ export interface AssetTool<Document> {
   schema: z.ZodType<Document>;
   initialDocument: Document;
   /** Throws an `AppError` if `document` has nothing to save. */
-  createOutput(document: Document): ToolOutput;
+  requireContent?(document: Document): void;
+  createOutput(document: Document, encoder: ToolEncoder): Promise<ToolOutput>;
 }
 
 /** Returns the tool that can edit `asset`, with the id of the asset that holds the document. */

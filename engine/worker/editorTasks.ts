@@ -4,17 +4,24 @@ import { bytesSchema } from '../channel/messages';
 import type { ProjectCompilation } from '../compiler/compileProject';
 import type { ScriptField } from '../compiler/languageFrontEnd';
 import { SCRIPT_LANGUAGES } from '../project/primitives';
-import type { Part } from '../tools/model/modelDocument';
+import type { ToolOutput } from '../tools/assetTool';
+import type { ModelDocument, Part } from '../tools/model/modelDocument';
+import type { SoundDocument } from '../tools/sound/soundDocument';
+import type { SpriteDocument } from '../tools/sprite/spriteDocument';
 
-/** Validating every vertex of a mesh would block the app's thread, so only the array is checked. */
-const partsSchema = z.custom<readonly Part[]>(Array.isArray);
+/** Only the app's own code produces these values, and validating all of one would block its thread. */
+function declareObject<Value>(): z.ZodType<Value> {
+  return z.custom<Value>((value) => typeof value === 'object' && value !== null);
+}
+
+const partsSchema = declareObject<readonly Part[]>();
 
 /** The editor's own long computations. */
 export const editorTasks = {
   compileProject: {
     /** The JSON of each record that `listProgramRecordTexts` lists. */
     parameters: z.object({ recordTexts: z.array(z.string()) }),
-    result: z.custom<ProjectCompilation>((value) => value instanceof Object),
+    result: declareObject<ProjectCompilation>(),
   },
   listScriptFields: {
     parameters: z.object({
@@ -22,12 +29,22 @@ export const editorTasks = {
       files: z.array(z.object({ path: z.string(), source: z.string() })),
       path: z.string(),
     }),
-    result: z.custom<ScriptField[]>(Array.isArray).nullable(),
+    result: declareObject<ScriptField[]>().nullable(),
   },
   uniteParts: { parameters: z.object({ parts: partsSchema }), result: partsSchema },
   subtractParts: {
     parameters: z.object({ targets: partsSchema, cutters: partsSchema }),
     result: partsSchema,
+  },
+  encodeModel: { parameters: declareObject<ModelDocument>(), result: declareObject<ToolOutput>() },
+  encodeSprite: { parameters: declareObject<SpriteDocument>(), result: bytesSchema },
+  renderSound: {
+    parameters: declareObject<SoundDocument>(),
+    result: z.object({
+      bytes: bytesSchema,
+      durationSeconds: z.number(),
+      peaks: z.array(z.number()),
+    }),
   },
   compressGitObject: { parameters: z.object({ content: bytesSchema }), result: bytesSchema },
 };

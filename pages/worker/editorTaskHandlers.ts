@@ -1,6 +1,7 @@
 import { compileProject } from '@glowsmith/engine/compiler/compileProject';
 import { loadFrontEnd } from '@glowsmith/engine/compiler/loadFrontEnd';
 import { RecordTable } from '@glowsmith/engine/project/RecordTable';
+import { localToolEncoder } from '@glowsmith/engine/tools/localToolEncoder';
 import { subtractParts, uniteParts } from '@glowsmith/engine/tools/model/booleanOperations';
 import type { editorTasks } from '@glowsmith/engine/worker/editorTasks';
 import type { WorkerTaskHandlers } from '@glowsmith/engine/worker/workerProtocol';
@@ -13,5 +14,6 @@ export const editorTaskHandlers: WorkerTaskHandlers<keyof typeof editorTasks> = 
     (await loadFrontEnd(language)).listScriptFields({ files, target: 'game' }, path),
   uniteParts: ({ parts }) => [uniteParts(parts)],
   subtractParts: ({ targets, cutters }) => subtractParts(targets, cutters),
+  ...localToolEncoder,
   compressGitObject: ({ content }) => zlibSync(content),
 };

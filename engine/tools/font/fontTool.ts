@@ -65,5 +65,9 @@ export const fontTool: AssetTool<FontStyle> = {
   key: 'font',
   schema: fontStyleSchema,
   initialDocument: FONT_PRESETS.gold,
-  createOutput: (style) => ({ extension: 'font', bytes: null, fields: { type: 'font', style } }),
+  createOutput: async (style) => ({
+    extension: 'font',
+    bytes: null,
+    fields: { type: 'font', style },
+  }),
 };

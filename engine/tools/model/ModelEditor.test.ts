@@ -21,7 +21,7 @@ import {
 import { MODEL_PRIMITIVES, modelDocumentSchema } from './modelDocument';
 import { ModelEditor } from './ModelEditor';
 import { listModelHandles } from './modelGizmo';
-import { modelTool } from './modelTool';
+import { encodeModel, modelTool } from './modelTool';
 import { getShapeMesh } from './partGeometry';
 import { localOperator } from './testing/localOperator';
 
@@ -62,7 +62,7 @@ function dragArrowUp(editor, distance) {
   editor.pointers.handlePointerUp(0);
 }
 
-const createOutput = (editor) => modelTool.createOutput(editor.history.document);
+const createOutput = (editor) => encodeModel(editor.history.document);
 
 async function readPrimitives(editor) {
   return (await new NodeIO().readBinary(createOutput(editor).bytes))

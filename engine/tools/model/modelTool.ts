@@ -6,11 +6,13 @@ import { composeTransform, invertMatrix, transformDirection } from '../../math/m
 import type { Vector3 } from '../../project/primitives';
 import { roundVector } from '../../project/worldTransform';
 import { getDotProduct, getLength } from '../../runtime/vectorMath';
+import { runAllSteps } from '../../tasks/steps';
 import type { AssetTool, ToolOutput } from '../assetTool';
 import { flattenVectors, listVertices, orientTriangles, transformPositions } from './faceMesh';
 import type { ModelDocument, Part } from './modelDocument';
 import { FINISHES, modelDocumentSchema } from './modelDocument';
 import { getPointBounds, getShapeMesh } from './partGeometry';
+import type { ShadedMesh } from './shadeMesh';
 import { shadeMesh } from './shadeMesh';
 import type { GlbPrimitive } from './writeGlb';
 import { writeGlb } from './writeGlb';
@@ -41,40 +43,41 @@ function transformNormal(inverseMatrix: Matrix4, normal: Vector3): Vector3 {
   return getLength(direction) > 0 ? normalizeVector(direction) : UNIT_VECTORS.y;
 }
 
-/** Bakes the transforms and merges parts by material, so that a model takes one draw call for each. */
+function bakeTransform({ shape, isSmooth, transform }: Part): ShadedMesh {
+  const mesh = runAllSteps(shadeMesh(getShapeMesh(shape), isSmooth));
+  const matrix = composeTransform(transform);
+  const inverseMatrix = invertMatrix(matrix);
+  return {
+    positions: transformPositions(mesh.positions, matrix),
+    normals: flattenVectors(
+      listVertices(mesh.normals).map((normal) => transformNormal(inverseMatrix, normal)),
+    ),
+    indices: orientTriangles(mesh.indices, matrix),
+  };
+}
+
+/** Merges parts by material, so that a model takes one draw call for each. */
 function createPrimitives(parts: readonly Part[]): GlbPrimitive[] {
   const primitivesByMaterial = new Map<string, GlbPrimitive>();
   for (const part of parts) {
     const key = `${part.color} ${part.finish}`;
-    const { material, positions, normals, indices } = primitivesByMaterial.get(key) ?? {
+    const primitive = primitivesByMaterial.get(key) ?? {
       material: createMaterial(part),
       positions: [],
       normals: [],
       indices: [],
     };
-    const mesh = shadeMesh(getShapeMesh(part.shape), part.isSmooth);
-    const matrix = composeTransform(part.transform);
-    const inverseMatrix = invertMatrix(matrix);
-    primitivesByMaterial.set(key, {
-      material,
-      positions: [...positions, ...transformPositions(mesh.positions, matrix)],
-      normals: [
-        ...normals,
-        ...flattenVectors(
-          listVertices(mesh.normals).map((normal) => transformNormal(inverseMatrix, normal)),
-        ),
-      ],
-      indices: [
-        ...indices,
-        ...orientTriangles(mesh.indices, matrix).map((index) => index + positions.length / 3),
-      ],
-    });
+    primitivesByMaterial.set(key, primitive);
+    const { positions, normals, indices } = bakeTransform(part);
+    for (const index of indices) primitive.indices.push(index + primitive.positions.length / 3);
+    for (const value of positions) primitive.positions.push(value);
+    for (const value of normals) primitive.normals.push(value);
   }
   return [...primitivesByMaterial.values()];
 }
 
-function createOutput({ parts }: ModelDocument): ToolOutput {
-  if (parts.length === 0) throw new AppError('tools.emptyModel');
+/** The model must have a part. */
+export function encodeModel({ parts }: ModelDocument): ToolOutput {
   const primitives = createPrimitives(parts);
   const { min, max } = getPointBounds(
     primitives.flatMap(({ positions }) => listVertices(positions)),
@@ -97,5 +100,8 @@ export const modelTool: AssetTool<ModelDocument> = {
   key: 'model',
   schema: modelDocumentSchema,
   initialDocument: { parts: [] },
-  createOutput,
+  requireContent({ parts }) {
+    if (parts.length === 0) throw new AppError('tools.emptyModel');
+  },
+  createOutput: (document, encoder) => encoder.encodeModel(document),
 };

@@ -7,6 +7,8 @@ import {
 import { RADIANS_PER_DEGREE } from '../../math/angles';
 import type { Vector3 } from '../../project/primitives';
 import { clamp, getDotProduct } from '../../runtime/vectorMath';
+import type { Steps } from '../../tasks/steps';
+import { mapInSteps } from '../../tasks/steps';
 import { getFaceNormal, getVertex, splitTriples } from './faceMesh';
 import type { FaceMesh } from './modelDocument';
 
@@ -25,12 +27,12 @@ interface Corner {
   angle: number;
 }
 
-function listCornersByVertex(
+function* listCornersByVertex(
   { positions, faces }: FaceMesh,
   faceNormals: readonly Vector3[],
-): Corner[][] {
+): Steps<Corner[][]> {
   const cornersByVertex = Array.from({ length: positions.length / 3 }, (): Corner[] => []);
-  faces.forEach((face, faceIndex) => {
+  yield* mapInSteps(faces, (face, faceIndex) => {
     for (const triangle of splitTriples(face)) {
       const vertices = triangle.map((index) => getVertex(positions, index));
       vertices.forEach((vertex, cornerIndex) => {
@@ -56,25 +58,27 @@ function blendNormals(faceNormal: Vector3, corners: readonly Corner[]): Vector3 
 }
 
 /** Adds normals, and splits each vertex at sharp edges. A face without area gets zero normals. */
-export function shadeMesh(mesh: FaceMesh, isSmooth: boolean): ShadedMesh {
-  const faceNormals = mesh.faces.map((face) => getFaceNormal(mesh.positions, face));
-  const cornersByVertex = isSmooth ? listCornersByVertex(mesh, faceNormals) : null;
+export function* shadeMesh(mesh: FaceMesh, isSmooth: boolean): Steps<ShadedMesh> {
+  const faceNormals = yield* mapInSteps(mesh.faces, (face) => getFaceNormal(mesh.positions, face));
+  const cornersByVertex = isSmooth ? yield* listCornersByVertex(mesh, faceNormals) : null;
   const positions: number[] = [];
   const normals: number[] = [];
   const indicesByKey = new Map<string, number>();
-  const indices = mesh.faces.flatMap((face, faceIndex) =>
-    face.map((vertexIndex) => {
+  const indices: number[] = [];
+  for (const [faceIndex, face] of mesh.faces.entries()) {
+    for (const vertexIndex of face) {
       const { x, y, z } = cornersByVertex
         ? blendNormals(faceNormals[faceIndex], cornersByVertex[vertexIndex])
         : faceNormals[faceIndex];
       const key = `${vertexIndex} ${x} ${y} ${z}`;
-      const existingIndex = indicesByKey.get(key);
-      if (existingIndex !== undefined) return existingIndex;
-      positions.push(...mesh.positions.slice(vertexIndex * 3, vertexIndex * 3 + 3));
-      normals.push(x, y, z);
-      indicesByKey.set(key, indicesByKey.size);
-      return indicesByKey.size - 1;
-    }),
-  );
+      if (!indicesByKey.has(key)) {
+        positions.push(...mesh.positions.slice(vertexIndex * 3, vertexIndex * 3 + 3));
+        normals.push(x, y, z);
+        indicesByKey.set(key, indicesByKey.size);
+      }
+      indices.push(indicesByKey.get(key) as number);
+    }
+    yield;
+  }
   return { positions, normals, indices };
 }

@@ -5,6 +5,7 @@ import { jsfxr, sfxr } from 'jsfxr';
 import { computeWaveform } from '../../assets/sounds/computeWaveform';
 import { clamp } from '../../runtime/vectorMath';
 import type { AssetTool } from '../assetTool';
+import type { ToolEncoder } from '../ToolEncoder';
 import type { SoundDocument, SoundPreset } from './soundDocument';
 import {
   PARAMETER_NAMES,
@@ -25,7 +26,7 @@ const PEAK_COUNT = 64;
 /** The synthesizer stops at `p_freq_limit`, so a limit at or above the pitch would give no samples. */
 const MAX_FREQUENCY_LIMIT_RATIO = 0.8;
 
-const renderedSounds = new WeakMap<SoundDocument, RenderedSound>();
+const renderedSounds = new WeakMap<SoundDocument, Promise<RenderedSound>>();
 
 /** Rounds to the precision of the sliders. An absent parameter is 0. */
 function normalizeParameters(values: Partial<Record<string, number>>): SoundDocument['parameters'] {
@@ -54,10 +55,7 @@ export function mutateSound(document: SoundDocument): SoundDocument {
   };
 }
 
-/** Noise is random, so the result is cached: the file that is saved is the one that was heard. */
-export function renderSound(document: SoundDocument): RenderedSound {
-  const cachedSound = renderedSounds.get(document);
-  if (cachedSound) return cachedSound;
+export function synthesizeSound(document: SoundDocument): RenderedSound {
   const parameters = normalizeParameters(document.parameters);
   const { wav, buffer } = sfxr.toWave({
     ...parameters,
@@ -69,12 +67,18 @@ export function renderSound(document: SoundDocument): RenderedSound {
     sample_rate: SAMPLE_RATE,
     sample_size: 16,
   });
-  const sound = {
+  return {
     bytes: new Uint8Array(wav),
     durationSeconds: buffer.length / SAMPLE_RATE,
     peaks: computeWaveform([new Float32Array(buffer)], PEAK_COUNT),
   };
+}
+
+/** Noise is random, so the result is cached: the file that is saved is the one that was heard. */
+export function renderSound(document: SoundDocument, encoder: ToolEncoder): Promise<RenderedSound> {
+  const sound = renderedSounds.get(document) ?? encoder.renderSound(document);
   renderedSounds.set(document, sound);
+  sound.catch(() => renderedSounds.delete(document));
   return sound;
 }
 
@@ -95,8 +99,8 @@ export const soundTool: AssetTool<SoundDocument> = {
       sound_vol: 0.25,
     }),
   },
-  createOutput(document) {
-    const { bytes, durationSeconds } = renderSound(document);
+  async createOutput(document, encoder) {
+    const { bytes, durationSeconds } = await renderSound(document, encoder);
     return { extension: 'wav', bytes, fields: { type: 'sound', durationSeconds } };
   },
 };

@@ -1,5 +1,6 @@
 import { addAnimation } from '../../assets/edits/assetEdits';
 import { encodePng } from '../../assets/images/encodePng';
+import type { ImageSize } from '../../assets/images/imageSize';
 import { sliceSheet } from '../../assets/sheets/sliceSheet';
 import { AppError } from '../../errors/AppError';
 import { updateElement } from '../../project/edits/elementEdits';
@@ -7,6 +8,7 @@ import type { Transaction } from '../../project/ProjectReader';
 import type { AssetOfType } from '../../project/records/asset';
 import type { AssetTool, ToolOutput } from '../assetTool';
 import { DEFAULT_PALETTE } from '../palette';
+import type { ToolEncoder } from '../ToolEncoder';
 import type { SpriteDocument } from './spriteDocument';
 import {
   createEmptyFrame,
@@ -80,14 +82,20 @@ function updateAnimation(
   }
 }
 
-function createOutput(document: SpriteDocument): ToolOutput {
+function getImageSize({ frames, size }: SpriteDocument): ImageSize {
+  return { width: size * frames.length, height: size };
+}
+
+export function encodeSprite(document: SpriteDocument): Uint8Array {
   const { frames, size, palette } = document;
-  if (frames.every(isFrameEmpty)) throw new AppError('tools.emptySprite');
-  const imageSize = { width: size * frames.length, height: size };
+  return encodePng(renderFrames(frames, size, palette), getImageSize(document));
+}
+
+async function createOutput(document: SpriteDocument, encoder: ToolEncoder): Promise<ToolOutput> {
   return {
     extension: 'png',
-    bytes: encodePng(renderFrames(frames, size, palette), imageSize),
-    fields: { type: 'image', ...imageSize, pixelsPerUnit: size },
+    bytes: await encoder.encodeSprite(document),
+    fields: { type: 'image', ...getImageSize(document), pixelsPerUnit: document.size },
     updateDependents: (transaction, image) =>
       updateAnimation(transaction, image as AssetOfType<'image'>, document),
   };
@@ -101,6 +109,9 @@ export const spriteTool: AssetTool<SpriteDocument> = {
     palette: DEFAULT_PALETTE,
     frames: [createEmptyFrame(INITIAL_SIZE)],
     framesPerSecond: 8,
+  },
+  requireContent({ frames }) {
+    if (frames.every(isFrameEmpty)) throw new AppError('tools.emptySprite');
   },
   createOutput,
 };

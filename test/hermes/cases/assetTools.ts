@@ -5,12 +5,12 @@ import {
   updateSelectedParts,
 } from '@glowsmith/engine/tools/model/modelCommands';
 import { ModelEditor } from '@glowsmith/engine/tools/model/ModelEditor';
-import { modelTool } from '@glowsmith/engine/tools/model/modelTool';
+import { encodeModel, modelTool } from '@glowsmith/engine/tools/model/modelTool';
 import { localOperator } from '@glowsmith/engine/tools/model/testing/localOperator';
-import { soundTool } from '@glowsmith/engine/tools/sound/soundTool';
+import { soundTool, synthesizeSound } from '@glowsmith/engine/tools/sound/soundTool';
 import { resizeCanvas } from '@glowsmith/engine/tools/sprite/spriteCommands';
 import { SpriteEditor } from '@glowsmith/engine/tools/sprite/SpriteEditor';
-import { spriteTool } from '@glowsmith/engine/tools/sprite/spriteTool';
+import { encodeSprite, spriteTool } from '@glowsmith/engine/tools/sprite/spriteTool';
 
 /** Subtracts a sphere from a box, resizes a sprite and synthesizes a sound, and saves each. */
 export async function run(): Promise<unknown> {
@@ -27,8 +27,8 @@ export async function run(): Promise<unknown> {
   );
   resizeCanvas(spriteEditor, 24);
   return {
-    model: modelTool.createOutput(modelEditor.history.document).fields,
-    sprite: [...(spriteTool.createOutput(spriteEditor.history.document).bytes ?? [])],
-    sound: soundTool.createOutput(soundTool.initialDocument).fields,
+    model: encodeModel(modelEditor.history.document).fields,
+    sprite: [...encodeSprite(spriteEditor.history.document)],
+    sound: synthesizeSound(soundTool.initialDocument).durationSeconds,
   };
 }

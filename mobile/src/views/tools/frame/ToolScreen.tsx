@@ -12,6 +12,8 @@ import { useServices } from '~/contexts/ServicesContext';
 import { useTranslator } from '~/hooks/useTranslator';
 import { toolsMessages } from '~/locales/tools';
 import type { ToolParams } from '~/navigation/routes/toolsRoutes';
+import { createToolEncoder } from '~/services/worker/createToolEncoder';
+import { useWorkerTasks } from '~/services/worker/workerTasks';
 
 export interface ToolScreenProps {
   route: { params: ToolParams };
@@ -36,11 +38,12 @@ export function ToolScreen<Document>({
   const translate = useTranslator(toolsMessages);
   const { fileSystem, cryptography } = useServices();
   const project = useProjectSession();
+  const encoder = createToolEncoder(useWorkerTasks());
   const { data, error, refetch } = useQuery({
     queryKey: ['toolSession', useId()],
     queryFn: () =>
       ToolSession.open(
-        { project, fileSystem, hashBytes: (bytes) => cryptography.computeSha256(bytes) },
+        { project, fileSystem, encoder, hashBytes: (bytes) => cryptography.computeSha256(bytes) },
         tool,
         params.assetId ?? null,
       ),

@@ -54,7 +54,7 @@ export function useSaveAsset<Document>({
     const asset = store.findRecord('asset', session.state.getState().assetId);
     if (asset) return saveAs(getAssetName(asset));
     // An empty document is refused before the user has typed a name.
-    session.tool.createOutput(session.history.document);
+    session.tool.requireContent?.(session.history.document);
     await promptText({
       title: translate('saveTitle'),
       label: translate('name'),

@@ -3,6 +3,8 @@ import { createSceneRecord } from '@glowsmith/engine/project/createProject';
 import { addAmbientReflection } from '@glowsmith/engine/render/3d/ambientReflection';
 import { Environment3d } from '@glowsmith/engine/render/3d/Environment3d';
 import { setHexColor } from '@glowsmith/engine/render/3d/setHexColor';
+import type { Steps } from '@glowsmith/engine/tasks/steps';
+import { runAllSteps, runSlice } from '@glowsmith/engine/tasks/steps';
 import type { FaceMesh, Part } from '@glowsmith/engine/tools/model/modelDocument';
 import { FINISHES } from '@glowsmith/engine/tools/model/modelDocument';
 import type { ModelEditor } from '@glowsmith/engine/tools/model/ModelEditor';
@@ -35,8 +37,8 @@ interface PartVisual {
   mesh: Mesh<BufferGeometry, MeshStandardMaterial>;
 }
 
-function setGeometry(mesh: Mesh, faceMesh: FaceMesh, isSmooth: boolean): void {
-  const { positions, normals, indices } = shadeMesh(faceMesh, isSmooth);
+function* setGeometry(mesh: Mesh, faceMesh: FaceMesh, isSmooth: boolean): Steps {
+  const { positions, normals, indices } = yield* shadeMesh(faceMesh, isSmooth);
   mesh.geometry.dispose();
   mesh.geometry = new BufferGeometry()
     .setAttribute('position', new Float32BufferAttribute(positions, 3))
@@ -63,6 +65,8 @@ export class ModelScene {
   private readonly environment = new Environment3d(this.scene);
   private readonly grid = new GroundGrid();
   private readonly visualsById = new Map<string, PartVisual>();
+  /** Shading a large mesh takes several frames, which show the previous shape. */
+  private update: { parts: readonly Part[]; steps: Steps } | null = null;
   private readonly faceHighlight = new Mesh(
     new BufferGeometry(),
     new MeshBasicMaterial({
@@ -80,17 +84,19 @@ export class ModelScene {
     this.scene.add(this.grid, this.faceHighlight);
   }
 
-  drawFrame = (renderer: WebGLRenderer): void => {
+  /** Returns true while the picture is behind the model. */
+  drawFrame = (renderer: WebGLRenderer): boolean => {
     const { parts, projection, state } = this.editor;
-    const partIds = new Set(parts.map(({ id }) => id));
-    for (const visual of this.visualsById.values())
-      if (!partIds.has(visual.part.id)) this.removeVisual(visual);
-    for (const part of parts) this.updateVisual(part);
+    this.update ??= { parts, steps: this.updateVisuals(parts) };
+    const { done } = runSlice(this.update.steps);
+    const isCurrent = done && this.update.parts === parts;
+    if (done) this.update = null;
     this.updateFaceHighlight();
     this.grid.update(state.getState(), GRID_COLOR);
     const camera = createThreeCamera(projection);
-    this.environment.placeSun(camera);
+    this.environment.placeLights(camera);
     renderer.render(this.scene, camera);
+    return !isCurrent;
   };
 
   dispose(): void {
@@ -101,12 +107,19 @@ export class ModelScene {
     this.environment.dispose();
   }
 
-  private updateVisual(part: Part): void {
+  private *updateVisuals(parts: readonly Part[]): Steps {
+    for (const part of parts) yield* this.updateVisual(part);
+    const partIds = new Set(parts.map(({ id }) => id));
+    for (const visual of this.visualsById.values())
+      if (!partIds.has(visual.part.id)) this.removeVisual(visual);
+  }
+
+  private *updateVisual(part: Part): Steps {
     const previous = this.visualsById.get(part.id);
     if (previous?.part === part) return;
     const mesh = previous?.mesh ?? this.addMesh();
     if (previous?.part.shape !== part.shape || previous.part.isSmooth !== part.isSmooth)
-      setGeometry(mesh, getShapeMesh(part.shape), part.isSmooth);
+      yield* setGeometry(mesh, getShapeMesh(part.shape), part.isSmooth);
     setTransform(mesh, part);
     setAppearance(mesh.material, part);
     this.visualsById.set(part.id, { part, mesh });
@@ -131,7 +144,9 @@ export class ModelScene {
     this.faceHighlight.visible = face !== null;
     if (!face) return;
     const { positions, faces } = getShapeMesh(face.part.shape);
-    setGeometry(this.faceHighlight, { positions, faces: [faces[face.faceIndex]] }, false);
+    runAllSteps(
+      setGeometry(this.faceHighlight, { positions, faces: [faces[face.faceIndex]] }, false),
+    );
     setTransform(this.faceHighlight, face.part);
   }
 }

@@ -11,7 +11,7 @@ import { SoundStage } from './SoundStage';
 function SoundWorkspace(props: WorkspaceProps<SoundDocument>): ReactElement {
   const { history } = props.session;
   return (
-    <ToolFrame {...props} stage={<SoundStage history={history} />} stageRatio={0.45}>
+    <ToolFrame {...props} stage={<SoundStage session={props.session} />} stageRatio={0.45}>
       <SoundControls history={history} />
     </ToolFrame>
   );

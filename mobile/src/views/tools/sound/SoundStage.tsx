@@ -1,7 +1,8 @@
 import { unitMessages } from '@glowsmith/engine/locales/catalog/units';
-import type { DocumentHistory } from '@glowsmith/engine/tools/DocumentHistory';
 import type { SoundDocument } from '@glowsmith/engine/tools/sound/soundDocument';
 import { mutateSound, renderSound } from '@glowsmith/engine/tools/sound/soundTool';
+import type { ToolSession } from '@glowsmith/engine/tools/ToolSession';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,6 +10,8 @@ import { useStore } from 'zustand';
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
 import { IconButton } from '~/atoms/IconButton';
+import { ErrorState } from '~/components/ErrorState';
+import { LoadingState } from '~/components/LoadingState';
 import { useTranslator } from '~/hooks/useTranslator';
 import { soundMakerMessages } from '~/locales/soundMaker';
 import { useTheme } from '~/theme/ThemeContext';
@@ -20,26 +23,40 @@ import { useSoundPreview } from './useSoundPreview';
 
 const MESSAGES = { ...unitMessages, ...soundMakerMessages };
 
-export function SoundStage({ history }: { history: DocumentHistory<SoundDocument> }): ReactElement {
+export function SoundStage({ session }: { session: ToolSession<SoundDocument> }): ReactElement {
+  const { history, environment } = session;
   const translate = useTranslator(MESSAGES);
   const { colors } = useTheme();
-  const { positionSeconds, playSound } = useSoundPreview(history);
+  const { positionSeconds, playSound } = useSoundPreview(session);
   // Synthesis is too slow for each step of a slide, so the waveform follows when the finger lifts.
-  const { peaks, durationSeconds } = renderSound(
-    useStore(history.state, ({ committedDocument }) => committedDocument),
-  );
+  const document = useStore(history.state, ({ committedDocument }) => committedDocument);
+  const {
+    data: sound,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['renderedSound', document],
+    queryFn: () => renderSound(document, environment.encoder),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+    gcTime: 0,
+  });
   return (
     <PreviewFrame style={styles.frame}>
       <MeasuredView>
-        {(size) => (
-          <Waveform
-            {...size}
-            peaks={peaks}
-            color={colors.accent}
-            playedColor={colors.warning}
-            progress={positionSeconds / durationSeconds}
-          />
-        )}
+        {(size) => {
+          if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
+          if (!sound) return <LoadingState />;
+          return (
+            <Waveform
+              {...size}
+              peaks={sound.peaks}
+              color={colors.accent}
+              playedColor={colors.warning}
+              progress={positionSeconds / sound.durationSeconds}
+            />
+          );
+        }}
       </MeasuredView>
       <View style={styles.controls}>
         <IconButton
@@ -48,11 +65,9 @@ export function SoundStage({ history }: { history: DocumentHistory<SoundDocument
           accessibilityLabel={translate('play')}
           onPress={playSound}
         />
-        <AppText
-          variant="mono"
-          color="mutedText"
-          style={styles.duration}
-        >{`${durationSeconds.toFixed(2)} ${translate('seconds')}`}</AppText>
+        <AppText variant="mono" color="mutedText" style={styles.duration}>
+          {sound && `${sound.durationSeconds.toFixed(2)} ${translate('seconds')}`}
+        </AppText>
         <Button
           icon="dna"
           label={translate('mutate')}

@@ -1,8 +1,8 @@
 import { joinPath } from '@glowsmith/engine/files/paths';
 import { createId } from '@glowsmith/engine/project/primitives';
-import type { DocumentHistory } from '@glowsmith/engine/tools/DocumentHistory';
 import type { SoundDocument } from '@glowsmith/engine/tools/sound/soundDocument';
 import { renderSound } from '@glowsmith/engine/tools/sound/soundTool';
+import type { ToolSession } from '@glowsmith/engine/tools/ToolSession';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '~/contexts/ServicesContext';
@@ -14,7 +14,10 @@ export interface SoundPreview {
 }
 
 /** Plays the sound after each edit, undo and redo, in place of the one before. */
-export function useSoundPreview(history: DocumentHistory<SoundDocument>): SoundPreview {
+export function useSoundPreview({
+  history,
+  environment: { encoder },
+}: ToolSession<SoundDocument>): SoundPreview {
   const { audio, fileSystem, cacheDirectory } = useServices();
   const { showError } = useToast();
   // Each request is a new object, so that the same sound can play again.
@@ -33,20 +36,25 @@ export function useSoundPreview(history: DocumentHistory<SoundDocument>): SoundP
   useEffect(() => {
     if (!request) return;
     const path = joinPath(cacheDirectory, `sound-${createId()}.wav`);
-    const playback = fileSystem
-      .writeBytes(path, renderSound(request.document).bytes)
+    let isSuperseded = false;
+    const playback = renderSound(request.document, encoder)
+      .then(({ bytes }) => fileSystem.writeBytes(path, bytes))
       .then(() =>
-        audio.playFile(path, (status) =>
-          setPositionSeconds(status.hasFinished ? 0 : status.positionSeconds),
-        ),
+        isSuperseded
+          ? undefined
+          : audio.playFile(path, (status) =>
+              setPositionSeconds(status.hasFinished ? 0 : status.positionSeconds),
+            ),
       )
       .catch(showError);
-    return () =>
+    return () => {
+      isSuperseded = true;
       void playback
         .then((sound) => sound?.stop())
         .then(() => fileSystem.remove(path))
         .catch(showError);
-  }, [audio, cacheDirectory, fileSystem, request, showError]);
+    };
+  }, [audio, cacheDirectory, encoder, fileSystem, request, showError]);
 
   return { positionSeconds, playSound: () => setRequest({ document: history.document }) };
 }
