@@ -38,6 +38,8 @@ export interface SceneEditorOptions {
   requests?: StoreApi<CanvasRequests>;
   state?: StoreApi<EditorState>;
   measureLine?: LineMeasurer;
+  /** From `loadSceneIndex`. Without it, the constructor builds one. */
+  index?: SceneIndex;
 }
 
 interface SceneEditorEvents {
@@ -84,7 +86,7 @@ export class SceneEditor {
       options.requests ??
       createStore<CanvasRequests>(() => ({ handleTarget: null, previewPose: null }));
     this.state = options.state ?? createStore(() => createEditorState(this.dimension));
-    this.index = new SceneIndex(this.store, this.containerId, options.measureLine);
+    this.index = options.index ?? new SceneIndex(this.store, this.containerId, options.measureLine);
     this.unsubscribers = [
       this.store.subscribe((changes) =>
         this.emitSceneChange(this.index.applyChanges(changes), changes),

@@ -10,6 +10,7 @@ import type { Vector3 } from '../../project/primitives';
 import type { ProjectReader } from '../../project/ProjectReader';
 import type { ElementRecord } from '../../project/records/element';
 import { applyOverrides } from '../../project/records/elementOverrides';
+import type { Steps } from '../../tasks/steps';
 import type { PreviewPose } from '../canvasRequests';
 import { LooseOctree } from '../geometry/LooseOctree';
 import { ZERO_VECTOR } from '../geometry/vectors';
@@ -79,8 +80,25 @@ export class SceneIndex {
     readonly reader: ProjectReader,
     readonly containerId: string,
     private readonly measureLine?: LineMeasurer,
+    rootIds = reader.listChildIds(containerId),
   ) {
-    for (const id of reader.listChildIds(containerId)) this.refreshEntry(id, true, new Set());
+    for (const id of rootIds) this.refreshEntry(id, true, new Set());
+  }
+
+  /** Like the constructor, with one step for each element. */
+  static *createInSteps(
+    reader: ProjectReader,
+    containerId: string,
+    measureLine?: LineMeasurer,
+  ): Steps<SceneIndex> {
+    const index = new SceneIndex(reader, containerId, measureLine, []);
+    const pendingIds = [...reader.listChildIds(containerId)].reverse();
+    for (let id = pendingIds.pop(); id !== undefined; id = pendingIds.pop()) {
+      yield;
+      index.updateEntry(id, new Set());
+      for (const childId of [...reader.listChildIds(id)].reverse()) pendingIds.push(childId);
+    }
+    return index;
   }
 
   findEntry(id: string | null): SceneEntry | undefined {
@@ -176,9 +194,17 @@ export class SceneIndex {
   }
 
   private refreshEntry(id: string, hasParentChanged: boolean, updatedIds: Set<string>): void {
+    const areChildrenOutdated = this.updateEntry(id, updatedIds);
+    if (!hasParentChanged && !areChildrenOutdated) return;
+    for (const childId of this.reader.listChildIds(id))
+      this.refreshEntry(childId, true, updatedIds);
+  }
+
+  /** Updates this entry alone, and returns whether that outdates the entries of its children. */
+  private updateEntry(id: string, updatedIds: Set<string>): boolean {
     const record = this.reader.findRecord('element', id);
     // A pose can end while the store is still notifying its listeners of the element's removal.
-    if (!record) return;
+    if (!record) return false;
     const parent = this.findEntry(record.parentId);
     const previous = this.entriesById.get(id);
     const isWidget = record.kind === 'ui' || (record.parentId !== null && !parent);
@@ -195,10 +221,7 @@ export class SceneIndex {
     } else {
       this.removeEntry(id, updatedIds);
     }
-    if (hasParentChanged || !entry || affectsChildren(previous, entry)) {
-      for (const childId of this.reader.listChildIds(id))
-        this.refreshEntry(childId, true, updatedIds);
-    }
+    return !entry || affectsChildren(previous, entry);
   }
 
   private createEntry(

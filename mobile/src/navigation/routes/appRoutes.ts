@@ -1,8 +1,6 @@
-import { CreditsScreen } from '~/screens/CreditsScreen';
-import { EditorScreen } from '~/screens/EditorScreen';
+import { lazy } from 'react';
+
 import { HomeScreen } from '~/screens/HomeScreen';
-import { NewProjectScreen } from '~/screens/NewProjectScreen';
-import { SettingsScreen } from '~/screens/SettingsScreen';
 
 import type { RouteScreens } from '../RouteScreens';
 
@@ -16,8 +14,12 @@ export type AppRouteParams = {
 
 export const appRoutes: RouteScreens<AppRouteParams> = {
   Home: HomeScreen,
-  NewProject: NewProjectScreen,
-  Editor: EditorScreen,
-  Settings: SettingsScreen,
-  Credits: CreditsScreen,
+  NewProject: lazy(async () => ({
+    default: (await import('~/screens/NewProjectScreen')).NewProjectScreen,
+  })),
+  Editor: lazy(async () => ({ default: (await import('~/screens/EditorScreen')).EditorScreen })),
+  Settings: lazy(async () => ({
+    default: (await import('~/screens/SettingsScreen')).SettingsScreen,
+  })),
+  Credits: lazy(async () => ({ default: (await import('~/screens/CreditsScreen')).CreditsScreen })),
 };

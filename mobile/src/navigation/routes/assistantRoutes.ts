@@ -1,6 +1,5 @@
 import { lazy } from 'react';
 
-import { ProviderScreen } from '~/screens/ProviderScreen';
 import type { AiProvider } from '~/services/assistant/providerStorage';
 
 import type { RouteScreens } from '../RouteScreens';
@@ -15,5 +14,7 @@ export const assistantRoutes: RouteScreens<AssistantRouteParams> = {
   Assistant: lazy(async () => ({
     default: (await import('~/screens/AssistantScreen')).AssistantScreen,
   })),
-  Provider: ProviderScreen,
+  Provider: lazy(async () => ({
+    default: (await import('~/screens/ProviderScreen')).ProviderScreen,
+  })),
 };

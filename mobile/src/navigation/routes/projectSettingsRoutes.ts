@@ -1,9 +1,11 @@
-import { ProjectSettingsScreen } from '~/screens/ProjectSettingsScreen';
+import { lazy } from 'react';
 
 import type { RouteScreens } from '../RouteScreens';
 
 export type ProjectSettingsRouteParams = { ProjectSettings: undefined };
 
 export const projectSettingsRoutes: RouteScreens<ProjectSettingsRouteParams> = {
-  ProjectSettings: ProjectSettingsScreen,
+  ProjectSettings: lazy(async () => ({
+    default: (await import('~/screens/ProjectSettingsScreen')).ProjectSettingsScreen,
+  })),
 };

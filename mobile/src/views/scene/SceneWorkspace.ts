@@ -5,6 +5,8 @@ import {
   getRecenteredCamera,
 } from '@glowsmith/engine/editor/commands/viewCommands';
 import { getRectangleCenter } from '@glowsmith/engine/editor/geometry/screenPoints';
+import { loadSceneIndex } from '@glowsmith/engine/editor/scene/loadSceneIndex';
+import type { SceneIndex } from '@glowsmith/engine/editor/scene/SceneIndex';
 import { SceneEditor } from '@glowsmith/engine/editor/SceneEditor';
 import { createDefaultCamera } from '@glowsmith/engine/editor/viewport/cameraMoves';
 import type { ViewportCamera, ViewportSize } from '@glowsmith/engine/editor/viewport/Projection';
@@ -48,12 +50,13 @@ export class SceneWorkspace {
   constructor(
     private readonly project: OpenProject,
     readonly textures: TextureCache,
+    index: SceneIndex,
   ) {
     this.editorState = createStore(() =>
       createEditorState(project.session.store.getProject().dimension),
     );
     this.state = createStore<WorkspaceState>(() => ({
-      editor: this.createEditor(),
+      editor: this.createEditor(index),
       clipboard: null,
       panelTab: 'inspector',
       chosenDetent: null,
@@ -88,12 +91,14 @@ export class SceneWorkspace {
     this.applyOpeningCamera();
   }
 
-  private createEditor(): SceneEditor {
+  private createEditor(loadedIndex?: SceneIndex): SceneEditor {
     const { session, editorStore } = this.project;
+    const { containerId } = editorStore.getState();
     return new SceneEditor({
       store: session.store,
       history: session.history,
-      containerId: editorStore.getState().containerId,
+      containerId,
+      index: loadedIndex?.containerId === containerId ? loadedIndex : undefined,
       state: this.editorState,
       requests: useCanvasRequests,
       measureLine: this.textures.textRasterizer.measureLine,
@@ -133,13 +138,21 @@ export class SceneWorkspace {
   }
 }
 
+async function createWorkspace(project: OpenProject): Promise<SceneWorkspace> {
+  const textures = await loadProjectTextures(project.session);
+  const index = await loadSceneIndex(
+    project.session.store,
+    project.editorStore.getState().containerId,
+    textures.textRasterizer.measureLine,
+  );
+  return new SceneWorkspace(project, textures, index);
+}
+
 const workspacesByProject = new WeakMap<OpenProject, Promise<SceneWorkspace>>();
 
 /** Creates the project's workspace on first use, once the game fonts, which size text elements, have loaded. */
 export function loadSceneWorkspace(project: OpenProject): Promise<SceneWorkspace> {
-  const workspace =
-    workspacesByProject.get(project) ??
-    loadProjectTextures(project.session).then((textures) => new SceneWorkspace(project, textures));
+  const workspace = workspacesByProject.get(project) ?? createWorkspace(project);
   workspacesByProject.set(project, workspace);
   return workspace;
 }

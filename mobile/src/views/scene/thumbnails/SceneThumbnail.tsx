@@ -1,4 +1,4 @@
-import { SceneIndex } from '@glowsmith/engine/editor/scene/SceneIndex';
+import { loadSceneIndex } from '@glowsmith/engine/editor/scene/loadSceneIndex';
 import { createSceneProjection } from '@glowsmith/engine/editor/viewport/thumbnailProjections';
 import type { SceneRecord } from '@glowsmith/engine/project/records/scene';
 import { getBackgroundColors } from '@glowsmith/engine/render/background';
@@ -22,7 +22,8 @@ export function SceneThumbnail({ scene }: { scene: SceneRecord }): ReactElement 
   const services = useServices();
   const session = useProjectSession();
   async function renderScene(): Promise<string> {
-    const index = new SceneIndex(session.store, scene.id, (await loadTextRasterizer()).measureLine);
+    const { measureLine } = await loadTextRasterizer();
+    const index = await loadSceneIndex(session.store, scene.id, measureLine);
     const projection = createSceneProjection(index, IMAGE_SIZE);
     return convertToDataUri(
       await renderSceneImage({ services, session, index, projection, hasBackground: true }),
