@@ -147,3 +147,18 @@ test('without a network the store says so', async ({ page }) => {
   await tapButton(page, 'Store');
   await expect(page.getByText("You're offline")).toBeVisible();
 });
+
+test('publishing from a file’s menu asks to sign in, then starts with that file', async ({
+  page,
+  server,
+}) => {
+  await setServerUrl(page, server.url);
+  const project = await createImportedProject({ 'sail.glb': createTriangleGlb() });
+  await openApp(page, { project, tab: 'files' });
+  for (const label of ['sail', 'More actions', 'Publish in the store', 'Sign in'])
+    await tapButton(page, label);
+  await requestCode(page, 'maker@example.com');
+  await enterCode(page, await server.inbox.waitForCode('maker@example.com'));
+  await expect(page.getByRole('checkbox', { name: 'sail' })).toBeChecked();
+  await expect(getField(page, 'Title')).toHaveValue('sail');
+});

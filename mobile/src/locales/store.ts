@@ -291,6 +291,14 @@ export const storeMessages = defineMessages({
     ru: 'Опубликовать',
     ar: 'نشر',
   },
+  publishInStore: {
+    en: 'Publish in the store',
+    es: 'Publicar en la tienda',
+    fr: 'Publier dans la boutique',
+    pt: 'Publicar na loja',
+    ru: 'Опубликовать в магазине',
+    ar: 'النشر في المتجر',
+  },
   publishAsset: {
     en: 'Publish an asset',
     es: 'Publicar un recurso',

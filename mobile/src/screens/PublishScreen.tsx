@@ -1,7 +1,6 @@
 import { getAssetName } from '@glowsmith/engine/assets/assetPaths';
 import { hasErrorCode } from '@glowsmith/engine/errors/AppError';
 import type { AssetRecord } from '@glowsmith/engine/project/records/asset';
-import type { Category } from '@glowsmith/engine/store/listingRules';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -19,6 +18,7 @@ import { Section } from '~/components/Section';
 import { useProjectSession } from '~/contexts/ProjectContext';
 import { useServices } from '~/contexts/ServicesContext';
 import { useToast } from '~/contexts/ToastContext';
+import { useSession } from '~/hooks/account/useSession';
 import { useRefreshStore } from '~/hooks/store/storeQueries';
 import { useTransfer } from '~/hooks/store/useTransfer';
 import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
@@ -27,48 +27,55 @@ import { useProjectSelector } from '~/hooks/useProjectSelector';
 import { useTranslator } from '~/hooks/useTranslator';
 import { commonMessages } from '~/locales/common';
 import { storeMessages } from '~/locales/store';
+import type { StoreRouteParams } from '~/navigation/routes/storeRoutes';
+import type { RouteProps } from '~/navigation/RouteScreens';
 import { readPreference } from '~/services/storedPreferences';
 import { AssetChecklist } from '~/views/store/AssetChecklist';
 import { ListingFields } from '~/views/store/ListingFields';
 import type { PublishDraft } from '~/views/store/publishDraft';
-import { createDraftPreference } from '~/views/store/publishDraft';
+import {
+  createDraftPreference,
+  isPublishable,
+  selectAssetDraft,
+  suggestCategory,
+} from '~/views/store/publishDraft';
+import { SignInGate } from '~/views/store/SignInGate';
 import { TransferProgress } from '~/views/store/TransferProgress';
 import { usePublishListing } from '~/views/store/usePublishListing';
 
-function suggestCategory(assets: readonly AssetRecord[]): Category {
-  const categories = new Set(
-    assets.map(({ type }): Category =>
-      type === 'glb' ? 'models' : type === 'sound' ? 'sounds' : 'sprites',
-    ),
-  );
-  return categories.size === 1 ? [...categories][0] : 'packs';
-}
-
-export function PublishScreen(): ReactElement {
+export function PublishScreen({ route }: RouteProps<StoreRouteParams, 'Publish'>): ReactElement {
   const translate = useTranslator(storeMessages);
   const { preferences } = useServices();
   const { localId } = useProjectSession();
-  const assets = useProjectSelector((store) =>
-    store.listRecords('asset').filter(({ type }) => type !== 'font'),
-  );
+  const assets = useProjectSelector((store) => store.listRecords('asset').filter(isPublishable));
   const { data: draft } = useQuery({
     queryKey: ['publishDraft', localId],
     queryFn: () => readPreference(preferences, createDraftPreference(localId)),
     gcTime: 0,
     staleTime: Infinity,
   });
-  if (draft && assets.length > 0) return <PublishForm initialDraft={draft} assets={assets} />;
+  const isSignedOut = useSession() === null;
+  const chosenAsset = assets.find(({ id }) => id === route.params?.assetId);
+  if (draft && assets.length > 0 && !isSignedOut)
+    return (
+      <PublishForm
+        initialDraft={chosenAsset ? selectAssetDraft(draft, chosenAsset) : draft}
+        assets={assets}
+      />
+    );
   return (
-    <Screen title={translate('publishAsset')}>
-      {draft ? (
-        <EmptyState
-          icon="package-open"
-          title={translate('noAssets')}
-          message={translate('noAssetsHint')}
-        />
-      ) : (
-        <LoadingState />
-      )}
+    <Screen title={translate('publishAsset')} isScrollable={!isSignedOut}>
+      <SignInGate message={translate('uploadsHint')}>
+        {draft ? (
+          <EmptyState
+            icon="package-open"
+            title={translate('noAssets')}
+            message={translate('noAssetsHint')}
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </SignInGate>
     </Screen>
   );
 }
@@ -91,6 +98,8 @@ function PublishForm({
   const { control, handleSubmit, setValue, reset, formState } = useForm({
     defaultValues: initialDraft.fields,
   });
+  // The first draft keeps its upload key across renders.
+  const [{ uploadKey }] = useState(initialDraft);
   const [assetIds, setAssetIds] = useState(initialDraft.assetIds);
   const [uploadError, setUploadError] = useState<unknown>(null);
   const { dirtyFields, isDirty, isSubmitting } = formState;
@@ -108,7 +117,7 @@ function PublishForm({
     setUploadError(null);
     try {
       const listing = await transfer.runTransfer((options) =>
-        publishListing({ ...initialDraft, fields, assetIds }, options),
+        publishListing({ uploadKey, fields, assetIds }, options),
       );
       void refreshStore();
       showToast({ message: translate('published'), tone: 'success' });

@@ -12,7 +12,8 @@ export type StoreRouteParams = {
   Store: undefined;
   Listing: { listingId: string };
   EditListing: { listing: Listing };
-  Publish: undefined;
+  /** `assetId` starts the form with that asset chosen. */
+  Publish: { assetId: string } | undefined;
   SignIn: undefined;
 };
 

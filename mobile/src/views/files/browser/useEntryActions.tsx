@@ -15,6 +15,8 @@ import { useApplyEdit } from '~/hooks/useApplyEdit';
 import { useTranslator } from '~/hooks/useTranslator';
 import { commonMessages } from '~/locales/common';
 import { filesMessages } from '~/locales/files';
+import { storeMessages } from '~/locales/store';
+import { isPublishable } from '~/views/store/publishDraft';
 
 import { useAssetPlacement } from '../useAssetPlacement';
 import { useAssetTools } from '../useAssetTools';
@@ -26,13 +28,14 @@ import { useFileBrowserState } from './fileBrowserState';
 export interface EntryActions {
   openEntry(entry: TreeEntry): void;
   showEntryMenu(entry: TreeEntry): void;
-  /** Lists rename, move and delete, as far as the entry allows them. */
+  /** Lists rename, move, publish and delete, as far as the entry allows them. */
   listEditActions(entry: TreeEntry, onDelete?: () => void): MenuAction[];
 }
 
 export function useEntryActions(): EntryActions {
   const translate = useTranslator(filesMessages);
   const translateCommon = useTranslator(commonMessages);
+  const translateStore = useTranslator(storeMessages);
   const navigation = useNavigation();
   const { store, history } = useProjectSession();
   const editorStore = useEditorStore();
@@ -109,9 +112,16 @@ export function useEntryActions(): EntryActions {
       icon: 'folder-input',
       onPress: () => chooseDirectory(entry, edits),
     };
+    const publishAction: MenuAction = {
+      label: translateStore('publishInStore'),
+      icon: 'store',
+      onPress: () => navigation.navigate('Publish', { assetId: entry.key }),
+    };
+    const canPublish = entry.record?.recordType === 'asset' && isPublishable(entry.record);
     return [
       { label: translateCommon('rename'), icon: 'pencil', onPress: () => promptName(entry, edits) },
       ...(edits.move ? [moveAction] : []),
+      ...(canPublish ? [publishAction] : []),
       {
         label: translateCommon('delete'),
         icon: 'trash',

@@ -64,7 +64,7 @@ function createFloor(dimension: Dimension, name: string): ElementPreset {
         name,
         body,
         props: { tint: FLOOR_COLOR },
-        transform: { scale: { x: 6, y: 0.5, z: 6 } },
+        transform: { scale: { x: 16, y: 0.5, z: 16 } },
       };
 }
 
