@@ -57,6 +57,10 @@ const statusSchema = z.object({
   logEntries: z.array(logEntrySchema),
   /** Null unless `reportsVariables` is set. */
   variables: z.array(variableSnapshotSchema).nullable(),
+  /** The widgets that the play toolbar should not cover, in the page's pixels. */
+  widgetFrames: z.array(
+    z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() }),
+  ),
 });
 export type PlayerStatus = z.infer<typeof statusSchema>;
 

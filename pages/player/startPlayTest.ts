@@ -9,6 +9,7 @@ import {
   playerProtocol,
   STATUS_INTERVAL_MILLISECONDS,
 } from '@glowsmith/engine/player/playerProtocol';
+import { listWidgetFrames } from '@glowsmith/engine/player/listWidgetFrames';
 import { RecordTable } from '@glowsmith/engine/project/RecordTable';
 import type { AnyRecord } from '@glowsmith/engine/project/records/recordTypes';
 import type { Game } from '@glowsmith/engine/runtime/Game';
@@ -56,7 +57,8 @@ export function startPlayTest(support: DimensionSupport): void {
         Math.max(1, report.time - lastReport.time),
     );
     const variables = reportsVariables && player.game ? listVariables(player.game) : null;
-    channel.sendEvent('reportStatus', { framesPerSecond, logEntries, variables });
+    const widgetFrames = player.game ? listWidgetFrames(player.game) : [];
+    channel.sendEvent('reportStatus', { framesPerSecond, logEntries, variables, widgetFrames });
     lastReport = report;
     logEntries = [];
   }

@@ -7,7 +7,8 @@ const START_TIMEOUT_MILLISECONDS = 30_000;
 
 /** Resolves once the game has drawn its first frame. The labels are those of the app's language. */
 export async function waitUntilPlaying(page: Page, pauseLabel = 'Pause'): Promise<void> {
-  await expect(getButton(page, pauseLabel)).toBeEnabled({ timeout: START_TIMEOUT_MILLISECONDS });
+  const button = getButton(page, pauseLabel).or(getButton(page, 'Show test controls'));
+  await expect(button).toBeEnabled({ timeout: START_TIMEOUT_MILLISECONDS });
 }
 
 export async function startPlayTest(

@@ -93,6 +93,22 @@ export const playMessages = defineMessages({
     ru: 'Пауза',
     ar: 'متوقفة مؤقتًا',
   },
+  showToolbar: {
+    en: 'Show test controls',
+    es: 'Mostrar los controles de prueba',
+    fr: 'Afficher les commandes de test',
+    pt: 'Mostrar os controles de teste',
+    ru: 'Показать панель проверки',
+    ar: 'إظهار أزرار الاختبار',
+  },
+  hideToolbar: {
+    en: 'Hide test controls',
+    es: 'Ocultar los controles de prueba',
+    fr: 'Masquer les commandes de test',
+    pt: 'Ocultar os controles de teste',
+    ru: 'Скрыть панель проверки',
+    ar: 'إخفاء أزرار الاختبار',
+  },
   tools: {
     en: 'Test tools',
     es: 'Herramientas de prueba',

@@ -39,6 +39,7 @@ export interface PlayTestState {
   framesPerSecond: number | null;
   /** Null unless they are being reported. */
   variables: readonly VariableSnapshot[] | null;
+  widgetFrames: PlayerStatus['widgetFrames'];
   debugOptions: DebugOptions;
 }
 
@@ -58,6 +59,7 @@ const INITIAL_STATE: PlayTestState = {
   lastError: null,
   framesPerSecond: null,
   variables: null,
+  widgetFrames: [],
   debugOptions: { isPaused: false, showsColliders: false, reportsVariables: false },
 };
 
@@ -240,10 +242,10 @@ export class PlayTest {
     this.store.setState({ phase: 'failed', error });
   }
 
-  private applyStatus({ framesPerSecond, variables, logEntries }: PlayerStatus): void {
+  private applyStatus({ logEntries, ...status }: PlayerStatus): void {
     if (this.run.signal.aborted) return;
     this.silentSeconds = 0;
-    this.store.setState({ framesPerSecond, variables });
+    this.store.setState(status);
     this.appendLog(logEntries);
   }
 

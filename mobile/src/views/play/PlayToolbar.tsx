@@ -13,6 +13,8 @@ import { createThemedStyles } from '~/theme/ThemeContext';
 import { CountBadge } from './CountBadge';
 import type { DebugTab } from './DebugPanel';
 import { usePlayTest, usePlayTestState } from './PlayTestContext';
+import { TOOLBAR_MARGIN } from './toolbarPlacement';
+import { useHandleOffset } from './useHandleOffset';
 import { usePlayActions } from './usePlayActions';
 
 interface PlayToolbarProps {
@@ -20,7 +22,7 @@ interface PlayToolbarProps {
   onDebugTabChange(tab: DebugTab | null): void;
 }
 
-/** It starts narrow, so that it leaves the corners to the game's own interface. */
+/** While it would cover a widget of the game, one button in a free position stands for it. */
 export function PlayToolbar({ debugTab, onDebugTabChange }: PlayToolbarProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslator(playMessages);
@@ -32,11 +34,34 @@ export function PlayToolbar({ debugTab, onDebugTabChange }: PlayToolbarProps): R
   const logRowCount = usePlayTestState(({ logRows }) => logRows.length);
   const hasError = usePlayTestState(({ lastError }) => lastError !== null);
   const [isExpanded, setIsExpanded] = useState(false);
+  const [isPinned, setIsPinned] = useState(false);
+  const handleOffset = useHandleOffset();
+  const isInUse = isExpanded || isPaused || debugTab !== null;
+  const logBadge = logRowCount > 0 && (
+    <CountBadge count={logRowCount} color={hasError ? 'error' : 'accent'} />
+  );
   const toggleTab = (tab: DebugTab) => onDebugTabChange(debugTab === tab ? null : tab);
 
   function togglePause(): void {
     playTest.setDebugOptions({ isPaused: !isPaused });
     if (!isPaused) setIsExpanded(true);
+  }
+
+  if (handleOffset && !isPinned && !isInUse) {
+    const transform = [{ translateX: handleOffset.x }, { translateY: handleOffset.y }];
+    return (
+      <View role="toolbar" style={styles.toolbar}>
+        <View style={[styles.bar, { transform }]}>
+          <IconButton
+            icon="chevron-down"
+            color="accent"
+            accessibilityLabel={translate('showToolbar')}
+            onPress={() => setIsPinned(true)}
+          />
+          {logBadge}
+        </View>
+      </View>
+    );
   }
 
   return (
@@ -62,9 +87,7 @@ export function PlayToolbar({ debugTab, onDebugTabChange }: PlayToolbarProps): R
             isSelected={debugTab === 'log'}
             onPress={() => toggleTab('log')}
           />
-          {logRowCount > 0 && (
-            <CountBadge count={logRowCount} color={hasError ? 'error' : 'accent'} />
-          )}
+          {logBadge}
         </View>
         <IconButton
           icon="bug"
@@ -73,6 +96,13 @@ export function PlayToolbar({ debugTab, onDebugTabChange }: PlayToolbarProps): R
           isDisabled={!isRunning}
           onPress={() => setIsExpanded(!isExpanded)}
         />
+        {handleOffset && !isInUse && (
+          <IconButton
+            icon="chevron-up"
+            accessibilityLabel={translate('hideToolbar')}
+            onPress={() => setIsPinned(false)}
+          />
+        )}
       </View>
       {isExpanded && isRunning && (
         <View style={styles.bar}>
@@ -130,7 +160,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     gap: 4,
-    marginTop: 8,
+    marginTop: TOOLBAR_MARGIN,
     pointerEvents: 'box-none',
   },
   bar: {
