@@ -7,7 +7,7 @@ import type {
 } from '../catalog/gameplayDeclarations';
 import type { PropertySet, PropertyValues } from '../catalog/propertyDeclarations';
 import { getDefaultValues } from '../catalog/propertyDeclarations';
-import type { Dimension } from '../project/primitives';
+import type { Dimension, JsonObject } from '../project/primitives';
 import type { PhysicsBody } from '../project/records/element';
 
 export const BEHAVIOR_CATEGORIES = [
@@ -42,6 +42,10 @@ export interface BehaviorDeclaration extends PropertySet {
   /** Whether it reads `Body.contactCounts`. Implementing `onTouch` implies this. */
   readsContacts?: boolean;
   controls?: readonly BehaviorControl[];
+  /** In each listed dimension, the `cameraFollow` parameters of the camera that a scene without one is offered. */
+  followCamera?: Partial<Record<Dimension, JsonObject>>;
+  /** Whether an element with clips is offered `movementAnimator`. */
+  isAnimated?: boolean;
   /** Defaults that differ in a 3D project. */
   defaults3d?: Readonly<Record<string, unknown>>;
   /** The payload of each event that the behavior raises on its element. */

@@ -21,6 +21,8 @@ const declaration = declareBehavior({
   category: 'playerControl',
   writesPosition: true,
   body: TRIGGER_BODY,
+  isAnimated: true,
+  followCamera: { '2d': { axes: 'horizontal', offset: { x: 3, y: 0, z: 0 } }, '3d': {} },
   properties: {
     laneCount: declareCount(3, { min: 1 }),
     laneWidth: declareDistance(2, POSITIVE),

@@ -15,6 +15,9 @@ const declaration = declareBehavior({
   key: 'platformerController',
   icon: 'footprints',
   dimension: '2d',
+  isAnimated: true,
+  // A camera that also followed a fall would hide that the ground is missing.
+  followCamera: { '2d': { axes: 'horizontal', deadZone: 1.5 } },
   properties: {
     ...CHARACTER_PROPERTIES,
     hasVariableJump: declareFlag(false),

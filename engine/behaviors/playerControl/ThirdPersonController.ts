@@ -13,6 +13,8 @@ const declaration = declareBehavior({
   key: 'thirdPersonController',
   icon: 'person-walking',
   dimension: '3d',
+  isAnimated: true,
+  followCamera: { '3d': {} },
   properties: {
     ...CHARACTER_PROPERTIES,
     jumpHeight: declareDistance(1.5),

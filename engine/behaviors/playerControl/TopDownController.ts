@@ -26,6 +26,8 @@ const declaration = declareBehavior({
   writesPosition: true,
   body: WALKING_BODY,
   controls: [{ widget: 'joystick', actionProperty: 'moveAction' }],
+  isAnimated: true,
+  followCamera: { '3d': { offset: { x: 0, y: 11, z: 7 } } },
   properties: {
     speed: declareSpeed(5),
     acceleration: declareAcceleration(40),

@@ -25,6 +25,8 @@ const declaration = declareBehavior({
   writesPosition: true,
   body: { type: 'dynamic', friction: 0, locksRotation: true },
   controls: [{ widget: 'joystick', actionProperty: 'moveAction' }],
+  // The vehicle starts facing +z.
+  followCamera: { '3d': { offset: { x: 0, y: 9, z: -9 } } },
   properties: {
     maxSpeed: declareSpeed(10),
     acceleration: declareAcceleration(10),

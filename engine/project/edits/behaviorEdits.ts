@@ -6,7 +6,8 @@ import type { JsonObject } from '../primitives';
 import { createId } from '../primitives';
 import type { Transaction } from '../ProjectReader';
 import type { ElementRecord } from '../records/element';
-import { updateElement } from './elementEdits';
+import { describeAnimator, describeFollowCamera } from './controllerCompanions';
+import { addElement, updateElement } from './elementEdits';
 
 /** Adds a behavior with its defaults, and returns the id of the instance. */
 export function addBehavior(
@@ -47,10 +48,15 @@ export function addBehaviorRequirements(
   transaction: Transaction,
   elementId: string,
   declaration: BehaviorDeclaration,
+  cameraName = 'Camera',
 ): void {
   const element = transaction.getRecord('element', elementId);
   if (getBodyChange(element, declaration))
     updateElement(transaction, elementId, { body: { sensor: false, ...declaration.body } });
+  const animatorParams = describeAnimator(transaction, element, declaration);
+  if (animatorParams) addBehavior(transaction, elementId, 'movementAnimator', animatorParams);
+  const camera = describeFollowCamera(transaction, element, declaration);
+  if (camera) addElement(transaction, { ...camera, name: cameraName });
   // Controls inside a prefab would appear once for each instance.
   if (!declaration.controls || !transaction.findRecord('scene', element.containerId)) return;
   const params = element.behaviors.find(

@@ -4,6 +4,10 @@ import {
   addBehaviorRequirements,
   getBodyChange,
 } from '@glowsmith/engine/project/edits/behaviorEdits';
+import {
+  describeAnimator,
+  describeFollowCamera,
+} from '@glowsmith/engine/project/edits/controllerCompanions';
 import type { ReactElement } from 'react';
 
 import { Button } from '~/atoms/Button';
@@ -27,7 +31,8 @@ export function AddBehaviorButton({ elementIds }: { elementIds: readonly string[
     applyEdit((transaction) => {
       for (const id of elementIds) {
         addBehavior(transaction, id, declaration.key);
-        if (includesRequirements) addBehaviorRequirements(transaction, id, declaration);
+        if (includesRequirements)
+          addBehaviorRequirements(transaction, id, declaration, getSetLabel('camera'));
       }
     });
   }
@@ -45,6 +50,8 @@ export function AddBehaviorButton({ elementIds }: { elementIds: readonly string[
       bodyChange === 'add' && getSetLabel('body'),
       bodyChange === 'replace' && translate('replacesBody'),
       translate('screenControls'),
+      describeAnimator(store, element, declaration) && getSetLabel('movementAnimator'),
+      describeFollowCamera(store, element, declaration) && getSetLabel('cameraFollow'),
     ].filter(Boolean);
     showActionMenu({
       title: getSetLabel(declaration.key),
