@@ -73,15 +73,24 @@ describe.each(['2d', '3d'])('in %s', (dimension) => {
   });
 });
 
-test.each([
-  [-30, [-Math.sqrt(3) / 2, -0.5, 0]],
-  [0, [-1, 0, 0]],
-  [90, [0, 1, 0]],
-])('a 3D scene opens looking from its game camera, pitched by %d degrees', (pitch, forward) => {
-  const { editor, add } = createTestEditor({ dimension: '3d' });
-  add({ kind: 'mesh', ...at(-300, 0) });
-  add({ kind: 'camera', transform: { pos: { x: 8, y: 5, z: 2 }, rot: { x: pitch, y: 90, z: 0 } } });
-  editor.state.setState({ camera: getOpeningCamera(editor) });
-  expectVector(editor.projection.position, [8, 5, 2]);
-  expectVector(editor.projection.forward, forward);
+describe('a 3D scene with a camera', () => {
+  function openScene(pitch) {
+    const { editor, add } = createTestEditor({ dimension: '3d' });
+    add({ kind: 'mesh', ...at(-300, 0) });
+    add({
+      kind: 'camera',
+      transform: { pos: { x: 8, y: 5, z: 2 }, rot: { x: pitch, y: 90, z: 0 } },
+    });
+    return getOpeningCamera(editor);
+  }
+
+  test('opens on the ground that the camera looks at, from its side', () => {
+    const { target, yaw } = openScene(-45);
+    expectVector(target, [3, 0, 2]);
+    expect(yaw).toBeCloseTo(90);
+  });
+
+  test('opens 20 m ahead of a camera that looks at the horizon', () => {
+    expectVector(openScene(0).target, [-12, 5, 2]);
+  });
 });

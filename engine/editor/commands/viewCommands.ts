@@ -6,7 +6,12 @@ import { createBounds, getBoundsCenter, getLongestSide, mergeBounds } from '../g
 import type { ScreenRectangle } from '../geometry/screenPoints';
 import { getRectangleCenter } from '../geometry/screenPoints';
 import { addVectors, normalizeVector, ZERO_VECTOR } from '../geometry/vectors';
-import { findGameCamera, getGameCameraView, listViewCorners } from '../scene/gameCamera';
+import {
+  createCameraView,
+  findGameCamera,
+  getGameCameraView,
+  listViewCorners,
+} from '../scene/gameCamera';
 import type { SceneEntry, SceneIndex } from '../scene/SceneIndex';
 import { getWorldPosition } from '../scene/SceneIndex';
 import { getSubtreeBounds } from '../scene/subtreeBounds';
@@ -15,13 +20,16 @@ import type { ViewOrientation } from '../viewport/cameraMoves';
 import { applyPinch, frameBounds, revealBounds, VIEW_ORIENTATIONS } from '../viewport/cameraMoves';
 import { createFrustumTest } from '../viewport/createFrustumTest';
 import type { ViewportCamera } from '../viewport/Projection';
-import { FOCAL_LENGTH, Projection } from '../viewport/Projection';
+import { Projection } from '../viewport/Projection';
 
 // These functions return a camera and change nothing, so that the caller can animate to it.
 
 const MAX_FRAMING_PIXELS_PER_METER = 110;
 /** On a small screen, the game's whole view would leave a 1 m element too small for a finger. */
 const MIN_OPENING_PIXELS_PER_METER = 32;
+const MIN_OPENING_PIXELS_PER_METER_3D = 20;
+/** In degrees. Looking down a little more keeps the camera's icon off what the camera looks at. */
+const OPENING_PITCH_OFFSET = 10;
 /** In metres. The limits of the distance from a 3D game camera to the point that the view orbits. */
 const MIN_ORBIT_DISTANCE = 2;
 const MAX_ORBIT_DISTANCE = 20;
@@ -57,8 +65,11 @@ export function getFocusCamera(editor: SceneEditor): ViewportCamera {
   return frameBounds(projection, bounds, visibleArea, maxScale);
 }
 
-/** Looks from a 3D camera element along its axis, and orbits the point where that meets y = 0. */
-function getCameraAtElement(entry: SceneEntry): ViewportCamera {
+/** Looks the way that a 3D camera element does, from far enough behind it to fit the width of its view at y = 0. */
+function getCameraBehind(
+  { index, projection, visibleArea }: SceneEditor,
+  entry: SceneEntry,
+): ViewportCamera {
   const position = getWorldPosition(entry);
   const [x, y, z] = entry.worldMatrix.slice(8, 11);
   const forward = normalizeVector({ x: -x, y: -y, z: -z });
@@ -67,13 +78,23 @@ function getCameraAtElement(entry: SceneEntry): ViewportCamera {
     groundDistance > 0
       ? clamp(groundDistance, MIN_ORBIT_DISTANCE, MAX_ORBIT_DISTANCE)
       : MAX_ORBIT_DISTANCE;
-  return {
-    target: addVectors(position, forward, distance),
+  const target = addVectors(position, forward, distance);
+  const { halfWidth, isPerspective } = createCameraView(index, entry);
+  const viewWidth = 2 * halfWidth * (isPerspective ? distance : 1);
+  const fittingScale = (visibleArea.right - visibleArea.left) / viewWidth;
+  const pitch = Math.atan2(-y, Math.hypot(x, z)) * DEGREES_PER_RADIAN;
+  const camera = {
+    ...projection.camera,
     yaw: Math.atan2(x, z) * DEGREES_PER_RADIAN,
-    pitch: Math.atan2(-y, Math.hypot(x, z)) * DEGREES_PER_RADIAN,
-    pixelsPerMeter: FOCAL_LENGTH / distance,
+    pitch: Math.max(-90, pitch - OPENING_PITCH_OFFSET),
     isOrthographic: false,
   };
+  return frameBounds(
+    new Projection(camera, projection.size),
+    createBounds(target, ZERO_VECTOR),
+    visibleArea,
+    Math.max(fittingScale, MIN_OPENING_PIXELS_PER_METER_3D),
+  );
 }
 
 /** A scene opens on what its game camera shows. A prefab, or a 3D scene without a camera, opens on all of its content. */
@@ -91,7 +112,7 @@ export function getOpeningCamera(editor: SceneEditor): ViewportCamera {
     });
   }
   const gameCamera = isScene && findGameCamera(index);
-  if (gameCamera) return getCameraAtElement(gameCamera);
+  if (gameCamera) return getCameraBehind(editor, gameCamera);
   const bounds = findContentBounds(index) ?? createBounds(ZERO_VECTOR, ZERO_VECTOR);
   return frameBounds(
     projection,
