@@ -182,6 +182,22 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
       ]);
     });
 
+    test.each([
+      [1, 1, 1],
+      [1, 0, 0],
+      [3, 1, 0],
+    ])(
+      'pressed at x = %d beside the shot and dragged by %d m, launches %d times',
+      async (x, distance, expectedCount) => {
+        const play = await startWith({ slingshot: {} }, (scene, hero) =>
+          scene.record(hero, 'slingshot.launched'),
+        );
+        touch(play, 'press', [x, 0]);
+        touch(play, 'release', [x - distance, 0]);
+        expect(play.recorded).toHaveLength(expectedCount);
+      },
+    );
+
     test('cannot be pulled beyond its maximum distance', async () => {
       expectVector((await pull({ maxDistance: 1 })).getPosition('Hero'), [-1, 0]);
     });

@@ -1,9 +1,11 @@
 import type { Vector3 } from '../../project/primitives';
+import { pickEntity } from '../../runtime/input/pickEntity';
 import type { Pointer } from '../../runtime/input/PointerTracker';
 import {
   addVector,
   copyVector,
   createVector,
+  getDistance,
   getLength,
   limitLength,
   scaleVector,
@@ -14,7 +16,7 @@ import type { Entity } from '../../runtime/world/Entity';
 import type { BehaviorFunctions } from '../Behavior';
 import { Behavior } from '../Behavior';
 import { declareBehavior } from '../behaviorDeclarations';
-import { makeKinematic } from '../shared/locomotion';
+import { getInnerRadius, makeKinematic } from '../shared/locomotion';
 import {
   declareCount,
   declareDistance,
@@ -46,7 +48,9 @@ const declaration = declareBehavior({
 
 const DOT_COUNT = 12;
 const DOT_INTERVAL_SECONDS = 0.07;
-const DOT_SIZE = 0.14;
+const DOT_SIZE = 0.22;
+/** In metres. A press this far outside the shot still grabs it, because a shot is smaller than a finger. */
+const GRAB_MARGIN = 0.8;
 /** A shorter pull, as a fraction of the longest, cancels the shot. */
 const MIN_PULL_FRACTION = 0.1;
 /** Seen from above, a 3D shot rises by this fraction of its horizontal speed. */
@@ -63,6 +67,7 @@ export class Slingshot
   private readonly restPosition = createVector();
   private readonly restRotation = createVector();
   private readonly pull = createVector();
+  private readonly pressPosition = createVector();
   private readonly dots: Entity[] = [];
   private pointer: Pointer | null = null;
   private firedCount = 0;
@@ -81,10 +86,15 @@ export class Slingshot
   }
 
   override onPress(pointer: Pointer): void {
-    if (this.flightSeconds === null) this.pointer ??= pointer;
+    if (this.flightSeconds !== null || this.pointer) return;
+    this.pointer = pointer;
+    this.world.game.input.pointers.getWorldPosition(pointer, this.pressPosition, this.restPosition);
   }
 
   override update(deltaSeconds: number): void {
+    const { pressed } = this.world.game.input.pointers;
+    if (pressed && this.isNearMiss(pressed)) this.onPress(pressed);
+    if (this.pointer?.isDown === false) this.onRelease(this.pointer);
     if (this.pointer) {
       this.followPointer(this.pointer);
       if (this.params.showTrajectory) this.placeDots();
@@ -113,12 +123,21 @@ export class Slingshot
     return this.params.shotCount === 0 ? -1 : Math.max(0, this.params.shotCount - this.firedCount);
   }
 
+  private isNearMiss(pointer: Pointer): boolean {
+    const { entity, world, restPosition } = this;
+    world.game.input.pointers.getWorldPosition(pointer, position, restPosition);
+    return (
+      getDistance(position, restPosition) <= getInnerRadius(entity) + GRAB_MARGIN &&
+      pickEntity(world, pointer.x, pointer.y) === null
+    );
+  }
+
   private followPointer(pointer: Pointer): void {
     const { pull, restPosition } = this;
     limitLength(
       subtractVector(
         this.world.game.input.pointers.getWorldPosition(pointer, pull, restPosition),
-        restPosition,
+        this.pressPosition,
       ),
       this.params.maxDistance,
     );
