@@ -152,6 +152,24 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
     });
   });
 
+  test('movementAnimator returns to idle when the controller is disabled during a run', async () => {
+    const scene = new TestScene(dimension);
+    const key = dimension === '2d' ? 'platformerController' : 'thirdPersonController';
+    const keyframeClips = ['idle', 'run'].map((name) => ({ name, duration: 1, tracks: {} }));
+    scene.addGround();
+    scene.add('Hero', {
+      at: [0, 0.5],
+      animation: { keyframeClips },
+      behaviors: { [key]: {}, movementAnimator: {} },
+    });
+    const play = await scene.start();
+    pushStick(play, 1);
+    play.run(0.5);
+    play.api.setBehaviorEnabled(play.find('Hero'), key, false);
+    play.run(0.5);
+    expect(play.api.getClipName(play.find('Hero'))).toBe('idle');
+  });
+
   test('movementAnimator fades into the next clip over its blend time', async () => {
     const scene = new TestScene(dimension);
     const parent = scene.add('Bat', {

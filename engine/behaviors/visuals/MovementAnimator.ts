@@ -56,7 +56,8 @@ export class MovementAnimator extends Behavior<typeof declaration> {
     while (mover && !mover.body) mover = mover.parent;
     mover ??= entity;
     const velocity = this.meter.measure(mover, deltaSeconds);
-    const motor = mover.findBehavior(CharacterController)?.motor;
+    const controller = mover.findBehavior(CharacterController);
+    const motor = controller?.isEnabled ? controller.motor : undefined;
     projectOnWalkable(mover, copyVector(walkVelocity, motor?.runVelocity ?? velocity));
     if (
       world.dimension === '2d' &&
