@@ -180,6 +180,17 @@ describe.each(DIMENSIONS)('in %s', (dimension) => {
       expect(play.getVariable('damage')).toBe(7);
     });
 
+    test('plays one sound for crates that one blast breaks together', async () => {
+      const play = await startScene((scene) => {
+        const breakable = { sound: scene.addSound('crack').id };
+        scene.add('Bomb', { behaviors: { breakable: { blastRadius: 9 } } });
+        for (const x of [-2, 2]) scene.add('Crate', { at: [x, 0], behaviors: { breakable } });
+      });
+      play.call('breakable.shatter', 'Bomb');
+      play.step(2);
+      expect([play.count('Crate'), listPlayedSounds(play)]).toEqual([0, ['assets/crack.wav']]);
+    });
+
     test('plays its sound as it breaks', async () => {
       const play = await shatterCrate((scene) => ({ sound: scene.addSound('crack').id }));
       expect(listPlayedSounds(play)).toEqual(['assets/crack.wav']);

@@ -3,6 +3,7 @@ import { createVector, getLength, setLength } from '../../runtime/vectorMath';
 import type { Entity } from '../../runtime/world/Entity';
 import { getOffsetTo } from '../../runtime/world/orientation';
 import type { BehaviorFunctions } from '../Behavior';
+import type { World } from '../../runtime/world/World';
 import { Behavior } from '../Behavior';
 import { declareBehavior } from '../behaviorDeclarations';
 import {
@@ -35,6 +36,17 @@ const declaration = declareBehavior({
   functions: { shatter: {} },
 });
 
+/** The world time at which each sound last started. */
+const startTimesByWorld = new WeakMap<World, Map<string | null, number>>();
+
+/** Copies of one sound that start in the same step would add up and clip. */
+function playSoundOnce(world: World, sound: string | null): void {
+  const startTimes = startTimesByWorld.get(world) ?? new Map<string | null, number>();
+  if (startTimes.get(sound) === world.elapsedSeconds) return;
+  startTimesByWorld.set(world, startTimes.set(sound, world.elapsedSeconds));
+  world.game.playSound(sound);
+}
+
 export class Breakable
   extends Behavior<typeof declaration>
   implements BehaviorFunctions<typeof declaration>
@@ -61,7 +73,7 @@ export class Breakable
       this.findVariable(params.scoreVariable ?? DEFAULT_SCORE_NAME)?.add(params.score);
     if (params.blastRadius > 0) this.blast(center);
     world.spawnPrefab(params.debrisPrefab, center);
-    world.game.playSound(params.sound);
+    playSoundOnce(world, params.sound);
     this.raiseEvent('broke');
     world.destroyEntity(entity);
   }

@@ -1,12 +1,16 @@
-const { PI, asin, ceil, floor, max, min, round, sin, tanh } = Math;
+const { PI, ceil, floor, max, min, round, sin, tanh } = Math;
 
 export const SAMPLE_RATE = 22050;
 
 /** Each takes the phase in periods, and gives a value from -1 to 1. */
 const WAVEFORMS = {
   sine: (phase: number) => sin(2 * PI * phase),
-  triangle: (phase: number) => (2 / PI) * asin(sin(2 * PI * phase)),
-  // Three harmonics of a square wave, which is less harsh and does not alias.
+  // Three harmonics of each wave are less harsh than the exact shape, and do not alias.
+  triangle: (phase: number) =>
+    [1, -3, 5].reduce(
+      (sum, harmonic) => sum + (8 * sin(2 * PI * phase * harmonic)) / (PI * harmonic) ** 2,
+      0,
+    ),
   square: (phase: number) =>
     [1, 3, 5].reduce((sum, harmonic) => sum + sin(2 * PI * phase * harmonic) / harmonic, 0),
   // A hash of the period's index, so that the frequency sets the colour and every build is the same.
