@@ -15,12 +15,15 @@ import { ISLAND_LEVELS, MENU_ISLANDS } from './islandLevels';
 
 const LEVEL_SECONDS = 45;
 const COIN_HEIGHT = 0.8;
-// Near the islands, because the editor opens on everything that a scene holds.
 const CLOUD_POSITIONS = [
   toVector(-9, -5, -3),
   toVector(9, -5, -2),
   toVector(-2, -6, -13),
   toVector(9, -4, -13),
+  toVector(-15, 0, -20),
+  toVector(17, 1, -24),
+  toVector(1, -2, -32),
+  toVector(-18, 3, -36),
 ];
 
 function addIslands(
@@ -137,7 +140,15 @@ export function buildCollector3d(builder: GameBuilder): void {
       kind: 'camera',
       transform: { pos: toVector(0, 5.8, 8.5), rot: toVector(-28, 0) },
       behaviors: {
-        cameraFollow: { offset: toVector(0, 5.8, 7), smoothing: 0.2, looksAtTarget: false },
+        cameraFollow: {
+          offset: toVector(0, 5.8, 7),
+          smoothing: 0.2,
+          looksAtTarget: false,
+          // It does not follow a fall down into the islands.
+          hasBounds: true,
+          boundsMin: toVector(-100, 5.8, -100),
+          boundsMax: toVector(100, 100, 100),
+        },
       },
     });
   });

@@ -82,7 +82,7 @@ function addGameScene(builder: GameBuilder, variables: FlappyVariables): string 
       textRole: 'title',
       fontSize: 160,
       anchor: 'top',
-      margin: { x: 0, y: 170 },
+      margin: { x: 0, y: 200 },
       size: { x: 500, y: 200 },
     },
   });

@@ -128,6 +128,7 @@ export function addSlingshotPrefabs(
     blocks: [
       createBlock('slingshot.launched', {}, [
         builder.createSoundBlock('launch'),
+        createBlock('broadcastMessage', { message: 'launched' }),
         createBlock('changeVariable', { variable: shotsLeft, value: -1 }),
       ]),
       createBlock('slingshot.emptied', {}, [createOutcomeBlock('lost')]),

@@ -79,7 +79,7 @@ export function buildPhysicsPuzzle(builder: GameBuilder): void {
           variable: shotsLeft,
           icon: { image: builder.includeAsset('puzzle/ball.png') },
         },
-        { nameKey: 'score', variable: score, icon: STAR_ICON },
+        { nameKey: 'score', variable: score, icon: STAR_ICON, digitCount: 3 },
       ]),
   });
 
@@ -96,7 +96,7 @@ export function buildPhysicsPuzzle(builder: GameBuilder): void {
     addPuzzle(levelIds[index], sky, pieces);
     builder.placePrefab(levelIds[index], rules, toVector(0, 0));
   });
-  addWidget(transaction, levelIds[0], {
+  const hint = addWidget(transaction, levelIds[0], {
     name: builder.getName('hint'),
     props: {
       widget: 'text',
@@ -107,4 +107,7 @@ export function buildPhysicsPuzzle(builder: GameBuilder): void {
       size: { x: 1000, y: 80 },
     },
   });
+  builder.addBlocks(hint.id, [
+    createBlock('message', { message: 'launched' }, [createBlock('destroy')]),
+  ]);
 }

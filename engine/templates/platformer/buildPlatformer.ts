@@ -8,18 +8,32 @@ import { addHillBackdrop } from '../shared/skies';
 import type { MapSymbol } from './addPlatformerPrefabs';
 import { addPlatformerPrefabs } from './addPlatformerPrefabs';
 import { addTerrain } from './addTerrain';
+import type { LevelMap } from './levelMaps';
 import { LEVEL_MAPS, LEVEL_WIDTH, MENU_MAP } from './levelMaps';
 
 /** The top of the map's lowest row. */
 const GROUND_Y = 1;
+const WATER_Y = 0.45;
 const START_VIEW_X = 8;
 
 function addMap(
   builder: GameBuilder,
   sceneId: string,
-  rows: string[],
+  { sky, rows }: LevelMap,
   symbols: Record<string, MapSymbol | undefined>,
 ): void {
+  builder.addElement(sceneId, {
+    ...builder.describeSprite('water', 'platformer/water.png', {
+      pivot: { x: 0.5, y: 1 },
+      tint: sky.sceneryTint,
+    }),
+    layer: -3,
+    locked: true,
+    transform: { pos: toVector(START_VIEW_X, WATER_Y) },
+    behaviors: {
+      parallax: { scrollFactor: { x: 1, y: 1 }, autoScrollVelocity: { x: 0.4, y: 0 } },
+    },
+  });
   addTerrain(builder, sceneId, rows);
   rows.forEach((characters, rowIndex) => {
     [...characters].forEach((character, column) => {
@@ -67,16 +81,16 @@ export function buildPlatformer(builder: GameBuilder): void {
     horizonY: GROUND_Y,
     centerX: menuCenterX,
   });
-  addMap(builder, menuSceneId, MENU_MAP.rows, symbols);
+  addMap(builder, menuSceneId, MENU_MAP, symbols);
   builder.addElement(menuSceneId, {
     nameKey: 'camera',
     kind: 'camera',
     transform: { pos: toVector(menuCenterX, 4.2) },
   });
   levelIds.forEach((sceneId, index) => {
-    const { sky, rows } = LEVEL_MAPS[index];
+    const { sky } = LEVEL_MAPS[index];
     addHillBackdrop(builder, sceneId, { sky, horizonY: GROUND_Y, centerX: START_VIEW_X });
-    addMap(builder, sceneId, rows, symbols);
+    addMap(builder, sceneId, LEVEL_MAPS[index], symbols);
     builder.addElement(sceneId, {
       nameKey: 'camera',
       kind: 'camera',

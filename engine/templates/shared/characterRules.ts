@@ -8,7 +8,7 @@ import { createOutcomeBlock } from './gameInterface';
 
 type Rules = Pick<ElementDescription, 'tags' | 'behaviors' | 'blocks'>;
 
-/** The sounds and effects of a hero with the respawn behavior, and the end of its last life. */
+/** The sounds and effects of a hero with the respawn behavior, which stops once the level is won. */
 export function createHeroBlocks(
   builder: GameBuilder,
   controllerKey: string,
@@ -20,6 +20,9 @@ export function createHeroBlocks(
       builder.createSoundBlock('hurt'),
       createSpawnBlock(debris),
       createBlock('shakeCamera'),
+    ]),
+    createBlock('message', { message: 'won' }, [
+      createBlock('setBehaviorEnabled', { behavior: controllerKey, isEnabled: false }),
     ]),
     createBlock('respawn.gameOver', {}, [createOutcomeBlock('lost')]),
   ];

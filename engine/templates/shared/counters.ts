@@ -8,16 +8,31 @@ export interface Counter {
   nameKey: NameKey;
   variable: VariableRecord;
   icon: Partial<WidgetProps>;
+  /** The panel is as wide as a value with this many digits needs. 2 by default. */
+  digitCount?: number;
 }
+
+const DIGIT_WIDTH = 32;
 
 export const HEART_ICON = { icon: 'heart', tint: '#FF5470' } as const;
 export const STAR_ICON = { icon: 'star', tint: '#FFC933' } as const;
 
 /** Adds a row of icons with numbers to the top left corner. */
 export function addCounters(builder: GameBuilder, sceneId: string, counters: Counter[]): void {
-  const describeCounter = ({ nameKey, variable, icon }: Counter): WidgetDescription => ({
+  const describeCounter = ({
+    nameKey,
+    variable,
+    icon,
+    digitCount = 2,
+  }: Counter): WidgetDescription => ({
     name: builder.getName(nameKey),
-    props: { widget: 'panel', layout: 'row', size: { x: 250, y: 96 }, padding: 22, gap: 12 },
+    props: {
+      widget: 'panel',
+      layout: 'row',
+      size: { x: 120 + digitCount * DIGIT_WIDTH, y: 96 },
+      padding: 22,
+      gap: 12,
+    },
     children: [
       {
         name: builder.getName('icon'),
@@ -30,7 +45,7 @@ export function addCounters(builder: GameBuilder, sceneId: string, counters: Cou
           text: '{value}',
           variable: variable.id,
           fill: 'width',
-          size: { x: 130, y: 56 },
+          size: { x: digitCount * DIGIT_WIDTH, y: 56 },
           fontSize: 46,
         },
       },

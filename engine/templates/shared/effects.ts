@@ -21,10 +21,10 @@ const BURST_PROPS = {
   },
   explosion: {
     burstCount: 30,
-    speed: { min: 1, max: 6 },
-    startSize: 0.9,
-    startColor: '#FFF1A8',
-    endColor: '#FF4D3D',
+    speed: { min: 0.5, max: 5 },
+    startSize: 1.1,
+    startColor: '#FF9A2E',
+    endColor: '#E0241B',
     blendMode: 'additive',
   },
 } satisfies Partial<Record<NameKey, object>>;
@@ -44,7 +44,7 @@ export function addBurstPrefab(
       lifetime: { min: 0.25, max: 0.55 },
       spin: { min: -240, max: 240 },
       endSize: 0,
-      image: builder.includeAsset('space/spark.png'),
+      image: builder.includeAsset(`space/${nameKey === 'explosion' ? 'glow' : 'spark'}.png`),
       ...BURST_PROPS[nameKey],
     },
     behaviors: { destroyAfterTime: { duration: 0.6 } },

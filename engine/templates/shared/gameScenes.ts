@@ -56,7 +56,7 @@ function addLevelBanner({ transaction }: GameBuilder, scene: SceneRecord, name: 
       textRole: 'title',
       fontSize: 100,
       anchor: 'top',
-      margin: { x: 0, y: 170 },
+      margin: { x: 0, y: 200 },
       size: { x: 800, y: 140 },
     },
   });

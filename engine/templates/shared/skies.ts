@@ -7,6 +7,7 @@ export interface Sky {
   horizonColor: string;
   /** Multiplies the colours of the distant scenery. */
   sceneryTint: string;
+  hasStars?: boolean;
 }
 
 export const DAY_SKY: Sky = {
@@ -23,6 +24,7 @@ export const NIGHT_SKY: Sky = {
   skyColor: '#1C1F5C',
   horizonColor: '#6F62C4',
   sceneryTint: '#7A74C8',
+  hasStars: true,
 };
 
 export function updateEnvironment(
@@ -47,9 +49,21 @@ interface BackdropOptions {
 export function addHillBackdrop(
   builder: GameBuilder,
   sceneId: string,
-  { sky: { sceneryTint, ...skyColors }, horizonY, centerX = 0, scrollSpeed = 0 }: BackdropOptions,
+  {
+    sky: { sceneryTint, hasStars, ...skyColors },
+    horizonY,
+    centerX = 0,
+    scrollSpeed = 0,
+  }: BackdropOptions,
 ): void {
   updateEnvironment(builder, sceneId, skyColors);
+  if (hasStars)
+    builder.addElement(sceneId, {
+      ...builder.describeSprite('stars', 'space/stars.png'),
+      layer: -11,
+      locked: true,
+      behaviors: { parallax: { scrollFactor: { x: 0.05, y: 0.05 }, repeatAxes: 'both' } },
+    });
   const layers = [
     { nameKey: 'cloud', fileName: 'clouds', offsetY: 4.8, scrollFactor: 0.1, speed: 0.15 },
     {

@@ -15,6 +15,23 @@ export const FACING_UP = toVector(0, 0, 90);
 const FACING_DOWN = toVector(0, 0, -90);
 const ROUND_SENSOR = { type: 'kinematic', sensor: true, shape: 'circle' } as const;
 
+const MOTHERSHIP_HEALTH = 30;
+
+/** Gives the mothership a bar behind it, which a variable of its health scales. */
+function addHealthBar(builder: GameBuilder, ship: ElementDescription): ElementDescription {
+  const { id } = builder.addVariable('mothershipHealth', MOTHERSHIP_HEALTH);
+  const bar: ElementDescription = {
+    nameKey: 'healthBar',
+    kind: 'sprite',
+    layer: 1,
+    transform: { pos: toVector(-1.7, 0), rot: FACING_UP },
+    props: { size: { x: 2.6, y: 0.18 }, cornerRadius: 0.09, tint: '#FF5470' },
+    behaviors: { variableBinding: { variable: id, maxValue: MOTHERSHIP_HEALTH, smoothing: 0.1 } },
+  };
+  const health = { ...ship.behaviors?.health, healthVariable: id };
+  return { ...ship, behaviors: { ...ship.behaviors, health }, children: [bar] };
+}
+
 function describeDescent(speed: number): Record<string, JsonObject> {
   return { linearMovement: { velocity: toVector(0, -speed) }, destroyOffscreen: {} };
 }
@@ -128,18 +145,26 @@ export function addShooterPrefabs(
       }),
     ),
     mothership: builder.addPrefab(
-      describeEnemy('mothership', 30, {
-        followPath: { waypoints: [toVector(0, -7)], speed: 3, loopMode: 'once', easing: 'easeOut' },
-        weapon: {
-          projectilePrefab: plasma.id,
-          isAutomatic: true,
-          cooldown: 1.3,
-          projectileCount: 3,
-          spreadAngle: 70,
-          muzzleOffset: toVector(1.2, 0),
-        },
-        oscillate: { property: 'angle', angleAmplitude: 20, period: 4.5 },
-      }),
+      addHealthBar(
+        builder,
+        describeEnemy('mothership', MOTHERSHIP_HEALTH, {
+          followPath: {
+            waypoints: [toVector(0, -7)],
+            speed: 3,
+            loopMode: 'once',
+            easing: 'easeOut',
+          },
+          weapon: {
+            projectilePrefab: plasma.id,
+            isAutomatic: true,
+            cooldown: 1.3,
+            projectileCount: 3,
+            spreadAngle: 70,
+            muzzleOffset: toVector(1.2, 0),
+          },
+          oscillate: { property: 'angle', angleAmplitude: 20, period: 4.5 },
+        }),
+      ),
     ),
     repairKit: builder.addPrefab({
       ...builder.describeSprite('repairKit', 'space/repair.png'),
