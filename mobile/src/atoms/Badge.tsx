@@ -11,7 +11,7 @@ export function Badge({ label, color }: { label: string; color?: ColorName }): R
   const styles = useStyles();
   return (
     <View style={styles.badge}>
-      <AppText variant="captionStrong" color={color} numberOfLines={1}>
+      <AppText isDense variant="captionStrong" color={color} numberOfLines={1}>
         {label}
       </AppText>
     </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BLOCK_COLORS, MIN_TOUCH_SIZE, RADII } from '~/theme/theme';
-import { createThemedStyles, useTheme } from '~/theme/ThemeContext';
+import { createThemedStyles } from '~/theme/ThemeContext';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -13,15 +13,22 @@ interface ChipProps {
   label: string;
   onPress(): void;
   icon?: IconName;
-  /** A block color. In the light theme it fills a square behind the icon, for contrast. */
   iconTint?: string;
+  /** A block color for a square behind the icon. */
+  iconFill?: string;
   isSelected?: boolean;
 }
 
 /** A filter or a choice. `Badge` is the label that cannot be pressed. */
-export function Chip({ label, onPress, icon, iconTint, isSelected }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  iconTint,
+  iconFill,
+  isSelected,
+}: ChipProps): ReactElement {
   const styles = useStyles();
-  const { isDark } = useTheme();
   const color = isSelected ? 'accent' : 'text';
   return (
     <Touchable
@@ -32,8 +39,8 @@ export function Chip({ label, onPress, icon, iconTint, isSelected }: ChipProps):
       style={[styles.chip, isSelected && styles.selectedChip]}
     >
       {icon &&
-        (iconTint && !isDark ? (
-          <View style={[styles.iconFrame, { backgroundColor: iconTint }]}>
+        (iconFill ? (
+          <View style={[styles.iconFrame, { backgroundColor: iconFill }]}>
             <Icon name={icon} size={14} tint={BLOCK_COLORS.text} />
           </View>
         ) : (

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { useTranslator } from '~/hooks/useTranslator';
 import { commonMessages } from '~/locales/common';
-import { MAX_DENSE_FONT_SCALE } from '~/theme/typography';
 
 import { IconButton } from './IconButton';
 import type { TextFieldProps } from './TextField';
@@ -22,7 +21,6 @@ export function SearchField(props: TextFieldProps): ReactElement {
   return (
     <TextField
       isLabelHidden
-      maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
       icon="search"
       placeholder={props.label}
       enterKeyHint="search"

@@ -6,7 +6,12 @@ import { TextInput, View } from 'react-native';
 import { useLanguage } from '~/contexts/SettingsContext';
 import { RADII } from '~/theme/theme';
 import { createThemedStyles, useTheme } from '~/theme/ThemeContext';
-import { getTextStyle, MAX_FONT_SCALE, MONOSPACE_FONT } from '~/theme/typography';
+import {
+  getTextStyle,
+  MAX_DENSE_FONT_SCALE,
+  MAX_FONT_SCALE,
+  MONOSPACE_FONT,
+} from '~/theme/typography';
 
 import { AppText } from './AppText';
 import { DirectionView, useIsRightToLeft } from './DirectionView';
@@ -83,7 +88,9 @@ export function TextField({
           placeholderTextColor={colors.mutedText}
           cursorColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={
+            isLabelHidden && !inputProps.multiline ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE
+          }
           disableFullscreenUI
           {...(isCode && CODE_INPUT_PROPS)}
           {...inputProps}

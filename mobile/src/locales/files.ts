@@ -39,7 +39,7 @@ export const filesMessages = defineMessages({
     fr: 'Scripts',
     pt: 'Scripts',
     ru: 'Скрипты',
-    ar: 'السكربتات',
+    ar: 'البرامج النصية',
   },
   image: {
     en: 'Image',
@@ -103,7 +103,7 @@ export const filesMessages = defineMessages({
     fr: 'Script',
     pt: 'Script',
     ru: 'Скрипт',
-    ar: 'سكربت',
+    ar: 'برنامج نصي',
   },
   itemCount: {
     en: { one: '%{count} item', other: '%{count} items' },
@@ -401,7 +401,7 @@ export const filesMessages = defineMessages({
     fr: 'Pas encore de scripts',
     pt: 'Ainda não há scripts',
     ru: 'Скриптов пока нет',
-    ar: 'لا توجد سكربتات بعد',
+    ar: 'لا توجد برامج نصية بعد',
   },
   emptyScriptsHint: {
     en: 'Scripts that you write in the Logic tab appear here.',
@@ -409,7 +409,7 @@ export const filesMessages = defineMessages({
     fr: 'Les scripts écrits dans l’onglet Logique apparaissent ici.',
     pt: 'Os scripts que você escreve na aba Lógica aparecem aqui.',
     ru: 'Здесь появятся скрипты, написанные на вкладке «Логика».',
-    ar: 'تظهر هنا السكربتات التي تكتبها في تبويب المنطق.',
+    ar: 'تظهر هنا البرامج النصية التي تكتبها في تبويب المنطق.',
   },
   emptyPickerTitle: {
     en: 'Nothing to choose yet',

@@ -64,11 +64,11 @@ export function ProblemPanel({
           size={16}
           color={errors.length > 0 ? 'error' : 'warning'}
         />
-        <AppText variant="label" numberOfLines={1} style={styles.fill}>
+        <AppText isDense variant="label" numberOfLines={1} style={styles.fill}>
           {title}
         </AppText>
         {errors.length > 0 && (
-          <AppText variant="caption" color="mutedText">
+          <AppText isDense variant="caption" color="mutedText">
             {translate('fixToPlay')}
           </AppText>
         )}
@@ -104,6 +104,7 @@ function ProblemRow({ problem }: { problem: Problem }): ReactElement {
       style={[styles.row, severity === 'error' && styles.errorRow]}
     >
       <AppText
+        isDense
         variant={'path' in location ? 'mono' : 'caption'}
         numberOfLines={3}
         style={styles.message}

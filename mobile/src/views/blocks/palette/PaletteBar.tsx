@@ -72,6 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 8, paddingEnd: 8 },
   chips: { gap: 6, paddingStart: 8 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, padding: 8 },
-  cell: { flexBasis: '40%', flexGrow: 1 },
+  cell: { minWidth: '40%', flexGrow: 1 },
   search: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
 }));

@@ -1,11 +1,15 @@
 import type { ProjectTree, TreeEntry } from '@glowsmith/engine/assets/projectTree';
 import type { ReactElement } from 'react';
 
+import { useIsTablet } from '~/hooks/useWindowClass';
+
 import { FileTile, MIN_FILE_TILE_WIDTH } from '../thumbnails/FileTile';
 import { TileGrid } from '../thumbnails/TileGrid';
 import { EntryThumbnail } from './EntryThumbnail';
 import { useEntryActions } from './useEntryActions';
 import { getEntryIcon, useEntryLabels } from './useEntryLabels';
+
+const MIN_TABLET_TILE_WIDTH = 150;
 
 export function EntryGrid({
   tree,
@@ -16,10 +20,11 @@ export function EntryGrid({
 }): ReactElement {
   const getLabels = useEntryLabels(tree);
   const { openEntry, showEntryMenu } = useEntryActions();
+  const isTablet = useIsTablet();
   return (
     <TileGrid
       items={entries}
-      minTileWidth={MIN_FILE_TILE_WIDTH}
+      minTileWidth={isTablet ? MIN_TABLET_TILE_WIDTH : MIN_FILE_TILE_WIDTH}
       getKey={({ key }) => key}
       renderTile={(entry, width) => (
         <FileTile

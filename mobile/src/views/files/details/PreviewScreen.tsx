@@ -38,7 +38,7 @@ export function PreviewScreen({
         >
           {preview}
         </PreviewFrame>
-        <View style={styles.fill}>
+        <View style={[styles.fill, isLandscape && styles.sidePanel]}>
           <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
           {!!primaryAction && <View style={styles.footer}>{primaryAction}</View>}
         </View>
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   landscape: { flexDirection: 'row' },
   portraitPreview: { margin: 12, marginTop: 4 },
   landscapePreview: { flex: 1, marginStart: 12, marginBottom: 12 },
+  sidePanel: { maxWidth: 420 },
   content: { gap: 12, padding: 12, paddingTop: 0 },
   footer: { padding: 12, paddingTop: 8 },
 });
