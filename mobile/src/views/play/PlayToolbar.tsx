@@ -14,8 +14,8 @@ import { CountBadge } from './CountBadge';
 import type { DebugTab } from './DebugPanel';
 import { usePlayTest, usePlayTestState } from './PlayTestContext';
 import { TOOLBAR_MARGIN } from './toolbarPlacement';
-import { useHandleOffset } from './useHandleOffset';
 import { usePlayActions } from './usePlayActions';
+import { useToolbarPlacement } from './useToolbarPlacement';
 
 interface PlayToolbarProps {
   debugTab: DebugTab | null;
@@ -35,7 +35,7 @@ export function PlayToolbar({ debugTab, onDebugTabChange }: PlayToolbarProps): R
   const hasError = usePlayTestState(({ lastError }) => lastError !== null);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isPinned, setIsPinned] = useState(false);
-  const handleOffset = useHandleOffset();
+  const { handleOffset, showsFrameRate } = useToolbarPlacement();
   const isInUse = isExpanded || isPaused || debugTab !== null;
   const logBadge = logRowCount > 0 && (
     <CountBadge count={logRowCount} color={hasError ? 'error' : 'accent'} />
@@ -135,7 +135,7 @@ export function PlayToolbar({ debugTab, onDebugTabChange }: PlayToolbarProps): R
           />
         </View>
       )}
-      {isRunning && <FrameRate />}
+      {isRunning && (showsFrameRate || isInUse) && <FrameRate />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { findHandleOffset } from './toolbarPlacement';
+import { findHandleOffset, hasRoomForFrameRate } from './toolbarPlacement';
 
 const SAFE_AREA = { x: 0, y: 40, width: 400, height: 760 };
 const createLabel = (x, width) => ({ x, y: 50, width, height: 38 });
@@ -18,4 +18,10 @@ test('a bar across the top moves the handle below it', () => {
 
 test('the handle stays reachable when widgets fill the screen', () => {
   expect(findHandleOffset(SAFE_AREA, [SAFE_AREA])).toEqual({ x: 0, y: 0 });
+});
+
+test('a title just below the buttons hides only the frame rate', () => {
+  const frames = [{ x: 50, y: 100, width: 300, height: 80 }];
+  expect(findHandleOffset(SAFE_AREA, frames)).toBeNull();
+  expect(hasRoomForFrameRate(SAFE_AREA, frames)).toBe(false);
 });
