@@ -7,7 +7,22 @@ import typescript from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'test/**'];
 const NODE_MODULES = ['node:*'];
 const REACT_MODULES = ['react', 'react-*', 'expo', 'expo-*'];
-const BROWSER_GLOBALS = ['window', 'document', 'navigator', 'localStorage', 'WebAssembly'];
+const BROWSER_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'localStorage',
+  'WebAssembly',
+  'crypto',
+];
+/** The preview and Jest have them, so no test would fail. */
+const PROPERTIES_THAT_HERMES_LACKS = [
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { object: 'Array', property: 'fromAsync' },
+  { property: 'toSorted' },
+];
 
 /** The workspaces that each workspace may import. */
 const ALLOWED_WORKSPACES = {
@@ -79,7 +94,10 @@ export default defineConfig([
   {
     files: ['{mobile,engine}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-globals': ['error', '__DEV__', ...BROWSER_GLOBALS] },
+    rules: {
+      'no-restricted-globals': ['error', '__DEV__', ...BROWSER_GLOBALS],
+      'no-restricted-properties': ['error', ...PROPERTIES_THAT_HERMES_LACKS],
+    },
   },
   restrictImports('engine', [...NODE_MODULES, ...REACT_MODULES]),
   restrictImports('mobile', NODE_MODULES),

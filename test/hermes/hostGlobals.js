@@ -33,6 +33,11 @@ defineMissing(globalThis, {
   console: { log: print, info: print, debug: print, warn: print, error: print },
   performance: { now: Date.now },
   queueMicrotask: (callback) => Promise.resolve().then(callback),
+  WeakRef: class {
+    constructor(target) {
+      this.deref = () => target;
+    }
+  },
   TextEncoder: class {
     encode(text = '') {
       return new Uint8Array(Buffer.from(text));

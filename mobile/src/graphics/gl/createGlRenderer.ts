@@ -1,3 +1,5 @@
+import './installFinalizationRegistry';
+
 import { createRenderer } from '@glowsmith/engine/render/3d/createRenderer';
 import type { WebGLRenderer } from 'three';
 
