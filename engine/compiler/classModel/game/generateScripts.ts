@@ -1,10 +1,6 @@
-import {
-  createExpressionFunction,
-  createLocal,
-  declareVariable,
-  readVariable,
-} from '../../ir/builders';
+import { createExpressionFunction } from '../../ir/builders';
 import type { IrFunction, IrScript } from '../../ir/nodes';
+import type { ValueType } from '../../../catalog/gameplayDeclarations';
 import type { SharedFunction } from '../../languageFrontEnd';
 import type { Binder } from '../binding/Binder';
 import { emitCall } from '../binding/emitCall';
@@ -24,35 +20,38 @@ import { NO_SUBSTITUTION } from '../symbols/types';
 import { CONSTRUCTOR_NAME } from '../syntaxTree';
 import { exportValue, findValueType, importValue } from './gameplayValues';
 import { applyFieldValue, listInspectorFields } from './scriptFields';
+import {
+  selectScriptClasses,
+  acceptsPayload,
+  createScriptFactory,
+  findSharedSignature,
+} from '../../scriptClasses/scriptEntryPoints';
 
-/** The `Script` subclass of each file: the one that is named like the file, or else the first. */
+/** The `Script` subclass of each file. */
 export function findScriptClasses(compilation: Compilation): Map<string, TypeDefinition> {
   const script = compilation.getRole('script').definition;
-  const classesByPath = new Map<string, TypeDefinition>();
-  for (const definition of compilation.userTypes) {
-    if (
-      definition.isAbstract ||
-      definition.typeParameters.length > 0 ||
-      !derivesFrom(definition, script)
-    )
-      continue;
-    for (const { path } of definition.declarations.map(({ context }) => context.file)) {
-      if (!classesByPath.has(path) || `/${path}`.includes(`/${definition.name}.`))
-        classesByPath.set(path, definition);
-    }
-  }
-  return classesByPath;
+  return selectScriptClasses(
+    compilation.userTypes.filter(
+      (definition) =>
+        !definition.isAbstract &&
+        definition.typeParameters.length === 0 &&
+        derivesFrom(definition, script),
+    ),
+    ({ declarations }) => declarations.map(({ context }) => context.file.path),
+  );
 }
 
-/** A handler may leave out trailing parameters of its event, and need not say `override`. */
+function listValueTypes({ parameters }: MethodSymbol): (ValueType | null)[] {
+  return parameters.map(({ type, mode }) => (mode === 'value' ? findValueType(type) : null));
+}
+
+/** A handler need not say `override`. */
 function canHandle(handler: MethodSymbol, event: MethodSymbol): boolean {
-  const acceptsPayload = handler.parameters.every(
-    ({ type, mode }, index) =>
-      mode === 'value' &&
-      index < event.parameters.length &&
-      findValueType(type) === findValueType(event.parameters[index].type),
+  return (
+    !handler.isStatic &&
+    handler.typeParameters.length === 0 &&
+    acceptsPayload(listValueTypes(handler), listValueTypes(event))
   );
-  return acceptsPayload && !handler.isStatic && handler.typeParameters.length === 0;
 }
 
 function createHandler(binder: Binder, handler: MemberReference<MethodSymbol>): IrFunction {
@@ -115,24 +114,11 @@ function createFactory(bodies: BodyBinder, definition: TypeDefinition): IrFuncti
   const created = hasConstructor
     ? createObject(binder, selfType, [], syntax.name)
     : binder.fail(syntax.name, 'scriptConstructorRequired', { name: definition.name });
-  const [element, fieldValues, script] = [createLocal(), createLocal(), createLocal()];
-  const assignments = listInspectorFields(definition).flatMap((field) =>
-    applyFieldValue(
-      binder,
-      field,
-      readVariable(script),
-      readVariable(element),
-      readVariable(fieldValues),
+  return createScriptFactory(created.code, (script, element, fieldValues) =>
+    listInspectorFields(definition).map((field) =>
+      applyFieldValue(binder, field, script, element, fieldValues),
     ),
   );
-  return {
-    parameters: [element, fieldValues],
-    body: [
-      declareVariable(script, created.code),
-      ...assignments,
-      { kind: 'return', value: readVariable(script) },
-    ],
-  };
 }
 
 export function generateScripts(bodies: BodyBinder): IrScript[] {
@@ -151,15 +137,17 @@ export function generateScripts(bodies: BodyBinder): IrScript[] {
 
 function exportMethod(bodies: BodyBinder, member: MethodSymbol): SharedFunction[] {
   const { owner, returnType } = member;
-  const parameters = member.parameters.flatMap(({ name, type, mode }) => {
-    const valueType = findValueType(type);
-    return valueType && mode === 'value' ? [{ name: name.text, type: valueType }] : [];
-  });
-  const returns = findValueType(returnType);
-  if (parameters.length < member.parameters.length || (!returns && returnType.kind !== 'void'))
-    return [];
+  const signature = findSharedSignature(
+    `${owner.name}.${member.name}`,
+    listValueTypes(member).map((type, index) => ({
+      name: member.parameters[index].name.text,
+      type,
+    })),
+    returnType.kind === 'void' ? 'void' : findValueType(returnType),
+  );
+  if (!signature) return [];
   const binder = bodies.createBinder(bodies.generator, member.context, NO_SUBSTITUTION);
-  const target = createExpressionFunction(parameters.length + 1, (_element, ...values) => {
+  const target = createExpressionFunction(member.parameters.length + 1, (_element, ...values) => {
     const imported = values.map((value, index) =>
       importValue(binder, value, member.parameters[index].type),
     );
@@ -169,7 +157,7 @@ function exportMethod(bodies: BodyBinder, member: MethodSymbol): SharedFunction[
       returnType,
     );
   });
-  return [{ name: `${owner.name}.${member.name}`, parameters, returns, target }];
+  return [{ ...signature, target }];
 }
 
 /** Blocks can call a public static method that has no overload and only types that they know. */

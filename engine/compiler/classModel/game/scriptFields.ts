@@ -1,20 +1,7 @@
 import type { PropertyDeclaration } from '../../../catalog/propertyDeclarations';
-import { formatColor } from '../../../math/color';
-import {
-  callExternal,
-  callLibrary,
-  createAssignment,
-  createConstant,
-  createIf,
-  createLocal,
-  declareVariable,
-  evaluate,
-  readElement,
-  readField,
-  readVariable,
-} from '../../ir/builders';
-import type { ConstantValue, Expression, Statement } from '../../ir/nodes';
-import { compareWithNull, createComparison } from '../../ir/operations';
+import { createConstant, readField } from '../../ir/builders';
+import type { ConstantValue, Expression } from '../../ir/nodes';
+import { createComparison } from '../../ir/operations';
 import { getShortestDigits } from '../../library/decimalDigits';
 import type { Binder } from '../binding/Binder';
 import type { FieldSymbol } from '../symbols/members';
@@ -24,26 +11,12 @@ import { listClassChain } from '../symbols/typeRelations';
 import { hasCategory, hasRole } from '../symbols/types';
 import type { ExpressionSyntax } from '../syntaxTree';
 import { findValueType, importValue } from './gameplayValues';
-
-/** An attribute on a string field makes the inspector show a picker. */
-const PICKERS = Object.entries<PropertyDeclaration>({
-  Prefab: { type: 'prefab', default: null },
-  Scene: { type: 'scene', default: null },
-  Sound: { type: 'asset', assetType: 'sound', default: null },
-  Image: { type: 'asset', assetType: 'image', default: null },
-});
-
-const STORED_TYPES = new Map(
-  Object.entries({
-    number: 'number',
-    integer: 'number',
-    boolean: 'boolean',
-    text: 'string',
-    element: 'string',
-    vector: 'vector',
-    color: 'color',
-  }),
-);
+import type { InspectorField } from '../../scriptClasses/inspectorFields';
+import {
+  findStoredType,
+  describeValueField,
+  applyStoredValue,
+} from '../../scriptClasses/inspectorFields';
 
 function listEnumMembers({ type }: FieldSymbol): FieldSymbol[] {
   if (type.kind !== 'named') return [];
@@ -52,10 +25,12 @@ function listEnumMembers({ type }: FieldSymbol): FieldSymbol[] {
   );
 }
 
-function findStoredType(field: FieldSymbol): string | undefined {
-  return listEnumMembers(field).length > 0
-    ? 'string'
-    : STORED_TYPES.get(findValueType(field.type) ?? '');
+function getInspectorField(field: FieldSymbol): InspectorField {
+  return {
+    name: field.name,
+    valueType: findValueType(field.type),
+    optionNames: listEnumMembers(field).map(({ name }) => name),
+  };
 }
 
 /** Lists the fields that the inspector shows, those of base classes first. */
@@ -68,7 +43,7 @@ export function listInspectorFields(script: TypeDefinition): FieldSymbol[] {
     !field.isStatic &&
     !field.isReadOnly &&
     !findAttribute(field.head, 'HideInInspector') &&
-    findStoredType(field);
+    findStoredType(getInspectorField(field));
   return listClassChain(script.selfType)
     .reverse()
     .flatMap(({ definition }) =>
@@ -116,36 +91,23 @@ function listComponents(binder: Binder, syntax: ExpressionSyntax | null): (numbe
 export function describeField(binder: Binder, field: FieldSymbol): PropertyDeclaration {
   const { initializer, head } = field;
   const valueType = findValueType(field.type);
-  if (valueType === 'element') return { type: 'element', default: null };
-  if (valueType === 'vector' || valueType === 'color') {
-    const [x = 0, y = 0, z = 0, alpha = initializer ? 1 : 0] = listComponents(binder, initializer);
-    return valueType === 'vector'
-      ? { type: 'vector3', default: { x, y, z } }
-      : { type: 'color', default: formatColor({ r: x, g: y, b: z, a: alpha }) };
-  }
-  const constant = findConstant(binder, initializer);
-  if (valueType === 'boolean') return { type: 'boolean', default: constant === true };
-  if (valueType === 'text') {
-    const picker = PICKERS.find(([name]) => findAttribute(head, name))?.[1];
-    return (
-      picker ?? {
-        type: findAttribute(head, 'Tag') ? 'tag' : 'text',
-        default: typeof constant === 'string' ? constant : '',
-      }
-    );
-  }
   if (valueType) {
+    const components =
+      valueType === 'vector' || valueType === 'color'
+        ? listComponents(binder, initializer)
+        : [findConstant(binder, initializer)];
+    const declaration = describeValueField(
+      valueType,
+      components,
+      (name) => !!findAttribute(head, name),
+    );
     const [min, max] =
       findAttribute(head, 'Range')?.arguments.map((limit) => findNumber(binder, limit)) ?? [];
-    const range =
-      min !== undefined && max !== undefined && min < max ? { min, max, hasSlider: true } : {};
-    return {
-      type: 'number',
-      default: findNumber(binder, initializer) ?? 0,
-      isInteger: valueType === 'integer',
-      ...range,
-    };
+    const hasRange =
+      declaration.type === 'number' && min !== undefined && max !== undefined && min < max;
+    return hasRange ? { ...declaration, min, max, hasSlider: true } : declaration;
   }
+  const constant = findConstant(binder, initializer);
   const members = listEnumMembers(field);
   const isDefault = (member: FieldSymbol) =>
     createComparison('==', binder.getConstantValue(member), createConstant(constant ?? 0));
@@ -166,50 +128,15 @@ export function applyFieldValue(
   script: Expression,
   element: Expression,
   fieldValues: Expression,
-): Statement[] {
-  const variable = createLocal();
-  const stored = readVariable(variable);
-  const read = callLibrary(
-    'readScriptField',
-    fieldValues,
-    createConstant(field.name),
-    createConstant(findStoredType(field) ?? null),
-  );
-  const assign = (value: Expression) => [
-    evaluate(createAssignment(readField(script, field.member), value)),
-  ];
-  const members = listEnumMembers(field);
-  if (members.length === 0) {
-    const value = hasRole(field.type, 'element')
-      ? callLibrary('findElement', stored, element)
-      : importValue(binder, stored, field.type);
-    return [
-      declareVariable(variable, read),
-      createIf(compareWithNull('!=', stored), assign(value)),
-    ];
-  }
-  const createList = (elements: Expression[]): Expression => ({
-    kind: 'arrayLiteral',
-    storage: 'any',
-    elements,
-  });
-  const index = callExternal(
-    createList(members.map(({ name }) => createConstant(name))),
-    'indexOf',
-    read,
-  );
-  const value = readElement(
-    createList(
-      members.map((member) =>
-        member.isConstant
-          ? binder.getConstantValue(member)
-          : binder.generator.getStaticField(member, member.owner.selfType),
-      ),
+): Expression {
+  const target = {
+    place: readField(script, field.member),
+    optionValues: listEnumMembers(field).map((member) =>
+      member.isConstant
+        ? binder.getConstantValue(member)
+        : binder.generator.getStaticField(member, member.owner.selfType),
     ),
-    stored,
-  );
-  return [
-    declareVariable(variable, index),
-    createIf(createComparison('>=', stored, createConstant(0)), assign(value)),
-  ];
+    importValue: (code: Expression) => importValue(binder, code, field.type),
+  };
+  return applyStoredValue(getInspectorField(field), target, element, fieldValues);
 }
