@@ -23,7 +23,7 @@ import { Compilation, fail } from './model/Compilation';
 import { createValue } from './model/operands';
 import { createTypeSymbol, listOverloads } from './model/symbols';
 import { INT, NATIVE } from './model/types';
-import { getPrelude } from './prelude/getPrelude';
+import { listStandardLibraries, joinLibraries } from './prelude/getPrelude';
 import { createFailureFunctions } from './statements/exceptions';
 import { parseFiles } from './syntax/parseFiles';
 
@@ -47,10 +47,13 @@ export function guardComplexity({ compilation }: Context, action: () => void): v
 
 /** Parses the input and declares the library. */
 export function analyzeProgram({ files, target, customBlocks = [] }: CompilationInput): Analysis {
-  const libraries = [getPrelude(), ...(target === 'game' ? listGameLibraries(customBlocks) : [])];
+  const libraries = [
+    ...listStandardLibraries(files.map(({ source }) => source).join('\n')),
+    ...(target === 'game' ? listGameLibraries(customBlocks) : []),
+  ];
   const unit = parseFiles(
     files.length > 0 ? files : [{ path: '', source: '' }],
-    libraries[libraries.length - 1],
+    joinLibraries(libraries),
   );
   const compilation = new Compilation(unit.firstToken, customBlocks);
   const context = compilation.createContext(compilation.globalScope);

@@ -78,6 +78,22 @@ describe('the gameplay API', () => {
     expect(listMessages()).toEqual(['resumed', 'destroyed']);
   });
 
+  test('a script’s destructor runs after on_destroy', async () => {
+    const { step, listMessages } = await playScript(`~Hero() { Game::log("destructor"); }
+      void start() override { element().destroy(); }
+      void on_destroy() override { Game::log("event"); }`);
+    step(2);
+    expect(listMessages()).toEqual(['event', 'destructor']);
+  });
+
+  test('abs of a double keeps its fraction', async () => {
+    const { step, listMessages } = await playScript(
+      'void start() override { std::cout << abs(-2.5) << std::endl; }',
+    );
+    step(1);
+    expect(listMessages()).toEqual(['2.5']);
+  });
+
   test('a script reaches another one that a header declares', async () => {
     const scene = new TestScene();
     scene.put(

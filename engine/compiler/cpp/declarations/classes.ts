@@ -16,6 +16,10 @@ import { bindFunctionBody } from './functionBodies';
 import { resolveType } from './resolveType';
 import { declareSpecialMembers, inheritConstructors } from './specialMembers';
 import { linkVirtualFunctions } from './virtualFunctions';
+import { expandPack } from '../templates/packs';
+import { requireConstant } from '../expressions/constants';
+import { bindExpression } from '../expressions/bindExpression';
+import { exposeUnionMembers, overlayUnionMembers } from './unions';
 
 export function createClassSymbol(name: string, key: string, parent: Scope): ClassSymbol {
   const scope = new Scope(parent);
@@ -91,7 +95,7 @@ export function declareClass(context: Context, node: ClassNode, membership?: Mem
 export function requireCompleteType(context: Context, type: Type): void {
   if (type.kind === 'class') completeClass(context, type.symbol);
   else if (type.kind === 'array' && type.length) requireCompleteType(context, type.target);
-  else if (/^(array|void|function|list|overloads)$/.test(type.kind))
+  else if (/^(array|void|function|list|overloads|template)$/.test(type.kind))
     fail(context, 'cppIncompleteType', { type: formatType(type) });
 }
 
@@ -105,8 +109,13 @@ function countSubobjects(symbol: ClassSymbol, ancestor: ClassSymbol): number {
 }
 
 function declareBases(context: Context, symbol: ClassSymbol, node: ClassNode): void {
-  for (const { type: typeNode, access, isVirtual } of node.bases) {
-    const type = resolveType(context, typeNode);
+  const bases = node.bases.flatMap((base) =>
+    (base.packNames ? expandPack(context, base.packNames) : [context]).map((inner) => ({
+      ...base,
+      type: resolveType(inner, base.type),
+    })),
+  );
+  for (const { type, access, isVirtual } of bases) {
     if (type.kind !== 'class' || type.symbol.node?.specifiers.has('final'))
       fail(context, 'invalidBaseType', { type: formatType(type) });
     const base = type.symbol;
@@ -142,12 +151,17 @@ function declareField(context: Context, node: VariableNode, membership: Membersh
     token: node.token,
     name,
     type,
-    member: isExternal ? { externalName: name } : {},
+    member: isExternal
+      ? { externalName: name.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase()) }
+      : {},
     membership,
     node,
   };
+  if (node.bitWidth)
+    field.bitWidth = Number(requireConstant(context, bindExpression(context, node.bitWidth)));
   addSymbol(context, name, field);
   owner.fields.push(field);
+  if (node.specifiers.has('anonymous')) exposeUnionMembers(context, field);
 }
 
 function declareMember(context: Context, node: DeclarationNode, membership: Membership): void {
@@ -199,6 +213,7 @@ export function completeClass(outer: Context, symbol: ClassSymbol, allowsPartial
     if (member.kind === 'access') access = member.token.text as Access;
     else compilation.recover(() => declareMember(context, member, { owner: symbol, access }));
   }
+  if (node.specifiers.has('union')) compilation.recover(() => overlayUnionMembers(context, symbol));
   finishClass(context, symbol);
   compilation.site = site;
 }

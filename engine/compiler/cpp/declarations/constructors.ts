@@ -1,6 +1,5 @@
 import {
   callLibrary,
-  createAssignment,
   createIf,
   createLocal,
   declareVariable,
@@ -32,6 +31,7 @@ import { requestFunction } from './functionBodies';
 import { getSignature } from './functions';
 import { resolveType } from './resolveType';
 import { classifyTransfer } from './specialMembers';
+import { storeMember } from './unions';
 
 // A constructor takes the object, its arguments and `isSubobject`, and returns the object. A
 // destructor takes the object and `isSubobject`. Only a complete object handles its virtual bases.
@@ -125,8 +125,10 @@ function collectMemberInitializers(
       ({ name, initializer }): [ClassSymbol | FieldSymbol, Initializer] => {
         const { text, token } = name.last;
         context.compilation.moveSite(token);
-        const field = owner.fields.find((candidate) => candidate.name === text);
-        if (field) return [field, initializer];
+        const field =
+          owner.fields.find((candidate) => candidate.name === text) ??
+          owner.scope.symbols.get(text);
+        if (field?.kind === 'field') return [field, initializer];
         const { key } = resolveType(context, { kind: 'namedType', name });
         return [
           [owner, ...listBases(owner)].find(({ type }) => type.key === key) ??
@@ -168,8 +170,9 @@ export function bindConstructorBody(
     const values = initializer ? bindArguments(context, initializer.arguments) : [];
     if ('member' in part) {
       if (source) values.push(getFieldOperand(source, part));
-      return createAssignment(
-        readField(self.code, part.member),
+      return storeMember(
+        self.code,
+        part,
         initializer || source
           ? initialize(context, part.type, values, style)
           : initializeFieldByDefault(context, part),
@@ -215,7 +218,8 @@ export function bindConstructorBody(
       body,
     );
   const baseSteps = (isDelegating ? [owner] : listBases(owner)).map(bindStep);
-  const fieldSteps = isDelegating ? [] : owner.fields.map(bindStep);
+  const unionMembers = [...initializers.keys()].filter((part) => 'member' in part && part.readFrom);
+  const fieldSteps = isDelegating ? [] : [...owner.fields, ...unionMembers].map(bindStep);
   const body = nestSteps(fieldSteps, bindStatements(context, node.body ?? []));
   return [
     ...nestSteps(baseSteps, dispatchAsOwner(context, body, isSubobject)),

@@ -14,11 +14,12 @@ import type { Type } from '../model/types';
 import { formatType, INT, isFloating, LONG } from '../model/types';
 import type { DeclarationNode, DeclarationOf } from '../syntax/syntaxTree';
 import { isPreludeToken } from '../syntax/tokens';
-import { declareTemplate } from '../templates/declareTemplate';
+import { declareTemplate, declareDeductionGuide } from '../templates/declareTemplate';
 import { declareClass } from './classes';
 import { declareFunction } from './functions';
 import { declareGlobalVariable } from './globalVariables';
 import { resolveType } from './resolveType';
+import { expandPack } from '../templates/packs';
 
 /** A variable or function may share its name with a class, which `struct name` then finds. */
 export function addSymbol(context: Context, name: string, symbol: NameSymbol): void {
@@ -66,6 +67,8 @@ function declareEnum(context: Context, node: DeclarationOf<'enum'>, membership?:
     addSymbol(inner, name.text, declareEnumerator(name.text, next, symbol.underlyingType));
     values.set(name.text, next++);
   }
+  symbol.isUnsigned =
+    !isScoped && !node.underlyingType && [...values.values()].every((value) => value >= 0n);
   for (const [name, value] of values) {
     const enumerator = { ...declareEnumerator(name, value, type), membership };
     symbol.scope.symbols.set(name, { ...enumerator, membership: undefined });
@@ -105,10 +108,19 @@ function declareNamespace(
 
 function declareUsing(
   context: Context,
-  { kind, token, name }: DeclarationOf<'usingDirective' | 'usingDeclaration' | 'namespaceAlias'>,
+  node: DeclarationOf<'usingDirective' | 'usingDeclaration' | 'namespaceAlias'>,
   membership?: Membership,
+  scope = context.scope,
 ): void {
-  const { scope } = context;
+  const { kind, token, name, isPack } = node;
+  if (isPack) {
+    for (const inner of expandPack(
+      context,
+      name.qualifiers.map(({ text }) => text),
+    ))
+      declareUsing(inner, { ...node, isPack: false }, membership, scope);
+    return;
+  }
   const symbol =
     findName(context, name, kind !== 'usingDeclaration') ??
     failUnknownName(context, name, 'unknownName');
@@ -149,6 +161,8 @@ export function declare(context: Context, node: DeclarationNode, membership?: Me
     case 'usingDeclaration':
     case 'namespaceAlias':
       return declareUsing(context, node, membership);
+    case 'deductionGuide':
+      return declareDeductionGuide(context, node, []);
     case 'staticAssert': {
       const condition = convertToBoolean(context, bindExpression(context, node.condition));
       if (findConstant(context, condition) === false) fail(context, 'cppAssertionFailed');

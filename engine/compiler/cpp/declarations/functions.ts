@@ -98,8 +98,12 @@ export function isConstraintSatisfied({ compilation }: Context, symbol: Function
 export function isPassedByValue(symbol: FunctionSymbol, type: Type): boolean {
   const isScalarReference =
     type.kind === 'reference' && !hasIdentity(type.target) && !!type.target.isConst;
+  const isWrittenConst = symbol.node.type.parameters.some(
+    ({ type: node }) => node.kind === 'lvalueReferenceType' && node.target.kind === 'constType',
+  );
   return (
     isScalarReference &&
+    isWrittenConst &&
     isPreludeToken(symbol.node.token) &&
     !symbol.selector &&
     !symbol.node.specifiers.has('virtual')

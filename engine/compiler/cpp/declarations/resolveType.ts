@@ -91,7 +91,9 @@ export function resolveType(context: Context, node: TypeNode): Type {
       );
       if (node.operand.kind === 'name')
         return findDeclaredType(context, node.operand.name) ?? operand.type;
-      return node.operand.kind === 'member' ? operand.type : getExpressionType(operand);
+      return node.operand.kind === 'member'
+        ? (operand.declaredType ?? operand.type)
+        : getExpressionType(operand);
     }
     case 'functionType':
       return createFunctionType(

@@ -50,7 +50,7 @@ function addDefaultedMember(
   return symbol;
 }
 
-function mentionsName(node: TypeNode, name: string): boolean {
+export function mentionsName(node: TypeNode, name: string): boolean {
   return 'target' in node
     ? mentionsName(node.target, name)
     : node.kind === 'namedType' && node.name.last.text === name;

@@ -140,14 +140,25 @@ function getSize(context: Context, type: Type): Expression {
   );
 }
 
-function bindSizeof(context: Context, { operand }: ExpressionOf<'sizeof' | 'typeid'>): Operand {
+function bindSizeof(
+  context: Context,
+  { kind, operand }: ExpressionOf<'sizeof' | 'alignof' | 'typeid'>,
+): Operand {
   const type =
     findNamedType(context, operand) ??
     bindExpression({ ...context, isUnevaluated: true }, operand as ExpressionNode).type;
-  return createValue(SIZE, getSize(context, type));
+  return createValue(
+    SIZE,
+    kind === 'sizeof'
+      ? getSize(context, type)
+      : createNumber(getLayout(context, type).alignment, 'uint64'),
+  );
 }
 
-function bindTypeid(context: Context, node: ExpressionOf<'sizeof' | 'typeid'>): Operand {
+function bindTypeid(
+  context: Context,
+  node: ExpressionOf<'sizeof' | 'alignof' | 'typeid'>,
+): Operand {
   const namedType = findNamedType(context, node.operand);
   const { type, code } = namedType
     ? createValue(namedType, NULL)
@@ -218,6 +229,7 @@ function bindNode(context: Context, node: ExpressionNode): Operand {
     case 'construct':
       return bindConstruction(context, node.type, node.initializer);
     case 'sizeof':
+    case 'alignof':
       return bindSizeof(context, node);
     case 'typeid':
       return bindTypeid(context, node);

@@ -1,4 +1,4 @@
-import { callLibrary, captureValue, createSequence, NULL } from '../../ir/builders';
+import { callLibrary, captureValue, createSequence, NULL, createConstant } from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import { requestFunction } from '../declarations/functionBodies';
 import { getReturnType, getSignature, isPassedByValue } from '../declarations/functions';
@@ -13,11 +13,11 @@ import {
   listAssociatedFunctions,
 } from '../model/lookup';
 import type { Operand } from '../model/operands';
-import { createLvalue, createResult, hasSideEffects } from '../model/operands';
+import { createLvalue, createResult, hasSideEffects, createValue } from '../model/operands';
 import type { FunctionSymbol } from '../model/symbols';
 import { hasReceiver, isConstructor, listOverloads } from '../model/symbols';
 import type { Type } from '../model/types';
-import { formatType, removeReference } from '../model/types';
+import { formatType, removeReference, INT } from '../model/types';
 import type { ExpressionNode, ExpressionOf } from '../syntax/syntaxTree';
 import { isQualified } from '../syntax/syntaxTree';
 import { isPreludeToken } from '../syntax/tokens';
@@ -28,7 +28,7 @@ import { convertOperand, findBaseDistance, getStoredValue } from './conversions'
 import { inlineCall } from './inlineCall';
 import { findIntrinsic } from './intrinsics';
 import { materialize } from './lifetimes';
-import { bindSymbol } from './names';
+import { bindSymbol, listVisibleFunctions } from './names';
 import { findOperatorCall } from './operators';
 import type { Call, Match } from './overloadResolution';
 import { findBestOverload } from './overloadResolution';
@@ -216,6 +216,23 @@ export function callOperand(context: Context, callee: Operand, operands: Operand
   return createResult(target.returns, createSequence(effects, call));
 }
 
+/** g++ computes `strcmp` of two literals itself, and then gives only -1, 0 or 1. */
+function foldStringComparison(
+  context: Context,
+  { callee, arguments: values }: ExpressionOf<'call'>,
+): Operand | null {
+  const [first, second] = values.flatMap(({ kind, token }) =>
+    kind === 'literal' && token.kind === 'string' ? [token.text] : [],
+  );
+  if (callee.kind !== 'name' || callee.token.text !== 'strcmp' || second === undefined) return null;
+  const isLibrary = listOverloads(findName(context, callee.name)).every(({ node }) =>
+    isPreludeToken(node.token),
+  );
+  return isLibrary
+    ? createValue(INT, createConstant(Number(first > second) - Number(first < second)))
+    : null;
+}
+
 export function bindCall(context: Context, node: ExpressionOf<'call'>): Operand {
   const { callee } = node;
   if (callee.kind !== 'name')
@@ -237,6 +254,8 @@ export function bindCall(context: Context, node: ExpressionOf<'call'>): Operand 
       bindArguments(context, node.arguments),
     );
 
+  const folded = foldStringComparison(context, node);
+  if (folded) return folded;
   const symbol = findName(context, name);
   if (symbol?.kind === 'type' || (findTemplate(symbol)?.node.kind ?? 'variable') !== 'variable')
     return bindConstruction(
@@ -256,7 +275,7 @@ export function bindCall(context: Context, node: ExpressionOf<'call'>): Operand 
   const operands = bindArguments(context, node.arguments);
   const functions = [
     ...new Set([
-      ...listOverloads(symbol),
+      ...listVisibleFunctions(listOverloads(symbol), name.last.token),
       ...listAssociatedFunctions(
         context,
         name.last.text,

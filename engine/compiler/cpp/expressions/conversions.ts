@@ -17,6 +17,8 @@ import {
   hasIdentity,
   promoteType,
   removeReference,
+  UNSIGNED,
+  INT,
 } from '../model/types';
 import { findFunctionConversion } from './functionValues';
 import { copyObject } from './initialization';
@@ -30,7 +32,13 @@ import {
   listConversionFunctions,
 } from './userConversions';
 
-export const RANKS = { exact: 0, promotion: 1, conversion: 2, userDefined: 3 } as const;
+export const RANKS = {
+  exact: 0,
+  promotion: 1,
+  conversion: 2,
+  userDefined: 3,
+  ellipsis: 4,
+} as const;
 
 export interface Conversion {
   rank: number;
@@ -225,6 +233,8 @@ export function convertToBoolean(context: Context, operand: Operand): Expression
 
 /** Prepares an operand of a built-in operator. A class may have a conversion function to a scalar. */
 export function convertToScalar(context: Context, operand: Operand): Operand {
+  if (operand.type.key === UNSIGNED.key && (operand.bitWidth ?? 32) < 32)
+    return createValue(INT, convertArithmetic(operand.code, UNSIGNED, INT));
   const functions = listConversionFunctions(context, operand.type, false).filter(
     (symbol) => removeReference(getReturnType(context, symbol)).kind !== 'class',
   );

@@ -16,21 +16,30 @@ import type { Expression } from '../../ir/nodes';
 import { completeClass } from '../declarations/classes';
 import { STATIC_OBJECTS } from '../declarations/globalVariables';
 import { classifyTransfer } from '../declarations/specialMembers';
-import { findScriptBase } from '../game/gameplayValues';
+import { findScriptBase, findGameScope } from '../game/gameplayValues';
 import type { Context } from '../model/Compilation';
 import { attempt } from '../model/Compilation';
 import type { Operand } from '../model/operands';
-import { captureLvalue, createLvalue, createResult, createValue } from '../model/operands';
+import {
+  captureLvalue,
+  createLvalue,
+  createResult,
+  createValue,
+  getArrayStorage,
+} from '../model/operands';
 import type { ClassSymbol, FunctionSymbol } from '../model/symbols';
-import { hasReceiver } from '../model/symbols';
+import { hasReceiver, listOverloads } from '../model/symbols';
 import type { Type } from '../model/types';
-import { BOOL, hasIdentity, INT, isFloating, NATIVE, VOID } from '../model/types';
+import { BOOL, hasIdentity, INT, isFloating, NATIVE, VOID, UNSIGNED } from '../model/types';
 import { isPreludeToken } from '../syntax/tokens';
 import { callOperand } from './calls';
 import { findBaseDistance, findConversion } from './conversions';
 import { destroyObject, needsDestruction } from './lifetimes';
 import { convertToIndex } from './numbers';
 import { decayOperand } from './pointers';
+import { createDefaultArray, initialize } from './initialization';
+import { isAbstract } from '../declarations/virtualFunctions';
+import { getLayout } from '../model/layout';
 
 /** Takes the explicit template arguments and the arguments of the call. */
 type Intrinsic = (context: Context, types: Type[], operands: Operand[]) => Operand;
@@ -61,7 +70,11 @@ function hasObservableLifetime(context: Context, type: Type): boolean {
   if (type.kind !== 'class')
     return type.kind === 'array' && hasObservableLifetime(context, type.target);
   const { symbol } = type;
-  const transfers = [findTransfer(context, symbol, 'copy'), findTransfer(context, symbol, 'move')];
+  const transfers = [
+    findTransfer(context, symbol, 'copy'),
+    findTransfer(context, symbol, 'move'),
+    ...listOverloads(symbol.scope.symbols.get('operator=')),
+  ];
   const hasOwnTransfer = transfers.some(
     (transfer) =>
       transfer && !isPreludeToken(transfer.node.token) && !transfer.node.specifiers.has('default'),
@@ -105,6 +118,12 @@ function findCallingElement(context: Context): Expression {
     : NULL;
 }
 
+function findCompleteClass(context: Context, type: Type): ClassSymbol | undefined {
+  if (type.kind !== 'class') return undefined;
+  completeClass(context, type.symbol);
+  return type.symbol;
+}
+
 const TRAITS: Record<string, (context: Context, ...types: Type[]) => boolean> = {
   __is_class: (_context, type) => type.kind === 'class',
   __is_enum: (_context, type) => type.kind === 'enum',
@@ -113,7 +132,31 @@ const TRAITS: Record<string, (context: Context, ...types: Type[]) => boolean> = 
   __is_arithmetic: (_context, type) => type.kind === 'arithmetic',
   __is_floating: (_context, type) => isFloating(type),
   __is_signed: (_context, type) => type.kind === 'arithmetic' && type.numeric[0] !== 'u',
+  __has_typed_storage: (_context, type) => getArrayStorage(type) !== 'any',
   __is_scalar: (_context, type) => !hasIdentity(type),
+  __is_game: (context) => !!findGameScope(context),
+  __is_function: (_context, type) => type.kind === 'function',
+  __is_union: (context, type) => !!findCompleteClass(context, type)?.unionMembers,
+  __is_final: (context, type) => !!findCompleteClass(context, type)?.node?.specifiers.has('final'),
+  __is_polymorphic: (context, type) => !!findCompleteClass(context, type)?.overriders.size,
+  __is_abstract: (context, type) => {
+    const symbol = findCompleteClass(context, type);
+    return !!symbol && isAbstract(symbol);
+  },
+  __is_empty: (context, type) =>
+    !!findCompleteClass(context, type) &&
+    getLayout(context, type).size === 1 &&
+    type.kind === 'class' &&
+    type.symbol.irClass.fields.length === 0,
+  __is_constructible: (context, type, ...parameters) =>
+    attempt(context, () =>
+      initialize(
+        { ...context, isUnevaluated: true },
+        type,
+        parameters.map((parameter) => createResult(parameter, NULL)),
+        'direct',
+      ),
+    ) !== null,
   __is_same: (_context, first, second) =>
     first.key === second.key && !first.isConst === !second.isConst,
   __is_base_of: (context, base, derived) =>
@@ -150,6 +193,8 @@ const INTRINSICS = new Map<string, Intrinsic>(
     __length: (_context, _types, [array]) => createLvalue(INT, readField(array.code, LENGTH)),
     __array: (_context, _types, operands) =>
       createValue(NATIVE, { kind: 'arrayLiteral', storage: 'any', elements: listCodes(operands) }),
+    __typed_array: (context, [type], [length]) =>
+      createValue(NATIVE, createDefaultArray(context, type, length.code)),
     __text: (context, _types, [literal]) =>
       createValue(NATIVE, createConstant(getLiteralText(context, literal))),
     /** Calls a JavaScript method: `__call<Result>(receiver, "name", arguments...)`. */
@@ -180,10 +225,24 @@ const INTRINSICS = new Map<string, Intrinsic>(
         ),
       );
     },
+    __call_at_exit: (_context, _types, [callback]) =>
+      createValue(
+        VOID,
+        callLibrary('registerObject', readVariable(STATIC_OBJECTS), NULL, callback.code),
+      ),
     __destroy_static_objects: () =>
       createValue(VOID, callLibrary('destroyObjects', readVariable(STATIC_OBJECTS))),
     __underlying: (_context, [type]) =>
-      createValue(type.kind === 'enum' ? type.symbol.underlyingType : type, NULL),
+      createValue(
+        type.kind !== 'enum'
+          ? type
+          : type.symbol.isUnsigned
+            ? UNSIGNED
+            : type.symbol.underlyingType,
+        NULL,
+      ),
+    __type_key: (_context, [type]) =>
+      createValue(NATIVE, createConstant(type.key.replace(/ const/g, ''))),
     __gameplay: (context, [type = VOID], [key, ...operands]) =>
       createValue(type, {
         kind: 'callGameplay',

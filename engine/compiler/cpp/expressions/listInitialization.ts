@@ -1,4 +1,11 @@
-import { captureValue, createAssignment, createSequence, NULL, readField } from '../../ir/builders';
+import {
+  captureValue,
+  createAssignment,
+  createSequence,
+  NULL,
+  readField,
+  TRUE,
+} from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import { completeClass } from '../declarations/classes';
 import { initializeFieldByDefault } from '../declarations/constructors';
@@ -21,10 +28,18 @@ import {
 } from '../model/types';
 import type { Conversion } from './conversions';
 import { findBaseDistance, findConversion, getStoredValue, RANKS } from './conversions';
-import { emitConstruction, initialize, isCharacterLiteralFor, padArray } from './initialization';
+import {
+  emitConstruction,
+  initialize,
+  isCharacterLiteralFor,
+  padArray,
+  constructInPlace,
+} from './initialization';
 import { materialize } from './lifetimes';
 import type { Match } from './overloadResolution';
 import { findBestOverload } from './overloadResolution';
+import { storeMember } from '../declarations/unions';
+import { mentionsName } from '../declarations/specialMembers';
 
 /** Builds the code of an initialization that is known to be possible. */
 type Plan = () => Expression;
@@ -46,7 +61,7 @@ export function isAggregate({
     hasOnlyPublicFields &&
     overriders.size === 0 &&
     !captures &&
-    bases.every(({ symbol }) => isAggregate(symbol))
+    bases.every(({ access, isVirtual }) => access === 'public' && !isVirtual)
   );
 }
 
@@ -138,6 +153,14 @@ export function planAggregate(
 ): ((object: Expression) => Expression) | null {
   const steps: ((object: Expression) => Expression)[] = [];
   for (const base of symbol.bases) {
+    const isCopied =
+      queue.length > 0 && findBaseDistance(context, queue[0].type, base.symbol.type) !== null;
+    if (isCopied || !isAggregate(base.symbol)) {
+      const operands = queue.splice(0, 1);
+      const style = operands[0]?.type.kind === 'list' ? 'list' : 'direct';
+      steps.push((object) => constructInPlace(context, base.symbol, operands, style, object, TRUE));
+      continue;
+    }
     const braced = queue[0]?.type.kind === 'list' ? queue.shift()?.type : null;
     const step = planAggregate(
       context,
@@ -147,13 +170,20 @@ export function planAggregate(
     if (!step) return null;
     steps.push(step);
   }
-  for (const field of symbol.fields) {
-    const isGiven = queue.length > 0 && (queue[0].designator ?? field.name) === field.name;
+  // A list initializes one member of a union: the designated one, or else the first.
+  const unionMember =
+    queue[0] && symbol.unionMembers?.find(({ name }) => name === (queue[0].designator ?? name));
+  for (const field of unionMember ? [...symbol.fields, unionMember] : symbol.fields) {
+    const isGiven =
+      queue.length > 0 &&
+      !/^\((bytes|padding)/.test(field.name) &&
+      (queue[0].designator ?? field.name) === field.name;
     const plan = isGiven ? planElement(context, field.type, queue) : undefined;
     if (plan === null) return null;
     steps.push((object) =>
-      createAssignment(
-        readField(object, field.member),
+      storeMember(
+        object,
+        field,
         plan?.() ??
           initializeFieldByDefault({ ...context, self: createLvalue(symbol.type, object) }, field),
       ),
@@ -176,16 +206,18 @@ export function findListConstructor(
   const candidates = constructors.filter(
     ({ node }) => allowsExplicit || items.length === 0 || !node.specifiers.has('explicit'),
   );
-  const listCandidates = candidates.filter(
-    (symbol) =>
-      !symbol.template &&
-      symbol.node.type.parameters.length > 0 &&
+  const listCandidates = candidates.filter((symbol) => {
+    const [first] = symbol.node.type.parameters;
+    if (symbol.template) return !!first && mentionsName(first.type, 'initializer_list');
+    return (
+      !!first &&
       isStandardInstance(
         context,
         removeReference(getSignature(context, symbol).parameters[0] ?? VOID),
         'initializer_list',
-      ),
-  );
+      )
+    );
+  });
   const fromItems = () =>
     findBestOverload(
       context,

@@ -30,6 +30,8 @@ import {
 } from '../model/types';
 import { parseFloatLiteral, parseIntegerLiteral } from '../syntax/numberLiterals';
 import type { CppToken } from '../syntax/tokens';
+import { createLongDoubleConstant } from './longDoubles';
+import { parseLongDouble } from '../library/longDoubles';
 
 function bindNumber(context: Context, text: string): Operand {
   const integer = parseIntegerLiteral(text);
@@ -51,9 +53,14 @@ function bindNumber(context: Context, text: string): Operand {
     };
   }
   const { value, suffix } = parseFloatLiteral(text) ?? fail(context, 'invalidNumber', { text });
+  if (suffix === 'l')
+    return createValue(
+      LONG_DOUBLE,
+      createLongDoubleConstant(parseLongDouble(text.replace(/'|l$/gi, ''))),
+    );
   return suffix === 'f'
     ? createValue(FLOAT, createConstant(Math.fround(value)))
-    : createValue(suffix ? LONG_DOUBLE : DOUBLE, createConstant(value));
+    : createValue(DOUBLE, createConstant(value));
 }
 
 /** Each distinct text is one global array. */

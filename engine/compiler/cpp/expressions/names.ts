@@ -1,4 +1,4 @@
-import { NULL, readField } from '../../ir/builders';
+import { NULL } from '../../ir/builders';
 import type { Context } from '../model/Compilation';
 import { fail } from '../model/Compilation';
 import {
@@ -12,7 +12,7 @@ import {
 } from '../model/lookup';
 import type { Operand } from '../model/operands';
 import { createLvalue, createValue, createVariableOperand } from '../model/operands';
-import type { ClassSymbol, FieldSymbol, NameSymbol } from '../model/symbols';
+import type { ClassSymbol, FieldSymbol, NameSymbol, FunctionSymbol } from '../model/symbols';
 import type { Type } from '../model/types';
 import { formatType, setConst } from '../model/types';
 import type { ExpressionOf, Name } from '../syntax/syntaxTree';
@@ -24,12 +24,19 @@ import { findBaseDistance } from './conversions';
 import { materialize } from './lifetimes';
 import { findOperatorCall } from './operators';
 import { decayOperand, dereferencePointer } from './pointers';
+import { readMember } from '../declarations/unions';
+import type { CppToken } from '../syntax/tokens';
 
 const MAX_ARROW_CHAIN_LENGTH = 16;
 
-export function getFieldOperand(object: Operand, { type, member, node }: FieldSymbol): Operand {
+export function getFieldOperand(object: Operand, field: FieldSymbol): Operand {
+  const { type, node, bitWidth } = field;
   const isConst = type.isConst || (object.type.isConst && !node?.specifiers.has('mutable'));
-  const operand = createVariableOperand(setConst(type, isConst), readField(object.code, member));
+  const operand = {
+    ...createVariableOperand(setConst(type, isConst), readMember(object.code, field)),
+    bitWidth,
+    declaredType: type,
+  };
   return type.kind === 'reference' || object.category === 'lvalue'
     ? operand
     : { ...operand, category: 'xvalue' };
@@ -63,6 +70,16 @@ function checkInheritance(
     checkAccess(context, name, { owner: derived, access: base.access });
 }
 
+/** A template's body is bound later than it is written, but sees no function that is declared after `use`. */
+export function listVisibleFunctions(functions: FunctionSymbol[], use: CppToken): FunctionSymbol[] {
+  if (isPreludeToken(use)) return functions;
+  const earlier = functions.filter(
+    ({ membership, node }) =>
+      membership || node.token.file !== use.file || node.token.start <= use.start,
+  );
+  return earlier.length > 0 ? earlier : functions;
+}
+
 /** Without an `object`, a member belongs to `*this`. */
 export function bindSymbol(
   context: Context,
@@ -73,7 +90,7 @@ export function bindSymbol(
   const { text, templateArguments } = name.last;
   const symbol = applyTemplateArguments(context, found, name.last);
   if (symbol.kind === 'overloads') {
-    const { functions } = symbol;
+    const functions = listVisibleFunctions(symbol.functions, name.last.token);
     const receiver = object ?? findImplicitObject(context, functions[0].membership?.owner);
     return createValue(
       {

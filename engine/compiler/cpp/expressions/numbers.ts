@@ -1,4 +1,4 @@
-import { callLibrary, createConstant, createSequence } from '../../ir/builders';
+import { callLibrary, createConstant, createSequence, TRUE } from '../../ir/builders';
 import type { ArithmeticOperator, ComparisonOperator, Expression } from '../../ir/nodes';
 import type { ArithmeticType as IrArithmeticType } from '../../ir/numericTypes';
 import { isBigIntType, isFloatType, isInRange } from '../../ir/numericTypes';
@@ -12,7 +12,7 @@ import type { Context } from '../model/Compilation';
 import { fail } from '../model/Compilation';
 import type { Operand } from '../model/operands';
 import { createValue } from '../model/operands';
-import type { ArithmeticType } from '../model/types';
+import type { ArithmeticType, Type } from '../model/types';
 import {
   BOOL,
   findArithmeticType,
@@ -21,8 +21,10 @@ import {
   INT,
   isFloating,
   promoteType,
+  LONG_DOUBLE,
 } from '../model/types';
 import { convertToScalar } from './conversions';
+import { convertToLongDouble, convertFromLongDouble, applyLongDoubleOperator } from './longDoubles';
 
 // 64-bit integers are bigints, which are slow. Most come from `size()`, so a comparison or a
 // truncation whose operands were widened from `int` is computed on those operands instead.
@@ -65,6 +67,8 @@ export function convertArithmetic(
         : zero
       : { kind: 'conditional', condition: code, whenTrue: one, whenFalse: zero };
   }
+  if (to.key === LONG_DOUBLE.key) return convertToLongDouble(code, from);
+  if (from.key === LONG_DOUBLE.key) return wrapResult(convertFromLongDouble(code, to), to);
   const truncated =
     isBigIntType(from.numeric) && to.size < 8 && !isFloatType(to.numeric)
       ? findTruncated(code)
@@ -119,18 +123,41 @@ export function applyArithmetic(operator: string, left: Operand, right: Operand)
     convertArithmetic(left.code, leftType, type),
     convertArithmetic(right.code, rightType, isShift ? INT : type),
   ];
+  if (type.key === LONG_DOUBLE.key) return applyLongDoubleOperator(operator, first, second);
   if (isComparison(operator))
     return createValue(BOOL, compareNumbers(operator, type, first, second));
-  return createValue(
-    type,
-    wrapResult(
-      createArithmetic(
-        operator as ArithmeticOperator,
-        type.numeric as IrArithmeticType,
-        first,
-        second,
-      ),
-      type,
-    ),
+  const result = createArithmetic(
+    operator as ArithmeticOperator,
+    type.numeric as IrArithmeticType,
+    first,
+    second,
+  );
+  // A folded NaN would lose the sign that the processor gives it.
+  const isInvalid = result.kind === 'constant' && Number.isNaN(result.value);
+  return createValue(type, isInvalid ? callLibrary('createNaN', TRUE) : wrapResult(result, type));
+}
+
+/** Keeps the low `bitWidth` bits of a value of `type`, as a bit-field stores it. */
+export function wrapBitField(
+  code: Expression,
+  type: Type,
+  bitWidth: number | undefined,
+): Expression {
+  const integerType = type.kind === 'enum' ? type.symbol.underlyingType : type;
+  if (!bitWidth || integerType.kind !== 'arithmetic' || type.key === BOOL.key) return code;
+  const isSigned =
+    integerType.numeric[0] !== 'u' && !(type.kind === 'enum' && type.symbol.isUnsigned);
+  const wideType = isSigned ? 'int64' : 'uint64';
+  const shift = createConstant(64 - bitWidth);
+  const shifted = createArithmetic(
+    '<<',
+    wideType,
+    convertNumber(code, integerType.numeric, wideType),
+    shift,
+  );
+  return convertNumber(
+    createArithmetic('>>', wideType, shifted, shift),
+    wideType,
+    integerType.numeric,
   );
 }

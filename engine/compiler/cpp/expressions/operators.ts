@@ -30,6 +30,7 @@ import {
   INT,
   isFloating,
   promoteType,
+  LONG_DOUBLE,
 } from '../model/types';
 import { isPreludeToken } from '../syntax/tokens';
 import { emitCall, formatOperandTypes } from './calls';
@@ -42,6 +43,7 @@ import {
   convertToIndex,
   isComparison,
   wrapResult,
+  wrapBitField,
 } from './numbers';
 import { findBestOverload } from './overloadResolution';
 import { applyPointerOperator, dereferencePointer, takeAddress } from './pointers';
@@ -165,7 +167,13 @@ function assignScalar(
         target.type,
       )
     : value;
-  return createLvalue(target.type, createSequence(effects, createAssignment(place, result)));
+  return createLvalue(
+    target.type,
+    createSequence(
+      effects,
+      createAssignment(place, wrapBitField(result, target.type, target.bitWidth)),
+    ),
+  );
 }
 
 function applySubscript(context: Context, left: Operand, right: Operand): Operand {
@@ -250,7 +258,11 @@ export function applyPostfix(context: Context, operator: string, operand: Operan
   effects.push(
     createAssignment(
       place,
-      convert(context, applyBuiltinBinary(context, operator[0], previous, ONE), operand.type),
+      wrapBitField(
+        convert(context, applyBuiltinBinary(context, operator[0], previous, ONE), operand.type),
+        operand.type,
+        operand.bitWidth,
+      ),
     ),
   );
   return { ...previous, code: createSequence(effects, previous.code) };
@@ -271,6 +283,10 @@ export function applyUnary(context: Context, operator: string, operand: Operand)
   const scalar = convertToScalar(context, resolveFunctionOperand(context, operand));
   if (scalar.type.kind === 'pointer' && operator === '*')
     return dereferencePointer(context, scalar.type, scalar.code);
+  if (scalar.type.kind === 'pointer' && operator === '+')
+    return createValue(scalar.type, scalar.code);
+  if (scalar.type.key === LONG_DOUBLE.key && operator === '-')
+    return createValue(LONG_DOUBLE, callLibrary('negateLongDouble', scalar.code));
   const type = findArithmeticType(scalar.type);
   if (!type || operator === '*' || (operator === '~' && isFloating(type)))
     failOperands(context, operator, [operand]);

@@ -4,11 +4,11 @@ import type { Operand } from '../model/operands';
 import type { FunctionSymbol, TemplateArgument } from '../model/symbols';
 import { hasReceiver, isConstructor } from '../model/symbols';
 import { isPreludeToken } from '../syntax/tokens';
-import { listParameterPatterns } from '../templates/Deduction';
 import { deduceFunction } from '../templates/functionTemplates';
-import { measureSpecificity } from '../templates/specificity';
+import { measureTemplate } from '../templates/specificity';
 import type { Conversion } from './conversions';
 import { findConversion, RANKS } from './conversions';
+import { callPreludeFunction } from './bindExpression';
 
 export interface Call {
   operands: Operand[];
@@ -35,7 +35,7 @@ export interface Match {
 
 function acceptsArgumentCount({ node, signature }: FunctionSymbol, count: number): boolean {
   const { parameters } = node.type;
-  if (parameters.some(({ packNames }) => packNames)) return true;
+  if (parameters.some(({ packNames, isEllipsis }) => packNames || isEllipsis)) return true;
   return (
     count === parameters.length ||
     (count < parameters.length &&
@@ -70,13 +70,15 @@ function matchCandidate(context: Context, candidate: FunctionSymbol, call: Call)
     : candidate;
   if (!symbol || !isConstraintSatisfied(context, symbol)) return null;
   const { parameters, defaultValues } = getSignature(context, symbol);
+  const isVariadic = !!parameterNodes[parameterNodes.length - 1]?.isEllipsis;
+  const namedCount = parameters.length - Number(isVariadic);
   if (
-    operands.length > parameters.length ||
-    (operands.length < parameters.length && !defaultValues[operands.length])
+    (operands.length > namedCount && !isVariadic) ||
+    (operands.length < namedCount && (isVariadic || !defaultValues[operands.length]))
   )
     return null;
   const conversions: Conversion[] = [];
-  for (const [index, operand] of operands.entries()) {
+  for (const [index, operand] of operands.slice(0, namedCount).entries()) {
     const conversion = findConversion(
       context,
       operand,
@@ -86,6 +88,11 @@ function matchCandidate(context: Context, candidate: FunctionSymbol, call: Call)
     if (!conversion) return null;
     conversions.push(conversion);
   }
+  if (isVariadic)
+    conversions.push({
+      rank: RANKS.ellipsis,
+      apply: () => callPreludeFunction(context, '__pack_arguments', operands.slice(namedCount)),
+    });
   const isInherited = call.isOperator && receiver?.type.key !== symbol.membership?.owner.type.key;
   const receiverRanking = receiver && {
     rank: isInherited ? RANKS.conversion : RANKS.exact,
@@ -119,14 +126,8 @@ function compareConversions(
   );
 }
 
-function getSpecificity({ node, instanceOf }: FunctionSymbol): number {
-  const template = instanceOf?.template.template;
-  return template
-    ? measureSpecificity(
-        listParameterPatterns(node.type.parameters, node.token),
-        template.parameters,
-      )
-    : Number.MAX_SAFE_INTEGER;
+function getSpecificity(symbol: FunctionSymbol): number {
+  return measureTemplate(symbol.instanceOf?.template ?? symbol);
 }
 
 function isBetter(first: Match, second: Match): boolean {

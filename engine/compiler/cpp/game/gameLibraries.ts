@@ -13,6 +13,7 @@ import { writeEach } from '../prelude/writeRepeated';
 import type { ParsedUnit } from '../syntax/parseFiles';
 import { toSnakeCase } from './cppNames';
 import { ELEMENT_MEMBERS, GAME_TYPES, SCRIPT_MEMBERS } from './gameTypes';
+import { GLOBAL_ABS } from '../prelude/cMath';
 
 /** Every other value type is a string. */
 const TYPE_NAMES: Partial<Record<ValueType, string>> = {
@@ -101,7 +102,8 @@ function writeGameplayApi(): string {
     ...new Set(GAMEPLAY_FUNCTIONS.map(({ className }) => className)),
   ].filter((name) => name !== 'Element');
   return `
-    ${GAME_TYPES}
+    ${GLOBAL_ABS}
+${GAME_TYPES}
     namespace glowsmith {
     class Script;
     class Element { ${ELEMENT_MEMBERS}\n${writeMembers('Element')} };
@@ -139,5 +141,5 @@ export function listGameLibraries(customBlocks: readonly SharedSignature[]): Par
   return [
     gameplayApi,
     parseLibrary(writeCustomBlocks(customBlocks), { ...gameplayApi, macros: new Map() }),
-  ].map((unit) => ({ ...unit, macros: getPrelude().macros }));
+  ];
 }

@@ -1,12 +1,12 @@
-import { captureValue, createSequence } from '../../ir/builders';
-import type { Expression, IrFunction, IrScript } from '../../ir/nodes';
+import type { IrFunction, IrScript } from '../../ir/nodes';
+import type { ValueType } from '../../../catalog/gameplayDeclarations';
 import type { SharedFunction } from '../../languageFrontEnd';
 import { createHelperFunction } from '../declarations/functionBodies';
 import { getReturnType, getSignature } from '../declarations/functions';
 import { isAbstract } from '../declarations/virtualFunctions';
 import { callOverloads } from '../expressions/calls';
 import { initialize } from '../expressions/initialization';
-import { bindFullExpression } from '../expressions/lifetimes';
+import { bindFullExpression, needsDestruction, destroyObject } from '../expressions/lifetimes';
 import { findBestOverload } from '../expressions/overloadResolution';
 import type { Context } from '../model/Compilation';
 import { fail } from '../model/Compilation';
@@ -20,22 +20,24 @@ import { toSnakeCase } from './cppNames';
 import { SCRIPT_EVENTS } from './gameLibraries';
 import { exportValue, findScriptBase, findValueType, importValue } from './gameplayValues';
 import { applyFieldValue, listInspectorFields } from './scriptFields';
+import {
+  selectScriptClasses,
+  acceptsPayload,
+  createScriptFactory,
+  findSharedSignature,
+} from '../../scriptClasses/scriptEntryPoints';
 
-/** The `Script` subclass of each file: the one that is named like the file, or else the first. */
+/** The `Script` subclass of each file. A class of a header also belongs to the file that defines its methods. */
 export function findScriptClasses(context: Context): Map<string, ClassSymbol> {
-  const classesByPath = new Map<string, ClassSymbol>();
-  for (const symbol of context.compilation.userClasses) {
-    if (!symbol.node || !findScriptBase(context, symbol) || isAbstract(symbol)) continue;
-    // A class that is declared in a header can also be attached through the file that defines its methods.
-    const tokens = [
-      symbol.node.token,
-      ...symbol.methods.flatMap(({ definition }) => definition?.node.token ?? []),
-    ];
-    for (const { path } of tokens.map(({ file }) => file))
-      if (!classesByPath.has(path) || `/${path}`.includes(`/${symbol.name}.`))
-        classesByPath.set(path, symbol);
-  }
-  return classesByPath;
+  return selectScriptClasses(
+    context.compilation.userClasses.filter(
+      (symbol) => findScriptBase(context, symbol) && !isAbstract(symbol),
+    ),
+    ({ node, methods }) =>
+      [node, ...methods.map(({ definition }) => definition?.node)].flatMap(
+        (declaration) => declaration?.token.file.path ?? [],
+      ),
+  );
 }
 
 /** The result takes the receiver (or an element that it ignores), and then gameplay values. */
@@ -57,16 +59,16 @@ function createEntryPoint(context: Context, symbol: FunctionSymbol): IrFunction 
   );
 }
 
-/** A handler may leave out trailing parameters of its event, and need not say `override`. */
+function listValueTypes(context: Context, symbol: FunctionSymbol): (ValueType | null)[] {
+  return getSignature(context, symbol).parameters.map((type) => findValueType(context, type));
+}
+
+/** A handler need not say `override`. */
 function canHandle(context: Context, handler: FunctionSymbol, event: FunctionSymbol): boolean {
-  const listValueTypes = (symbol: FunctionSymbol) =>
-    getSignature(context, symbol).parameters.map((type) => findValueType(context, type));
   return (
     hasReceiver(handler) &&
     !handler.template &&
-    listValueTypes(handler).every(
-      (type, index) => type !== null && type === listValueTypes(event)[index],
-    )
+    acceptsPayload(listValueTypes(context, handler), listValueTypes(context, event))
   );
 }
 
@@ -86,29 +88,26 @@ function listHandlers(context: Context, script: ClassSymbol): IrScript['handlers
   });
 }
 
+/** The destructor runs after `on_destroy`. */
+function listDestructionHandlers(context: Context, script: ClassSymbol): IrScript['handlers'] {
+  if (!needsDestruction(context, script.type)) return [];
+  const target = createHelperFunction(context, 1, (inner, state) =>
+    destroyObject(inner, script.type, state),
+  );
+  return [{ eventKey: 'destroyed', filters: {}, target }];
+}
+
 function createFactory(context: Context, script: ClassSymbol): IrFunction {
   if (script.node) context.compilation.moveSite(script.node.token);
   if (!findBestOverload(context, script.constructors, { operands: [] }))
     fail(context, 'scriptConstructorRequired', { name: script.name });
-  return createHelperFunction(
-    { ...context, scope: script.scope },
-    2,
-    (inner, element, fieldValues) => {
-      const effects: Expression[] = [];
-      const object = captureValue(
-        bindFullExpression(inner, () => initialize(inner, script.type, [], 'direct')),
-        effects,
-      );
-      return createSequence(
-        [
-          ...effects,
-          ...listInspectorFields(inner, script).map((field) =>
-            applyFieldValue(inner, field, object, element, fieldValues),
-          ),
-        ],
-        object,
-      );
-    },
+  const inner = { ...context, scope: script.scope, frame: {} };
+  return createScriptFactory(
+    bindFullExpression(inner, () => initialize(inner, script.type, [], 'direct')),
+    (object, element, fieldValues) =>
+      listInspectorFields(inner, script).map((field) =>
+        applyFieldValue(inner, field, object, element, fieldValues),
+      ),
   );
 }
 
@@ -116,37 +115,22 @@ export function generateScripts(context: Context): IrScript[] {
   return [...findScriptClasses(context)].map(([path, script]) => ({
     origin: { kind: 'code', path },
     create: createFactory(context, script),
-    handlers: listHandlers(context, script),
+    handlers: [...listHandlers(context, script), ...listDestructionHandlers(context, script)],
   }));
 }
 
 function exportFunction(context: Context, symbol: FunctionSymbol): SharedFunction[] {
-  const parameters = getSignature(context, symbol).parameters.flatMap((type, index) => {
-    const valueType = findValueType(context, type);
-    return valueType
-      ? [
-          {
-            name: symbol.node.type.parameters[index].name?.text ?? `value${index + 1}`,
-            type: valueType,
-          },
-        ]
-      : [];
-  });
+  const { membership, name, node } = symbol;
   const returnType = getReturnType(context, symbol);
-  const returns = findValueType(context, returnType);
-  if (
-    parameters.length < symbol.node.type.parameters.length ||
-    (!returns && returnType.kind !== 'void')
-  )
-    return [];
-  return [
-    {
-      name: symbol.membership ? `${symbol.membership.owner.name}.${symbol.name}` : symbol.name,
-      parameters,
-      returns,
-      target: createEntryPoint(context, symbol),
-    },
-  ];
+  const signature = findSharedSignature(
+    membership ? `${membership.owner.name}.${name}` : name,
+    listValueTypes(context, symbol).map((type, index) => ({
+      name: node.type.parameters[index].name?.text ?? `value${index + 1}`,
+      type,
+    })),
+    returnType.kind === 'void' ? 'void' : findValueType(context, returnType),
+  );
+  return signature ? [{ ...signature, target: createEntryPoint(context, symbol) }] : [];
 }
 
 /** Blocks can call a global function or a public static method that has no overload and only types that they know. */

@@ -1,18 +1,6 @@
 import type { PropertyDeclaration } from '../../../catalog/propertyDeclarations';
-import { formatColor } from '../../../math/color';
-import {
-  callExternal,
-  callLibrary,
-  captureValue,
-  createAssignment,
-  createConstant,
-  createSequence,
-  NULL,
-  readElement,
-  readField,
-} from '../../ir/builders';
+import { readField } from '../../ir/builders';
 import type { ConstantValue, Expression } from '../../ir/nodes';
-import { compareWithNull, createComparison, createConditional } from '../../ir/operations';
 import { bindExpression } from '../expressions/bindExpression';
 import { findConstant } from '../expressions/constants';
 import { decodeByteText } from '../library/byteStrings';
@@ -25,28 +13,12 @@ import { parseFloatLiteral } from '../syntax/numberLiterals';
 import type { ArgumentNode } from '../syntax/syntaxTree';
 import { isPreludeToken } from '../syntax/tokens';
 import { findValueType, importValue } from './gameplayValues';
-
-/** These aliases of `std::string` make the inspector show a picker. */
-const PICKERS = new Map(
-  Object.entries<PropertyDeclaration>({
-    PrefabName: { type: 'prefab', default: null },
-    SceneName: { type: 'scene', default: null },
-    SoundName: { type: 'asset', assetType: 'sound', default: null },
-    ImageName: { type: 'asset', assetType: 'image', default: null },
-  }),
-);
-
-const STORED_TYPES = new Map(
-  Object.entries({
-    number: 'number',
-    integer: 'number',
-    boolean: 'boolean',
-    text: 'string',
-    element: 'string',
-    vector: 'vector',
-    color: 'color',
-  }),
-);
+import type { InspectorField } from '../../scriptClasses/inspectorFields';
+import {
+  findStoredType,
+  describeValueField,
+  applyStoredValue,
+} from '../../scriptClasses/inspectorFields';
 
 function listEnumerators({ type }: FieldSymbol): { name: string; value: Expression }[] {
   return type.kind === 'enum'
@@ -56,10 +28,12 @@ function listEnumerators({ type }: FieldSymbol): { name: string; value: Expressi
     : [];
 }
 
-function findStoredType(context: Context, field: FieldSymbol): string | undefined {
-  return listEnumerators(field).length > 0
-    ? 'string'
-    : STORED_TYPES.get(findValueType(context, field.type) ?? '');
+function getInspectorField(context: Context, field: FieldSymbol): InspectorField {
+  return {
+    name: field.name,
+    valueType: findValueType(context, field.type),
+    optionNames: listEnumerators(field).map(({ name }) => name),
+  };
 }
 
 /** Lists the fields that the inspector shows, those of base classes first. */
@@ -68,7 +42,7 @@ export function listInspectorFields(context: Context, script: ClassSymbol): Fiel
     field.membership.access === 'public' &&
     !field.type.isConst &&
     field.type.kind !== 'reference' &&
-    findStoredType(context, field);
+    findStoredType(getInspectorField(context, field));
   return [script, ...script.ancestors.keys()]
     .reverse()
     .flatMap(({ fields }) => fields.filter(isShown));
@@ -111,34 +85,17 @@ export function describeField(outer: Context, field: FieldSymbol): PropertyDecla
         findComponent(context, node),
       ),
     ) ?? [];
-  const [x = 0, y = 0, z = 0, alpha = components.length > 0 ? 1 : 0] = components.map(
-    (component) => (Number.isFinite(Number(component)) ? Number(component) : 0),
-  );
   const valueType = findValueType(context, field.type);
-  if (valueType === 'element') return { type: 'element', default: null };
-  if (valueType === 'vector') return { type: 'vector3', default: { x, y, z } };
-  if (valueType === 'color')
-    return { type: 'color', default: formatColor({ r: x, g: y, b: z, a: alpha }) };
-  if (valueType === 'boolean') return { type: 'boolean', default: x !== 0 };
-  if (valueType === 'text') {
-    const alias = field.node?.type.kind === 'namedType' ? field.node.type.name.last.text : '';
-    return (
-      PICKERS.get(alias) ?? {
-        type: alias === 'TagName' ? 'tag' : 'text',
-        default: typeof components[0] === 'string' ? components[0] : '',
-      }
-    );
-  }
+  // An alias of `std::string`, such as `PrefabName`, selects a picker.
+  const alias = field.node?.type.kind === 'namedType' ? field.node.type.name.last.text : '';
   if (valueType)
-    return {
-      type: 'number',
-      default: valueType === 'integer' ? Math.trunc(x) : x,
-      isInteger: valueType === 'integer',
-    };
+    return describeValueField(valueType, components, (name) => alias === `${name}Name`);
   const enumerators = listEnumerators(field);
   const initial =
-    enumerators.find(({ value }) => value.kind === 'constant' && Number(value.value) === x) ??
-    enumerators[0];
+    enumerators.find(
+      ({ value }) =>
+        value.kind === 'constant' && Number(value.value) === Number(components[0] ?? 0),
+    ) ?? enumerators[0];
   return { type: 'option', options: enumerators.map(({ name }) => name), default: initial.name };
 }
 
@@ -150,42 +107,10 @@ export function applyFieldValue(
   element: Expression,
   fieldValues: Expression,
 ): Expression {
-  const read = callLibrary(
-    'readScriptField',
-    fieldValues,
-    createConstant(field.name),
-    createConstant(findStoredType(context, field) ?? null),
-  );
-  const createList = (elements: Expression[]): Expression => ({
-    kind: 'arrayLiteral',
-    storage: 'any',
-    elements,
-  });
-  const enumerators = listEnumerators(field);
-  const isEnum = enumerators.length > 0;
-  const effects: Expression[] = [];
-  const stored = captureValue(
-    isEnum
-      ? callExternal(
-          createList(enumerators.map(({ name }) => createConstant(name))),
-          'indexOf',
-          read,
-        )
-      : read,
-    effects,
-  );
-  const raw =
-    findValueType(context, field.type) === 'element'
-      ? callLibrary('findElement', stored, element)
-      : stored;
-  const value = isEnum
-    ? readElement(createList(enumerators.map((enumerator) => enumerator.value)), stored)
-    : importValue(context, raw, field.type).code;
-  const isSet = isEnum
-    ? createComparison('>=', stored, createConstant(0))
-    : compareWithNull('!=', stored);
-  return createSequence(
-    effects,
-    createConditional(isSet, createAssignment(readField(script, field.member), value), NULL),
-  );
+  const target = {
+    place: readField(script, field.member),
+    optionValues: listEnumerators(field).map(({ value }) => value),
+    importValue: (code: Expression) => importValue(context, code, field.type).code,
+  };
+  return applyStoredValue(getInspectorField(context, field), target, element, fieldValues);
 }

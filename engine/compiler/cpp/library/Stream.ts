@@ -4,6 +4,9 @@ import { parseInteger } from '../../library/numbers';
 import { convertCharacterToText, decodeByteText, writeCString } from './byteStrings';
 import { formatFloat, padField } from './numberFormats';
 import type { Pointer } from './pointers';
+import type { LongDouble } from './longDoubles';
+import { parseLongDouble } from './longDoubles';
+import { createNaN } from './specialFunctions';
 
 /** The values of `std::ios::fmtflags`. */
 export const FORMAT_FLAGS = {
@@ -29,6 +32,7 @@ const FAIL_BIT = 4;
 const SPACES = /[ \t-\r]*/y;
 const WORD = /[^ \t-\r]+/y;
 const FLOAT = /[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?/iy;
+const C_FLOAT = /[-+]?(inf(inity)?|nan|0x[\da-f]+(\.[\da-f]*)?(p[-+]?\d+)?)/iy;
 const INCOMPLETE_UTF8 = /([\xc2-\xf4]|[\xe0-\xf4][\x80-\xbf]|[\xf0-\xf4][\x80-\xbf]{2})$/;
 
 /** The state of a standard stream: its format, its error bits and its text, which has one code unit per byte. */
@@ -40,6 +44,8 @@ export class Stream {
   state = 0;
   readPosition = 0;
   writePosition = 0;
+  /** The result of `gcount`. */
+  lastCount = 0;
 
   constructor(public text: string) {}
 
@@ -76,15 +82,16 @@ export class Stream {
     this.writeNumber(prefix + BigInt.asUintN(8 * byteCount, BigInt(value)).toString(radix));
   }
 
-  writeFloat(value: number, isLongDouble: boolean): void {
-    if (this.hasFlag('fixed') && this.hasFlag('scientific'))
-      throwFault('unsupported', 'std::hexfloat is not supported');
-    const conversion = this.hasFlag('fixed') ? 'f' : this.hasFlag('scientific') ? 'e' : 'g';
+  writeFloat(value: LongDouble, isLongDouble: boolean): void {
+    const conversion = ['g', 'f', 'e', 'a'][
+      Number(this.hasFlag('fixed')) + 2 * Number(this.hasFlag('scientific'))
+    ];
+    if (conversion === 'a' && isLongDouble)
+      throwFault('unsupported', 'std::hexfloat with a long double');
     const text = formatFloat(value, {
       conversion,
       precision: this.precision < 0 ? 6 : this.precision,
       keepsPoint: this.hasFlag('showpoint'),
-      isLongDouble,
     });
     this.writeNumber(this.hasFlag('showpos') && text[0] !== '-' ? `+${text}` : text);
   }
@@ -113,6 +120,14 @@ export class Stream {
     return character;
   }
 
+  /** Makes `character` the next one to be read. */
+  replaceNext(character: number): void {
+    const { text, readPosition } = this;
+    const replacement = convertCharacterToText(character);
+    if (text[readPosition] !== replacement)
+      this.text = text.slice(0, readPosition) + replacement + text.slice(readPosition + 1);
+  }
+
   skipSpaces(): void {
     this.match(SPACES);
   }
@@ -124,9 +139,14 @@ export class Stream {
     return this.state === 0;
   }
 
-  readWord(): string {
+  /** The field width also counts the `terminatorLength` that a C string needs. */
+  readWord(terminatorLength = 0): string {
     const start = this.readPosition;
-    const word = (this.require(WORD) ?? '').slice(0, this.width || undefined);
+    const word = (this.require(WORD) ?? '').slice(
+      0,
+      this.width ? this.width - terminatorLength : undefined,
+    );
+    if (start + word.length < this.text.length) this.state &= ~END_BIT;
     this.readPosition = start + word.length;
     this.width = 0;
     return word;
@@ -150,8 +170,15 @@ export class Stream {
     return BigInt.asIntN(64, value < 0n ? -limit : limit - 1n);
   }
 
-  readFloat(): number {
-    return Number(this.require(FLOAT) ?? 0);
+  /** The C functions also accept `inf`, `nan` and hexadecimal digits, which a C++ stream does not. */
+  readFloat(byteCount: number, acceptsCForms: boolean): LongDouble {
+    const special = acceptsCForms ? this.match(C_FLOAT) : null;
+    if (special !== null) return parseCFloat(special.toLowerCase());
+    const text = this.require(FLOAT) ?? '0';
+    if (byteCount > 8) return parseLongDouble(text);
+    const value = byteCount === 4 ? Math.fround(Number(text)) : Number(text);
+    if (!Number.isFinite(value)) this.state |= FAIL_BIT;
+    return value;
   }
 
   /** Reads up to `maximumCount` characters and the `delimiter`, which is -1 for none. */
@@ -193,7 +220,7 @@ export class Stream {
     return count;
   }
 
-  private scanValue(conversion: string, size: string, width: number): string | number | bigint {
+  private scanValue(conversion: string, size: string, width: number): string | LongDouble | bigint {
     const { text } = this;
     this.state = 0;
     if (width > 0) this.text = text.slice(0, this.readPosition + width);
@@ -205,9 +232,8 @@ export class Stream {
             conversion === 's' ? WORD : new RegExp(`${conversion.replace(/\\/g, '\\\\')}+`, 'y'),
           ) ?? ''
         );
-      if ('feg'.includes(conversion))
-        return size ? this.readFloat() : Math.fround(this.readFloat());
-      return this.readInteger(9, true, { x: 16, o: 8, i: 0 }[conversion] ?? 10);
+      if ('feg'.includes(conversion)) return this.readFloat(size === 'L' ? 16 : size ? 8 : 4, true);
+      return this.readInteger(9, true, { x: 16, X: 16, o: 8, i: 0 }[conversion] ?? 10);
     } finally {
       this.text = text;
     }
@@ -240,11 +266,23 @@ export class Stream {
   }
 }
 
-function assignScanned(target: Pointer | undefined, value: string | number | bigint): void {
+function parseCFloat(text: string): number {
+  const isNegative = text[0] === '-';
+  if (text.includes('nan')) return createNaN(isNegative);
+  const [, whole, fraction = '', exponent = '0'] =
+    /0x(\w+?)(?:\.([\da-f]*))?(?:p(.+))?$/.exec(text) ?? [];
+  const magnitude = whole
+    ? parseInt(whole + fraction, 16) * 2 ** (Number(exponent) - 4 * fraction.length)
+    : Infinity;
+  return isNegative ? -magnitude : magnitude;
+}
+
+function assignScanned(target: Pointer | undefined, value: string | LongDouble | bigint): void {
   const current = target?.container?.[target.key];
   if (!target || current === undefined)
     throwFault('invalidFormat', 'An argument of scanf is not the address of a variable');
   if (typeof value === 'string') writeCString(target as Pointer<number>, value);
+  else if (typeof value === 'object') target.container[target.key] = value;
   else target.container[target.key] = typeof current === 'bigint' ? BigInt(value) : Number(value);
 }
 

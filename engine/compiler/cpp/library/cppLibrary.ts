@@ -6,6 +6,10 @@ import { createNodeTree } from './NodeTree';
 import { formatPrintf } from './numberFormats';
 import * as objectLifetimes from './objectLifetimes';
 import * as pointers from './pointers';
+import * as longDoubles from './longDoubles';
+import * as calendarTimes from './calendarTimes';
+import * as specialFunctions from './specialFunctions';
+import * as typedStorage from './typedStorage';
 import { createStream } from './Stream';
 
 /** The `callLibrary` functions that only C++ uses. */
@@ -13,15 +17,18 @@ export const cppLibrary = {
   ...byteStrings,
   ...exceptions,
   ...objectLifetimes,
+  ...calendarTimes,
+  ...longDoubles,
   ...pointers,
+  ...specialFunctions,
+  ...typedStorage,
   createNodeHashTable,
   createNodeList,
   createNodeTree,
   createStream,
   formatPrintf,
   computeRemainder: (dividend: number, divisor: number): number => dividend % divisor,
-  computeExpm1: Math.expm1,
-  computeLog1p: Math.log1p,
+
   joinTexts: (first: string, second: string): string => first + second,
   wrapInt128: (value: bigint, isSigned: boolean): bigint =>
     isSigned ? BigInt.asIntN(128, value) : BigInt.asUintN(128, value),

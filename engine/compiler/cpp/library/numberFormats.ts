@@ -1,25 +1,20 @@
 import type { DecimalDigits } from '../../library/decimalDigits';
-import {
-  formatPositional,
-  formatScientific,
-  getExactDigits,
-  roundDigits,
-} from '../../library/decimalDigits';
+import { formatPositional, formatScientific, roundDigits } from '../../library/decimalDigits';
 import { throwFault } from '../../library/faults';
 import { readCString } from './byteStrings';
 import type { Pointer } from './pointers';
 import { getPointerAddress } from './pointers';
+import { getFloatExponent, hasSignBit } from './specialFunctions';
+import type { LongDouble } from './longDoubles';
+import { getLongDoubleDigits } from './longDoubles';
 
-/** The significant digits that a `long double` has although it is computed as a `double`. */
-const LONG_DOUBLE_DIGIT_COUNT = 15;
 const MAX_FIELD_WIDTH = 1_000_000;
 
 export interface FloatFormat {
-  /** `f`, `e` or `g`, as in `printf`. */
+  /** `f`, `e`, `g` or `a`, as in `printf`. */
   conversion: string;
   precision: number;
   keepsPoint: boolean;
-  isLongDouble: boolean;
 }
 
 function formatGeneral(exact: DecimalDigits, { precision, keepsPoint }: FloatFormat): string {
@@ -31,23 +26,20 @@ function formatGeneral(exact: DecimalDigits, { precision, keepsPoint }: FloatFor
   return formatPositional(rounded, keepsPoint ? digitCount - 1 - exponent : 0);
 }
 
-export function formatFloat(value: number, format: FloatFormat): string {
-  const sign = value < 0 || Object.is(value, -0) ? '-' : '';
-  // JavaScript hides the sign of a NaN. An invalid operation sets it on x86-64.
-  if (!Number.isFinite(value)) return Number.isNaN(value) ? '-nan' : `${sign}inf`;
-  const { conversion, precision, keepsPoint, isLongDouble } = format;
-  const exact = getExactDigits(value);
+function formatHexadecimal(magnitude: number): string {
+  const exponent = magnitude === 0 ? 0 : Math.max(getFloatExponent(magnitude) - 1, -1022);
+  return `0x${(magnitude / 2 ** exponent).toString(16)}p${exponent < 0 ? '' : '+'}${exponent}`;
+}
+
+export function formatFloat(value: LongDouble, format: FloatFormat): string {
+  const isNumber = typeof value === 'number';
+  const sign = (isNumber ? hasSignBit(value) : value.mantissa < 0n) ? '-' : '';
+  if (isNumber && !Number.isFinite(value)) return sign + (Number.isNaN(value) ? 'nan' : 'inf');
+  const { conversion, precision, keepsPoint } = format;
+  if (conversion === 'a' && isNumber) return sign + formatHexadecimal(Math.abs(value));
+  const exact = getLongDoubleDigits(value);
   const digitCount = conversion === 'f' ? exact.pointIndex + precision : precision + 1;
   if (precision > MAX_FIELD_WIDTH) throwFault('outOfMemory');
-  if (
-    isLongDouble &&
-    Math.min(digitCount, Math.max(exact.digits.length, exact.pointIndex)) >
-      LONG_DOUBLE_DIGIT_COUNT + 1
-  )
-    throwFault(
-      'unsupported',
-      `A 'long double' has only ${LONG_DOUBLE_DIGIT_COUNT} significant digits here`,
-    );
   const rounded = roundDigits(exact, digitCount, 'toEven');
   const text =
     conversion === 'g'
@@ -95,13 +87,13 @@ function formatArgument(
         : failArgument(specifier);
   if (conversion === 'p')
     return value === null ? '(nil)' : `0x${getPointerAddress(value as Pointer).toString(16)}`;
-  if ('feg'.includes(conversion))
-    return typeof value === 'number'
-      ? formatFloat(value, {
+  if ('feg'.includes(conversion) || (conversion === 'a' && precision === undefined && size !== 'L'))
+    return typeof value === 'number' ||
+      (size === 'L' && value instanceof Object && 'mantissa' in value)
+      ? formatFloat(value as LongDouble, {
           conversion,
           precision: precision ?? 6,
           keepsPoint: flags.includes('#'),
-          isLongDouble: size === 'L',
         })
       : failArgument(specifier);
   if (
@@ -153,6 +145,7 @@ export function formatPrintf(format: string, values: unknown[]): string {
         flags.includes('0') &&
         !isLeftAligned &&
         !'sc'.includes(conversion) &&
+        !/inf|nan/i.test(text) &&
         !(conversion in RADIXES && precision !== undefined);
       return padField(
         text,

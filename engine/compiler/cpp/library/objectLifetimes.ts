@@ -48,13 +48,6 @@ export function createFilledArray(length: number, value: unknown): unknown[] {
   return items;
 }
 
-/** The result of `new Array(length)` can have holes, and an engine boxes each double that it reads from one. */
-export function createPackedArray(length: number, value: number): number[] {
-  let items = checkArrayLength(length) > 0 ? [value] : [];
-  while (2 * items.length <= length) items = items.concat(items);
-  return items.concat(items.slice(0, length - items.length));
-}
-
 /** Gives `target` the fields of the newly constructed `source`, which is not used again. */
 export function adoptFields(target: object, source: object): void {
   Object.assign(target, source);

@@ -1,6 +1,7 @@
 import { checkArrayLength } from '../../library/arrays';
 import { throwFault, throwIndexOutOfRange, throwNullReference } from '../../library/faults';
 import { getIdentityHash, SlotReference } from '../../library/objects';
+import { sharesElements } from './typedStorage';
 
 // A pointer to a scalar is a `Pointer`. A pointer to a class or an array is that object itself,
 // which gets a `container` and a `key` when its address is taken as an element. Null is null.
@@ -134,7 +135,7 @@ export function arePointersEqual(first: AnyPointer, second: AnyPointer): boolean
     (left instanceof Pointer &&
       right instanceof Pointer &&
       left.key === right.key &&
-      left.container === right.container)
+      sharesElements(left.container, right.container))
   );
 }
 
@@ -147,7 +148,7 @@ export function subtractPointers(
   const row = first?.container as ObjectPointer | undefined;
   if (second?.container && row?.container?.[(row.key ?? 0) - 1] === second.container)
     return second.container.length + (first?.key ?? 0) - (second.key ?? 0);
-  if (!first?.container || first.container !== second?.container)
+  if (!first?.container || !second || !sharesElements(first.container, second.container))
     throwFault('unsupported', 'The subtracted pointers belong to different arrays');
   return (first.key ?? 0) - (second.key ?? 0);
 }
@@ -165,7 +166,7 @@ function getSerialNumber(pointer: Pointer | ObjectPointer | null): number {
 export function comparePointers(first: AnyPointer, second: AnyPointer): number {
   const left = unwrapPointer(first);
   const right = unwrapPointer(second);
-  const isSameArray = left?.container && left.container === right?.container;
+  const isSameArray = left?.container && right && sharesElements(left.container, right.container);
   return isSameArray
     ? (left.key ?? 0) - (right.key ?? 0)
     : getSerialNumber(left) - getSerialNumber(right);

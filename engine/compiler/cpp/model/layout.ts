@@ -2,7 +2,7 @@ import { completeClass } from '../declarations/classes';
 import type { Context } from './Compilation';
 import { fail, failUnsupported } from './Compilation';
 import { isPreludeToken } from '../syntax/tokens';
-import type { ClassSymbol } from './symbols';
+import type { ClassSymbol, FieldSymbol } from './symbols';
 import type { Type } from './types';
 import { findArrayLength, formatType } from './types';
 
@@ -44,8 +44,16 @@ function alignUp(offset: number, alignment: number): number {
   return Math.ceil(offset / alignment) * alignment;
 }
 
+export function getUnionLayout(context: Context, members: readonly FieldSymbol[]): Layout {
+  const layouts = members.map(({ type }) => getLayout(context, type));
+  const alignment = Math.max(1, ...layouts.map((layout) => layout.alignment));
+  const size = alignUp(Math.max(1, ...layouts.map((layout) => layout.size)), alignment);
+  return { size, alignment, dataSize: size };
+}
+
 function getClassLayout(context: Context, symbol: ClassSymbol): Layout {
   completeClass(context, symbol);
+  if (symbol.unionMembers) return getUnionLayout(context, symbol.unionMembers);
   const isLibraryClass =
     symbol.node &&
     isPreludeToken(symbol.node.token) &&
@@ -59,16 +67,20 @@ function getClassLayout(context: Context, symbol: ClassSymbol): Layout {
     symbol.overriders.size > 0 && symbol.bases.every((base) => base.symbol.overriders.size === 0);
   let offset = hasOwnTable ? POINTER_SIZE : 0;
   let alignment = Math.max(1, offset);
-  const parts = [
-    ...symbol.bases.map((base) => getClassLayout(context, base.symbol)),
-    ...symbol.fields
-      .map(({ type }) => getLayout(context, type))
-      .map((layout) => ({ ...layout, dataSize: layout.size })),
-  ];
-  for (const part of parts) {
-    offset = alignUp(offset, part.alignment) + part.dataSize;
-    alignment = Math.max(alignment, part.alignment);
+  for (const base of symbol.bases) {
+    const layout = getClassLayout(context, base.symbol);
+    offset = alignUp(offset, layout.alignment) + layout.dataSize;
+    alignment = Math.max(alignment, layout.alignment);
   }
+  for (const { type, bitWidth, name } of symbol.fields) {
+    const layout = getLayout(context, type);
+    const size = bitWidth === undefined ? layout.size : bitWidth / 8;
+    // A bit-field shares the storage unit of the previous one if it fits. A width of 0 ends the unit.
+    const isPacked = !!bitWidth && (offset % layout.size) + size <= layout.size;
+    offset = (isPacked ? offset : alignUp(offset, layout.alignment)) + size;
+    if (!name.startsWith('(padding')) alignment = Math.max(alignment, layout.alignment);
+  }
+  offset = Math.ceil(offset);
   const isPlainData =
     symbol.overriders.size === 0 &&
     symbol.bases.length === 0 &&

@@ -15,7 +15,8 @@ import type {
 } from './symbols';
 import { listOverloads } from './symbols';
 import type { Type } from './types';
-import { formatType } from './types';
+import { formatType, removeReference } from './types';
+import { resolveType } from '../declarations/resolveType';
 
 function isTypeLike(symbol: NameSymbol): boolean {
   return symbol.kind !== 'value' && symbol.kind !== 'field' && symbol.kind !== 'overloads';
@@ -110,6 +111,7 @@ export function getTypeScope(context: Context, type: Type): Scope {
 export function findTemplate(symbol: NameSymbol | undefined): TemplateSymbol | undefined {
   if (symbol?.kind !== 'type') return symbol?.kind === 'template' ? symbol : undefined;
   const type = symbol.getType();
+  if (type.kind === 'template') return type.symbol;
   return type.kind === 'class' ? type.symbol.instanceOf?.template : undefined;
 }
 
@@ -138,9 +140,15 @@ export function resolveQualifiers(context: Context, name: Name): Scope | null {
       : globalScope
     : null;
   for (const part of name.qualifiers) {
+    if (part.qualifierType) {
+      scope = getTypeScope(context, removeReference(resolveType(context, part.qualifierType)));
+      continue;
+    }
     const found: NameSymbol =
       findPart(context, scope, part.text, true) ??
-      fail(context, 'unknownName', { name: part.text });
+      (scope === getStandardScope(context)
+        ? failUnsupported(context, `std::${part.text}`)
+        : fail(context, 'unknownName', { name: part.text }));
     const symbol = applyTemplateArguments(context, found, part);
     if (symbol.kind !== 'namespace' && symbol.kind !== 'type')
       fail(context, 'wrongTypeArgumentCount', { name: part.text });

@@ -13,7 +13,7 @@ import type { ArrayStorage, Expression, Place } from '../../ir/nodes';
 import { createNumber } from '../../ir/operations';
 import { listChildExpressions } from '../../ir/traversal';
 import type { Type } from './types';
-import { BOOL, createReferenceType, hasIdentity, setConst } from './types';
+import { BOOL, createReferenceType, hasIdentity, setConst, LONG_DOUBLE } from './types';
 
 /** A bound expression. `code` reads the value; for an lvalue, `getReference` derives its address. */
 export interface Operand {
@@ -26,6 +26,10 @@ export interface Operand {
   designator?: string;
   /** Set on a string literal, and on an integer literal, which can be a null pointer constant. */
   isLiteral?: boolean;
+  /** Set on a field: its type without the `const` of its object. */
+  declaredType?: Type;
+  /** Set on a bit-field. */
+  bitWidth?: number;
 }
 
 export function createValue(type: Type, code: Expression): Operand {
@@ -139,6 +143,7 @@ export function getZero(type: Type): Expression {
 export function getArrayStorage(elementType: Type): ArrayStorage {
   return elementType.kind === 'arithmetic' &&
     elementType.key !== BOOL.key &&
+    elementType.key !== LONG_DOUBLE.key &&
     elementType.numeric !== 'bigInteger'
     ? elementType.numeric
     : 'any';

@@ -1,4 +1,4 @@
-import type { IrClass, IrFunction, Member } from '../../ir/nodes';
+import type { IrClass, IrFunction, Member, Expression } from '../../ir/nodes';
 import type {
   Access,
   ClassNode,
@@ -7,6 +7,7 @@ import type {
   FunctionNode,
   TemplateParameterNode,
   VariableNode,
+  FunctionTypeNode,
 } from '../syntax/syntaxTree';
 import type { CppToken } from '../syntax/tokens';
 import type { Frame } from './Compilation';
@@ -68,6 +69,9 @@ export interface FieldSymbol extends SymbolBase {
   node?: VariableNode;
   /** Set on each of the captures that a pack became. */
   isPackElement?: boolean;
+  bitWidth?: number;
+  /** Set on a member of a union, which has no storage of its own. */
+  readFrom?(object: Expression): Expression;
 }
 
 export interface PackSymbol extends SymbolBase {
@@ -91,6 +95,7 @@ export interface TemplateSymbol
   key: string;
   specializations: TemplateDefinition<ClassNode | VariableNode>[];
   instances: Map<string, TemplateArgument>;
+  deductionGuides: TemplateDefinition<FunctionTypeNode>[];
   /** Members that are defined outside the class. `headers` are their template parameter lists. */
   outOfLineMembers: { headers: TemplateParameterNode[][]; node: FunctionNode | VariableNode }[];
 }
@@ -108,6 +113,8 @@ export interface EnumSymbol {
   scope: Scope;
   isScoped: boolean;
   underlyingType: ArithmeticType;
+  /** Set if g++ chooses `unsigned int` as the underlying type, although the values promote to `int`. */
+  isUnsigned?: boolean;
 }
 
 export interface ClassSymbol {
@@ -131,6 +138,7 @@ export interface ClassSymbol {
   friendNames: Set<string>;
   irClass: IrClass;
   needsDestruction?: boolean;
+  unionMembers?: FieldSymbol[];
   /** Set on a closure type. A capture named `this` holds the enclosing object. */
   captures?: FieldSymbol[];
 }

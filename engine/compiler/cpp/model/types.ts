@@ -1,7 +1,13 @@
 import type { Expression } from '../../ir/nodes';
 import type { NumericType } from '../../ir/numericTypes';
 import type { Operand } from './operands';
-import type { ClassSymbol, EnumSymbol, FunctionSymbol, TemplateArgument } from './symbols';
+import type {
+  ClassSymbol,
+  EnumSymbol,
+  FunctionSymbol,
+  TemplateArgument,
+  TemplateSymbol,
+} from './symbols';
 
 /** Two types are equal, apart from a top-level `const`, if their keys are. */
 export type Type = { key: string; isConst?: boolean } & (
@@ -26,6 +32,8 @@ export type Type = { key: string; isConst?: boolean } & (
       receiver: Operand | null;
       isQualified: boolean;
     }
+  /** The argument of a template template parameter. */
+  | { kind: 'template'; symbol: TemplateSymbol }
   /** A braced list, before it initializes something. */
   | { kind: 'list'; items: Operand[] }
 );
@@ -48,6 +56,7 @@ export const NULLPTR: Type = { kind: 'nullptr', key: 'std::nullptr_t' };
 export const NATIVE: Type = { kind: 'opaque', key: '__native' };
 export const BOOL = defineArithmetic('bool', 'uint8', 0, 1);
 export const CHAR = defineArithmetic('char', 'int8', 1, 1);
+export const UNSIGNED_CHAR = defineArithmetic('unsigned char', 'uint8', 1, 1);
 export const INT = defineArithmetic('int', 'int32', 3, 4);
 export const UNSIGNED = defineArithmetic('unsigned int', 'uint32', 4, 4);
 export const LONG = defineArithmetic('long', 'int64', 5, 8);
@@ -76,7 +85,7 @@ export const BUILTIN_TYPES: ReadonlyMap<string, Type> = new Map(
     defineArithmetic('__int128', 'bigInteger', 9, 16),
     defineArithmetic('unsigned __int128', 'bigInteger', 10, 16),
     defineArithmetic('signed char', 'int8', 1, 1),
-    defineArithmetic('unsigned char', 'uint8', 1, 1),
+    UNSIGNED_CHAR,
     defineArithmetic('short', 'int16', 2, 2),
     defineArithmetic('unsigned short', 'uint16', 2, 2),
   ].map((type) => [type.key, type]),

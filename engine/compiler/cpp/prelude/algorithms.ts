@@ -24,6 +24,7 @@ template <class It, class C = less<>> pair<It, It> minmax_element(It first, It l
 }
 ${writeEach(['min', 'max'], (name) => `template <class T, class C = less<>> T ${name}(initializer_list<T> values, C is_less = C()) { return *std::${name}_element(values.begin(), values.end(), is_less); }`)}
 template <class T> pair<T, T> minmax(const T& a, const T& b) { return b < a ? pair<T, T>(b, a) : pair<T, T>(a, b); }
+template <class T, class C> pair<T, T> minmax(const T& a, const T& b, C is_less) { return is_less(b, a) ? pair<T, T>(b, a) : pair<T, T>(a, b); }
 template <class T> pair<T, T> minmax(initializer_list<T> values) { return pair<T, T>(std::min(values), std::max(values)); }
 
 template <class It, class F> F for_each(It first, It last, F visit) { for (; first != last; ++first) visit(*first); return visit; }
@@ -40,11 +41,12 @@ template <class It, class P = equal_to<>> It adjacent_find(It first, It last, P 
   return last;
 }
 template <class A, class B> A find_first_of(A first, A last, B choices, B choices_end) { while (first != last && std::find(choices, choices_end, *first) == choices_end) ++first; return first; }
-template <class A, class B> pair<A, B> mismatch(A first, A last, B other) { while (first != last && *first == *other) ++first, ++other; return pair<A, B>(first, other); }
+template <class A, class B, class P = equal_to<>> pair<A, B> mismatch(A first, A last, B other, P test = P()) { while (first != last && test(*first, *other)) ++first, ++other; return pair<A, B>(first, other); }
+template <class A, class B> pair<A, B> mismatch(A first, A last, B other, B other_end) { while (first != last && other != other_end && *first == *other) ++first, ++other; return pair<A, B>(first, other); }
 template <class A, class B, class P = equal_to<>> bool equal(A first, A last, B other, P test = P()) { for (; first != last; ++first, ++other) if (!test(*first, *other)) return false; return true; }
-template <class A, class B> bool equal(A first, A last, B other, B other_end) { return std::distance(first, last) == std::distance(other, other_end) && std::equal(first, last, other); }
-template <class A, class B> A search(A first, A last, B pattern, B pattern_end) {
-  for (int count = std::distance(first, last) - std::distance(pattern, pattern_end); count >= 0; count--, ++first) if (std::equal(pattern, pattern_end, first)) return first;
+template <class A, class B, class P = equal_to<>> bool equal(A first, A last, B other, B other_end, P test = P()) { return std::distance(first, last) == std::distance(other, other_end) && std::equal(first, last, other, test); }
+template <class A, class B, class P = equal_to<>> A search(A first, A last, B pattern, B pattern_end, P test = P()) {
+  for (int count = std::distance(first, last) - std::distance(pattern, pattern_end); count >= 0; count--, ++first) if (std::equal(first, std::next(first, std::distance(pattern, pattern_end)), pattern, test)) return first;
   return last;
 }
 template <class A, class B, class C = less<>> bool lexicographical_compare(A first, A last, B other, B other_end, C is_less = C()) {
@@ -69,7 +71,12 @@ template <class It, class Out, class P> Out copy_if(It first, It last, Out out, 
 template <class It, class Out, class P> Out remove_copy_if(It first, It last, Out out, P test) { for (; first != last; ++first) if (!test(*first)) *out = *first, ++out; return out; }
 template <class It, class Out, class T> Out remove_copy(It first, It last, Out out, const T& value) { return std::copy_if(first, last, out, [&](auto& item) { return !(item == value); }); }
 template <class It, class Out, class T> Out replace_copy(It first, It last, Out out, const T& old_value, const T& new_value) { for (; first != last; ++first, ++out) *out = *first == old_value ? new_value : *first; return out; }
-template <class It, class Out> Out unique_copy(It first, It last, Out out) { for (It kept = last; first != last; ++first) if (kept == last || !(*kept == *first)) *out = *(kept = first), ++out; return out; }
+template <class It, class Out, class P = equal_to<>> Out unique_copy(It first, It last, Out out, P test = P()) {
+  if (first == last) return out;
+  __element_t<It> kept = *first;
+  for (*out = kept; ++first != last;) if (!test(kept, *first)) *++out = kept = *first;
+  return ++out;
+}
 template <class It, class Out> Out rotate_copy(It first, It middle, It last, Out out) { return std::copy(first, middle, std::copy(middle, last, out)); }
 template <class It, class Out> Out reverse_copy(It first, It last, Out out) { for (; first != last; ++out) *out = *--last; return out; }
 template <class It, class T> It fill_n(It first, int count, const T& value) {
@@ -139,10 +146,10 @@ template <bool KeepsFirst, bool KeepsOther, bool KeepsCommon, class A, class B, 
   return out;
 }
 ${writeEach(SET_OPERATIONS, ([name, flags]) => `template <class A, class B, class Out, class C = less<>> Out ${name}(A first, A last, B other, B other_end, Out out, C is_less = C()) { return __combine_sets<${flags}>(first, last, other, other_end, out, is_less); }`)}
-template <class A, class B> bool includes(A first, A last, B other, B other_end) {
+template <class A, class B, class C = less<>> bool includes(A first, A last, B other, B other_end, C is_less = C()) {
   for (; other != other_end; ++first) {
-    if (first == last || *other < *first) return false;
-    if (!(*first < *other)) ++other;
+    if (first == last || is_less(*other, *first)) return false;
+    if (!is_less(*first, *other)) ++other;
   }
   return true;
 }
@@ -172,5 +179,32 @@ template <class It, class Out, class F = minus<>> Out adjacent_difference(It fir
 template <class T> T __gcd(T a, T b) { while (b != 0) { T rest = a % b; a = b; b = rest; } return a; }
 template <class A, class B> common_type_t<A, B> gcd(A a, B b) { return __gcd<common_type_t<A, B>>(a < 0 ? -a : a, b < 0 ? -b : b); }
 template <class A, class B> common_type_t<A, B> lcm(A a, B b) { return a == 0 || b == 0 ? 0 : (a < 0 ? -a : a) / std::gcd(a, b) * (b < 0 ? -b : b); }
+template <class It, class F> It for_each_n(It first, int count, F visit) { for (; count > 0; count--, ++first) visit(*first); return first; }
+template <class A, class B, class P = equal_to<>> A find_end(A first, A last, B pattern, B pattern_end, P test = P()) {
+  A found = last;
+  for (; pattern != pattern_end && (first = std::search(first, last, pattern, pattern_end, test)) != last; ++first) found = first;
+  return found;
+}
+template <class It, class T, class P = equal_to<>> It search_n(It first, It last, int count, const T& value, P test = P()) {
+  It start = first;
+  for (int length = 0; length < count;) {
+    if (first == last) return last;
+    if (test(*first, value)) length++, ++first; else length = 0, start = ++first;
+  }
+  return start;
+}
+template <class A, class B> bool is_permutation(A first, A last, B other, B other_end) { return std::distance(first, last) == std::distance(other, other_end) && std::is_permutation(first, last, other); }
+template <class It, class Out, class P, class T> Out replace_copy_if(It first, It last, Out out, P test, const T& new_value) { for (; first != last; ++first, ++out) if (test(*first)) *out = new_value; else *out = *first; return out; }
+template <class It, class A, class B, class P> pair<A, B> partition_copy(It first, It last, A accepted, B rejected, P test) {
+  for (; first != last; ++first) if (test(*first)) *accepted = *first, ++accepted; else *rejected = *first, ++rejected;
+  return pair<A, B>(accepted, rejected);
+}
+template <class It, class Out, class F = plus<>> Out inclusive_scan(It first, It last, Out out, F combine = F()) { return std::partial_sum(first, last, out, combine); }
+template <class It, class Out, class T, class F = plus<>> Out exclusive_scan(It first, It last, Out out, T total, F combine = F()) {
+  for (; first != last; ++first, ++out) { T previous = total; total = combine(total, *first); *out = previous; }
+  return out;
+}
+template <class It, class T, class F, class G> T transform_reduce(It first, It last, T total, F combine, G convert) { for (; first != last; ++first) total = combine(total, convert(*first)); return total; }
+template <class A, class B, class T, class F = plus<>, class G = multiplies<>> T transform_reduce(A first, A last, B other, T total, F add = F(), G multiply = G()) requires(__is_callable<__dereference, B&>()) { return std::inner_product(first, last, other, total, add, multiply); }
 }
 `;

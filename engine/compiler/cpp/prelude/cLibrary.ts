@@ -1,98 +1,5 @@
 import { writeEach } from './writeRepeated';
 
-/** Each C function of one `double`, with the library function that computes it. */
-const UNARY_MATH = Object.entries({
-  ...Object.fromEntries(
-    'sqrt cbrt exp log log10 log2 sin cos tan asin acos atan sinh cosh tanh asinh acosh atanh floor ceil trunc'
-      .split(' ')
-      .map((name) => [name, name]),
-  ),
-  fabs: 'abs',
-  round: 'roundHalfAwayFromZero',
-  rint: 'roundHalfToEven',
-  nearbyint: 'roundHalfToEven',
-  expm1: 'computeExpm1',
-  log1p: 'computeLog1p',
-});
-const BINARY_MATH = Object.entries({
-  pow: 'pow',
-  atan2: 'atan2',
-  hypot: 'hypot',
-  fmod: 'computeRemainder',
-  fmin: 'min',
-  fmax: 'max',
-});
-
-/** The test of each character class, and the value that glibc returns for a member. */
-const CHARACTER_CLASSES = [
-  ['isupper', "c >= 'A' && c <= 'Z'", 256],
-  ['islower', "c >= 'a' && c <= 'z'", 512],
-  ['isalpha', 'isupper(c) || islower(c)', 1024],
-  ['isdigit', "c >= '0' && c <= '9'", 1],
-  ['isxdigit', "isdigit(c) || (c | 32) >= 'a' && (c | 32) <= 'f'", 4096],
-  ['isspace', 'c == 32 || c >= 9 && c <= 13', 8192],
-  ['isprint', 'c >= 32 && c < 127', 16384],
-  ['isgraph', 'c > 32 && c < 127', 32768],
-  ['isblank', 'c == 32 || c == 9', 1],
-  ['iscntrl', 'c >= 0 && c < 32 || c == 127', 2],
-  ['isalnum', 'isalpha(c) || isdigit(c)', 8],
-  ['ispunct', 'isgraph(c) && !isalnum(c)', 4],
-] as const;
-
-export const C_MATH = String.raw`
-int __clz32(int value);
-int __countSetBits(__native value);
-${writeEach([...new Set(UNARY_MATH.map(([, native]) => native))], (native) => `double __${native}(double value);`)}
-${writeEach(
-  UNARY_MATH,
-  ([name, native]) => `inline double ${name}(double value) { return __${native}(value); }
-inline float ${name}f(float value) { return __${native}(value); }
-inline long double ${name}l(long double value) { return __${native}(value); }
-namespace std { template <class T> inline T ${name}(T value) requires(__is_floating<T>()) { return __${native}(value); } }`,
-)}
-${writeEach(
-  BINARY_MATH,
-  ([name, native]) => `double __${native}(double a, double b);
-inline double ${name}(double a, double b) { return __${native}(a, b); }
-inline float ${name}f(float a, float b) { return __${native}(a, b); }
-inline long double ${name}l(long double a, long double b) { return __${native}(a, b); }
-namespace std { template <class T> inline T ${name}(T a, T b) requires(__is_floating<T>()) { return __${native}(a, b); } }`,
-)}
-${writeEach(['int', 'long', 'long long'], (type) => `inline ${type} abs(${type} value) { return value < 0 ? -value : value; }`)}
-${writeEach(['float', 'double', 'long double'], (type) => `inline ${type} abs(${type} value) { return __abs(value); }`)}
-inline long labs(long value) { return abs(value); }
-inline long long llabs(long long value) { return abs(value); }
-inline long lround(double value) { return round(value); }
-inline long long llround(double value) { return round(value); }
-inline double exp2(double value) { return pow(2.0, value); }
-inline double ldexp(double value, int exponent) { return value * exp2(exponent); }
-inline double remainder(double a, double b) { return a - b * rint(a / b); }
-inline double fdim(double a, double b) { return a > b ? a - b : 0; }
-inline bool isnan(double value) { return value != value; }
-inline bool isinf(double value) { return fabs(value) == HUGE_VAL; }
-inline bool isfinite(double value) { return fabs(value) < HUGE_VAL; }
-inline bool signbit(double value) { return value < 0 || 1 / value < 0; }
-inline double copysign(double value, double sign) { return signbit(sign) ? -fabs(value) : fabs(value); }
-double modf(double value, double* whole) { *whole = trunc(value); return value - *whole; }
-struct div_t { int quot, rem; };
-div_t div(int a, int b) { return {a / b, a % b}; }
-${writeEach(
-  Object.entries({ '': 'unsigned', l: 'unsigned long', ll: 'unsigned long long' }),
-  ([
-    suffix,
-    type,
-  ]) => `int __builtin_popcount${suffix}(${type} value) { return __countSetBits(value); }
-int __builtin_parity${suffix}(${type} value) { return __countSetBits(value) & 1; }
-int __builtin_ctz${suffix}(${type} value) { return __countSetBits(~value & (value - 1)); }
-int __builtin_clz${suffix}(${type} value) { int count = 8 * sizeof(value); for (; value; value >>= 1) count--; return count; }`,
-)}
-${writeEach(CHARACTER_CLASSES, ([name, test, value]) => `int ${name}(int c) { return ${test} ? ${value} : 0; }`)}
-int isascii(int c) { return c >= 0 && c < 128; }
-namespace std { template <class T> T __lg(T value) { return 63 - __builtin_clzll(value); } }
-int toupper(int c) { return islower(c) ? c - 32 : c; }
-int tolower(int c) { return isupper(c) ? c + 32 : c; }
-`;
-
 export const C_LIBRARY = String.raw`
 void* __allocateMemory(double byte_count, void* contents);
 void __exitProgram(int code);
@@ -154,13 +61,26 @@ template <class T> T* memmove(T* target, const T* source, size_t byte_count) {
   return target;
 }
 template <class T> T* memcpy(T* target, const T* source, size_t byte_count) { return memmove(target, source, byte_count); }
-int memcmp(const char* a, const char* b, int count) { return std::string(a, count).compare(std::string(b, count)); }
+template <class T> int memcmp(const T* a, const T* b, size_t byte_count) requires(std::is_integral_v<T>) {
+  for (size_t i = 0; i < byte_count; i++) if (int difference = __get_byte(a, i) - __get_byte(b, i)) return difference;
+  return 0;
+}
+template <class T> int __get_byte(const T* items, size_t index) { return (items[index / sizeof(T)] >> 8 * (index % sizeof(T))) & 255; }
+void* memchr(const char* text, int character, int count) { return __point_at(text, std::string(text, count).find(char(character))); }
 void* malloc(size_t byte_count) { return __allocateMemory(byte_count, nullptr); }
 void* calloc(size_t count, size_t size) { return malloc(count * size); }
 void* realloc(void* contents, size_t byte_count) { return __allocateMemory(byte_count, contents); }
 void free(const void* pointer) {}
 template <class T, class C> void qsort(T* items, int count, size_t size, C compare) { std::stable_sort(items, items + count, [&](T& a, T& b) { return compare(&a, &b) < 0; }); }
 
+template <class K, class T, class C> void* bsearch(K* key, T* items, int count, size_t size, C compare) {
+  for (int low = 0; low < count;) {
+    int middle = (low + count) / 2, order = compare(key, items + middle);
+    if (order == 0) return const_cast<std::remove_const_t<T>*>(items + middle);
+    if (order < 0) count = middle; else low = middle + 1;
+  }
+  return nullptr;
+}
 template <class T> T __parse_c_number(const char* text, char** end, int radix) {
   __stream& input = *__createStream(__readCString(text));
   input.skip_spaces();
@@ -170,7 +90,7 @@ template <class T> T __parse_c_number(const char* text, char** end, int radix) {
 }
 ${writeEach(Object.entries({ l: 'long', ll: 'long long', ul: 'unsigned long', ull: 'unsigned long long' }), ([suffix, type]) => `${type} strto${suffix}(const char* text, char** end, int radix) { return __parse_c_number<${type}>(text, end, radix); }`)}
 ${writeEach(Object.entries({ atoi: 'int', atol: 'long', atoll: 'long long' }), ([name, type]) => `${type} ${name}(const char* text) { return strtol(text, nullptr, 10); }`)}
-double strtod(const char* text, char** end) { return __parse_c_number<double>(text, end, 10); }
+${writeEach(Object.entries({ f: 'float', d: 'double', ld: 'long double' }), ([suffix, type]) => `${type} strto${suffix}(const char* text, char** end) { return __parse_c_number<${type}>(text, end, -1); }`)}
 double atof(const char* text) { return strtod(text, nullptr); }
 
 struct FILE { std::ostream* output; };
@@ -188,8 +108,15 @@ template <class... A> int scanf(const char* format, A*... targets) { return __ca
 template <class... A> int sscanf(const char* text, const char* format, A*... targets) { return __call<int>(__createStream(__readCString(text)), "scan", __readCString(format), __array(targets...)); }
 int puts(const char* text) { return printf("%s\n", text); }
 int fputs(const char* text, FILE* file) { return fprintf(file, "%s", text); }
-int putchar(int character) { std::cout.put(character); return character; }
+int vfprintf(FILE* file, const char* format, va_list list) { return __print(*file->output, format, __call<__native>(list.values, "slice", list.index)); }
+int vprintf(const char* format, va_list list) { return vfprintf(stdout, format, list); }
+int vsnprintf(char* target, int capacity, const char* format, va_list list) { std::ostringstream text; __print(text, format, __call<__native>(list.values, "slice", list.index)); return snprintf(target, capacity, "%s", text.str().c_str()); }
+${writeEach(['putc', 'fputc'], (name) => `int ${name}(int character, FILE* file) { file->output->put(character); return character & 255; }`)}
+int putchar(int character) { return putc(character, stdout); }
 int getchar() { return std::cin.get(); }
+${writeEach(['getc', 'fgetc'], (name) => `int ${name}(FILE* file) { return getchar(); }`)}
+int ungetc(int character, FILE* file) { std::cin.putback(character); return character; }
+void setbuf(FILE* file, char* buffer) {}
 int fflush(FILE* file) { return 0; }
 char* fgets(char* text, int capacity, FILE* file) {
   int count = 0;
@@ -200,9 +127,24 @@ char* fgets(char* text, int capacity, FILE* file) {
 
 // Local variables are not destroyed on exit, but their destructors run as the stack unwinds, so output is muted.
 void exit(int code) { __destroy_static_objects(); __has_exited = true; __exitProgram(code); }
+int atexit(void (*callback)()) { __call_at_exit(callback); return 0; }
+// A Linux shell lacks these commands of Windows, with which many console programs start or end.
+int system(const char* command) {
+  for (const char* name : {"pause", "cls", "color ", "title "}) if (strcasecmp(std::string(command).substr(0, strlen(name)).c_str(), name) == 0) return 127 << 8;
+  __throwFault(__text("unsupported"), __readCString(("system(\"" + std::string(command) + "\")").c_str()));
+  return -1;
+}
+const char* setlocale(int category, const char* name) { return "C"; }
 char** __list_arguments() { return new char*[2]{strdup("program"), nullptr}; }
 void abort() { __throwFault(__text("invalidArgument"), __text("The script called abort()")); }
-time_t time(time_t* target) { time_t seconds = __getCurrentTime() / 1000; if (target) *target = seconds; return seconds; }
+namespace std { void terminate() { __throwFault(__text("invalidArgument"), __text("The script called std::terminate()")); } }
+
+// A console program does not sleep. Its clocks advance instead.
+double __slept_milliseconds = 0;
+double __read_clock() { return __getCurrentTime() + __slept_milliseconds; }
+int usleep(double microseconds) requires(!__is_game()) { __slept_milliseconds += microseconds / 1000; return 0; }
+unsigned sleep(unsigned seconds) requires(!__is_game()) { return usleep(seconds * 1e6); }
+time_t time(time_t* target) { time_t seconds = __read_clock() / 1000; if (target) *target = seconds; return seconds; }
 double difftime(time_t end, time_t start) { return end - start; }
 clock_t clock() { static double start = __getCurrentTime(); return (__getCurrentTime() - start) * 1000; }
 `;

@@ -2,10 +2,24 @@ import { writeEach } from './writeRepeated';
 
 export const ITERATORS = String.raw`
 namespace std {
-${writeEach(['input', 'output', 'forward', 'bidirectional', 'random_access'], (name) => `struct ${name}_iterator_tag {};`)}
+struct output_iterator_tag {};
+struct input_iterator_tag {};
+struct forward_iterator_tag : input_iterator_tag {};
+struct bidirectional_iterator_tag : forward_iterator_tag {};
+struct random_access_iterator_tag : bidirectional_iterator_tag {};
+template <class Category, class T, class Distance = long, class Pointer = T*, class Reference = T&> struct iterator {
+  typedef Category iterator_category;
+  typedef T value_type;
+  typedef Distance difference_type;
+  typedef Pointer pointer;
+  typedef Reference reference;
+};
+struct __decrement { template <class It> auto operator()(It& position) const -> decltype(--position); };
+struct __dereference { template <class It> auto operator()(It& position) const -> decltype(*position); };
 template <class It> using __element_t = decay_t<decltype(*declval<It&>())>;
-template <class It> struct iterator_traits { typedef __element_t<It> value_type; typedef long difference_type; typedef decltype(*declval<It&>()) reference; };
 template <class It> constexpr bool __is_random_access_v = __is_callable<minus<>, It, It>();
+template <class It> using __category_t = conditional_t<__is_random_access_v<It>, random_access_iterator_tag, conditional_t<__is_callable<__decrement, It&>(), bidirectional_iterator_tag, forward_iterator_tag>>;
+template <class It> struct iterator_traits : iterator<__category_t<It>, __element_t<It>, long, remove_reference_t<decltype(*declval<It&>())>*, decltype(*declval<It&>())> {};
 template <class T> struct allocator {};
 
 template <class It> long distance(It first, It last) {
@@ -20,7 +34,6 @@ template <class It> It next(It position, int count = 1) {
     return position;
   }
 }
-struct __decrement { template <class It> auto operator()(It& position) const -> decltype(--position); };
 template <class It> It prev(It position, int count = 1) { return std::next(position, -count); }
 template <class It> inline void advance(It& position, int count) { position = std::next(position, count); }
 
@@ -31,7 +44,8 @@ public:
   explicit reverse_iterator(It position) : current(position) {}
   template <class Other> reverse_iterator(const reverse_iterator<Other>& other) : current(other.current) {}
   It base() const { return current; }
-  auto& operator*() const { It previous = current; return *--previous; }
+  typedef __element_t<It> value_type;
+  decltype(auto) operator*() const { It previous = current; return *--previous; }
   auto operator->() const { return &**this; }
   inline auto& operator[](int offset) const { return current[-offset - 1]; }
   ${writeEach(
@@ -55,7 +69,7 @@ public:
 };
 template <class It> reverse_iterator<It> make_reverse_iterator(It position) { return reverse_iterator<It>(position); }
 
-${writeEach(['begin', 'end', 'cbegin', 'cend', 'rbegin', 'rend', 'size', 'empty', 'data'], (name) => `template <class C> inline auto ${name}(C&& container) -> decltype(container.${name}()) { return container.${name}(); }`)}
+${writeEach(['begin', 'end', 'cbegin', 'cend', 'rbegin', 'rend', 'crbegin', 'crend', 'size', 'empty', 'data'], (name) => `template <class C> inline auto ${name}(C&& container) -> decltype(container.${name}()) { return container.${name}(); }`)}
 ${writeEach(
   ['', 'c'],
   (
@@ -66,6 +80,20 @@ template <class T, size_t N> inline T* ${prefix}end(T (&items)[N]) { return &ite
 template <class T, size_t N> reverse_iterator<T*> rbegin(T (&items)[N]) { return reverse_iterator<T*>(&items[N]); }
 template <class T, size_t N> reverse_iterator<T*> rend(T (&items)[N]) { return reverse_iterator<T*>(items); }
 template <class T, size_t N> inline size_t size(T (&items)[N]) { return N; }
+template <class T, size_t N> inline bool empty(T (&items)[N]) { return false; }
+template <class T, size_t N> inline T* data(T (&items)[N]) { return items; }
+
+template <class It> struct move_iterator {
+  It current;
+  explicit move_iterator(It position) : current(position) {}
+  It base() const { return current; }
+  decltype(auto) operator*() const { return std::move(*current); }
+  move_iterator& operator++() { ++current; return *this; }
+  long operator-(const move_iterator& other) const requires(__is_random_access_v<It>) { return current - other.current; }
+  bool operator==(const move_iterator& other) const { return current == other.current; }
+  bool operator!=(const move_iterator& other) const { return current != other.current; }
+};
+template <class It> move_iterator<It> make_move_iterator(It position) { return move_iterator<It>(position); }
 
 template <class Self> struct __output_iterator {
   inline Self& operator*() { return static_cast<Self&>(*this); }

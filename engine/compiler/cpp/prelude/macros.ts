@@ -50,7 +50,36 @@ export const MACROS = String.raw`
 #define DBL_DIG 15
 #define INFINITY (1.0F / 0.0F)
 #define HUGE_VAL (1.0 / 0.0)
-#define NAN (0.0F / 0.0F)
+#define NAN __builtin_nanf()
+#define LDBL_MIN 3.36210314311209350626e-4932L
+#define LDBL_MAX 1.18973149535723176502e+4932L
+#define LDBL_EPSILON 1.08420217248550443401e-19L
+#define LDBL_DIG 18
+#define M_1_PI 0.3183098861837907
+#define M_2_PI 0.6366197723675814
+#define M_LOG2E 1.4426950408889634
+#define M_LOG10E 0.4342944819032518
+#define M_SQRT1_2 0.7071067811865476
+#define M_PIl 3.141592653589793238462643383279502884L
+#define LC_ALL 6
+#define BUFSIZ 8192
+#define INT64_C(value) value##L
+#define UINT64_C(value) value##UL
+#define UINT32_C(value) value##U
+#define PRId32 "d"
+#define PRIu32 "u"
+#define PRIx32 "x"
+#define PRId64 "ld"
+#define PRIu64 "lu"
+#define PRIx64 "lx"
+#define __GNUC__ 12
+#define __linux__ 1
+#define __restrict
+#define __restrict__
+#define va_start(list, last) (list = __builtin_va_rest)
+#define va_arg(list, type) (list).template __builtin_take<type>()
+#define va_copy(target, source) (target = source)
+#define va_end(list) void()
 #define M_E 2.718281828459045
 #define M_LN2 0.6931471805599453
 #define M_LN10 2.302585092994046

@@ -1,4 +1,4 @@
-import { writeEach } from './writeRepeated';
+import { writeEach, DERIVED_COMPARISONS } from './writeRepeated';
 
 function writePointerAccess(element: string): string {
   return `inline ${element}* get() const { return pointer; }
@@ -21,9 +21,6 @@ template <class... A> inline bool operator${operator}(nullptr_t, const ${name}<A
 
 export const MEMORY = String.raw`
 namespace std {
-template <class T> struct remove_extent { typedef T type; };
-template <class T> struct remove_extent<T[]> { typedef T type; };
-template <class T> using remove_extent_t = typename remove_extent<T>::type;
 template <class T> struct default_delete {
   default_delete() {}
   template <class U> default_delete(const default_delete<U>& other) {}
@@ -44,6 +41,7 @@ public:
   unique_ptr& operator=(unique_ptr&& other) { reset(other.release()); return *this; }
   unique_ptr& operator=(nullptr_t) { reset(); return *this; }
   ${writePointerAccess('E')}
+  Deleter& get_deleter() { return deleter; }
   E* release() { E* released = pointer; pointer = nullptr; return released; }
   void reset(E* owned = nullptr) { E* previous = pointer; pointer = owned; if (previous) deleter(previous); }
   void swap(unique_ptr& other) { __exchange(pointer, other.pointer); }
@@ -74,6 +72,7 @@ public:
   template <class U, class Deleter = default_delete<conditional_t<__is_array<T>(), T, U>>> explicit shared_ptr(U* owned, Deleter destroy = Deleter()) requires(__is_convertible<U*, E*>()) : pointer(owned), state(new __shared_owner<U, Deleter>(owned, destroy)) {
     if constexpr (__is_base_of<__shared_self, U>()) if (owned) owned->__state = state;
   }
+  template <class U> shared_ptr(const shared_ptr<U>& owner, E* target) : shared_ptr(owner.state, target) {}
   shared_ptr(const shared_ptr& other) : shared_ptr(other.state, other.pointer) {}
   shared_ptr(shared_ptr&& other) : shared_ptr() { swap(other); }
   template <class U> shared_ptr(const shared_ptr<U>& other) requires(__is_convertible<U*, T*>()) : shared_ptr(other.state, other.pointer) {}
@@ -100,10 +99,9 @@ ${writeEach(
 }`,
 )}
 ${writePointerComparisons('shared_ptr')}
-template <class T> struct hash<shared_ptr<T>> { size_t operator()(const shared_ptr<T>& value) const { return hash<T*>()(value.get()); } };
+${writeEach(['shared_ptr', 'unique_ptr'], (name) => `template <class T> struct hash<${name}<T>> { size_t operator()(const ${name}<T>& value) const { return hash<T*>()(value.get()); } };`)}
 
-template <class T> class weak_ptr {
-  T* pointer = nullptr;
+template <class T> class weak_ptr { T* pointer = nullptr;
   __shared_state* state = nullptr;
 public:
   weak_ptr() {}
@@ -152,16 +150,23 @@ public:
 template <class F, class... A> decltype(auto) invoke(F&& callee, A&&... values) { return callee(std::forward<A>(values)...); }
 
 template <int N> struct __placeholder {};
-namespace placeholders { ${writeEach([1, 2, 3, 4], (index) => `const __placeholder<${index - 1}> _${index};`)} }
+namespace placeholders { ${writeEach([1, 2, 3, 4, 5, 6], (index) => `const __placeholder<${index - 1}> _${index};`)} }
 template <class T, class Given> T& __select_bound(T& value, Given& given) { return value; }
 template <int N, class Given> auto& __select_bound(__placeholder<N>& value, Given& given) { return std::get<N>(given); }
-template <class F, class... B> auto bind(F callee, B... values) {
-  return [callee, bound = tuple<B...>(values...)](auto&&... given) mutable {
+template <class T, class Given> T& __select_bound(reference_wrapper<T>& value, Given& given) { return value.get(); }
+template <class F, class... B> struct __bound_call {
+  F callee;
+  mutable tuple<B...> values;
+  template <class... A> decltype(auto) operator()(A&&... given) const {
     auto references = std::tie(given...);
-    return std::apply([&](auto&... stored) { return callee(__select_bound(stored, references)...); }, bound);
-  };
-}
+    return std::apply([&](auto&... stored) -> decltype(auto) { return const_cast<F&>(callee)(__select_bound(stored, references)...); }, values);
+  }
+};
+template <class F, class... B, class... A> auto __select_bound(__bound_call<F, B...>& call, tuple<A...>& given) { return std::apply(call, given); }
+template <class F, class... B> __bound_call<F, B...> bind(F callee, B... values) { return {callee, tuple<B...>(values...)}; }
 
+struct in_place_t {};
+const in_place_t in_place;
 struct nullopt_t { explicit nullopt_t(int) {} };
 const nullopt_t nullopt(0);
 template <class T> class optional {
@@ -170,12 +175,16 @@ public:
   typedef T value_type;
   optional() {}
   optional(nullopt_t) {}
+  template <class... A> explicit optional(in_place_t, A&&... values) : pointer(new T(std::forward<A>(values)...)) {}
   optional(const T& value) : pointer(new T(value)) {}
   template <class U = T> optional(U&& value) requires(!__is_same<decay_t<U>, optional>() && __is_convertible<U, T>()) : pointer(new T(std::forward<U>(value))) {}
   optional(const optional& other) : pointer(other ? new T(*other) : nullptr) {}
   optional(optional&& other) : pointer(other ? new T(std::move(*other)) : nullptr) {}
   ~optional() requires(__needs_destruction<T>()) { reset(); }
-  optional& operator=(optional other) { swap(other); return *this; }
+  template <class U> optional& __assign(U&& value) { if (pointer) *pointer = std::forward<U>(value); else emplace(std::forward<U>(value)); return *this; }
+  optional& operator=(const optional& other) { if (other) __assign(*other); else reset(); return *this; }
+  optional& operator=(optional&& other) { if (other) __assign(std::move(*other)); else reset(); return *this; }
+  template <class U> optional& operator=(U&& value) requires(__is_same<decay_t<U>, T>()) { return __assign(std::forward<U>(value)); }
   template <class... A> T& emplace(A&&... values) { reset(); pointer = new T(std::forward<A>(values)...); return *pointer; }
   inline T& operator*() const { return *pointer; }
   inline T* operator->() const { return pointer; }
@@ -185,9 +194,9 @@ public:
   template <class U> T value_or(U&& fallback) const { return pointer ? *pointer : T(std::forward<U>(fallback)); }
   void reset() { delete pointer; pointer = nullptr; }
   void swap(optional& other) { __exchange(pointer, other.pointer); }
-  bool operator==(const optional& other) const { return pointer && other ? *pointer == *other : !pointer == !other; }
-  bool operator!=(const optional& other) const { return !(*this == other); }
-  bool operator<(const optional& other) const { return other && (!pointer || *pointer < *other); }
+  friend bool operator==(const optional& a, const optional& b) { return a && b ? *a == *b : !a == !b; }
+  friend bool operator<(const optional& a, const optional& b) { return b && (!a || *a < *b); }
+  ${writeEach(Object.entries(DERIVED_COMPARISONS), ([operator, result]) => `friend bool operator${operator}(const optional& a, const optional& b) { return ${result}; }`)}
 };
 template <class T> optional<decay_t<T>> make_optional(T&& value) { return optional<decay_t<T>>(std::forward<T>(value)); }
 }

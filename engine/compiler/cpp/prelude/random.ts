@@ -1,5 +1,3 @@
-import { writeEach } from './writeRepeated';
-
 /** The generators give the sequences of glibc and libstdc++. */
 export const RANDOM = String.raw`
 double __getRandom();
@@ -18,7 +16,12 @@ int rand() { return __rand_state.next(); }
 void srand(unsigned seed) { __rand_state = __additive_generator(seed); }
 
 namespace std {
-struct random_device { unsigned operator()() { return __getRandom() * 4294967296.0; } };
+struct random_device {
+  typedef unsigned result_type;
+  static inline unsigned min() { return 0; }
+  static inline unsigned max() { return UINT_MAX; }
+  unsigned operator()() { return __getRandom() * 4294967296.0; }
+};
 
 class mt19937 {
   unsigned words[624];
@@ -26,6 +29,8 @@ class mt19937 {
 public:
   typedef unsigned long result_type;
   explicit mt19937(unsigned value = 5489) { seed(value); }
+  template <class S> explicit mt19937(S& seeds) requires(__is_class<S>() && !__is_same<const S, const mt19937>()) : index(0) { seeds.generate(words, words + 624); }
+  void discard(long count) { while (count-- > 0) (*this)(); }
   static inline result_type min() { return 0; }
   static inline result_type max() { return UINT_MAX; }
   void seed(unsigned value = 5489) { words[0] = value; for (int i = 1; i < 624; i++) words[i] = 1812433253U * (words[i - 1] ^ (words[i - 1] >> 30)) + i; index = 0; }
@@ -39,16 +44,18 @@ public:
     return value ^ (value >> 18);
   }
 };
-class default_random_engine {
+template <long Factor> class __lehmer_engine {
   unsigned long state;
 public:
   typedef unsigned long result_type;
-  explicit default_random_engine(unsigned long value = 1) { seed(value); }
+  explicit __lehmer_engine(unsigned long value = 1) { seed(value); }
   static inline result_type min() { return 1; }
   static inline result_type max() { return 2147483646; }
   void seed(unsigned long value = 1) { state = value % 2147483647 ? value % 2147483647 : 1; }
-  result_type operator()() { return state = state * 16807 % 2147483647; }
+  void discard(long count) { while (count-- > 0) (*this)(); }
+  result_type operator()() { return state = state * Factor % 2147483647; }
 };
+typedef __lehmer_engine<16807> default_random_engine;
 
 // Returns a number from 0 to "range", inclusive.
 template <class G> size_t __draw(G& generator, size_t range) {
@@ -58,6 +65,9 @@ template <class G> size_t __draw(G& generator, size_t range) {
     if (range > generator_range) {
       size_t high = (generator_range + 1) * __draw(generator, range / (generator_range + 1)), value = high + (generator() - G::min());
       if (value <= range && value >= high) return value;
+    } else if (generator_range == ULONG_MAX) {
+      unsigned __int128 product = (unsigned __int128)generator() * count;
+      if (size_t(product) >= -count % count) return product >> 64;
     } else if (generator_range == UINT_MAX) {
       size_t product = generator() * count;
       if (unsigned(product) >= unsigned(-count) % count) return product >> 32;
@@ -67,7 +77,21 @@ template <class G> size_t __draw(G& generator, size_t range) {
     }
   }
 }
+template <class T, class G> T __draw_fraction(G& generator) {
+  T sum = 0, scale = 1;
+  double range = G::max() - G::min() + 1.0;
+  constexpr int bit_count = G::max() == ULONG_MAX ? 64 : G::max() == UINT_MAX ? 32 : 30;
+  for (int bits = 0; bits < numeric_limits<T>::digits; bits += bit_count, scale *= range) sum += T(generator() - G::min()) * scale;
+  return std::min(sum / scale, 1 - numeric_limits<T>::epsilon() / 2);
+}
 template <class T = int> struct uniform_int_distribution {
+  typedef T result_type;
+  typedef uniform_int_distribution param_type;
+  T min() const { return low; }
+  T max() const { return high; }
+  void reset() {}
+  void param(const param_type& limits) { *this = limits; }
+  template <class G> T operator()(G& generator, const param_type& limits) const { return limits(generator); }
   T low, high;
   explicit uniform_int_distribution(T minimum = 0, T maximum = numeric_limits<T>::max()) : low(minimum), high(maximum) {}
   template <class G> T operator()(G& generator) const { return low + __draw(generator, size_t(high) - size_t(low)); }
@@ -75,11 +99,9 @@ template <class T = int> struct uniform_int_distribution {
 template <class T = double> struct uniform_real_distribution {
   T low, high;
   explicit uniform_real_distribution(T minimum = 0, T maximum = 1) : low(minimum), high(maximum) {}
-  template <class G> T operator()(G& generator) const {
-    T sum = 0, scale = 1;
-    for (int i = 0; i < sizeof(T) / 4; i++, scale *= G::max() - G::min() + 1.0) sum += T(generator() - G::min()) * scale;
-    return sum / scale * (high - low) + low;
-  }
+  T min() const { return low; }
+  T max() const { return high; }
+  template <class G> T operator()(G& generator) const { return __draw_fraction<T>(generator) * (high - low) + low; }
 };
 template <class It, class G> void shuffle(It first, It last, G&& generator) {
   size_t count = last - first, i = 1;
@@ -93,47 +115,102 @@ template <class It, class G> void shuffle(It first, It last, G&& generator) {
 }
 template <class It> void random_shuffle(It first, It last) { for (int i = 1; i < last - first; i++) swap(first[i], first[rand() % (i + 1)]); }
 
-template <size_t N> class bitset {
-  bool bits[N];
+template <class It, class F> void random_shuffle(It first, It last, F&& draw) { for (int i = 1; i < last - first; i++) swap(first[i], first[draw(i + 1)]); }
+}
+`;
+
+export const MORE_RANDOM = String.raw`
+namespace std {
+typedef __lehmer_engine<16807> minstd_rand0;
+typedef __lehmer_engine<48271> minstd_rand;
+template <class T, size_t BitCount, class G> T generate_canonical(G& generator) requires(BitCount >= numeric_limits<T>::digits) { return __draw_fraction<T>(generator); }
+
+class mt19937_64 {
+  unsigned long words[312];
+  int index;
 public:
-  bitset(unsigned long long value = 0) { for (int i = 0; i < N && value; i++, value >>= 1) bits[i] = value & 1; }
-  explicit bitset(const string& digits) { for (int count = std::min(N, digits.size()), i = 0; i < count; i++) bits[i] = digits[count - 1 - i] == '1'; }
-  inline size_t size() const { return N; }
-  inline bool& operator[](int index) { return bits[index]; }
-  inline bool operator[](int index) const { return bits[index]; }
-  bool test(int index) const { return bits[index]; }
-  size_t count() const { return std::count(bits, bits + N, true); }
-  bool any() const { return count() > 0; }
-  bool none() const { return count() == 0; }
-  bool all() const { return count() == N; }
-  ${writeEach(
-    Object.entries({ set: 'true', reset: 'false', flip: '!bits[index]' }),
-    ([name, value]) => `bitset& ${name}(int index) { bits[index] = ${value}; return *this; }
-  bitset& ${name}() { for (int i = 0; i < N; i++) ${name}(i); return *this; }`,
-  )}
-  bitset& set(int index, bool value) { bits[index] = value; return *this; }
-  string to_string() const { string digits; for (int i = N - 1; i >= 0; i--) digits += bits[i] ? '1' : '0'; return digits; }
-  unsigned long long to_ullong() const { unsigned long long value = 0; for (int i = N - 1; i >= 0; i--) value = value * 2 + bits[i]; return value; }
-  unsigned long to_ulong() const { return to_ullong(); }
-  ${writeEach(
-    ['&', '|', '^'],
-    (
-      operator,
-    ) => `bitset& operator${operator}=(const bitset& other) { for (int i = 0; i < N; i++) bits[i] ${operator}= other.bits[i]; return *this; }
-  bitset operator${operator}(const bitset& other) const { return bitset(*this) ${operator}= other; }`,
-  )}
-  ${writeEach(
-    Object.entries({ '<<': 'i - count', '>>': 'i + count' }),
-    ([
-      operator,
-      source,
-    ]) => `bitset operator${operator}(int count) const { bitset shifted; for (int i = 0; i < N; i++) shifted[i] = ${source} >= 0 && ${source} < N && bits[${source}]; return shifted; }
-  bitset& operator${operator}=(int count) { return *this = *this ${operator} count; }`,
-  )}
-  bitset operator~() const { return bitset(*this).flip(); }
-  bool operator==(const bitset& other) const { return std::equal(bits, bits + N, other.bits); }
-  bool operator!=(const bitset& other) const { return !(*this == other); }
+  typedef unsigned long result_type;
+  explicit mt19937_64(result_type value = 5489) { seed(value); }
+  static inline result_type min() { return 0; }
+  static inline result_type max() { return ULONG_MAX; }
+  void seed(result_type value = 5489) { words[0] = value; for (int i = 1; i < 312; i++) words[i] = 6364136223846793005UL * (words[i - 1] ^ (words[i - 1] >> 62)) + i; index = 0; }
+  void discard(long count) { while (count-- > 0) (*this)(); }
+  result_type operator()() {
+    result_type joined = (words[index] & ~0x7fffffffUL) | (words[(index + 1) % 312] & 0x7fffffffUL);
+    result_type value = words[index] = words[(index + 156) % 312] ^ (joined >> 1) ^ (joined & 1 ? 0xb5026f5aa96619e9UL : 0);
+    index = (index + 1) % 312;
+    value ^= (value >> 29) & 0x5555555555555555UL;
+    value ^= (value << 17) & 0x71d67fffeda60000UL;
+    value ^= (value << 37) & 0xfff7eee000000000UL;
+    return value ^ (value >> 43);
+  }
 };
-template <size_t N> ostream& operator<<(ostream& stream, const bitset<N>& value) { return stream << value.to_string(); }
+
+class seed_seq {
+  vector<unsigned> seeds;
+public:
+  typedef unsigned result_type;
+  seed_seq() {}
+  template <class T> seed_seq(initializer_list<T> values) : seeds(values.begin(), values.end()) {}
+  template <class It> seed_seq(It first, It last) : seeds(first, last) {}
+  size_t size() const { return seeds.size(); }
+  template <class It> void generate(It first, It last) {
+    int n = last - first, count = seeds.size();
+    int gap = n >= 623 ? 11 : n >= 68 ? 7 : n >= 39 ? 5 : n >= 7 ? 3 : (n - 1) / 2, p = (n - gap) / 2, q = p + gap, m = std::max(count + 1, n);
+    vector<unsigned> words(n, 0x8b8b8b8b);
+    for (int k = 0; n > 0 && k < m + n; k++) {
+      unsigned current = words[k % n], ahead = words[(k + p) % n], behind = words[(k + n - 1) % n];
+      unsigned mixed = k < m ? current ^ ahead ^ behind : current + ahead + behind;
+      unsigned a = (k < m ? 1664525U : 1566083941U) * (mixed ^ (mixed >> 27));
+      unsigned b = k >= m ? a - k % n : a + (k == 0 ? count : k % n + (k <= count ? seeds[k - 1] : 0));
+      if (k < m) words[(k + p) % n] += a, words[(k + q) % n] += b; else words[(k + p) % n] ^= a, words[(k + q) % n] ^= b;
+      words[k % n] = b;
+    }
+    std::copy(words.begin(), words.end(), first);
+  }
+};
+
+class bernoulli_distribution {
+  double probability;
+public:
+  explicit bernoulli_distribution(double chance = 0.5) : probability(chance) {}
+  template <class G> bool operator()(G& generator) const { return __draw_fraction<double>(generator) < probability; }
+};
+template <class T = double> class exponential_distribution {
+  T rate;
+public:
+  explicit exponential_distribution(T lambda = 1) : rate(lambda) {}
+  template <class G> T operator()(G& generator) const { return -std::log(1 - __draw_fraction<T>(generator)) / rate; }
+};
+// Marsaglia's polar method gives two numbers at a time.
+template <class T = double> class normal_distribution {
+  T center, spread, saved;
+  bool has_saved = false;
+public:
+  explicit normal_distribution(T mean = 0, T deviation = 1) : center(mean), spread(deviation) {}
+  T mean() const { return center; }
+  T stddev() const { return spread; }
+  template <class G> T operator()(G& generator) {
+    if (std::exchange(has_saved, !has_saved)) return saved * spread + center;
+    T x, y, square;
+    do x = 2 * __draw_fraction<T>(generator) - 1, y = 2 * __draw_fraction<T>(generator) - 1, square = x * x + y * y; while (square > 1 || square == 0);
+    T factor = std::sqrt(-2 * std::log(square) / square);
+    saved = x * factor;
+    return y * factor * spread + center;
+  }
+};
+template <class T = int> class discrete_distribution {
+  vector<double> chances, limits;
+public:
+  template <class It> discrete_distribution(It first, It last) : chances(first, last) {
+    double total = std::accumulate(chances.begin(), chances.end(), 0.0);
+    for (double& chance : chances) chance /= total;
+    std::partial_sum(chances.begin(), chances.end(), std::back_inserter(limits));
+    limits.back() = 1;
+  }
+  discrete_distribution(initializer_list<double> weights) : discrete_distribution(weights.begin(), weights.end()) {}
+  vector<double> probabilities() const { return chances; }
+  template <class G> T operator()(G& generator) const { return limits.size() < 2 ? 0 : std::lower_bound(limits.begin(), limits.end(), __draw_fraction<double>(generator)) - limits.begin(); }
+};
 }
 `;

@@ -19,7 +19,7 @@ export function writeSequenceMembers(name: string): string {
   ${ITERATION_MEMBERS}`;
 }
 
-/** The members of `vector` and `deque` that follow from `operator[]`, `__count`, `__append` and `pop_back`. */
+/** The members of `vector` and `deque` that follow from `operator[]`, `__count`, `__append`, `__shrink` and `__needs_growth`. */
 function writeIndexedMembers(rangeMessage: string): string {
   return `inline size_t size() const { return __count(); }
   inline bool empty() const { return __count() == 0; }
@@ -37,7 +37,7 @@ function writeIndexedMembers(rangeMessage: string): string {
   template <class... A> inline T& emplace_back(A&&... values) { __append(T(std::forward<A>(values)...)); return back(); }
   void __truncate(int count) {
     if constexpr (__needs_destruction<T>()) for (int i = count; i < __count(); i++) __destroy((*this)[i]);
-    __length(items) -= __count() - count;
+    __shrink(__count() - count);
   }
   void clear() { __truncate(0); }
   void resize(int count) { __prepare(count); while (__count() < count) emplace_back(); __truncate(count); }
@@ -46,47 +46,75 @@ function writeIndexedMembers(rangeMessage: string): string {
   T* erase(const T* first, const T* last) {
     int start = first - begin(), count = last - first;
     if (count > 0) __at<T>(items, __offset() + start + count - 1);
-    if constexpr (__is_scalar<T>()) __call(items, "splice", __offset() + start, count);
-    else if (count > 0) { for (int i = start; i + count < __count(); i++) (*this)[i] = std::move((*this)[i + count]); __truncate(__count() - count); }
+    if constexpr (__is_scalar<T>()) __call(items, "copyWithin", __offset() + start, __offset() + start + count);
+  else if (count > 0) for (int i = start; i + count < __count(); i++) (*this)[i] = std::move((*this)[i + count]);
+  __truncate(__count() - count);
     return begin() + start;
   }
   template <class... A> T* emplace(const T* position, A&&... values) {
-    int start = position - begin();
-    __insert(start, T(std::forward<A>(values)...));
+  int start = __find_index(position), count = __count();
+  if constexpr (__has_observable_lifetime<T>()) if (start < count && !__needs_growth(1)) {
+    T element(std::forward<A>(values)...);
+    __shift_up(start);
+    (*this)[start] = std::move(element);
     return begin() + start;
   }
-  void __insert(int index, __native element) {
-    if (index != __count()) __at<T>(items, __offset() + index);
-    __append(element);
-    __call(items, "splice", __offset() + index, 0, __call<__native>(items, "pop"));
-  }
-  T* insert(const T* position, const T& value) { return emplace(position, value); }
-  T* insert(const T* position, T&& value) { return emplace(position, std::move(value)); }
-  T* insert(const T* position, initializer_list<T> values) { return insert(position, values.begin(), values.end()); }
-  T* insert(const T* position, int count, const T& value) { int start = position - begin(); for (; count > 0; count--) __insert(start, T(value)); return begin() + start; }
-  template <class It> T* insert(const T* position, It first, It last) requires(!__is_arithmetic<It>()) {
-    int start = position - begin();
-    __native added = __array();
-    for (; first != last; ++first) __call(added, "push", T(*first));
-    __prepare(__count() + __length(added));
-    __native tail = __call<__native>(items, "splice", __offset() + start);
-    for (int i = 0; i < __length(added); i++) __append(__at<__native>(added, i));
-    for (int i = 0; i < __length(tail); i++) __append(__at<__native>(tail, i));
-    return begin() + start;
-  }`;
+  return __insert(start, __array(T(std::forward<A>(values)...)));
+}
+int __find_index(const T* position) const { int index = position - begin(); if (index != __count()) (*this)[index]; return index; }
+void __shift_up(int start) { push_back(std::move(back())); for (int i = __count() - 2; i > start; i--) (*this)[i] = std::move((*this)[i - 1]); }
+T* __insert(int start, __native added) {
+  int count = __count(), added_count = __length(added);
+  __prepare(count + added_count);
+  for (int i = 0; i < added_count; i++) __append(__at<__native>(added, i));
+  __call(items, "copyWithin", __offset() + start + added_count, __offset() + start, __offset() + count);
+  for (int i = 0; i < added_count; i++) __at<__native>(items, __offset() + start + i) = __at<__native>(added, i);
+  return begin() + start;
+}
+T* insert(const T* position, const T& value) { return emplace(position, value); }
+T* insert(const T* position, T&& value) {
+  int start = __find_index(position);
+  if constexpr (__has_observable_lifetime<T>()) if (start < __count() && !__needs_growth(1)) { __shift_up(start); (*this)[start] = std::move(value); return begin() + start; }
+  return emplace(position, std::move(value));
+}
+T* insert(const T* position, initializer_list<T> values) { return insert(position, values.begin(), values.end()); }
+T* insert(const T* position, int count, const T& value) {
+  __native added = __array();
+  for (__checkArrayLength(count); count > 0; count--) __call(added, "push", T(value));
+  return __insert(__find_index(position), added);
+}
+template <class It> T* insert(const T* position, It first, It last) requires(!__is_arithmetic<It>()) {
+  __native added = __array();
+  for (; first != last; ++first) __call(added, "push", T(*first));
+  return __insert(__find_index(position), added);
+}`;
 }
 
 const ELEMENT_TYPES = 'typedef T value_type, *iterator; typedef const T* const_iterator;';
 
 export const SEQUENCES = String.raw`
 namespace std {
+bool __isTypedArray(__native items);
+__native __resizeTypedView(__native items, int length);
+__native __copyToPlainArray(__native items);
+// library/typedStorage.ts describes when "items" is a typed array.
 template <class T, class Allocator = allocator<T>> class vector {
   __native items = __array();
   int reserved = 0;
   inline int __count() const { return __length(items); }
   inline int __offset() const { return 0; }
   void __prepare(int count) { if (count < 0 || count > reserved) reserve(count < 0 ? count : std::max(count, 2 * __count())); }
-  void __append(__native element) { if (__count() == reserved) reserve(std::max(1, 2 * reserved)); __call(items, "push", element); }
+  inline bool __needs_growth(int added_count) const { return __count() + added_count > reserved; }
+  inline bool __is_typed() const { if constexpr (__has_typed_storage<T>()) return __isTypedArray(items); else return false; }
+  void __append(__native element) {
+    if (__needs_growth(1)) reserve(std::max(1, 2 * reserved));
+    if (!__is_typed()) __call(items, "push", element);
+    else items = __resizeTypedView(items, __count() + 1), __at<__native>(items, __count() - 1) = element;
+  }
+  void __shrink(int removed_count) {
+    if (!__is_typed()) __length(items) -= removed_count;
+    else if (removed_count > 0) items = removed_count == __count() ? __array() : __resizeTypedView(items, __count() - removed_count);
+  }
 public:
   ${ELEMENT_TYPES}
   ${writeSequenceMembers('vector')}
@@ -95,7 +123,7 @@ public:
   }
   vector(int count, const T& value) {
     reserve(count);
-    if constexpr (__is_floating<T>()) items = __createPackedArray(count, value);
+    if constexpr (__has_typed_storage<T>()) { items = __typed_array<T>(count); if (value != 0 || __is_floating<T>()) __call(items, "fill", value); }
     else if constexpr (__is_scalar<T>()) items = __createFilledArray(count, value);
     else resize(count, value);
   }
@@ -115,7 +143,8 @@ public:
   ${writeConstOverloads(`inline CONST T& operator[](int index) CONST { return __at<T>(items, index); }
   inline CONST T* data() CONST { return begin(); }`)}
   ${writeIndexedMembers('vector::_M_range_check: __n (which is %zu) >= this->size() (which is %zu)')}
-  void pop_back() { __destroy(back()); if (empty()) __at<T>(items, -1); __call(items, "pop"); }
+  void pop_back() { __destroy(back()); if (empty()) __at<T>(items, -1); if (__is_typed()) __shrink(1); else __call(items, "pop"); }
+  size_t max_size() const { return LONG_MAX / sizeof(T); }
   size_t capacity() const { return reserved; }
   void shrink_to_fit() { reserved = __count(); }
   void swap(vector& other) { __exchange(items, other.items); __exchange(reserved, other.reserved); }
@@ -124,6 +153,7 @@ public:
     if (count < 0) throw length_error("cannot create std::vector larger than max_size()");
     if (count <= reserved) return;
     reserved = __checkArrayLength(count);
+    if (__is_typed()) items = __copyToPlainArray(items);
     if constexpr (__has_observable_lifetime<T>()) {
       __native previous = items;
       items = __array();
@@ -144,6 +174,8 @@ template <class T> class deque {
   inline int __count() const { return __length(items) - head; }
   inline int __offset() const { return head; }
   void __prepare(int count) { __checkArrayLength(count); }
+  inline bool __needs_growth(int added_count) const { return true; }
+  void __shrink(int removed_count) { __length(items) -= removed_count; }
   void __append(__native element) { __checkArrayLength(__call<int>(items, "push", element)); }
   void __prepend(__native element) {
     if (head == 0) head = __count() + 4, items = __call<__native>(__createFilledArray(head, element), "concat", items);
@@ -194,6 +226,7 @@ template <class T, size_t N> struct array {
   void swap(array& other) { std::swap(items, other.items); }
 };
 ${writeContainerOperators('template <class T, size_t N>', 'array<T, N>')}
+template <class T, size_t N> struct tuple_size<array<T, N>> : integral_constant<size_t, N> {};
 ${writeEach(['', 'const'], (qualifier) => `template <size_t I, class T, size_t N> inline ${qualifier} T& get(${qualifier} array<T, N>& values) { return values[I]; }`)}
 
 ${writeEach(

@@ -22,7 +22,16 @@ template <class It, class C = less<>> void push_heap(It first, It last, C is_les
 template <class It, class C = less<>> void pop_heap(It first, It last, C is_less = C()) { int index = last - first - 1; if (index > 0) __replace_top(first, index, index, is_less); }
 template <class It, class C = less<>> void make_heap(It first, It last, C is_less = C()) { for (int count = last - first, i = count / 2 - 1; i >= 0; i--) __sift_down(first, i, count, std::move(first[i]), is_less); }
 template <class It, class C = less<>> void sort_heap(It first, It last, C is_less = C()) { for (int i = last - first - 1; i > 0; i--) __replace_top(first, i, i, is_less); }
-template <class It, class C = less<>> bool is_heap(It first, It last, C is_less = C()) { for (int i = last - first - 1; i > 0; i--) if (is_less(first[(i - 1) / 2], first[i])) return false; return true; }
+template <class It, class C = less<>> It is_heap_until(It first, It last, C is_less = C()) { for (int i = 1; i < last - first; i++) if (is_less(first[(i - 1) / 2], first[i])) return first + i; return last; }
+template <class It, class C = less<>> bool is_heap(It first, It last, C is_less = C()) { return std::is_heap_until(first, last, is_less) == last; }
+template <class It, class Out, class C = less<>> Out partial_sort_copy(It first, It last, Out out, Out out_end, C is_less = C()) {
+  int count = 0;
+  for (; first != last && count < out_end - out; ++first) out[count++] = *first;
+  std::make_heap(out, out + count, is_less);
+  for (; count > 0 && first != last; ++first) if (is_less(*first, out[0])) __sift_down(out, 0, count, __element_t<It>(*first), is_less);
+  std::sort_heap(out, out + count, is_less);
+  return out + count;
+}
 template <class It, class C = less<>> void partial_sort(It first, It middle, It last, C is_less = C()) {
   std::make_heap(first, middle, is_less);
   for (int count = middle - first, total = last - first, i = count; i < total; i++) if (is_less(first[i], first[0])) __replace_top(first, count, i, is_less);

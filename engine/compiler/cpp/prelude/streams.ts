@@ -1,5 +1,5 @@
 import { FORMAT_FLAGS } from '../library/Stream';
-import { writeEach } from './writeRepeated';
+import { writeEach, writeCharacterAliases } from './writeRepeated';
 
 const INTEGER_TYPES = ['short', 'int', 'long', 'long long'].flatMap((type) => [
   type,
@@ -30,11 +30,11 @@ function writeManipulator(name: string, action: string): string {
 export const NATIVE_STREAM = String.raw`
 extern struct __stream {
   __native text;
-  int flags, width, precision, state, readPosition, writePosition;
+  int flags, width, precision, state, lastCount, readPosition, writePosition;
   char fill;
   inline void skip_spaces() { __call(this, "skipSpaces"); }
   template <class T> inline T read_number(int radix) {
-    if constexpr (__is_floating<T>()) return __call<double>(this, "readFloat"); else return __call<long>(this, "readInteger", int(sizeof(T)), __is_signed<T>(), radix);
+    if constexpr (__is_floating<T>()) return __call<T>(this, "readFloat", int(sizeof(T)), radix < 0); else return __call<long>(this, "readInteger", int(sizeof(T)), __is_signed<T>(), radix);
   }
 };
 __stream* __createStream(__native text);
@@ -46,13 +46,15 @@ void __writeError(__native text);
 int __readInputCharacter();
 __native __convertCharacterToString(int character);
 __native __joinTexts(__native first, __native second);
-bool __has_exited = false;
+bool __has_exited = false, __has_read_input = false;
 
 namespace std {
 class ostream;
+enum __device_t { __memory, __standard_output, __standard_error, __standard_input };
+class streambuf { __device_t device; __stream* data; };
+
 class ios_base {
 protected:
-  enum __device_t { __memory, __standard_output, __standard_error, __standard_input };
   __device_t device = __memory;
   __stream* data = __createStream(__text(""));
 public:
@@ -60,7 +62,9 @@ public:
   static constexpr int ${writeEach(Object.entries(FORMAT_FLAGS), ([name, value]) => `${name} = ${value}`, ', ')};
   static constexpr int ${writeEach(FLAG_GROUPS, ([name, flags]) => `${name} = ${flags.join(' | ')}`, ', ')};
   static constexpr int goodbit = 0, badbit = 1, eofbit = 2, failbit = 4;
-  ios_base() {}
+  static constexpr int app = 1, ate = 2, binary = 4, in = 8, out = 16, trunc = 32;
+  enum seekdir { beg, cur, end };
+  ios_base(nullptr_t = nullptr) {}
   ios_base(const ios_base&) = delete;
   static bool sync_with_stdio(bool is_synchronized = true) { return true; }
   ostream* tie(ostream* other = nullptr) { return nullptr; }
@@ -71,6 +75,11 @@ public:
   )}
   int setf(int added, int mask = 0) { return flags((flags() & ~mask) | (mask ? added & mask : added)); }
   void unsetf(int removed) { data->flags &= ~removed; }
+  void __copy_format(const __stream* source) { data->flags = source->flags; data->width = source->width; data->precision = source->precision; data->fill = source->fill; }
+  ios_base& copyfmt(const ios_base& other) { __copy_format(other.data); return *this; }
+  streambuf* rdbuf() const { streambuf* buffer = new streambuf(); buffer->device = device; buffer->data = data; return buffer; }
+  streambuf* rdbuf(streambuf* buffer) { streambuf* previous = rdbuf(); device = buffer->device; data = buffer->data; __copy_format(previous->data); clear(); return previous; }
+  int __locate(long offset, seekdir origin, int current) const { return offset + (origin == beg ? 0 : origin == cur ? current : __length(data->text)); }
   int rdstate() const { return data->state; }
   void clear(int state = 0) { data->state = state; }
   void setstate(int state) { data->state |= state; }
@@ -84,6 +93,7 @@ public:
 typedef ios_base ios;
 ${writeEach(FLAG_GROUPS, ([group, flags]) => writeEach(flags, (flag) => writeManipulator(flag, `setf(ios::${flag}, ios::${group})`)))}
 ${writeEach(SWITCHES, (flag) => writeManipulator(flag, `setf(ios::${flag})`) + writeManipulator(`no${flag}`, `unsetf(ios::${flag})`))}
+${writeManipulator('hexfloat', 'setf(ios::floatfield)')}
 ${writeManipulator('defaultfloat', 'unsetf(ios::floatfield)')}
 
 struct __setting {
@@ -95,7 +105,7 @@ struct __setting {
     else if (kind == __fill) stream.fill(value);
     else if (kind == __set_flags) stream.setf(value);
     else if (kind == __reset_flags) stream.unsetf(value);
-    else stream.setf(value == 16 ? ios::hex : value == 8 ? ios::oct : ios::dec, ios::basefield);
+    else stream.setf(value == 16 ? ios::hex : value == 8 ? ios::oct : value == 10 ? ios::dec : 0, ios::basefield);
   }
 };
 ${writeEach(Object.entries({ setw: 'width', setprecision: 'precision', setfill: 'fill', setiosflags: 'set_flags', resetiosflags: 'reset_flags', setbase: 'base' }), ([name, kind]) => `__setting ${name}(int value) { return {__setting::__${kind}, value}; }`)}
@@ -115,6 +125,8 @@ public:
   ostream& put(char character) { return __write(__convertCharacterToText(character)); }
   ostream& write(const char* text, int count) { return __write(string(text, count).__to_text()); }
   long tellp() { return data->writePosition; }
+  ostream& seekp(long offset, seekdir origin = beg) { int position = __locate(offset, origin, data->writePosition); if (position < 0 || position > __length(data->text)) setstate(failbit); else data->writePosition = position; return *this; }
+  ostream& operator<<(streambuf* source) { __native rest = istream(source).__read_line(-1, INT_MAX); source->data->state = 0; if (__length(rest) == 0) setstate(failbit); return __write(rest); }
   ${writeEach(INTEGER_TYPES, (type) => `ostream& operator<<(${type} value) { __call(data, "writeInteger", value, int(sizeof(value)), __is_signed<${type}>()); return flush(); }`)}
   ${writeEach(FLOAT_TYPES, (type) => `ostream& operator<<(${type} value) { __call(data, "writeFloat", value, ${type === 'long double'}); return flush(); }`)}
   ${writeEach(CHARACTER_TYPES, (type) => `ostream& operator<<(${type} value) { return __write_field(__convertCharacterToText(value)); }`)}
@@ -133,19 +145,31 @@ ${writeEach(['unique_ptr', 'shared_ptr'], (name) => `template <class... T> ostre
 ostream& endl(ostream& stream) { return stream.put('\n'); }
 ostream& ends(ostream& stream) { return stream.put(0); }
 ostream& flush(ostream& stream) { return stream; }
-string quoted(const string& text) { string result = "\""; for (char character : text) { if (character == '"' || character == '\\') result += '\\'; result += character; } return result + '"'; }
+template <class T> struct __quoted { T& text; char quote, escape; };
+template <class T> __quoted<T> quoted(T& text, char quote = '"', char escape = '\\') { return {text, quote, escape}; }
+__quoted<const string> quoted(string&& text, char quote = '"', char escape = '\\') { return {text, quote, escape}; }
+template <class T> ostream& operator<<(ostream& stream, const __quoted<T>& value) {
+  string result(1, value.quote);
+  for (char character : string(value.text)) { if (character == value.quote || character == value.escape) result += value.escape; result += character; }
+  return stream << result + value.quote;
+}
 
 class istream : public virtual ios_base {
+protected:
+  bool __is_read_only = false;
   template <class T> istream& __read_number(T& value) {
-    if (__begin_value()) value = data->template read_number<T>(flags() & hex ? 16 : flags() & oct ? 8 : 10);
+    if (__begin_value()) value = data->template read_number<T>(flags() & hex ? 16 : flags() & oct ? 8 : flags() & dec ? 10 : 0);
     return *this;
   }
 public:
   istream() {}
   explicit istream(int source) { device = __device_t(source); }
+private:
+  explicit istream(streambuf* buffer) { device = buffer->device; data = buffer->data; }
+public:
   __stream* __load() {
-    if (device != __standard_input) return data;
-    device = __memory;
+    if (device != __standard_input || __has_read_input) return data;
+    __has_read_input = true;
     for (int character; (character = __readInputCharacter()) >= 0;) data->text = __joinTexts(data->text, __convertCharacterToString(character));
     data->text = __encodeByteText(data->text);
     return data;
@@ -153,20 +177,33 @@ public:
   bool __begin_value() { return __call<bool>(__load(), "beginValue"); }
   __native __read_line(int delimiter, int limit) { return __call<__native>(__load(), "readLine", delimiter, limit); }
   int peek() { return __call<int>(__load(), "peekCharacter"); }
-  int get() { return __call<int>(__load(), "readCharacter"); }
+  int get() { int code = __call<int>(__load(), "readCharacter"); data->lastCount = code >= 0; return code; }
+  long gcount() const { return data->lastCount; }
+  istream& read(char* text, int capacity) { int count = 0; while (count < capacity && get(text[count])) count++; data->lastCount = count; return *this; }
   istream& get(char& character) { int code = get(); if (code >= 0) character = code; return *this; }
-  istream& get(char* text, int capacity, char delimiter = '\n') { int count = 0; while (count < capacity - 1 && peek() >= 0 && peek() != delimiter) text[count++] = get(); text[count] = 0; if (count == 0) setstate(failbit); return *this; }
+  istream& get(char* text, int capacity, char delimiter = '\n') { int count = 0; while (count < capacity - 1 && peek() >= 0 && peek() != delimiter) text[count++] = get(); text[count] = 0; data->lastCount = count; if (count == 0) setstate(failbit); return *this; }
   istream& getline(char* text, int capacity, char delimiter = '\n') {
     int start = __load()->readPosition;
     __writeCString(text, __read_line((unsigned char)delimiter, capacity - 1));
-    if (good() && data->readPosition - start == __length(__readCString(text))) setstate(failbit);
+    data->lastCount = data->readPosition - start;
+    if (good() && data->lastCount == __length(__readCString(text))) setstate(failbit);
     return *this;
   }
-  istream& ignore(long count = 1, int delimiter = -1) { for (; count > 0 && peek() >= 0; count--) if (get() == delimiter) break; return *this; }
+  istream& ignore(long count = 1, int delimiter = -1) { int start = __load()->readPosition; for (; count > 0 && peek() >= 0; count--) if (get() == delimiter) break; data->lastCount = data->readPosition - start; return *this; }
+  int sync() { return 0; }
   istream& unget() { data->state &= ~eofbit; if (good()) data->readPosition--; return *this; }
-  istream& putback(char character) { return unget(); }
+  istream& putback(char character) {
+    if (!unget() || peek() == (unsigned char)character) return *this;
+    if (__is_read_only) data->readPosition++, setstate(badbit); else __call(data, "replaceNext", character);
+    return *this;
+  }
   long tellg() { return fail() ? -1 : data->readPosition; }
-  istream& seekg(int position) { data->state &= ~eofbit; data->readPosition = position; return *this; }
+  istream& seekg(long offset, seekdir origin = beg) {
+    __load()->state &= ~eofbit;
+    int position = __locate(offset, origin, data->readPosition);
+    if (fail() || position < 0 || position > __length(data->text)) setstate(failbit); else data->readPosition = position;
+    return *this;
+  }
   ${writeEach([...INTEGER_TYPES, ...FLOAT_TYPES], (type) => `istream& operator>>(${type}& value) { return __read_number(value); }`)}
   ${writeEach(CHARACTER_TYPES, (type) => `istream& operator>>(${type}& value) { if (__begin_value()) value = get(); return *this; }`)}
   istream& operator>>(bool& value) {
@@ -176,7 +213,7 @@ public:
     if (!value && word != (flags() & boolalpha ? "false" : "0")) setstate(failbit);
     return *this;
   }
-  istream& operator>>(char* text) { if (__begin_value()) __writeCString(text, __call<__native>(data, "readWord")); return *this; }
+  istream& operator>>(char* text) { if (__begin_value()) __writeCString(text, __call<__native>(data, "readWord", 1)); return *this; }
   istream& operator>>(string& text) { if (__begin_value()) text = string::__from_text(__call<__native>(data, "readWord")); return *this; }
   istream& operator>>(const __setting& setting) { setting.apply(*this); return *this; }
   istream& operator>>(istream& (*manipulate)(istream&)) { return manipulate(*this); }
@@ -190,15 +227,29 @@ istream& getline(istream& stream, string& line, char delimiter = '\n') {
   return stream;
 }
 
+istream& getline(istream&& stream, string& line, char delimiter = '\n') { return std::getline(stream, line, delimiter); }
+istream& operator>>(istream& stream, const __quoted<string>& value) {
+  char character;
+  if (!(stream >> character)) return stream;
+  if (character != value.quote) return stream.unget() >> value.text;
+  for (value.text.clear(); stream.get(character) && character != value.quote; value.text += character) if (character == value.escape) stream.get(character);
+  return stream;
+}
 class iostream : public istream, public ostream {};
+// A temporary stream also works with the program's own operators, and keeps its type.
+${writeEach(Object.entries({ istream: '>>', ostream: '<<' }), ([base, operator]) => `template <class S, class T> S&& operator${operator}(S&& stream, T&& value) requires(__is_base_of<${base}, S>() && !__is_same<${base}, S>()) { stream ${operator} std::forward<T>(value); return std::move(stream); }`)}
 ${writeEach(['istream', 'ostream', 'iostream'], (base) => {
   const name = `${base === 'iostream' ? '' : base[0]}stringstream`;
   return `class ${name} : public ${base} {
+  int __open_mode;
 public:
-  ${name}() {}
-  explicit ${name}(const string& text) { str(text); }
+  explicit ${name}(int mode = 0) : __open_mode(mode) {}
+  explicit ${name}(const string& text, int mode = 0) : __open_mode(mode) { str(text); ${base === 'istream' ? '__is_read_only = true;' : ''} }
+  void swap(${name}& other) { __exchange(data, other.data); }
+  ${name}& operator=(${name}&& other) { swap(other); return *this; }
+  ${name}(${name}&& other) : __open_mode(other.__open_mode) { swap(other); }
   string str() const { return string::__from_text(data->text); }
-  void str(const string& text) { data->text = text.__to_text(); data->readPosition = data->writePosition = 0; }
+  void str(const string& text) { data->text = text.__to_text(); data->readPosition = 0; data->writePosition = __open_mode & (app | ate) ? text.size() : 0; }
 };`;
 })}
 ostream cout(1), cerr(2), clog(2);
@@ -216,9 +267,27 @@ template <class T> struct istream_iterator {
   istream_iterator() {}
   istream_iterator(istream& source) : stream(&source) { ++*this; }
   const T& operator*() const { return value; }
+  const T* operator->() const { return &value; }
+  istream_iterator operator++(int) { istream_iterator previous = *this; ++*this; return previous; }
   istream_iterator& operator++() { if (!(*stream >> value)) stream = nullptr; return *this; }
   bool operator==(const istream_iterator& other) const { return stream == other.stream; }
   bool operator!=(const istream_iterator& other) const { return stream != other.stream; }
 };
+template <class C> struct ostreambuf_iterator : __output_iterator<ostreambuf_iterator<C>> {
+  ostream* stream;
+  ostreambuf_iterator(ostream& target) : stream(&target) {}
+  void operator=(char value) { stream->put(value); }
+};
+template <class C> struct istreambuf_iterator {
+  __stream* source = nullptr;
+  istreambuf_iterator() {}
+  istreambuf_iterator(istream& stream) : source(stream.__load()) {}
+  bool __is_at_end() const { return !source || source->readPosition >= __length(source->text); }
+  char operator*() const { return __is_at_end() ? -1 : __call<int>(source->text, "charCodeAt", source->readPosition); }
+  istreambuf_iterator& operator++() { source->readPosition++; return *this; }
+  bool operator==(const istreambuf_iterator& other) const { return __is_at_end() == other.__is_at_end(); }
+  bool operator!=(const istreambuf_iterator& other) const { return !(*this == other); }
+};
+${writeCharacterAliases(['ios', 'istream', 'ostream', 'iostream', 'stringstream', 'istringstream', 'ostringstream'])}
 }
 `;

@@ -1,6 +1,11 @@
-import { ITERATION_MEMBERS, writeConstOverloads, writeEach } from './writeRepeated';
+import {
+  ITERATION_MEMBERS,
+  writeConstOverloads,
+  writeEach,
+  COMPARISONS,
+  writeCharacterAliases,
+} from './writeRepeated';
 
-const COMPARISONS = ['==', '!=', '<', '>', '<=', '>='];
 const SEARCHES = Object.entries({
   find_first_of: '1, true',
   find_first_not_of: '1, false',
@@ -19,6 +24,7 @@ const EXCEPTIONS = Object.entries({
 const FIXED_MESSAGES = Object.entries({
   bad_alloc: 'std::bad_alloc',
   bad_cast: 'std::bad_cast',
+  bad_exception: 'std::bad_exception',
   bad_function_call: 'bad_function_call',
   bad_optional_access: 'bad optional access',
   bad_variant_access: 'std::get: wrong index for variant',
@@ -43,7 +49,7 @@ __native __convertCharacterToText(char character);
 __native __readCString(const char* text);
 __native __sliceCharacters(__native characters, int start, int count);
 __native __createFilledArray(int length, __native value);
-__native __createPackedArray(int length, double value);
+
 __native __formatPrintf(__native format, __native values);
 __native __encodeByteText(__native text);
 __native __decodeByteText(__native text);
@@ -93,6 +99,8 @@ public:
   string& operator=(const char* text) { return *this = string(text); }
   string& operator=(char character) { return *this = string(1, character); }
   string& operator=(initializer_list<char> characters) { return *this = string(characters); }
+  string& assign(initializer_list<char> characters) { return *this = characters; }
+  size_t max_size() const { return LONG_MAX / 2; }
   template <class... A> string& assign(A... values) { return *this = string(values...); }
 
   inline size_t size() const { return __count(); }
@@ -121,18 +129,20 @@ public:
   string& operator+=(const char* text) { return *this += string(text); }
   string& operator+=(char character) { push_back(character); return *this; }
   string& append(const string& text) { return *this += text; }
+  string& operator+=(initializer_list<char> characters) { return *this += string(characters); }
+  template <class View> string& append(View text) requires(__is_same<View, string_view>()) { return *this += string(text); }
   template <class A, class B, class... C> string& append(const A& first, B second, C... rest) { return *this += string(first, second, rest...); }
   string& replace(int start, int count, const string& text) { __check("replace", start); __replaceCharacters(items, start, __limit(start, count), text.items); return *this; }
   template <class B, class... C> string& replace(int start, int count, const string& text, B second, C... rest) { return replace(start, count, string(text, second, rest...)); }
   string& replace(int start, int count, int repeat_count, char character) { return replace(start, count, string(repeat_count, character)); }
-  template <class C> string& replace(C* first, C* last, const string& text) { return replace(first - begin(), last - first, text); }
+  template <class C, class D, class... A> string& replace(C* first, D* last, const A&... values) { return replace(first - begin(), last - first, string(values...)); }
   string& insert(int start, const string& text) { __check("insert", start); return replace(start, 0, text); }
   template <class A, class B, class... C> string& insert(int start, const A& first, B second, C... rest) { return insert(start, string(first, second, rest...)); }
   template <class C> char* insert(C* position, char character) { return insert(position, 1, character); }
   template <class C, class A, class B> char* insert(C* position, A first, B second) { int start = position - begin(); insert(start, string(first, second)); return begin() + start; }
   string& erase(int start = 0, int count = -1) { __check("erase", start); return replace(start, count, string()); }
   template <class C> char* erase(C* position) { return erase(position, position + 1); }
-  template <class C> char* erase(C* first, C* last) { int start = first - begin(); erase(start, last - first); return begin() + start; }
+  template <class C, class D> char* erase(C* first, D* last) { int start = first - begin(); erase(start, last - first); return begin() + start; }
   string substr(int start = 0, int count = -1) const { __check("substr", start); return string(__adopted(), __sliceCharacters(items, start, __limit(start, count))); }
   size_t copy(char* target, int count, int start = 0) const { string part = substr(start, count); std::copy(part.begin(), part.end(), target); return part.size(); }
   inline int compare(const string& other) const { return __compareCharacters(items, other.items); }
@@ -143,6 +153,8 @@ public:
       name,
       step,
     ]) => `size_t ${name}(const string& text, size_t start = ${getSearchStart(name)}) const { return __findCharacters(items, text.items, __clamp(start), ${step}); }
+  size_t ${name}(const char* text, size_t start, int count) const { return ${name}(string(text, count), start); }
+  template <class View> size_t ${name}(View text, size_t start = ${getSearchStart(name)}) const requires(__is_same<View, string_view>()) { return ${name}(string(text), start); }
   size_t ${name}(char character, size_t start = ${getSearchStart(name)}) const { return __findCharacters(items, __array(character, 0), __clamp(start), ${step}); }`,
   )}
   ${writeEach(
@@ -182,6 +194,7 @@ public:
   inline bool empty() const { return count == 0; }
   inline char operator[](int index) const { return characters[index]; }
   char front() const { return characters[0]; }
+  char at(int index) const { if (index < 0 || index >= count) __throw_out_of_range("basic_string_view::at: __pos (which is %zu) >= this->size() (which is %zu)", size_t(index), size()); return characters[index]; }
   char back() const { return characters[count - 1]; }
   const char* data() const { return characters; }
   const char* begin() const { return characters; }
@@ -201,6 +214,9 @@ public:
 };
 ${writeEach(COMPARISONS, (operator) => `bool operator${operator}(string_view a, string_view b) { return a.compare(b) ${operator} 0; }`)}
 template <class View> string& operator+=(string& a, View b) requires(__is_same<View, string_view>()) { return a += string(b); }
+
+template <class C> struct char_traits { static size_t length(const C* text) { return strlen(text); } static int eof() { return -1; } };
+${writeCharacterAliases(['string', 'string_view'])}
 
 class exception {
 public:
@@ -233,18 +249,35 @@ template <class T> T __parse_number(const char* name, const string& text, size_t
   return value;
 }
 ${writeEach(INTEGER_PARSERS, ([name, type]) => `${type} ${name}(const string& text, size_t* end = nullptr, int radix = 10) { return __parse_number<${type}>("${name}", text, end, radix); }`)}
-${writeEach(Object.entries({ stof: 'float', stod: 'double', stold: 'long double' }), ([name, type]) => `${type} ${name}(const string& text, size_t* end = nullptr) { return __parse_number<${type}>("${name}", text, end, 10); }`)}
+${writeEach(Object.entries({ stof: 'float', stod: 'double', stold: 'long double' }), ([name, type]) => `${type} ${name}(const string& text, size_t* end = nullptr) { return __parse_number<${type}>("${name}", text, end, -1); }`)}
 
 class type_info {
-  string key;
-public:
-  explicit type_info(__native text) : key(string::__from_text(text)) {}
+  string key; public: explicit type_info(__native text) : key(string::__from_text(text)) {}
   const char* name() const { return string::__from_text(__mangleTypeName(key.__to_text())).c_str(); }
+  size_t hash_code() const { return __hashText(__mangleTypeName(key.__to_text())); }
   bool operator==(const type_info& other) const { return key == other.key; }
   bool operator!=(const type_info& other) const { return key != other.key; }
 };
 }
 std::type_info __get_type_info(__native key) { return std::type_info(key); }
+class __builtin_va_list {
+  __native values = __array(), type_keys = __array();
+  int index = 0;
+public:
+  template <class T> T __builtin_take() {
+    if (index >= __length(values) || __as<int>(__at<__native>(type_keys, index)) != __as<int>(__type_key<T>())) __throwFault(__text("invalidArgument"), __text("va_arg does not match the type of the next argument"));
+    return __at<T>(values, index++);
+  }
+};
+typedef __builtin_va_list va_list;
+
+template <class T> inline auto __promote(T value) { if constexpr (__is_same<T, float>()) return double(value); else if constexpr (__is_arithmetic<T>() || __is_enum<T>()) return +value; else return value; }
+template <class... A> va_list __pack_arguments(A... values) {
+  va_list list;
+  list.values = __array(__promote(values)...);
+  list.type_keys = __array(__type_key<decltype(__promote(values))>()...);
+  return list;
+}
 void __throw_bad_cast() { throw std::bad_cast(); }
 __native __describe_exception(__native thrown, std::exception* standard) { return __describeCppException(thrown, standard ? __decodeByteText(__readCString(standard->what())) : __as<__native>(nullptr)); }
 void __fail_assertion(const char* condition) { __throwFault(__text("invalidArgument"), __decodeByteText(std::__format("Assertion failed: %s", condition).__to_text())); }

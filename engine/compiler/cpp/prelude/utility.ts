@@ -1,21 +1,4 @@
-import { writeComparisons, writeEach } from './writeRepeated';
-
-const TRAITS = Object.entries({
-  is_integral: '__is_arithmetic<T>() && !__is_floating<T>()',
-  is_floating_point: '__is_floating<T>()',
-  is_arithmetic: '__is_arithmetic<T>()',
-  is_signed: '__is_signed<T>()',
-  is_unsigned: '__is_arithmetic<T>() && !__is_signed<T>()',
-  is_pointer: '__is_pointer<T>()',
-  is_array: '__is_array<T>()',
-  is_class: '__is_class<T>()',
-  is_enum: '__is_enum<T>()',
-  is_void: '__is_same<const T, const void>()',
-  is_const: '__is_same<T, const T>()',
-  is_reference: '!__is_same<T, remove_reference_t<T>>()',
-  is_lvalue_reference: '__is_same<T, remove_reference_t<T>&>()',
-  is_rvalue_reference: '__is_same<T, remove_reference_t<T>&&>()',
-});
+import { writeComparisons, writeEach, DERIVED_COMPARISONS } from './writeRepeated';
 
 const INTEGER_LIMITS = [
   ['bool', 'false', 'true', 1],
@@ -33,8 +16,9 @@ const INTEGER_LIMITS = [
 ] as const;
 
 const FLOAT_LIMITS = [
-  ['float', 'FLT', 24, 9],
-  ['double', 'DBL', 53, 17],
+  ['float', 'FLT', 24, 9, 128],
+  ['double', 'DBL', 53, 17, 1024],
+  ['long double', 'LDBL', 64, 21, 16384],
 ] as const;
 
 const FUNCTORS = Object.entries({
@@ -64,68 +48,30 @@ function writeFunctor(name: string, operator: string, resultType: string): strin
 }
 
 export const UTILITY = String.raw`
-typedef unsigned long size_t, uint64_t, uintmax_t, uintptr_t, uint_fast64_t, uint_fast32_t, uint_least64_t;
-typedef long ptrdiff_t, ssize_t, int64_t, intmax_t, intptr_t, int_fast64_t, int_fast32_t, int_least64_t, time_t, clock_t;
-typedef int int32_t, int_least32_t;
-typedef unsigned uint32_t, uint_least32_t, uint;
-typedef short int16_t, int_least16_t;
-typedef unsigned short uint16_t, uint_least16_t;
-typedef signed char int8_t;
-typedef unsigned char uint8_t;
-typedef __int128 __int128_t;
-typedef unsigned __int128 __uint128_t;
-void __throwFault(__native kind, __native detail);
-
 namespace std {
-typedef decltype(nullptr) nullptr_t;
-typedef long streamsize;
-inline namespace literals { inline namespace string_literals {} inline namespace string_view_literals {} }
-
-template <class T, T V> struct integral_constant { static constexpr T value = V; inline operator T() const { return V; } inline T operator()() const { return V; } };
-template <bool V> using bool_constant = integral_constant<bool, V>;
-typedef bool_constant<true> true_type;
-typedef bool_constant<false> false_type;
-template <class T> struct remove_reference { typedef T type; };
-template <class T> struct remove_reference<T&> { typedef T type; };
-template <class T> struct remove_reference<T&&> { typedef T type; };
-template <class T> struct remove_const { typedef T type; };
-template <class T> struct remove_const<const T> { typedef T type; };
-template <class T> struct remove_cv : remove_const<T> {};
-template <class T> struct remove_pointer { typedef T type; };
-template <class T> struct remove_pointer<T*> { typedef T type; };
-template <class T> T&& declval();
-template <class T> T __decay(T value);
-template <class T> struct decay { typedef decltype(__decay(declval<T&>())) type; };
-template <class T> struct underlying_type { typedef decltype(__underlying<T>()) type; };
-${writeEach(['remove_reference', 'remove_const', 'remove_cv', 'remove_pointer', 'decay', 'underlying_type'], (name) => `template <class T> using ${name}_t = typename ${name}<T>::type;`)}
-template <bool C, class T = void> struct enable_if {};
-template <class T> struct enable_if<true, T> { typedef T type; };
-template <bool C, class T = void> using enable_if_t = typename enable_if<C, T>::type;
-template <bool C, class A, class B> struct conditional { typedef A type; };
-template <class A, class B> struct conditional<false, A, B> { typedef B type; };
-template <bool C, class A, class B> using conditional_t = typename conditional<C, A, B>::type;
-template <class A, class B> struct common_type { typedef decay_t<decltype(true ? declval<A>() : declval<B>())> type; };
-template <class A, class B> using common_type_t = typename common_type<A, B>::type;
-template <class... T> using void_t = void;
-template <class F, class... A> using invoke_result_t = decltype(declval<F>()(declval<A>()...));
-${writeEach(TRAITS, ([name, test]) => `template <class T> struct ${name} : bool_constant<(${test})> {}; template <class T> constexpr bool ${name}_v = ${test};`)}
-${writeEach(['is_same', 'is_base_of', 'is_convertible'], (name) => `template <class A, class B> struct ${name} : bool_constant<__${name}<A, B>()> {}; template <class A, class B> constexpr bool ${name}_v = __${name}<A, B>();`)}
-
-template <class T> struct numeric_limits;
+template <class T> struct numeric_limits { static constexpr bool is_specialized = false, is_integer = false, is_signed = false; };
+template <class T> struct numeric_limits<const T> : numeric_limits<T> {};
 ${writeEach(
   INTEGER_LIMITS,
   ([type, minimum, maximum, digits]) => `template <> struct numeric_limits<${type}> {
-  static constexpr bool is_signed = ${minimum} < 0, is_integer = true, has_infinity = false;
+  static constexpr bool is_signed = ${minimum} < 0, is_integer = true, is_exact = true, is_specialized = true, has_infinity = false, has_quiet_NaN = false;
   static constexpr int digits = ${digits}, digits10 = ${Math.floor(digits * Math.log10(2))};
   ${writeEach(Object.entries({ min: minimum, lowest: minimum, max: maximum, epsilon: 0, infinity: 0 }), ([name, value]) => `static inline ${type} ${name}() { return ${value}; }`)}
 };`,
 )}
 ${writeEach(
   FLOAT_LIMITS,
-  ([type, prefix, digits, maximumDigits]) => `template <> struct numeric_limits<${type}> {
-  static constexpr bool is_signed = true, is_integer = false, has_infinity = true;
+  ([
+    type,
+    prefix,
+    digits,
+    maximumDigits,
+    maximumExponent,
+  ]) => `template <> struct numeric_limits<${type}> {
+  static constexpr bool is_signed = true, is_integer = false, is_exact = false, is_specialized = true, is_iec559 = true, has_infinity = true, has_quiet_NaN = true;
+  static constexpr int radix = 2, max_exponent = ${maximumExponent}, min_exponent = ${3 - maximumExponent}, max_exponent10 = ${Math.floor(maximumExponent * Math.log10(2))}, min_exponent10 = 1 - max_exponent10;
   static constexpr int digits = ${digits}, digits10 = ${prefix}_DIG, max_digits10 = ${maximumDigits};
-  ${writeEach(Object.entries({ min: `${prefix}_MIN`, lowest: `-${prefix}_MAX`, max: `${prefix}_MAX`, epsilon: `${prefix}_EPSILON`, infinity: 'INFINITY', quiet_NaN: 'NAN' }), ([name, value]) => `static inline ${type} ${name}() { return ${value}; }`)}
+  ${writeEach(Object.entries({ min: `${prefix}_MIN`, lowest: `-${prefix}_MAX`, max: `${prefix}_MAX`, epsilon: `${prefix}_EPSILON`, infinity: 'INFINITY', quiet_NaN: 'NAN', denorm_min: 'min() * epsilon()' }), ([name, value]) => `static inline ${type} ${name}() { return ${value}; }`)}
 };`,
 )}
 
@@ -150,7 +96,24 @@ public:
 
 ${writeEach(FUNCTORS, ([name, operator]) => writeFunctor(name, operator, 'T'))}
 ${writeEach(PREDICATES, ([name, operator]) => writeFunctor(name, operator, 'bool'))}
-template <class T> struct negate { inline T operator()(const T& value) const { return -value; } };
+${writeEach(
+  Object.entries({ negate: '-', logical_not: '!', bit_not: '~' }),
+  ([
+    name,
+    operator,
+  ]) => `template <class T = void> struct ${name} { inline ${operator === '!' ? 'bool' : 'T'} operator()(const T& value) const { return ${operator}value; } };
+template <> struct ${name}<void> { template <class T> inline auto operator()(const T& value) const { return ${operator}value; } };`,
+)}
+template <class A, class R> struct unary_function { typedef A argument_type; typedef R result_type; };
+template <class A, class B, class R> struct binary_function { typedef A first_argument_type; typedef B second_argument_type; typedef R result_type; };
+template <class F, class T> auto bind1st(F function, T first) { return [=](const auto& second) { return function(first, second); }; }
+template <class F, class T> auto bind2nd(F function, T second) { return [=](const auto& first) { return function(first, second); }; }
+namespace rel_ops {
+${writeEach(Object.entries(DERIVED_COMPARISONS), ([operator, result]) => `template <class T> bool operator${operator}(const T& a, const T& b) { return ${result}; }`)}
+}
+enum class byte : unsigned char {};
+template <class T> T to_integer(byte value) { return T(value); }
+${writeEach([...'&|^'], (operator) => `byte operator${operator}(byte a, byte b) { return byte(int(a) ${operator} int(b)); }`)}
 
 template <class T> class reference_wrapper {
   T* target;
@@ -164,7 +127,14 @@ template <class T> reference_wrapper<T> ref(T& value) { return reference_wrapper
 template <class T> reference_wrapper<const T> cref(const T&& value) = delete;
 template <class T> reference_wrapper<const T> cref(T& value) { return reference_wrapper<const T>(value); }
 
+template <class T> struct __unwrap { typedef T type; };
+template <class T> struct __unwrap<reference_wrapper<T>> { typedef T& type; };
+template <class T> using __stored_t = typename __unwrap<decay_t<T>>::type;
 struct __adopted {};
+struct piecewise_construct_t {};
+const piecewise_construct_t piecewise_construct;
+template <class... T> struct tuple;
+template <class T, class Values> T make_from_tuple(Values&& values) { return std::apply([](auto&... items) { return T(items...); }, values); }
 template <class A, class B> struct pair {
   typedef A first_type;
   typedef B second_type;
@@ -173,56 +143,19 @@ template <class A, class B> struct pair {
   pair() : first(), second() {}
   template <class... V> pair(__adopted, const A& a, V&&... values) : first(a), second(std::forward<V>(values)...) {}
   pair(const A& a, const B& b) : first(a), second(b) {}
+  template <class U, class V> pair(piecewise_construct_t, U a, V b) : first(make_from_tuple<A>(a)), second(make_from_tuple<B>(b)) {}
   template <class U, class V> pair(U&& a, V&& b) requires(!(__is_scalar<A>() && __is_scalar<B>()) && __is_convertible<U, A>() && __is_convertible<V, B>()) : first(std::forward<U>(a)), second(std::forward<V>(b)) {}
   template <class U, class V> pair(const pair<U, V>& other) requires(__is_convertible<const U&, A>() && __is_convertible<const V&, B>()) : first(other.first), second(other.second) {}
   template <class U, class V> pair(pair<U, V>&& other) requires(__is_convertible<U, A>() && __is_convertible<V, B>()) : first(std::move(other.first)), second(std::move(other.second)) {}
   void swap(pair& other) { std::swap(first, other.first); std::swap(second, other.second); }
 };
-template <class A, class B> inline pair<decay_t<A>, decay_t<B>> make_pair(A&& a, B&& b) { return pair<decay_t<A>, decay_t<B>>(std::forward<A>(a), std::forward<B>(b)); }
+template <class A, class B> inline pair<__stored_t<A>, __stored_t<B>> make_pair(A&& a, B&& b) { return pair<__stored_t<A>, __stored_t<B>>(std::forward<A>(a), std::forward<B>(b)); }
 ${writeComparisons('template <class A, class B>', 'pair<A, B>', 'a.first == b.first && a.second == b.second', 'a.first < b.first || (!(b.first < a.first) && a.second < b.second)')}
 
-template <class... T> struct tuple { tuple(const T&... values); };
-template <> struct tuple<> {};
-template <class H, class... T> struct tuple<H, T...> {
-  H head;
-  tuple<T...> tail;
-  tuple() : head(), tail() {}
-  tuple(const H& first, const T&... rest) requires(!is_reference_v<H>) : head(first), tail(rest...) {}
-  template <class U, class... V> tuple(U&& first, V&&... rest) requires(sizeof...(V) == sizeof...(T) && __is_convertible<U, H>()) : head(std::forward<U>(first)), tail(std::forward<V>(rest)...) {}
-  template <class... U> tuple(const tuple<U...>& other) requires(sizeof...(U) == sizeof...(T) + 1) : head(other.head), tail(other.tail) {}
-  template <class A, class B> tuple(const pair<A, B>& other) requires(sizeof...(T) == 1) : head(other.first), tail(other.second) {}
-  tuple(const tuple&) = default;
-  tuple(tuple&&) = default;
-  tuple& operator=(const tuple& other) { head = other.head; tail = other.tail; return *this; }
-  template <class... U> tuple& operator=(const tuple<U...>& other) { head = other.head; tail = other.tail; return *this; }
-  template <class A, class B> tuple& operator=(const pair<A, B>& other) { head = other.first; tail.head = other.second; return *this; }
-  void swap(tuple& other) { __swap_objects(*this, other); }
-};
-template <class... T> tuple<decay_t<T>...> make_tuple(T&&... values) { return tuple<decay_t<T>...>(std::forward<T>(values)...); }
-template <class... T> tuple<T&...> tie(T&... values) { return tuple<T&...>(values...); }
-struct __ignored { template <class T> void operator=(const T& value) const {} };
-const __ignored ignore;
-template <size_t I, class T> inline auto& __get(T& value) { if constexpr (I == 0) return value.head; else return __get<I - 1>(value.tail); }
-${writeEach(
-  ['', 'const'],
-  (
-    qualifier,
-  ) => `template <size_t I, class... T> inline auto& get(${qualifier} tuple<T...>& value) { return __get<I>(value); }
-template <size_t I, class A, class B> inline auto& get(${qualifier} pair<A, B>& value) { if constexpr (I == 0) return value.first; else return value.second; }`,
-)}
-template <class T> struct tuple_size;
-template <class... T> struct tuple_size<tuple<T...>> { static constexpr size_t value = sizeof...(T); };
-template <class T> constexpr size_t tuple_size_v = tuple_size<remove_const_t<T>>::value;
-template <class F, class T, class... A> auto apply(F&& function, T&& values, A&... earlier) {
-  if constexpr (tuple_size_v<decay_t<T>> == 0) return function(earlier...); else return std::apply(function, values.tail, earlier..., values.head);
-}
-template <class A, class B> auto tuple_cat(A first, B second) { return std::apply([&](auto&... a) { return std::apply([&](auto&... b) { return std::make_tuple(a..., b...); }, second); }, first); }
 template <class F> auto not_fn(F test) { return [test](auto&&... values) { return !test(values...); }; }
-template <class F> auto not1(F test) { return std::not_fn(test); }
+${writeEach(['not1', 'not2'], (name) => `template <class F> auto ${name}(F test) { return std::not_fn(test); }`)}
 template <class A, class R> auto ptr_fun(R (*function)(A)) { return function; }
 template <class F> F mem_fn(F member) { return member; }
-template <class... A, class... B> bool operator==(const tuple<A...>& a, const tuple<B...>& b) { if constexpr (sizeof...(A) == 0) return true; else return a.head == b.head && a.tail == b.tail; }
-template <class... A, class... B> bool operator<(const tuple<A...>& a, const tuple<B...>& b) { if constexpr (sizeof...(A) == 0) return false; else return a.head < b.head || (!(b.head < a.head) && a.tail < b.tail); }
-${writeEach(Object.entries({ '!=': '!(a == b)', '>': 'b < a', '<=': '!(b < a)', '>=': '!(a < b)' }), ([operator, result]) => `template <class... A, class... B> bool operator${operator}(const tuple<A...>& a, const tuple<B...>& b) { return ${result}; }`)}
+
 }
 `;

@@ -2,6 +2,16 @@ import { writeEach } from '../../classModel/writeRepeated';
 
 export { writeEach };
 
+/** The comparisons of `a` and `b` that follow from `==` and `<`. */
+export const DERIVED_COMPARISONS = {
+  '!=': '!(a == b)',
+  '>': 'b < a',
+  '<=': '!(b < a)',
+  '>=': '!(a < b)',
+};
+
+export const COMPARISONS = ['==', '!=', '<', '>', '<=', '>='];
+
 /** Writes the six comparison operators of `type` from two expressions of `a` and `b`. */
 export function writeComparisons(
   header: string,
@@ -9,14 +19,7 @@ export function writeComparisons(
   isEqual: string,
   isLess: string,
 ): string {
-  const results = {
-    '==': isEqual,
-    '<': isLess,
-    '!=': '!(a == b)',
-    '>': 'b < a',
-    '<=': '!(b < a)',
-    '>=': '!(a < b)',
-  };
+  const results = { '==': isEqual, '<': isLess, ...DERIVED_COMPARISONS };
   return writeEach(
     Object.entries(results),
     ([operator, result]) =>
@@ -44,6 +47,7 @@ export const ITERATION_MEMBERS = `
   typedef long difference_type;
   typedef value_type& reference;
   typedef const value_type& const_reference;
+typedef value_type* pointer;
   typedef std::reverse_iterator<iterator> reverse_iterator;
   typedef std::reverse_iterator<const_iterator> const_reverse_iterator;
   const_iterator cbegin() const { return begin(); }
@@ -52,3 +56,12 @@ export const ITERATION_MEMBERS = `
   std::reverse_iterator<ITERATOR> rend() CONST { return std::reverse_iterator<ITERATOR>(begin()); }`)}
   const_reverse_iterator crbegin() const { return rbegin(); }
   const_reverse_iterator crend() const { return rend(); }`;
+
+/** Writes `basic_string` and its like, which exist only for `char`. */
+export function writeCharacterAliases(names: string[]): string {
+  return writeEach(
+    names,
+    (name) =>
+      `template <class C = char, class Traits = char_traits<char>, class Allocator = allocator<char>> using basic_${name} = enable_if_t<__is_same<C, char>() && __is_same<Traits, char_traits<char>>(), ${name}>;`,
+  );
+}

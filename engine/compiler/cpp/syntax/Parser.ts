@@ -6,6 +6,7 @@ import { TokenCursor } from '../../syntax/TokenCursor';
 import type { ExpressionNode } from './syntaxTree';
 import type { CppToken } from './tokens';
 import { isPreludeToken } from './tokens';
+import { spellTokens } from './MacroExpander';
 
 /** Every name that was declared as a type or as a template, in any scope. */
 export interface KnownNames {
@@ -117,6 +118,11 @@ export class Parser extends TokenCursor {
       (kind === 'identifier' || text === 'this') &&
       !/^(\.|->)$/.test(tokens[index - 1]?.text ?? '');
     return [...new Set(tokens.filter(isName).map(({ text }) => text))];
+  }
+
+  /** Spells the tokens from `startIndex` up to the cursor. */
+  spellFrom(startIndex: number): string {
+    return spellTokens(this.tokens.slice(startIndex, this.index) as CppToken[]);
   }
 
   skipBalanced(opener: string, closer: string): void {

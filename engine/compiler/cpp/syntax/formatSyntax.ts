@@ -37,8 +37,9 @@ export function formatSyntax(node: TemplateArgumentNode, rename: Renamer = (name
     case 'name':
       return formatName(node.name, rename);
     case 'autoType':
-    case 'decltypeType':
       return 'auto';
+    case 'decltypeType':
+      return `decltype(${node.spelling})`;
     case 'constType':
       return `const ${formatSyntax(node.target, rename)}`;
     case 'functionType':

@@ -3,7 +3,7 @@ import { parseConditional } from './parseExpression';
 import { parseName } from './parseName';
 import type { Parser } from './Parser';
 import type { Specifiers } from './parseType';
-import { parseTypeId } from './parseType';
+import { parseTypeId, parseTypeSpecifiers } from './parseType';
 import type { Access, ClassNode, DeclarationNode, Name, TypeNode } from './syntaxTree';
 import { createName } from './syntaxTree';
 
@@ -17,10 +17,15 @@ function parseBase(parser: Parser, defaultAccess: Access): ClassNode['bases'][nu
   const words: string[] = [];
   while (parser.isAtAny('virtual public protected private')) words.push(parser.advance().text);
   const access = (words.find((word) => word !== 'virtual') as Access | undefined) ?? defaultAccess;
+  const { index } = parser;
+  const type: TypeNode = parser.isAt('decltype')
+    ? parseTypeSpecifiers(parser).type
+    : { kind: 'namedType', name: parseName(parser, 'type') };
   return {
-    type: { kind: 'namedType', name: parseName(parser, 'type') },
+    type,
     access,
     isVirtual: words.includes('virtual'),
+    packNames: parser.accept('...') ? parser.listNamesFrom(index) : undefined,
   };
 }
 
@@ -37,13 +42,14 @@ function parseMembers(parser: Parser, className: string): DeclarationNode[] {
   }
 }
 
-/** Parses from `class` or `struct` on. A definition or forward declaration goes into `result`. */
+/** Parses from `class`, `struct` or `union` on. A definition or forward declaration goes into `result`. */
 export function parseClass(parser: Parser, result: Specifiers): TypeNode {
-  const defaultAccess = parser.advance().text === 'class' ? 'private' : 'public';
+  const keyword = parser.advance().text;
+  const defaultAccess = keyword === 'class' ? 'private' : 'public';
   const name = parseTagName(parser);
   const { token, text } = name.last;
   parser.types.add(text);
-  const specifiers = new Set(result.specifiers);
+  const specifiers = new Set([...result.specifiers, keyword]);
   if (parser.isAt('final') && parser.isAtAny('{ :', 1)) specifiers.add(parser.advance().text);
   if (!parser.isAtAny('{ : ;')) return { kind: 'namedType', name, isElaborated: true };
   parser.declareType(text);

@@ -1,4 +1,9 @@
-import { parseAssignment, parseInitializer, parseParenthesized } from './parseExpression';
+import {
+  parseAssignment,
+  parseInitializer,
+  parseParenthesized,
+  parseConditional,
+} from './parseExpression';
 import { parseName, parseTemplateArgument } from './parseName';
 import type { Parser } from './Parser';
 import { parseStatement } from './parseStatement';
@@ -8,6 +13,7 @@ import {
   parsePointerOperators,
   parseTypeId,
   parseTypeSpecifiers,
+  parseFunctionSuffix,
 } from './parseType';
 import type {
   DeclarationNode,
@@ -16,20 +22,24 @@ import type {
   Name,
   TemplateParameterNode,
   VariableNode,
+  TypeNode,
 } from './syntaxTree';
 import { createName, isQualified } from './syntaxTree';
 import { isPreludeToken } from './tokens';
+import type { CppToken } from './tokens';
 
 type Position = 'namespace' | 'member' | 'local';
 
 function parseTemplateParameter(parser: Parser, index: number): TemplateParameterNode {
-  if (parser.isAt('template')) parser.failUnsupported('template <template>');
+  const isTemplate = parser.accept('template');
+  if (isTemplate) parser.skipBalanced('<', '>');
   const isType = parser.isAtAny('class typename') && !parser.isAtAny(':: <', 2);
   if (isType) parser.advance();
   const valueType = isType ? null : parsePointerOperators(parser, parseTypeSpecifiers(parser).type);
   const isPack = parser.accept('...');
   const name = parser.isAtIdentifier() ? parser.advance().text : `(unnamed ${index})`;
   parser.scope.entries.set(name, isType ? 'type' : 'value');
+  if (isTemplate) parser.templates.add(name);
   return {
     name,
     valueType,
@@ -47,7 +57,7 @@ function parseTemplate(parser: Parser, position: Position): DeclarationNode[] {
   }
   return parser.parseInScope(() => {
     const parameters = parser.parseList('>', () => parseTemplateParameter(parser, parser.index));
-    if (parser.isAtAny('class struct using')) parser.templates.add(parser.peek(1).text);
+    if (parser.isAtAny('class struct union using')) parser.templates.add(parser.peek(1).text);
     const [declaration] = parseDeclaration(parser, position, true);
     if (!declaration) parser.fail('expectedType');
     if (declaration.kind === 'variable' && !isQualified(declaration.name))
@@ -66,7 +76,8 @@ function parseUsing(parser: Parser): DeclarationNode {
     return { kind: 'usingDirective', token, name: parseName(parser, 'type') };
   parser.accept('typename');
   const name = parseName(parser, 'type');
-  if (!parser.accept('=')) return { kind: 'usingDeclaration', token, name };
+  if (!parser.accept('='))
+    return { kind: 'usingDeclaration', token, name, isPack: parser.accept('...') };
   const type = parseTypeId(parser);
   parser.declareType(name.last.text);
   return { kind: 'alias', token: name.last.token, type };
@@ -99,7 +110,12 @@ export function parseFunctionBody(parser: Parser, node: FunctionNode): void {
       for (const { text } of node.name.qualifiers)
         if (parser.types.has(text)) parser.declareType(text);
       for (const { name } of node.type.parameters) if (name) parser.declareValue(name.text);
-      if (parser.isAt('try')) parser.failUnsupported('function try');
+      if (parser.isAt('try')) {
+        // The handlers of a constructor or destructor would also cover its members, and rethrow.
+        if (node.specifiers.has('untyped')) parser.failUnsupported(`${node.token.text}() try`);
+        node.body = [parseStatement(parser)];
+        return;
+      }
       if (parser.accept(':'))
         do
           node.memberInitializers.push({
@@ -143,6 +159,16 @@ function parseFunction(
   return node;
 }
 
+function createHiddenField(
+  position: CppToken,
+  text: string,
+  type: TypeNode,
+  specifiers: ReadonlySet<string>,
+): VariableNode {
+  const token = { ...position, text };
+  return { kind: 'variable', token, name: createName(token), type, specifiers, initializer: null };
+}
+
 /** Parses `name` or `[first, second]`, without an initializer. */
 export function parseVariableHead(
   parser: Parser,
@@ -164,6 +190,8 @@ export function parseVariableHead(
       bindings,
     };
   }
+  if (isMember && parser.isAt(':'))
+    return createHiddenField(token, `(padding ${index})`, type, specifiers);
   const declarator = parseDeclarator(
     parser,
     type,
@@ -192,7 +220,16 @@ function parseSimpleDeclaration(
   const { specifiers, definitions: declarations } = head;
   if (specifiers.has('friend') && head.type.kind === 'namedType' && parser.accept(';'))
     return [{ kind: 'friendClass', token: head.type.name.last.token }];
-  if (parser.accept(';')) return declarations;
+  if (parser.accept(';')) {
+    const [tag] = declarations;
+    if (tag?.kind !== 'class' || !tag.token.text.startsWith('(')) return declarations;
+    if (position !== 'member' || !tag.specifiers.has('union'))
+      parser.failUnsupported(tag.specifiers.has('union') ? 'union { … };' : 'struct { … };');
+    return [
+      tag,
+      createHiddenField(tag.token, `(union ${parser.index})`, head.type, new Set(['anonymous'])),
+    ];
+  }
   if (declarations.length > 0 && (parser.current.kind === 'keyword' || parser.isAtEnd))
     parser.require(';');
   do {
@@ -209,9 +246,11 @@ function parseSimpleDeclaration(
       if (node.body && position === 'local') parser.fail('misplacedDeclaration', {}, token);
       declarations.push(node);
       if (node.body) return declarations;
-    } else if (position === 'member' && parser.isAt(':'))
-      parser.failUnsupported(`${token.text} : ${parser.peek(1).text}`);
-    else declarations.push({ ...variable, initializer: parseInitializer(parser) });
+    } else {
+      const bitWidth =
+        position === 'member' && parser.accept(':') ? parseConditional(parser) : undefined;
+      declarations.push({ ...variable, bitWidth, initializer: parseInitializer(parser) });
+    }
   } while (parser.accept(','));
   // g++ reports an unfinished declaration of a variable at the token that follows it.
   if (position !== 'member' && !parser.isAt(';'))
@@ -249,6 +288,11 @@ export function parseDeclaration(
       return [
         { kind: 'staticAssert', token, condition: condition ?? parser.fail('expectedExpression') },
       ];
+    }
+    if (position === 'namespace' && parser.isAt('(', 1) && parser.templates.has(token.text)) {
+      const type = parseFunctionSuffix(parser, parseTypeSpecifiers(parser).type);
+      parser.expect(';');
+      return [{ kind: 'deductionGuide', token, type }];
     }
     if (!parser.isAt('using')) return parseSimpleDeclaration(parser, position, isTemplate);
     const declarations = [parseUsing(parser)];

@@ -15,9 +15,10 @@ import {
 } from './parseType';
 import type { ArgumentNode, Expansion, ExpressionNode, Initializer, TypeNode } from './syntaxTree';
 import type { CppToken } from './tokens';
+import { createNameExpression } from './syntaxTree';
 
 const TEMPLATE_PRECEDENCES = new Map(
-  [...C_PRECEDENCES].filter(([operator]) => operator[0] !== '>'),
+  [...C_PRECEDENCES].filter(([operator]) => operator !== '>' && operator !== '>>'),
 );
 const ARITHMETIC_PRECEDENCES = new Map(
   [...C_PRECEDENCES].filter(([operator]) => '+-*/%'.includes(operator)),
@@ -114,11 +115,34 @@ function parseFold(parser: Parser): ExpressionNode {
   return { kind: 'fold', token, operator, left, right };
 }
 
+/** A number with a suffix of the program's, or one of <chrono> or <complex>. */
+const SUFFIXED_NUMBER = /^(?!0x)([\d.']+(?:e[-+]?\d+)?)(_\w+|h|min|[mun]?s|i)$/;
+
+function callLiteralOperator(token: CppToken, suffix: string, values: CppToken[]): ExpressionNode {
+  const callee = createNameExpression(token, `operator""${suffix}`);
+  return {
+    kind: 'call',
+    token,
+    callee,
+    arguments: values.map((value) => ({ kind: 'literal', token: value })),
+  };
+}
+
 function parseLiteral(parser: Parser): ExpressionNode {
   let token = parser.takeToken();
+  const [, digits, suffix] = (token.kind === 'number' && SUFFIXED_NUMBER.exec(token.text)) || [];
+  if (suffix)
+    return callLiteralOperator(token, suffix, [
+      { ...token, text: digits + (/[.e]/.test(digits) ? 'L' : 'ULL') },
+    ]);
   while (token.kind === 'string' && parser.current.kind === 'string')
     token = { ...token, text: token.text + parser.advance().text };
   const literal: ExpressionNode = { kind: 'literal', token };
+  if (token.kind === 'string' && !parser.token.hasSpaceBefore && parser.token.text.startsWith('_'))
+    return callLiteralOperator(token, parser.advance().text, [
+      token,
+      { ...token, kind: 'number', text: `${token.text.length}UL` },
+    ]);
   if (
     token.kind !== 'string' ||
     parser.token.hasSpaceBefore ||
@@ -159,6 +183,10 @@ function parsePrimary(parser: Parser): ExpressionNode {
   if (parser.isAtAny(`${BUILTIN_KEYWORDS} typename decltype`)) {
     const { type } = parseTypeSpecifiers(parser);
     const initializer = parser.isAtAny('( {') ? parseInitializer(parser) : null;
+    if (type.kind === 'namedType' && token.text === 'decltype' && initializer?.style !== 'list') {
+      const callee: ExpressionNode = { kind: 'name', token: type.name.last.token, name: type.name };
+      return initializer ? createCall(callee, initializer.arguments) : callee;
+    }
     return {
       kind: 'construct',
       token,
@@ -166,7 +194,17 @@ function parsePrimary(parser: Parser): ExpressionNode {
       initializer: initializer ?? parser.fail('expectedExpression', {}, token),
     };
   }
-  if (parser.isAtAny('alignof noexcept asm')) parser.failUnsupported(token.text);
+  if (parser.accept('alignof'))
+    return {
+      kind: 'alignof',
+      token,
+      operand: attemptParenthesizedType(parser) ?? parseParenthesized(parser),
+    };
+  if (parser.isAtAny('noexcept asm')) parser.failUnsupported(token.text);
+  if (parser.isAt('u8') && parser.peek(1).kind === 'string') {
+    parser.advance();
+    return parseLiteral(parser);
+  }
   if (!parser.isAtIdentifier() && !parser.isAtAny(':: operator')) parser.fail('expectedExpression');
   if (/^(L|u|U|u8)$/.test(token.text) && /^(string|character)$/.test(parser.peek(1).kind))
     parser.failUnsupported(`${token.text}"…"`);
@@ -314,7 +352,18 @@ function parseBinary(parser: Parser, precedences: ReadonlyMap<string, number>): 
 
 /** Parses a template argument, in which `>` is not an operator. */
 export function parseTemplateValue(parser: Parser, allowsLogical: boolean): ExpressionNode {
-  return parseBinary(parser, allowsLogical ? TEMPLATE_PRECEDENCES : ARITHMETIC_PRECEDENCES);
+  const value = parseBinary(parser, allowsLogical ? TEMPLATE_PRECEDENCES : ARITHMETIC_PRECEDENCES);
+  const { token } = parser;
+  if (!allowsLogical || !parser.accept('?')) return value;
+  const whenTrue = parseExpression(parser);
+  parser.require(':');
+  return {
+    kind: 'conditional',
+    token,
+    condition: value,
+    whenTrue,
+    whenFalse: parser.parseNested(() => parseTemplateValue(parser, true)),
+  };
 }
 
 export function parseConditional(parser: Parser): ExpressionNode {

@@ -37,7 +37,10 @@ function parseTemplateArguments(parser: Parser, allowsLogical: boolean): Templat
 function parseOperatorName(parser: Parser): NamePart {
   const token = parser.takeToken();
   if (parser.isAtAny('new delete ->*')) parser.failUnsupported(`operator ${parser.current.text}`);
-  if (parser.current.kind === 'string') parser.failUnsupported('operator""');
+  if (parser.current.kind === 'string') {
+    parser.advance();
+    return { token, text: `operator""${parser.advance().text}` };
+  }
   if (parser.current.kind !== 'punctuator')
     return {
       token,
@@ -111,4 +114,11 @@ export function parseName(parser: Parser, position: 'type' | 'expression' | 'mem
     if (parser.isAt('*')) parser.failUnsupported(`${last.text}::*`);
     qualifiers.push(last);
   }
+}
+
+/** Parses the `::name` that follows `decltype(…)`. */
+export function parseNameAfterType(parser: Parser, qualifierType: TypeNode): Name {
+  const qualifier = { token: parser.token, text: 'decltype', qualifierType };
+  const { qualifiers, last } = parseName(parser, 'member');
+  return { isGlobal: false, qualifiers: [qualifier, ...qualifiers], last };
 }

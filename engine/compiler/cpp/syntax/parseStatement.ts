@@ -163,7 +163,9 @@ function parseCompoundStatement(parser: Parser): StatementNode {
       kind: 'switch',
       token,
       condition: parseHead(parser),
-      body: parser.parseBraced(() => parseStatement(parser)),
+      body: parser.isAt('{')
+        ? parser.parseBraced(() => parseStatement(parser))
+        : parser.failUnsupported('switch (…) case'),
     };
   const loop = { kind: 'loop', token, initializer: null, update: null } as const;
   if (token.text === 'while')

@@ -1,6 +1,6 @@
 import { parseClass, parseEnum } from './parseClass';
 import { parseAssignment, parseExpression } from './parseExpression';
-import { parseName, takeUnreservedIdentifier } from './parseName';
+import { parseName, takeUnreservedIdentifier, parseNameAfterType } from './parseName';
 import type { Parser } from './Parser';
 import type {
   DeclarationNode,
@@ -10,6 +10,7 @@ import type {
   TypeNode,
 } from './syntaxTree';
 import { createName, isQualified } from './syntaxTree';
+import type { CppToken } from './tokens';
 
 export const BUILTIN_KEYWORDS =
   'void bool char short int long signed unsigned float double __int128';
@@ -79,20 +80,26 @@ function isAtSpecialFunction(parser: Parser): boolean {
 }
 
 function parseNamedType(parser: Parser, result: Specifiers): TypeNode {
-  if (parser.isAtAny('union wchar_t char16_t char32_t alignas asm'))
+  if (parser.isAtAny('wchar_t char16_t char32_t alignas asm'))
     parser.failUnsupported(parser.current.text);
-  if (parser.isAtAny('struct class')) return parseClass(parser, result);
+  if (parser.isAtAny('struct class union')) return parseClass(parser, result);
   if (parser.isAt('enum')) return parseEnum(parser, result);
   if (parser.accept('auto')) return { kind: 'autoType' };
   if (parser.accept('decltype')) {
     parser.require('(');
+    const { index } = parser;
     const type: TypeNode = parser.accept('auto')
       ? { kind: 'autoType', isDecltype: true }
-      : { kind: 'decltypeType', operand: parseExpression(parser) };
+      : {
+          kind: 'decltypeType',
+          operand: parseExpression(parser),
+          spelling: parser.spellFrom(index),
+        };
     parser.require(')');
-    return type;
+    return parser.isAt('::') ? { kind: 'namedType', name: parseNameAfterType(parser, type) } : type;
   }
   parser.accept('typename');
+  if (parser.isAt('decltype')) return parseNamedType(parser, result);
   if (!parser.isAtIdentifier() && !parser.isAt('::')) parser.fail('expectedType');
   return { kind: 'namedType', name: parseName(parser, 'type') };
 }
@@ -160,7 +167,16 @@ export function parsePointerOperators(parser: Parser, target: TypeNode): TypeNod
 }
 
 export function parseParameter(parser: Parser): ParameterNode {
-  if (parser.isAt('...')) parser.failUnsupported('(...)');
+  if (parser.isAt('...')) {
+    const token = parser.takeToken();
+    // The macro `va_start` reads this parameter.
+    const name: CppToken = { ...token, kind: 'identifier', text: '__builtin_va_rest' };
+    return {
+      name,
+      type: { kind: 'namedType', name: createName(token, '__builtin_va_list') },
+      isEllipsis: true,
+    };
+  }
   const { index } = parser;
   const { name, type, isPack } = parseDeclarator(
     parser,
@@ -185,7 +201,12 @@ export function parseFunctionSuffix(parser: Parser, target: TypeNode): FunctionT
   const type: FunctionTypeNode = {
     kind: 'functionType',
     target,
-    parameters: parser.parseList(')', () => parseParameter(parser)),
+    parameters: parser
+      .parseList(')', () => [
+        parseParameter(parser),
+        ...(parser.isAt('...') ? [parseParameter(parser)] : []),
+      ])
+      .flat(),
     qualifiers: new Set(),
   };
   for (;;) {
@@ -221,7 +242,7 @@ function parseSuffixes(parser: Parser, target: TypeNode, position: DeclaratorPos
   if (position !== 'variable') return parseFunctionSuffix(parser, target);
   parser.index++;
   const isCertain =
-    parser.isAtAny(') const struct [') && !(parser.isAt('[') && !parser.isAt('[', 1));
+    parser.isAtAny(') const struct [ ...') && !(parser.isAt('[') && !parser.isAt('[', 1));
   const startsParameter = isAtType(parser) || (parser.isAtIdentifier() && parser.isAtIdentifier(1));
   parser.index--;
   if (isCertain) return parseFunctionSuffix(parser, target);
@@ -231,7 +252,19 @@ function parseSuffixes(parser: Parser, target: TypeNode, position: DeclaratorPos
   parser.index = closeIndex;
   if (hasBody) return parseFunctionSuffix(parser, target);
   const type = startsParameter ? parser.attempt(() => parseFunctionSuffix(parser, target)) : null;
-  return type ?? target;
+  if (type && !type.parameters.some((parameter) => namesValue(parser, parameter.type))) return type;
+  parser.index = closeIndex;
+  return target;
+}
+
+function namesValue(parser: Parser, type: TypeNode): boolean {
+  if ('target' in type) return namesValue(parser, type.target);
+  return (
+    type.kind === 'namedType' &&
+    !type.isElaborated &&
+    !isQualified(type.name) &&
+    parser.scope.find(type.name.last.text) === 'value'
+  );
 }
 
 export function parseDeclarator(
@@ -243,7 +276,7 @@ export function parseDeclarator(
     const type = parsePointerOperators(parser, baseType);
     if (
       parser.isAt('(') &&
-      (parser.isAtAny('* &', 1) || (parser.isAt('::', 2) && parser.isAt('*', 3)))
+      (parser.isAtAny('* & &&', 1) || (parser.isAt('::', 2) && parser.isAt('*', 3)))
     ) {
       // The suffixes after the parentheses apply first, so the inner declarator is parsed last.
       const innerIndex = parser.index + 1;

@@ -6,6 +6,8 @@ export interface NamePart {
   text: string;
   templateArguments?: TemplateArgumentNode[];
   conversionType?: TypeNode;
+  /** Set on the qualifier `decltype(…)`. */
+  qualifierType?: TypeNode;
 }
 
 /** `qualifiers::last`. */
@@ -21,6 +23,8 @@ export interface ParameterNode {
   defaultValue?: ExpressionNode;
   /** Set on a parameter pack: the identifiers of its type. */
   packNames?: string[];
+  /** Set on the `...` of a C variadic function, which takes the remaining arguments as a `va_list`. */
+  isEllipsis?: boolean;
 }
 
 export interface FunctionTypeNode {
@@ -36,7 +40,7 @@ export type TypeNode =
   /** `isElaborated` marks `struct Name`, which declares an unknown name. */
   | { kind: 'namedType'; name: Name; isElaborated?: boolean }
   | { kind: 'autoType'; isDecltype?: boolean }
-  | { kind: 'decltypeType'; operand: ExpressionNode }
+  | { kind: 'decltypeType'; operand: ExpressionNode; spelling: string }
   | {
       kind: 'constType' | 'pointerType' | 'lvalueReferenceType' | 'rvalueReferenceType';
       target: TypeNode;
@@ -86,7 +90,7 @@ export type ExpressionNode = { token: CppToken } & (
   /** `keyword` is `(` for a C cast. */
   | { kind: 'cast'; keyword: string; type: TypeNode; operand: ExpressionNode }
   | { kind: 'construct'; type: TypeNode; initializer: Initializer }
-  | { kind: 'sizeof' | 'typeid'; operand: TypeNode | ExpressionNode }
+  | { kind: 'sizeof' | 'alignof' | 'typeid'; operand: TypeNode | ExpressionNode }
   | { kind: 'packSize' }
   | {
       kind: 'fold';
@@ -161,6 +165,7 @@ export interface VariableNode {
   initializer: Initializer | null;
   /** The names of a structured binding. */
   bindings?: CppToken[];
+  bitWidth?: ExpressionNode;
 }
 
 export interface FunctionNode {
@@ -185,7 +190,7 @@ export interface ClassNode {
   defaultAccess: Access;
   /** `extern` gives the fields of a library class their own names at run time. */
   specifiers: ReadonlySet<string>;
-  bases: { type: TypeNode; access: Access; isVirtual: boolean }[];
+  bases: { type: TypeNode; access: Access; isVirtual: boolean; packNames?: string[] }[];
   members: DeclarationNode[] | null;
 }
 
@@ -210,7 +215,12 @@ export type DeclarationNode =
         }
       | { kind: 'alias'; type: TypeNode }
       | { kind: 'namespace'; isInline: boolean; members: DeclarationNode[] }
-      | { kind: 'usingDirective' | 'usingDeclaration' | 'namespaceAlias'; name: Name }
+      | {
+          kind: 'usingDirective' | 'usingDeclaration' | 'namespaceAlias';
+          name: Name;
+          isPack?: boolean;
+        }
+      | { kind: 'deductionGuide'; type: FunctionTypeNode }
       | { kind: 'template'; parameters: TemplateParameterNode[]; declaration: DeclarationNode }
       | { kind: 'access' | 'friendClass' }
       | { kind: 'staticAssert'; condition: ExpressionNode }

@@ -11,6 +11,7 @@ import type {
   TemplateArgument,
   TemplateBindings,
   TemplateSymbol,
+  NameSymbol,
 } from '../model/symbols';
 import { createTypeSymbol, createValueSymbol } from '../model/symbols';
 import type { Type } from '../model/types';
@@ -23,7 +24,8 @@ import type {
   TypeNode,
 } from '../syntax/syntaxTree';
 import { isQualified, isTypeNode } from '../syntax/syntaxTree';
-import { getArgumentKey } from './instantiation';
+import { getArgumentKey, createTemplateType, getBindings, completeBindings } from './instantiation';
+import { isPreludeToken } from '../syntax/tokens';
 
 export function listParameterPatterns(
   parameters: readonly ParameterNode[],
@@ -160,7 +162,17 @@ export class Deduction {
 
   private matchTemplateId(name: Name, type: Type): boolean {
     const patterns = name.last.templateArguments ?? [];
-    const template = findTemplate(findName(this.context, name, true));
+    if (!isQualified(name) && this.names.has(name.last.text)) {
+      const instance = type.kind === 'class' ? type.symbol.instanceOf : undefined;
+      return (
+        !!instance &&
+        this.bind(name.last.text, createTypeSymbol(createTemplateType(instance.template))) &&
+        this.matchArguments(patterns, instance.arguments)
+      );
+    }
+    const template = findTemplate(
+      this.findExplicitArgument(name) ?? findName(this.context, name, true),
+    );
     if (template?.node.kind === 'alias')
       return this.matchAlias(template, template.node.type, patterns, type);
     if (type.kind !== 'class' || !template) return false;
@@ -175,17 +187,28 @@ export class Deduction {
     return !!instance && this.matchArguments(patterns, instance.arguments);
   }
 
+  private findExplicitArgument(name: Name): NameSymbol | undefined {
+    return isQualified(name) ? undefined : this.bindings.get(name.last.text);
+  }
+
   private matchAlias(
-    { scope, parameters }: TemplateSymbol,
+    { scope, parameters, node }: TemplateSymbol,
     aliased: TypeNode,
     patterns: readonly TemplateArgumentNode[],
     type: Type,
   ): boolean {
     const inner = new Deduction({ ...this.context, scope }, parameters);
     if (!inner.matchType(aliased, type)) return false;
+    // The library's `basic_string` and its like are aliases, whose arguments are always the defaults.
+    const { text } = node.token;
+    const bindings =
+      isPreludeToken(node.token) && text.startsWith('basic_')
+        ? getBindings(completeBindings(this.context, scope, text, parameters, inner.bindings))
+        : inner.bindings;
     return patterns.every((pattern, index) => {
-      const value = inner.bindings.get(parameters[index]?.name);
-      return !value || value.kind === 'pack' || this.matchArgument(pattern, value);
+      const value = bindings.get(parameters[index]?.name);
+      if (value?.kind === 'pack') return this.matchArguments(patterns.slice(index), value.items);
+      return !value || this.matchArgument(pattern, value);
     });
   }
 
@@ -240,6 +263,9 @@ export class Deduction {
       )
     )
       return false;
-    return !!node.name.last.templateArguments?.some((argument) => this.isDependent(argument));
+    return (
+      this.names.has(node.name.last.text) ||
+      !!node.name.last.templateArguments?.some((argument) => this.isDependent(argument))
+    );
   }
 }

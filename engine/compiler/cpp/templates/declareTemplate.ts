@@ -21,6 +21,8 @@ import type {
 import { listParameterPatterns } from './Deduction';
 import { deduceFunction } from './functionTemplates';
 import { groupArguments, resolveTemplateArguments } from './instantiation';
+import { createName } from '../syntax/syntaxTree';
+import { measureTemplate } from './specificity';
 
 /** Lists the definitions of `owner`'s members named `name` that are outside its class template. */
 export function listOutOfLineDefinitions(
@@ -57,7 +59,10 @@ function specializeFunction(context: Context, node: FunctionNode): void {
     context,
     node.name.last.templateArguments ?? [],
   );
-  for (const template of listOverloads(findName(context, node.name))) {
+  const templates = [...listOverloads(findName(context, node.name))].sort(
+    (first, second) => measureTemplate(second) - measureTemplate(first),
+  );
+  for (const template of templates) {
     const instance = deduceFunction(context, template, explicitArguments, (deduction) =>
       deduction.matchArguments(
         listParameterPatterns(template.node.type.parameters, node.token),
@@ -100,6 +105,7 @@ function declarePrimaryTemplate(
       node,
       scope,
       specializations: [],
+      deductionGuides: [],
       instances: new Map(),
       outOfLineMembers: [],
     });
@@ -112,6 +118,17 @@ function declarePrimaryTemplate(
   }));
 }
 
+export function declareDeductionGuide(
+  context: Context,
+  { token, type }: DeclarationOf<'deductionGuide'>,
+  parameters: TemplateParameterNode[],
+): void {
+  const name = createName(token);
+  const template =
+    findTemplate(findName(context, name, true)) ?? failUnknownName(context, name, 'unknownType');
+  template.deductionGuides.push({ parameters, node: type, scope: context.scope });
+}
+
 export function declareTemplate(
   context: Context,
   template: DeclarationOf<'template'>,
@@ -122,6 +139,7 @@ export function declareTemplate(
   for (; node.kind === 'template'; node = node.declaration) headers.push(node.parameters);
   const [parameters] = headers;
   context.compilation.moveSite(node.token);
+  if (node.kind === 'deductionGuide') return declareDeductionGuide(context, node, parameters);
   if (node.kind === 'alias') return declarePrimaryTemplate(context, node, parameters, membership);
   if (node.kind !== 'class' && node.kind !== 'function' && node.kind !== 'variable')
     fail(context, 'misplacedKeyword', { keyword: 'template' });

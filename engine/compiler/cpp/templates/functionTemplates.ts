@@ -1,6 +1,6 @@
 import { createConstant } from '../../ir/builders';
 import { getSignature } from '../declarations/functions';
-import { AUTO_NAME, resolveType } from '../declarations/resolveType';
+import { AUTO_NAME, resolveType, resolveParameterTypes } from '../declarations/resolveType';
 import type { Context } from '../model/Compilation';
 import { attempt, enterScope, fail } from '../model/Compilation';
 import { getStandardScope } from '../model/lookup';
@@ -19,6 +19,7 @@ import {
   groupArguments,
   instantiateTemplate,
 } from './instantiation';
+import { findConversion } from '../expressions/conversions';
 
 /** Returns the instance whose arguments `match` deduces, or null on a deduction or substitution failure. */
 export function deduceFunction(
@@ -84,7 +85,7 @@ export function deduceAuto(context: Context, pattern: TypeNode, operand: Operand
   return resolveType(enterScope(context, deduction.bindings), pattern);
 }
 
-/** Class template argument deduction, from the constructors of the primary template. */
+/** Class template argument deduction, from the deduction guides or else the constructors of the primary template. */
 export function deduceClass(
   context: Context,
   template: TemplateSymbol,
@@ -100,6 +101,31 @@ export function deduceClass(
     only.type.symbol.instanceOf?.template === template
   )
     return decayType(only.type);
+  for (const { parameters, node, scope } of template.deductionGuides) {
+    const deduction = new Deduction({ ...context, scope }, parameters);
+    const isMatch =
+      (items.length === node.parameters.length ||
+        node.parameters.some(({ packNames }) => packNames)) &&
+      deduction.matchCall(node.parameters, items);
+    const guided =
+      isMatch &&
+      attempt(context, () => {
+        const inner = completeBindings(
+          context,
+          scope,
+          template.key,
+          parameters,
+          deduction.bindings,
+        );
+        const types = node.parameters.flatMap((parameter) =>
+          resolveParameterTypes(inner, parameter),
+        );
+        return items.every((item, index) => findConversion(context, item, types[index], false))
+          ? resolveType(inner, node.target)
+          : null;
+      });
+    if (guided) return guided;
+  }
   // `std::array` is an aggregate, whose length is the number of items.
   if (only && template === getStandardScope(context).symbols.get('array'))
     return instantiateStandardClass(context, 'array', [decayType(only.type), items.length]);

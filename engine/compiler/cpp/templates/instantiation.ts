@@ -28,6 +28,7 @@ import { isTypeNode } from '../syntax/syntaxTree';
 import { Deduction } from './Deduction';
 import { expandPack } from './packs';
 import { measureSpecificity } from './specificity';
+import type { Type } from '../model/types';
 
 /** Bounds the instantiation of a template with ever longer arguments. */
 const MAX_KEY_LENGTH = 20_000;
@@ -39,6 +40,10 @@ export function getArgumentKey(argument: TemplateArgument | PackSymbol): string 
   return code.kind === 'constant' ? String(code.value) : '';
 }
 
+export function createTemplateType(symbol: TemplateSymbol): Type {
+  return { kind: 'template', key: symbol.key, symbol };
+}
+
 /** The parser cannot always tell a type's name from a constant's, so lookup decides. */
 function resolveTemplateArgument(
   context: Context,
@@ -48,6 +53,7 @@ function resolveTemplateArgument(
   const found = name && findName(context, name);
   const symbol = name && found ? applyTemplateArguments(context, found, name.last) : null;
   if (symbol?.kind === 'type') return createTypeSymbol(symbol.getType());
+  if (symbol?.kind === 'template') return createTypeSymbol(createTemplateType(symbol));
   if (isTypeNode(node) && symbol?.kind !== 'value')
     return createTypeSymbol(resolveType(context, node));
   const operand =

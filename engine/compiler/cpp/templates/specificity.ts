@@ -1,4 +1,6 @@
 import type { TemplateArgumentNode, TemplateParameterNode } from '../syntax/syntaxTree';
+import type { FunctionSymbol } from '../model/symbols';
+import { listParameterPatterns } from './Deduction';
 
 /**
  * Measures how much of a type `patterns` fix. Of two templates that match the same arguments, the
@@ -24,4 +26,14 @@ export function measureSpecificity(
     return parameters.some(({ name }) => name === text) ? 1 : 10;
   }
   return measureAll(patterns);
+}
+
+/** Measures the parameters of a function template. A function that is no template is the most specific. */
+export function measureTemplate({ node, template }: FunctionSymbol): number {
+  return template
+    ? measureSpecificity(
+        listParameterPatterns(node.type.parameters, node.token),
+        template.parameters,
+      )
+    : Number.MAX_SAFE_INTEGER;
 }
