@@ -3,7 +3,7 @@ import { EXTMeshoptCompression, KHRDracoMeshCompression } from '@gltf-transform/
 import { decodeAssetFile } from '@glowsmith/engine/assets/import/decodeAssetFile';
 import { createSourceFile } from '@glowsmith/engine/assets/import/SourceFile';
 import { readGlbContainer } from '@glowsmith/engine/assets/models/readGlbContainer';
-import { createTexturedGlb } from '@glowsmith/engine/assets/testing/sampleFiles';
+import { createGlb, createTexturedGlb } from '@glowsmith/engine/assets/testing/sampleFiles';
 import { expect, test } from '@jest/globals';
 import draco from 'draco3dgltf';
 import { MeshoptEncoder } from 'meshoptimizer/encoder';
@@ -68,14 +68,21 @@ test.each(['jpeg', 'webp'])(
   },
 );
 
-test('a JPEG with EXIF rotation is stored upright, without the tag', async () => {
-  const { bytes } = await decodeBytes(
-    'a.jpg',
-    await createImage(30, 20).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
-  );
-  const { width, height, orientation } = await sharp(bytes).metadata();
-  expect({ width, height, orientation }).toEqual({ width: 20, height: 30, orientation: undefined });
-});
+test.each(['jpeg', 'png'])(
+  'a %s with EXIF rotation is stored upright, without the tag',
+  async (format) => {
+    const { bytes } = await decodeBytes(
+      `a.${format}`,
+      await createImage(30, 20).withMetadata({ orientation: 6 }).toFormat(format).toBuffer(),
+    );
+    const { width, height, orientation } = await sharp(bytes).metadata();
+    expect({ width, height, orientation }).toEqual({
+      width: 20,
+      height: 30,
+      orientation: undefined,
+    });
+  },
+);
 
 test('a 48-megapixel photo is scaled to 4096 pixels', async () => {
   const { bytes, isScaledDown } = await decodeBytes(
@@ -102,6 +109,68 @@ test.each([
       .listPrimitives();
     expect(primitive.getIndices().getCount()).toBe(6);
     expect(primitive.getAttribute('POSITION').getMax([])).toEqual([2, 2, 0]);
+  },
+);
+
+test('a KHR_meshopt_compression model with the COLOR filter keeps its vertex colours', async () => {
+  await MeshoptEncoder.ready;
+  const colors = Float32Array.of(1, 0, 0, 1, 0, 1, 0, 1, 0, 0, 1, 1);
+  // Version 1 of the vertex codec and the filter are what KHR adds to EXT.
+  const data = MeshoptEncoder.encodeGltfBuffer(
+    MeshoptEncoder.encodeFilterColor(colors, 3, 4, 8),
+    3,
+    4,
+    'ATTRIBUTES',
+    1,
+  );
+  const name = 'KHR_meshopt_compression';
+  const compression = {
+    buffer: 0,
+    byteLength: data.length,
+    byteStride: 4,
+    count: 3,
+    mode: 'ATTRIBUTES',
+    filter: 'COLOR',
+  };
+  const glb = createGlb(
+    {
+      extensionsUsed: [name],
+      extensionsRequired: [name],
+      meshes: [{ primitives: [{ attributes: { COLOR_0: 0 } }] }],
+      accessors: [{ bufferView: 0, componentType: 5121, normalized: true, type: 'VEC4', count: 3 }],
+      bufferViews: [
+        { buffer: 1, byteLength: 12, byteStride: 4, extensions: { [name]: compression } },
+      ],
+      buffers: [
+        { byteLength: data.length },
+        { byteLength: 12, extensions: { [name]: { fallback: true } } },
+      ],
+    },
+    data,
+  );
+  const document = await new NodeIO().readBinary((await decodeBytes('a.glb', glb)).bytes);
+  const [accessor] = document.getRoot().listAccessors();
+  expect(Float32Array.from(accessor.getArray(), (value) => Math.round(value / 255))).toEqual(
+    colors,
+  );
+});
+
+test.each(['jpeg', 'png'])(
+  'a %s texture loses its orientation and colour profile, which glTF ignores',
+  async (format) => {
+    const image = createImage(30, 20).withMetadata({ orientation: 6 }).withIccProfile('p3');
+    const { bytes } = await decodeBytes(
+      'a.glb',
+      createTexturedGlb(`skin.${format}`),
+      await image.toFormat(format).toBuffer(),
+    );
+    const [texture] = (await new NodeIO().readBinary(bytes)).getRoot().listTextures();
+    const { width, orientation, hasProfile } = await sharp(texture.getImage()).metadata();
+    expect({ width, orientation, hasProfile }).toEqual({
+      width: 30,
+      orientation: undefined,
+      hasProfile: false,
+    });
   },
 );
 

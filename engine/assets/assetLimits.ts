@@ -1,3 +1,5 @@
+import { AppError } from '../errors/AppError';
+
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_ASSET_SIZE_BYTES = 50 * BYTES_PER_MEGABYTE;
@@ -15,3 +17,8 @@ export const MAX_NODE_DEPTH = 256;
 
 export const MAX_SHEET_FRAME_COUNT = 4096;
 export const MAX_ASSET_NAME_LENGTH = 60;
+
+export function checkFileSize(sizeBytes: number, limitBytes: number): void {
+  if (sizeBytes > limitBytes)
+    throw new AppError('assets.fileTooLarge', { limit: limitBytes / BYTES_PER_MEGABYTE });
+}

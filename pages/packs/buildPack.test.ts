@@ -1,6 +1,6 @@
 import { BUNDLED_PACK_KEYS } from '@glowsmith/engine/assets/packs/bundledPackKeys';
 import { parsePackManifest } from '@glowsmith/engine/assets/packs/packManifest';
-import { readSoundHeader } from '@glowsmith/engine/assets/sounds/readSoundHeader';
+import { normalizeSound } from '@glowsmith/engine/assets/sounds/normalizeSound';
 import { unzipSync } from 'fflate';
 
 import { encodeWav, mixTones } from './audio/synthesizer';
@@ -31,5 +31,5 @@ test('a synthesized sound lasts until its last tone ends', async () => {
   const samples = mixTones([
     { waveform: 'sine', frequency: 440, startSeconds: 0.5, durationSeconds: 1, volume: 1 },
   ]);
-  expect((await readSoundHeader(encodeWav(samples), 'WAV')).durationSeconds).toBeCloseTo(1.5);
+  expect((await normalizeSound(encodeWav(samples), 'WAV')).durationSeconds).toBeCloseTo(1.5);
 });

@@ -1,4 +1,7 @@
+import { readFileSync } from 'node:fs';
+
 import { sliceSheet } from '@glowsmith/engine/assets/sheets/sliceSheet';
+import { normalizeSound } from '@glowsmith/engine/assets/sounds/normalizeSound';
 import { createTexturedGlb } from '@glowsmith/engine/assets/testing/sampleFiles';
 import { createTestProject } from '@glowsmith/engine/project/testing/createTestProject';
 import { PNG } from 'pngjs';
@@ -162,6 +165,47 @@ test('an icon found by its tag is added to the scene in its colour', async ({ pa
   const icon = PNG.sync.read(Buffer.from(await readSavedFile(page, 'assets/heart.png')));
   expect(getPixelColor(icon, { x: (2 * icon.width) / 24, y: (9.5 * icon.height) / 24 })).toBe(
     '#FFC857',
+  );
+});
+
+test('an icon is added to the interface as an image widget', async ({ page }) => {
+  await openApp(page, { project: createTestProject(), tab: 'files' });
+  await tapButton(page, 'Icon library');
+  await tapButton(page, 'Use icon');
+  await tapButton(page, 'Add as an interface icon');
+  await expect(
+    page.getByRole('tab', { name: 'Interface', exact: true, selected: true }),
+  ).toBeVisible();
+  await pollSavedRecords(page, 'element').toHaveLength(1);
+  const project = await readSavedProject(page);
+  expect(project.listRecords('element')).toMatchObject([
+    { kind: 'ui', props: { widget: 'image', image: project.listRecords('asset')[0].id } },
+  ]);
+});
+
+test('several photos are added from the photo library', async ({ page }) => {
+  await openApp(page, { project: createTestProject(), tab: 'files' });
+  await tapButton(page, 'Add files');
+  const bytes = await createGridSheet();
+  await pickFiles(page, () => page.getByRole('dialog').getByText('Photo library').tap(), [
+    { name: 'IMG_1.PNG', bytes },
+    { name: 'IMG_2.PNG', bytes },
+  ]);
+  await pollSavedRecords(page).toHaveLength(2);
+});
+
+test('an Ogg sound is previewed on a phone whose player lacks the codec', async ({ page }) => {
+  const bytes = readFileSync(new URL('../fixtures/sounds/vorbis.ogg', import.meta.url));
+  await openApp(page, {
+    project: await createImportedProject({ 'tone.ogg': bytes }),
+    tab: 'files',
+  });
+  await tapButton(page, 'Play sound');
+  await expect.poll(() => readSavedFile(page, '.wav')).toBeDefined();
+  const preview = await normalizeSound(await readSavedFile(page, '.wav'), 'WAV');
+  expect(preview.durationSeconds).toBeCloseTo(
+    (await normalizeSound(bytes, 'OGG')).durationSeconds,
+    1,
   );
 });
 

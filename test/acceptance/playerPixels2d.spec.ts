@@ -1,5 +1,6 @@
 import { createPlainFontStyle } from '@glowsmith/engine/math/textMetrics';
 import { setTiles } from '@glowsmith/engine/project/tileChunks';
+import sharp from 'sharp';
 
 import { createVector, drawPng } from '../support/createGameProject';
 import { expect } from '../support/fixtures';
@@ -84,6 +85,14 @@ test.describe('sprites', () => {
       );
     });
   }
+
+  test('an image with a Display P3 profile shows its sRGB colour', async ({ drawGame }) => {
+    const size = { width: 2, height: 2 };
+    const image = sharp({ create: { ...size, channels: 3, background: '#20C040' } });
+    const bytes = await image.withIccProfile('p3').png().toBuffer();
+    const { getColor } = await drawGame(createImageProject({ ...size, bytes }));
+    expectColorNear(getColor(0, 0), '#20C040');
+  });
 
   test('a tiled image repeats at its own size', async ({ drawGame }) => {
     const { getColor } = await drawGame(createImageProject(QUADRANTS, { drawMode: 'tile' }, {}, 2));

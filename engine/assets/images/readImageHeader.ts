@@ -2,7 +2,7 @@ import { AppError } from '../../errors/AppError';
 import { ByteReader } from '../ByteReader';
 import type { ImageSize } from './imageSize';
 import { checkPixelCount } from './imageSize';
-import { readJpegHeader } from './readJpegHeader';
+import { readJpegHeader, readOrientation } from './readJpegHeader';
 
 export interface ImageHeader extends ImageSize {
   extension: 'png' | 'jpg' | 'webp';
@@ -10,20 +10,38 @@ export interface ImageHeader extends ImageSize {
   isReoriented: boolean;
 }
 
+/** The size of the stored pixels, and their EXIF orientation. */
+type StoredImage = ImageSize & { orientation: number };
+
 const PNG_CHUNK_OVERHEAD = 12;
 
-function readPngSize(reader: ByteReader): ImageSize {
+function readPngHeader(reader: ByteReader): StoredImage {
   const size = { width: reader.readUint32(16, 'big'), height: reader.readUint32(20, 'big') };
   if (!reader.hasText(12, 'IHDR')) throw new AppError('assets.damagedFile', { format: 'PNG' });
   checkPixelCount(size);
   let hasPixels = false;
+  let orientation = 1;
   let offset = 8;
   while (!reader.hasText(offset + 4, 'IEND')) {
     hasPixels ||= reader.hasText(offset + 4, 'IDAT');
-    offset += PNG_CHUNK_OVERHEAD + reader.readUint32(offset, 'big');
+    const length = reader.readUint32(offset, 'big');
+    // Decoders ignore an orientation that follows the pixels.
+    if (!hasPixels && reader.hasText(offset + 4, 'eXIf'))
+      orientation = readOrientation(new ByteReader(reader.readBytes(offset + 8, length)));
+    offset += PNG_CHUNK_OVERHEAD + length;
   }
   if (!hasPixels) throw new AppError('assets.damagedFile', { format: 'PNG' });
-  return size;
+  return { ...size, orientation };
+}
+
+function getUprightHeader({
+  width,
+  height,
+  orientation,
+}: StoredImage): Omit<ImageHeader, 'extension'> {
+  const isQuarterTurned = orientation >= 5;
+  const size = isQuarterTurned ? { width: height, height: width } : { width, height };
+  return { ...size, isReoriented: orientation !== 1 };
 }
 
 function readWebpSize(reader: ByteReader): ImageSize {
@@ -47,8 +65,9 @@ function readWebpSize(reader: ByteReader): ImageSize {
 
 function readHeaderByFormat(reader: ByteReader): ImageHeader | undefined {
   if (reader.hasText(0, '\x89PNG\r\n\x1a\n'))
-    return { extension: 'png', isReoriented: false, ...readPngSize(reader) };
-  if (reader.hasText(0, '\xff\xd8\xff')) return { extension: 'jpg', ...readJpegHeader(reader) };
+    return { extension: 'png', ...getUprightHeader(readPngHeader(reader)) };
+  if (reader.hasText(0, '\xff\xd8\xff'))
+    return { extension: 'jpg', ...getUprightHeader(readJpegHeader(reader)) };
   if (reader.hasText(0, 'RIFF') && reader.hasText(8, 'WEBP'))
     return { extension: 'webp', isReoriented: false, ...readWebpSize(reader) };
   return undefined;

@@ -12,7 +12,7 @@ const ORIENTATION_TAG = 0x0112;
 const TIFF_ENTRY_LENGTH = 12;
 
 /** Returns the EXIF orientation from 1 (upright) to 8. Damaged EXIF data counts as upright. */
-function readOrientation(tiff: ByteReader): number {
+export function readOrientation(tiff: ByteReader): number {
   if (tiff.length < 8) return 1;
   const byteOrder = tiff.hasText(0, 'II') ? 'little' : 'big';
   const directoryOffset = tiff.readUint32(4, byteOrder);
@@ -36,12 +36,11 @@ function hasEndMarker(bytes: Uint8Array, scanOffset: number): boolean {
   return index > scanOffset;
 }
 
-/** Returns the upright size, and whether EXIF data turns or mirrors the stored pixels. */
-export function readJpegHeader(reader: ByteReader): ImageSize & { isReoriented: boolean } {
-  let size: ImageSize | undefined;
-  let orientation = 1;
-  let offset = 2;
-  for (;;) {
+/** Yields the segments up to and including the header of the first scan. `length` includes the marker. */
+export function* iterateJpegSegments(
+  reader: ByteReader,
+): Generator<{ marker: number; offset: number; length: number }> {
+  for (let offset = 2; ;) {
     // Decoders skip padding between segments.
     while (
       reader.readUint8(offset) !== MARKER_PREFIX ||
@@ -49,23 +48,28 @@ export function readJpegHeader(reader: ByteReader): ImageSize & { isReoriented: 
     )
       offset++;
     const marker = reader.readUint8(offset + 1);
-    if (marker === START_OF_SCAN_MARKER) break;
-    const segmentLength = reader.readUint16(offset + 2, 'big');
+    const length = 2 + reader.readUint16(offset + 2, 'big');
+    yield { marker, offset, length };
+    if (marker === START_OF_SCAN_MARKER) return;
+    offset += length;
+  }
+}
+
+/** Returns the stored size and the EXIF orientation. */
+export function readJpegHeader(reader: ByteReader): ImageSize & { orientation: number } {
+  let size: ImageSize | undefined;
+  let orientation = 1;
+  for (const { marker, offset, length } of iterateJpegSegments(reader)) {
     if (FRAME_MARKERS.includes(marker))
       size = {
         width: reader.readUint16(offset + 7, 'big'),
         height: reader.readUint16(offset + 5, 'big'),
       };
     if (marker === EXIF_MARKER && reader.hasText(offset + 4, 'Exif\0\0'))
-      orientation = readOrientation(
-        new ByteReader(reader.readBytes(offset + 10, segmentLength - 8)),
-      );
-    offset += 2 + segmentLength;
+      orientation = readOrientation(new ByteReader(reader.readBytes(offset + 10, length - 10)));
+    if (marker === START_OF_SCAN_MARKER && size && !hasEndMarker(reader.bytes, offset))
+      throw new AppError('assets.truncatedFile');
   }
   if (!size) throw new AppError('assets.damagedFile', { format: 'JPEG' });
-  if (!hasEndMarker(reader.bytes, offset)) throw new AppError('assets.truncatedFile');
-
-  const isQuarterTurned = orientation >= 5;
-  const uprightSize = isQuarterTurned ? { width: size.height, height: size.width } : size;
-  return { ...uprightSize, isReoriented: orientation !== 1 };
+  return { ...size, orientation };
 }

@@ -57,8 +57,8 @@ describe('the duration of a sound', () => {
     expect((await decodeBytes('a.mp3', bytes)).durationSeconds).toBeCloseTo(expectedSeconds, 6);
   });
 
-  test('is not read from ADPCM, which no WebView plays', async () => {
-    await expect(decodeBytes('a.wav', createWav({ format: 2 }))).rejects.toMatchObject({
+  test('is not read from GSM, which no WebView plays', async () => {
+    await expect(decodeBytes('a.wav', createWav({ format: 0x31 }))).rejects.toMatchObject({
       code: 'assets.unsupportedCodec',
     });
   });
@@ -94,6 +94,15 @@ describe('an animation file', () => {
       ['walk', [1, 0]],
       ['die', [2, 3]],
     ]);
+  });
+
+  test('counts Aseprite’s frames by their numbers after a tool has sorted the keys', async () => {
+    const json = createSheetJson(['hero 0.ase', 'hero 1.ase', 'hero 2.ase']);
+    const reordered = {
+      ...json,
+      frames: Object.fromEntries(Object.entries(json.frames).reverse()),
+    };
+    expect((await decodeSheet(reordered)).frames.map(({ x }) => x)).toEqual([0, 16, 32]);
   });
 
   test('keeps both tags of the same name', async () => {
@@ -173,6 +182,14 @@ describe('a model', () => {
       triangleCount: 2,
       bounds: { min: { x: 0, y: 0, z: -6 }, max: { x: 2, y: 4, z: 0 } },
     });
+  });
+
+  test.each([
+    ['no scene', { scenes: undefined }],
+    ['an empty default scene', { scene: 0, scenes: [{}, { nodes: [0] }] }],
+  ])('with %s is stored with a default scene of its mesh', async (_name, fields) => {
+    const { json } = readGlbContainer((await decodeModel(fields)).bytes);
+    expect(json.scenes[json.scene].nodes).toEqual([0]);
   });
 
   test('gets a distinct name for each unnamed clip', async () => {

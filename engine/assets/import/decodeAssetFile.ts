@@ -3,7 +3,7 @@ import { getExtension, getFileStem } from '../../files/paths';
 import type { SheetClip, SheetFrame } from '../../project/records/asset';
 import type { ImportableType } from '../assetFormats';
 import { findImportableType } from '../assetFormats';
-import { BYTES_PER_MEGABYTE, MAX_ASSET_SIZE_BYTES } from '../assetLimits';
+import { checkFileSize, MAX_ASSET_SIZE_BYTES } from '../assetLimits';
 import type { ImageResizer } from '../images/ImageResizer';
 import type { ImageSize } from '../images/imageSize';
 import type { NormalizedImage } from '../images/normalizeImage';
@@ -20,8 +20,8 @@ import { readSheetClips } from '../sheets/readSheetClips';
 import { readSheetFrames } from '../sheets/readSheetFrames';
 import type { SheetFile } from '../sheets/sheetFileSchema';
 import { parseSheetFile } from '../sheets/sheetFileSchema';
-import type { SoundHeader } from '../sounds/readSoundHeader';
-import { readSoundHeader } from '../sounds/readSoundHeader';
+import type { NormalizedSound } from '../sounds/normalizeSound';
+import { normalizeSound } from '../sounds/normalizeSound';
 import type { SourceFile } from './SourceFile';
 
 /** The steps that need WebAssembly or a JIT. The app runs them in the worker page. */
@@ -39,7 +39,7 @@ export interface DependencyResolver<Image extends ImageSize> {
 
 export type DecodedAsset<Image extends ImageSize> =
   | ({ type: 'image' } & NormalizedImage)
-  | ({ type: 'sound'; bytes: Uint8Array } & SoundHeader)
+  | ({ type: 'sound' } & NormalizedSound)
   | { type: 'glb'; extension: 'glb'; bytes: Uint8Array; summary: ModelSummary }
   | {
       type: 'animation';
@@ -53,11 +53,6 @@ export function getImportableType(path: string): ImportableType {
   const type = findImportableType(path);
   if (!type) throw new AppError('assets.unsupportedType');
   return type;
-}
-
-export function checkFileSize(sizeBytes: number, limitBytes: number): void {
-  if (sizeBytes > limitBytes)
-    throw new AppError('assets.fileTooLarge', { limit: limitBytes / BYTES_PER_MEGABYTE });
 }
 
 /** Refuses a file over the size limit before it is read, and an empty one. */
@@ -118,7 +113,7 @@ export async function decodeAssetFile<Image extends ImageSize>(
     case 'image':
       return { type, ...(await normalizeImage(bytes, expectedFormat, converter.resizeImage)) };
     case 'sound':
-      return { type, bytes, ...(await readSoundHeader(bytes, expectedFormat)) };
+      return { type, ...(await normalizeSound(bytes, expectedFormat)) };
     case 'glb':
       return { type, extension: 'glb', ...(await decodeModel(bytes, converter, resolver)) };
     case 'animation': {

@@ -1,4 +1,4 @@
-import type { Animation, Document, GLTF, JSONDocument } from '@gltf-transform/core';
+import type { Animation, Document, GLTF, JSONDocument, Scene } from '@gltf-transform/core';
 import { GLB_BUFFER, Logger, VertexLayout, WebIO } from '@gltf-transform/core';
 import { ALL_EXTENSIONS } from '@gltf-transform/extensions';
 
@@ -70,6 +70,21 @@ function nameClips(document: Document): ModelSummary['clips'] {
   });
 }
 
+function hasMesh(scene: Scene): boolean {
+  let isFound = false;
+  scene.traverse((node) => (isFound ||= node.getMesh() !== null));
+  return isFound;
+}
+
+/** Returns the declared scene unless it is empty and another is not. A file without scenes gets one of its root nodes. */
+function selectScene(document: Document, declaredScene: Scene | undefined): Scene {
+  const root = document.getRoot();
+  if (declaredScene) return [declaredScene, ...root.listScenes()].find(hasMesh) ?? declaredScene;
+  const scene = document.createScene();
+  for (const node of root.listNodes()) if (!node.getParentNode()) scene.addChild(node);
+  return scene;
+}
+
 function writePlainGlb(document: Document, io: WebIO): Promise<Uint8Array> {
   const root = document.getRoot();
   for (const extension of root.listExtensionsUsed()) {
@@ -98,15 +113,19 @@ async function convertContainer(
   const textures = await normalizeTextures(document, codecs);
   const clips = nameClips(document);
   const root = document.getRoot();
+  const declaredScene = root.getDefaultScene() ?? root.listScenes()[0];
+  const scene = selectScene(document, declaredScene);
+  root.setDefaultScene(scene);
   // Parsing refuses bounds and durations that are not finite.
   const summary = modelSummarySchema.parse({
-    ...measureScene(root.getDefaultScene() ?? root.listScenes()[0]),
+    ...measureScene(scene),
     textureCount: json.textures?.length ?? 0,
     scaledTextureCount: textures.scaledTextureCount,
     clips,
   });
 
   const needsRewrite =
+    scene !== declaredScene ||
     textures.hasChanges ||
     clips.some(({ name, sourceName }) => name !== sourceName) ||
     [...(json.buffers ?? []), ...(json.images ?? [])].some(({ uri }) => uri !== undefined) ||

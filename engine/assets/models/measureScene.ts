@@ -109,13 +109,13 @@ function expandByPrimitive(
 }
 
 /** Measures what a renderer draws in the rest pose: with skins, morph weights and GPU instances. */
-export function measureScene(scene: Scene | undefined): {
+export function measureScene(scene: Scene): {
   triangleCount: number;
   bounds: ModelBounds;
 } {
   const box = new Box3();
   let triangleCount = 0;
-  scene?.traverse((node) => {
+  scene.traverse((node) => {
     const mesh = node.getMesh();
     if (!mesh) return;
     const jointMatrices = listJointMatrices(node);

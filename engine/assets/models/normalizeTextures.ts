@@ -6,6 +6,7 @@ import { getMimeType } from '../assetFormats';
 import { encodePng } from '../images/encodePng';
 import { checkPixelCount, fitTextureSize } from '../images/imageSize';
 import { normalizeImage } from '../images/normalizeImage';
+import { removeImageMetadata } from '../images/removeImageMetadata';
 import type { ModelCodecs } from './ModelCodecs';
 
 /** Returns PNG for a format that the editor's image decoder lacks, and other images unchanged. */
@@ -42,7 +43,7 @@ export async function normalizeTextures(
       continue;
     }
     const image = await normalizeImage(
-      await transcodeImage(bytes, codecs),
+      removeImageMetadata(await transcodeImage(bytes, codecs)),
       'GLB',
       codecs.resizeImage,
     );

@@ -64,6 +64,16 @@ function unwrapTextureList(json: unknown): unknown {
   return { frames, meta: { image, size } };
 }
 
+/** Aseprite's tags count frames, so frames named `hero 0`, `hero 1` and so on are put in that order. */
+function listHashEntries(frames: Record<string, unknown>): [string, unknown][] {
+  const entries = Object.entries(frames);
+  const [, prefix, suffix] = /^(.* )\d+(\.\w+)?$/.exec(entries[0][0]) ?? [];
+  const numberedNames = entries.map((_entry, index) => `${prefix}${index}${suffix ?? ''}`);
+  return numberedNames.every((name) => Object.hasOwn(frames, name))
+    ? numberedNames.map((name) => [name, frames[name]])
+    : entries;
+}
+
 /** Validates an Aseprite or TexturePacker export, and returns its frames in the array form. */
 export function parseSheetFile(json: unknown): SheetFile {
   const sheet = unwrapTextureList(json);
@@ -75,7 +85,7 @@ export function parseSheetFile(json: unknown): SheetFile {
 
   const frames = Array.isArray(sheet.frames)
     ? parseAt(frameListSchema, sheet.frames, ['frames'])
-    : Object.entries(sheet.frames).map(([filename, frame]) => ({
+    : listHashEntries(sheet.frames).map(([filename, frame]) => ({
         filename,
         ...parseAt(frameSchema, frame, ['frames', filename]),
       }));

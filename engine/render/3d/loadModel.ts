@@ -18,8 +18,11 @@ import { addAmbientReflection } from './ambientReflection';
 import type { ModelLight } from './modelLights';
 import { extractModelLights } from './modelLights';
 
-/** Decodes PNG, JPEG or WebP to a texture whose first row is the top, with alpha that is not premultiplied. */
-export type ImageDecoder = (bytes: Uint8Array) => Promise<Texture>;
+/**
+ * Decodes PNG, JPEG or WebP to a texture whose first row is the top, with alpha that is not
+ * premultiplied. glTF ignores the colour profile of a model's texture.
+ */
+export type ImageDecoder = (bytes: Uint8Array, isModelTexture?: boolean) => Promise<Texture>;
 
 export interface Model {
   root: Object3D;
@@ -60,6 +63,7 @@ function createTexturePlugin(parser: GLTFParser, decodeImage: ImageDecoder): GLT
       new Uint8Array(
         await parser.getDependency('bufferView', parser.json.images[imageIndex].bufferView),
       ),
+      true,
     );
   }
   async function loadTexture(textureIndex: number): Promise<Texture | null> {

@@ -1,4 +1,4 @@
-import { readSoundHeader } from '../../assets/sounds/readSoundHeader';
+import { normalizeSound } from '../../assets/sounds/normalizeSound';
 import { localToolEncoder } from '../localToolEncoder';
 import { SOUND_PRESETS, soundDocumentSchema } from './soundDocument';
 import { generateSound, mutateSound, renderSound, soundTool, synthesizeSound } from './soundTool';
@@ -22,7 +22,7 @@ test.each(SOUND_PRESETS)('the preset %s gives a valid document', (preset) => {
 
 test('the saved WAV has the recorded duration', async () => {
   const { bytes, fields } = await soundTool.createOutput(createSound({}), localToolEncoder);
-  expect((await readSoundHeader(bytes, 'WAV')).durationSeconds).toBeCloseTo(
+  expect((await normalizeSound(bytes, 'WAV')).durationSeconds).toBeCloseTo(
     fields.durationSeconds,
     4,
   );

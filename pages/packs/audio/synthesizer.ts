@@ -1,3 +1,5 @@
+import { encodeWav as encodePcmWav } from '@glowsmith/engine/assets/sounds/encodeWav';
+
 const { PI, ceil, floor, max, min, round, sin, tanh } = Math;
 
 export const SAMPLE_RATE = 22050;
@@ -62,25 +64,10 @@ export function mixTones(tones: readonly Tone[], loopSeconds?: number): Float32A
   return samples;
 }
 
-/** Writes 16-bit mono PCM. */
+/** Limits the samples softly, and writes 16-bit mono PCM. */
 export function encodeWav(samples: Float32Array): Uint8Array {
-  const headerLength = 44;
-  const dataLength = samples.length * 2;
-  const bytes = Buffer.alloc(headerLength + dataLength);
-  bytes.write('RIFF', 0);
-  bytes.writeUInt32LE(bytes.length - 8, 4);
-  bytes.write('WAVEfmt ', 8);
-  bytes.writeUInt32LE(16, 16); // Length of the format chunk
-  bytes.writeUInt16LE(1, 20); // PCM
-  bytes.writeUInt16LE(1, 22); // Channel count
-  bytes.writeUInt32LE(SAMPLE_RATE, 24);
-  bytes.writeUInt32LE(SAMPLE_RATE * 2, 28); // Bytes a second
-  bytes.writeUInt16LE(2, 32); // Bytes a frame
-  bytes.writeUInt16LE(16, 34); // Bits a sample
-  bytes.write('data', 36);
-  bytes.writeUInt32LE(dataLength, 40);
-  samples.forEach((sample, index) =>
-    bytes.writeInt16LE(round(tanh(sample) * 0x7fff), headerLength + index * 2),
+  return encodePcmWav(
+    Int16Array.from(samples, (sample) => round(tanh(sample) * 0x7fff)),
+    SAMPLE_RATE,
   );
-  return bytes;
 }

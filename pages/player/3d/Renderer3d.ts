@@ -18,8 +18,10 @@ import { decodeBitmap } from '../decodeBitmap';
 import type { RendererContext, WorldRenderer } from '../DimensionSupport';
 import { measureLine, rasterizeText } from '../text/rasterizeText';
 
-async function decodeImage(bytes: Uint8Array): Promise<Texture> {
-  const texture = new Texture(await decodeBitmap(bytes, 'none'));
+async function decodeImage(bytes: Uint8Array, isModelTexture = false): Promise<Texture> {
+  const texture = new Texture(
+    await decodeBitmap(bytes, 'none', isModelTexture ? 'none' : 'default'),
+  );
   texture.needsUpdate = true;
   return texture;
 }

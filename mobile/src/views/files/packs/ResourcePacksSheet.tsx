@@ -1,5 +1,8 @@
-import { BYTES_PER_MEGABYTE, MAX_PACK_SIZE_BYTES } from '@glowsmith/engine/assets/assetLimits';
-import { checkFileSize } from '@glowsmith/engine/assets/import/decodeAssetFile';
+import {
+  BYTES_PER_MEGABYTE,
+  checkFileSize,
+  MAX_PACK_SIZE_BYTES,
+} from '@glowsmith/engine/assets/assetLimits';
 import { readResourcePack } from '@glowsmith/engine/assets/packs/readResourcePack';
 import { translateMessage } from '@glowsmith/engine/i18n/createTranslator';
 import type { AssetRecord } from '@glowsmith/engine/project/records/asset';
