@@ -1,4 +1,5 @@
 import type { Connector } from '@glowsmith/engine/connector/Connector';
+import { compileInWorker } from '@glowsmith/engine/worker/compileInWorker';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useContext, useEffect, useRef, useState } from 'react';
@@ -7,7 +8,6 @@ import { useTranslator } from '~/hooks/useTranslator';
 import { connectorMessages } from '~/locales/connector';
 import { openConversation } from '~/services/assistant/openConversation';
 import type { ConnectorCallbacks, ConnectorStatus } from '~/services/assistant/startConnector';
-import { compileInWorker } from '~/services/worker/compileInWorker';
 import { useWorkerTasks } from '~/services/worker/workerTasks';
 import { ConnectorIndicator } from '~/views/connector/ConnectorIndicator';
 

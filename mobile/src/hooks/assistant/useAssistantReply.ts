@@ -1,6 +1,7 @@
 import { answerPrompt } from '@glowsmith/engine/assistant/answerPrompt';
 import type { Conversation } from '@glowsmith/engine/assistant/Conversation';
 import { hasErrorCode } from '@glowsmith/engine/errors/AppError';
+import { compileInWorker } from '@glowsmith/engine/worker/compileInWorker';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
@@ -10,7 +11,6 @@ import { useLanguage } from '~/contexts/SettingsContext';
 import type { AiProvider } from '~/services/assistant/providerStorage';
 import { readConnection } from '~/services/assistant/providerStorage';
 import { sendChat } from '~/services/assistant/sendChat';
-import { compileInWorker } from '~/services/worker/compileInWorker';
 import { useWorkerTasks } from '~/services/worker/workerTasks';
 
 import { useServerClient } from '../useServerClient';

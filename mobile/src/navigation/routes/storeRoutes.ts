@@ -1,10 +1,5 @@
 import type { Listing } from '@glowsmith/engine/store/responses';
-
-import { EditListingScreen } from '~/screens/EditListingScreen';
-import { ListingScreen } from '~/screens/ListingScreen';
-import { PublishScreen } from '~/screens/PublishScreen';
-import { SignInScreen } from '~/screens/SignInScreen';
-import { StoreScreen } from '~/screens/StoreScreen';
+import { lazy } from 'react';
 
 import type { RouteScreens } from '../RouteScreens';
 
@@ -18,9 +13,11 @@ export type StoreRouteParams = {
 };
 
 export const storeRoutes: RouteScreens<StoreRouteParams> = {
-  Store: StoreScreen,
-  Listing: ListingScreen,
-  EditListing: EditListingScreen,
-  Publish: PublishScreen,
-  SignIn: SignInScreen,
+  Store: lazy(async () => ({ default: (await import('~/screens/StoreScreen')).StoreScreen })),
+  Listing: lazy(async () => ({ default: (await import('~/screens/ListingScreen')).ListingScreen })),
+  EditListing: lazy(async () => ({
+    default: (await import('~/screens/EditListingScreen')).EditListingScreen,
+  })),
+  Publish: lazy(async () => ({ default: (await import('~/screens/PublishScreen')).PublishScreen })),
+  SignIn: lazy(async () => ({ default: (await import('~/screens/SignInScreen')).SignInScreen })),
 };

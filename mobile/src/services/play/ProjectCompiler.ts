@@ -2,8 +2,8 @@ import type { ProjectCompilation } from '@glowsmith/engine/compiler/compileProje
 import type { Problem } from '@glowsmith/engine/compiler/diagnostics/DiagnosticList';
 import type { RecordChange } from '@glowsmith/engine/project/changeSet';
 import type { ProjectSession } from '@glowsmith/engine/project/storage/ProjectSession';
+import { compileInWorker } from '@glowsmith/engine/worker/compileInWorker';
 
-import { compileInWorker } from '~/services/worker/compileInWorker';
 import type { RunWorkerTask } from '~/services/worker/WorkerTaskQueue';
 
 export const COMPILE_DELAY_MILLISECONDS = 600;

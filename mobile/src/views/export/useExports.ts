@@ -3,6 +3,7 @@ import { EXPORT_FILE_TYPES, type ExportFormat } from '@glowsmith/engine/export/e
 import { ExportHistory, type ExportJob } from '@glowsmith/engine/export/ExportHistory';
 import { ProjectBuilder } from '@glowsmith/engine/export/ProjectBuilder';
 import { getPlayerPageName } from '@glowsmith/engine/player/gameRecords';
+import { compileInWorker } from '@glowsmith/engine/worker/compileInWorker';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useProjectSession } from '~/contexts/ProjectContext';
@@ -12,7 +13,6 @@ import { useToast } from '~/contexts/ToastContext';
 import { useProgressDialog } from '~/hooks/useProgressDialog';
 import { useTranslator } from '~/hooks/useTranslator';
 import { exportMessages } from '~/locales/export';
-import { compileInWorker } from '~/services/worker/compileInWorker';
 import { createExportWorker } from '~/services/worker/createExportWorker';
 import { useWorkerTasks } from '~/services/worker/workerTasks';
 

@@ -21,6 +21,7 @@ import { commonMessages } from '~/locales/common';
 import { modelMakerMessages } from '~/locales/modelMaker';
 import { sceneMessages } from '~/locales/scene';
 import { toolsMessages } from '~/locales/tools';
+import { createBooleanOperator } from '~/services/worker/createBooleanOperator';
 import { useWorkerTasks } from '~/services/worker/workerTasks';
 import { useTheme } from '~/theme/ThemeContext';
 
@@ -67,11 +68,7 @@ export function PartActions({
     const description = { title: translate(labelKey), message: translate('computingShape') };
     return createAction(labelKey, icon, () =>
       runWithProgress(description, (signal) =>
-        command(editor, {
-          uniteParts: (operands) => runWorkerTask('uniteParts', { parts: operands }, signal),
-          subtractParts: (targets, cutters) =>
-            runWorkerTask('subtractParts', { targets, cutters }, signal),
-        }),
+        command(editor, createBooleanOperator(runWorkerTask, signal)),
       ),
     );
   }
