@@ -4,15 +4,11 @@ import { Text } from 'react-native';
 
 import { useServices } from '~/contexts/ServicesContext';
 import { useLanguage } from '~/contexts/SettingsContext';
+import { addDirectionMarks } from '~/theme/directionMarks';
 import type { ColorName } from '~/theme/theme';
 import { useTheme } from '~/theme/ThemeContext';
 import type { TextVariant } from '~/theme/typography';
-import {
-  getTextStyle,
-  markRightToLeft,
-  MAX_DENSE_FONT_SCALE,
-  MAX_FONT_SCALE,
-} from '~/theme/typography';
+import { getTextStyle, MAX_DENSE_FONT_SCALE, MAX_FONT_SCALE } from '~/theme/typography';
 
 import { useIsRightToLeft } from './DirectionView';
 
@@ -48,7 +44,7 @@ export function AppText({
         style,
       ]}
     >
-      {isRightToLeft && typeof children === 'string' ? markRightToLeft(children) : children}
+      {isRightToLeft && typeof children === 'string' ? addDirectionMarks(children) : children}
     </Text>
   );
 }

@@ -56,7 +56,17 @@ export function CircuitTraces({ pattern, style }: CircuitTracesProps): ReactElem
   );
 }
 
+/** The corner pattern behind a screen's header, clipped to the screen. */
+export function HeaderTraces({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+  return (
+    <View style={styles.clip}>
+      <CircuitTraces pattern="corner" style={style} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   traces: { position: 'absolute', opacity: 0.45, pointerEvents: 'none' },
+  clip: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { CircuitTraces } from '~/atoms/CircuitTraces';
-import { MAX_CONTENT_WIDTH } from '~/theme/theme';
+import { HeaderTraces } from '~/atoms/CircuitTraces';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
+import { ScreenFooter } from './ScreenFooter';
 import type { ScreenHeaderProps } from './ScreenHeader';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
@@ -31,7 +31,7 @@ export function Screen({
   const styles = useStyles();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <CircuitTraces pattern="corner" style={styles.traces} />
+      <HeaderTraces style={styles.traces} />
       <SafeAreaView style={styles.fill}>
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
@@ -39,7 +39,7 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && <ScreenFooter>{footer}</ScreenFooter>}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -49,12 +49,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   fill: { flex: 1 },
   traces: { top: -14, end: -48, opacity: 0.3 },
-  footer: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    gap: 8,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-  },
 }));

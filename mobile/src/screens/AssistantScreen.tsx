@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { use, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '~/atoms/Chip';
@@ -100,7 +100,9 @@ export function AssistantScreen({
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        onContentSizeChange={() =>
+          entries.length > 0 && scrollRef.current?.scrollToEnd({ animated: false })
+        }
       >
         {entries.length === 0 && (
           <EmptyState
@@ -108,10 +110,16 @@ export function AssistantScreen({
             title={translate('welcome')}
             message={translate('welcomeHint')}
           >
-            {provider &&
-              SUGGESTIONS.map((key) => (
-                <Chip key={key} label={translate(key)} onPress={() => sendPrompt(translate(key))} />
-              ))}
+            <View style={styles.suggestions}>
+              {provider &&
+                SUGGESTIONS.map((key) => (
+                  <Chip
+                    key={key}
+                    label={translate(key)}
+                    onPress={() => sendPrompt(translate(key))}
+                  />
+                ))}
+            </View>
           </EmptyState>
         )}
         {entries.map((entry) => (
@@ -133,5 +141,12 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: 16,
     padding: 16,
+  },
+  suggestions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 8,
+    marginTop: 12,
   },
 });

@@ -81,6 +81,10 @@ function RepositoryContent({
         <>
           <RemoteCard state={state} actions={actions} />
           {state.conflicts && <ConflictsPanel conflicts={state.conflicts} actions={actions} />}
+        </>
+      }
+      end={
+        <>
           <SegmentedControl<typeof panel>
             accessibilityLabel={translate('title')}
             value={panel}
@@ -103,7 +107,7 @@ function RepositoryContent({
           )}
         </>
       }
-      end={
+      secondary={
         <Section title={translate('setup')}>
           <SetupCard remoteUrl={state.remote.url} onWorkflowAdded={actions.refresh} />
         </Section>

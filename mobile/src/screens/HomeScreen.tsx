@@ -11,7 +11,7 @@ import {
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '~/atoms/Button';
-import { CircuitTraces } from '~/atoms/CircuitTraces';
+import { HeaderTraces } from '~/atoms/CircuitTraces';
 import { EmptyState } from '~/components/EmptyState';
 import { ErrorState } from '~/components/ErrorState';
 import { LoadingState } from '~/components/LoadingState';
@@ -100,7 +100,7 @@ export function HomeScreen(): ReactElement {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <CircuitTraces pattern="corner" style={styles.traces} />
+      <HeaderTraces style={styles.traces} />
       <SafeAreaView style={styles.fill}>
         <HomeHeader />
         <View style={styles.columns}>

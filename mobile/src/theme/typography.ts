@@ -68,8 +68,7 @@ export const TEXT_STYLES: Record<Language, Record<TextVariant, TextStyle>> = {
   ar: createTextStyles(RUBIK_FONTS, 0),
 };
 
-const ARABIC_LETTER = /[\u0620-\u064A]/;
-const RIGHT_TO_LEFT_MARK = '\u200F';
+export const ARABIC_LETTER = /[\u0620-\u064A]/;
 
 /** Russian or Arabic `content`, such as a project's name, gets its own font in any interface language. */
 export function getTextStyle(
@@ -83,13 +82,4 @@ export function getTextStyle(
     return TEXT_STYLES.ar.caption;
   const styles = TEXT_STYLES[language];
   return (isNonLatin && styles === LATIN_STYLES ? TEXT_STYLES.ar : styles)[variant];
-}
-
-/**
- * A paragraph takes the direction of its first letter, so Arabic that starts with a Latin name, as
- * `Hero.cs:6: …` does, would run from left to right. This prefixes it with a right-to-left mark.
- */
-export function markRightToLeft(text: string): string {
-  const startsWithLatin = /^[^\u0620-\u064A]*[A-Za-z]/.test(text);
-  return startsWithLatin && ARABIC_LETTER.test(text) ? RIGHT_TO_LEFT_MARK + text : text;
 }

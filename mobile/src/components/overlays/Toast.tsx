@@ -5,14 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BannerProps } from '~/components/Banner';
 import { Banner } from '~/components/Banner';
-import { useIsLandscape } from '~/hooks/useIsLandscape';
 import { useEntryProgress } from '~/theme/motion';
 import { RADII } from '~/theme/theme';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
 const MAX_TOAST_WIDTH = 480;
 /** Clears the tab bar and a screen's primary button. */
-const PORTRAIT_BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 84;
 
 export function Toast({
   action,
@@ -21,8 +20,7 @@ export function Toast({
 }: BannerProps & { onClose(): void }): ReactElement {
   const styles = useStyles();
   const width = Math.min(useWindowDimensions().width - 24, MAX_TOAST_WIDTH);
-  const marginBottom =
-    useSafeAreaInsets().bottom + (useIsLandscape() ? 12 : PORTRAIT_BOTTOM_OFFSET);
+  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const progress = useEntryProgress();
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

@@ -7,7 +7,6 @@ import { ListRow } from '~/components/ListRow';
 import { ScrollContent } from '~/components/ScrollContent';
 import { Section } from '~/components/Section';
 import { useTranslator } from '~/hooks/useTranslator';
-import { useIsCompactWidth } from '~/hooks/useWindowClass';
 import { editorShellMessages } from '~/locales/editorShell';
 import { ExportRows } from '~/views/export/ExportRows';
 import { ProjectSettingsRows } from '~/views/projectSettings/ProjectSettingsRows';
@@ -19,35 +18,18 @@ import { EditorTopBar } from './EditorTopBar';
 export function MoreTab(): ReactElement {
   const translate = useTranslator(editorShellMessages);
   const navigation = useNavigation();
-  const isSingleColumn = useIsCompactWidth();
-  const appSection = (
-    <Section title={translate('appSection')}>
-      <Card isFlush>
-        <ListRow
-          icon="settings"
-          title={translate('settings')}
-          subtitle={translate('settingsSummary')}
-          hasChevron
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </Card>
-    </Section>
-  );
   return (
     <>
       <EditorTopBar title={translate('more')} />
       <ScrollContent isWide>
         <Columns
           start={
-            <>
-              <Section title={translate('projectSection')}>
-                <Card isFlush>
-                  <ExportRows />
-                  <ProjectSettingsRows />
-                </Card>
-              </Section>
-              {!isSingleColumn && appSection}
-            </>
+            <Section title={translate('projectSection')}>
+              <Card isFlush>
+                <ExportRows />
+                <ProjectSettingsRows />
+              </Card>
+            </Section>
           }
           end={
             <Section title={translate('assetsSection')}>
@@ -57,8 +39,20 @@ export function MoreTab(): ReactElement {
               </Card>
             </Section>
           }
+          secondary={
+            <Section title={translate('appSection')}>
+              <Card isFlush>
+                <ListRow
+                  icon="settings"
+                  title={translate('settings')}
+                  subtitle={translate('settingsSummary')}
+                  hasChevron
+                  onPress={() => navigation.navigate('Settings')}
+                />
+              </Card>
+            </Section>
+          }
         />
-        {isSingleColumn && appSection}
       </ScrollContent>
     </>
   );

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '~/atoms/Button';
 import { EmptyState } from '~/components/EmptyState';
+import { ScreenFooter } from '~/components/ScreenFooter';
 import { useOptionalProjectSession } from '~/contexts/ProjectContext';
 import { useToast } from '~/contexts/ToastContext';
 import { useOwnListings, usePurchasedListings } from '~/hooks/store/storeQueries';
@@ -60,15 +60,14 @@ export function UploadsView(): ReactElement {
           />
         }
       />
-      <Button
-        variant="primary"
-        icon="upload"
-        label={translate('publishAsset')}
-        onPress={() => startPublishing().catch(showError)}
-        style={styles.publishButton}
-      />
+      <ScreenFooter>
+        <Button
+          variant="primary"
+          icon="upload"
+          label={translate('publishAsset')}
+          onPress={() => startPublishing().catch(showError)}
+        />
+      </ScreenFooter>
     </>
   );
 }
-
-const styles = StyleSheet.create({ publishButton: { marginHorizontal: 16, marginVertical: 12 } });

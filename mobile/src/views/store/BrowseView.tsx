@@ -15,6 +15,7 @@ import { useDialogs } from '~/contexts/DialogContext';
 import { useListingSearch } from '~/hooks/store/storeQueries';
 import { useDebouncedValue } from '~/hooks/useDebouncedValue';
 import { useTranslator } from '~/hooks/useTranslator';
+import { useIsCompactWidth } from '~/hooks/useWindowClass';
 import { storeMessages } from '~/locales/store';
 
 import { CATEGORY_ICONS } from './categoryIcons';
@@ -26,6 +27,7 @@ const MAX_QUERY_LENGTH = 100;
 export function BrowseView(): ReactElement {
   const translate = useTranslator(storeMessages);
   const { showActionMenu } = useDialogs();
+  const isCompact = useIsCompactWidth();
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<Category>();
   const [sort, setSort] = useState<ListingSortOrder>('newest');
@@ -47,9 +49,9 @@ export function BrowseView(): ReactElement {
   }
 
   const header = (
-    <View style={styles.header}>
-      <View style={styles.searchRow}>
-        <View style={styles.search}>
+    <View style={[styles.header, !isCompact && styles.wideHeader]}>
+      <View style={[styles.searchRow, !isCompact && styles.wideSearchRow]}>
+        <View style={styles.fill}>
           <SearchField
             label={translate('search')}
             value={searchText}
@@ -62,22 +64,24 @@ export function BrowseView(): ReactElement {
           onPress={showSortMenu}
         />
       </View>
-      <ChipScroller>
-        <Chip
-          label={translate('all')}
-          isSelected={!category}
-          onPress={() => setCategory(undefined)}
-        />
-        {CATEGORIES.map((value) => (
+      <View style={!isCompact && styles.fill}>
+        <ChipScroller>
           <Chip
-            key={value}
-            label={translate(value)}
-            icon={CATEGORY_ICONS[value]}
-            isSelected={value === category}
-            onPress={() => setCategory(value)}
+            label={translate('all')}
+            isSelected={!category}
+            onPress={() => setCategory(undefined)}
           />
-        ))}
-      </ChipScroller>
+          {CATEGORIES.map((value) => (
+            <Chip
+              key={value}
+              label={translate(value)}
+              icon={CATEGORY_ICONS[value]}
+              isSelected={value === category}
+              onPress={() => setCategory(value)}
+            />
+          ))}
+        </ChipScroller>
+      </View>
     </View>
   );
   return (
@@ -104,5 +108,7 @@ const styles = StyleSheet.create({
     paddingStart: 16,
     paddingEnd: 10,
   },
-  search: { flex: 1 },
+  wideHeader: { flexDirection: 'row', paddingTop: 0 },
+  wideSearchRow: { width: '36%', paddingEnd: 0 },
+  fill: { flex: 1 },
 });

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useCallback } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { LoadingState } from '~/components/LoadingState';
 import type { ListingsQuery } from '~/hooks/store/storeQueries';
 
 import { ListingCard } from './ListingCard';
+import { ListingSkeletons } from './ListingSkeletons';
 import { StoreErrorState } from './StoreErrorState';
 
 const MIN_COLUMN_WIDTH = 190;
@@ -47,7 +47,7 @@ export function ListingGrid({ query, header, emptyState }: ListingGridProps): Re
       ListHeaderComponent={header}
       ListFooterComponent={
         isLoading ? (
-          <LoadingState />
+          <ListingSkeletons columnCount={columnCount} />
         ) : error ? (
           <StoreErrorState error={error} onRetry={reloadListings} />
         ) : data?.length === 0 ? (
