@@ -6,10 +6,17 @@ export interface Color {
   a: number;
 }
 
-/** Parses `#RRGGBB` or `#RRGGBBAA`. Writes and returns `result`. */
+/** The low four bits are the value of 0 to 9, and 9 less than that of A to F and a to f. */
+function parseHexDigit(characterCode: number): number {
+  return (characterCode & 15) + (characterCode > 64 ? 9 : 0);
+}
+
+/** Parses `#RRGGBB` or `#RRGGBBAA`. Writes and returns `result`, and then allocates nothing. */
 export function parseColor(text: string, result: Color = { r: 0, g: 0, b: 0, a: 1 }): Color {
   const hasAlpha = text.length > 7;
-  const value = Number.parseInt(text.slice(1), 16);
+  let value = 0;
+  for (let index = 1; index < text.length; index += 1)
+    value = (value << 4) | parseHexDigit(text.charCodeAt(index));
   const rgb = hasAlpha ? value >>> 8 : value;
   result.r = (rgb >>> 16) / 255;
   result.g = ((rgb >>> 8) & 255) / 255;

@@ -11,8 +11,16 @@ export interface Quaternion {
 /** The sine of the pitch above which yaw and roll cannot be told apart. */
 const GIMBAL_LOCK_THRESHOLD = 0.9999999;
 
+/** A class for the reason that the runtime's vector is one: V8 then stores into it without allocating. */
+class Rotation implements Quaternion {
+  x = 0;
+  y = 0;
+  z = 0;
+  w = 1;
+}
+
 export function createQuaternion(): Quaternion {
-  return { x: 0, y: 0, z: 0, w: 1 };
+  return new Rotation();
 }
 
 /** Converts Euler angles in degrees, applied in YXZ order. Writes and returns `result`. */

@@ -1,32 +1,31 @@
 import type { CameraView } from '../math/CameraView';
 import { createIdentityMatrix, MATRIX_LENGTH } from '../math/matrix4';
 import type { Game } from '../runtime/Game';
+import { ReusableList } from '../runtime/ReusableList';
 import type { Entity } from '../runtime/world/Entity';
+import { getMatrixLength, readMatrixAt } from '../runtime/world/packedMatrices';
 import type { World, WorldListener } from '../runtime/world/World';
 
 const cameraMatrix = createIdentityMatrix();
 
 /** Follows one running world for a renderer: its interpolated matrices, its camera, and which entities changed. */
 export abstract class WorldMirror implements WorldListener {
-  /** The world matrix of each entity, at `index * MATRIX_LENGTH`. */
+  /** The world matrix of each entity by slot, as `readMatrixAt` reads it. */
   protected matrices = new Float32Array(0);
-  protected hasOrderChanged = true;
-  private readonly changedEntities: Entity[];
+  private readonly changedEntities = new ReusableList<Entity>();
   /** By slot. It is 1 while the entity is in `changedEntities`. */
   private changeFlags = new Uint8Array(0);
 
   constructor(readonly world: World) {
-    this.changedEntities = [...world.listInTreeOrder()];
+    for (const entity of world.listInTreeOrder()) this.changedEntities.push(entity);
     world.listener = this;
   }
 
   onAdd(entity: Entity): void {
-    this.hasOrderChanged = true;
     this.onAppearanceChange(entity);
   }
 
   onRemove({ index }: Entity): void {
-    this.hasOrderChanged = true;
     this.changeFlags[index] = 0;
     this.removeSlot(index);
   }
@@ -35,10 +34,6 @@ export abstract class WorldMirror implements WorldListener {
     if (this.changeFlags[entity.index] === 1) return;
     this.changeFlags[entity.index] = 1;
     this.changedEntities.push(entity);
-  }
-
-  onOrderChange(_entity: Entity): void {
-    this.hasOrderChanged = true;
   }
 
   /** Called once before a frame for each shown entity that was added or changed. */
@@ -50,23 +45,28 @@ export abstract class WorldMirror implements WorldListener {
   protected synchronize(game: Game, view: CameraView): void {
     const { transforms } = this.world;
     if (this.changeFlags.length < transforms.capacity) {
-      this.matrices = new Float32Array(transforms.capacity * MATRIX_LENGTH);
+      this.matrices = new Float32Array(transforms.capacity * getMatrixLength(transforms.is2d));
       this.changeFlags = new Uint8Array(transforms.capacity);
     }
     transforms.writeWorldMatrices(this.matrices, game.interpolationAlpha);
-    while (this.changedEntities.length > 0) {
-      const entity = this.changedEntities.pop()!;
+    for (let index = this.changedEntities.length - 1; index >= 0; index -= 1) {
+      const entity = this.changedEntities.get(index);
       if (entity.isDestroyed) continue;
       this.changeFlags[entity.index] = 0;
       if (entity.isShown) this.updateSlot(entity);
       else this.removeSlot(entity.index);
     }
+    this.changedEntities.truncate(0);
     this.updateCamera(view);
   }
 
   private updateCamera(view: CameraView): void {
     const { entity, shakeOffset } = this.world.camera;
-    if (entity) view.setCamera(entity.props, this.matrices, entity.index * MATRIX_LENGTH);
+    if (entity)
+      view.setCamera(
+        entity.props,
+        readMatrixAt(this.matrices, entity.index, this.world.transforms.is2d, cameraMatrix),
+      );
     else view.setDefaultCamera();
     const { worldMatrix } = view;
     for (let index = 0; index < MATRIX_LENGTH; index += 1) cameraMatrix[index] = worldMatrix[index];

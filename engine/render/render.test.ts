@@ -93,7 +93,7 @@ describe('2D', () => {
 
   test('the draw order is by layer, then sort key, then tree order', () => {
     const order = new DrawOrder();
-    order.update(
+    order.reset(
       [
         [1, 0],
         [0, 5],
@@ -101,6 +101,7 @@ describe('2D', () => {
         [0, 5],
       ].map(([layer, sortKey], treeIndex) => ({ index: 10 + treeIndex, layer, sortKey })),
     );
+    order.sort();
     expect([...order.slots.subarray(0, order.count)]).toEqual([12, 11, 13, 10]);
   });
 });

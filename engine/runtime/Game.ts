@@ -160,7 +160,7 @@ export class Game {
     }
     const sceneRequest = this.transition.advance(STEP_SECONDS);
     if (sceneRequest) this.changeScene(sceneRequest);
-    this.interfaceLayer.update(STEP_SECONDS);
+    this.interfaceLayer.update();
     this.savedData.flush();
   }
 
@@ -174,7 +174,7 @@ export class Game {
   notifyAppEvent(eventKey: 'appPause' | 'appResume' | 'back'): boolean {
     const hasListener = this.world.scripts
       .listSubscriptions(eventKey)
-      .some((subscription) => subscription.isListening());
+      .some((subscription) => subscription.isListening);
     if (eventKey === 'appPause') this.input.releaseAll();
     this.events.broadcast(eventKey);
     this.savedData.flush();

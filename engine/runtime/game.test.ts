@@ -5,6 +5,7 @@ import { pressButton } from './testing/playerInput';
 import { DIMENSIONS } from './testing/TestScene';
 import { createVector } from './vectorMath';
 import { startScene } from './testing/startScene';
+import { readMatrixAt } from './world/packedMatrices';
 
 describe('time', () => {
   test.each([
@@ -80,7 +81,7 @@ describe.each(DIMENSIONS)('world matrices in %s', (dimension) => {
   function readMatrix({ game, find }, name, alpha) {
     const matrices = new Float32Array(game.world.transforms.capacity * 16);
     game.world.transforms.writeWorldMatrices(matrices, alpha);
-    return matrices.subarray(find(name).index * 16);
+    return readMatrixAt(matrices, find(name).index, dimension === '2d', []);
   }
 
   test("of a grandchild equal the editor's", async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 import { addPrefabInstance } from '../project/prefabs/instances';
-import { MAX_ENTITY_COUNT, MAX_LOG_ENTRY_COUNT } from './limits';
+import { MAX_ENTITY_COUNT, MAX_LOG_ENTRY_COUNT, MAX_WAITING_TASK_COUNT } from './limits';
 import { createVector } from './vectorMath';
 import { startScene } from './testing/startScene';
 
@@ -33,6 +33,60 @@ describe('scripts', () => {
     play.api.destroy(play.find('Box'));
     play.run(1);
     expect(play.listLogCodes()).toEqual(['early', 'late']);
+  });
+
+  test.each([
+    [0, 1],
+    [NaN, 1],
+    [0.1, 6],
+    [0.11, 7],
+    [1, 60],
+  ])('a wait of %d s lasts %d steps', async (seconds, stepCount) => {
+    const play = await startScene((scene) =>
+      scene.on(null, 'start', function* ({ api }) {
+        yield seconds;
+        api.log('done');
+      }),
+    );
+    play.step(stepCount - 1);
+    expect(play.listLogCodes()).toEqual([]);
+    play.step();
+    expect(play.listLogCodes()).toEqual(['done']);
+  });
+
+  test('a wait stands still while its element is disabled', async () => {
+    const play = await startScene((scene) =>
+      scene.on(scene.add('Box'), 'start', function* ({ api }) {
+        yield 1;
+        api.log('done');
+      }),
+    );
+    play.run(0.5);
+    play.api.setEnabled(play.find('Box'), false);
+    play.run(2);
+    play.api.setEnabled(play.find('Box'), true);
+    play.step(29);
+    expect(play.listLogCodes()).toEqual([]);
+    play.step();
+    expect(play.listLogCodes()).toEqual(['done']);
+  });
+
+  test('a script that exceeds the limit of waits leaves room for the waits of others', async () => {
+    const play = await startScene((scene) => {
+      scene.on(scene.add('Greedy'), 'message', function* () {
+        yield 1000;
+      });
+      scene.on(null, 'appResume', function* ({ api }) {
+        yield 0;
+        api.log('done');
+      });
+    });
+    for (let index = 0; index <= MAX_WAITING_TASK_COUNT; index += 1)
+      play.game.events.raise('message', play.find('Greedy'), 'wait');
+    play.step();
+    play.game.notifyAppEvent('appResume');
+    play.step();
+    expect(play.listLogCodes()).toEqual(['runtime.taskLimit', 'done']);
   });
 
   test('an update handler does not start again while it waits', async () => {

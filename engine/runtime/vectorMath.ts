@@ -17,6 +17,7 @@ export type Axis = keyof Vector3;
 export const AXES: readonly Axis[] = ['x', 'y', 'z'];
 
 export const ORIGIN: Readonly<Vector3> = createVector();
+export const ONES: Readonly<Vector3> = createVector(1, 1, 1);
 export const UP: Readonly<Vector3> = createVector(0, 1, 0);
 export const DOWN: Readonly<Vector3> = createVector(0, -1, 0);
 
@@ -98,6 +99,16 @@ export function moveVectorTowards(target: Vector3, goal: Vector3, maxDistance: n
   return distance <= Math.max(0, maxDistance) || distance === 0
     ? copyVector(target, goal)
     : interpolateVectors(target, target, goal, maxDistance / distance);
+}
+
+/** Clamps each component. */
+export function clampVector(target: Vector3, min: Vector3, max: Vector3): Vector3 {
+  return setVector(
+    target,
+    clamp(target.x, min.x, max.x),
+    clamp(target.y, min.y, max.y),
+    clamp(target.z, min.z, max.z),
+  );
 }
 
 export function isFiniteVector({ x, y, z }: Vector3): boolean {

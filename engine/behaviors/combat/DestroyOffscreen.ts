@@ -21,7 +21,9 @@ export class DestroyOffscreen extends Behavior<typeof declaration> {
 
   private isSubtreeInView(entity: Entity): boolean {
     if (this.world.camera.isInView(entity, this.params.margin)) return true;
-    for (const child of entity.children) if (this.isSubtreeInView(child)) return true;
+    for (let index = 0; index < entity.children.length; index += 1) {
+      if (this.isSubtreeInView(entity.children[index])) return true;
+    }
     return false;
   }
 }

@@ -1,3 +1,4 @@
+import type { Vector3 } from '../../project/primitives';
 import { TIME_TOLERANCE } from '../../runtime/limits';
 import type { CastFilter } from '../../runtime/physics/PhysicsQueries';
 import {
@@ -107,10 +108,12 @@ export class Patrol
       getDotProduct(wall.normal, direction) < -MAX_WALL_NORMAL_Y
     )
       return true;
-    const hasFloor = (): boolean =>
-      queries.cast(position, DOWN, halfSize.y + LEDGE_DEPTH, 0, this.floorFilter) !== null;
-    if (!params.turnAtLedge || !hasFloor()) return false;
-    addVector(position, direction, reach);
-    return !hasFloor();
+    if (!params.turnAtLedge || !this.hasFloor(position, halfSize)) return false;
+    return !this.hasFloor(addVector(position, direction, reach), halfSize);
+  }
+
+  private hasFloor(center: Vector3, halfSize: Vector3): boolean {
+    const { queries } = this.world.physics;
+    return queries.cast(center, DOWN, halfSize.y + LEDGE_DEPTH, 0, this.floorFilter) !== null;
   }
 }

@@ -1,11 +1,12 @@
 import {
   addVector,
-  AXES,
   clamp,
+  clampVector,
   copyVector,
   createVector,
   getDistance,
   getDotProduct,
+  ONES,
   setLength,
   subtractVector,
 } from '../../runtime/vectorMath';
@@ -30,6 +31,8 @@ const declaration = declareBehavior({
 
 const position = createVector();
 const clamped = createVector();
+const min = createVector();
+const max = createVector();
 const extent = createVector();
 const velocity = createVector();
 
@@ -54,12 +57,9 @@ export class KeepInBounds extends Behavior<typeof declaration> {
 
   private clampToRegion(): void {
     const { boundsMin, boundsMax, margin } = this.params;
-    for (const axis of AXES)
-      clamped[axis] = clamp(
-        position[axis],
-        boundsMin[axis] + extent[axis] + margin,
-        boundsMax[axis] - extent[axis] - margin,
-      );
+    addVector(addVector(copyVector(min, boundsMin), extent), ONES, margin);
+    addVector(subtractVector(copyVector(max, boundsMax), extent), ONES, -margin);
+    clampVector(copyVector(clamped, position), min, max);
     if (this.world.dimension === '2d') clamped.z = 0;
   }
 

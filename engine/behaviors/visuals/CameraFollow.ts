@@ -2,13 +2,15 @@ import type { Vector3 } from '../../project/primitives';
 import { STEP_SECONDS } from '../../runtime/limits';
 import {
   addVector,
-  AXES,
   clamp,
+  clampVector,
   copyVector,
   createVector,
   getSmoothingFraction,
   interpolateVectors,
+  ONES,
   scaleVector,
+  setVector,
   subtractVector,
 } from '../../runtime/vectorMath';
 import { faceDirection } from '../../runtime/world/orientation';
@@ -54,6 +56,14 @@ const LEAD_SMOOTHING_SECONDS = 0.4;
 
 const position = createVector();
 const goal = createVector();
+const min = createVector();
+const max = createVector();
+const viewSize = createVector();
+
+/** Bounds that are smaller than the view hold it at their centre. */
+function clampOrCenter(value: number, start: number, end: number): number {
+  return start > end ? (start + end) / 2 : clamp(value, start, end);
+}
 
 export class CameraFollow extends Behavior<typeof declaration> {
   static readonly declaration = declaration;
@@ -74,8 +84,11 @@ export class CameraFollow extends Behavior<typeof declaration> {
     const camera = getDrivenCamera(entity);
     const deadZone = this.hasFocus ? params.deadZone : 0;
     target.getPosition(position);
-    for (const axis of AXES)
-      focus[axis] = clamp(focus[axis], position[axis] - deadZone, position[axis] + deadZone);
+    clampVector(
+      focus,
+      addVector(copyVector(min, position), ONES, -deadZone),
+      addVector(copyVector(max, position), ONES, deadZone),
+    );
     scaleVector(
       projectOnWalkable(target, copyVector(goal, this.targetMeter.measure(target, deltaSeconds))),
       params.lookAhead,
@@ -107,11 +120,15 @@ export class CameraFollow extends Behavior<typeof declaration> {
   private clampToBounds(point: Vector3): void {
     const { boundsMin, boundsMax } = this.params;
     const { camera, dimension } = this.world;
-    for (const axis of AXES) {
-      const inset = dimension === '2d' ? (camera.viewMax[axis] - camera.viewMin[axis]) / 2 : 0;
-      const min = boundsMin[axis] + inset;
-      const max = boundsMax[axis] - inset;
-      point[axis] = min > max ? (min + max) / 2 : clamp(point[axis], min, max);
-    }
+    subtractVector(copyVector(viewSize, camera.viewMax), camera.viewMin);
+    const insetFactor = dimension === '2d' ? 0.5 : 0;
+    addVector(copyVector(min, boundsMin), viewSize, insetFactor);
+    addVector(copyVector(max, boundsMax), viewSize, -insetFactor);
+    setVector(
+      point,
+      clampOrCenter(point.x, min.x, max.x),
+      clampOrCenter(point.y, min.y, max.y),
+      clampOrCenter(point.z, min.z, max.z),
+    );
   }
 }

@@ -22,7 +22,8 @@ const position = createVector();
 
 function setSubtreeSortKey(entity: Entity, sortKey: number): void {
   entity.setDrawOrder(entity.layer, sortKey);
-  for (const child of entity.children) setSubtreeSortKey(child, sortKey);
+  for (let index = 0; index < entity.children.length; index += 1)
+    setSubtreeSortKey(entity.children[index], sortKey);
 }
 
 export class DepthSort extends Behavior<typeof declaration> {

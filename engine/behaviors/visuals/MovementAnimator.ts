@@ -76,12 +76,16 @@ export class MovementAnimator extends Behavior<typeof declaration> {
   }
 
   private enterState(state: ClipParameter): void {
-    const { entity, params } = this;
     const animator = this.clipOwner?.animator;
     const isInterrupted = animator && animator.getClipName() !== this.clipName;
     // A clip that a script started, such as an attack, plays to its end first.
     if (isInterrupted ? animator.isPlaying : state === this.state) return;
     this.state = state;
+    this.playStateClip(state);
+  }
+
+  private playStateClip(state: ClipParameter): void {
+    const { entity, params } = this;
     const clipName = FALLBACKS[state]
       .map((parameter) => params[parameter])
       .find((name) => findClipOwner(entity, name));

@@ -1,5 +1,5 @@
 import type { Matrix4 } from '../../math/matrix4';
-import { MATRIX_LENGTH } from '../../math/matrix4';
+import { growArray } from '../../runtime/arrays';
 import type { QuadGeometry } from './quadGeometry';
 import { QUAD_LENGTH } from './quadGeometry';
 import type { TextureSource } from './textureSources';
@@ -38,9 +38,6 @@ export interface DrawView {
   pixelsPerUnit: number;
 }
 
-const NOT_RESERVED = -1;
-const singleOffset = new Int32Array(1);
-
 function createBatch(): DrawBatch {
   return { start: 0, count: 0, textures: [], textureCount: 0, isAdditive: false, isLit: false };
 }
@@ -72,84 +69,68 @@ export class DrawList {
 
   /** Adds `geometry` under the world matrix at `offset` in `matrices`, unless it is outside the view. */
   addGeometry(geometry: QuadGeometry, style: DrawStyle, matrices: Matrix4, offset: number): void {
-    singleOffset[0] = offset;
-    this.addCopies(geometry, style, matrices, singleOffset, 0, 1, 1);
-  }
-
-  /** Like `addGeometry`, for each of `slots` from `start` up to `end`. A slot's matrix is at `slot * slotLength`. */
-  addCopies(
-    geometry: QuadGeometry,
-    style: DrawStyle,
-    matrices: Matrix4,
-    slots: Int32Array,
-    start: number,
-    end: number,
-    slotLength = MATRIX_LENGTH,
-  ): void {
     const { centerX, centerY, halfWidth, halfHeight, quads, isTriangleFan } = geometry;
-    const { centerX: viewX, centerY: viewY, halfWidth: reachX, halfHeight: reachY } = this.view;
-    const { color } = style;
-    const valueCount = quads.length;
-    const vOffset = isTriangleFan ? EDGE_V : 0;
-    let { floats, integers } = this;
-    let target = this.instanceCount * INSTANCE_LENGTH;
-    let flags = NOT_RESERVED;
-    for (let index = start; index < end; index += 1) {
-      const offset = slots[index] * slotLength;
-      const xx = matrices[offset];
-      const xy = matrices[offset + 1];
-      const yx = matrices[offset + 4];
-      const yy = matrices[offset + 5];
-      const x = matrices[offset + 12];
-      const y = matrices[offset + 13];
-      const gapX =
-        Math.abs(x + xx * centerX + yx * centerY - viewX) -
-        Math.abs(xx) * halfWidth -
-        Math.abs(yx) * halfHeight;
-      const gapY =
-        Math.abs(y + xy * centerX + yy * centerY - viewY) -
-        Math.abs(xy) * halfWidth -
-        Math.abs(yy) * halfHeight;
-      if (!(gapX <= reachX && gapY <= reachY)) continue;
+    const { view } = this;
+    const xx = matrices[offset];
+    const xy = matrices[offset + 1];
+    const yx = matrices[offset + 4];
+    const yy = matrices[offset + 5];
+    const x = matrices[offset + 12];
+    const y = matrices[offset + 13];
+    const gapX =
+      Math.abs(x + xx * centerX + yx * centerY - view.centerX) -
+      Math.abs(xx) * halfWidth -
+      Math.abs(yx) * halfHeight;
+    const gapY =
+      Math.abs(y + xy * centerX + yy * centerY - view.centerY) -
+      Math.abs(xy) * halfWidth -
+      Math.abs(yy) * halfHeight;
+    if (!(gapX <= view.halfWidth && gapY <= view.halfHeight)) return;
 
-      if (flags === NOT_RESERVED) {
-        const maxCount = ((end - index) * valueCount) / QUAD_LENGTH;
-        flags = this.reserveInstances(maxCount, geometry.texture, style);
-        if (isTriangleFan) flags |= TRIANGLE_FLAG;
-        ({ floats, integers } = this);
-      }
-      const vScale = isTriangleFan
-        ? Math.sqrt(Math.abs(xx * yy - xy * yx)) * this.view.pixelsPerUnit * EDGE_V_PER_PIXEL
-        : 1;
-      for (let source = 0; source < valueCount; source += QUAD_LENGTH, target += INSTANCE_LENGTH) {
-        const originX = quads[source];
-        const originY = quads[source + 1];
-        const firstX = quads[source + 2];
-        const firstY = quads[source + 3];
-        const secondX = quads[source + 4];
-        const secondY = quads[source + 5];
-        floats[target] = x + xx * originX + yx * originY;
-        floats[target + 1] = y + xy * originX + yy * originY;
-        floats[target + 2] = xx * firstX + yx * firstY;
-        floats[target + 3] = xy * firstX + yy * firstY;
-        floats[target + 4] = xx * secondX + yx * secondY;
-        floats[target + 5] = xy * secondX + yy * secondY;
-        floats[target + 6] = quads[source + 6];
-        floats[target + 7] = quads[source + 7] + vOffset;
-        floats[target + 8] = quads[source + 8];
-        floats[target + 9] = quads[source + 9] * vScale + vOffset;
-        integers[target + 10] = color;
-        integers[target + 11] = flags;
-      }
+    let target = this.instanceCount * INSTANCE_LENGTH;
+    const flags =
+      this.reserveInstances(quads.length / QUAD_LENGTH, geometry.texture, style) |
+      (isTriangleFan ? TRIANGLE_FLAG : 0);
+    const { floats, integers } = this;
+    const vOffset = isTriangleFan ? EDGE_V : 0;
+    const vScale = isTriangleFan
+      ? Math.sqrt(Math.abs(xx * yy - xy * yx)) * view.pixelsPerUnit * EDGE_V_PER_PIXEL
+      : 1;
+    for (let source = 0; source < quads.length; source += QUAD_LENGTH, target += INSTANCE_LENGTH) {
+      floats[target] = x + xx * quads[source] + yx * quads[source + 1];
+      floats[target + 1] = y + xy * quads[source] + yy * quads[source + 1];
+      floats[target + 2] = xx * quads[source + 2] + yx * quads[source + 3];
+      floats[target + 3] = xy * quads[source + 2] + yy * quads[source + 3];
+      floats[target + 4] = xx * quads[source + 4] + yx * quads[source + 5];
+      floats[target + 5] = xy * quads[source + 4] + yy * quads[source + 5];
+      floats[target + 6] = quads[source + 6];
+      floats[target + 7] = quads[source + 7] + vOffset;
+      floats[target + 8] = quads[source + 8];
+      floats[target + 9] = quads[source + 9] * vScale + vOffset;
+      integers[target + 10] = style.color;
+      integers[target + 11] = flags;
     }
-    // Copies outside the view leave their reserved instances unused.
-    const unusedCount = this.instanceCount - target / INSTANCE_LENGTH;
-    this.batch.count -= unusedCount;
-    this.instanceCount -= unusedCount;
   }
 
   /** Appends `count` instances for the caller to write, and returns the texture index for their flags. */
   reserveInstances(count: number, texture: TextureSource, style: DrawStyle): number {
+    const textureIndex = this.selectTexture(texture, style);
+    this.ensureCapacity(count);
+    this.batch.count += count;
+    this.instanceCount += count;
+    return textureIndex;
+  }
+
+  /** Lets a caller write `count` instances before it reserves them. It may replace `floats` and `integers`. */
+  ensureCapacity(count: number): void {
+    const length = (this.instanceCount + count) * INSTANCE_LENGTH;
+    if (length <= this.floats.length) return;
+    this.integers = growArray(this.integers, 2 * length);
+    this.floats = new Float32Array(this.integers.buffer);
+  }
+
+  /** Begins a new batch unless the current one can draw `texture` in `style`. Returns the texture's index in it. */
+  private selectTexture(texture: TextureSource, style: DrawStyle): number {
     const { batch } = this;
     let textureIndex = 0;
     while (textureIndex < batch.textureCount && batch.textures[textureIndex] !== texture)
@@ -165,9 +146,6 @@ export class DrawList {
     }
     if (textureIndex === this.batch.textureCount)
       this.batch.textures[this.batch.textureCount++] = texture;
-    this.batch.count += count;
-    this.instanceCount += count;
-    if (this.instanceCount * INSTANCE_LENGTH > this.floats.length) this.growBuffer();
     return textureIndex;
   }
 
@@ -179,12 +157,5 @@ export class DrawList {
     batch.isAdditive = isAdditive;
     batch.isLit = isLit;
     this.batch = batch;
-  }
-
-  private growBuffer(): void {
-    const integers = new Int32Array(2 * this.instanceCount * INSTANCE_LENGTH);
-    integers.set(this.integers);
-    this.integers = integers;
-    this.floats = new Float32Array(integers.buffer);
   }
 }

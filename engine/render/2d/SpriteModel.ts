@@ -1,5 +1,6 @@
 import type { LineMeasurer } from '../../math/textMetrics';
 import { createPlainFontStyle } from '../../math/textMetrics';
+import type { Vector2 } from '../../project/primitives';
 import type { AssetOfType } from '../../project/records/asset';
 import type { QuadGeometry } from './quadGeometry';
 import type { SpriteProps } from './spriteGeometry';
@@ -18,22 +19,32 @@ export interface SpriteAssets {
   font: AssetOfType<'font'> | undefined;
 }
 
-/** The scalar properties that shape a sprite's geometry. */
-const GEOMETRY_KEYS = [
-  'appearance',
-  'shape',
-  'cornerRadius',
-  'text',
-  'fontFamily',
-  'fontSize',
-  'textAlign',
-  'flipX',
-  'flipY',
-  'filtering',
-  'drawMode',
-] as const;
 const GEOMETRY_VECTOR_KEYS = ['size', 'pivot', 'sliceBorder'] as const;
 const MAX_DETAIL_LEVEL = 14;
+
+function isSameVector(first: Vector2, second: Vector2): boolean {
+  return first.x === second.x && first.y === second.y;
+}
+
+/** Compares the properties that shape a sprite's geometry. A loop over their names is much slower. */
+function hasSameGeometry(first: SpriteProps, second: SpriteProps): boolean {
+  return (
+    isSameVector(first.size, second.size) &&
+    isSameVector(first.pivot, second.pivot) &&
+    isSameVector(first.sliceBorder, second.sliceBorder) &&
+    first.appearance === second.appearance &&
+    first.shape === second.shape &&
+    first.cornerRadius === second.cornerRadius &&
+    first.text === second.text &&
+    first.fontFamily === second.fontFamily &&
+    first.fontSize === second.fontSize &&
+    first.textAlign === second.textAlign &&
+    first.flipX === second.flipX &&
+    first.flipY === second.flipY &&
+    first.filtering === second.filtering &&
+    first.drawMode === second.drawMode
+  );
+}
 
 /** The geometry that sprites of one look share, built on first use for each frame or level of detail. */
 export class SpriteModel {
@@ -57,14 +68,13 @@ export class SpriteModel {
   }
 
   matchesSprite(props: SpriteProps, { image, sheet, font }: SpriteAssets): boolean {
-    const ownProps = this.props;
-    if (this.assets.image !== image || this.assets.sheet !== sheet || this.assets.font !== font)
-      return false;
-    for (const key of GEOMETRY_VECTOR_KEYS) {
-      if (ownProps[key].x !== props[key].x || ownProps[key].y !== props[key].y) return false;
-    }
-    for (const key of GEOMETRY_KEYS) if (ownProps[key] !== props[key]) return false;
-    return true;
+    const { assets } = this;
+    return (
+      assets.image === image &&
+      assets.sheet === sheet &&
+      assets.font === font &&
+      hasSameGeometry(this.props, props)
+    );
   }
 
   /** Returns an image's or a sheet frame's geometry. A frame beyond the sheet shows the last one. */

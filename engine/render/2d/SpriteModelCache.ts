@@ -33,7 +33,8 @@ export class SpriteModelCache {
 
     const group = assets.image?.id ?? (appearance === 'text' ? props.text : props.shape);
     const models = this.modelsByGroup.get(group) ?? [];
-    for (const model of models) if (model.matchesSprite(props, assets)) return model;
+    for (let index = 0; index < models.length; index += 1)
+      if (models[index].matchesSprite(props, assets)) return models[index];
 
     if (this.modelsByGroup.size === MAX_GROUP_COUNT) this.modelsByGroup.clear();
     if (models.length === MAX_MODELS_PER_GROUP) models.pop();

@@ -143,7 +143,8 @@ export class TilemapDrawable implements DrawStyle {
     const halfHeight = (this.props.cellSize.y * CHUNK_SIZE) / 2;
     const reachX = view.halfWidth + Math.abs(xx) * halfWidth + Math.abs(yx) * halfHeight;
     const reachY = view.halfHeight + Math.abs(xy) * halfWidth + Math.abs(yy) * halfHeight;
-    for (const chunk of this.chunks) {
+    for (let index = 0; index < this.chunks.length; index += 1) {
+      const chunk = this.chunks[index];
       const x = matrices[offset + 12] + xx * chunk.centerX + yx * chunk.centerY;
       const y = matrices[offset + 13] + xy * chunk.centerX + yy * chunk.centerY;
       if (Math.abs(x - view.centerX) <= reachX && Math.abs(y - view.centerY) <= reachY) {

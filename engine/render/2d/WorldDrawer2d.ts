@@ -2,7 +2,10 @@ import type { CameraView } from '../../math/CameraView';
 import { packColor } from '../../math/color';
 import { MATRIX_LENGTH } from '../../math/matrix4';
 import type { Game } from '../../runtime/Game';
+import { ReusableList } from '../../runtime/ReusableList';
 import type { Entity } from '../../runtime/world/Entity';
+import { readMatrixAt } from '../../runtime/world/packedMatrices';
+import { REMOVED_INDEX } from '../../runtime/world/TransformStore';
 import type { World } from '../../runtime/world/World';
 import { createGradientTexture, getBackgroundColors } from '../background';
 import { WorldMirror } from '../WorldMirror';
@@ -25,12 +28,17 @@ const BACKGROUND_STYLE: DrawStyle = {
 /** The most copies of a repeating element along one axis. */
 const MAX_REPEAT_COUNT = 64;
 
-const backgroundMatrix = new Float32Array(MATRIX_LENGTH);
+/** Of the background or the entity that is being drawn. */
+const matrix = new Float32Array(MATRIX_LENGTH);
 
 /** Fills a draw list from a running 2D world. */
 export class WorldDrawer2d extends WorldMirror {
   readonly lighting = new Lighting();
   private readonly order = new DrawOrder();
+  /** Added since the latest frame, and not yet in `order`. */
+  private readonly addedEntities = new ReusableList<Entity>();
+  /** The tree's `reorderCount` when `order` was last reset. */
+  private reorderCount = -1;
   private readonly images = new ImageSpriteTable();
   /** By slot. */
   private readonly drawables: (SpriteDrawable | TilemapDrawable | null)[] = [];
@@ -51,16 +59,28 @@ export class WorldDrawer2d extends WorldMirror {
   /** Moves `view` to the game's camera, and replaces the content of `list` and `lighting`. */
   drawWorld(list: DrawList, game: Game, view: CameraView, pixelRatio: number): void {
     this.synchronize(game, view);
-    if (this.hasOrderChanged) this.order.update(this.world.listInTreeOrder());
-    this.hasOrderChanged = false;
+    this.updateOrder();
     this.beginFrame(list, view, pixelRatio);
 
     const { images, matrices, order } = this;
-    for (let index = 0; index < order.count;) {
-      const drawnCount = images.drawRun(list, order, index, matrices);
-      if (drawnCount === 0) this.drawEntity(list, this.world.entities[order.slots[index]]!);
-      index += drawnCount || 1;
+    for (let index = 0; index < order.count; index += 1) {
+      if (images.hasSlot(order.slots[index])) index = images.drawRun(list, order, index, matrices);
+      if (index < order.count) this.drawEntity(list, this.world.entities[order.slots[index]]!);
     }
+  }
+
+  override onAdd(entity: Entity): void {
+    super.onAdd(entity);
+    this.addedEntities.push(entity);
+  }
+
+  override onRemove(entity: Entity): void {
+    super.onRemove(entity);
+    this.order.remove(entity.index);
+  }
+
+  onOrderChange(entity: Entity): void {
+    this.order.updateKeys(entity);
   }
 
   protected updateSlot(entity: Entity): void {
@@ -80,6 +100,22 @@ export class WorldDrawer2d extends WorldMirror {
     this.setDrawable(index, null, false);
   }
 
+  private updateOrder(): void {
+    const { order, addedEntities } = this;
+    const { tree } = this.world;
+    if (this.reorderCount !== tree.reorderCount) {
+      this.reorderCount = tree.reorderCount;
+      order.reset(tree.listInOrder());
+    } else {
+      for (let index = 0; index < addedEntities.length; index += 1) {
+        const entity = addedEntities.get(index);
+        if (entity.index !== REMOVED_INDEX) order.append(entity);
+      }
+    }
+    addedEntities.truncate(0);
+    order.sort();
+  }
+
   private setDrawable(
     slot: number,
     drawable: SpriteDrawable | TilemapDrawable | null,
@@ -95,7 +131,6 @@ export class WorldDrawer2d extends WorldMirror {
     { worldMatrix, halfWidth, halfHeight, viewport }: CameraView,
     pixelRatio: number,
   ): void {
-    const matrix = backgroundMatrix;
     matrix[0] = worldMatrix[0] * halfWidth;
     matrix[1] = worldMatrix[1] * halfWidth;
     matrix[4] = worldMatrix[4] * halfHeight;
@@ -112,39 +147,35 @@ export class WorldDrawer2d extends WorldMirror {
 
   private drawEntity(list: DrawList, entity: Entity): void {
     if (!entity.isShown) return;
-    const { matrices } = this;
-    const offset = entity.index * MATRIX_LENGTH;
+    readMatrixAt(this.matrices, entity.index, true, matrix);
     const drawable = this.drawables[entity.index];
-    if (drawable && entity.repeat) this.drawCopies(list, drawable, offset, entity.repeat);
-    else if (drawable) drawable.draw(list, matrices, offset);
+    if (drawable && entity.repeat) this.drawCopies(list, drawable, entity.repeat);
+    else if (drawable) drawable.draw(list, matrix, 0);
     else if (entity.is('particles') && entity.emitter)
-      drawParticles(list, this.spriteModels.reader, entity.props, entity.emitter, matrices, offset);
+      drawParticles(list, this.spriteModels.reader, entity.props, entity.emitter, matrix, 0);
     else if (entity.is('light')) {
       const { centerX, centerY, halfWidth, halfHeight } = list.view;
       const gap = Math.max(
-        Math.abs(matrices[offset + 12] - centerX) - halfWidth,
-        Math.abs(matrices[offset + 13] - centerY) - halfHeight,
+        Math.abs(matrix[12] - centerX) - halfWidth,
+        Math.abs(matrix[13] - centerY) - halfHeight,
       );
-      if (gap < entity.props.range) this.lighting.addLight(entity.props, matrices, offset);
+      if (gap < entity.props.range) this.lighting.addLight(entity.props, matrix);
     }
   }
 
-  /** It moves the entity's matrix, which is written afresh for each frame. */
   private drawCopies(
     list: DrawList,
     drawable: SpriteDrawable | TilemapDrawable,
-    offset: number,
     spacing: { x: number; y: number },
   ): void {
-    const { matrices } = this;
     const { centerX, centerY, halfWidth, halfHeight } = list.view;
     // Two more on each side cover any pivot. The draw list culls those that do not show.
     const columnReach =
       spacing.x > 0 ? Math.min(Math.ceil(halfWidth / spacing.x) + 2, MAX_REPEAT_COUNT / 2) : 0;
     const rowReach =
       spacing.y > 0 ? Math.min(Math.ceil(halfHeight / spacing.y) + 2, MAX_REPEAT_COUNT / 2) : 0;
-    const x = matrices[offset + 12];
-    const y = matrices[offset + 13];
+    const x = matrix[12];
+    const y = matrix[13];
     const centerColumn = spacing.x > 0 ? Math.round((centerX - x) / spacing.x) : 0;
     const centerRow = spacing.y > 0 ? Math.round((centerY - y) / spacing.y) : 0;
     for (let row = centerRow - rowReach; row <= centerRow + rowReach; row += 1) {
@@ -153,9 +184,9 @@ export class WorldDrawer2d extends WorldMirror {
         column <= centerColumn + columnReach;
         column += 1
       ) {
-        matrices[offset + 12] = x + column * spacing.x;
-        matrices[offset + 13] = y + row * spacing.y;
-        drawable.draw(list, matrices, offset);
+        matrix[12] = x + column * spacing.x;
+        matrix[13] = y + row * spacing.y;
+        drawable.draw(list, matrix, 0);
       }
     }
   }

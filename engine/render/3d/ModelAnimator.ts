@@ -24,7 +24,7 @@ export class ModelAnimator {
   }
 
   applyPose(pose: ModelPose): void {
-    for (const action of this.actions) action.weight = 0;
+    for (let index = 0; index < this.actions.length; index += 1) this.actions[index].weight = 0;
     if (pose.blendWeight < 1)
       this.addClip(pose.previousClipName, pose.previousTimeSeconds, 1 - pose.blendWeight);
     this.addClip(pose.clipName, pose.timeSeconds, pose.blendWeight);
@@ -39,7 +39,13 @@ export class ModelAnimator {
   }
 
   private findAction(clipName: string): AnimationAction | undefined {
-    for (const action of this.actions) if (action.getClip().name === clipName) return action;
+    for (let index = 0; index < this.actions.length; index += 1) {
+      if (this.actions[index].getClip().name === clipName) return this.actions[index];
+    }
+    return clipName === '' ? undefined : this.createAction(clipName);
+  }
+
+  private createAction(clipName: string): AnimationAction | undefined {
     const clip = this.clips.find(({ name }) => name === clipName);
     if (!clip) return undefined;
     const action = this.mixer.clipAction(clip).setLoop(LoopOnce, 1).play();

@@ -75,11 +75,14 @@ function createBehaviorFunction(
   behaviorClass: BehaviorClass,
   { memberName, returns }: FunctionDeclaration,
 ): UntypedFunction {
-  return (element, ...values) => {
+  // `guardElements` passes four more arguments.
+  return (element, first, second, third, fourth) => {
     const { behaviors, name } = element as Entity;
-    const behavior = behaviors.find((candidate) => candidate instanceof behaviorClass) as
-      (Behavior & Record<string, UntypedFunction>) | undefined;
-    if (behavior) return behavior[memberName](...values);
+    for (let index = 0; index < behaviors.length; index += 1) {
+      const behavior = behaviors[index] as Behavior & Record<string, UntypedFunction>;
+      if (behavior instanceof behaviorClass)
+        return behavior[memberName](first, second, third, fourth);
+    }
     game.log.warn('runtime.behaviorMissing', {
       name: behaviorClass.declaration.key,
       element: name,

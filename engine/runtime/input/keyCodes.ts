@@ -1,4 +1,9 @@
-const KEY_ALIASES = new Map([
+const CODES_BY_SHORT_NAME = new Map([
+  ...Array.from(
+    'abcdefghijklmnopqrstuvwxyz',
+    (letter) => [letter, `Key${letter.toUpperCase()}`] as const,
+  ),
+  ...Array.from('0123456789', (digit) => [digit, `Digit${digit}`] as const),
   ['left', 'ArrowLeft'],
   ['right', 'ArrowRight'],
   ['up', 'ArrowUp'],
@@ -11,7 +16,5 @@ const KEY_ALIASES = new Map([
 
 /** Returns the `KeyboardEvent.code` for a code, or for a short name such as `w`, `1` or `left`. */
 export function normalizeKeyCode(key: string): string {
-  if (/^[a-z]$/i.test(key)) return `Key${key.toUpperCase()}`;
-  if (/^\d$/.test(key)) return `Digit${key}`;
-  return KEY_ALIASES.get(key.toLowerCase()) ?? key;
+  return CODES_BY_SHORT_NAME.get(key.toLowerCase()) ?? key;
 }

@@ -88,8 +88,9 @@ export class ContactTracker implements ContactListener {
         copyVector(normal, event.normal),
         impulse,
       );
-    for (const subscription of scripts.sceneSubscriptions) {
-      if (subscription.handler.eventKey !== eventKey || !subscription.isListening()) continue;
+    for (let index = 0; index < scripts.sceneSubscriptions.length; index += 1) {
+      const subscription = scripts.sceneSubscriptions[index];
+      if (subscription.handler.eventKey !== eventKey || !subscription.isListening) continue;
       const other = subscription.matchesFilter(second.entity) ? second.entity : first.entity;
       if (subscription.matchesFilter(other))
         scripts.invoke(

@@ -3,7 +3,7 @@ import type { PhysicsBody } from '../../project/records/element';
 import { DEFAULT_BODY } from '../../project/records/element';
 import type { ProjectRecord } from '../../project/records/project';
 import { MAX_COLLISION_GROUP_COUNT } from '../../project/records/project';
-import { retainItems } from '../arrays';
+import { ReusableList } from '../ReusableList';
 import { copyVector } from '../vectorMath';
 import type { Entity } from '../world/Entity';
 import type { World } from '../world/World';
@@ -46,6 +46,10 @@ function isQueued(body: Body): boolean {
   return body.isQueued;
 }
 
+function applyNestedPose(body: Body): void {
+  body.applyNestedPose();
+}
+
 /** Keeps the bodies of a world in step with their entities. */
 export class PhysicsSystem {
   bodyCount = 0;
@@ -60,7 +64,7 @@ export class PhysicsSystem {
   /** Created with the first body. */
   private physicsWorld: PhysicsWorld | null = null;
   private readonly contacts: ContactTracker;
-  private readonly queuedBodies: Body[] = [];
+  private readonly queuedBodies = new ReusableList<Body>();
   /** The bodies whose entity has a parent, parents first. */
   private readonly nestedBodies = new Set<Body>();
 
@@ -136,13 +140,13 @@ export class PhysicsSystem {
   step(deltaSeconds: number): void {
     if (!this.physicsWorld) return;
     for (let index = 0; index < this.queuedBodies.length; index += 1) {
-      const body = this.queuedBodies[index];
+      const body = this.queuedBodies.get(index);
       body.isQueued = !body.isRemoved && body.synchronize(deltaSeconds);
     }
-    retainItems(this.queuedBodies, isQueued);
+    this.queuedBodies.retain(isQueued);
     this.isStepping = true;
     this.physicsWorld.step(deltaSeconds);
-    for (const body of this.nestedBodies) body.applyNestedPose();
+    this.nestedBodies.forEach(applyNestedPose);
     this.isStepping = false;
     this.contacts.dispatchEvents();
   }

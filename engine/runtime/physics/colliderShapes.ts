@@ -8,6 +8,7 @@ import type { PhysicsBody } from '../../project/records/element';
 import type { TriangleMesh } from '../GameHost';
 import {
   addVector,
+  copyVector,
   AXES,
   createVector,
   interpolateVectors,
@@ -46,7 +47,10 @@ function scaleBounds({ min, max }: Bounds, scale: Vector3): Box {
 export function getColliderBox(entity: Entity, { fitsElement, size, offset }: PhysicsBody): Box {
   const bounds = fitsElement
     ? entity.getBounds()
-    : { min: addVector({ ...offset }, size, -0.5), max: addVector({ ...offset }, size, 0.5) };
+    : {
+        min: addVector(copyVector(createVector(), offset), size, -0.5),
+        max: addVector(copyVector(createVector(), offset), size, 0.5),
+      };
   return scaleBounds(bounds, entity.getWorldScale(createVector()));
 }
 

@@ -54,8 +54,10 @@ export class EventDispatcher {
   ): void {
     this.raise(eventKey, entity, other, normal, impulse);
     if (eventKey !== 'collisionBegin' && eventKey !== 'overlapBegin') return;
-    for (const behavior of entity.behaviors)
+    for (let index = 0; index < entity.behaviors.length; index += 1) {
+      const behavior = entity.behaviors[index];
       if (behavior.isRunning()) behavior.onTouch?.(other, normal, impulse);
+    }
   }
 
   broadcast(eventKey: CoreEventKey, first?: unknown, second?: unknown): void {
@@ -83,7 +85,7 @@ export class EventDispatcher {
   /** Without a filter, a handler watches its element's, the scene's and the global variables. */
   watchVariables(subscription: Subscription): void {
     const { variables, game } = this.world;
-    const { entity } = subscription.script;
+    const { entity } = subscription;
     const candidates =
       subscription.filter === undefined
         ? [...(entity?.variables ?? []), ...variables.sceneVariables, ...game.globalVariables]
@@ -98,9 +100,11 @@ export class EventDispatcher {
     const subscriptions = this.world.scripts.listSubscriptions('variableChange');
     for (let index = 0; index < subscriptions.length; index += 1) {
       const subscription = subscriptions[index];
-      for (const watch of subscription.watchedVariables ?? []) {
+      const watches = subscription.watchedVariables;
+      for (let watchIndex = 0; watches && watchIndex < watches.length; watchIndex += 1) {
+        const watch = watches[watchIndex];
         const { record, value } = watch.variable;
-        if (!subscription.isListening() || isDeepEqual(value, watch.lastValue)) continue;
+        if (!subscription.isListening || isDeepEqual(value, watch.lastValue)) continue;
         watch.lastValue = copyValue(watch.variable);
         this.world.scripts.invoke(
           subscription,
@@ -115,8 +119,8 @@ export class EventDispatcher {
     const subscriptions = this.world.scripts.listSubscriptions('leaveView');
     for (let index = 0; index < subscriptions.length; index += 1) {
       const subscription = subscriptions[index];
-      const { entity } = subscription.script;
-      if (!entity || !subscription.isListening()) continue;
+      const { entity } = subscription;
+      if (!entity || !subscription.isListening) continue;
       const { wasInView } = subscription;
       subscription.wasInView = this.world.camera.isInView(entity);
       if (wasInView && !subscription.wasInView) this.world.scripts.invoke(subscription);

@@ -1,13 +1,15 @@
 import type { ScriptDefinition, ScriptInstance, ScriptTask } from '../../compiler/programInterface';
 import { AppError } from '../../errors/AppError';
 import type { JsonObject } from '../../project/primitives';
-import type { ElementRecord } from '../../project/records/element';
 import { retainItems } from '../arrays';
-import { MAX_EVENT_DEPTH, MAX_WAITING_TASK_COUNT, TIME_TOLERANCE } from '../limits';
+import { MAX_EVENT_DEPTH } from '../limits';
+import { ReusableList } from '../ReusableList';
 import type { Entity } from '../world/Entity';
 import type { World } from '../world/World';
 import type { RunningScript } from './Subscription';
 import { Subscription } from './Subscription';
+import type { TaskWait, WaitingTask } from './WaitingTasks';
+import { WaitingTasks } from './WaitingTasks';
 
 /** While a handler of one of these waits, the event does not start it again. */
 const CONTINUOUS_EVENTS = new Set(['update', 'fixedUpdate', 'drag']);
@@ -17,25 +19,25 @@ const NO_FIELD_VALUES: JsonObject = {};
 /** Stopped scripts stay in the subscription lists until they are this fraction of all scripts. */
 const MAX_STOPPED_FRACTION = 0.1;
 
-interface WaitingTask {
-  script: RunningScript;
-  task: ScriptTask;
-  subscription: Subscription | null;
-  remainingSeconds: number;
-  isDone: boolean;
+function hasScripts({ record, plan }: Entity): boolean {
+  return record.scripts.length + plan.blockScripts.length > 0;
+}
+
+function isSubscribed({ script }: Subscription): boolean {
+  return !script.isStopped;
 }
 
 /** Runs the scripts of a world. A failure stops the one script instance that caused it. */
 export class ScriptSystem {
   /** The owner of the running script: null for a scene's blocks, and while none runs. */
   currentEntity: Entity | null = null;
-  sceneSubscriptions = NO_SUBSCRIPTIONS;
+  readonly sceneSubscriptions: Subscription[] = [];
 
-  private sceneScripts: readonly RunningScript[] = [];
+  private readonly sceneScripts: RunningScript[] = [];
   private readonly subscriptionsByEvent = new Map<string, Subscription[]>();
-  private readonly waitingTasks: WaitingTask[] = [];
+  private readonly waitingTasks = new WaitingTasks((waitingTask) => this.resumeTask(waitingTask));
   /** Tasks that a constructor started, before its instance was known. */
-  private readonly constructorTasks: ScriptTask[] = [];
+  private readonly constructorTasks = new ReusableList<ScriptTask>();
   private callDepth = 0;
   private scriptCount = 0;
   private stoppedScriptCount = 0;
@@ -47,44 +49,52 @@ export class ScriptSystem {
     this.sceneObservesContacts = sceneBlocks.some(({ type }) => CONTACT_EVENTS.has(type));
   }
 
-  /** Whether the element with these records has scripts, or the scene listens to every contact. */
-  mayObserveContacts(sources: readonly ElementRecord[]): boolean {
-    const { program } = this.world.game;
-    return (
-      this.sceneObservesContacts ||
-      sources[0].scripts.length > 0 ||
-      sources.some(({ id }) => program?.listBlockScripts(id).length)
-    );
+  /** Whether the entity has scripts, or the scene listens to every contact. */
+  mayObserveContacts(entity: Entity): boolean {
+    return this.sceneObservesContacts || hasScripts(entity);
   }
 
-  /** `sources` are the entity's record and the template elements whose blocks it shares. */
-  attachScripts(entity: Entity, sources: readonly ElementRecord[]): void {
+  attachScripts(entity: Entity): void {
     const { program, log } = this.world.game;
-    if (!program) return;
-    for (const { id } of sources) {
-      for (const definition of program.listBlockScripts(id))
-        this.createScript(definition, entity, NO_FIELD_VALUES);
-    }
-    for (const { path, enabled, params } of entity.record.scripts) {
+    if (!program || !hasScripts(entity)) return;
+    const scripts: RunningScript[] = (entity.scripts = []);
+    const subscriptions: Subscription[] = (entity.subscriptions = []);
+    const { blockScripts, record } = entity.plan;
+    for (let index = 0; index < blockScripts.length; index += 1)
+      this.createScript(blockScripts[index], entity, NO_FIELD_VALUES, scripts, subscriptions);
+    for (let index = 0; index < record.scripts.length; index += 1) {
+      const { path, enabled, params } = record.scripts[index];
       const definition = program.findCodeScript(path);
       if (!definition) log.warn('runtime.scriptMissing', { path });
-      else if (enabled) this.createScript(definition, entity, params);
+      else if (enabled) this.createScript(definition, entity, params, scripts, subscriptions);
     }
   }
 
   attachSceneScripts(): void {
+    const { sceneScripts, sceneSubscriptions } = this;
     for (const definition of this.world.game.program?.listBlockScripts(this.world.scene.id) ?? [])
-      this.createScript(definition, null, NO_FIELD_VALUES);
-    for (const subscription of this.sceneSubscriptions) this.subscribe(subscription);
+      this.createScript(definition, null, NO_FIELD_VALUES, sceneScripts, sceneSubscriptions);
+    for (const subscription of sceneSubscriptions) this.subscribe(subscription);
   }
 
   startScripts(entity: Entity): void {
-    for (const subscription of entity.subscriptions) this.subscribe(subscription);
+    for (let index = 0; index < entity.subscriptions.length; index += 1)
+      this.subscribe(entity.subscriptions[index]);
     this.raise('start', entity);
   }
 
   stopScripts(owner: Entity | null): void {
-    for (const script of this.listScripts(owner)) this.stopScript(script);
+    const scripts = this.listScripts(owner);
+    for (let index = 0; index < scripts.length; index += 1) this.stopScript(scripts[index]);
+  }
+
+  /** Call when the owner's `isActive` changes, or one of its scripts stops. */
+  refreshListening(owner: Entity | null): void {
+    const subscriptions = owner?.subscriptions ?? this.sceneSubscriptions;
+    for (let index = 0; index < subscriptions.length; index += 1) {
+      const subscription = subscriptions[index];
+      subscription.isListening = (owner?.isActive ?? true) && !subscription.script.isStopped;
+    }
   }
 
   stopAll(): void {
@@ -98,7 +108,7 @@ export class ScriptSystem {
     this.scriptCount -= this.stoppedScriptCount;
     this.stoppedScriptCount = 0;
     for (const subscriptions of this.subscriptionsByEvent.values())
-      retainItems(subscriptions, ({ script }) => !script.isStopped);
+      retainItems(subscriptions, isSubscribed);
   }
 
   /** May hold subscriptions of stopped scripts, which do not listen. */
@@ -122,7 +132,7 @@ export class ScriptSystem {
       // These reach an entity even while it is disabled or being destroyed.
       const isUnconditional =
         eventKey === 'start' || eventKey === 'destroyed' || CONTACT_EVENTS.has(eventKey);
-      if (isUnconditional ? !subscription.script.isStopped : subscription.isListening())
+      if (isUnconditional ? !subscription.script.isStopped : subscription.isListening)
         this.invoke(subscription, first, second, third);
     }
   }
@@ -131,7 +141,7 @@ export class ScriptSystem {
     const subscriptions = this.listSubscriptions(eventKey);
     for (let index = 0; index < subscriptions.length; index += 1) {
       const subscription = subscriptions[index];
-      if (subscription.isListening() && subscription.matchesFilter(first))
+      if (subscription.isListening && subscription.matchesFilter(first))
         this.invoke(subscription, first, second);
     }
   }
@@ -139,13 +149,14 @@ export class ScriptSystem {
   invoke(subscription: Subscription, first?: unknown, second?: unknown, third?: unknown): void {
     const { script, handler } = subscription;
     if (subscription.waitingCount > 0 && CONTINUOUS_EVENTS.has(handler.eventKey)) return;
-    const callerEntity = this.enterScript(script.entity);
+    const callerEntity = this.enterScript(subscription.entity);
     try {
       if (this.callDepth > MAX_EVENT_DEPTH)
         throw new AppError('runtime.eventDepthLimit', { max: MAX_EVENT_DEPTH });
-      const task = handler.invoke(script.state, first, second, third) as ScriptTask;
+      const task = handler.invoke(subscription.state, first, second, third) as ScriptTask;
       const result = handler.canWait ? task.next() : null;
-      if (result && !result.done) this.addTask(script, task, subscription, result.value);
+      if (result && !result.done)
+        this.waitingTasks.addTask(script, task, subscription, result.value);
     } catch (error) {
       this.failScript(script, error);
     }
@@ -156,67 +167,39 @@ export class ScriptSystem {
     const script = this.listScripts(instance.element as Entity | null).find(
       (candidate) => candidate.instance === instance,
     );
-    if (script) this.addTask(script, task, null, 0);
+    if (script) this.waitingTasks.addTask(script, task, null, 0);
     else this.constructorTasks.push(task);
   }
 
-  resumeTasks(deltaSeconds: number): void {
-    const { waitingTasks } = this;
-    const taskCount = waitingTasks.length;
-    let retainedCount = 0;
-    // Tasks that are added during the loop are retained, and first resume in the next step.
-    for (let index = 0; index < waitingTasks.length; index += 1) {
-      const waitingTask = waitingTasks[index];
-      const { script } = waitingTask;
-      if (index < taskCount && script.isListening) {
-        waitingTask.remainingSeconds -= deltaSeconds;
-        if (!(waitingTask.remainingSeconds > TIME_TOLERANCE)) this.resumeTask(waitingTask);
-      }
-      if (!waitingTask.isDone && !script.isStopped) waitingTasks[retainedCount++] = waitingTask;
-    }
-    waitingTasks.length = retainedCount;
+  resumeTasks(): void {
+    this.waitingTasks.advanceStep();
   }
 
   private listScripts(owner: Entity | null): readonly RunningScript[] {
     return owner?.scripts ?? this.sceneScripts;
   }
 
-  private resumeTask(waitingTask: WaitingTask): void {
-    const { script, task, subscription } = waitingTask;
+  private resumeTask({ script, task, subscription }: WaitingTask): TaskWait {
     const callerEntity = this.enterScript(script.entity);
     try {
       const result = task.next();
-      waitingTask.isDone = result.done === true;
-      if (!result.done) waitingTask.remainingSeconds = result.value;
-      else if (subscription) subscription.waitingCount -= 1;
+      if (!result.done) return result;
+      if (subscription) subscription.waitingCount -= 1;
     } catch (error) {
       this.failScript(script, error);
+    } finally {
+      this.leaveScript(callerEntity);
     }
-    this.leaveScript(callerEntity);
+    return null;
   }
 
-  private addTask(
-    script: RunningScript,
-    task: ScriptTask,
-    subscription: Subscription | null,
-    seconds: number,
-  ): void {
-    if (this.waitingTasks.length >= MAX_WAITING_TASK_COUNT)
-      throw new AppError('runtime.taskLimit', { max: MAX_WAITING_TASK_COUNT });
-    if (subscription) subscription.waitingCount += 1;
-    this.waitingTasks.push({
-      script,
-      task,
-      subscription,
-      remainingSeconds: seconds,
-      isDone: false,
-    });
-  }
-
+  /** Appends the new script to `scripts`, and its handlers to `subscriptions`. */
   private createScript(
     definition: ScriptDefinition,
     entity: Entity | null,
     fieldValues: JsonObject,
+    scripts: RunningScript[],
+    subscriptions: Subscription[],
   ): void {
     const callerEntity = this.enterScript(entity);
     const earlierTaskCount = this.constructorTasks.length;
@@ -224,29 +207,17 @@ export class ScriptSystem {
       if (this.callDepth > MAX_EVENT_DEPTH)
         throw new AppError('runtime.eventDepthLimit', { max: MAX_EVENT_DEPTH });
       const instance = definition.createInstance(entity, fieldValues);
-      const script = {
-        instance,
-        state: instance.state,
-        entity,
-        isStopped: false,
-        isListening: entity?.isActive ?? true,
-      };
+      const script = { instance, entity, isStopped: false };
       this.scriptCount += 1;
-      const subscriptions = definition.handlers.map((handler) => new Subscription(script, handler));
-      if (entity) {
-        // `concat` allocates the exact length; a spread reserves 16 more items for each entity.
-        entity.scripts = entity.scripts.concat([script]);
-        entity.subscriptions = entity.subscriptions.concat(subscriptions);
-      } else {
-        this.sceneScripts = this.sceneScripts.concat([script]);
-        this.sceneSubscriptions = this.sceneSubscriptions.concat(subscriptions);
-      }
+      scripts.push(script);
+      for (let index = 0; index < definition.handlers.length; index += 1)
+        subscriptions.push(new Subscription(script, definition.handlers[index]));
       for (let index = earlierTaskCount; index < this.constructorTasks.length; index += 1)
-        this.addTask(script, this.constructorTasks[index], null, 0);
+        this.waitingTasks.addTask(script, this.constructorTasks.get(index), null, 0);
     } catch (error) {
       this.world.game.program?.reportFailure(error);
     }
-    this.constructorTasks.length = earlierTaskCount;
+    this.constructorTasks.truncate(earlierTaskCount);
     this.leaveScript(callerEntity);
   }
 
@@ -277,12 +248,13 @@ export class ScriptSystem {
   private failScript(script: RunningScript, error: unknown): void {
     if (!script.isStopped) this.world.game.program?.reportFailure(error);
     this.stopScript(script);
+    this.waitingTasks.markScriptFailed();
   }
 
   private stopScript(script: RunningScript): void {
     if (script.isStopped) return;
     script.isStopped = true;
-    script.isListening = false;
+    this.refreshListening(script.entity);
     this.stoppedScriptCount += 1;
     script.instance.dispose();
   }

@@ -5,13 +5,9 @@ import type { Entity } from '../world/Entity';
 
 export interface RunningScript {
   readonly instance: ScriptInstance;
-  /** That of `instance`. */
-  readonly state: unknown;
   /** Null for a scene's blocks. */
   readonly entity: Entity | null;
   isStopped: boolean;
-  /** Whether it is not stopped and its entity is active. Loops over all scripts read only this. */
-  isListening: boolean;
 }
 
 /** An event has at most one filter. */
@@ -20,8 +16,13 @@ function findFilter({ filters }: EventHandlerDefinition): unknown {
   return undefined;
 }
 
-/** One handler of one running script. */
+/** One handler of one running script. It repeats what a call needs, so that a broadcast reads one object for each. */
 export class Subscription {
+  /** Whether the script is not stopped and its entity is active. */
+  isListening: boolean;
+  readonly entity: Entity | null;
+  /** That of the script's instance. */
+  readonly state: unknown;
   /** The value of the event's filter, or undefined if every occurrence matches. */
   readonly filter: unknown;
   /** How many runs of the handler are waiting now. */
@@ -30,31 +31,39 @@ export class Subscription {
   elapsedSeconds = 0;
   wasInView = false;
   watchedVariables: { variable: Variable; lastValue: unknown }[] | null = null;
+  private readonly isFiltered: boolean;
 
   constructor(
     readonly script: RunningScript,
     readonly handler: EventHandlerDefinition,
   ) {
+    this.entity = script.entity;
+    this.state = script.instance.state;
+    this.isListening = script.entity?.isActive ?? true;
     const filter = findFilter(handler);
     const isWildcard =
       filter === null || filter === '' || (handler.eventKey === 'swipe' && filter === 'any');
     this.filter = isWildcard ? undefined : filter;
-  }
-
-  isListening(): boolean {
-    return this.script.isListening;
+    // A widget's own handler hears only that widget and its descendants.
+    this.isFiltered =
+      this.filter !== undefined ||
+      handler.eventKey === 'buttonClick' ||
+      handler.eventKey === 'widgetChange';
   }
 
   /** `subject` is the first value of the event's payload. */
   matchesFilter(subject: unknown): boolean {
-    const { filter } = this;
-    const { entity } = this.script;
+    return !this.isFiltered || this.applyFilter(subject);
+  }
+
+  private applyFilter(subject: unknown): boolean {
+    const { filter, entity } = this;
     switch (this.handler.eventKey) {
       case 'collisionBegin':
       case 'collisionEnd':
       case 'overlapBegin':
       case 'overlapEnd':
-        return filter === undefined || (subject as Entity).matchesTag(filter as string);
+        return (subject as Entity).matchesTag(filter as string);
       case 'buttonClick':
       case 'widgetChange': {
         const widget = subject as Entity;
@@ -63,9 +72,9 @@ export class Subscription {
       }
       case 'keyDown':
       case 'keyUp':
-        return filter === undefined || normalizeKeyCode(filter as string) === subject;
+        return normalizeKeyCode(filter as string) === subject;
       default:
-        return filter === undefined || filter === subject;
+        return filter === subject;
     }
   }
 }

@@ -80,7 +80,7 @@ export class TimerSystem {
     const subscriptions = this.world.scripts.listSubscriptions('interval');
     for (let index = 0; index < subscriptions.length; index += 1) {
       const subscription = subscriptions[index];
-      if (!subscription.isListening()) continue;
+      if (!subscription.isListening) continue;
       const period = Number(subscription.filter ?? DEFAULT_INTERVAL_SECONDS);
       subscription.elapsedSeconds += deltaSeconds;
       if (subscription.elapsedSeconds < period - TIME_TOLERANCE) continue;

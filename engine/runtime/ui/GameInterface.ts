@@ -4,6 +4,7 @@ import { createInterfaceScreen, NO_INSETS } from '../../ui/layout/interfaceScree
 import { createRootNode, layOutWidgets } from '../../ui/layout/layOutWidgets';
 import type { Game } from '../Game';
 import type { PointerInput } from '../input/inputEvents';
+import { STEP_SECONDS } from '../limits';
 import type { Entity } from '../world/Entity';
 import { GameWidget } from './GameWidget';
 import { WidgetPointer } from './WidgetPointer';
@@ -37,7 +38,7 @@ export class GameInterface {
   /** Brings the widgets up to date with the world and the screen. Call it before reading their frames. */
   refreshLayout(): void {
     if (!this.isTreeCurrent()) this.rebuildTree();
-    for (const widget of this.widgets) widget.synchronize();
+    for (let index = 0; index < this.widgets.length; index += 1) this.widgets[index].synchronize();
     layOutWidgets(this.root, this.getScreen());
   }
 
@@ -58,13 +59,15 @@ export class GameInterface {
     return pointer !== undefined;
   }
 
-  update(deltaSeconds: number): void {
-    for (const widget of this.widgets) {
-      widget.scrollOffset += widget.scrollSpeed * deltaSeconds;
-      widget.scrollSpeed *= SCROLL_SPEED_RETENTION ** deltaSeconds;
+  /** Call once a tick. */
+  update(): void {
+    for (let index = 0; index < this.widgets.length; index += 1) {
+      const widget = this.widgets[index];
+      widget.scrollOffset += widget.scrollSpeed * STEP_SECONDS;
+      widget.scrollSpeed *= SCROLL_SPEED_RETENTION ** STEP_SECONDS;
     }
     this.refreshLayout();
-    if (this.pointersById.size > 0) this.updatePointers(deltaSeconds);
+    this.pointersById.forEach(this.updatePointer);
   }
 
   private pressPointer(id: number, x: number, y: number): boolean {
@@ -84,15 +87,13 @@ export class GameInterface {
     pointer?.finish(isCanceled);
   }
 
-  /** Cancels the touches on widgets that were hidden, disabled, destroyed or left behind in another scene. */
-  private updatePointers(deltaSeconds: number): void {
-    for (const [id, pointer] of this.pointersById) {
-      const { entity } = pointer.widget;
-      if (entity.isShown && !entity.props.isDisabled && entity.world === this.game.world)
-        pointer.measureScrollSpeed(deltaSeconds);
-      else this.finishPointer(id, true);
-    }
-  }
+  /** Cancels a touch on a widget that was hidden, disabled, destroyed or left behind in another scene. */
+  private readonly updatePointer = (pointer: WidgetPointer, id: number): void => {
+    const { entity } = pointer.widget;
+    if (entity.isShown && !entity.props.isDisabled && entity.world === this.game.world)
+      pointer.measureScrollSpeed(STEP_SECONDS);
+    else this.finishPointer(id, true);
+  };
 
   private isTreeCurrent(): boolean {
     const entities = this.game.world.widgets;

@@ -13,11 +13,22 @@ interface BehaviorGroup {
   steppedMembers: Set<Behavior>;
 }
 
+interface HookCall {
+  hook: Behavior['update'];
+  deltaSeconds: number;
+}
+
+/** For `Set.forEach`, which unlike `for...of` allocates no iterator. */
+function callHook(this: HookCall, behavior: Behavior): void {
+  if (behavior.isEnabled && behavior.entity.isActive) this.hook?.call(behavior, this.deltaSeconds);
+}
+
 const motion: SteadyMotion = { velocity: createVector(), degreesPerSecond: 0 };
 
 /** Creates and runs the behaviors of a world. */
 export class BehaviorSystem {
   private readonly groups: BehaviorGroup[] = [];
+  private readonly hookCall: HookCall = { hook: undefined, deltaSeconds: 0 };
 
   attachBehaviors(entity: Entity): void {
     const { record, world } = entity;
@@ -43,8 +54,10 @@ export class BehaviorSystem {
   }
 
   startBehaviors(entity: Entity): void {
-    for (const behavior of entity.behaviors)
+    for (let index = 0; index < entity.behaviors.length; index += 1) {
+      const behavior = entity.behaviors[index];
       if (behavior.isEnabled && !behavior.isStarted) this.startBehavior(behavior);
+    }
     this.refreshSteadyMotion(entity);
   }
 
@@ -57,7 +70,8 @@ export class BehaviorSystem {
   }
 
   stopBehaviors(entity: Entity): void {
-    for (const behavior of entity.behaviors) {
+    for (let index = 0; index < entity.behaviors.length; index += 1) {
+      const behavior = entity.behaviors[index];
       this.setEnabled(behavior, false);
       const { members, steppedMembers } = this.getGroup(behavior);
       members.delete(behavior);
@@ -74,7 +88,8 @@ export class BehaviorSystem {
     const isFree = entity.isActive && !entity.parent && !entity.carriesBody;
     copyVector(motion.velocity, ORIGIN);
     motion.degreesPerSecond = 0;
-    for (const behavior of entity.behaviors) {
+    for (let index = 0; index < entity.behaviors.length; index += 1) {
+      const behavior = entity.behaviors[index];
       if (!behavior.addSteadyMotion || !behavior.isStarted) continue;
       const { steppedMembers } = this.getGroup(behavior);
       if (entity.isDestroyed || (isFree && behavior.isEnabled && behavior.addSteadyMotion(motion)))
@@ -85,12 +100,12 @@ export class BehaviorSystem {
   }
 
   runHook(hookName: 'update' | 'lateUpdate' | 'updateForView', deltaSeconds: number): void {
+    const { hookCall: call } = this;
+    call.deltaSeconds = deltaSeconds;
     for (let index = 0; index < this.groups.length; index += 1) {
       const { behaviorClass, steppedMembers } = this.groups[index];
-      const hook = (behaviorClass.prototype as Behavior)[hookName];
-      if (!hook) continue;
-      for (const behavior of steppedMembers)
-        if (behavior.isEnabled && behavior.entity.isActive) hook.call(behavior, deltaSeconds);
+      call.hook = (behaviorClass.prototype as Behavior)[hookName];
+      if (call.hook) steppedMembers.forEach(callHook, call);
     }
   }
 
@@ -117,7 +132,9 @@ export class BehaviorSystem {
 
   private getGroup(behavior: Behavior): BehaviorGroup {
     const behaviorClass = behavior.constructor as BehaviorClass;
-    for (const group of this.groups) if (group.behaviorClass === behaviorClass) return group;
+    for (let index = 0; index < this.groups.length; index += 1) {
+      if (this.groups[index].behaviorClass === behaviorClass) return this.groups[index];
+    }
     const group = {
       behaviorClass,
       members: new Set<Behavior>(),

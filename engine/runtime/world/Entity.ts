@@ -9,6 +9,7 @@ import type { ParticleEmitter } from '../particles/ParticleEmitter';
 import type { Body } from '../physics/Body';
 import type { RunningScript, Subscription } from '../scripts/Subscription';
 import type { Variable } from '../Variable';
+import type { ElementPlan } from './InstantiationCache';
 import type { ReferenceScope } from './ReferenceScope';
 import { SceneNode } from './SceneNode';
 import type { World } from './World';
@@ -52,6 +53,7 @@ export class Entity extends SceneNode {
   isEnabled = true;
   isDestroyed = false;
   visible: boolean;
+  readonly record: ElementRecord;
   /** The id of the record. Spawned copies of a prefab share it. */
   readonly id: string;
   readonly name: string;
@@ -75,10 +77,12 @@ export class Entity extends SceneNode {
 
   constructor(
     readonly world: World,
-    readonly record: ElementRecord,
+    readonly plan: ElementPlan,
     readonly scope: ReferenceScope,
   ) {
     super(world.transforms, world.transforms.allocateSlot());
+    const { record } = plan;
+    this.record = record;
     this.id = record.id;
     this.name = record.name;
     this.kind = record.kind;
@@ -159,7 +163,7 @@ export class Entity extends SceneNode {
     if (layer === this.layer && sortKey === this.sortKey) return;
     this.layer = layer;
     this.sortKey = sortKey;
-    this.world.listener?.onOrderChange(this);
+    this.world.listener?.onOrderChange?.(this);
   }
 
   /** Recomputes `isActive` and `isShown` for the subtree. */
@@ -172,12 +176,13 @@ export class Entity extends SceneNode {
     this.isShown = isShown;
     if (hasActivityChanged) {
       this.body?.markActivityChanged();
-      for (const script of this.scripts) script.isListening = isActive && !script.isStopped;
+      this.world.scripts.refreshListening(this);
       this.world.behaviors.refreshSteadyMotion(this);
     }
     if (this.kind === 'camera') this.world.camera.markCamerasChanged();
     if (!this.isDestroyed) this.world.listener?.onAppearanceChange(this);
-    for (const child of this.children) child.updateInheritedState();
+    for (let index = 0; index < this.children.length; index += 1)
+      this.children[index].updateInheritedState();
   }
 
   markCarriesBody(): void {

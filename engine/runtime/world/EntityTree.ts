@@ -4,15 +4,24 @@ import { createVector, setVector } from '../vectorMath';
 import type { Entity } from './Entity';
 import { REMOVED_INDEX } from './TransformStore';
 
-function isAlive(entity: Entity): boolean {
+export function isAlive(entity: Entity): boolean {
   return !entity.isDestroyed;
+}
+
+function isAttached(entity: Entity): boolean {
+  return entity.index !== REMOVED_INDEX;
 }
 
 /** The hierarchy of a world's entities. */
 export class EntityTree {
+  /** Counts the changes to the tree order other than an addition at its end or a removal. */
+  reorderCount = 0;
   private readonly roots = new Set<Entity>();
   private readonly orderedEntities: Entity[] = [];
   private isOrderCurrent = true;
+  /** How many of `orderedEntities` have been removed. Dropping them visits all, so it is deferred. */
+  private removedCount = 0;
+  private readonly parentsOfRemoved = new Set<Entity>();
   private readonly entitiesByName = new Map<string, Entity>();
 
   /** Adds `entity` after the other children of `parent`. */
@@ -22,9 +31,13 @@ export class EntityTree {
     else this.roots.add(entity);
     entity.world.transforms.parentIndices[entity.index] = parent?.index ?? REMOVED_INDEX;
     if (entity.carriesBody) parent?.markCarriesBody();
-    if (this.isOrderCurrent && !parent && entity.children.length === 0)
-      this.orderedEntities.push(entity);
-    else this.isOrderCurrent = false;
+    const { orderedEntities } = this;
+    if (this.isOrderCurrent && (!parent || orderedEntities.at(-1)?.isWithin(parent)))
+      orderedEntities.push(entity);
+    else {
+      this.isOrderCurrent = false;
+      this.reorderCount += 1;
+    }
   }
 
   /** Keeps the entity's world transform. Does nothing if `parent` is within the entity. */
@@ -44,18 +57,22 @@ export class EntityTree {
     entity.updateInheritedState();
     entity.world.behaviors.refreshSteadyMotion(entity);
     if (entity.body) entity.world.physics.updateNesting(entity.body);
-    entity.world.listener?.onOrderChange(entity);
   }
 
-  /** Drops `destroyedEntities` from the hierarchy. */
-  detachDestroyed(destroyedEntities: readonly Entity[]): void {
-    const parents = new Set<Entity>();
-    for (const entity of destroyedEntities) {
-      if (entity.parent) parents.add(entity.parent);
-      else this.roots.delete(entity);
+  /** Drops a destroyed entity from the hierarchy. Call `completeRemovals` once its slot is released. */
+  detach(entity: Entity): void {
+    if (entity.parent) this.parentsOfRemoved.add(entity.parent);
+    else this.roots.delete(entity);
+    entity.parent = null;
+    this.removedCount += 1;
+  }
+
+  completeRemovals(): void {
+    if (this.parentsOfRemoved.size > 0) {
+      for (const { children } of this.parentsOfRemoved) retainItems(children, isAttached);
+      this.parentsOfRemoved.clear();
     }
-    for (const { children } of parents) retainItems(children, isAlive);
-    retainItems(this.orderedEntities, isAlive);
+    if (this.removedCount > this.orderedEntities.length / 4) this.listInOrder();
   }
 
   /** Lists each parent before its children. The array is reused. */
@@ -63,19 +80,22 @@ export class EntityTree {
     if (!this.isOrderCurrent) {
       this.orderedEntities.length = 0;
       this.appendSubtrees(this.roots);
-      this.isOrderCurrent = true;
-    }
+    } else if (this.removedCount > 0) retainItems(this.orderedEntities, isAttached);
+    this.isOrderCurrent = true;
+    this.removedCount = 0;
     return this.orderedEntities;
   }
 
   findByName(name: string): Entity | null {
     const cachedEntity = this.entitiesByName.get(name);
     if (cachedEntity && isAlive(cachedEntity)) return cachedEntity;
-    const entity = this.listInOrder().find(
-      (candidate) => candidate.name === name && isAlive(candidate),
-    );
-    if (entity) this.entitiesByName.set(name, entity);
-    return entity ?? null;
+    const entities = this.listInOrder();
+    for (let index = 0; index < entities.length; index += 1) {
+      if (entities[index].name !== name || !isAlive(entities[index])) continue;
+      this.entitiesByName.set(name, entities[index]);
+      return entities[index];
+    }
+    return null;
   }
 
   private appendSubtrees(entities: Iterable<Entity>): void {
@@ -87,7 +107,8 @@ export class EntityTree {
 }
 
 export function findDescendant(root: Entity, isMatch: (entity: Entity) => boolean): Entity | null {
-  for (const child of root.children) {
+  for (let index = 0; index < root.children.length; index += 1) {
+    const child = root.children[index];
     const match = child.isDestroyed
       ? null
       : isMatch(child)
@@ -101,7 +122,8 @@ export function findDescendant(root: Entity, isMatch: (entity: Entity) => boolea
 /** Sets a prop on the entity and on each descendant that has it, so that a group tints or fades as one. */
 export function setSubtreeProp(root: Entity, name: string, value: unknown): void {
   root.setProp(name, value);
-  for (const child of root.children) setSubtreeProp(child, name, value);
+  for (let index = 0; index < root.children.length; index += 1)
+    setSubtreeProp(root.children[index], name, value);
 }
 
 /** Returns the prop of the entity, or else of the first descendant that has it. */

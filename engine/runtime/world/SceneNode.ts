@@ -1,4 +1,4 @@
-import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '../../math/angles';
+import { DEGREES_PER_RADIAN } from '../../math/angles';
 import type { Matrix4 } from '../../math/matrix4';
 import { composeMatrix, createIdentityMatrix, multiplyMatrices } from '../../math/matrix4';
 import type { Quaternion } from '../../math/quaternion';
@@ -10,6 +10,7 @@ import {
   multiplyQuaternions,
   rotateVector,
 } from '../../math/quaternion';
+import { setToAngle } from '../../math/unitCircle';
 import type { Vector3 } from '../../project/primitives';
 import {
   addVector,
@@ -117,9 +118,18 @@ export abstract class SceneNode {
     return result;
   }
 
+  /** Whether the world scale along x is negative. */
+  isMirrored(): boolean {
+    const { scales } = this.transforms;
+    let scaleX = scales[this.index * 3];
+    for (let node = this.parent; node; node = node.parent) scaleX *= scales[node.index * 3];
+    return scaleX < 0;
+  }
+
   /** Returns the local Euler angles. */
   getRotation(result: Vector3): Vector3 {
-    const { rotations } = this.transforms;
+    const { is2d, rotations } = this.transforms;
+    if (is2d) return setVector(result, 0, 0, this.getAngle());
     if (Number.isNaN(rotations[this.index * 3])) {
       writeVector(
         rotations,
@@ -139,13 +149,13 @@ export abstract class SceneNode {
   /** Returns the local rotation about z in 2D, and about y in 3D. */
   getAngle(): number {
     return this.transforms.is2d
-      ? this.transforms.rotations[this.index * 3 + 2]
+      ? this.transforms.orientations[this.index]
       : this.getRotation(eulerAngles).y;
   }
 
   setAngle(degrees: number): void {
     if (this.transforms.is2d) {
-      this.transforms.rotations[this.index * 3 + 2] = degrees;
+      this.transforms.orientations[this.index] = degrees;
       if (this.carriesBody) this.notifyBodies('move');
     } else {
       this.getRotation(eulerAngles).y = degrees;
@@ -154,7 +164,7 @@ export abstract class SceneNode {
   }
 
   getQuaternion(result: Quaternion): Quaternion {
-    const { is2d, quaternions } = this.transforms;
+    const { is2d, orientations: quaternions } = this.transforms;
     if (is2d)
       return convertEulerToQuaternion(setVector(eulerAngles, 0, 0, this.getAngle()), result);
     result.x = quaternions[this.index * 4];
@@ -165,7 +175,7 @@ export abstract class SceneNode {
   }
 
   setQuaternion({ x, y, z, w }: Quaternion): void {
-    const { is2d, quaternions, rotations } = this.transforms;
+    const { is2d, orientations: quaternions, rotations } = this.transforms;
     if (is2d) return this.setAngle(wrapDegrees(2 * Math.atan2(z, w) * DEGREES_PER_RADIAN));
     quaternions[this.index * 4] = x;
     quaternions[this.index * 4 + 1] = y;
@@ -213,9 +223,7 @@ export abstract class SceneNode {
   convertDirectionToWorld(direction: Vector3): Vector3 {
     if (this.parent || !this.transforms.is2d)
       return rotateVector(this.getWorldQuaternion(worldRotation), direction, direction);
-    const radians = this.getAngle() * RADIANS_PER_DEGREE;
-    const sine = Math.sin(radians);
-    const cosine = Math.cos(radians);
+    const { x: cosine, y: sine } = setToAngle(localVector, this.getAngle());
     return setVector(
       direction,
       direction.x * cosine - direction.y * sine,

@@ -10,12 +10,15 @@ export class TagIndex {
   private readonly entitiesByTag = new Map<string, Set<Entity>>();
 
   addEntity(entity: Entity): void {
-    for (const tag of entity.tags)
+    for (let index = 0; index < entity.tags.length; index += 1) {
+      const tag = entity.tags[index];
       this.entitiesByTag.set(tag, (this.entitiesByTag.get(tag) ?? new Set<Entity>()).add(entity));
+    }
   }
 
   removeEntity(entity: Entity): void {
-    for (const tag of entity.tags) this.entitiesByTag.get(tag)?.delete(entity);
+    for (let index = 0; index < entity.tags.length; index += 1)
+      this.entitiesByTag.get(entity.tags[index])?.delete(entity);
   }
 
   setTag(entity: Entity, tag: string, isTagged: boolean): void {

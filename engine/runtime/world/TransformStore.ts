@@ -1,24 +1,20 @@
-import { RADIANS_PER_DEGREE } from '../../math/angles';
 import { MATRIX_LENGTH } from '../../math/matrix4';
+import { setToAngle } from '../../math/unitCircle';
 import type { Dimension, Vector3 } from '../../project/primitives';
 import { growArray } from '../arrays';
 import { STEP_SECONDS } from '../limits';
-import { getLength, wrapDegrees } from '../vectorMath';
-import { applyParentAt } from './packedMatrices';
+import { createVector, getLength, wrapDegrees } from '../vectorMath';
+import { applyParentAt, PLANAR_MATRIX_LENGTH } from './packedMatrices';
 
 /** The slot of every removed entity, so that a stale reference cannot reach another entity's data. */
 export const REMOVED_INDEX = 0;
 
 const INITIAL_CAPACITY = 64;
-const TABLE_LENGTH = 4096;
-const TABLE_STEPS_PER_DEGREE = TABLE_LENGTH / 360;
-const RADIANS_PER_TABLE_STEP = RADIANS_PER_DEGREE / TABLE_STEPS_PER_DEGREE;
-const SINE_TABLE = Float64Array.from({ length: TABLE_LENGTH }, (_, index) =>
-  Math.sin(index * RADIANS_PER_TABLE_STEP),
-);
 
 /** For each slot, one step's movement along x, y and z, and its turn in degrees. */
 const MOTION_STRIDE = 4;
+
+const direction = createVector();
 
 /** A constant rate of change of a root entity's position, and of its angle about z in 2D or y in 3D. */
 export interface SteadyMotion {
@@ -31,15 +27,14 @@ export class TransformStore {
   capacity = INITIAL_CAPACITY;
   positions = new Float64Array(INITIAL_CAPACITY * 3);
   scales = new Float64Array(INITIAL_CAPACITY * 3);
-  /** Euler angles in degrees. In 3D, x is NaN while only the quaternion is current. */
-  rotations = new Float64Array(INITIAL_CAPACITY * 3);
-  /** Empty in 2D, where the rotation is the z angle. */
-  quaternions: Float64Array;
+  /** In 2D the angle about z in degrees, and in 3D a quaternion. */
+  orientations: Float64Array;
+  /** Euler angles in degrees, with an x of NaN while only the quaternion is current. Empty in 2D. */
+  rotations: Float64Array;
   /** `REMOVED_INDEX` for a root. */
   parentIndices = new Int32Array(INITIAL_CAPACITY);
 
   private previousPositions = new Float64Array(INITIAL_CAPACITY * 3);
-  /** The earlier value of `rotations` in 2D, and of `quaternions` in 3D. */
   private previousOrientations: Float64Array;
   private resolvedPasses = new Int32Array(INITIAL_CAPACITY);
   private stepMotions = new Float64Array(INITIAL_CAPACITY * MOTION_STRIDE);
@@ -51,8 +46,9 @@ export class TransformStore {
 
   constructor(dimension: Dimension) {
     this.is2d = dimension === '2d';
-    this.quaternions = new Float64Array(this.is2d ? 0 : INITIAL_CAPACITY * 4);
-    this.previousOrientations = new Float64Array(this.getOrientations().length);
+    this.orientations = new Float64Array(INITIAL_CAPACITY * (this.is2d ? 1 : 4));
+    this.previousOrientations = new Float64Array(this.orientations.length);
+    this.rotations = new Float64Array(this.is2d ? 0 : INITIAL_CAPACITY * 3);
   }
 
   allocateSlot(): number {
@@ -66,10 +62,10 @@ export class TransformStore {
     this.freeIndices.push(index);
   }
 
-  /** Call at the start of a step. */
+  /** Makes every slot appear at its current transform at once. */
   savePrevious(): void {
     this.previousPositions.set(this.positions);
-    this.previousOrientations.set(this.getOrientations());
+    this.previousOrientations.set(this.orientations);
   }
 
   setSteadyMotion(index: number, { velocity, degreesPerSecond }: SteadyMotion): void {
@@ -81,21 +77,63 @@ export class TransformStore {
     this.hasSteadyMotion ||= degreesPerSecond !== 0 || getLength(velocity) > 0;
   }
 
-  /** Advances every steady motion by one step. */
-  applySteadyMotion(): void {
-    if (!this.hasSteadyMotion) return;
-    const { positions, rotations, quaternions, stepMotions, slotCount, is2d } = this;
+  /** Saves the transforms as the previous ones, and advances every steady motion by one step. */
+  beginStep(): void {
+    if (!this.hasSteadyMotion) this.savePrevious();
+    else if (this.is2d) this.advancePlanarMotion();
+    else this.advanceSpatialMotion();
+  }
+
+  /** Makes the slot appear at its current transform at once. */
+  resetInterpolation(index: number): void {
+    const stride = this.is2d ? 1 : 4;
+    for (let offset = index * 3; offset < index * 3 + 3; offset += 1)
+      this.previousPositions[offset] = this.positions[offset];
+    for (let offset = index * stride; offset < (index + 1) * stride; offset += 1)
+      this.previousOrientations[offset] = this.orientations[offset];
+  }
+
+  /** Writes each slot's world matrix, `alpha` of the way through the latest step. `readMatrixAt` reads one. */
+  writeWorldMatrices(target: Float32Array, alpha: number): void {
+    if (this.is2d) this.writePlanarMatrices(target, alpha);
+    else this.writeSpatialMatrices(target, alpha);
+    this.passCount += 1;
+    const { parentIndices, slotCount } = this;
+    for (let index = 1; index < slotCount; index += 1) {
+      if (parentIndices[index] !== REMOVED_INDEX) this.applyParentMatrix(target, index);
+    }
+  }
+
+  private advancePlanarMotion(): void {
+    const { positions, previousPositions, orientations, previousOrientations } = this;
+    const { stepMotions, slotCount } = this;
+    for (let index = 1; index < slotCount; index += 1) {
+      const offset = index * MOTION_STRIDE;
+      const x = positions[index * 3];
+      const y = positions[index * 3 + 1];
+      const angle = orientations[index];
+      previousPositions[index * 3] = x;
+      previousPositions[index * 3 + 1] = y;
+      previousOrientations[index] = angle;
+      positions[index * 3] = x + stepMotions[offset];
+      positions[index * 3 + 1] = y + stepMotions[offset + 1];
+      orientations[index] = angle + stepMotions[offset + 3];
+    }
+  }
+
+  private advanceSpatialMotion(): void {
+    this.savePrevious();
+    const { positions, rotations, orientations: quaternions, stepMotions, slotCount } = this;
     for (let index = 1; index < slotCount; index += 1) {
       const offset = index * MOTION_STRIDE;
       const degrees = stepMotions[offset + 3];
       positions[index * 3] += stepMotions[offset];
       positions[index * 3 + 1] += stepMotions[offset + 1];
       positions[index * 3 + 2] += stepMotions[offset + 2];
-      rotations[index * 3 + (is2d ? 2 : 1)] += degrees;
-      if (is2d || degrees === 0) continue;
+      if (degrees === 0) continue;
+      rotations[index * 3 + 1] += degrees;
       // The y angle is the outermost of the three, so adding to it turns the quaternion about the parent's y axis.
-      const sine = Math.sin((degrees * RADIANS_PER_DEGREE) / 2);
-      const cosine = Math.cos((degrees * RADIANS_PER_DEGREE) / 2);
+      const { x: cosine, y: sine } = setToAngle(direction, degrees / 2);
       const x = quaternions[index * 4];
       const y = quaternions[index * 4 + 1];
       const z = quaternions[index * 4 + 2];
@@ -107,56 +145,27 @@ export class TransformStore {
     }
   }
 
-  /** Makes the slot appear at its current transform at once. */
-  resetInterpolation(index: number): void {
-    const orientations = this.getOrientations();
-    const stride = this.is2d ? 3 : 4;
-    for (let offset = index * 3; offset < index * 3 + 3; offset += 1)
-      this.previousPositions[offset] = this.positions[offset];
-    for (let offset = index * stride; offset < (index + 1) * stride; offset += 1)
-      this.previousOrientations[offset] = orientations[offset];
-  }
-
-  /**
-   * Writes each slot's world matrix at `index * 16`, `alpha` of the way through the latest step.
-   * In 2D it writes only the entries 0, 1, 4, 5, 12 and 13.
-   */
-  writeWorldMatrices(target: Float32Array, alpha: number): void {
-    if (this.is2d) this.writePlanarMatrices(target, alpha);
-    else this.writeSpatialMatrices(target, alpha);
-    this.passCount += 1;
-    const { parentIndices, slotCount } = this;
-    for (let index = 1; index < slotCount; index += 1) {
-      if (parentIndices[index] !== REMOVED_INDEX) this.applyParentMatrix(target, index);
-    }
-  }
-
   private writePlanarMatrices(target: Float32Array, alpha: number): void {
-    const { positions, previousPositions, rotations, previousOrientations, scales, slotCount } =
+    const { positions, previousPositions, orientations, previousOrientations, scales, slotCount } =
       this;
     const lag = 1 - alpha;
     for (let index = 1; index < slotCount; index += 1) {
       const source = index * 3;
-      const offset = index * MATRIX_LENGTH;
-      const angle = rotations[source + 2];
-      const turn = angle - previousOrientations[source + 2];
+      const offset = index * PLANAR_MATRIX_LENGTH;
+      const angle = orientations[index];
+      const turn = angle - previousOrientations[index];
       const shortestTurn = Math.abs(turn) < 180 ? turn : wrapDegrees(turn);
-      // A table with a first-order correction is exact to 1e-6, and much faster than Math.sin.
-      const tablePosition = (angle - shortestTurn * lag) * TABLE_STEPS_PER_DEGREE;
-      const tableIndex = Math.floor(tablePosition);
-      const remainder = (tablePosition - tableIndex) * RADIANS_PER_TABLE_STEP;
-      const tableSine = SINE_TABLE[tableIndex & (TABLE_LENGTH - 1)];
-      const tableCosine = SINE_TABLE[(tableIndex + TABLE_LENGTH / 4) & (TABLE_LENGTH - 1)];
-      const sine = tableSine + tableCosine * remainder;
-      const cosine = tableCosine - tableSine * remainder;
-      target[offset] = cosine * scales[source];
-      target[offset + 1] = sine * scales[source];
-      target[offset + 4] = -sine * scales[source + 1];
-      target[offset + 5] = cosine * scales[source + 1];
-      target[offset + 12] =
-        positions[source] + (previousPositions[source] - positions[source]) * lag;
-      target[offset + 13] =
-        positions[source + 1] + (previousPositions[source + 1] - positions[source + 1]) * lag;
+      const { x: cosine, y: sine } = setToAngle(direction, angle - shortestTurn * lag);
+      const x = positions[source];
+      const y = positions[source + 1];
+      const scaleX = scales[source];
+      const scaleY = scales[source + 1];
+      target[offset] = cosine * scaleX;
+      target[offset + 1] = sine * scaleX;
+      target[offset + 2] = -sine * scaleY;
+      target[offset + 3] = cosine * scaleY;
+      target[offset + 4] = x + (previousPositions[source] - x) * lag;
+      target[offset + 5] = y + (previousPositions[source + 1] - y) * lag;
     }
   }
 
@@ -164,7 +173,7 @@ export class TransformStore {
     const {
       positions,
       previousPositions,
-      quaternions,
+      orientations: quaternions,
       previousOrientations: previous,
       scales,
       slotCount,
@@ -210,10 +219,6 @@ export class TransformStore {
     applyParentAt(target, parentIndex, index, this.is2d);
   }
 
-  private getOrientations(): Float64Array {
-    return this.is2d ? this.rotations : this.quaternions;
-  }
-
   private doubleCapacity(): void {
     const double = <Values extends Float64Array | Int32Array>(values: Values): Values =>
       growArray(values, values.length * 2);
@@ -221,7 +226,7 @@ export class TransformStore {
     this.positions = double(this.positions);
     this.scales = double(this.scales);
     this.rotations = double(this.rotations);
-    this.quaternions = double(this.quaternions);
+    this.orientations = double(this.orientations);
     this.parentIndices = double(this.parentIndices);
     this.previousPositions = double(this.previousPositions);
     this.previousOrientations = double(this.previousOrientations);

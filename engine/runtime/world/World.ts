@@ -1,6 +1,5 @@
 import type { ElementKind, ElementProps } from '../../catalog/elements/elementKinds';
 import { createIdentityMatrix } from '../../math/matrix4';
-import { getTemplateRoot } from '../../project/prefabs/instances';
 import type { Dimension, Vector3 } from '../../project/primitives';
 import type { ElementRecord } from '../../project/records/element';
 import { getDefaultContent } from '../../project/records/element';
@@ -13,15 +12,15 @@ import { retainItems } from '../arrays';
 import type { Game } from '../Game';
 import { MAX_BODY_COUNT, MAX_ENTITY_COUNT } from '../limits';
 import { PhysicsSystem } from '../physics/PhysicsSystem';
+import { ReusableList } from '../ReusableList';
 import { EventDispatcher } from '../scripts/EventDispatcher';
 import { ScriptSystem } from '../scripts/ScriptSystem';
 import { TimerSystem } from '../scripts/TimerSystem';
 import { BehaviorSystem } from './BehaviorSystem';
 import type { Entity, EntityOfKind } from './Entity';
-import { EntityTree } from './EntityTree';
+import { EntityTree, isAlive } from './EntityTree';
 import { GameCamera } from './GameCamera';
-import { Instantiation } from './Instantiation';
-import { InstantiationCache } from './InstantiationCache';
+import { Instantiator } from './Instantiator';
 import { ReferenceScope } from './ReferenceScope';
 import { TagIndex } from './TagIndex';
 import { REMOVED_INDEX, TransformStore } from './TransformStore';
@@ -33,8 +32,8 @@ export interface WorldListener {
   onRemove(entity: Entity): void;
   /** A prop, `isShown` or `repeat` changed. */
   onAppearanceChange(entity: Entity): void;
-  /** The layer, `sortKey` or the parent changed. */
-  onOrderChange(entity: Entity): void;
+  /** The layer or `sortKey` changed. `EntityTree.reorderCount` tells of a new parent. */
+  onOrderChange?(entity: Entity): void;
 }
 
 const emitterMatrix = createIdentityMatrix();
@@ -50,7 +49,6 @@ export class World {
   readonly widgets: EntityOfKind<'ui'>[] = [];
   readonly dimension: Dimension;
   readonly scope: ReferenceScope;
-  readonly instantiationCache: InstantiationCache;
   readonly transforms: TransformStore;
   readonly tree = new EntityTree();
   readonly tags = new TagIndex();
@@ -64,10 +62,11 @@ export class World {
   readonly tweens = new TweenSystem();
   readonly timers = new TimerSystem(this);
 
+  private readonly instantiator: Instantiator;
   private entityCount = 0;
   private readonly emitters: EntityOfKind<'particles'>[] = [];
-  private unstartedEntities: Entity[] = [];
-  private readonly destroyedEntities: Entity[] = [];
+  private readonly unstartedEntities = new ReusableList<Entity>();
+  private readonly destroyedEntities = new ReusableList<Entity>();
 
   constructor(
     readonly game: Game,
@@ -75,7 +74,7 @@ export class World {
   ) {
     this.dimension = game.settings.dimension;
     this.scope = new ReferenceScope(scene.id, null);
-    this.instantiationCache = new InstantiationCache(game.project);
+    this.instantiator = new Instantiator(this);
     this.transforms = new TransformStore(this.dimension);
     this.variables = new VariableResolver(this);
     this.physics = new PhysicsSystem(this);
@@ -85,11 +84,7 @@ export class World {
 
   /** Creates the scene's entities, calls `prepare`, and runs the start handlers. */
   start(prepare?: (world: World) => void): void {
-    const { project } = this.game;
-    const instantiation = new Instantiation(this, this.scope);
-    for (const id of project.listChildIds(this.scene.id))
-      instantiation.addSubtree(project.getRecord('element', id), null);
-    instantiation.complete();
+    this.instantiator.instantiateScene();
     this.scripts.attachSceneScripts();
     prepare?.(this);
     this.physics.prepareQueries();
@@ -103,16 +98,15 @@ export class World {
   }
 
   step(deltaSeconds: number): void {
-    this.transforms.savePrevious();
+    this.transforms.beginStep();
     this.elapsedSeconds += deltaSeconds;
-    this.transforms.applySteadyMotion();
     this.behaviors.runHook('update', deltaSeconds);
     this.scripts.broadcast('fixedUpdate', deltaSeconds);
     this.tweens.update(deltaSeconds);
     this.animations.update(deltaSeconds);
     this.startEntities();
     this.physics.step(deltaSeconds);
-    this.scripts.resumeTasks(deltaSeconds);
+    this.scripts.resumeTasks();
     this.scripts.broadcast('update', deltaSeconds);
     this.timers.update(deltaSeconds);
     this.behaviors.runHook('lateUpdate', deltaSeconds);
@@ -144,11 +138,7 @@ export class World {
   spawnPrefab(prefabReference: string | null, position: Vector3): Entity | null {
     const prefabId = this.game.lookup.findId('prefab', prefabReference);
     if (prefabId === null || !this.hasCapacity()) return null;
-    const instantiation = new Instantiation(this, new ReferenceScope(prefabId, this.scope));
-    const root = instantiation.addSubtree(getTemplateRoot(this.game.project, prefabId), null);
-    root.teleport(position);
-    instantiation.complete();
-    return root;
+    return this.instantiator.instantiatePrefab(prefabId, position);
   }
 
   /** Creates an entity that has no record in the project, such as a marker that a behavior shows. */
@@ -167,10 +157,7 @@ export class World {
       prefabId: null,
       templateElementId: null,
     } as ElementRecord;
-    const instantiation = new Instantiation(this, new ReferenceScope('', this.scope));
-    const entity = instantiation.addSubtree(record, parent);
-    instantiation.complete();
-    return entity as EntityOfKind<Kind>;
+    return this.instantiator.instantiateElement(record, parent) as EntityOfKind<Kind>;
   }
 
   addEntity(entity: Entity, parent: Entity | null): void {
@@ -194,7 +181,9 @@ export class World {
     this.events.raise('destroyed', entity);
     this.destroyedEntities.push(entity);
     entity.updateInheritedState();
-    for (const child of [...entity.children]) this.destroyEntity(child);
+    // A handler can reparent a child.
+    if (entity.children.length > 0)
+      for (const child of [...entity.children]) this.destroyEntity(child);
   }
 
   /** Returns false, with a warning, if the scene is at a limit. */
@@ -210,14 +199,18 @@ export class World {
   /** What these entities spawn starts in the next call, so a prefab that spawns itself cannot hang a step. */
   private startEntities(): void {
     const entities = this.unstartedEntities;
-    if (entities.length === 0) return;
-    this.unstartedEntities = [];
-    for (const entity of entities) if (!entity.isDestroyed) this.behaviors.startBehaviors(entity);
-    for (const entity of entities) {
+    const entityCount = entities.length;
+    for (let index = 0; index < entityCount; index += 1) {
+      const entity = entities.get(index);
+      if (!entity.isDestroyed) this.behaviors.startBehaviors(entity);
+    }
+    for (let index = 0; index < entityCount; index += 1) {
+      const entity = entities.get(index);
       if (entity.isDestroyed) continue;
       this.scripts.startScripts(entity);
       this.transforms.resetInterpolation(entity.index);
     }
+    entities.removeRange(0, entityCount);
   }
 
   private updateEmitters(deltaSeconds: number): void {
@@ -232,24 +225,26 @@ export class World {
     const entities = this.destroyedEntities;
     if (entities.length === 0) return;
     // A behavior that stops can destroy more entities, which this loop then reaches too.
-    for (const entity of entities) {
+    for (let index = 0; index < entities.length; index += 1) {
+      const entity = entities.get(index);
       this.behaviors.stopBehaviors(entity);
       this.scripts.stopScripts(entity);
       this.physics.detachBody(entity);
       this.tags.removeEntity(entity);
     }
-    this.tree.detachDestroyed(entities);
-    for (const entity of entities) {
+    for (let index = 0; index < entities.length; index += 1) {
+      const entity = entities.get(index);
+      this.tree.detach(entity);
       this.listener?.onRemove(entity);
       this.entities[entity.index] = undefined;
       this.transforms.releaseSlot(entity.index);
       entity.index = REMOVED_INDEX;
-      entity.parent = null;
     }
     this.entityCount -= entities.length;
-    entities.length = 0;
-    retainItems(this.emitters, ({ isDestroyed }) => !isDestroyed);
-    retainItems(this.widgets, ({ isDestroyed }) => !isDestroyed);
+    entities.truncate(0);
+    this.tree.completeRemovals();
+    retainItems(this.emitters, isAlive);
+    retainItems(this.widgets, isAlive);
     this.scripts.removeStopped();
   }
 }

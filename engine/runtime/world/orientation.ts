@@ -19,8 +19,7 @@ const rotation = createQuaternion();
 
 /** Returns -1 if a 2D entity is mirrored so that it faces its -x axis, and otherwise 1. */
 export function getFacingSign(entity: Entity): number {
-  const isMirrored = entity.getWorldScale(position).x < 0;
-  return isMirrored === (entity.is('sprite') && entity.props.flipX) ? 1 : -1;
+  return entity.isMirrored() === (entity.is('sprite') && entity.props.flipX) ? 1 : -1;
 }
 
 /** Mirrors a 2D entity so that it faces the side that has the sign of `directionX`. */

@@ -44,7 +44,8 @@ export class WidgetDrawer {
   }
 
   private drawChildren(parent: WidgetNode, styles: ThemeStyles): void {
-    for (const node of parent.stackedChildren) {
+    for (let index = 0; index < parent.stackedChildren.length; index += 1) {
+      const node = parent.stackedChildren[index];
       if (!node.isVisible) continue;
       this.canvas.setClip(node.clip);
       this.canvas.setTint(node.props.tint, node.props.opacity);

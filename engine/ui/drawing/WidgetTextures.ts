@@ -80,7 +80,8 @@ export class WidgetTextures {
     alignment: TextAlignment,
   ): TextTexture {
     const entries = this.texts.get(text) ?? storeEntry(this.texts, text, []);
-    for (const entry of entries) {
+    for (let index = 0; index < entries.length; index += 1) {
+      const entry = entries[index];
       const hasSameBox =
         entry.width === width && entry.height === height && entry.alignment === alignment;
       if (hasSameBox && entry.style === style && entry.fontSize === fontSize) return entry.texture;

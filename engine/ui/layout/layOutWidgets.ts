@@ -3,14 +3,7 @@ import { getDefaultValues } from '../../catalog/propertyDeclarations';
 import { clamp } from '../../runtime/vectorMath';
 import { WidgetNode } from '../WidgetNode';
 import type { Axis } from './anchors';
-import {
-  fillsAxis,
-  getAnchorFraction,
-  getLayout,
-  getStackAxis,
-  isGroup,
-  LENGTH_KEYS,
-} from './anchors';
+import { fillsAxis, getAnchorFraction, getLayout, getStackAxis, isGroup } from './anchors';
 import type { InterfaceScreen } from './interfaceScreen';
 import {
   copyRectangle,
@@ -48,7 +41,8 @@ function getOwnLength(node: WidgetNode, axis: Axis): number {
 /** Returns the length of the visible children with their margins and gaps. */
 function measureStack({ children, props }: WidgetNode, axis: Axis, skipsFilling: boolean): number {
   let length = -props.gap;
-  for (const child of children) {
+  for (let index = 0; index < children.length; index += 1) {
+    const child = children[index];
     if (!child.isVisible) continue;
     const isSkipped = skipsFilling && fillsAxis(child.props, axis);
     length +=
@@ -59,50 +53,66 @@ function measureStack({ children, props }: WidgetNode, axis: Axis, skipsFilling:
 
 function assignStackAreas(node: WidgetNode, axis: Axis): void {
   const { props, children } = node;
-  const lengthKey = LENGTH_KEYS[axis];
+  // V8 allocates for each number that it reads or writes by a computed key.
+  const isRow = axis === 'x';
   const isScrolling = props.layout === 'scroll';
   // In a scrolling or content-sized stack there is no spare length to share.
   const sharesLength = !isScrolling && !props.fitsContent;
   let fillingCount = 0;
-  for (const child of children)
+  for (let index = 0; index < children.length; index += 1) {
+    const child = children[index];
     if (sharesLength && child.isVisible && fillsAxis(child.props, axis)) fillingCount += 1;
-  const spareLength = content[lengthKey] - measureStack(node, axis, sharesLength);
+  }
+  const spareLength =
+    (isRow ? content.width : content.height) - measureStack(node, axis, sharesLength);
   if (isScrolling) node.maxScrollOffset = Math.max(0, -spareLength);
   node.scrollOffset = clamp(node.scrollOffset, 0, node.maxScrollOffset);
 
-  let position = content[axis] - node.scrollOffset;
+  let position = (isRow ? content.x : content.y) - node.scrollOffset;
   if (!isScrolling && fillingCount === 0)
     position += spareLength * ALIGNMENT_FRACTIONS[props.alignment];
-  for (const child of children) {
+  for (let index = 0; index < children.length; index += 1) {
+    const child = children[index];
     if (!child.isVisible) continue;
     const length =
       sharesLength && fillsAxis(child.props, axis)
         ? Math.max(0, spareLength) / fillingCount
         : getOwnLength(child, axis);
-    copyRectangle(child.area, content);
-    child.area[axis] = position;
-    child.area[lengthKey] = length + 2 * child.props.margin[axis];
-    position += child.area[lengthKey] + props.gap;
+    const area = copyRectangle(child.area, content);
+    const areaLength = length + 2 * child.props.margin[axis];
+    if (isRow) {
+      area.x = position;
+      area.width = areaLength;
+    } else {
+      area.y = position;
+      area.height = areaLength;
+    }
+    position += areaLength + props.gap;
   }
 }
 
 function assignGridAreas({ children, props: { columnCount, gap } }: WidgetNode): void {
   let visibleCount = 0;
-  for (const child of children) if (child.isVisible) visibleCount += 1;
+  for (let index = 0; index < children.length; index += 1) {
+    const child = children[index];
+    if (child.isVisible) visibleCount += 1;
+  }
   const columnPitch = (content.width + gap) / columnCount;
   const rowPitch = (content.height + gap) / Math.ceil(visibleCount / columnCount);
-  let index = 0;
-  for (const child of children) {
+  let cell = 0;
+  for (let index = 0; index < children.length; index += 1) {
+    const child = children[index];
     if (!child.isVisible) continue;
-    const x = content.x + (index % columnCount) * columnPitch;
-    const y = content.y + Math.floor(index / columnCount) * rowPitch;
+    const x = content.x + (cell % columnCount) * columnPitch;
+    const y = content.y + Math.floor(cell / columnCount) * rowPitch;
     setRectangle(child.area, x, y, columnPitch - gap, rowPitch - gap);
-    index += 1;
+    cell += 1;
   }
 }
 
 function assignFreeAreas({ children, props }: WidgetNode, { safeArea }: InterfaceScreen): void {
-  for (const child of children) {
+  for (let index = 0; index < children.length; index += 1) {
+    const child = children[index];
     // Only a parent that spans the screen can reach below a notch.
     if (child.props.usesSafeArea && props.fill === 'both')
       intersectRectangles(child.area, content, safeArea);
@@ -110,14 +120,13 @@ function assignFreeAreas({ children, props }: WidgetNode, { safeArea }: Interfac
   }
 }
 
-function placeAlong(node: WidgetNode, axis: Axis): void {
+function placeInArea(node: WidgetNode): void {
   const { props, area, frame } = node;
-  const lengthKey = LENGTH_KEYS[axis];
-  frame[lengthKey] = fillsAxis(props, axis) ? area[lengthKey] : getOwnLength(node, axis);
-  frame[axis] =
-    area[axis] +
-    (area[lengthKey] - frame[lengthKey]) * getAnchorFraction(props.anchor, axis) +
-    props.offset[axis];
+  const { anchor, offset } = props;
+  frame.width = fillsAxis(props, 'x') ? area.width : getOwnLength(node, 'x');
+  frame.height = fillsAxis(props, 'y') ? area.height : getOwnLength(node, 'y');
+  frame.x = area.x + (area.width - frame.width) * getAnchorFraction(anchor, 'x') + offset.x;
+  frame.y = area.y + (area.height - frame.height) * getAnchorFraction(anchor, 'y') + offset.y;
 }
 
 function layOutChildren(node: WidgetNode, screen: InterfaceScreen): void {
@@ -130,11 +139,11 @@ function layOutChildren(node: WidgetNode, screen: InterfaceScreen): void {
   else if (layout === 'grid') assignGridAreas(node);
   else assignFreeAreas(node, screen);
 
-  for (const child of node.children) {
+  for (let index = 0; index < node.children.length; index += 1) {
+    const child = node.children[index];
     if (!child.isVisible) continue;
     insetRectangle(child.area, child.area, child.props.margin.x, child.props.margin.y);
-    placeAlong(child, 'x');
-    placeAlong(child, 'y');
+    placeInArea(child);
     if (layout === 'scroll')
       intersectRectangles(
         child.clip,

@@ -45,7 +45,8 @@ export class TextInputElements {
   private readonly appliedCss = new WeakMap<HTMLInputElement, string>();
 
   update(gameInterface: GameInterface, styles: ThemeStyles): void {
-    for (const widget of gameInterface.widgets) {
+    for (let index = 0; index < gameInterface.widgets.length; index += 1) {
+      const widget = gameInterface.widgets[index];
       if (!this.inputsByWidget.has(widget) && isEditable(gameInterface, widget))
         this.inputsByWidget.set(widget, createInput(widget));
     }

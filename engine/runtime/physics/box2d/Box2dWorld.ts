@@ -56,6 +56,9 @@ export class Box2dWorld implements PhysicsWorld {
   readonly bodiesByIndex: (Box2dBody | undefined)[] = [];
   private readonly box2d: Box2dModule;
   private readonly preSolveCallbackId: number;
+  /** The arguments of the running `cast`. */
+  private castQuery!: CastQuery;
+  private castHit!: CastHit;
   private heapFloats: Float32Array = new Float32Array(0);
 
   constructor(
@@ -100,20 +103,8 @@ export class Box2dWorld implements PhysicsWorld {
   cast(query: CastQuery, hit: CastHit): void {
     const { box2d, context, id } = this;
     hit.body = null;
-    const recordHit = (result: CastResult): number => {
-      const body = this.findBody(result.shapeId);
-      const { fraction } = result;
-      const isAccepted = body !== undefined && query.accepts(body);
-      if (isAccepted) {
-        const { point, normal: surfaceNormal } = result;
-        hit.body = body;
-        hit.distance = fraction * query.maxDistance;
-        setVector(hit.point, point.x, point.y, 0);
-        setVector(hit.normal, surfaceNormal.x, surfaceNormal.y, 0);
-      }
-      result.delete();
-      return isAccepted ? fraction : IGNORE_SHAPE;
-    };
+    this.castQuery = query;
+    this.castHit = hit;
     const translation = context.convertVector(
       query.direction,
       query.maxDistance,
@@ -125,7 +116,7 @@ export class Box2dWorld implements PhysicsWorld {
         context.convertVector(query.origin),
         translation,
         context.queryFilter,
-        recordHit,
+        this.recordHit,
       );
     else
       box2d.b2World_CastShape(
@@ -133,7 +124,7 @@ export class Box2dWorld implements PhysicsWorld {
         this.createCircleProxy(query.origin, query.radius),
         translation,
         context.queryFilter,
-        recordHit,
+        this.recordHit,
       );
   }
 
@@ -165,6 +156,22 @@ export class Box2dWorld implements PhysicsWorld {
   private findBody(shapeId: Box2dShapeId): Body | undefined {
     return this.colliderOwners.find(getShapeKey(shapeId));
   }
+
+  private readonly recordHit = (result: CastResult): number => {
+    const { castQuery: query, castHit: hit } = this;
+    const body = this.findBody(result.shapeId);
+    const { fraction } = result;
+    const isAccepted = body !== undefined && query.accepts(body);
+    if (isAccepted) {
+      const { point, normal: surfaceNormal } = result;
+      hit.body = body;
+      hit.distance = fraction * query.maxDistance;
+      setVector(hit.point, point.x, point.y, 0);
+      setVector(hit.normal, surfaceNormal.x, surfaceNormal.y, 0);
+    }
+    result.delete();
+    return isAccepted ? fraction : IGNORE_SHAPE;
+  };
 
   private readonly filterContact = (
     firstId: Box2dShapeId,

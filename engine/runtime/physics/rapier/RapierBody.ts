@@ -40,7 +40,7 @@ export class RapierBody implements BackendBody {
 
   constructor(
     private readonly world: RapierWorld,
-    private readonly owner: Body,
+    readonly owner: Body,
     { position, rotation }: Pose,
     definition: BodyDefinition,
   ) {
@@ -49,10 +49,7 @@ export class RapierBody implements BackendBody {
       RigidBodyType[RIGID_BODY_TYPES[definition.settings.type]],
     );
     this.rigidBody = world.native.createRigidBody(
-      description
-        .setTranslation(position.x, position.y, position.z)
-        .setRotation(rotation)
-        .setUserData(owner),
+      description.setTranslation(position.x, position.y, position.z).setRotation(rotation),
     );
     this.configure(definition);
   }
@@ -63,6 +60,7 @@ export class RapierBody implements BackendBody {
     this.releaseColliderKeys();
     for (const collider of this.colliders) world.native.removeCollider(collider, true);
     rigidBody.setBodyType(world.rapier.RigidBodyType[RIGID_BODY_TYPES[settings.type]], true);
+    this.updateSimulatedBodies();
     rigidBody.lockRotations(settings.locksRotation && settings.type === 'dynamic', true);
     rigidBody.setLinearDamping(settings.linearDamping);
     rigidBody.setAngularDamping(settings.angularDamping);
@@ -120,11 +118,19 @@ export class RapierBody implements BackendBody {
 
   setEnabled(isEnabled: boolean): void {
     this.rigidBody.setEnabled(isEnabled);
+    this.updateSimulatedBodies();
   }
 
   destroy(): void {
     this.releaseColliderKeys();
+    this.world.simulatedBodies.delete(this);
     this.world.native.removeRigidBody(this.rigidBody);
+  }
+
+  private updateSimulatedBodies(): void {
+    const { rigidBody, world } = this;
+    if (rigidBody.isDynamic() && rigidBody.isEnabled()) world.simulatedBodies.add(this);
+    else world.simulatedBodies.delete(this);
   }
 
   private releaseColliderKeys(): void {

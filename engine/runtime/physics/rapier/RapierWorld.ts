@@ -47,6 +47,12 @@ export class RapierWorld implements PhysicsWorld {
   readonly native: Rapier.World;
   readonly colliderOwners = new ColliderOwners();
   readonly jointsWithMinLength = new Set<RapierJoint>();
+  /** The enabled dynamic bodies. */
+  readonly simulatedBodies = new Set<RapierBody>();
+  private readonly ray: Rapier.Ray;
+  private readonly ball: Rapier.Ball;
+  /** The argument of the running `cast`. */
+  private castQuery!: CastQuery;
   private readonly eventQueue: Rapier.EventQueue;
   /** Pairs of collider handles, held back until every beginning has been reported. */
   private readonly separatedHandles: number[] = [];
@@ -57,6 +63,8 @@ export class RapierWorld implements PhysicsWorld {
     private readonly listener: ContactListener,
   ) {
     this.native = new rapier.World({ ...gravity });
+    this.ray = new rapier.Ray(ORIGIN, ORIGIN);
+    this.ball = new rapier.Ball(0);
     this.eventQueue = new rapier.EventQueue(false);
   }
 
@@ -78,9 +86,11 @@ export class RapierWorld implements PhysicsWorld {
   }
 
   step(deltaSeconds: number): void {
-    for (const joint of this.jointsWithMinLength) joint.updateMinLengthStop(deltaSeconds);
+    if (this.jointsWithMinLength.size > 0)
+      for (const joint of this.jointsWithMinLength) joint.updateMinLengthStop(deltaSeconds);
     this.stepPipeline(deltaSeconds);
-    this.native.forEachActiveRigidBody(passPose);
+    // Rapier's own list of awake bodies allocates about 300 bytes for each that it passes to JavaScript.
+    this.simulatedBodies.forEach(passPose);
     this.eventQueue.drainCollisionEvents(this.handleCollisionEvent);
     const { separatedHandles, colliderOwners } = this;
     for (let index = 0; index < separatedHandles.length; index += 2) {
@@ -94,28 +104,28 @@ export class RapierWorld implements PhysicsWorld {
 
   cast(query: CastQuery, hit: CastHit): void {
     const { origin, direction, maxDistance, radius } = query;
-    const { native, rapier, colliderOwners } = this;
-    const accepts = ({ handle }: Rapier.Collider): boolean => {
-      const body = colliderOwners.find(handle);
-      return body !== undefined && query.accepts(body);
-    };
+    const { native, colliderOwners, ray, ball, acceptsCollider } = this;
+    this.castQuery = query;
+    ray.origin = origin;
+    ray.dir = direction;
+    ball.radius = radius;
     const result =
       radius === 0
         ? native.castRayAndGetNormal(
-            new rapier.Ray(origin, direction),
+            ray,
             maxDistance,
             true,
             undefined,
             undefined,
             undefined,
             undefined,
-            accepts,
+            acceptsCollider,
           )
         : native.castShape(
             origin,
             NO_ROTATION,
             direction,
-            new rapier.Ball(radius),
+            ball,
             0,
             maxDistance,
             true,
@@ -123,7 +133,7 @@ export class RapierWorld implements PhysicsWorld {
             undefined,
             undefined,
             undefined,
-            accepts,
+            acceptsCollider,
           );
     hit.body = (result && colliderOwners.find(result.collider.handle)) ?? null;
     if (!result) return;
@@ -177,6 +187,11 @@ export class RapierWorld implements PhysicsWorld {
     );
   }
 
+  private readonly acceptsCollider = ({ handle }: Rapier.Collider): boolean => {
+    const body = this.colliderOwners.find(handle);
+    return body !== undefined && this.castQuery.accepts(body);
+  };
+
   private readonly handleCollisionEvent = (
     firstHandle: number,
     secondHandle: number,
@@ -203,9 +218,8 @@ export class RapierWorld implements PhysicsWorld {
   };
 }
 
-function passPose(rigidBody: Rapier.RigidBody): void {
-  const owner = rigidBody.userData as Body;
-  if (!owner.isDynamic()) return;
+function passPose({ rigidBody, owner }: RapierBody): void {
+  if (rigidBody.isSleeping()) return;
   rigidBody.translation(pose.position);
   rigidBody.rotation(pose.rotation);
   owner.receivePose(pose);

@@ -1,0 +1,38 @@
+/**
+ * A list that is filled and emptied again and again. V8 frees the storage of an array whose
+ * `length` shrinks, so refilling a plain array allocates, and refilling this list does not.
+ */
+export class ReusableList<Item> {
+  length = 0;
+  private readonly items: (Item | undefined)[] = [];
+
+  get(index: number): Item {
+    return this.items[index]!;
+  }
+
+  push(item: Item): void {
+    this.items[this.length++] = item;
+  }
+
+  /** Filters the list in place and in order. */
+  retain(isRetained: (item: Item) => boolean): void {
+    let retainedCount = 0;
+    for (let index = 0; index < this.length; index += 1) {
+      if (isRetained(this.get(index))) this.items[retainedCount++] = this.items[index];
+    }
+    this.truncate(retainedCount);
+  }
+
+  /** Removes the items from `start` up to `end`. */
+  removeRange(start: number, end: number): void {
+    const { items } = this;
+    for (let index = end; index < this.length; index += 1)
+      items[index - end + start] = items[index];
+    this.truncate(this.length - (end - start));
+  }
+
+  /** Keeps the first `length` items, and lets the others be collected. */
+  truncate(length: number): void {
+    while (this.length > length) this.items[--this.length] = undefined;
+  }
+}
