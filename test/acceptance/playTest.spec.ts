@@ -197,3 +197,22 @@ for (const [feature, removalScript] of [
     await expect(getButton(page, 'Play')).toBeEnabled();
   });
 }
+
+test('the toolbar leaves a label at the top uncovered, and comes back at a tap', async ({
+  page,
+}) => {
+  const project = createProject();
+  project.add({
+    kind: 'ui',
+    name: 'Score',
+    props: { widget: 'panel', anchor: 'top', size: { x: 400, y: 140 } },
+  });
+  await openApp(page, { project });
+  await startPlayTest(page);
+  const { x } = await getButton(page, 'Show test controls').boundingBox();
+  // 900 interface units are 390 dp, so the label ends 87 dp from the centre.
+  expect(x).toBeGreaterThan(195 + 87);
+  await tapButton(page, 'Show test controls');
+  await tapButton(page, 'Stop');
+  await expect(getButton(page, 'Play')).toBeVisible();
+});

@@ -28,7 +28,7 @@ export const SOUND_EFFECTS: Record<string, Tone[]> = {
   spring: [createGlide('triangle', 150, 950, 0.35)],
   coin: createArpeggio('square', [83, 88], 0.06),
   powerup: createArpeggio('triangle', [72, 76, 79, 84, 88], 0.06),
-  pop: [createGlide('sine', 620, 110, 0.16, 0.45)],
+  pop: [createGlide('sine', 620, 110, 0.16, 0.38)],
   hurt: [createGlide('square', 380, 90, 0.3, 0.35), createGlide('noise', 3000, 600, 0.15, 0.25)],
   laser: [createGlide('square', 1300, 320, 0.12, 0.2)],
   launch: [createGlide('noise', 800, 6000, 0.3, 0.25), createGlide('triangle', 180, 480, 0.2)],
