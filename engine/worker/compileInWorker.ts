@@ -8,7 +8,7 @@ import { runInSlices } from '../tasks/steps';
 const MAX_LOCAL_PROGRAM_LENGTH = 40_000;
 
 /** Compiles in the worker page, unless the project has only a few blocks and no code. */
-export async function compileInWorker<Signal extends CancellationSignal>(
+export async function compileInWorker<Signal extends CancellationSignal = never>(
   runTask: (
     name: 'compileProject',
     parameters: { recordTexts: string[] },
