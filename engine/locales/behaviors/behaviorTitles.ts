@@ -574,7 +574,7 @@ export const behaviorTitleMessages = defineMessages({
   'spawner.description': {
     en: 'Creates prefabs on a timer or in waves.',
     es: 'Crea prefabs cada cierto tiempo o en oleadas.',
-    fr: 'Crée des prefabs à intervalles ou par vagues.',
+    fr: 'Crée des préfabriqués à intervalles ou par vagues.',
     pt: 'Cria prefabs em intervalos ou em ondas.',
     ru: 'Создаёт префабы по таймеру или волнами.',
     ar: 'ينشئ القوالب على فترات أو في موجات.',

@@ -180,7 +180,7 @@ export const ruleLabelMessages = defineMessages({
   'property.prefabs': {
     en: 'Prefabs',
     es: 'Prefabs',
-    fr: 'Prefabs',
+    fr: 'Préfabriqués',
     pt: 'Prefabs',
     ru: 'Префабы',
     ar: 'القوالب',

@@ -89,7 +89,7 @@ export const pillMessages = defineMessages({
   prefab: {
     en: 'prefab',
     es: 'prefab',
-    fr: 'prefab',
+    fr: 'préfabriqué',
     pt: 'prefab',
     ru: 'префаб',
     ar: 'نموذج جاهز',

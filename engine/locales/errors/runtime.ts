@@ -68,7 +68,7 @@ export const runtimeErrorMessages = defineMessages({
   'runtime.referenceMissing': {
     en: 'The project has no scene, prefab or file of this kind named “%{name}”.',
     es: 'El proyecto no tiene una escena, prefab o archivo de este tipo llamado «%{name}».',
-    fr: 'Le projet n’a ni scène, ni prefab, ni fichier de ce type nommé « %{name} ».',
+    fr: 'Le projet n’a ni scène, ni préfabriqué, ni fichier de ce type nommé « %{name} ».',
     pt: 'O projeto não tem cena, prefab ou arquivo desse tipo chamado “%{name}”.',
     ru: 'В проекте нет сцены, префаба или файла такого типа с именем «%{name}».',
     ar: 'لا يوجد في المشروع مشهد أو قالب أو ملف من هذا النوع باسم «%{name}».',

@@ -12,7 +12,7 @@ export const elementMessages = defineMessages({
   'spawn.help': {
     en: 'Adds a copy of a prefab, and gives the new element.',
     es: 'Añade una copia de un prefab y da el nuevo elemento.',
-    fr: 'Ajoute une copie d’un prefab et donne le nouvel élément.',
+    fr: 'Ajoute une copie d’un préfabriqué et donne le nouvel élément.',
     pt: 'Adiciona uma cópia de um prefab e dá o novo elemento.',
     ru: 'Добавляет копию префаба и возвращает новый элемент.',
     ar: 'يضيف نسخة من قالب ويعطي العنصر الجديد.',

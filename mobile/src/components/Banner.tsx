@@ -43,7 +43,9 @@ export function Banner({
       style={[styles.banner, { borderColor: `${colors[color]}80`, backgroundColor: colors.card }]}
     >
       <Icon name={icon ?? toneIcon} color={color} />
-      <AppText style={styles.message}>{message}</AppText>
+      <AppText isDense style={styles.message}>
+        {message}
+      </AppText>
       {action && <Button variant="text" {...action} style={styles.action} />}
       {trailing}
     </View>
@@ -59,6 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     borderWidth: 1,
   },
-  message: { flex: 1, padding: 10, fontSize: 13, lineHeight: 19 },
-  action: { maxWidth: '40%' },
+  message: { flex: 1, minWidth: 0, padding: 10, fontSize: 13, lineHeight: 19 },
+  action: { maxWidth: '40%', paddingHorizontal: 10 },
 });

@@ -7,9 +7,23 @@ import { useTranslator } from '~/hooks/useTranslator';
 import { commonMessages } from '~/locales/common';
 import { useTheme } from '~/theme/ThemeContext';
 
-export function LoadingState({ message }: { message?: string }): ReactElement {
+interface LoadingStateProps {
+  message?: string;
+  /** Shows the spinner alone, for a card or a small preview. */
+  isInline?: boolean;
+}
+
+export function LoadingState({ message, isInline }: LoadingStateProps): ReactElement {
   const translate = useTranslator(commonMessages);
   const { colors } = useTheme();
+  if (isInline)
+    return (
+      <ActivityIndicator
+        aria-label={translate('loading')}
+        color={colors.accent}
+        style={styles.state}
+      />
+    );
   return (
     <View aria-busy style={styles.state}>
       <View style={styles.illustration}>

@@ -31,7 +31,7 @@ export function Screen({
   const styles = useStyles();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <HeaderTraces style={styles.traces} />
+      {!headerProps.actions && <HeaderTraces style={styles.traces} />}
       <SafeAreaView style={styles.fill}>
         <ScreenHeader {...headerProps} />
         {isScrollable ? (

@@ -441,7 +441,7 @@ export const blockEditorMessages = defineMessages({
   inheritedBlocks: {
     en: 'It also runs the blocks of the prefab %{name}.',
     es: 'También ejecuta los bloques del prefab %{name}.',
-    fr: 'Il exécute aussi les blocs du prefab %{name}.',
+    fr: 'Il exécute aussi les blocs du préfabriqué %{name}.',
     pt: 'Ele também executa os blocos do prefab %{name}.',
     ru: 'Также выполняет блоки префаба «%{name}».',
     ar: 'ينفّذ أيضًا كتل النموذج الجاهز %{name}.',

@@ -28,7 +28,7 @@ export const filesMessages = defineMessages({
   prefabs: {
     en: 'Prefabs',
     es: 'Prefabs',
-    fr: 'Prefabs',
+    fr: 'Préfabriqués',
     pt: 'Prefabs',
     ru: 'Префабы',
     ar: 'القوالب',
@@ -92,7 +92,7 @@ export const filesMessages = defineMessages({
   prefab: {
     en: 'Prefab',
     es: 'Prefab',
-    fr: 'Prefab',
+    fr: 'Préfabriqué',
     pt: 'Prefab',
     ru: 'Префаб',
     ar: 'قالب',
@@ -382,7 +382,7 @@ export const filesMessages = defineMessages({
   emptyPrefabsTitle: {
     en: 'No prefabs yet',
     es: 'Aún no hay prefabs',
-    fr: 'Pas encore de prefabs',
+    fr: 'Pas encore de préfabriqués',
     pt: 'Ainda não há prefabs',
     ru: 'Префабов пока нет',
     ar: 'لا توجد قوالب بعد',
@@ -390,7 +390,7 @@ export const filesMessages = defineMessages({
   emptyPrefabsHint: {
     en: 'Press and hold an element in a scene to make a prefab from it.',
     es: 'Mantén pulsado un elemento de una escena para convertirlo en prefab.',
-    fr: 'Appuyez longuement sur un élément d’une scène pour en faire un prefab.',
+    fr: 'Appuyez longuement sur un élément d’une scène pour en faire un préfabriqué.',
     pt: 'Toque e segure um elemento de uma cena para transformá-lo em prefab.',
     ru: 'Нажмите и удерживайте элемент сцены, чтобы сделать из него префаб.',
     ar: 'اضغط مطولًا على عنصر في المشهد لتحويله إلى قالب.',

@@ -47,7 +47,7 @@ export const logicMessages = defineMessages({
   prefab: {
     en: 'Prefab',
     es: 'Prefab',
-    fr: 'Prefab',
+    fr: 'Préfabriqué',
     pt: 'Prefab',
     ru: 'Префаб',
     ar: 'نموذج جاهز',

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BannerProps } from '~/components/Banner';
 import { Banner } from '~/components/Banner';
+import { useIsCompactHeight } from '~/hooks/useWindowClass';
 import { useEntryProgress } from '~/theme/motion';
 import { RADII } from '~/theme/theme';
 import { createThemedStyles } from '~/theme/ThemeContext';
@@ -12,6 +13,7 @@ import { createThemedStyles } from '~/theme/ThemeContext';
 const MAX_TOAST_WIDTH = 480;
 /** Clears the tab bar and a screen's primary button. */
 const BOTTOM_OFFSET = 84;
+const COMPACT_BOTTOM_OFFSET = 68;
 
 export function Toast({
   action,
@@ -20,7 +22,8 @@ export function Toast({
 }: BannerProps & { onClose(): void }): ReactElement {
   const styles = useStyles();
   const width = Math.min(useWindowDimensions().width - 24, MAX_TOAST_WIDTH);
-  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const marginBottom =
+    useSafeAreaInsets().bottom + (useIsCompactHeight() ? COMPACT_BOTTOM_OFFSET : BOTTOM_OFFSET);
   const progress = useEntryProgress();
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

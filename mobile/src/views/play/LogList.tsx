@@ -54,15 +54,17 @@ function LogListRow({ row: { entry, repeatCount } }: { row: LogRow }): ReactElem
         <Icon name={icon} size={16} color={color} />
       </View>
       <View style={styles.texts}>
-        <AppText variant={entry.code ? 'caption' : 'mono'}>{text}</AppText>
+        <AppText isDense variant={entry.code ? 'caption' : 'mono'}>
+          {text}
+        </AppText>
         {action && (
-          <AppText variant="captionStrong" color="accent">
+          <AppText isDense variant="captionStrong" color="accent">
             {action.label}
           </AppText>
         )}
       </View>
       {repeatCount > 1 && (
-        <AppText variant="mono" color="mutedText">
+        <AppText isDense variant="mono" color="mutedText">
           ×{repeatCount}
         </AppText>
       )}

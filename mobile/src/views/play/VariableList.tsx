@@ -36,14 +36,21 @@ function VariableRow({
   return (
     <View accessible style={styles.row}>
       <View style={styles.names}>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText isDense variant="label" numberOfLines={1}>
           {name}
         </AppText>
-        <AppText variant="caption" color="mutedText" numberOfLines={1}>
+        <AppText isDense variant="caption" color="mutedText" numberOfLines={1}>
           {scope === 'global' ? translate('globalScope') : ownerName}
         </AppText>
       </View>
-      <AppText variant="mono" color="accent" align="end" numberOfLines={3} style={styles.value}>
+      <AppText
+        isDense
+        variant="mono"
+        color="accent"
+        align="end"
+        numberOfLines={3}
+        style={styles.value}
+      >
         {valueText}
       </AppText>
     </View>

@@ -10,7 +10,7 @@ import { EditorPanel } from './panel/EditorPanel';
 import { useSheetDetent } from './panel/useSheetDetent';
 
 // Sizes of the uncovered canvas, in dp.
-const MIN_WIDTH_FOR_TOOL_ROWS = 310;
+const MIN_WIDTH_FOR_TOOL_ROWS = 340;
 const MIN_HEIGHT_FOR_BOTTOM_TOOLS = 140;
 const MIN_HEIGHT_FOR_HINT = 280;
 

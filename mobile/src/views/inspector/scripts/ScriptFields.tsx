@@ -29,7 +29,7 @@ export function ScriptFields({ elementId, attachmentId, script }: ScriptFieldsPr
   const { data: fields, error } = useScriptFields(script);
 
   if (error) return <Banner tone="error" message={getErrorText(error)} />;
-  if (fields === undefined) return <LoadingState />;
+  if (fields === undefined) return <LoadingState isInline />;
   if (fields === null) return <Banner tone="warning" message={translate('notAttachable')} />;
   if (fields.length === 0)
     return (

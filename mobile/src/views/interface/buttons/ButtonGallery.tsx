@@ -76,7 +76,7 @@ export function ButtonGallery({ onOpen }: { onOpen(prefabId: string): void }): R
     };
   });
   return (
-    <Screen title={translate('buttonMaker')} subtitle={translate('buttonMakerHint')}>
+    <Screen isWide title={translate('buttonMaker')} subtitle={translate('buttonMakerHint')}>
       {savedChoices.length > 0 && (
         <Section title={translate('yourButtons')}>
           <ButtonTiles choices={savedChoices} />

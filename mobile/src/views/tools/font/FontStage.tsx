@@ -57,7 +57,7 @@ export function FontStage({ fontStyle }: { fontStyle: FontStyle }): ReactElement
       <CanvasArea onResize={setSize}>
         <PictureCanvas drawFrame={drawFrame} />
       </CanvasArea>
-      <ToolGroup style={styles.tools}>
+      <ToolGroup isVertical style={styles.tools}>
         <IconButton
           icon="text-cursor-input"
           accessibilityLabel={translate('sampleText')}
@@ -83,6 +83,6 @@ export function FontStage({ fontStyle }: { fontStyle: FontStyle }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, margin: 12, marginTop: 4 },
-  tools: { position: 'absolute', bottom: 6, end: 6 },
+  frame: { flex: 1, flexDirection: 'row', margin: 12, marginTop: 4 },
+  tools: { alignSelf: 'flex-end', margin: 6, marginStart: 0 },
 });

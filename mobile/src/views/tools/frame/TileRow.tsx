@@ -4,6 +4,8 @@ import { AppText } from '~/atoms/AppText';
 import type { IconName } from '~/atoms/Icon';
 import { Icon } from '~/atoms/Icon';
 import { Touchable } from '~/atoms/Touchable';
+import { ChipRow } from '~/components/ChipRow';
+import { useIsLandscape } from '~/hooks/useIsLandscape';
 import { RADII } from '~/theme/theme';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
@@ -30,8 +32,10 @@ export function TileRow({
   hasEqualWidths?: boolean;
 }): ReactElement {
   const styles = useStyles();
+  // A side panel has the height for more rows.
+  const Row = useIsLandscape() ? ChipRow : ScrollRow;
   return (
-    <ScrollRow>
+    <Row>
       {tiles.map(({ label, icon, tint, isSelected, onPress }) => (
         <Touchable
           key={label}
@@ -46,12 +50,12 @@ export function TileRow({
           ]}
         >
           <Icon name={icon} size={21} color="accent" tint={tint} />
-          <AppText variant="caption" numberOfLines={1} style={styles.label}>
+          <AppText isDense variant="caption" numberOfLines={1} style={styles.label}>
             {label}
           </AppText>
         </Touchable>
       ))}
-    </ScrollRow>
+    </Row>
   );
 }
 

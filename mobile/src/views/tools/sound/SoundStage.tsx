@@ -46,7 +46,7 @@ export function SoundStage({ session }: { session: ToolSession<SoundDocument> })
       <MeasuredView>
         {(size) => {
           if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
-          if (!sound) return <LoadingState />;
+          if (!sound) return <LoadingState isInline />;
           return (
             <Waveform
               {...size}
