@@ -1,11 +1,12 @@
 import type { Iteration } from './binding/loops';
 import type { Operand, Value } from './binding/operands';
 import type { SourceText, Span } from '../diagnostics/SourceFile';
-import type { Expression } from '../ir/nodes';
+import type { Expression, IrFunction } from '../ir/nodes';
 import type { NumericType } from '../ir/numericTypes';
 import type { CompilationInput } from '../languageFrontEnd';
 import type { Binder } from './binding/Binder';
 import type { Compilation } from './Compilation';
+import type { Generator } from './generation/Generator';
 import type { MemberReference, MethodSymbol } from './symbols/members';
 import type { TypeDefinition } from './symbols/TypeDefinition';
 import type { NamedType, Type } from './symbols/types';
@@ -73,6 +74,13 @@ export interface LanguageRules {
     definition: TypeDefinition,
     target: MethodSymbol,
   ): MemberReference<MethodSymbol>;
+  /** Returns what calls `target`, the function of `implementation`, for a call of `method`, if not itself. */
+  findBridge(
+    generator: Generator,
+    method: MethodSymbol,
+    implementation: MethodSymbol,
+    target: IrFunction,
+  ): IrFunction | null;
   /** Plans a for-each loop over a `collection` that is no array. */
   iterate(binder: Binder, collection: Value, span: Span): Iteration;
   /** Runs after the shared checks of a creator's type. */
@@ -102,6 +110,8 @@ export interface Dialect {
   hasErasedGenerics: boolean;
   /** Whether a private member is accessible in the whole of its outermost type. */
   sharesPrivateMembers?: boolean;
+  /** Whether `internal` access ends at the namespace, as Java's ends at the package. */
+  hasPackageAccess?: boolean;
   /** Whether a field and a method can have one name. */
   separatesMethodNames?: boolean;
   /** What precedes the name of a variadic parameter in place of `[]`, if not `params`. */
@@ -114,6 +124,8 @@ export interface Dialect {
   prefersDerivedOverloads: boolean;
   /** Whether overflow in a constant expression, and a constant division by zero, are errors. */
   checksConstantArithmetic: boolean;
+  /** Whether dividing the least int or long by -1 throws. */
+  checksDivisionOverflow?: boolean;
   /** Whether the fields of an object are initialized before its base constructor runs. */
   initializesFieldsFirst: boolean;
 

@@ -1,4 +1,4 @@
-import type { Type } from './symbols/types';
+import type { ArgumentKind, Type } from './symbols/types';
 import type { SourceFile, Span } from '../diagnostics/SourceFile';
 import type { Diagnostic } from '../diagnostics/DiagnosticList';
 import type { ConstantValue, Statement } from '../ir/nodes';
@@ -24,6 +24,7 @@ export interface NamedTypeSyntax extends Span {
   /** Also a keyword type, `void` or `var`. */
   name: Identifier;
   typeArguments: TypeSyntax[];
+  argumentKinds?: ArgumentKind[];
 }
 
 export type TypeSyntax =

@@ -1,5 +1,6 @@
 import type { Dialect } from '../classModel/dialect';
-import type { NamedType } from '../classModel/symbols/types';
+import type { NamedType, Type } from '../classModel/symbols/types';
+import { isPrimitive } from '../classModel/symbols/types';
 import { createFunctionalValue, findFunctionalMethod } from './binding/functionalInterfaces';
 import { javaRules } from './binding/javaRules';
 import { getPreludeTrees } from './prelude/getPreludeTrees';
@@ -28,9 +29,21 @@ public class ${className} extends Script {
 `;
 }
 
-function getRuntimeTypeName({ definition: { syntax, name, namespace, role } }: NamedType): string {
-  if (role === 'arrayObject') return '[Ljava.lang.Object;';
+/** The name that follows `[` in the class name of an array of `type`. */
+function getDescriptor(type: Type): string {
+  if (type.kind === 'array') return `[${getDescriptor(type.element)}`;
+  if (type.kind !== 'named') return 'Ljava.lang.Object;';
+  if (!isPrimitive(type)) return `L${getRuntimeTypeName(type)};`;
+  return { long: 'J', boolean: 'Z' }[type.definition.name] ?? type.definition.name[0].toUpperCase();
+}
+
+function getRuntimeTypeName({ definition, typeArguments }: NamedType): string {
+  const { syntax, name, namespace, role } = definition;
+  if (role === 'arrayObject') return `[${getDescriptor(typeArguments[0])}`;
+  // The JVM has other classes in place of the prelude's hidden ones, so their names are marked.
+  const isHidden = definition.isLibrary && !definition.modifiers.has('public');
   return (
+    (isHidden ? '?' : '') +
     (namespace.parent ? `${namespace.qualifiedName}.` : '') +
     ((syntax as JavaClass).binaryName ?? name)
   );
@@ -75,6 +88,7 @@ export const javaDialect: Dialect = {
   iteration: { getIterator: 'iterator', advance: 'hasNext', current: 'next', dispose: 'close' },
   hasErasedGenerics: true,
   sharesPrivateMembers: true,
+  hasPackageAccess: true,
   separatesMethodNames: true,
   variadicSuffix: '...',
   allowsSwitchFallThrough: true,

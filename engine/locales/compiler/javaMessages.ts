@@ -25,6 +25,14 @@ export const javaMessages = defineMessages({
     ru: "Glowsmith не поддерживает '==' для этих строк. Используйте equals()",
     ar: "لا يدعم Glowsmith استخدام '==' بين هذين النصين. استخدم equals()",
   },
+  unreachableStatement: {
+    en: 'This statement can never run',
+    es: 'Esta instrucción nunca puede ejecutarse',
+    fr: 'Cette instruction ne peut jamais s’exécuter',
+    pt: 'Esta instrução nunca pode ser executada',
+    ru: 'Этот оператор никогда не выполнится',
+    ar: 'لا يمكن تنفيذ هذه العبارة أبدًا',
+  },
   incompleteSwitch: {
     en: 'This switch must give a value in every case',
     es: 'Este switch debe dar un valor en todos los casos',

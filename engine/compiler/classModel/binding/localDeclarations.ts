@@ -57,6 +57,16 @@ export function bindLocalVariable(
     return { statements: [], value };
   }
   const code = initializer ? binder.bindConverted(initializer, type) : binder.getDefaultValue(type);
+  const isConstantVariable =
+    binder.dialect.rules &&
+    storage === 'readOnly' &&
+    code.kind === 'constant' &&
+    code.value !== null;
+  if (isConstantVariable) {
+    const value = createValue(type, code, storage);
+    binder.declareValue(name, value);
+    return { statements: [], value };
+  }
   const variable = binder.declareLocal(name, type, storage);
   const statement = declareVariable(variable, code);
   // A struct can be assigned field by field, which the flow analysis does not follow.

@@ -98,13 +98,15 @@ export class TypeResolver {
       parameter.name === name.text && typeArguments.length === 0;
     const methodParameter = context.methodTypeParameters.find(isNamed);
     if (methodParameter) return methodParameter;
-    const localType = context.localTypes?.find((definition) => definition.name === name.text);
-    if (localType)
-      return this.selectType([localType], name, localType.typeParameters, typeArguments);
     for (let type = context.enclosingType; type; type = type.outer) {
-      const found =
-        type.ownTypeParameters.find(isNamed) ??
-        this.findNestedType(type.selfType, name, typeArguments);
+      const outer = type;
+      const localType = context.localTypes?.find(
+        (definition) => definition.outer === outer && definition.name === name.text,
+      );
+      const found = localType
+        ? this.selectType([localType], name, localType.typeParameters, typeArguments)
+        : (type.ownTypeParameters.find(isNamed) ??
+          this.findNestedType(type.selfType, name, typeArguments));
       if (found) return found;
     }
     for (let scope: ImportScope | null = context.importScope; scope; scope = scope.parent) {
@@ -259,6 +261,7 @@ export class TypeResolver {
     qualifier,
     name,
     typeArguments: argumentSyntax,
+    argumentKinds,
   }: NamedTypeSyntax): Type | Namespace {
     const { observer } = this.compilation;
     if (name.text === 'void') return VOID_TYPE;
@@ -275,6 +278,13 @@ export class TypeResolver {
       observer.visitQualifiedName?.(this.context, name, { kind: 'type', type: container });
       found = this.findNestedType(container, name, typeArguments);
     } else if (container.kind === 'error') return container;
+    const keepsKinds = !this.context.isLibrary && argumentKinds;
+    if (
+      keepsKinds &&
+      found?.kind === 'named' &&
+      argumentKinds.length === found.typeArguments.length
+    )
+      return constructType(found.definition, found.typeArguments, null, argumentKinds);
     return (
       found ??
       this.fail(name, 'unknownType', {

@@ -281,7 +281,8 @@ export class Generator {
   }
 
   private normalizeType(type: NamedType): NamedType {
-    return this.compilation.dialect.hasErasedGenerics ? this.compilation.eraseType(type) : type;
+    const isErased = this.compilation.dialect.hasErasedGenerics && !hasRole(type, 'arrayObject');
+    return isErased ? this.compilation.eraseType(type) : type;
   }
 
   private isMutable(type: Type): boolean {
@@ -352,9 +353,15 @@ export class Generator {
         createExpressionFunction(method.parameters.length + 1, (box, ...values) =>
           callFunction(target, readField(box, BOXED_VALUE), ...values),
         );
+      const bridge = this.compilation.dialect.rules?.findBridge(
+        this,
+        method,
+        implementation.member,
+        target,
+      );
       this.getClass(type).virtualMethods.set(
         selector,
-        takesUnboxedReceiver ? unboxReceiver() : target,
+        takesUnboxedReceiver ? unboxReceiver() : (bridge ?? target),
       );
     });
   }

@@ -92,6 +92,8 @@ export function widenValue(
   if (hasRole(from, 'nullable'))
     return mapNonNull(code, (value) => widenValue(generator, value, stripNullable(from), to));
   if (from.kind !== 'array' && !isPrimitive(from)) return code;
+  // With erased generics `from` can stand for an array of any class, so the language tags it.
+  if (from.kind === 'array' && generator.compilation.dialect.hasErasedGenerics) return code;
   const irClass = generator.getClass(getClassType(generator, from));
   if (from.kind === 'array')
     return callLibrary('tagArray', code, { kind: 'classValue', class: irClass });

@@ -1,8 +1,8 @@
 import type { Dialect } from '../dialect';
 import { CONSTRUCTOR_NAME } from '../syntaxTree';
 import type { MemberReference, MemberSymbol, MethodSymbol, PropertySymbol } from './members';
-import type { Type } from './types';
-import { getSubstitution, substituteType } from './types';
+import type { NamedType, Type } from './types';
+import { getSubstitution, hasRole, substituteType } from './types';
 
 const RANK_SUFFIXES = new Map([
   ['array2', '[,]'],
@@ -11,10 +11,17 @@ const RANK_SUFFIXES = new Map([
   ['nullable', '?'],
 ]);
 
-function formatTypeArguments(dialect: Dialect, typeArguments: readonly Type[]): string {
-  return typeArguments.length > 0
-    ? `<${typeArguments.map((type) => formatType(dialect, type)).join(', ')}>`
-    : '';
+function formatTypeArguments(
+  dialect: Dialect,
+  typeArguments: readonly Type[],
+  kinds: NamedType['argumentKinds'] = null,
+): string {
+  const texts = typeArguments.map((type, index) => {
+    const kind = kinds?.[index] ?? 'exact';
+    if (kind === 'extends' && hasRole(type, 'object')) return '?';
+    return (kind === 'exact' ? '' : `? ${kind} `) + formatType(dialect, type);
+  });
+  return texts.length > 0 ? `<${texts.join(', ')}>` : '';
 }
 
 /** Writes `type` as a programmer would. */
@@ -32,7 +39,9 @@ export function formatType(dialect: Dialect, type: Type): string {
   const ownArguments = typeArguments.slice(
     typeArguments.length - definition.ownTypeParameters.length,
   );
-  return keyword ?? definition.name + formatTypeArguments(dialect, ownArguments);
+  return (
+    keyword ?? definition.name + formatTypeArguments(dialect, ownArguments, type.argumentKinds)
+  );
 }
 
 /** The name without what marks a constructor or an accessor. */

@@ -32,14 +32,31 @@ export function isAccessible(
   return false;
 }
 
+/** Whether package access hides a declaration of `owner` that has `modifiers`. */
+function isHiddenByPackage(
+  { enclosingType }: DeclarationContext,
+  modifiers: ReadonlySet<string>,
+  owner: TypeDefinition,
+): boolean {
+  if (!owner.dialect.hasPackageAccess || owner.isLibrary || !enclosingType) return false;
+  const isPackagePrivate = modifiers.has('internal') && !modifiers.has('protected');
+  return isPackagePrivate && enclosingType.namespace !== owner.namespace;
+}
+
 export function isMemberAccessible(context: DeclarationContext, member: MemberSymbol): boolean {
-  return isAccessible(context, member.accessibility, member.owner);
+  return (
+    isAccessible(context, member.accessibility, member.owner) &&
+    !isHiddenByPackage(context, member.head.modifiers, member.owner)
+  );
 }
 
 export function isTypeAccessible(context: DeclarationContext, definition: TypeDefinition): boolean {
   const { modifiers, outer } = definition;
   const fallback = outer && outer.category !== 'interface' ? 'private' : 'internal';
-  return isAccessible(context, getAccessibility(modifiers, fallback), outer ?? definition);
+  return (
+    isAccessible(context, getAccessibility(modifiers, fallback), outer ?? definition) &&
+    !isHiddenByPackage(context, modifiers, definition)
+  );
 }
 
 /** Lists the types whose members a `type` has, the most derived first. */

@@ -3,7 +3,7 @@ import type { TypeDefinition } from './TypeDefinition';
 
 interface TypeIdentity {
   readonly id: number;
-  /** The same type without tuple element names. Types are interned, so this decides identity. */
+  /** The same type without tuple element names and argument kinds. Types are interned, so this decides identity. */
   canonical: Type;
   /** Whether it mentions a type parameter. */
   readonly isOpen: boolean;
@@ -12,12 +12,17 @@ interface TypeIdentity {
   arrayType?: ArrayType;
 }
 
+/** How a Java type argument is written. A wildcard has its bound as the argument. */
+export type ArgumentKind = 'exact' | 'extends' | 'super';
+
 export interface NamedType extends TypeIdentity {
   readonly kind: 'named';
   readonly definition: TypeDefinition;
   /** Those of the enclosing types come first. */
   readonly typeArguments: readonly Type[];
   readonly tupleNames: readonly (string | null)[] | null;
+  /** Null unless the type is as a creator writes it, neither raw, inferred nor substituted. */
+  readonly argumentKinds: readonly ArgumentKind[] | null;
   substitution?: Substitution;
   supertypes?: readonly NamedType[];
 }
@@ -88,19 +93,22 @@ export function constructType(
   definition: TypeDefinition,
   typeArguments: readonly Type[],
   tupleNames: NamedType['tupleNames'] = null,
+  argumentKinds: NamedType['argumentKinds'] = null,
 ): NamedType {
   const names = tupleNames?.some((name) => name !== null) ? tupleNames : null;
-  const key = getTypeListKey(typeArguments) + (names ? ` ${names.join()}` : '');
+  const labels = names ?? argumentKinds;
+  const key = getTypeListKey(typeArguments) + (labels ? ` ${labels.join()}` : '');
   let type = definition.constructedTypes.get(key);
   if (!type) {
     const isCanonical =
-      !names && typeArguments.every((argument) => argument.canonical === argument);
+      !labels && typeArguments.every((argument) => argument.canonical === argument);
     type = createType<NamedType>(
       {
         kind: 'named',
         definition,
         typeArguments,
         tupleNames: names,
+        argumentKinds,
         isOpen: typeArguments.some((argument) => argument.isOpen),
         size: typeArguments.reduce((sum, argument) => sum + argument.size, 1),
       },

@@ -12,11 +12,14 @@ import { isPrimitive } from '../../classModel/symbols/types';
 import type { ExpressionOf, ExpressionSyntax, Identifier } from '../../classModel/syntaxTree';
 import { createSequence } from '../../ir/builders';
 import { getFileIndex } from '../syntax/javaNodes';
+import { attachArrayClass } from './arrayTypes';
 import { listEnclosingLevels } from './enclosingInstances';
 import { bindInvocation } from './invocation';
 import { bindQualifier, isInherited, reportMissingMember } from './names';
 import type { Overload } from './overloads';
 import { selectOrReport } from './overloads';
+import { castGenericValue, needsCast } from './uncheckedValues';
+import { checkWildcardArguments } from './wildcards';
 
 export function findMethods(
   binder: Binder,
@@ -61,8 +64,10 @@ export function invokeMethod(
     return binder.fail(name, 'missingBody', { name: name.text });
   const self = receiver && {
     ...receiver,
+    code: attachArrayClass(binder, receiver.code, receiver.type),
     isBase: receiver.isBase || !canBeOverridden(binder.compilation, member),
   };
+  if (receiver) checkWildcardArguments(binder, receiver.type, overload, callArguments);
   const effects = member.isStatic && receiver ? [receiver.code] : [];
   return bindInvocation(binder, {
     overload,
@@ -70,14 +75,14 @@ export function invokeMethod(
     explicitTypes,
     resultType: member.returnType,
     span: name,
-    emit: (values, type) =>
-      createValue(
+    emit(values, type) {
+      const instance = { ...overload, typeArguments: member.typeParameters };
+      const result = createValue(
         type,
-        createSequence(
-          effects,
-          emitCall(binder, { ...overload, typeArguments: member.typeParameters }, self, values),
-        ),
-      ),
+        createSequence(effects, emitCall(binder, instance, self, values)),
+      );
+      return needsCast(binder, member.returnType, type) ? castGenericValue(binder, result) : result;
+    },
   });
 }
 

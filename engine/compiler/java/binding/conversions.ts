@@ -5,7 +5,7 @@ import {
 } from '../../classModel/binding/numericRules';
 import type { Operand, Value } from '../../classModel/binding/operands';
 import { createValue, findOperandType } from '../../classModel/binding/operands';
-import { castValue, getArrayStorage } from '../../classModel/generation/representation';
+import { castValue } from '../../classModel/generation/representation';
 import { isSubtype, listSupertypes } from '../../classModel/symbols/typeRelations';
 import type { Type } from '../../classModel/symbols/types';
 import {
@@ -16,18 +16,15 @@ import {
   isPrimitive,
   isSameType,
 } from '../../classModel/symbols/types';
-import {
-  callLibrary,
-  createConstant,
-  createSequence,
-  createTemporary,
-  NULL,
-} from '../../ir/builders';
+import { createSequence, createTemporary, NULL } from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import type { IntegerType, NumericType } from '../../ir/numericTypes';
 import { isInRange } from '../../ir/numericTypes';
 import { convertNumber } from '../../ir/operations';
+import { attachArrayClass, castArray } from './arrayTypes';
 import { boxCode, getBoxedType, getUnboxedType, unboxValue } from './boxing';
+import { relaxCast } from './uncheckedValues';
+import { hasContainedArguments } from './wildcards';
 
 type Conversion = (code: Expression) => Expression;
 
@@ -104,13 +101,13 @@ export function canCast(binder: Binder, from: Type, to: Type): boolean {
 }
 
 function emitCast(binder: Binder, code: Expression, from: Type, to: Type): Expression {
-  const target = binder.getConcreteType(to);
-  // An array of references does not keep its element type, so only its storage is checked.
-  if (target.kind === 'array')
-    return from.kind === 'array'
-      ? code
-      : callLibrary('castJavaArray', code, createConstant(getArrayStorage(target.element)));
-  return castValue(binder.generator, code, binder.getConcreteType(from), target);
+  if (to.kind === 'array') return castArray(binder, code, from, to);
+  return castValue(
+    binder.generator,
+    code,
+    binder.getConcreteType(from),
+    binder.getConcreteType(to),
+  );
 }
 
 export function findConversion(
@@ -121,7 +118,10 @@ export function findConversion(
 ): Conversion | null {
   const from = source.type;
   if (from.kind === 'void' || to.kind === 'void') return from.kind === 'error' ? IDENTITY : null;
-  if (isSameType(from, to) || containsError(from) || containsError(to)) return IDENTITY;
+  if (containsError(from) || containsError(to)) return IDENTITY;
+  if (!isExplicit && !binder.context.isLibrary && !hasContainedArguments(binder, from, to))
+    return null;
+  if (isSameType(from, to)) return IDENTITY;
   if (from.kind === 'null') return isPrimitive(to) ? null : IDENTITY;
   if (isPrimitive(from))
     return isPrimitive(to)
@@ -129,7 +129,10 @@ export function findConversion(
       : findBoxing(binder, source, to);
   if (isPrimitive(to)) return findUnboxing(binder, from, to, isExplicit);
   if (isSubtype(binder.compilation, from, to))
-    return (code) => (code.kind === 'constant' ? createSequence([NULL], code) : code);
+    return (code) =>
+      code.kind === 'constant'
+        ? createSequence([NULL], code)
+        : attachArrayClass(binder, relaxCast(binder, code, to), from);
   return isExplicit && canCast(binder, from, to)
     ? (code) => emitCast(binder, code, from, to)
     : null;
@@ -148,8 +151,8 @@ export function findCommonSupertype({ compilation }: Binder, types: readonly Typ
       !MARKER_INTERFACES.has(definition.name),
   );
   return (
-    types.find(isCommon) ??
-    supertypes.flatMap((type) => [type, compilation.eraseType(type)]).find(isCommon) ??
+    types.find(isCommon)?.canonical ??
+    supertypes.flatMap((type) => [type.canonical, compilation.eraseType(type)]).find(isCommon) ??
     compilation.getRole('object')
   );
 }
@@ -163,7 +166,7 @@ export function findCommonType(binder: Binder, operands: readonly Operand[]): Ty
   const types = values.map(({ type }) => type).filter(({ kind }) => kind !== 'null');
   if (types.length === 0 || types.some(({ kind }) => kind === 'void')) return null;
   const hasNull = types.length < values.length;
-  if (!hasNull && types.every((type) => isSameType(type, types[0]))) return types[0];
+  if (!hasNull && types.every((type) => isSameType(type, types[0]))) return types[0].canonical;
   const unboxed = values.map((value) => ({ ...value, type: getUnboxedType(binder, value.type) }));
   if (unboxed.every(({ type }) => hasRole(type, 'boolean'))) return unboxed[0].type;
   const promoted = promoteOperands(...unboxed);

@@ -1,15 +1,26 @@
 import type { Binder } from '../../classModel/binding/Binder';
+import { createValue } from '../../classModel/binding/operands';
 import { CLOSURE_FIELD_NAME } from '../../classModel/generation/Generator';
 import type { MemberReference, MethodSymbol } from '../../classModel/symbols/members';
 import type { TypeDefinition } from '../../classModel/symbols/TypeDefinition';
 import { listNamedSupertypes } from '../../classModel/symbols/typeRelations';
 import type { NamedType, Type } from '../../classModel/symbols/types';
+import { getSubstitution, substituteType } from '../../classModel/symbols/types';
 import type { AttributeSyntax, FieldSyntax } from '../../classModel/syntaxTree';
 import type { Span } from '../../diagnostics/SourceFile';
-import { captureValue, createAssignment, createSequence, readField } from '../../ir/builders';
+import {
+  callClosure,
+  callFunction,
+  captureValue,
+  createAssignment,
+  createExpressionFunction,
+  createSequence,
+  readField,
+} from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import { createHiddenField } from '../syntax/parseMember';
 import { findJavaImplementation } from './inheritance';
+import { castGenericValue, needsCast } from './uncheckedValues';
 
 const abstractMethods = new WeakMap<TypeDefinition, MethodSymbol | null>();
 
@@ -79,6 +90,30 @@ function getLambdaClass({ compilation }: Binder, { definition }: NamedType): Typ
   return lambdaClass;
 }
 
+/** Wraps `closure` in one that casts the arguments that generic code passes, where they need it. */
+function castArguments(binder: Binder, type: NamedType, closure: Expression): Expression {
+  const { member, owner } = findFunctionalMethod(type) as MemberReference<MethodSymbol>;
+  const types = member.parameters.map((parameter) =>
+    substituteType(parameter.type, getSubstitution(owner)),
+  );
+  const isCast = member.parameters.map((parameter, index) =>
+    needsCast(binder, parameter.type, types[index]),
+  );
+  if (!isCast.includes(true)) return closure;
+  const wrap = createExpressionFunction(1, (wrapped) => ({
+    kind: 'closure',
+    target: createExpressionFunction(types.length, (...values) =>
+      callClosure(
+        wrapped,
+        ...values.map((code, index) =>
+          isCast[index] ? castGenericValue(binder, createValue(types[index], code)).code : code,
+        ),
+      ),
+    ),
+  }));
+  return callFunction(wrap, closure);
+}
+
 export function createFunctionalValue(
   binder: Binder,
   type: NamedType,
@@ -91,7 +126,13 @@ export function createFunctionalValue(
     effects,
   );
   return createSequence(
-    [...effects, createAssignment(readField(object, members.fields[0].member), closure)],
+    [
+      ...effects,
+      createAssignment(
+        readField(object, members.fields[0].member),
+        castArguments(binder, type, closure),
+      ),
+    ],
     object,
   );
 }

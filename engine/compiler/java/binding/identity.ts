@@ -1,12 +1,14 @@
-import type { Binder } from '../../classModel/binding/Binder';
+import { Binder } from '../../classModel/binding/Binder';
 import type { Value } from '../../classModel/binding/operands';
-import { hasRole } from '../../classModel/symbols/types';
+import { isSubtype } from '../../classModel/symbols/typeRelations';
+import { hasRole, isPrimitive } from '../../classModel/symbols/types';
 import type { ExpressionOf, ExpressionSyntax } from '../../classModel/syntaxTree';
 import { callLibrary, createSequence, FALSE, TRUE } from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import { createComparison } from '../../ir/operations';
 import { MAX_NESTING_DEPTH } from '../../syntax/TokenCursor';
 import { getFileIndex, hasConstantForm } from '../syntax/javaNodes';
+import { findField } from './names';
 
 // A String, Integer or Long is a JavaScript primitive, which has no identity. `==` on two of them is
 // decided from where they were created, and is refused where that is unknown.
@@ -17,22 +19,44 @@ interface Origin {
   syntax: ExpressionSyntax;
 }
 
+/** Returns the initializer of a local variable or a static field that nothing assigns. */
+function findOnlyValue(binder: Binder, syntax: ExpressionSyntax): ExpressionSyntax | null {
+  if (syntax.kind !== 'name') return null;
+  const { text } = syntax.name;
+  const { initializers, assignedNames } = getFileIndex(binder.context.file);
+  const local = binder.scope.find(text);
+  if (local) return (!assignedNames.has(text) && initializers.get(local.name)) || null;
+  const field = findField(binder, binder.enclosingType.selfType, text)?.member;
+  const isAssigned = binder.compilation.userTrees.some(({ file }) =>
+    getFileIndex(file).assignedNames.has(text),
+  );
+  // The names in another initializer would have to be resolved in the scope of the field.
+  const isSelfContained =
+    field?.initializer &&
+    (field.initializer.kind === 'new' || hasConstantForm(field.initializer, false));
+  return field?.isStatic && !isAssigned && isSelfContained ? field.initializer : null;
+}
+
+/** Binds `syntax` again, without reporting or generating anything. */
+function inspectValue(binder: Binder, syntax: ExpressionSyntax): Value {
+  const changes = { generator: binder.environment.dryGenerator, speculation: { errorCount: 0 } };
+  const nested = new Binder({ ...binder.environment, ...changes }, binder.state, binder.scope);
+  return nested.bindValue(syntax);
+}
+
 function findOrigin(binder: Binder, syntax: ExpressionSyntax, depth = 0): Origin | null {
   const isInterned =
     syntax.kind === 'call' &&
     syntax.callee.kind === 'member' &&
     syntax.callee.name.text === 'intern';
-  if (isInterned || hasConstantForm(syntax, false)) return { kind: 'shared', syntax };
-  if (syntax.kind === 'new') return { kind: 'fresh', syntax };
-  const { initializers, assignedNames } = getFileIndex(binder.context.file);
-  const local =
-    syntax.kind === 'name' &&
-    !assignedNames.has(syntax.name.text) &&
-    binder.scope.find(syntax.name.text);
-  const initializer = local && initializers.get(local.name);
-  return initializer && depth < MAX_NESTING_DEPTH
-    ? findOrigin(binder, initializer, depth + 1)
-    : null;
+  const value = depth < MAX_NESTING_DEPTH && findOnlyValue(binder, syntax);
+  if (value) return findOrigin(binder, value, depth + 1);
+  if (isInterned || syntax.kind === 'new') return { kind: isInterned ? 'shared' : 'fresh', syntax };
+  const isSum = syntax.kind === 'binary' && syntax.operator === '+';
+  if (!isSum && !hasConstantForm(syntax, true)) return null;
+  const { type, code } = inspectValue(binder, syntax);
+  if (code.kind === 'constant' || isPrimitive(type)) return { kind: 'shared', syntax };
+  return isSum ? { kind: 'fresh', syntax } : null;
 }
 
 /** Tests whether two references are one object. */
@@ -43,18 +67,22 @@ export function compareIdentity(
   right: Value,
 ): Expression {
   const areEqual = createComparison('==', left.code, right.code);
-  const isString = hasRole(left.type, 'string') && hasRole(right.type, 'string');
-  const isNumber =
-    left.type === right.type &&
-    (hasRole(left.type, 'boxedInt32') || hasRole(left.type, 'boxedInt64'));
-  if (binder.context.isLibrary || areEqual.kind === 'constant' || !(isString || isNumber))
-    return areEqual;
+  const lacksIdentity = ({ type }: Value) =>
+    type.kind !== 'null' &&
+    (['string', 'boxedInt32', 'boxedInt64'] as const).some((role) =>
+      isSubtype(binder.compilation, binder.getRole(role), binder.getConcreteType(type)),
+    );
+  if (binder.context.isLibrary || areEqual.kind === 'constant') return areEqual;
+  if (!lacksIdentity(left) || !lacksIdentity(right)) return areEqual;
+  const isShortcut = getFileIndex(binder.context.file).equalityShortcuts.has(syntax);
   const [first, second] = [syntax.left, syntax.right].map((operand) => findOrigin(binder, operand));
-  if (!first || !second)
-    return isString
+  if (!first || !second) {
+    if (isShortcut) return areEqual;
+    return hasRole(left.type, 'string') && hasRole(right.type, 'string')
       ? binder.fail(syntax, 'stringIdentity').code
-      : callLibrary('areJavaBoxesIdentical', left.code, right.code, FALSE);
+      : callLibrary('areJavaObjectsIdentical', left.code, right.code, FALSE);
+  }
   if (first.syntax === second.syntax) return areEqual;
   if (first.kind === 'fresh' || second.kind === 'fresh') return createSequence([areEqual], FALSE);
-  return isString ? areEqual : callLibrary('areJavaBoxesIdentical', left.code, right.code, TRUE);
+  return callLibrary('areJavaObjectsIdentical', left.code, right.code, TRUE);
 }

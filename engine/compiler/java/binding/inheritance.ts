@@ -118,13 +118,26 @@ function validateOverride(compilation: Compilation, method: MethodSymbol): void 
     });
 }
 
+/** A subclass of a sealed type is one that it permits, and is final, sealed or non-sealed itself. */
+function canExtend(definition: TypeDefinition, base: TypeDefinition): boolean {
+  if (!base.modifiers.has('restricted')) return true;
+  const { permittedTypes = [] } = base.syntax as JavaClass;
+  const isPermitted =
+    permittedTypes.length > 0
+      ? permittedTypes.some((type) => type.kind === 'name' && type.name.text === definition.name)
+      : base.context.file === definition.context.file;
+  const modifiers = ['sealed', 'enum', 'restricted', 'unrestricted'];
+  return isPermitted && modifiers.some((modifier) => definition.modifiers.has(modifier));
+}
+
 export function validateJavaClass(compilation: Compilation, definition: TypeDefinition): void {
   const { baseTypes, interfaceTypes } = definition.syntax as JavaClass;
   for (const syntax of interfaceTypes ? baseTypes : []) {
     const type = new TypeResolver(compilation, definition.context).resolveType(syntax);
     if (
       type.kind === 'named' &&
-      hasCategory(type, 'interface') !== interfaceTypes?.includes(syntax)
+      (hasCategory(type, 'interface') !== interfaceTypes?.includes(syntax) ||
+        !canExtend(definition, type.definition))
     )
       compilation.reportError(definition.context.file, syntax, 'invalidBaseType', {
         type: compilation.formatType(type),

@@ -19,6 +19,7 @@ import {
   bindIncrementOperator,
   bindUnaryOperator,
 } from './operators';
+import { findBridge } from './uncheckedValues';
 
 function bindExpression(binder: Binder, syntax: ExpressionSyntax): Operand | null {
   switch (syntax.kind) {
@@ -60,6 +61,7 @@ export const javaRules: LanguageRules = {
   bindExpression,
   findConversion,
   findCommonType,
+  findBridge,
   iterate: iterateCollection,
   bindConstructorCall: bindConstructorChain,
   findImplementation: findJavaImplementation,

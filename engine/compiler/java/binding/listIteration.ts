@@ -19,8 +19,10 @@ import {
   readVariable,
   TRUE,
 } from '../../ir/builders';
-import type { Expression, Member } from '../../ir/nodes';
+import type { Expression, Member, Variable } from '../../ir/nodes';
 import { createArithmetic, createComparison, createConditional } from '../../ir/operations';
+import { castGenericValue, needsCast } from './uncheckedValues';
+import { getReadableType } from './wildcards';
 
 const RUNTIME_CLASS: Member = { externalName: 'runtimeClass' };
 
@@ -35,7 +37,11 @@ function inlineListIteration(
   iteration: Iteration,
   span: Span,
 ): Iteration {
-  const variables = [createLocal(), createLocal(), createLocal()];
+  const variables: Variable[] = [
+    { storage: 'local', isReadOnly: true },
+    createLocal(),
+    createLocal(),
+  ];
   const [isList, index, expectedModCount] = variables.map(readVariable);
   const [items, modCount] = ['items', 'modCount'].map((name) =>
     readField(
@@ -79,7 +85,7 @@ function inlineListIteration(
 /** Plans a for-each loop over an `Iterable`. Java never closes the iterator. */
 export function iterateCollection(binder: Binder, source: Value, span: Span): Iteration {
   const variable = createLocal();
-  const collection = createValue(source.type, readVariable(variable));
+  const collection = createValue(getReadableType(binder, source.type), readVariable(variable));
   const listType = binder.compilation.findDefinitions('java.util.ArrayList')[0].selfType;
   const general = iterateByIterator(binder, collection, span);
   const canBeList =
@@ -87,5 +93,11 @@ export function iterateCollection(binder: Binder, source: Value, span: Span): It
   const { setup, condition, update, current } = canBeList
     ? inlineListIteration(binder, listType, collection.code, general, span)
     : general;
-  return { setup: [declareVariable(variable, source.code), ...setup], condition, update, current };
+  const isCast = needsCast(binder, listType.typeArguments[0], current.type);
+  return {
+    setup: [declareVariable(variable, source.code), ...setup],
+    condition,
+    update,
+    current: isCast ? castGenericValue(binder, current) : current,
+  };
 }

@@ -19,10 +19,11 @@ import {
 import type { ExpressionOf, Identifier } from '../../classModel/syntaxTree';
 import { CONSTRUCTOR_NAME } from '../../classModel/syntaxTree';
 import { createSequence, createTemporary, isPlace, readField } from '../../ir/builders';
-import type { Expression } from '../../ir/nodes';
+import type { Expression, Place } from '../../ir/nodes';
 import { hasConstantForm } from '../syntax/javaNodes';
 import { recordCapture } from './effectivelyFinal';
 import { findCapture, listEnclosingLevels } from './enclosingInstances';
+import { getReadableType } from './wildcards';
 
 /** Evaluates a final field whose initializer is a constant expression. */
 function findConstantValue(binder: Binder, field: FieldSymbol): Expression | null {
@@ -63,6 +64,12 @@ function canInitialize(
   );
 }
 
+/** Evaluates `effect` before `place`. The result stays assignable where the IR allows it. */
+function prependEffect(effect: Expression, place: Place): Expression {
+  if (place.kind === 'field') return { ...place, object: createSequence([effect], place.object) };
+  return isPlace(effect) ? place : createSequence([effect], place);
+}
+
 export function accessJavaField(
   binder: Binder,
   name: Identifier,
@@ -80,10 +87,10 @@ export function accessJavaField(
     receiver && !field.isStatic
       ? readField(receiver.code, field.member)
       : binder.generator.getStaticField(field, binder.getConcreteType(owner));
-  const needsReceiver = field.isStatic && receiver && !isPlace(receiver.code);
+  const needsReceiver = field.isStatic && receiver && receiver.code.kind !== 'variable';
   const storage = field.isReadOnly && !canInitialize(binder, field) ? 'readOnly' : 'variable';
   return {
-    ...createValue(type, needsReceiver ? createSequence([receiver.code], place) : place, storage),
+    ...createValue(type, needsReceiver ? prependEffect(receiver.code, place) : place, storage),
     field,
   };
 }
@@ -112,7 +119,7 @@ export function isInherited(binder: Binder, type: Type, member: MemberSymbol): b
 
 export function reportMissingMember(binder: Binder, type: Type, name: Identifier): Value {
   const isHidden = lookUpMembers(binder.compilation, type, name.text).some(
-    ({ member }) => !member.context.isLibrary && member.accessibility === 'private',
+    ({ member }) => !member.context.isLibrary && member.accessibility !== 'public',
   );
   return binder.fail(name, isHidden ? 'inaccessibleMember' : 'unknownMember', {
     type: binder.formatType(type),
@@ -157,7 +164,9 @@ export function bindQualifier(
       ? operand
       : binder.toValue(operand, syntax.target);
   binder.compilation.observer.visitQualifiedName?.(binder.context, syntax.name, target);
-  return target;
+  return target.kind === 'value'
+    ? { ...target, type: getReadableType(binder, target.type) }
+    : target;
 }
 
 export function bindJavaMember(binder: Binder, syntax: ExpressionOf<'member'>): Operand {

@@ -1,7 +1,7 @@
 import { prepareTarget } from '../../classModel/binding/assignments';
 import type { Binder } from '../../classModel/binding/Binder';
 import { convertExplicitly } from '../../classModel/binding/conversions';
-import type { Value } from '../../classModel/binding/operands';
+import type { Operand, Value } from '../../classModel/binding/operands';
 import { createValue } from '../../classModel/binding/operands';
 import { applyBinary, captureOperand, reportOperands } from '../../classModel/binding/operators';
 import { applyUnary } from '../../classModel/binding/unaryOperators';
@@ -14,10 +14,12 @@ import { callLibrary, createConstant, createSequence } from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import { createConcatenation, createNot } from '../../ir/operations';
 import { formatJavaFloat } from '../library/javaNumberText';
+import { checkStore, needsStoreCheck } from './arrayTypes';
 import { getUnboxedType, unboxValue } from './boxing';
 import { canCast } from './conversions';
 import { recordAssignment } from './effectivelyFinal';
 import { compareIdentity } from './identity';
+import { relaxCast } from './uncheckedValues';
 
 /** Converts as string concatenation does. */
 function formatOperand(binder: Binder, value: Value, span: Span): Expression {
@@ -32,8 +34,9 @@ function formatOperand(binder: Binder, value: Value, span: Span): Expression {
   if (hasRole(type, 'char')) return callLibrary('convertCharacterToString', code);
   if (hasRole(type, 'float32') || hasRole(type, 'float64'))
     return callLibrary('formatJavaFloat', code, createConstant(hasRole(type, 'float32')));
+  const uncast = hasRole(type, 'string') ? code : relaxCast(binder, code, binder.getRole('object'));
   const isNative = isPrimitive(type) || (hasNativeBox(type) && !hasRole(type, 'element'));
-  return isNative
+  return isNative && uncast === code
     ? callLibrary('formatNativeValue', code)
     : binder.callHelper('formatObject', [], [value], span).code;
 }
@@ -91,14 +94,24 @@ function convertResult(binder: Binder, result: Value, type: Type, span: Span): E
   return binder.convert(narrowed, type, span).code;
 }
 
-function bindTarget(binder: Binder, syntax: ExpressionSyntax, effects: Expression[] | null) {
+function bindTargetOperand(binder: Binder, syntax: ExpressionSyntax): Operand {
   if (syntax.kind === 'name') recordAssignment(binder, syntax.name);
-  return prepareTarget(binder, binder.bindOperand(syntax), syntax, effects);
+  return binder.bindOperand(syntax);
 }
 
 export function bindAssignmentOperator(binder: Binder, syntax: ExpressionOf<'assignment'>): Value {
   const effects: Expression[] = [];
-  const target = bindTarget(binder, syntax.target, syntax.operator ? effects : null);
+  const operand = bindTargetOperand(binder, syntax.target);
+  const checksStore =
+    syntax.target.kind === 'index' &&
+    operand.kind === 'value' &&
+    needsStoreCheck(binder, operand.type);
+  const target = prepareTarget(
+    binder,
+    operand,
+    syntax.target,
+    syntax.operator || checksStore ? effects : null,
+  );
   const value = syntax.operator
     ? convertResult(
         binder,
@@ -113,12 +126,15 @@ export function bindAssignmentOperator(binder: Binder, syntax: ExpressionOf<'ass
         syntax,
       )
     : binder.bindConverted(syntax.value, target.type);
-  return createValue(target.type, createSequence(effects, target.write(value)));
+  const place = checksStore ? target.read().code : null;
+  const stored = place?.kind === 'element' ? checkStore(binder, place.array, value, syntax) : value;
+  return createValue(target.type, createSequence(effects, target.write(stored)));
 }
 
 export function bindIncrementOperator(binder: Binder, syntax: ExpressionOf<'increment'>): Value {
   const effects: Expression[] = [];
-  const target = bindTarget(binder, syntax.operand, effects);
+  const operand = bindTargetOperand(binder, syntax.operand);
+  const target = prepareTarget(binder, operand, syntax.operand, effects);
   const current = syntax.isPrefix ? target.read() : captureOperand(target.read(), effects);
   if (!isNumeric(getUnboxedType(binder, target.type)))
     return reportOperands(binder, syntax.operator, [current], syntax);

@@ -3,14 +3,11 @@ import { emitCall } from '../../classModel/binding/emitCall';
 import type { Value } from '../../classModel/binding/operands';
 import { createValue, ERROR_VALUE, isError } from '../../classModel/binding/operands';
 import { captureOperand } from '../../classModel/binding/operators';
-import { getArrayStorage, testType } from '../../classModel/generation/representation';
+import { getClassType, testType } from '../../classModel/generation/representation';
 import { listDeclaredMethods } from '../../classModel/symbols/overrides';
-import type { ArrayType } from '../../classModel/symbols/types';
-import { hasRole, isPrimitive } from '../../classModel/symbols/types';
+import { hasCategory, isPrimitive } from '../../classModel/symbols/types';
 import type { ExpressionSyntax, Identifier, TypeSyntax } from '../../classModel/syntaxTree';
-import type { Span } from '../../diagnostics/SourceFile';
 import {
-  callLibrary,
   createAssignment,
   createConstant,
   createExpressionFunction,
@@ -21,21 +18,9 @@ import {
   readVariable,
 } from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
-import { getBoxedType } from './boxing';
+import { testArrayType } from './arrayTypes';
+import { getBoxedType, getLanguageType } from './boxing';
 import { canCast } from './conversions';
-
-/** An array of references does not keep its element type, so only `Object[]` can be tested. */
-function testArrayType(
-  binder: Binder,
-  { code }: Value,
-  { element }: ArrayType,
-  span: Span,
-): Expression {
-  const storage = getArrayStorage(element);
-  if (storage === 'any' && !hasRole(element, 'object'))
-    binder.failUnsupported(span, `instanceof ${binder.formatType(element)}[]`);
-  return callLibrary('isJavaArray', code, createConstant(storage));
-}
 
 export function bindInstanceOf(
   binder: Binder,
@@ -71,7 +56,7 @@ export function bindInstanceOf(
     });
   const test =
     type.kind === 'array'
-      ? testArrayType(binder, input, type, typeSyntax)
+      ? testArrayType(binder, input.code, input.type, type)
       : testType(
           binder.generator,
           input.code,
@@ -83,16 +68,25 @@ export function bindInstanceOf(
 
 /** Binds `Type.class`. The class of an enum knows its constants. */
 export function bindClassLiteral(binder: Binder, syntax: TypeSyntax): Value {
-  const type = binder.resolveType(syntax);
-  if (type.kind !== 'named')
-    return binder.failUnsupported(syntax, `${binder.formatType(type)}.class`);
-  if (isPrimitive(type))
+  const type = binder.resolver.resolveReturnType(syntax);
+  if (type.kind === 'error') return ERROR_VALUE;
+  if (type.kind === 'parameter') return binder.failUnsupported(syntax, `${type.name}.class`);
+  if (type.kind !== 'named' || isPrimitive(type)) {
+    const name =
+      type.kind === 'array'
+        ? binder.dialect.getRuntimeTypeName(getClassType(binder.generator, type))
+        : binder.formatType(type);
     return binder.callHelper(
-      'getPrimitiveClass',
-      [getBoxedType(binder, type)],
-      [createValue(binder.getRole('string'), createConstant(type.definition.name))],
+      'getNamedClass',
+      [
+        type.kind === 'void'
+          ? getLanguageType(binder.compilation, 'Void')
+          : getBoxedType(binder, type),
+      ],
+      [createValue(binder.getRole('string'), createConstant(name))],
       syntax,
     );
+  }
   const { generator } = binder;
   const constants = type.definition.modifiers.has('enum')
     ? emitCall(binder, { ...listDeclaredMethods(type, 'values')[0], typeArguments: [] }, null, [])
@@ -109,6 +103,7 @@ export function bindClassLiteral(binder: Binder, syntax: TypeSyntax): Value {
       kind: 'functionValue',
       target: test,
     }),
+    createConstant(hasCategory(type, 'interface')),
   ];
   return binder.callHelper(
     'createClassLiteral',

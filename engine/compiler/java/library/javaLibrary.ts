@@ -1,8 +1,10 @@
+import * as math from './javaMath';
 import * as numberText from './javaNumberText';
 import { compileJavaPattern } from './javaPatterns';
 import * as values from './javaValues';
 
 export const javaLibrary = {
+  ...math,
   ...numberText,
   ...values,
 

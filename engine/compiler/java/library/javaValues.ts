@@ -1,5 +1,6 @@
 import { throwFault } from '../../library/faults';
 import type { RuntimeClass } from '../../library/objects';
+import { tagArray } from '../../library/objects';
 
 const ARRAY_CONSTRUCTORS = {
   int8: Int8Array,
@@ -14,8 +15,63 @@ const ARRAY_CONSTRUCTORS = {
 
 type JavaArrayStorage = keyof typeof ARRAY_CONSTRUCTORS;
 
+/** An array that code has converted to a supertype. */
+interface TaggedArray {
+  runtimeClass?: RuntimeClass;
+  testElement?: (value: unknown) => boolean;
+}
+
+const ELEMENT_CODES = {
+  int8: 'B',
+  int16: 'S',
+  uint16: 'C',
+  int32: 'I',
+  int64: 'J',
+  float32: 'F',
+  float64: 'D',
+};
+
+/** With the storage `any`, tests for an array of references. */
 export function isJavaArray(value: unknown, storage: JavaArrayStorage): boolean {
-  return value instanceof ARRAY_CONSTRUCTORS[storage];
+  return (
+    value instanceof ARRAY_CONSTRUCTORS[storage] &&
+    (value as TaggedArray).runtimeClass?.typeName !== '[Z'
+  );
+}
+
+/** Returns the class name of an array of numbers, such as `[I`, and null for any other value. */
+export function findTypedArrayName(value: unknown): string | null {
+  if (!ArrayBuffer.isView(value)) return null;
+  const [, code] =
+    Object.entries(ELEMENT_CODES).find(([storage]) =>
+      isJavaArray(value, storage as JavaArrayStorage),
+    ) ?? [];
+  return `[${code}`;
+}
+
+/** The first class that an array gets stays. */
+export function tagJavaArray(
+  array: TaggedArray | null,
+  runtimeClass: RuntimeClass,
+  testElement: TaggedArray['testElement'],
+): TaggedArray | null {
+  if (array !== null) array.testElement ??= testElement;
+  return tagArray(array, runtimeClass);
+}
+
+/** Gives `copy` the class of `source`, if that has one. */
+export function copyJavaArrayClass(source: TaggedArray, copy: TaggedArray): TaggedArray | null {
+  return source.runtimeClass ? tagJavaArray(copy, source.runtimeClass, source.testElement) : copy;
+}
+
+export function canStoreInJavaArray(array: TaggedArray, value: unknown): boolean {
+  return array.testElement === undefined || value === null || array.testElement(value);
+}
+
+export function requireJavaArrayClass(value: unknown): unknown {
+  return Array.isArray(value) && !(value as TaggedArray).runtimeClass
+    ? throwFault('unsupported', 'a cast or type test of an array whose element class is unknown')
+    : value;
 }
 
 export function castJavaArray(value: unknown, storage: JavaArrayStorage): unknown {
@@ -37,6 +93,20 @@ export function formatNativeValue(value: string | number | bigint | boolean | nu
   return `${value}`;
 }
 
+const propertyPatterns = new Map<string, RegExp>();
+
+/** `property` is what a regular expression accepts in `\p{}`. An invalid code point has none. */
+export function hasUnicodeProperty(codePoint: number, property: string): boolean {
+  const pattern = propertyPatterns.get(property) ?? new RegExp(`\\p{${property}}`, 'u');
+  propertyPatterns.set(property, pattern);
+  return codePoint >= 0 && codePoint <= 0x10ffff && pattern.test(String.fromCodePoint(codePoint));
+}
+
+/** Returns how many milliseconds the device's clock is ahead of UTC at the Unix time `time`. */
+export function getZoneOffset(time: number): number {
+  return new Date(time).getTimezoneOffset() * -60_000;
+}
+
 export function isNativeNumber(value: unknown): boolean {
   return typeof value === 'number';
 }
@@ -46,17 +116,22 @@ export function isNativeString(value: unknown): boolean {
 }
 
 /**
- * Java caches the boxes from -128 to 127. Two other boxes of one value are identical only if one was
- * copied from the other, which is unknown unless `areBoxedSeparately`.
+ * Two equal strings, or two equal boxes outside Java's cache of -128 to 127, are identical only if
+ * one was copied from the other. That is unknown unless `areCreatedSeparately`, in which case the
+ * strings are interned ones.
  */
-export function areJavaBoxesIdentical(
-  first: number | bigint | null,
-  second: number | bigint | null,
-  areBoxedSeparately: boolean,
+export function areJavaObjectsIdentical(
+  first: unknown,
+  second: unknown,
+  areCreatedSeparately: boolean,
 ): boolean {
-  if (first !== second || first === null || (first >= -128 && first <= 127))
-    return first === second;
-  return areBoxedSeparately
-    ? false
-    : throwFault('unsupported', `'==' between boxed numbers outside -128 to 127. Use equals().`);
+  if (first !== second) return false;
+  if (typeof first === 'string')
+    return (
+      areCreatedSeparately || throwFault('unsupported', `'==' between equal strings. Use equals().`)
+    );
+  const isUncachedBox =
+    (typeof first === 'number' || typeof first === 'bigint') && (first < -128 || first > 127);
+  if (!isUncachedBox || areCreatedSeparately) return !isUncachedBox;
+  return throwFault('unsupported', `'==' between boxed numbers outside -128 to 127. Use equals().`);
 }

@@ -1,5 +1,5 @@
 import { writeEach } from '../../classModel/writeRepeated';
-import { getBoxName, NUMBER_TYPES, PRIMITIVE_TYPES, STREAM_TYPES } from './primitives';
+import { getBoxName, PRIMITIVE_TYPES, STREAM_TYPES } from './primitives';
 
 /** `type` is a primitive type, or `T` for every reference type. */
 function writeArrayMethods(type: string): string {
@@ -22,7 +22,7 @@ function writeArrayMethods(type: string): string {
     if (start > end) throw new IllegalArgumentException(start + " > " + end);
     ${type}[] copy = ${isGeneric ? '(T[]) new Object' : `new ${type}`}[end - start];
     System.arraycopy(items, start, copy, 0, Math.min(end, items.length) - start);
-    return copy;
+    return ${isGeneric ? 'Native.copyJavaArrayClass(items, copy)' : 'copy'};
   }
   ${head} int mismatch(${type}[] first, ${type}[] second) {
     int length = Math.min(first.length, second.length);
@@ -114,7 +114,7 @@ public final class Arrays {
   static Object convertDeeply(Object value) {
     List<Object> list = new ArrayList<>();
     if (value instanceof Object[] items) for (Object item : items) list.add(convertDeeply(item));
-    ${writeEach([...NUMBER_TYPES, 'char'], (type) => `else if (value instanceof ${type}[] items) for (${type} item : items) list.add(item);`)}
+    ${writeEach(PRIMITIVE_TYPES, (type) => `else if (value instanceof ${type}[] items) for (${type} item : items) list.add(item);`)}
     else return value;
     return list;
   }

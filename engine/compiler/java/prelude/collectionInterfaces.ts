@@ -101,7 +101,7 @@ public interface Collection<E> extends Iterable<E> {
   }
   default <T> T[] toArray(T[] target) {
     T[] items = (T[]) toArray();
-    if (target.length < items.length) return items;
+    if (target.length < items.length) return Native.copyJavaArrayClass(target, items);
     System.arraycopy(items, 0, target, 0, items.length);
     if (target.length > items.length) target[items.length] = null;
     return target;

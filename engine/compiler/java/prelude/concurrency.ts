@@ -73,7 +73,10 @@ public class AtomicReference<V> { ${writeAtomicMembers('AtomicReference', 'V', '
 export const THREAD = `package java.lang;
 public final class Thread {
   private Thread() {}
-  public static void sleep(long milliseconds) throws InterruptedException {}
+  public static void sleep(long milliseconds) throws InterruptedException {
+    if (milliseconds < 0) throw new IllegalArgumentException("timeout value is negative");
+    System.sleptMilliseconds += milliseconds;
+  }
   public static Thread currentThread() { return new Thread(); }
   public String getName() { return "main"; }
   public void interrupt() {}

@@ -1,7 +1,21 @@
 import { writeEach } from '../../classModel/writeRepeated';
 
+const INDEX_MESSAGES: Record<string, string> = {
+  IndexOutOfBoundsException: 'Index',
+  ArrayIndexOutOfBoundsException: 'Array index',
+  StringIndexOutOfBoundsException: 'String index',
+};
+
+function writeExtraConstructor(name: string): string {
+  if (name in INDEX_MESSAGES)
+    return `public ${name}(int index) { super("${INDEX_MESSAGES[name]} out of range: " + index); }`;
+  return ['Exception', 'RuntimeException', 'Error'].includes(name)
+    ? `protected ${name}(String message, Throwable cause, boolean allowsSuppression, boolean hasStackTrace) { super(message, cause, allowsSuppression, hasStackTrace); }`
+    : '';
+}
+
 /** Each entry is a base class and the names of its subclasses. */
-function writeExceptions(subclassesByBase: Record<string, string>): string {
+export function writeExceptions(subclassesByBase: Record<string, string>): string {
   return writeEach(Object.entries(subclassesByBase), ([base, names]) =>
     writeEach(
       names.split(' '),
@@ -10,6 +24,7 @@ function writeExceptions(subclassesByBase: Record<string, string>): string {
   public ${name}(String message) { super(message); }
   public ${name}(String message, Throwable cause) { super(message, cause); }
   public ${name}(Throwable cause) { super(cause); }
+  ${writeExtraConstructor(name)}
 }`,
     ),
   );
@@ -17,15 +32,16 @@ function writeExceptions(subclassesByBase: Record<string, string>): string {
 
 export const UTILITY_EXCEPTIONS = `package java.util;
 ${writeExceptions({
-  RuntimeException: 'NoSuchElementException ConcurrentModificationException EmptyStackException',
+  RuntimeException:
+    'NoSuchElementException ConcurrentModificationException EmptyStackException MissingResourceException',
   NoSuchElementException: 'InputMismatchException',
   IllegalArgumentException: 'IllegalFormatException',
   IllegalFormatException:
-    'IllegalFormatConversionException MissingFormatArgumentException UnknownFormatConversionException',
+    'IllegalFormatConversionException MissingFormatArgumentException UnknownFormatConversionException MissingFormatWidthException IllegalFormatPrecisionException FormatFlagsConversionMismatchException IllegalFormatFlagsException',
 })}`;
 
 export const IO_EXCEPTIONS = `package java.io;
-${writeExceptions({ Exception: 'IOException', IOException: 'FileNotFoundException EOFException', RuntimeException: 'UncheckedIOException' })}`;
+${writeExceptions({ Exception: 'IOException', IOException: 'FileNotFoundException EOFException UnsupportedEncodingException', RuntimeException: 'UncheckedIOException' })}`;
 
 export const EXCEPTIONS = String.raw`
 package java.lang;
@@ -36,10 +52,12 @@ public class Throwable implements Serializable {
   private final Throwable[] suppressed = {};
   // The JVM describes the failed bytecode, which no other runtime can reproduce.
   boolean hasUnknownMessage;
+  private boolean allowsSuppression = true;
   public Throwable() { this(null, null); }
   public Throwable(String message) { this(message, null); }
   public Throwable(Throwable cause) { this(cause == null ? null : cause.toString(), cause); }
   public Throwable(String message, Throwable cause) { this.message = message; this.cause = cause; }
+  protected Throwable(String message, Throwable cause, boolean allowsSuppression, boolean hasStackTrace) { this(message, cause); this.allowsSuppression = allowsSuppression; }
   final Throwable withUnknownMessage() { hasUnknownMessage = true; return this; }
   public String getMessage() {
     if (hasUnknownMessage) Native.throwFault("unsupported", "the message of this " + getClass().getSimpleName());
@@ -48,10 +66,14 @@ public class Throwable implements Serializable {
   public String getLocalizedMessage() { return getMessage(); }
   public Throwable getCause() { return cause; }
   public Throwable initCause(Throwable cause) { this.cause = cause; return this; }
-  public final void addSuppressed(Throwable exception) { Native.asList(suppressed).push(exception); }
+  public final void addSuppressed(Throwable exception) { if (allowsSuppression) Native.asList(suppressed).push(exception); }
   public final Throwable[] getSuppressed() { return suppressed.clone(); }
   public Throwable fillInStackTrace() { return this; }
   public void printStackTrace() { System.err.println(Helpers.DescribeException(this)); }
+  public void printStackTrace(PrintStream output) {
+    if (output != System.err) Native.throwFault("unsupported", "a stack trace outside the standard error");
+    printStackTrace();
+  }
   public String toString() {
     String text = getLocalizedMessage();
     return getClass().getName() + (text == null ? "" : ": " + text);
@@ -66,10 +88,14 @@ public class AssertionError extends Error {
 
 ${writeExceptions({
   Throwable: 'Exception Error',
+  Error: 'VirtualMachineError',
+  VirtualMachineError: 'InternalError OutOfMemoryError StackOverflowError UnknownError',
+  ReflectiveOperationException:
+    'ClassNotFoundException IllegalAccessException InstantiationException NoSuchFieldException NoSuchMethodException',
   Exception:
-    'RuntimeException InterruptedException CloneNotSupportedException ClassNotFoundException IllegalAccessException InstantiationException NoSuchFieldException NoSuchMethodException',
+    'RuntimeException InterruptedException CloneNotSupportedException ReflectiveOperationException',
   RuntimeException:
-    'ArithmeticException ClassCastException IllegalArgumentException IllegalStateException IndexOutOfBoundsException NegativeArraySizeException NullPointerException UnsupportedOperationException SecurityException',
+    'ArithmeticException ArrayStoreException ClassCastException IllegalArgumentException IllegalStateException IndexOutOfBoundsException NegativeArraySizeException NullPointerException UnsupportedOperationException SecurityException',
   IllegalArgumentException: 'NumberFormatException',
   IndexOutOfBoundsException: 'ArrayIndexOutOfBoundsException StringIndexOutOfBoundsException',
 })}

@@ -5,6 +5,7 @@ import type { CompilationInput } from '../../languageFrontEnd';
 import { parseFile } from '../syntax/parseFile';
 import { ARRAYS } from './arrays';
 import { BIG_NUMBERS } from './bigNumbers';
+import { CHARACTERS } from './characters';
 import { COLLECTION_INTERFACES } from './collectionInterfaces';
 import { COLLECTIONS } from './collections';
 import { COLLECTORS } from './collectors';
@@ -43,15 +44,15 @@ const STANDARD_SOURCES = {
   ARRAYS,
   ATOMICS,
   BASE_64,
-  CHARSETS,
-  DATE_UNITS,
-  DATES,
-  POINTS,
   BIG_NUMBERS,
-  COLLECTION_INTERFACES,
+  CHARACTERS,
+  CHARSETS,
   COLLECTIONS,
+  COLLECTION_INTERFACES,
   COLLECTORS,
   CONCURRENCY,
+  DATES,
+  DATE_UNITS,
   DECIMAL_FORMAT,
   EXCEPTIONS,
   FORMAT_STRING,
@@ -65,6 +66,7 @@ const STANDARD_SOURCES = {
   NUMBERS,
   OBJECTS,
   OPTIONALS,
+  POINTS,
   PRIMITIVE_STREAMS,
   QUEUES,
   RANDOM,
@@ -78,16 +80,7 @@ const STANDARD_SOURCES = {
 };
 
 const IMPORTS = writeEach(
-  [
-    'io',
-    'math',
-    'nio.charset',
-    'util',
-    'util.function',
-    'util.regex',
-    'nio.charset',
-    'util.stream',
-  ],
+  ['io', 'math', 'nio.charset', 'util', 'util.function', 'util.regex', 'util.stream'],
   (name) => `import java.${name}.*;`,
   ' ',
 );

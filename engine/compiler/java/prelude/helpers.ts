@@ -10,13 +10,14 @@ final class Helpers {
     if (name == null) throw new NullPointerException("Name is null");
     throw new IllegalArgumentException("No enum constant " + ((Enum) constants[0]).getDeclaringClass().getCanonicalName() + "." + name);
   }
-  public static <T> Class<T> createClassLiteral(Object runtimeClass, Object constants, Object test) {
+  public static <T> Class<T> createClassLiteral(Object runtimeClass, Object constants, Object test, Object isInterface) {
     Class<T> type = Class.from(Native.cast(runtimeClass));
     type.constants = Native.cast(constants);
     type.test = Native.cast(test);
+    type.isInterface = (Boolean) isInterface;
     return type;
   }
-  public static <T> Class<T> getPrimitiveClass(String name) { return Class.getNamed(name); }
+  public static <T> Class<T> getNamedClass(String name) { return Class.getNamed(name); }
   public static void closeResource(AutoCloseable resource, Throwable failure) {
     try {
       if (resource != null) resource.close();
@@ -26,11 +27,20 @@ final class Helpers {
     }
   }
   public static Object throwConcurrentModification() { throw new ConcurrentModificationException(); }
+  public static Object checkArrayStore(Object array, Object value) {
+    if (!Native.canStoreInJavaArray(array, value)) throw new ArrayStoreException(value.getClass().getName());
+    return value;
+  }
+  // It never returns. Its result lets a caller write a throw statement.
+  static RuntimeException failUnsupported(String construct) { Native.throwFault("unsupported", construct); return null; }
   static void checkIndex(int index, int length) {
     if (index < 0 || index >= length) throw new IndexOutOfBoundsException("Index " + index + " out of bounds for length " + length);
   }
   static int compareWith(Comparator comparator, Object first, Object second) {
-    return comparator != null ? comparator.compare(first, second) : ((Comparable) first).compareTo(second);
+    if (comparator != null) return comparator.compare(first, second);
+    if (Native.isNativeNumber(first) && Native.isNativeNumber(second)) return Integer.compare(Native.readInt(first), Native.readInt(second));
+    if (Native.isNativeString(first) && Native.isNativeString(second)) return Native.compareOrdinal(Native.cast(first), Native.cast(second));
+    return ((Comparable) first).compareTo(second);
   }
 
   public static Throwable ConvertFault(String kind, String detail) {
@@ -39,7 +49,7 @@ final class Helpers {
       case "indexOutOfRange": return new ArrayIndexOutOfBoundsException(detail);
       case "divideByZero": return new ArithmeticException("/ by zero");
       case "negativeLength": return new NegativeArraySizeException(detail);
-      case "invalidCast": return detail.isEmpty() ? new ClassCastException().withUnknownMessage() : new ClassCastException(describeCast(detail.slice(0, detail.find("\n", 0)), detail.slice(detail.find("\n", 0) + 1, detail.length())));
+      case "invalidCast": return detail.isEmpty() || detail.contains("?") ? new ClassCastException().withUnknownMessage() : new ClassCastException(describeCast(detail.slice(0, detail.find("\n", 0)), detail.slice(detail.find("\n", 0) + 1, detail.length())));
       default: return null;
     }
   }
@@ -49,7 +59,7 @@ final class Helpers {
     return "class " + source + " cannot be cast to class " + target + " (" + modules + ")";
   }
   static String describeModule(String className) {
-    return className.startsWith("java.") ? "module java.base of loader 'bootstrap'" : "unnamed module of loader 'app'";
+    return className.startsWith("java.") || className.contains("[Ljava.") || (className.startsWith("[") && !className.endsWith(";")) ? "module java.base of loader 'bootstrap'" : "unnamed module of loader 'app'";
   }
   public static String DescribeException(Throwable exception) {
     String message = exception.hasUnknownMessage ? null : exception.getMessage();

@@ -15,6 +15,9 @@ final class Native {
   static native boolean isNativeNumber(Object value);
   static native boolean isNativeString(Object value);
   static native boolean isJavaArray(Object value, String storage);
+  static native String findTypedArrayName(Object value);
+  static native boolean canStoreInJavaArray(Object array, Object value);
+  static native <T> T copyJavaArrayClass(Object source, T copy);
   static native RuntimeClass getClassOf(Object value);
   static native RuntimeClass getBaseClass(RuntimeClass type);
   static native int getIdentityHash(Object value);
@@ -46,8 +49,7 @@ final class Native {
   static native int compareOrdinal(String first, String second);
   static native int getStringHash(String text);
   static native String replaceAllText(String text, String oldText, String newText);
-  static native boolean isInCharacterClass(int character, String className);
-  static native int changeCharacterCase(int character, boolean isUpper);
+  static native boolean hasUnicodeProperty(int codePoint, String property);
   static native byte[] encodeUtf8(String text);
   static native String decodeUtf8(char[] bytes);
   static native NativePattern compileJavaPattern(String pattern, int flags);
@@ -57,6 +59,7 @@ final class Native {
   static native int readInputCharacter();
   static native double getRandom();
   static native double getCurrentTime();
+  static native double getZoneOffset(double time);
 }
 
 final class NativeList<T> {
@@ -69,8 +72,6 @@ final class NativeList<T> {
   native void splice(int index, int removedCount, T item);
 }
 
-
-
 final class RuntimeClass { native String typeName; }
 
 final class NativePattern {
@@ -82,5 +83,6 @@ final class NativeMatch {
   native int start, end;
   native String getGroup(int index);
   native String getNamedGroup(String name);
+  native int findGroupBound(Object indexOrName, int side);
 }
 `;

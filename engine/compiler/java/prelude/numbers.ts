@@ -3,7 +3,7 @@ import { capitalize } from '../../gameplayNames';
 import { getBoxName, NUMBER_TYPES } from './primitives';
 
 /** `Integer`, `Long` and `Boolean` are their own values. The other boxes have the value in their first field. */
-function writeBoxMembers(type: string, isNative: boolean): string {
+export function writeBoxMembers(type: string, isNative: boolean): string {
   const box = getBoxName(type);
   const parser = type === 'int' ? 'parseInt' : `parse${box}`;
   const creation = isNative
@@ -24,9 +24,9 @@ function writeBoxMembers(type: string, isNative: boolean): string {
   }`
   }`;
   return `${creation}
+  public static final Class<${box}> TYPE = ${type}.class;
   ${type === 'char' ? '' : `public static ${box} valueOf(String text) { return ${parser}(text); }`}
   ${writeEach(NUMBER_TYPES.includes(type) ? NUMBER_TYPES : [type], (target) => `public ${target} ${target}Value() { return (${target}) (${type}) this; }`)}
-  
   public static String toString(${type} value) { return "" + value; }
   public String toString() { return "" + (${type}) this; }
   public int hashCode() { return hashCode(this); }
@@ -68,6 +68,8 @@ function writeInteger(type: string, bitCount: number): string {
   public static ${type} divideUnsigned(${type} a, ${type} b) { return (${type}) (toUnsigned(a) / toUnsigned(b)); }
   public static ${type} remainderUnsigned(${type} a, ${type} b) { return (${type}) (toUnsigned(a) % toUnsigned(b)); }
   public static String toString(${type} value, int radix) { return Native.formatInteger(value, radix < 2 || radix > 36 ? 10 : radix); }
+  public static String toUnsignedString(${type} value, int radix) { return Native.formatInteger(toUnsigned(value), radix < 2 || radix > 36 ? 10 : radix); }
+  public static ${type} ${parser}(CharSequence text, int start, int end, int radix) { return ${parser}(text.subSequence(start, end).toString(), radix); }
   ${writeEach(Object.entries({ Binary: 2, Octal: 8, Unsigned: 10, Hex: 16 }), ([name, radix]) => `public static String to${name}String(${type} value) { return Native.formatInteger(toUnsigned(value), ${radix}); }`)}
   public static int bitCount(${type} value) { int count = 0; for (; value != 0; value &= value - 1) count++; return count; }
   public static int numberOfLeadingZeros(${type} value) { return ${type === 'int' ? 'Native.clz32(value)' : 'value >>> 32 == 0 ? 32 + Native.clz32((int) value) : Native.clz32((int) (value >>> 32))'}; }
@@ -95,6 +97,9 @@ function writeSmallInteger(type: string, bitCount: number): string {
   public static int hashCode(${type} value) { return value; }
   public static int compare(${type} a, ${type} b) { return a - b; }
   public static int toUnsignedInt(${type} value) { return value & ${2 ** bitCount - 1}; }
+  public static long toUnsignedLong(${type} value) { return toUnsignedInt(value); }
+  public static int compareUnsigned(${type} a, ${type} b) { return toUnsignedInt(a) - toUnsignedInt(b); }
+  public static ${box} valueOf(String text, int radix) { return parse${box}(text, radix); }
 }`;
 }
 
@@ -112,6 +117,13 @@ function writeFloat(type: string, bitCount: number, limits: string): string {
     Object value = Native.parseFloat64(text.trim().replaceAll("(?<=[\\\\d.])[fFdD]$", ""));
     if (value == null) throw new NumberFormatException(text.matches("[-+]?\\\\d*\\\\.\\\\d*\\\\..*") ? "multiple points" : "For input string: \\"" + text.trim() + '"');
     return (${type}) Native.readDouble(value);
+  }
+  public static String toHexString(${type} value) {
+    if (!isFinite(value)) return "" + value;
+    int exponent = Math.max(Math.getExponent(value), MIN_EXPONENT);
+    long mantissa = (long) Math.scalb((double) Math.abs(value), 52 - exponent);
+    String fraction = Long.toHexString(mantissa | 1L << 52).substring(1).replaceFirst("(?<=.)0+$", "");
+    return (Math.copySign(1, value) < 0 ? "-0x" : "0x") + (mantissa >> 52) + "." + fraction + "p" + (value == 0 ? 0 : exponent);
   }
   public static boolean isNaN(${type} value) { return value != value; }
   public static boolean isInfinite(${type} value) { return Math.abs(value) == POSITIVE_INFINITY; }
@@ -141,8 +153,10 @@ public abstract class Number implements Serializable {
   public short shortValue() { return (short) intValue(); }
   static NativeInteger parseInRange(String text, int radix, NativeInteger minimum, NativeInteger maximum) {
     if (text == null) throw new NumberFormatException("Cannot parse null string");
+    if (radix < 2 || radix > 36) throw new NumberFormatException("radix " + radix + (radix < 2 ? " less than Character.MIN_RADIX" : " greater than Character.MAX_RADIX"));
     Object parsed = Native.parseInteger(text, radix);
     NativeInteger value = Native.readNativeInteger(parsed);
+    if (minimum == 0 && (text.isEmpty() || text.startsWith("-") || (parsed != null && value > maximum))) throw new NumberFormatException().withUnknownMessage();
     if (parsed == null || value < minimum || value > maximum) throw new NumberFormatException("For input string: \"" + text + '"' + (radix == 10 ? "" : " under radix " + radix));
     return value;
   }
@@ -164,40 +178,5 @@ public final class Boolean implements Comparable<Boolean>, Serializable {
   public static boolean logicalAnd(boolean a, boolean b) { return a && b; }
   public static boolean logicalOr(boolean a, boolean b) { return a || b; }
   public static boolean logicalXor(boolean a, boolean b) { return a ^ b; }
-}
-
-public final class Character implements Comparable<Character>, Serializable {
-  ${writeBoxMembers('char', false)}
-  public static final char MIN_VALUE = 0, MAX_VALUE = 65535;
-  public static final int SIZE = 16, BYTES = 2, MIN_RADIX = 2, MAX_RADIX = 36;
-  public static int hashCode(char value) { return value; }
-  public static int compare(char a, char b) { return a - b; }
-  public static String toString(int codePoint) { return Native.convertCodePointToString(codePoint); }
-  public static char[] toChars(int codePoint) { return toString(codePoint).toCharArray(); }
-  public static boolean isDigit(int c) { return c < 128 ? c >= '0' && c <= '9' : Native.isInCharacterClass(c, "digit"); }
-  public static boolean isUpperCase(int c) { return c < 128 ? c >= 'A' && c <= 'Z' : Native.isInCharacterClass(c, "upper"); }
-  public static boolean isLowerCase(int c) { return c < 128 ? c >= 'a' && c <= 'z' : Native.isInCharacterClass(c, "lower"); }
-  public static boolean isLetter(int c) { return c < 128 ? isUpperCase(c) || isLowerCase(c) : Native.isInCharacterClass(c, "letter"); }
-  public static boolean isAlphabetic(int c) { return isLetter(c); }
-  public static boolean isLetterOrDigit(int c) { return isLetter(c) || isDigit(c); }
-  public static boolean isSpaceChar(int c) { return Native.isInCharacterClass(c, "separator"); }
-  public static boolean isISOControl(int c) { return Native.isInCharacterClass(c, "control"); }
-  public static boolean isWhitespace(int c) { return c < 128 ? (c >= 9 && c <= 13) || (c >= 28 && c <= 32) : isSpaceChar(c) && c != 0xa0 && c != 0x2007 && c != 0x202f; }
-  public static int toUpperCase(int c) { return Native.changeCharacterCase(c, true); }
-  public static int toLowerCase(int c) { return Native.changeCharacterCase(c, false); }
-  public static char toUpperCase(char c) { return (char) toUpperCase((int) c); }
-  public static char toLowerCase(char c) { return (char) toLowerCase((int) c); }
-  public static boolean isJavaIdentifierStart(int c) { return isLetter(c) || c == '_' || c == '$'; }
-  public static boolean isJavaIdentifierPart(int c) { return isJavaIdentifierStart(c) || isDigit(c); }
-  public static boolean isHighSurrogate(char c) { return c >> 10 == 0xd800 >> 10; }
-  public static boolean isLowSurrogate(char c) { return c >> 10 == 0xdc00 >> 10; }
-  public static boolean isSurrogate(char c) { return isHighSurrogate(c) || isLowSurrogate(c); }
-  public static int charCount(int codePoint) { return codePoint > 0xffff ? 2 : 1; }
-  public static int getNumericValue(int c) { return digit(c, 36); }
-  public static int digit(int c, int radix) {
-    int value = c >= 128 ? -1 : isDigit(c) ? c - '0' : isLetter(c) ? (c | 32) - 'a' + 10 : -1;
-    return value < radix ? value : -1;
-  }
-  public static char forDigit(int digit, int radix) { return (char) (digit < 0 || digit >= radix ? 0 : digit < 10 ? '0' + digit : 'a' + digit - 10); }
 }
 `;

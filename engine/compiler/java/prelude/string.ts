@@ -9,6 +9,8 @@ public interface CharSequence {
   CharSequence subSequence(int start, int end);
   default boolean isEmpty() { return length() == 0; }
   default IntStream chars() { return IntStream.range(0, length()).map(index -> charAt(index)); }
+  default IntStream codePoints() { return toString().codePoints(); }
+  static int compare(CharSequence first, CharSequence second) { return first.toString().compareTo(second.toString()); }
 }
 
 public final class String implements CharSequence, Comparable<String>, Serializable {
@@ -17,17 +19,19 @@ public final class String implements CharSequence, Comparable<String>, Serializa
   static String construct(CharSequence text) { return text.toString(); }
   static String construct(char[] characters) { return valueOf(characters); }
   static String construct(char[] characters, int start, int count) { return valueOf(characters, start, count); }
-  static String construct(byte[] bytes) {
-    char[] unsigned = new char[bytes.length];
-    for (int index = 0; index < bytes.length; index++) unsigned[index] = (char) (bytes[index] & 0xff);
-    return Native.decodeUtf8(unsigned);
+  static String construct(byte[] bytes) { return construct(bytes, StandardCharsets.UTF_8); }
+  static String construct(byte[] bytes, Charset charset) { return charset.decodeBytes(bytes); }
+  static String construct(byte[] bytes, String charsetName) throws UnsupportedEncodingException { return construct(bytes, Charset.forName(charsetName)); }
+  static String construct(byte[] bytes, int start, int count) { return construct(bytes, start, count, StandardCharsets.UTF_8); }
+  static String construct(byte[] bytes, int start, int count, Charset charset) { checkSlice(start, count, bytes.length); return construct(Arrays.copyOfRange(bytes, start, start + count), charset); }
+  private static void checkSlice(int start, int count, int length) {
+    if (start < 0 || count < 0 || count > length - start) throw new StringIndexOutOfBoundsException("offset " + start + ", count " + count + ", length " + length);
   }
-  static String construct(byte[] bytes, Charset charset) { return construct(bytes); }
-  static String construct(int[] codePoints, int start, int count) { return Arrays.stream(codePoints, start, start + count).mapToObj(Character::toString).collect(Collectors.joining()); }
+  static String construct(int[] codePoints, int start, int count) { checkSlice(start, count, codePoints.length); return Arrays.stream(codePoints, start, start + count).mapToObj(Character::toString).collect(Collectors.joining()); }
   ${writeEach(['int', 'long', 'float', 'double', 'char', 'boolean', 'Object'], (type) => `public static String valueOf(${type} value) { return "" + value; }`)}
   public static String valueOf(char[] characters) { return valueOf(characters, 0, characters.length); }
   public static String valueOf(char[] characters, int start, int count) {
-    if (start < 0 || count < 0 || count > characters.length - start) throw new StringIndexOutOfBoundsException("offset " + start + ", count " + count + ", length " + characters.length);
+    checkSlice(start, count, characters.length);
     return Native.joinCharacters(characters, start, count);
   }
   public static String copyValueOf(char[] characters) { return valueOf(characters); }
@@ -59,8 +63,21 @@ public final class String implements CharSequence, Comparable<String>, Serializa
     if (index < 0 || index >= length()) throw new StringIndexOutOfBoundsException("String index out of range: " + index);
     return charCodeAt(index);
   }
-  public int codePointAt(int index) { charAt(index); return readCodePoint(index); }
-  public int codePointCount(int start, int end) { return (int) substring(start, end).codePoints().count(); }
+  public int codePointAt(int index) {
+    if (index < 0 || index >= length()) throw new StringIndexOutOfBoundsException("index " + index + ", length " + length());
+    return readCodePoint(index);
+  }
+  public int codePointBefore(int index) {
+    if (index < 1 || index > length()) throw new StringIndexOutOfBoundsException(index);
+    return index > 1 && readCodePoint(index - 2) > 0xffff ? readCodePoint(index - 2) : charCodeAt(index - 1);
+  }
+  public int offsetByCodePoints(int index, int count) {
+    for (; count > 0 && index >= 0 && index < length(); count--) index += Character.charCount(codePointAt(index));
+    for (; count < 0 && index > 0 && index <= length(); count++) index -= Character.charCount(codePointBefore(index));
+    if (count != 0 || index < 0 || index > length()) throw new IndexOutOfBoundsException();
+    return index;
+  }
+  public int codePointCount(int start, int end) { if (start < 0 || start > end || end > length()) throw new IndexOutOfBoundsException(); return (int) slice(start, end).codePoints().count(); }
   public IntStream codePoints() { return IntStream.iterate(0, index -> index < length(), index -> index + (codePointAt(index) > 0xffff ? 2 : 1)).map(this::codePointAt); }
   public String substring(int start) { return substring(start, length()); }
   public String substring(int start, int end) {
@@ -71,11 +88,11 @@ public final class String implements CharSequence, Comparable<String>, Serializa
   public int indexOf(String text) { return indexOf(text, 0); }
   public int indexOf(String text, int start) { return find(text.toString(), start); }
   public int indexOf(int character) { return indexOf(character, 0); }
-  public int indexOf(int character, int start) { return character < 0 ? -1 : find(Character.toString(character), start); }
+  public int indexOf(int character, int start) { return Character.isValidCodePoint(character) ? find(Character.toString(character), start) : -1; }
   public int lastIndexOf(String text) { return lastIndexOf(text, length()); }
   public int lastIndexOf(String text, int start) { return start < 0 ? -1 : findLast(text.toString(), start); }
   public int lastIndexOf(int character) { return lastIndexOf(character, length()); }
-  public int lastIndexOf(int character, int start) { return lastIndexOf(Character.toString(character), start); }
+  public int lastIndexOf(int character, int start) { return Character.isValidCodePoint(character) ? lastIndexOf(Character.toString(character), start) : -1; }
   public boolean contains(CharSequence text) { return indexOf(text.toString()) >= 0; }
   public boolean startsWith(String prefix) { return startsWith(prefix, 0); }
   public boolean startsWith(String prefix, int start) { return regionMatches(start, prefix, 0, prefix.length()); }
@@ -83,6 +100,7 @@ public final class String implements CharSequence, Comparable<String>, Serializa
   public boolean regionMatches(int start, String other, int otherStart, int count) { return regionMatches(false, start, other, otherStart, count); }
   public boolean regionMatches(boolean ignoresCase, int start, String other, int otherStart, int count) {
     if (start < 0 || otherStart < 0 || start + count > length() || otherStart + count > other.length()) return false;
+    if (count <= 0) return true;
     String first = slice(start, start + count), second = other.slice(otherStart, otherStart + count);
     return ignoresCase ? first.equalsIgnoreCase(second) : first == second;
   }
@@ -90,7 +108,13 @@ public final class String implements CharSequence, Comparable<String>, Serializa
   public boolean contentEquals(CharSequence other) { return this == other.toString(); }
   public boolean equalsIgnoreCase(String other) { return other != null && compareToIgnoreCase(other) == 0; }
   public int compareTo(String other) { return Native.compareOrdinal(this, other); }
-  public int compareToIgnoreCase(String other) { return toLowerCase().compareTo(other.toLowerCase()); }
+  public int compareToIgnoreCase(String other) {
+    for (int index = 0; index < length() && index < other.length(); index++) {
+      int difference = Character.toLowerCase(Character.toUpperCase(charCodeAt(index))) - Character.toLowerCase(Character.toUpperCase(other.charCodeAt(index)));
+      if (difference != 0) return difference;
+    }
+    return length() - other.length();
+  }
   public int hashCode() { return Native.getStringHash(this); }
   public String toString() { return this; }
   public String intern() { return this; }
@@ -121,14 +145,32 @@ public final class String implements CharSequence, Comparable<String>, Serializa
   public String[] split(String regex, int limit) { return Pattern.compile(regex).split(this, limit); }
   public Stream<String> lines() { return new BufferedReader(new StringReader(this)).lines(); }
   public String indent(int count) { return lines().map(line -> (count >= 0 ? " ".repeat(count) + line : line.replaceFirst("^\\s{0," + -count + "}", "")) + "\n").collect(Collectors.joining()); }
+  public String stripIndent() {
+    String[] lines = split("\\r\\n|[\\r\\n]", -1);
+    int indentation = Integer.MAX_VALUE;
+    for (int index = 0; index < lines.length; index++) if (!lines[index].isBlank() || index == lines.length - 1) indentation = Math.min(indentation, lines[index].length() - lines[index].stripLeading().length());
+    for (int index = 0; index < lines.length; index++) lines[index] = lines[index].slice(indentation, lines[index].length()).stripTrailing();
+    return join("\n", lines);
+  }
+  public String translateEscapes() {
+    return Pattern.compile("\\\\([0-3]?[0-7]{1,2}|\\r\\n|[\\s\\S]?)").matcher(this).replaceAll(match -> {
+      String escape = match.group(1);
+      if (escape.matches("[0-7]+")) return Matcher.quoteReplacement(Character.toString(Integer.parseInt(escape, 8)));
+      if (escape.matches("[\\r\\n]+")) return "";
+      int index = escape.isEmpty() ? -1 : "bfnrst'\"\\".indexOf(escape);
+      if (index < 0) throw new IllegalArgumentException().withUnknownMessage();
+      return Matcher.quoteReplacement("\b\f\n\r \t'\"\\".slice(index, index + 1));
+    });
+  }
   public <R> R transform(Function<? super String, ? extends R> function) { return function.apply(this); }
   public char[] toCharArray() { return Native.listCharacters(this); }
-  public void getChars(int start, int end, char[] target, int targetIndex) { System.arraycopy(toCharArray(), start, target, targetIndex, end - start); }
-  public byte[] getBytes(Charset charset) { return getBytes(); }
-  public byte[] getBytes() {
-    byte[] unsigned = Native.encodeUtf8(this), bytes = new byte[unsigned.length];
-    System.arraycopy(unsigned, 0, bytes, 0, bytes.length);
-    return bytes;
+  public void getChars(int start, int end, char[] target, int targetIndex) {
+    char[] part = substring(start, end).toCharArray();
+    checkSlice(targetIndex, part.length, target.length);
+    System.arraycopy(part, 0, target, targetIndex, part.length);
   }
+  public byte[] getBytes() { return getBytes(StandardCharsets.UTF_8); }
+  public byte[] getBytes(Charset charset) { return charset.encodeText(this); }
+  public byte[] getBytes(String charsetName) throws UnsupportedEncodingException { return getBytes(Charset.forName(charsetName)); }
 }
 `;

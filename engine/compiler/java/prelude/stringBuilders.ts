@@ -8,7 +8,7 @@ function writeBuilder(name: string): string {
   private String text = "";
   private int capacity = 16;
   public ${name}() {}
-  public ${name}(int capacity) { this.capacity = capacity; }
+  public ${name}(int capacity) { if (capacity < 0) throw new NegativeArraySizeException("" + capacity); this.capacity = capacity; }
   public ${name}(CharSequence initial) { text = initial.toString(); capacity += text.length(); }
   private ${name} store(String changed) { text = changed; ensureCapacity(changed.length()); return this; }
   public int capacity() { return capacity; }
@@ -60,6 +60,10 @@ function writeBuilder(name: string): string {
   public int indexOf(String part) { return text.indexOf(part); }
   public int indexOf(String part, int start) { return text.indexOf(part, start); }
   public int lastIndexOf(String part) { return text.lastIndexOf(part); }
+  public int lastIndexOf(String part, int start) { return text.lastIndexOf(part, start); }
+  public int codePointBefore(int index) { return text.codePointBefore(index); }
+  public int codePointCount(int start, int end) { return text.codePointCount(start, end); }
+  public ${name} insert(int index, char[] value, int start, int count) { return insertText(index, String.valueOf(value, start, count)); }
   public String substring(int start) { return substring(start, length()); }
   public String substring(int start, int end) { checkRange(start, end); return text.slice(start, end); }
   public CharSequence subSequence(int start, int end) { return substring(start, end); }

@@ -4,6 +4,7 @@ import { TokenCursor } from '../../syntax/TokenCursor';
 import { getFileIndex } from './javaNodes';
 import { parseExpression } from './parseExpression';
 import { parseEmbeddedStatement, parseStatement } from './parseStatement';
+import { checkReachability } from './reachability';
 
 /** The rules are free functions in this directory, which recurse through this class. */
 export class JavaParser extends TokenCursor {
@@ -30,11 +31,9 @@ export class JavaParser extends TokenCursor {
 
   parseBlock(): StatementSyntax & { kind: 'block' } {
     const { start } = this.current;
-    return {
-      kind: 'block',
-      statements: this.parseBraced(() => this.parseStatement()),
-      ...this.getSpanFrom(start),
-    };
+    const statements = this.parseBraced(() => this.parseStatement());
+    checkReachability(this, statements);
+    return { kind: 'block', statements, ...this.getSpanFrom(start) };
   }
 
   /** Returns a parser for `tokens`, which are another part of the same file. */

@@ -62,6 +62,12 @@ export class FileIndex {
   /** By the simple name of a base class: the names of its subclasses, and of their methods. */
   readonly subclasses = new Map<string, { name: string; methodNames: Set<string> }[]>();
   readonly assignedNames = new Set<string>();
+  /** The types that are written without arguments, some of which can be raw. */
+  readonly bareTypeNames = new Set<string>();
+  readonly typeParameterNames = new Set<string>();
+  readonly castTypes: TypeSyntax[] = [];
+  /** Each `a == b` of `a == b || a.equals(b)`, whose result decides nothing. */
+  readonly equalityShortcuts = new Set<ExpressionSyntax>();
   /** By the name in the declaration of a local variable. Null if it has no initializer. */
   readonly initializers = new Map<Identifier, ExpressionSyntax | null>();
 }

@@ -65,7 +65,7 @@ const LEXICAL_GRAMMAR: LexicalGrammar = {
   ),
   escapePattern: /['"\\bfnrst]|[0-3][0-7]{0,2}|[4-7][0-7]?|u[\da-fA-F]{4}/y,
   numberPattern:
-    /0[xX][\da-fA-F._]+[pP][+-]?\d+[fFdD]?|0[xX]\w+|(\d[\d_]*(\.(\d[\d_]*)?)?|\.\d[\d_]*)([eE][+-]?\d+)?\w*/y,
+    /0[xX][\da-fA-F._]+[pP][+-]?[\d_]+[fFdD]?|0[xX]\w+|(\d[\d_]*(\.(\d[\d_]*)?)?|\.\d[\d_]*)([eE][+-]?\d+)?\w*/y,
   specialStarts: '"',
   scanSpecial: scanTextBlock,
 };

@@ -8,7 +8,7 @@ import { bindInstanceOf } from '../binding/typeTests';
 import type { JavaParser } from './JavaParser';
 import { parseParameter } from './parseMember';
 import { parsePostfix } from './parsePrimary';
-import { isPrimitiveSyntax, parseType } from './parseType';
+import { checkTypeArguments, isPrimitiveSyntax, parseType } from './parseType';
 
 const PRECEDENCES = new Map([
   ...C_PRECEDENCES,
@@ -57,6 +57,7 @@ function parseCast(parser: JavaParser): ExpressionSyntax | null {
       kind === 'punctuator' ? '(!~'.includes(text) : !parser.isAt('instanceof') && kind !== 'end';
     return isPrimitiveSyntax(target) || startsOperand ? target : null;
   });
+  if (type) parser.fileIndex.castTypes.push(checkTypeArguments(parser, type));
   return (
     type && {
       kind: 'cast',
@@ -96,21 +97,28 @@ function parseInstanceOf(parser: JavaParser, operand: ExpressionSyntax): Express
   };
 }
 
+function callsEquals(syntax: ExpressionSyntax): boolean {
+  if (syntax.kind === 'unary') return callsEquals(syntax.operand);
+  if (syntax.kind === 'binary') return callsEquals(syntax.right);
+  return (
+    syntax.kind === 'call' &&
+    syntax.callee.kind === 'member' &&
+    syntax.callee.name.text === 'equals'
+  );
+}
+
 /** Parses an expression that is no lambda or assignment, as a `case` label is. */
 export function parseConditional(parser: JavaParser): ExpressionSyntax {
   const condition = parseBinaryExpression<ExpressionSyntax>(parser, {
     precedences: PRECEDENCES,
     parseOperand: () => parseUnary(parser),
-    finishBinary: (operator, left, parseRight) =>
-      operator === 'instanceof'
-        ? parseInstanceOf(parser, left)
-        : {
-            kind: 'binary',
-            operator,
-            left,
-            right: parseRight(),
-            ...parser.getSpanFrom(left.start),
-          },
+    finishBinary: (operator, left, parseRight) => {
+      if (operator === 'instanceof') return parseInstanceOf(parser, left);
+      const right = parseRight();
+      if ((operator === '||' || operator === '&&') && callsEquals(right))
+        parser.fileIndex.equalityShortcuts.add(left);
+      return { kind: 'binary', operator, left, right, ...parser.getSpanFrom(left.start) };
+    },
   });
   if (!parser.accept('?')) return condition;
   const whenTrue = parser.parseExpression();
@@ -130,7 +138,8 @@ export function parseExpression(parser: JavaParser): ExpressionSyntax {
   const { text, tokenCount } = parser.peekOperator();
   if (!ASSIGNMENT_OPERATORS.has(text)) return target;
   parser.index += tokenCount;
-  if (target.kind === 'name') parser.fileIndex.assignedNames.add(target.name.text);
+  if (target.kind === 'name' || target.kind === 'member')
+    parser.fileIndex.assignedNames.add(target.name.text);
   return {
     kind: 'assignment',
     operator: text.slice(0, -1) || null,

@@ -189,6 +189,7 @@ function parseFields(
   const modifiers = [translateAccess(parser, head, !!owner.isInterface)];
   if (keywords.has('static') || owner.isInterface) modifiers.push('static');
   if (keywords.has('final') || owner.isInterface) modifiers.push('readonly');
+  if (keywords.has('protected')) modifiers.push('protected');
   if (keywords.has('native')) modifiers.push('extern');
   const fields = parser.parseSeparated(',', () => {
     const name = parser.requireIdentifier();

@@ -41,15 +41,18 @@ export function parseModifiers(parser: JavaParser): ModifierList {
       parser.isAt('sealed') &&
       parser.peek(1).kind === 'keyword' &&
       !parser.isAt('instanceof', 1)
-    )
+    ) {
+      // The class model's `sealed` is Java's `final`.
+      list.keywords.add('restricted');
       parser.advance();
-    else if (parser.isAt('non') && parser.isAt('-', 1) && parser.isAt('sealed', 2))
+    } else if (parser.isAt('non') && parser.isAt('-', 1) && parser.isAt('sealed', 2)) {
+      list.keywords.add('unrestricted');
       parser.index += 3;
-    else return list;
+    } else return list;
   }
 }
 
-/** Returns the class model's accessibility. A project counts as one package, the prelude as another. */
+/** Returns the class model's accessibility. The prelude counts as one package. */
 export function translateAccess(
   parser: JavaParser,
   { keywords }: ModifierList,

@@ -53,13 +53,13 @@ function parseCreation(
   start: number,
   outer?: ExpressionSyntax,
 ): ExpressionSyntax {
-  const type = checkTypeArguments(parser, parseNamedType(parser));
+  const type = parseNamedType(parser);
   if (parser.isAt('[')) return parseArrayCreation(parser, type, start);
-  const isDiamond = parser.isAt('<', -2) && parser.isAt('>', -1);
+  checkTypeArguments(parser, type);
   const creation: JavaCreation = {
     kind: 'new',
     type,
-    isDiamond,
+    isDiamond: type.argumentKinds?.length === 0,
     outer,
     initializer: null,
     arguments: parseArguments(parser),
@@ -151,7 +151,7 @@ function parseSelection(parser: JavaParser, target: ExpressionSyntax): Expressio
       ...parser.getSpanFrom(start),
     };
   }
-  const typeArguments = parseTypeArguments(parser);
+  const { typeArguments } = parseTypeArguments(parser);
   const name = parser.requireIdentifier();
   if (parser.isLibrary && target.kind === 'name' && target.name.text === HELPERS_NAME)
     return {

@@ -9,18 +9,11 @@ import { parseCommonStatement, parseParenthesized } from '../../syntax/parseComm
 import { bindResource } from '../binding/exceptions';
 import { bindLocalClass } from '../binding/localClasses';
 import { bindSwitchStatement } from '../binding/switches';
-import { hasConstantForm } from './javaNodes';
 import type { JavaParser } from './JavaParser';
 import { parseInitializer } from './parseExpression';
 import { parseModifiers } from './parseModifiers';
 import { parseSwitch, parseYieldedValue } from './parseSwitch';
-import {
-  checkTypeArguments,
-  isAtKeywordType,
-  isPrimitiveSyntax,
-  parseDimensions,
-  parseType,
-} from './parseType';
+import { checkTypeArguments, isAtKeywordType, parseDimensions, parseType } from './parseType';
 import { isAtTypeDeclaration, parseLocalClass } from './parseTypeDeclaration';
 
 /** Returns null, without moving the cursor, unless a type and a name follow. */
@@ -46,15 +39,9 @@ function parseVariables(
     parser.fileIndex.initializers.set(name, initializer);
     return { name, type, initializer };
   });
-  const isConstant = variables.every(
-    ({ type, initializer }) =>
-      initializer &&
-      hasConstantForm(initializer, false) &&
-      (isPrimitiveSyntax(type) || (type.kind === 'name' && type.name.text === 'String')),
-  );
   return {
     kind: 'local',
-    modifier: isFinal ? (isConstant ? 'const' : 'readonly') : null,
+    modifier: isFinal ? 'readonly' : null,
     variables,
     ...parser.getSpanFrom(baseType.start),
   };

@@ -1,3 +1,4 @@
+import type { ArgumentKind } from '../../classModel/symbols/types';
 import type { NamedTypeSyntax, TypeParameterSyntax, TypeSyntax } from '../../classModel/syntaxTree';
 import { createNamedType } from './javaNodes';
 import type { JavaParser } from './JavaParser';
@@ -13,16 +14,27 @@ export function isAtKeywordType({ current }: JavaParser): boolean {
   );
 }
 
-/** A wildcard becomes its bound. `isSubtype` makes up for it by accepting related arguments. */
-function parseTypeArgument(parser: JavaParser): TypeSyntax {
+/** A wildcard becomes its bound. */
+function parseTypeArgument(parser: JavaParser): [ArgumentKind, TypeSyntax] {
   const { current } = parser;
-  if (parser.accept('?') && !parser.accept('extends') && !parser.accept('super'))
-    return createNamedType('java.lang.Object', current);
-  return parseType(parser);
+  if (!parser.accept('?')) return ['exact', parseType(parser)];
+  if (parser.accept('super')) return ['super', parseType(parser)];
+  return [
+    'extends',
+    parser.accept('extends') ? parseType(parser) : createNamedType('java.lang.Object', current),
+  ];
 }
 
-export function parseTypeArguments(parser: JavaParser): TypeSyntax[] {
-  return parser.accept('<') ? parser.parseList('>', () => parseTypeArgument(parser)) : [];
+/** `argumentKinds` is empty for a diamond, and undefined without angle brackets. */
+export function parseTypeArguments(
+  parser: JavaParser,
+): Pick<NamedTypeSyntax, 'typeArguments' | 'argumentKinds'> {
+  if (!parser.accept('<')) return { typeArguments: [] };
+  const entries = parser.parseList('>', () => parseTypeArgument(parser));
+  return {
+    typeArguments: entries.map(([, type]) => type),
+    argumentKinds: entries.map(([kind]) => kind),
+  };
 }
 
 export function parseNamedType(parser: JavaParser): NamedTypeSyntax {
@@ -43,7 +55,7 @@ export function parseNamedType(parser: JavaParser): NamedTypeSyntax {
       kind: 'name',
       qualifier: type,
       name: parser.advance(),
-      typeArguments: parseTypeArguments(parser),
+      ...parseTypeArguments(parser),
       ...parser.getSpanFrom(start),
     };
   } while (parser.peek(1).kind === 'identifier' && parser.accept('.'));
@@ -68,12 +80,14 @@ export function parseType(parser: JavaParser): TypeSyntax {
   return parser.parseNested(() => parseDimensions(parser, parseNamedType(parser)));
 }
 
-/** Reports `List<int>`. It is separate from parsing, which is often speculative. */
+/** Reports `List<int>`, and records what can be a raw type. It is separate from parsing, which is often speculative. */
 export function checkTypeArguments<Checked extends TypeSyntax>(
   parser: JavaParser,
   type: Checked,
 ): Checked {
   if (type.kind === 'array') checkTypeArguments(parser, type.element);
+  if (type.kind === 'name' && !type.argumentKinds)
+    parser.fileIndex.bareTypeNames.add(type.name.text);
   for (const argument of type.kind === 'name' ? type.typeArguments : []) {
     if (isPrimitiveSyntax(argument)) parser.reportError(argument, 'primitiveTypeArgument');
     checkTypeArguments(parser, argument);
@@ -83,7 +97,7 @@ export function checkTypeArguments<Checked extends TypeSyntax>(
 
 export function parseTypeParameters(parser: JavaParser): TypeParameterSyntax[] {
   if (!parser.accept('<')) return [];
-  return parser.parseList('>', () => ({
+  const parameters = parser.parseList('>', () => ({
     name: parser.requireIdentifier(),
     variance: null,
     constraints: [
@@ -91,4 +105,6 @@ export function parseTypeParameters(parser: JavaParser): TypeParameterSyntax[] {
       ...(parser.accept('extends') ? parser.parseSeparated('&', () => parseType(parser)) : []),
     ],
   }));
+  for (const { name } of parameters) parser.fileIndex.typeParameterNames.add(name.text);
+  return parameters;
 }

@@ -17,7 +17,7 @@ import {
 import type { ModifierList } from './parseModifiers';
 import { parseModifiers, translateAccess } from './parseModifiers';
 import { parseArguments } from './parsePrimary';
-import { parseType, parseTypeParameters } from './parseType';
+import { checkTypeArguments, parseType, parseTypeParameters } from './parseType';
 
 export function isAtTypeDeclaration(parser: JavaParser): boolean {
   const isRecord =
@@ -88,7 +88,9 @@ function recordSubclass(
 }
 
 function parseTypeList(parser: JavaParser, keyword: string): TypeSyntax[] {
-  return parser.accept(keyword) ? parser.parseSeparated(',', () => parseType(parser)) : [];
+  return parser.accept(keyword)
+    ? parser.parseSeparated(',', () => checkTypeArguments(parser, parseType(parser)))
+    : [];
 }
 
 /** A class with static initializers initializes its base class before them. */
