@@ -1,9 +1,10 @@
-import type { Expression, IrFunction, Variable } from '../ir/nodes';
+import { LENGTH } from '../ir/builders';
+import type { Expression, IrFunction, Member, Place, Variable } from '../ir/nodes';
 import { isFloatType } from '../ir/numericTypes';
 
 /** Library functions that take about as long as an arithmetic operation, or do not return. */
 const QUICK_LIBRARY_FUNCTIONS =
-  /^(throw\w+|truncateToInt32|getCharacterAt|abs|min|max|sqrt|floor|ceil|trunc|sin|cos|exp|log|pow|atan2)$/;
+  /^(throw\w+|truncateToInt32|checkArrayStore|getCharacterAt|abs|min|max|sqrt|floor|ceil|trunc|sin|cos|exp|log|pow|atan2)$/;
 
 /** Calls that end within this depth, with no loop around them, need no budget check of their own. */
 const MAX_SHALLOW_CALL_DEPTH = 3;
@@ -37,6 +38,9 @@ function canFail(node: Expression): boolean {
 export class CostSummary {
   readonly callees = new Set<IrFunction>();
   readonly assignmentCounts = new Map<Variable, number>();
+  readonly assignedMembers = new Set<Member>();
+  /** The reads of a field of a variable. */
+  readonly fieldReads: Extract<Place, { kind: 'field' }>[] = [];
   hasLoop = false;
   /** Whether an operation other than a direct call can throw. */
   canFail = false;
@@ -48,6 +52,7 @@ export class CostSummary {
   addExpression(node: Expression): void {
     if (node.kind === 'call') this.callees.add(node.target);
     if (node.kind === 'assign') this.addAssignment(node.target);
+    if (node.kind === 'field' && node.object.kind === 'variable') this.fieldReads.push(node);
     this.canFail ||= canFail(node) || (node.kind === 'assign' && canFail(node.target));
     this.hasUnknownFlow ||= node.kind === 'callClosure' || node.kind === 'callVirtual';
     this.hasSlowOperation ||=
@@ -68,7 +73,11 @@ export class CostSummary {
     this.hasSlowOperation ||= inner.hasSlowOperation;
   }
 
-  private addAssignment(target: Expression): void {
+  addAssignment(target: Place): void {
+    if (target.kind === 'field')
+      this.assignedMembers.add(target.member.externalName === 'length' ? LENGTH : target.member);
+    // An unchecked write can append to a plain array.
+    if (target.kind === 'element' && target.isUnchecked) this.assignedMembers.add(LENGTH);
     if (target.kind === 'variable')
       this.assignmentCounts.set(
         target.variable,
@@ -98,6 +107,12 @@ export class CostAnalysis {
     return [...summary.callees].every(
       (callee) => depth > 0 && this.isInfallible(this.findSummary(callee), depth - 1),
     );
+  }
+
+  /** Whether code for which `isQuick` holds can assign `member` of any object. */
+  canAssign(summary: CostSummary | undefined, member: Member): boolean {
+    if (!summary || summary.assignedMembers.has(member)) return true;
+    return [...summary.callees].some((callee) => this.canAssign(this.findSummary(callee), member));
   }
 
   /** Whether the code takes a short, fixed time. */

@@ -1,6 +1,6 @@
 import type { ArrayStorage, Expression, IrFunction, Place, Variable } from '../ir/nodes';
 import { CostSummary } from './CostSummary';
-import { emitArithmetic, emitConversion, emitUnary } from './emitArithmetic';
+import { emitArithmetic, emitConversion, emitUnary, emitWrapped } from './emitArithmetic';
 import { emitLiteral } from './emitLiteral';
 import type { ProgramSymbols } from './ProgramSymbols';
 import { checkExternalName, CONSTRUCTED_OBJECT } from './ProgramSymbols';
@@ -20,12 +20,20 @@ const TYPED_ARRAY_NAMES: Record<Exclude<ArrayStorage, 'any'>, string> = {
   float64: 'Float64Array',
 };
 
+/** What holds throughout one version of an innermost loop. */
+interface LoopFacts {
+  knownValues: ReadonlyMap<Variable, boolean>;
+  /** The identifier that has the value of a field, by the code that reads the field. */
+  hoistedNames: ReadonlyMap<string, string>;
+}
+
 /** Emits the expressions of one function. Each result is safe as an operand of any operator. */
 export class ExpressionEmitter {
   /** The identifiers that the function must declare at its start. */
   readonly temporaryNames = new Set<string>();
   /** Receives what each emitted expression does. */
   cost = new CostSummary();
+  loopFacts: LoopFacts | null = null;
 
   constructor(
     private readonly symbols: ProgramSymbols,
@@ -39,8 +47,11 @@ export class ExpressionEmitter {
       case 'constant':
         return emitLiteral(node.value);
       case 'variable':
-      case 'field':
         return this.emitTarget(node);
+      case 'field': {
+        const code = this.emitTarget(node);
+        return this.loopFacts?.hoistedNames.get(code) ?? code;
+      }
       case 'element':
         return this.emitElementRead(node);
       case 'assign':
@@ -48,6 +59,7 @@ export class ExpressionEmitter {
       case 'reference':
         return this.emitReference(node.target);
       case 'arithmetic':
+        if (node.checksDivisionOverflow) return this.emitCheckedDivision(node);
         return emitArithmetic(
           node.operator,
           node.type,
@@ -70,7 +82,7 @@ export class ExpressionEmitter {
       case 'concatenate':
         return `(${node.parts.map((part) => this.emit(part)).join('+') || '""'})`;
       case 'conditional':
-        return `(${this.emit(node.condition)}?${this.emit(node.whenTrue)}:${this.emit(node.whenFalse)})`;
+        return this.emitConditional(node);
       case 'sequence':
         return `(${this.emitList([...node.effects, node.result])})`;
       case 'call':
@@ -122,11 +134,18 @@ export class ExpressionEmitter {
 
   /** Creating an exception ends the function, so it does not count towards the function's cost. */
   emitThrown(node: Expression): string {
-    const { cost } = this;
-    cost.canFail = true;
+    this.cost.canFail = true;
+    return this.emitUncounted(node);
+  }
+
+  /** Emits `node` apart from the current summary and loop. */
+  emitUncounted(node: Expression): string {
+    const { cost, loopFacts } = this;
     this.cost = new CostSummary();
+    this.loopFacts = null;
     const code = this.emit(node);
     this.cost = cost;
+    this.loopFacts = loopFacts;
     return code;
   }
 
@@ -163,6 +182,25 @@ export class ExpressionEmitter {
     return [`(${name}=${code})`, name];
   }
 
+  private emitConditional({ condition, whenTrue, whenFalse }: ExpressionOf<'conditional'>): string {
+    const value =
+      condition.kind === 'variable'
+        ? this.loopFacts?.knownValues.get(condition.variable)
+        : undefined;
+    return value === undefined
+      ? `(${this.emit(condition)}?${this.emit(whenTrue)}:${this.emit(whenFalse)})`
+      : this.emit(value ? whenTrue : whenFalse);
+  }
+
+  /** A positive divisor needs no further test. */
+  private emitCheckedDivision({ operator, type, left, right }: ExpressionOf<'arithmetic'>): string {
+    const [dividend, divisor] = [this.createTemporaryName(), this.createTemporaryName()];
+    const operands = `${dividend}=${this.emit(left)},${divisor}=${this.emit(right)}`;
+    const check = `${this.symbols.getLibraryName('checkDivisor')}(${dividend},${divisor})`;
+    const quotient = emitWrapped(`${dividend}${operator}${divisor}`, type);
+    return `(${operands},${divisor}>0?${quotient}:(${check},${quotient}))`;
+  }
+
   private emitTarget(place: Place): string {
     if (place.kind === 'variable') {
       const name = this.getVariableName(place.variable);
@@ -174,15 +212,15 @@ export class ExpressionEmitter {
     return `${array}[${index}]`;
   }
 
+  /** A read outside the array gives `undefined`, so the engine's own bounds check is the only one. */
   private emitElementOperands(node: ExpressionOf<'element'>): [array: string, index: string] {
     if (node.isUnchecked) return [this.emitObject(node.array), this.emit(node.index)];
     const [array, sameArray] = this.emitReusable(node.array);
     const [index, sameIndex] = this.emitReusable(node.index);
     const fail = `${this.symbols.getLibraryName('throwIndexOutOfRange')}(${sameIndex},${sameArray}.length)`;
-    return [array, `${index}>=0&&${sameIndex}<${sameArray}.length?${sameIndex}:${fail}`];
+    return [array, `${sameArray}[${index}]!==undefined?${sameIndex}:${fail}`];
   }
 
-  /** A read outside the array gives `undefined`, so the engine's own bounds check is the only one. */
   private emitElementRead(node: ExpressionOf<'element'>): string {
     if (node.isUnchecked) return this.emitTarget(node);
     const [array, sameArray] = this.emitReusable(node.array);
@@ -194,6 +232,7 @@ export class ExpressionEmitter {
 
   private emitReference(place: Place): string {
     if (place.kind === 'variable') return this.getVariableName(place.variable);
+    if (place.kind === 'field') this.symbols.referencedMembers.add(place.member);
     const operands =
       place.kind === 'field'
         ? [this.emit(place.object), emitLiteral(this.symbols.getMemberName(place.member))]
@@ -223,7 +262,10 @@ export class ExpressionEmitter {
     const method = node.mayBeNative
       ? `(${receiver}.${name}??${this.symbols.getLibraryName('getClassOf')}(${sameReceiver}).${name})`
       : `${receiver}.${name}`;
-    return `${method}(${[sameReceiver, ...node.arguments.map((value) => this.emit(value))].join(',')})`;
+    const values = [sameReceiver, ...node.arguments.map((value) => this.emit(value))];
+    // The temporary would keep the result of a call alive until the function returns.
+    if (node.receiver.kind === 'call') values.push(`${sameReceiver}=null`);
+    return `${method}(${values.join(',')})`;
   }
 
   private emitNewArray({ storage, length, fill }: ExpressionOf<'newArray'>): string {

@@ -1,37 +1,26 @@
+import { readVariable } from '../ir/builders';
 import { hoistDeclarations } from '../ir/hoistDeclarations';
 import type { IrFunction, Statement, Variable } from '../ir/nodes';
 import type { CostAnalysis } from './CostSummary';
-import { CostSummary } from './CostSummary';
-import { findCountedLoop } from './countedLoops';
 import { emitLiteral } from './emitLiteral';
 import { ExpressionEmitter } from './ExpressionEmitter';
+import type { LoopHost } from './LoopEmitter';
+import { LoopEmitter, POLL_INTERVAL } from './LoopEmitter';
 import type { ProgramSymbols } from './ProgramSymbols';
 
 type StatementOf<Kind> = Extract<Statement, { kind: Kind }>;
-
-/** The number of loop iterations, or of calls, between two looks at the clock. */
-export const POLL_INTERVAL = 1024;
-
-/**
- * The interval of an innermost loop with a quick body. An engine optimizes a loop better if the
- * call in it has never run, so such a loop leaves the usual check to the loop around it.
- */
-const QUICK_LOOP_POLL_INTERVAL = 2 ** 19;
-
-const MAX_UNPOLLED_LIMIT = 2 ** 30;
 
 /** Stands for text that depends on the whole program. No literal contains this character. */
 const PLACEHOLDER = /\u00a7(\d+)\u00a7/g;
 
 /**
  * Emits one function. The local `at` holds the index of the current source location, and a `catch`
- * around the body reports it, so attribution costs nothing until something fails. The local
- * `iterations` counts the iterations of all of the function's loops.
+ * around the body reports it, so attribution costs nothing until something fails.
  */
-export class FunctionEmitter {
+export class FunctionEmitter implements LoopHost {
   readonly expressions: ExpressionEmitter;
   private hasLocation = false;
-  private loopDepth = 0;
+  private readonly loops: LoopEmitter;
   private readonly deferredParts: ((analysis: CostAnalysis) => string)[] = [];
   private readonly body: string;
 
@@ -43,12 +32,14 @@ export class FunctionEmitter {
       const emitter = new FunctionEmitter(symbols, nested);
       return this.defer((analysis) => emitter.emitFunction('', analysis));
     });
+    this.loops = new LoopEmitter(symbols, this);
     this.body = this.emitStatements(target.body);
   }
 
   /** Call it once every function of the program has its emitter. */
   emitFunction(name: string, analysis: CostAnalysis): string {
     const { expressions, symbols, target } = this;
+    const statements = this.resolveDeferred(this.body, analysis);
     const parameterNames = target.parameters.map((parameter) =>
       expressions.getVariableName(parameter),
     );
@@ -62,7 +53,6 @@ export class FunctionEmitter {
         ? ''
         : `if(--calls<0)calls=${POLL_INTERVAL},${symbols.getLibraryName('checkBudget')}();`,
     ].join('');
-    const statements = this.resolveDeferred(this.body, analysis);
     const body =
       this.hasLocation && !analysis.isInfallible(expressions.cost)
         ? `try{${statements}}${this.emitLocatingCatch()}`
@@ -70,7 +60,7 @@ export class FunctionEmitter {
     return `function${target.isGenerator ? '*' : ''} ${name}(${parameterNames.join(',')}){${prologue}${body}}`;
   }
 
-  private defer(emit: (analysis: CostAnalysis) => string): string {
+  defer(emit: (analysis: CostAnalysis) => string): string {
     return `\u00a7${this.deferredParts.push(emit) - 1}\u00a7`;
   }
 
@@ -90,7 +80,7 @@ export class FunctionEmitter {
     return `catch(error){throw ${this.symbols.getLibraryName('locateError')}(error,at)}`;
   }
 
-  private emitStatements(statements: Statement[]): string {
+  emitStatements(statements: Statement[]): string {
     let code = '';
     let currentLocation = '';
     for (const statement of statements) {
@@ -102,7 +92,7 @@ export class FunctionEmitter {
     return code;
   }
 
-  private emitLocation({ location }: Statement): string {
+  emitLocation({ location }: Statement): string {
     if (!location) return '';
     this.hasLocation = true;
     return `at=${this.symbols.getLocationIndex(location)}`;
@@ -118,6 +108,7 @@ export class FunctionEmitter {
           : `${expressions.emit(node.expression)};`;
       case 'declare': {
         const value = expressions.emit(node.value);
+        expressions.cost.addAssignment(readVariable(node.variable));
         const name = expressions.getVariableName(node.variable);
         return node.variable.isAddressTaken
           ? `const ${name}={value:${value}};`
@@ -132,7 +123,7 @@ export class FunctionEmitter {
           : head;
       }
       case 'loop':
-        return this.emitLoop(node);
+        return this.loops.emitLoop(node);
       case 'switch':
         return this.emitSwitch(node);
       case 'break':
@@ -143,46 +134,6 @@ export class FunctionEmitter {
       case 'try':
         return this.emitTry(node);
     }
-  }
-
-  private emitLoop(node: StatementOf<'loop'>): string {
-    const { expressions, symbols } = this;
-    const outerCost = expressions.cost;
-    const cost = (expressions.cost = new CostSummary());
-    const location = this.emitLocation(node);
-    const [condition, update] = [node.condition, node.update].map((clause) =>
-      clause ? `${location && `${location},`}${expressions.emit(clause)}` : '',
-    );
-    this.loopDepth++;
-    const statements = this.emitStatements(node.body);
-    this.loopDepth--;
-    expressions.cost = outerCost;
-    outerCost.addSummary(cost);
-    outerCost.hasLoop = true;
-
-    const label = symbols.labels.getName(node.label);
-    const emitPoll = (interval: number) =>
-      `if(++iterations>${interval}){iterations=0;${location};${symbols.getLibraryName('checkBudget')}()}`;
-    const emitVariant = (poll: string) =>
-      node.isPostTest
-        ? `${label}:do{${poll}${statements}}while(${update && `${update},`}${condition || 'true'});`
-        : `${label}:for(;${condition};${update}){${poll}${statements}}`;
-    const counted = findCountedLoop(node, cost.assignmentCounts);
-    const [counter, limit] = counted
-      ? [counted.counter, counted.limit].map((operand) => expressions.emit(operand))
-      : [];
-    const finalPoll = this.loopDepth === 0 ? emitPoll(POLL_INTERVAL) : '';
-    return this.defer((analysis) => {
-      if (!analysis.isQuick(cost)) return emitVariant(emitPoll(POLL_INTERVAL));
-      const polled = emitVariant(emitPoll(QUICK_LOOP_POLL_INTERVAL));
-      // A counted loop that is short enough, and cannot wrap around, is charged before it starts.
-      const isShort = `${counter}<=${limit}&&${limit}-${counter}<${QUICK_LOOP_POLL_INTERVAL}&&${limit}<${MAX_UNPOLLED_LIMIT}`;
-      return (
-        (counted
-          ? `if(${isShort}){iterations+=${limit}-${counter};${emitVariant('')}}else ${polled}`
-          : polled) + finalPoll
-      );
-    });
   }
 
   /** A case's variables are declared before the switch, because a later case may use them. */

@@ -39,6 +39,8 @@ export class ProgramSymbols {
   readonly labels = new NameTable<object>('L');
   readonly libraryFunctions = new NameTable<string>('r');
   readonly gameplayFunctions = new NameTable<string>('h');
+  /** The fields that a reference can change. */
+  readonly referencedMembers = new Set<Member>();
   private readonly members = new NameTable<Member>('m');
   private readonly locationIndexes = new Map<string, number>();
 

@@ -1,60 +1,50 @@
-import { LENGTH } from '../ir/builders';
 import type { Expression, Statement, Variable } from '../ir/nodes';
 
+/** Evaluating any of these has no effect. */
 export interface CountedLoop {
-  counter: Expression;
-  /** The loop ends once the counter passes this, if not earlier. Evaluating it has no effect. */
-  limit: Expression;
+  /** The counter and its limit, in ascending order. The loop ends at the latest when they cross. */
+  low: Expression;
+  high: Expression;
+  /** How much closer they get in each iteration. Only if it is positive does the loop end. */
+  step: Expression;
 }
 
-const MAX_STEP = 1024;
-
 /**
- * Recognizes `for (; i < n && …; i += step)` over int32, where the rest of the loop assigns neither
- * `i` nor `n`. `assignmentCounts` covers the whole loop, which must call no closure.
+ * Recognizes `for (; i < n && …; i += step)` and `for (; i > n && …; i -= step)` over int32, where
+ * the rest of the loop does not assign `i`. `assignmentCounts` covers the whole loop, which must
+ * call no closure.
  */
 export function findCountedLoop(
-  { condition, update, isPostTest }: Extract<Statement, { kind: 'loop' }>,
+  { update, isPostTest }: Extract<Statement, { kind: 'loop' }>,
+  condition: Expression | undefined,
   assignmentCounts: ReadonlyMap<Variable, number>,
+  isInvariant: (node: Expression) => boolean,
 ): CountedLoop | null {
-  const isLocal = (node: Expression, assignmentCount: number) =>
-    node.kind === 'variable' &&
-    node.variable.storage === 'local' &&
-    !node.variable.isAddressTaken &&
-    (assignmentCounts.get(node.variable) ?? 0) === assignmentCount;
-
-  const increment = update?.kind === 'sequence' ? update.result : update;
+  let increment = update;
+  while (increment?.kind === 'sequence') increment = increment.result;
   let test = condition;
   while (test?.kind === 'logical' && test.operator === '&&') test = test.left;
-  if (
-    isPostTest ||
-    test?.kind !== 'compare' ||
-    (test.operator !== '<' && test.operator !== '<=') ||
-    increment?.kind !== 'assign'
-  )
-    return null;
+  if (isPostTest || test?.kind !== 'compare' || increment?.kind !== 'assign') return null;
 
-  const { left: counter, right: limit } = test;
-  const isCounter = (node: Expression) =>
-    node.kind === 'variable' && counter.kind === 'variable' && node.variable === counter.variable;
-  const { value: sum } = increment;
-  const step =
-    sum.kind === 'arithmetic' &&
-    sum.operator === '+' &&
-    sum.type === 'int32' &&
-    isCounter(sum.left) &&
-    sum.right.kind === 'constant'
-      ? Number(sum.right.value)
-      : 0;
-  const isFixed =
-    limit.kind === 'constant' ||
-    isLocal(limit, 0) ||
-    (limit.kind === 'field' && limit.member === LENGTH && isLocal(limit.object, 0));
-  return step > 0 &&
-    step <= MAX_STEP &&
-    isCounter(increment.target) &&
-    isLocal(counter, 1) &&
-    isFixed
-    ? { counter, limit }
+  const { left: counter, right: limit, operator } = test;
+  const { target, value: sum } = increment;
+  if (counter.kind !== 'variable' || sum.kind !== 'arithmetic' || sum.type !== 'int32') return null;
+  const { variable } = counter;
+  const isCounted =
+    variable.storage === 'local' &&
+    !variable.isAddressTaken &&
+    assignmentCounts.get(variable) === 1 &&
+    [target, sum.left].every((node) => node.kind === 'variable' && node.variable === variable) &&
+    isInvariant(limit) &&
+    (sum.right.kind === 'constant' || sum.right.kind === 'variable') &&
+    isInvariant(sum.right);
+  if (!isCounted) return null;
+
+  const step = sum.right;
+  const meetsLimit = operator === '!=' && step.kind === 'constant' && step.value === 1;
+  if (sum.operator === '+' && (operator.startsWith('<') || meetsLimit))
+    return { low: counter, high: limit, step };
+  return sum.operator === '-' && operator.startsWith('>')
+    ? { low: limit, high: counter, step }
     : null;
 }

@@ -7,7 +7,7 @@ import { emitLiteral } from './emitLiteral';
 type LibraryResolver = (name: string) => string;
 
 /** Brings the result of a JavaScript operator, which `code` need not parenthesize, into `type`. */
-function emitWrapped(code: string, type: NumericType): string {
+export function emitWrapped(code: string, type: NumericType): string {
   switch (type) {
     case 'int8':
       return `((${code})<<24>>24)`;

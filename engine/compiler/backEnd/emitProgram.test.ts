@@ -173,3 +173,33 @@ test('a counted loop whose counter wraps around still exceeds the budget', () =>
     runBody([declareVariable(counter, createConstant(2 ** 31 - 5)), loop], 5).failure?.kind,
   ).toBe('budgetExceeded');
 });
+
+test.each([0, -1])('a counted loop whose variable step is %i still exceeds the budget', (value) => {
+  const variables = [createLocal(), createLocal()];
+  const [index, step] = variables.map(readVariable);
+  const loop: Statement = {
+    kind: 'loop',
+    label: {},
+    body: [],
+    condition: createComparison('<', index, createConstant(10)),
+    update: createAssignment(index, createArithmetic('+', 'int32', index, step)),
+  };
+  const setup = [0, value].map((start, position) =>
+    declareVariable(variables[position], createConstant(start)),
+  );
+  expect(runBody([...setup, loop], 5).failure?.kind).toBe('budgetExceeded');
+});
+
+test('a descending loop whose counter wraps around still exceeds the budget', () => {
+  const counter = createLocal();
+  const index = readVariable(counter);
+  const loop: Statement = {
+    kind: 'loop',
+    label: {},
+    body: [],
+    condition: createComparison('>=', index, createConstant(-(2 ** 31))),
+    update: createAssignment(index, createArithmetic('-', 'int32', index, createConstant(1))),
+  };
+  const start = declareVariable(counter, createConstant(5 - 2 ** 31));
+  expect(runBody([start, loop], 5).failure?.kind).toBe('budgetExceeded');
+});

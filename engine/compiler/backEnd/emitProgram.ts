@@ -3,7 +3,8 @@ import { createAssignment, evaluate, readField, readVariable } from '../ir/build
 import type { ProgramCode } from '../programInterface';
 import { CostAnalysis } from './CostSummary';
 import { emitLiteral } from './emitLiteral';
-import { FunctionEmitter, POLL_INTERVAL } from './FunctionEmitter';
+import { FunctionEmitter } from './FunctionEmitter';
+import { POLL_INTERVAL } from './LoopEmitter';
 import { CONSTRUCTED_OBJECT, ProgramSymbols } from './ProgramSymbols';
 
 function listFields(irClass: IrClass): IrField[] {

@@ -16,6 +16,8 @@ export interface Variable {
   readonly initialValue?: ConstantValue;
   /** Set by `createReference`. The back end then keeps the value in a cell. */
   isAddressTaken?: boolean;
+  /** Set on a local that only its declaration assigns. A loop that it selects is emitted twice. */
+  readonly isReadOnly?: boolean;
   /** Set on a receiver, which is also never assigned. */
   readonly isNeverNull?: boolean;
 }
@@ -89,6 +91,8 @@ export type Expression =
       type: ArithmeticType;
       left: Expression;
       right: Expression;
+      /** Dividing the least value of a signed type by -1 raises `overflow`, also for `%`. */
+      checksDivisionOverflow?: boolean;
     }
   | { kind: 'unary'; operator: '-' | '~'; type: ArithmeticType; operand: Expression }
   /** Integers wrap; a float becomes an integer as `truncateFloat` describes. */

@@ -8,6 +8,7 @@ export type FaultKind =
   | 'negativeLength'
   | 'outOfMemory'
   | 'invalidFormat'
+  | 'nullArgument'
   | 'invalidArgument'
   | 'unsupported';
 
@@ -37,4 +38,12 @@ export function throwDivideByZero(): never {
 
 export function throwValue(value: unknown): never {
   throw value;
+}
+
+/** Raises the fault of a signed 32-bit or 64-bit division that has no result. */
+export function checkDivisor(dividend: number | bigint, divisor: number | bigint): void {
+  if (!divisor) throwDivideByZero();
+  const overflows =
+    (divisor === -1 && dividend === -(2 ** 31)) || (divisor === -1n && dividend === -(1n << 63n));
+  if (overflows) throwFault('overflow');
 }

@@ -125,3 +125,8 @@ export function raiseBigInteger(base: bigint, exponent: number): bigint {
 export function getCurrentTime(): number {
   return Date.now();
 }
+
+/** How far the local time is ahead of universal time. */
+export function getTimeZoneMinutes(): number {
+  return 0 - new Date().getTimezoneOffset();
+}

@@ -67,6 +67,7 @@ const CHARACTER_CLASS_SOURCES = {
   separator: '\\p{Z}',
   control: '\\p{Cc}',
   whiteSpace: '\\p{White_Space}',
+  word: '[\\p{L}\\p{Mn}\\p{Mc}\\p{Nd}\\p{Pc}]',
 };
 const characterClassPatterns = new Map<string, RegExp>();
 

@@ -1,6 +1,6 @@
 import * as dotNetText from './dotNetText';
 import * as numberFormats from './numberFormats';
-import { areSameReference } from './references';
+import * as references from './references';
 
 /** The library functions that only the C# prelude calls. */
-export const csharpLibrary = { ...dotNetText, ...numberFormats, areSameReference };
+export const csharpLibrary = { ...dotNetText, ...numberFormats, ...references };
