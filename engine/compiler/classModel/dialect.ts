@@ -126,6 +126,10 @@ export interface Dialect {
   checksConstantArithmetic: boolean;
   /** Whether dividing the least int or long by -1 throws. */
   checksDivisionOverflow?: boolean;
+  /** Whether storing into an array checks its element type at run time. */
+  checksArrayStores?: boolean;
+  /** A public member of the prelude raises `nullArgument` if a reference parameter with one of these names is null. */
+  requiredParameterNames?: ReadonlySet<string>;
   /** Whether the fields of an object are initialized before its base constructor runs. */
   initializesFieldsFirst: boolean;
 

@@ -4,6 +4,7 @@ import type { TypeDefinition } from '../classModel/symbols/TypeDefinition';
 import type { Type } from '../classModel/symbols/types';
 import { hasCategory } from '../classModel/symbols/types';
 import { createStarterScript } from './createStarterScript';
+import { REQUIRED_PARAMETER_NAMES } from './prelude/arguments';
 import { getPreludeTrees } from './prelude/getPreludeTrees';
 import { KEYWORDS } from './syntax/lexicalGrammar';
 import { parseFile } from './syntax/parseFile';
@@ -23,7 +24,12 @@ function getDefinitionName({ name, outer, namespace, ownTypeParameters }: TypeDe
     : namespace.parent
       ? `${namespace.qualifiedName}.`
       : '';
-  return prefix + name + (ownTypeParameters.length > 0 ? `\`${ownTypeParameters.length}` : '');
+  const isAnonymous = namespace.qualifiedName === 'System.Anonymous';
+  return (
+    (isAnonymous ? '<>f__' : prefix) +
+    name +
+    (ownTypeParameters.length > 0 ? `\`${ownTypeParameters.length}` : '')
+  );
 }
 
 function getRuntimeTypeName(type: Type): string {
@@ -92,7 +98,7 @@ export const csharpDialect: Dialect = {
     'System.Linq',
     'System.IO',
     'System.Threading',
-
+    'System.Threading.Tasks',
     'Glowsmith',
   ],
   libraryNamespace: 'System',
@@ -108,6 +114,9 @@ export const csharpDialect: Dialect = {
   narrowsCompoundAssignment: false,
   prefersDerivedOverloads: true,
   checksConstantArithmetic: true,
+  checksDivisionOverflow: true,
+  checksArrayStores: true,
+  requiredParameterNames: REQUIRED_PARAMETER_NAMES,
   initializesFieldsFirst: true,
   findFunctionalMethod: (type) =>
     type.kind === 'named' && hasCategory(type, 'delegate')

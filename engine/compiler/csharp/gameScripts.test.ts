@@ -286,6 +286,10 @@ describe('isolation', () => {
       'a loop of slow library calls',
       'int[] items = new int[3000000]; void Update() {\n while (true) Array.Copy(items, new int[items.Length], items.Length); }',
     ],
+    [
+      'a pattern that backtracks exponentially',
+      'void Update() {\n System.Text.RegularExpressions.Regex.IsMatch(new string(\'a\', 60), "(a+)+b"); }',
+    ],
     ['runaway recursion', 'void Update() => Descend(); void Descend() {\n Descend(); }'],
     [
       'exponential recursion',
@@ -321,6 +325,7 @@ describe('isolation', () => {
       'class Hero { [Library("throwValue")] static extern void Escape(); }',
       'unsupportedConstruct',
     ],
+    ['an async method', 'class Hero { async void Run() {} }', 'unsupportedConstruct'],
     [
       'the prelude’s native class',
       'class Hero { object Escape() => System.Native.CloneObject(this); }',

@@ -186,8 +186,7 @@ describe('diagnostics', () => {
   });
 
   test.each([
-    ['async', 'class A { async void Run() {} }'],
-    ['stackalloc', 'var items = stackalloc int[3];'],
+    ['await foreach', 'await foreach (var item in items) {}'],
     ['unsafe', 'unsafe { }'],
     ['ref', 'int a = 1; ref int b = ref a;'],
   ])('the unsupported construct %s is named', (construct, source) => {

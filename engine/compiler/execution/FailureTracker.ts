@@ -25,6 +25,8 @@ function findFault(error: unknown): Fault | undefined {
 
 /** Enforces the time budget of one program, and remembers where its latest error was thrown. */
 export class FailureTracker {
+  /** Whether a script's finalizer has run since the latest error was thrown. */
+  hasRunFinalizer = false;
   private deadline = 0;
   private latestError: unknown;
   private latestLocationIndex = -1;
@@ -48,6 +50,7 @@ export class FailureTracker {
 
   /** Each function that an error passes calls this. The innermost known location is kept. */
   readonly locateError = (error: unknown, locationIndex: number): unknown => {
+    if (error !== this.latestError) this.hasRunFinalizer = false;
     if (error !== this.latestError || this.latestLocationIndex < 0) {
       this.latestError = error;
       this.latestLocationIndex = locationIndex;

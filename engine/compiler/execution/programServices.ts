@@ -94,6 +94,10 @@ export function createProgramServices(
     checkBudget: tracker.checkBudget,
     locateError: tracker.locateError,
     catchError: tracker.catchError,
+    noteFinalizer(): void {
+      tracker.hasRunFinalizer = true;
+    },
+    hasRunFinalizer: () => tracker.hasRunFinalizer,
     getClassOf,
     /** The fault's detail is the two type names, separated by a line feed. */
     throwInvalidCast: (value: unknown, target: RuntimeClass) =>

@@ -11,6 +11,8 @@ class SyntaxFailure {}
 
 const JOINED_OPERATORS = new Set(['>=', '>>', '>>=', '>>>', '>>>=']);
 
+const CLOSING_TOKENS = [')', ']', '}', ';'];
+
 export function isSymbol(token: Token, text: string): boolean {
   return token.text === text && token.kind !== 'string' && token.kind !== 'character';
 }
@@ -67,6 +69,17 @@ export class TokenCursor {
     const { index } = this;
     this.expect(text);
     if (this.index === index) throw new SyntaxFailure();
+  }
+
+  /**
+   * Like `require`, but before a closing token it only reports the error and returns false. The rest
+   * of the construct is then not typed yet, and the editor needs the part that is.
+   */
+  requireUnlessUnfinished(text: string): boolean {
+    if (this.accept(text)) return true;
+    if (this.isAtEnd || CLOSING_TOKENS.some((closer) => this.isAt(closer))) this.expect(text);
+    else this.require(text);
+    return false;
   }
 
   requireIdentifier(): Token {
@@ -163,7 +176,7 @@ export class TokenCursor {
 
   /** Parses `{ item item … }`, recovering after each item. */
   parseBraced<Node>(parseItem: () => Node): Node[] {
-    this.require('{');
+    if (!this.requireUnlessUnfinished('{')) return [];
     const items: Node[] = [];
     while (!this.isAt('}') && !this.isAtEnd) {
       const item = this.parseWithRecovery(parseItem);

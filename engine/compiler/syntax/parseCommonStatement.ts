@@ -47,6 +47,17 @@ export function parseParenthesized<Node>(cursor: TokenCursor, parse: () => Node)
   return node;
 }
 
+/**
+ * Parses the body of a branch or loop. One that is not typed yet becomes an empty block, so that
+ * the editor can still analyze the head. `Statement` must include `BlockStatement`.
+ */
+export function parseBody<Statement>(cursor: TokenCursor, parse: () => Statement): Statement {
+  if (!cursor.isAt('}') && !cursor.isAtEnd) return parse();
+  const { end } = cursor.peek(-1);
+  cursor.reportError({ start: end, end }, 'expectedStatement');
+  return { kind: 'block', statements: [], start: end, end } as Statement;
+}
+
 /** Returns null, without moving the cursor, if the statement is not a common one. */
 export function parseCommonStatement<Expression, Statement>(
   cursor: TokenCursor,
@@ -55,7 +66,8 @@ export function parseCommonStatement<Expression, Statement>(
   const { start, kind, text } = cursor.current;
   if (kind !== 'keyword' && kind !== 'punctuator') return null;
   const parseCondition = () => parseParenthesized(cursor, () => grammar.parseExpression());
-  const parseBody = () => grammar.parseEmbeddedStatement?.() ?? grammar.parseStatement();
+  const parseOwnBody = () =>
+    parseBody(cursor, () => grammar.parseEmbeddedStatement?.() ?? grammar.parseStatement());
   const getSpan = () => cursor.getSpanFrom(start);
   const finishWithSemicolon = () => {
     cursor.expect(';');
@@ -73,16 +85,17 @@ export function parseCommonStatement<Expression, Statement>(
     return {
       kind: 'if',
       condition: parseCondition(),
-      whenTrue: parseBody(),
-      whenFalse: cursor.accept('else') ? parseBody() : null,
+      whenTrue: parseOwnBody(),
+      whenFalse: cursor.accept('else') ? parseOwnBody() : null,
       ...getSpan(),
     };
   }
   if (cursor.accept('while'))
-    return { kind: 'while', condition: parseCondition(), body: parseBody(), ...getSpan() };
+    return { kind: 'while', condition: parseCondition(), body: parseOwnBody(), ...getSpan() };
   if (cursor.accept('do')) {
-    const body = parseBody();
-    cursor.require('while');
+    const body = parseOwnBody();
+    if (!cursor.requireUnlessUnfinished('while'))
+      return { kind: 'block', statements: [body], ...getSpan() };
     return { kind: 'do', body, condition: parseCondition(), ...finishWithSemicolon() };
   }
   if (text === 'break' || text === 'continue') {

@@ -34,6 +34,14 @@ export const syntaxMessages = defineMessages({
     ru: 'Здесь ожидается значение',
     ar: 'تُتوقع قيمة هنا',
   },
+  expectedStatement: {
+    en: 'A statement is expected here',
+    es: 'Aquí se espera una instrucción',
+    fr: 'Une instruction est attendue ici',
+    pt: 'Espera-se uma instrução aqui',
+    ru: 'Здесь ожидается инструкция',
+    ar: 'تُتوقع عبارة هنا',
+  },
   expectedType: {
     en: 'A type is expected here',
     es: 'Aquí se espera un tipo',

@@ -11,6 +11,7 @@ const GLOBAL_USINGS = [
   'System.Linq',
   'System.IO',
   'System.Threading',
+  'System.Threading.Tasks',
 ];
 
 const RUNTIME_OPTIONS = {

@@ -1,5 +1,6 @@
 import type { Span } from '../../diagnostics/SourceFile';
 import {
+  callLibrary,
   capturePlace,
   captureValue,
   createAssignment,
@@ -10,14 +11,16 @@ import {
   NULL,
   readField,
 } from '../../ir/builders';
-import type { Expression } from '../../ir/nodes';
+import type { Expression, Place } from '../../ir/nodes';
 import { createLogical } from '../../ir/operations';
+import { listDeclaredMethods } from '../symbols/overrides';
 import type { NamedType, Type } from '../symbols/types';
 import {
   ERROR_TYPE,
   findNumericType,
   findRoleArguments,
   hasRole,
+  isReferenceType,
   isValueType,
   stripNullable,
   VOID_TYPE,
@@ -27,7 +30,7 @@ import type { Binder } from './Binder';
 import { bindDeclarationTarget } from './callArguments';
 import { callNamedMethod } from './calls';
 import { canConvert, convertExplicitly, readTupleElement } from './conversions';
-import { emitPropertyWrite, readProperty } from './emitCall';
+import { emitCall, emitPropertyWrite, readProperty } from './emitCall';
 import type { Operand, PropertyAccess, Value } from './operands';
 import { createTargetTyped, createValue, ERROR_VALUE, findOperandType, isError } from './operands';
 import {
@@ -113,6 +116,31 @@ function prepareThisTarget(binder: Binder, self: Value): AssignmentTarget {
   };
 }
 
+/** Whether an array of `elementType` can be one of a more derived type. */
+function canBeCovariant(binder: Binder, elementType: Type): elementType is NamedType {
+  return (
+    !!binder.dialect.checksArrayStores &&
+    !binder.context.isLibrary &&
+    elementType.kind === 'named' &&
+    !elementType.isOpen &&
+    !elementType.definition.isSealed &&
+    isReferenceType(elementType)
+  );
+}
+
+function emitCheckedStore(
+  binder: Binder,
+  place: Place & { kind: 'element' },
+  elementType: NamedType,
+  value: Expression,
+): Expression {
+  const effects: Expression[] = [];
+  const array = captureValue(place.array, effects);
+  const arrayName = createConstant(`${binder.dialect.getRuntimeTypeName(elementType)}[]`);
+  const checked = callLibrary('checkArrayStore', array, value, arrayName);
+  return createSequence(effects, createAssignment({ ...place, array }, checked));
+}
+
 /** With `effects`, the target's operands are evaluated there, so that it can be used repeatedly. */
 export function prepareTarget(
   binder: Binder,
@@ -136,7 +164,10 @@ export function prepareTarget(
   return {
     type: operand.type,
     read: () => ({ ...operand, code: place }),
-    write: (value) => createAssignment(place, value),
+    write: (value) =>
+      place.kind === 'element' && canBeCovariant(binder, operand.type)
+        ? emitCheckedStore(binder, place, operand.type, value)
+        : createAssignment(place, value),
   };
 }
 
@@ -237,6 +268,25 @@ function narrowResult(
   ).code;
 }
 
+/** Returns null unless `syntax` is `+=` or `-=` on an event that declares its accessors. */
+function bindEventAccessor(
+  binder: Binder,
+  { member, owner, receiver, type }: PropertyAccess,
+  { operator, value }: ExpressionOf<'assignment'>,
+): Value | null {
+  if (member.getter || (operator !== '+' && operator !== '-')) return null;
+  const [accessor] = listDeclaredMethods(
+    owner,
+    `${operator === '+' ? 'add' : 'remove'} ${member.name}`,
+  );
+  if (!accessor) return null;
+  const handler = binder.bindConverted(value, type);
+  return createValue(
+    VOID_TYPE,
+    emitCall(binder, { ...accessor, typeArguments: [] }, receiver, [handler]),
+  );
+}
+
 export function bindAssignment(binder: Binder, syntax: ExpressionOf<'assignment'>): Value {
   const { operator, target: targetSyntax, value: valueSyntax } = syntax;
   const isPattern =
@@ -253,6 +303,9 @@ export function bindAssignment(binder: Binder, syntax: ExpressionOf<'assignment'
       targetSyntax,
       valueSyntax,
     );
+
+  const subscription = operand.kind === 'property' && bindEventAccessor(binder, operand, syntax);
+  if (subscription) return subscription;
 
   const effects: Expression[] = [];
   const target = prepareTarget(binder, operand, targetSyntax, effects);

@@ -8,7 +8,7 @@ import { GotoDispatcher, splitAtLabels, withGotoDispatcher } from './gotoStateme
 import { bindLocalVariable, LocalFunctions, protectWithFinalizer } from './localDeclarations';
 import { bindLoop, disposeResource, withJumpTarget } from './loops';
 import { bindSwitch } from './switchStatement';
-import { bindTry } from './tryStatement';
+import { bindTry, markFinalizer } from './tryStatement';
 
 function bindIf(
   binder: Binder,
@@ -155,7 +155,8 @@ function bindSequence(
           syntax.modifier,
           variable,
         );
-        if (syntax.modifier === 'using') finalizer = disposeResource(binder, value, variable.name);
+        if (syntax.modifier === 'using')
+          finalizer = markFinalizer(binder, disposeResource(binder, value, variable.name));
         return declarations;
       });
       if (finalizer.length > 0) disposals.push({ startIndex: statements.length, finalizer });

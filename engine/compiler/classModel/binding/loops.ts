@@ -13,11 +13,18 @@ import {
   readVariable,
 } from '../../ir/builders';
 import type { Expression, Label, Statement } from '../../ir/nodes';
-import { compareWithNull, createArithmetic, createComparison } from '../../ir/operations';
+import {
+  compareWithNull,
+  createArithmetic,
+  createComparison,
+  createLogical,
+} from '../../ir/operations';
 import { isImplicitType } from '../declarations/TypeResolver';
 import { isMemberAccessible, isMethodReference, lookUpMembers } from '../symbols/memberLookup';
+import type { FieldSymbol } from '../symbols/members';
 import { isSubtype } from '../symbols/typeRelations';
-import { hasRole } from '../symbols/types';
+import type { NamedType } from '../symbols/types';
+import { getArrayType, hasRole } from '../symbols/types';
 import type { ExpressionSyntax, StatementOf, StatementSyntax } from '../syntaxTree';
 import { findSequenceElementType } from './arrays';
 import { bindDeconstruction } from './assignments';
@@ -114,18 +121,23 @@ function iterateList(binder: Binder, { type, code }: Value, span: Span): Iterati
     return createValue(value.type, readVariable(variable));
   }
   const list = declareCopy(createValue(type, code));
-  const [count, version] = ['GetListCount', 'GetListVersion'].map((name) =>
-    declareCopy(binder.callHelper(name, [], [list], span)),
+  const [items, size, version] = ['items', 'size', 'version'].map((name) => {
+    const field = (type as NamedType).definition.members.byName.get(name)?.[0] as FieldSymbol;
+    return readField(list.code, field.member);
+  });
+  const [count, expectedVersion] = [size, version].map((field) =>
+    declareCopy(createValue(binder.getRole('int32'), field)),
   );
-  const iteration = iterateByIndex(
-    binder,
-    binder.callHelper('GetListItems', [], [list], span),
-    count.code,
-  );
+  const arrayType = getArrayType((type as NamedType).typeArguments[0]);
+  const iteration = iterateByIndex(binder, createValue(arrayType, items), count.code);
   return {
     ...iteration,
     setup: [...setup, ...iteration.setup],
-    epilogue: binder.callHelper('CheckListVersion', [], [list, version], span).code,
+    epilogue: createLogical(
+      '&&',
+      createComparison('!=', version, expectedVersion.code),
+      binder.callHelper('CheckListVersion', [], [list, expectedVersion], span).code,
+    ),
   };
 }
 

@@ -75,6 +75,17 @@ function overflowsAsConstant(
   );
 }
 
+function canDivisionOverflow(
+  node: Expression,
+): node is Extract<Expression, { kind: 'arithmetic' }> {
+  return (
+    node.kind === 'arithmetic' &&
+    (node.operator === '/' || node.operator === '%') &&
+    (node.type === 'int32' || node.type === 'int64') &&
+    (node.right.kind !== 'constant' || Number(node.right.value) === -1)
+  );
+}
+
 function emitArithmetic(
   binder: Binder,
   operator: ArithmeticOperator,
@@ -104,6 +115,8 @@ function emitArithmetic(
       return binder.fail(span, 'constantOverflow', { type: binder.formatType(resultType) });
   }
   const result = createArithmetic(operator, type, left, right);
+  if (binder.dialect.checksDivisionOverflow && canDivisionOverflow(result))
+    return createValue(resultType, { ...result, checksDivisionOverflow: true });
   if (!canOverflow || binder.overflowContext !== 'checked' || result.kind === 'constant')
     return createValue(resultType, result);
   const exact = createArithmetic(

@@ -1,5 +1,6 @@
 import { findCommonType } from './conversions';
 import {
+  callLibrary,
   createAssignment,
   createIf,
   createLocal,
@@ -85,6 +86,13 @@ function bindHandler(
   };
 }
 
+/** Lets an exception filter find out that a finalizer of the creator's code ran before it. */
+export function markFinalizer(binder: Binder, statements: Statement[]): Statement[] {
+  return binder.context.isLibrary
+    ? statements
+    : [evaluate(callLibrary('noteFinalizer')), ...statements];
+}
+
 export function bindTry(
   binder: Binder,
   { body, catches, finalizer }: StatementOf<'try'>,
@@ -93,6 +101,6 @@ export function bindTry(
     kind: 'try',
     body: binder.bindBlock(body),
     handler: catches.length > 0 ? bindHandler(binder, catches) : undefined,
-    finalizer: finalizer ? binder.bindBlock(finalizer) : undefined,
+    finalizer: finalizer ? markFinalizer(binder, binder.bindBlock(finalizer)) : undefined,
   };
 }

@@ -1,13 +1,17 @@
 import {
   callFunction,
+  callLibrary,
   createAssignment,
   createClass,
+  createConstant,
+  createIf,
   createLocal,
   evaluate,
   readField,
   readVariable,
 } from '../../ir/builders';
 import type { Expression, IrFunction, Statement, Variable } from '../../ir/nodes';
+import { compareWithNull } from '../../ir/operations';
 import { Binder, createFunctionState } from '../binding/Binder';
 import { bindArguments, bindDefaultValue } from '../binding/callArguments';
 import { emitDirectCall } from '../binding/emitCall';
@@ -25,6 +29,7 @@ import {
   getSubstitution,
   hasRole,
   isPrimitive,
+  isReferenceType,
   isValueType,
   VOID_TYPE,
 } from '../symbols/types';
@@ -125,6 +130,24 @@ function bindConstructor(
   );
 }
 
+function checkRequiredArguments(
+  binder: Binder,
+  method: MethodSymbol,
+  target: IrFunction,
+): Statement[] {
+  const names = binder.dialect.requiredParameterNames;
+  if (!names || !method.context.isLibrary || method.accessibility !== 'public') return [];
+  if (!method.owner.modifiers.has('public')) return [];
+  return method.parameters.flatMap(({ name, type, mode, defaultValue }, index) => {
+    const isRequired =
+      names.has(name.text) && mode === 'value' && !defaultValue && isReferenceType(type);
+    if (!isRequired) return [];
+    const value = readVariable(target.parameters[index + Number(!method.isStatic)]);
+    const fault = callLibrary('throwFault', ...['nullArgument', name.text].map(createConstant));
+    return [createIf(compareWithNull('==', value), [evaluate(fault)])];
+  });
+}
+
 /** Binds the methods of one compilation, for the real generator or as a dry run. */
 export class BodyBinder {
   readonly generator: Generator;
@@ -205,6 +228,7 @@ export class BodyBinder {
         value: emitDirectCall(binder, instance, target.parameters.map(readVariable)),
       });
     } else bindMethodInto(binder, method, target);
+    target.body.unshift(...checkRequiredArguments(binder, method, target));
   }
 
   bindStaticInitializer(

@@ -25,6 +25,8 @@ function writeRectangularArray(rank: number): string {
     public override int GetLength(int dimension) => ${join((dimension) => `dimension == ${dimension} ? length${dimension} : `, '')}throw new IndexOutOfRangeException();
     public override object Clone() => new Array${rank}<T>(${join((dimension) => `length${dimension}`, ', ')}, items[..]);
     internal override Array Storage => items;
+    public object GetValue(${join((dimension) => `int index${dimension}`, ', ')}) => items[GetOffset(${join((dimension) => `index${dimension}`, ', ')})];
+    public void SetValue(object value, ${join((dimension) => `int index${dimension}`, ', ')}) => items[GetOffset(${join((dimension) => `index${dimension}`, ', ')})] = (T)value;
     public new IEnumerator<T> GetEnumerator() => new ArrayEnumerator<T>(items);
   }`;
 }
@@ -41,13 +43,14 @@ public readonly record struct Index(int Value, bool IsFromEnd = false) {
 public readonly record struct Range(Index Start, Index End) {
   public (int Offset, int Length) GetOffsetAndLength(int length) {
     int offset = Start.GetOffset(length), count = End.GetOffset(length) - offset;
-    ArgumentOutOfRangeException.CheckRange(offset, count, length);
+    if (offset < 0 || count < 0 || offset > length - count) throw new ArgumentOutOfRangeException("length");
     return (offset, count);
   }
   public override string ToString() => Start + ".." + End;
 }
 
-public abstract class Array : IEnumerable, ICloneable {
+public abstract class Array : ICollection, ICloneable {
+  int ICollection.Count => Length;
   public abstract int Length { get; }
   public long LongLength => Length;
   public virtual int Rank => 1;
@@ -64,19 +67,36 @@ public abstract class Array : IEnumerable, ICloneable {
     for (int index = 0; index < Length; index++) yield return GetValue(index);
   }
 
+  public long GetLongLength(int dimension) => GetLength(dimension);
+  public void CopyTo(Array array, int index) => Copy(this, 0, array, index, Length);
+  public bool IsFixedSize => true;
+  public bool IsReadOnly => false;
+  public bool IsSynchronized => false;
+
+  public static void Copy(Array sourceArray, int sourceIndex, Array destinationArray, int destinationIndex, int length) {
+    object[] items = sourceArray.Cast<object>().ToArray();
+    Copy(items, sourceIndex, new object[destinationArray.Length], destinationIndex, length);
+    for (int offset = 0; offset < length; offset++) destinationArray.SetValue(items[sourceIndex + offset], destinationIndex + offset);
+  }
+  public static int BinarySearch(Array array, object value) => BinarySearch(array.Cast<object>().ToArray(), value);
+  public static int LastIndexOf<T>(T[] array, T value, int startIndex) {
+    if (array.Length > 0) Arguments.CheckIndex(startIndex, array.Length, "startIndex");
+    return array.Length > 0 ? LastIndexOf(array[..(startIndex + 1)], value) : -1;
+  }
   public static T[] Empty<T>() => new T[0];
   public static void Clear(Array array) => Clear(array, 0, array.Length);
   public static void Clear(Array array, int index, int length) => array.ClearRange(index, length);
   public static void Fill<T>(T[] array, T value) => Fill(array, value, 0, array.Length);
   public static void Fill<T>(T[] array, T value, int startIndex, int count) {
+    Arguments.CheckSearchRange(startIndex, count, array.Length);
     for (int index = startIndex; index < startIndex + count; index++) array[index] = value;
   }
-  public static void Copy(Array sourceArray, Array destinationArray, int length) {
-    for (int index = 0; index < length; index++) destinationArray.SetValue(sourceArray.GetValue(index), index);
-  }
+  public static void Copy(Array sourceArray, Array destinationArray, int length) => Copy(sourceArray, 0, destinationArray, 0, length);
   public static void Copy<T>(T[] sourceArray, T[] destinationArray, int length) => Copy(sourceArray, 0, destinationArray, 0, length);
   public static void Copy<T>(T[] sourceArray, int sourceIndex, T[] destinationArray, int destinationIndex, int length) {
-    if (sourceIndex < 0 || destinationIndex < 0 || length < 0) throw new ArgumentOutOfRangeException("length");
+    Arguments.RequireNonNegative(length, "length");
+    ArgumentOutOfRangeException.ThrowIfLessThan(sourceIndex, 0);
+    ArgumentOutOfRangeException.ThrowIfLessThan(destinationIndex, 0);
     if (length > sourceArray.Length - sourceIndex) {
       throw new ArgumentException("Source array was not long enough. Check the source index, length, and the array's lower bounds.", "sourceArray");
     }
@@ -90,7 +110,7 @@ public abstract class Array : IEnumerable, ICloneable {
     }
   }
   public static void Resize<T>(ref T[] array, int newSize) {
-    var resized = new T[newSize];
+    var resized = new T[Arguments.RequireCount(newSize, "newSize")];
     if (array != null) Copy(array, resized, Math.Min(array.Length, newSize));
     array = resized;
   }
@@ -105,17 +125,19 @@ public abstract class Array : IEnumerable, ICloneable {
   }
   public static void Reverse<T>(T[] array) => Reverse(array, 0, array.Length);
   public static void Reverse<T>(T[] array, int index, int length) {
+    Arguments.CheckRange(index, length, array.Length, "length");
     for (int last = index + length - 1; index < last; index++, last--) Sorting.Swap(array, index, last);
   }
   public static int IndexOf<T>(T[] array, T value, int startIndex = 0) => IndexOf(array, value, startIndex, array.Length - startIndex);
   public static int IndexOf<T>(T[] array, T value, int startIndex, int count) {
+    Arguments.CheckSearchRange(startIndex, count, array.Length);
     for (int index = startIndex; index < startIndex + count; index++) if (Helpers.AreEqual(array[index], value)) return index;
     return -1;
   }
   public static int LastIndexOf<T>(T[] array, T value) => FindLastIndex(array, item => Helpers.AreEqual(item, value));
   public static int FindIndex<T>(T[] array, Predicate<T> match) => FindIndex(array, 0, match);
   public static int FindIndex<T>(T[] array, int startIndex, Predicate<T> match) {
-    for (int index = startIndex; index < array.Length; index++) if (match(array[index])) return index;
+    for (int index = Arguments.RequirePosition(startIndex, array.Length, "startIndex"); index < array.Length; index++) if (match(array[index])) return index;
     return -1;
   }
   public static int FindLastIndex<T>(T[] array, Predicate<T> match) {
@@ -134,6 +156,7 @@ public abstract class Array : IEnumerable, ICloneable {
   }
   public static int BinarySearch<T>(T[] array, T value, IComparer<T> comparer = null) => BinarySearch(array, 0, array.Length, value, comparer);
   public static int BinarySearch<T>(T[] array, int index, int length, T value, IComparer<T> comparer = null) {
+    Arguments.CheckRange(index, length, array.Length, "length");
     Comparison<T> compare = Helpers.GetComparison(comparer);
     for (int high = index + length - 1; index <= high; ) {
       int middle = index + (high - index) / 2, order = compare(array[middle], value);
@@ -147,7 +170,7 @@ public abstract class Array : IEnumerable, ICloneable {
   public static void Sort<T>(T[] array, IComparer<T> comparer = null) => Sort(array, 0, array.Length, comparer);
   public static void Sort<T>(T[] array, IComparer comparer) => Sort(array, (first, second) => comparer.Compare(first, second));
   public static void Sort<T>(T[] array, int index, int length, IComparer<T> comparer = null) {
-    ArgumentOutOfRangeException.CheckRange(index, length, array.Length);
+    Arguments.CheckRange(index, length, array.Length, "length");
     // The engine sorts NaN last, and .NET first.
     if (Native.HasTypedArray<T>() && comparer == null && !Exists(array, item => !Native.AreIdentical(item, item))) Native.SortNumbers(array, index, length);
     else Sorting.Sort(array, index, length, Helpers.GetComparison(comparer));
@@ -167,7 +190,10 @@ sealed class ArrayObject<T> : Array, IList<T>, IReadOnlyList<T> {
   public override int GetLength(int dimension) => dimension == 0 ? Length : throw new IndexOutOfRangeException();
   public override object Clone() => Items[..];
   internal override Array Storage => Items;
-  internal override void ClearRange(int start, int count) => Fill(Items, default(T), start, count);
+  internal override void ClearRange(int start, int count) {
+    if (start < 0 || count < 0 || start > Length - count) throw new IndexOutOfRangeException();
+    Fill(Items, default(T), start, count);
+  }
   public override object GetValue(int index) => Items[index];
   public override void SetValue(object value, int index) => Items[index] = (T)value;
   public T this[int index] { get => Items[index]; set => Items[index] = value; }
@@ -180,7 +206,7 @@ sealed class ArrayObject<T> : Array, IList<T>, IReadOnlyList<T> {
       return part;
     }
   }
-  public void CopyTo(T[] array, int index) => Copy(Items, 0, array, index, Length);
+  public void CopyTo(T[] destinationArray, int index) => Copy(Items, 0, destinationArray, index, Length);
   IEnumerator<T> IEnumerable<T>.GetEnumerator() => new ArrayEnumerator<T>(Items);
   int ICollection<T>.Count => Length;
   int IReadOnlyCollection<T>.Count => Length;
@@ -212,8 +238,15 @@ static class Sorting {
     if (compare(items[first], items[second]) > 0) Swap(items, first, second);
   }
   public static void Sort<T>(T[] items, int start, int count, Comparison<T> compare) {
-    if (count > 1) SortRange(items, start, start + count - 1, 2 * ((int)Math.Log2(count) + 1), compare);
+    try {
+      if (count > 1) SortRange(items, start, start + count - 1, 2 * (32 - Native.Clz32(count)), compare);
+    } catch (IndexOutOfRangeException) {
+      Native.ThrowFault("unsupported", "sorting with a comparison that is inconsistent or indexes outside an array");
+    } catch (Exception exception) {
+      throw CreateComparisonError(exception);
+    }
   }
+  public static Exception CreateComparisonError(Exception cause) => new InvalidOperationException("Failed to compare two elements in the array.", cause);
   static void SortRange<T>(T[] items, int low, int high, int depthLimit, Comparison<T> compare) {
     while (high - low >= InsertionThreshold) {
       if (depthLimit-- == 0) {

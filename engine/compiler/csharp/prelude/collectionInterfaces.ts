@@ -8,6 +8,7 @@ namespace System.Collections {
   }
   public interface IComparer { int Compare(object x, object y); }
   public interface ICollection : IEnumerable { int Count { get; } }
+  public interface IEqualityComparer { bool Equals(object x, object y); int GetHashCode(object obj); }
 
   public class ArrayList : List<object> {
     public ArrayList(int capacity = 0) : base(capacity) {}
@@ -18,6 +19,12 @@ namespace System.Collections {
     }
     public void AddRange(IEnumerable c) => base.AddRange(c.Cast<object>());
     public void InsertRange(int index, IEnumerable c) => base.InsertRange(index, c.Cast<object>());
+    public new void Insert(int index, object value) => base.Insert(Arguments.RequirePosition(index, Count, "index"), value);
+    public void CopyTo(Array array, int arrayIndex = 0) => Array.Copy(ToArray(), 0, array, arrayIndex, Count);
+    public void TrimToSize() => Capacity = Count == 0 ? 4 : Count;
+    public bool IsFixedSize => false;
+    public bool IsReadOnly => false;
+    public bool IsSynchronized => false;
     public object Clone() => new ArrayList(this);
     public void Sort(IComparer comparer) => Sort((first, second) => comparer.Compare(first, second));
   }
@@ -27,6 +34,8 @@ namespace System.Collections {
 
   public class SortedList : SortedList<object, object> {
     public new object this[object key] { get => GetValueOrDefault(key); set => base[key] = value; }
+    public new void Add(object key, object value) => this[key] = ContainsKey(key) ? throw CollectionErrors.CreateLegacyDuplicateError(GetKey(IndexOfKey(key)), key) : value;
+    public void SetByIndex(int index, object value) => SetValueAtIndex(index, value);
     public bool Contains(object key) => ContainsKey(key);
     public object GetKey(int index) => GetKeyAtIndex(index);
     public object GetByIndex(int index) => GetValueAtIndex(index);
@@ -39,18 +48,36 @@ namespace System.Collections {
     public object Clone() => new Queue(this);
   }
 
-  public sealed class BitArray : IEnumerable {
-    readonly bool[] bits;
+  public sealed class BitArray : ICollection, ICloneable {
+    bool[] bits;
     public BitArray(int length, bool defaultValue = false) {
-      bits = new bool[length];
+      bits = new bool[Arguments.RequireNonNegative(length, "length")];
       SetAll(defaultValue);
     }
-    public int Length => bits.Length;
+    public BitArray(bool[] values) { bits = values[..]; }
+    public BitArray(BitArray bits) : this(bits.bits) {}
+    public BitArray(byte[] bytes) : this(bytes.SelectMany(item => SplitBits(item, 8)).ToArray()) {}
+    public BitArray(int[] values) : this(values.SelectMany(item => SplitBits(item, 32)).ToArray()) {}
+    static IEnumerable<bool> SplitBits(int value, int count) => Enumerable.Range(0, count).Select(shift => (value >> shift & 1) != 0);
+    public int Length { get => bits.Length; set => Array.Resize(ref bits, value); }
     public int Count => bits.Length;
-    public bool this[int index] { get => bits[index]; set => bits[index] = value; }
-    public bool Get(int index) => bits[index];
-    public void Set(int index, bool value) => bits[index] = value;
+    int RequireIndex(int index) => index >= 0 && index < Length
+      ? index
+      : throw new ArgumentOutOfRangeException("index", index, "Index was out of range. Must be non-negative and less than the size of the collection.");
+    public bool this[int index] { get => bits[RequireIndex(index)]; set => bits[RequireIndex(index)] = value; }
+    public bool Get(int index) => this[index];
+    public void Set(int index, bool value) => this[index] = value;
     public void SetAll(bool value) => Array.Fill(bits, value);
+    BitArray Combine(BitArray other, Func<bool, bool, bool> combine) {
+      if (other.Length != Length) throw new ArgumentException("Array lengths must be the same.");
+      for (int index = 0; index < Length; index++) bits[index] = combine(bits[index], other.bits[index]);
+      return this;
+    }
+    public BitArray And(BitArray value) => Combine(value, (left, right) => left && right);
+    public BitArray Or(BitArray value) => Combine(value, (left, right) => left || right);
+    public BitArray Xor(BitArray value) => Combine(value, (left, right) => left != right);
+    public BitArray Not() => Combine(this, (left, _) => !left);
+    public object Clone() => new BitArray(bits);
     public IEnumerator GetEnumerator() => bits.GetEnumerator();
   }
 }
@@ -92,6 +119,11 @@ namespace System.Collections.Generic {
     void IntersectWith(IEnumerable<T> other);
     void ExceptWith(IEnumerable<T> other);
     bool IsSubsetOf(IEnumerable<T> other);
+    void SymmetricExceptWith(IEnumerable<T> other);
+    bool IsSupersetOf(IEnumerable<T> other);
+    bool IsProperSubsetOf(IEnumerable<T> other);
+    bool IsProperSupersetOf(IEnumerable<T> other);
+    bool Overlaps(IEnumerable<T> other);
     bool SetEquals(IEnumerable<T> other);
   }
   public interface IReadOnlyDictionary<TKey, TValue> : IReadOnlyCollection<KeyValuePair<TKey, TValue>> {
@@ -129,6 +161,12 @@ namespace System.Collections.Generic {
   public static class CollectionExtensions {
     public static TValue GetValueOrDefault<TKey, TValue>(this IReadOnlyDictionary<TKey, TValue> dictionary, TKey key, TValue defaultValue = default) =>
       dictionary.TryGetValue(key, out TValue value) ? value : defaultValue;
+    public static bool TryAdd<TKey, TValue>(this IDictionary<TKey, TValue> dictionary, TKey key, TValue value) {
+      bool isNew = !dictionary.ContainsKey(key);
+      if (isNew) dictionary.Add(key, value);
+      return isNew;
+    }
+    public static ObjectModel.ReadOnlyCollection<T> AsReadOnly<T>(this IList<T> list) => new(list);
   }
 
   public interface IComparer<in T> { int Compare(T x, T y); }
@@ -156,6 +194,12 @@ namespace System.Collections.Generic {
     public static void CheckVersion(int actual, int expected) {
       if (actual != expected) throw new InvalidOperationException("Collection was modified; enumeration operation may not execute.");
     }
+    /// Like CheckVersion, with the message of stacks, linked lists and sorted collections.
+    public static void CheckEnumeratorVersion(int actual, int expected) {
+      if (actual != expected) throw new InvalidOperationException("Collection was modified after the enumerator was instantiated.");
+    }
+    public static Exception CreateLegacyDuplicateError(object existingKey, object key) =>
+      new ArgumentException($"Item has already been added. Key in dictionary: '{existingKey}'  Key being added: '{key}'");
     public static TKey RequireKey<TKey>(TKey key) => key != null ? key : throw new ArgumentNullException("key");
     public static Exception CreateMissingKeyError<TKey>(TKey key) => new KeyNotFoundException("The given key '" + key + "' was not present in the dictionary.");
     public static Exception CreateDuplicateKeyError<TKey>(TKey key) => new ArgumentException("An item with the same key has already been added. Key: " + key);
@@ -173,6 +217,7 @@ namespace System.Collections.ObjectModel {
     internal ReadOnlyCollection(IEnumerable<T> items, Func<int> getCount, Func<int, T> getItem = null) {
       (this.items, this.getCount, this.getItem) = (items, getCount, getItem);
     }
+    internal bool HasIndexes => getItem != null;
     public int Count => getCount();
     public T this[int index] { get => getItem != null ? getItem(index) : items.ElementAt(index); set => throw CollectionErrors.CreateReadOnlyError(); }
     public IEnumerator<T> GetEnumerator() => items.GetEnumerator();

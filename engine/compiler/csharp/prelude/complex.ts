@@ -31,6 +31,18 @@ public readonly record struct Complex(double Real, double Imaginary) : IFormatta
   public static Complex Conjugate(Complex value) => new(value.Real, -value.Imaginary);
   public static Complex FromPolarCoordinates(double magnitude, double phase) => new(magnitude * Math.Cos(phase), magnitude * Math.Sin(phase));
   public static Complex Exp(Complex value) => FromPolarCoordinates(Math.Exp(value.Real), value.Imaginary);
+  public static Complex Log(Complex value) => new(Math.Log(value.Magnitude), value.Phase);
+  public static Complex Pow(Complex value, double power) => Pow(value, new Complex(power, 0));
+  public static Complex Pow(Complex value, Complex power) {
+    if (power == Zero || value == Zero) return power == Zero ? One : Zero;
+    double magnitude = Math.Pow(value.Magnitude, power.Real) * Math.Pow(Math.E, -power.Imaginary * value.Phase);
+    return FromPolarCoordinates(magnitude, power.Real * value.Phase + power.Imaginary * Math.Log(value.Magnitude));
+  }
+  public static Complex Sqrt(Complex value) {
+    if (value.Imaginary == 0) return value.Real < 0 ? new(0, Math.Sqrt(-value.Real)) : new(Math.Sqrt(value.Real), 0);
+    double root = Math.Sqrt((value.Magnitude + Math.Abs(value.Real)) / 2);
+    return value.Real >= 0 ? new(root, value.Imaginary / (2 * root)) : new(Math.Abs(value.Imaginary) / (2 * root), Math.CopySign(root, value.Imaginary));
+  }
   public override string ToString() => ToString(null);
   public string ToString(string format, IFormatProvider provider = null) => "<" + Real.ToString(format) + "; " + Imaginary.ToString(format) + ">";
 }

@@ -1,16 +1,4 @@
-function writeOutputMethods(modifiers: string, write: string): string {
-  return `${modifiers} void Write(string value) => ${write}(value ?? "");
-    ${modifiers} void Write<T>(T value) => Write(Helpers.ToText(value));
-    ${modifiers} void Write(object value) => Write(Helpers.ToText(value));
-    ${modifiers} void Write(char[] buffer) => Write(new string(buffer));
-    ${modifiers} void Write(string format, params object[] arg) => Write(string.Format(format, arg));
-    ${modifiers} void WriteLine() => Write("\\n");
-    ${modifiers} void WriteLine(string value) => Write(value + "\\n");
-    ${modifiers} void WriteLine<T>(T value) => Write(value + "\\n");
-    ${modifiers} void WriteLine(object value) => Write(value + "\\n");
-    ${modifiers} void WriteLine(char[] buffer) => WriteLine(new string(buffer));
-    ${modifiers} void WriteLine(string format, params object[] arg) => WriteLine(string.Format(format, arg));`;
-}
+import { writeOutputMethods } from './textStreams';
 
 export const CONSOLE = String.raw`
 namespace System {
@@ -24,12 +12,24 @@ namespace System {
 
   /// Behaves as the console of a program whose output is redirected, so it has no colours.
   public static class Console {
-    ${writeOutputMethods('public static', 'Native.WriteOutput')}
-    [Library("readInputLine")] public static extern string ReadLine();
-    [Library("readInputCharacter")] public static extern int Read();
+    static TextWriter output, error;
+    static TextReader input;
+    public static void Write(string value) {
+      if (output == null) Native.WriteOutput(value ?? "");
+      else output.Write(value);
+    }
+    ${writeOutputMethods('public static')}
+    public static TextReader In => input ??= new StandardInput();
+    public static string ReadLine() => In.ReadLine();
+    public static int Read() => In.Read();
+    public static void SetIn(TextReader newIn) => input = Arguments.RequireNonNull(newIn, "newIn");
+    public static void SetOut(TextWriter newOut) => output = Arguments.RequireNonNull(newOut, "newOut");
+    public static void SetError(TextWriter newError) => error = Arguments.RequireNonNull(newError, "newError");
+    public static bool IsInputRedirected => true;
+    public static bool IsOutputRedirected => true;
     public static ConsoleKeyInfo ReadKey(bool intercept = false) => new ConsoleKeyInfo((char)Math.Max(0, Read()));
-    public static TextWriter Out => new TextWriter(text => Native.WriteOutput(text));
-    public static TextWriter Error => new TextWriter(text => Native.WriteError(text));
+    public static TextWriter Out => output ?? new TextWriter(text => Native.WriteOutput(text));
+    public static TextWriter Error => error ?? new TextWriter(text => Native.WriteError(text));
     public static ConsoleColor ForegroundColor { get; set; }
     public static ConsoleColor BackgroundColor { get; set; }
     public static string Title { get; set; }
@@ -43,17 +43,9 @@ namespace System {
 
   public static class Environment {
     public static string NewLine => "\n";
-    public static int TickCount => (int)(long)Native.GetCurrentTime();
+    public static int TickCount => (int)(long)Clock.Milliseconds;
+    public static bool Is64BitProcess => true;
     [Library("exitProgram")] public static extern void Exit(int exitCode);
-  }
-}
-
-namespace System.Threading {
-  public static class Thread {
-    /// A console program goes on at once, which prints the same.
-    public static void Sleep(int millisecondsTimeout) {
-      if (Native.IsGame()) Native.ThrowFault("unsupported", "Thread.Sleep; use Wait");
-    }
   }
 }
 
@@ -61,16 +53,10 @@ namespace System.Diagnostics {
   /// As in a release build, these do nothing.
   public static class Debug {
     public static void Assert(bool condition, string message = null) {}
+    public static void Write(object value) {}
     public static void WriteLine(object value) {}
+    public static void WriteLine(string format, params object[] args) {}
   }
-}
-
-namespace System.IO {
-  public class TextWriter {
-    readonly Action<string> writeText;
-    internal TextWriter(Action<string> writeText) { this.writeText = writeText; }
-    ${writeOutputMethods('public', 'writeText')}
-    public void Flush() {}
-  }
+  public static class Debugger { public static bool IsAttached => false; }
 }
 `;

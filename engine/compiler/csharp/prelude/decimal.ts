@@ -78,7 +78,8 @@ public readonly struct Decimal : IFormattable, ${writeValueInterfaces('decimal')
   ${writeEach(INTEGER_ROWS, ({ keyword }) => `public static explicit operator ${keyword}(decimal value) => ${keyword}.Narrow((BigInteger)value);`)}
 
   public static decimal Round(decimal d, int decimals = 0, MidpointRounding mode = MidpointRounding.ToEven) =>
-    d.scale <= decimals ? d : new decimal(DivideRounding(d.mantissa, GetPowerOfTen(d.scale - decimals), mode), decimals);
+    decimals is < 0 or > MaxScale ? throw new ArgumentOutOfRangeException("decimals", "Decimal can only round to between 0 and 28 digits of precision.")
+      : d.scale <= decimals ? d : new decimal(DivideRounding(d.mantissa, GetPowerOfTen(d.scale - decimals), mode), decimals);
   public static decimal Round(decimal d, MidpointRounding mode) => Round(d, 0, mode);
   public static decimal Truncate(decimal d) => Round(d, MidpointRounding.ToZero);
   public static decimal Floor(decimal d) => Round(d, MidpointRounding.ToNegativeInfinity);
@@ -87,12 +88,24 @@ public readonly struct Decimal : IFormattable, ${writeValueInterfaces('decimal')
   public static decimal Subtract(decimal d1, decimal d2) => d1 - d2;
   public static decimal Multiply(decimal d1, decimal d2) => d1 * d2;
   public static decimal Divide(decimal d1, decimal d2) => d1 / d2;
-  public static int ToInt32(decimal d) => (int)d;
+  public static decimal Remainder(decimal d1, decimal d2) => d1 % d2;
+  public static decimal Negate(decimal d) => -d;
+  public static int Compare(decimal d1, decimal d2) => d1.CompareTo(d2);
+  public byte Scale => (byte)scale;
+  public static decimal Parse(string s, NumberStyles style, IFormatProvider provider = null) => Parse(NumberParser.RequirePlain(s, style & ~NumberStyles.AllowExponent));
+  public static bool TryParse(string s, NumberStyles style, IFormatProvider provider, out decimal result) =>
+    TryParse(NumberParser.RequirePlain(s, style & ~NumberStyles.AllowExponent), out result);
+  ${writeEach(INTEGER_ROWS, ({ keyword, name }) => `public static ${keyword} To${name}(decimal d) => (${keyword})d;`)}
+  public static float ToSingle(decimal d) => (float)d;
   public static double ToDouble(decimal d) => (double)d;
 
   public int CompareTo(decimal value) => AlignWith(value).CompareTo(value.AlignWith(this));
   public bool Equals(decimal value) => this == value;
-  public override int GetHashCode() => TrimZeros(0).mantissa.GetHashCode();
+  public override int GetHashCode() {
+    decimal trimmed = TrimZeros(0);
+    BigInteger digits = BigInteger.Abs(trimmed.mantissa);
+    return (int)(uint)((digits ^ digits >> 32 ^ digits >> 64) & uint.MaxValue) ^ trimmed.scale << 16 ^ (mantissa < 0 ? int.MinValue : 0);
+  }
   public override string ToString() => ToString("G");
   public string ToString(string format) => Native.FormatDotNetDecimal(mantissa, scale, format);
   public static decimal Parse(string s) => ParseOrNull(NumberParser.Require(s)) ?? throw NumberParser.CreateFormatError(s);

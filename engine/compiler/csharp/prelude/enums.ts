@@ -21,7 +21,10 @@ public abstract class Enum : ValueType, IComparable, IFormattable {
   public static bool IsDefined(Type enumType, object value) => value is string name ? GetNames(enumType).Contains(name) : GetName(enumType, value) != null;
   public static object ToObject(Type enumType, object value) => Parse(enumType, Convert.ToInt64(value).ToString());
   public static T Parse<T>(string value, bool ignoreCase = false) =>
-    TryParse(value, ignoreCase, out T result) ? result : throw new ArgumentException("Requested value '" + value + "' was not found.");
+    TryParse(Arguments.RequireNonNull(value, "value"), ignoreCase, out T result) ? result
+      : value.Trim() == "" ? throw new ArgumentException("Must specify valid information for parsing in the string.", "value")
+      : throw new ArgumentException("Requested value '" + value + "' was not found.");
+  public static string Format(Type enumType, object value, string format) => ((Enum)ToObject(enumType, value)).ToString(format);
   public static object Parse(Type enumType, string value, bool ignoreCase = false) => GetTable(enumType).Parse(value, ignoreCase);
   public static bool TryParse<T>(string value, out T result) => TryParse(value, false, out result);
   public static bool TryParse<T>(string value, bool ignoreCase, out T result) {

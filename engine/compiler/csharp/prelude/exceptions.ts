@@ -7,6 +7,11 @@ const SYSTEM_EXCEPTIONS: ExceptionRow[] = [
   ['System', '', 'System error.'],
   ['Application', '', 'Error in the application.'],
   ['Arithmetic', 'System', 'Overflow or underflow in the arithmetic operation.'],
+  [
+    'ArrayTypeMismatch',
+    'System',
+    'Attempted to access an element as a type incompatible with the array.',
+  ],
   ['DivideByZero', 'Arithmetic', 'Attempted to divide by zero.'],
   ['Overflow', 'Arithmetic', 'Arithmetic operation resulted in an overflow.'],
   ['Format', 'System', 'One of the identified items was in an invalid format.'],
@@ -25,15 +30,34 @@ const SYSTEM_EXCEPTIONS: ExceptionRow[] = [
 
 function writeException([name, base, message]: ExceptionRow): string {
   return `public class ${name}Exception : ${base}Exception {
-    public ${name}Exception(string message = "${message}", Exception innerException = null) : base(message, innerException) {}
+    public ${name}Exception(string message = null, Exception innerException = null) : base(message ?? "${message}", innerException) {}
+  }`;
+}
+
+/** The name of the check, the comparison that fails it, and what the message requires. */
+const BOUND_CHECKS = [
+  ['GreaterThan', '>', 'less than or equal to'],
+  ['GreaterThanOrEqual', '>=', 'less than'],
+  ['LessThan', '<', 'greater than or equal to'],
+  ['LessThanOrEqual', '<=', 'greater than'],
+];
+
+function writeBoundCheck([name, operator, requirement]: string[]): string {
+  return `public static void ThrowIf${name}<T>(T value, T other, [CallerArgumentExpression("value")] string paramName = null) {
+    if (Helpers.Compare(value, other) ${operator} 0) throw new ArgumentOutOfRangeException(paramName, value, $"{paramName} ('{value}') must be ${requirement} '{other}'.");
   }`;
 }
 
 export const EXCEPTIONS = String.raw`
 namespace System {
   public class Exception(string message = null, Exception innerException = null) {
+    Hashtable data;
     public virtual string Message => message ?? "Exception of type '" + GetType() + "' was thrown.";
     public Exception InnerException => innerException;
+    public string HelpLink { get; set; }
+    public Hashtable Data => data ??= new Hashtable();
+    public string StackTrace => Helpers.Refuse<string>("Exception.StackTrace");
+    public string Source => Helpers.Refuse<string>("Exception.Source");
     public virtual Exception GetBaseException() => innerException == null ? this : innerException.GetBaseException();
     public override string ToString() {
       // A console program promises the output of .NET, which has the stack trace here.
@@ -43,18 +67,23 @@ namespace System {
   }
 
   public class ArgumentException : SystemException {
-    public ArgumentException(string message = "Value does not fall within the expected range.") : base(message) {}
-    public ArgumentException(string message, Exception innerException) : base(message, innerException) {}
-    public ArgumentException(string message, string paramName, Exception innerException = null) : base(message, innerException) { ParamName = paramName; }
+    public ArgumentException(string message = null) : this(message, (string)null) {}
+    public ArgumentException(string message, Exception innerException) : this(message, null, innerException) {}
+    public ArgumentException(string message, string paramName, Exception innerException = null)
+      : base(message ?? "Value does not fall within the expected range.", innerException) { ParamName = paramName; }
     public virtual string ParamName { get; }
     public static void ThrowIfNullOrEmpty(string argument, [CallerArgumentExpression("argument")] string paramName = null) {
       ArgumentNullException.ThrowIfNull(argument, paramName);
       if (argument == "") throw new ArgumentException("The value cannot be an empty string.", paramName);
     }
+    public static void ThrowIfNullOrWhiteSpace(string argument, [CallerArgumentExpression("argument")] string paramName = null) {
+      ArgumentNullException.ThrowIfNull(argument, paramName);
+      if (argument.Trim() == "") throw new ArgumentException("The value cannot be an empty string or composed entirely of whitespace.", paramName);
+    }
     public override string Message => base.Message + (string.IsNullOrEmpty(ParamName) ? "" : " (Parameter '" + ParamName + "')");
   }
 
-  public class ArgumentNullException(string paramName = null, string message = "Value cannot be null.") : ArgumentException(message, paramName) {
+  public class ArgumentNullException(string paramName = null, string message = null) : ArgumentException(message ?? "Value cannot be null.", paramName) {
     public static void ThrowIfNull(object argument, [CallerArgumentExpression("argument")] string paramName = null) {
       if (argument == null) throw new ArgumentNullException(paramName);
     }
@@ -73,14 +102,10 @@ namespace System {
         throw new ArgumentOutOfRangeException(paramName, value, $"{paramName} ('{value}') must be a non-negative and non-zero value.");
       }
     }
-    internal static void CheckIndex(int index, int count, string name = "index") {
-      if (index < 0 || index >= count) ThrowForIndex(name);
+    public static void ThrowIfZero<T>(T value, [CallerArgumentExpression("value")] string paramName = null) {
+      if (Helpers.Compare(value, default(T)) == 0) throw new ArgumentOutOfRangeException(paramName, value, $"{paramName} ('{value}') must be a non-zero value.");
     }
-    internal static void ThrowForIndex(string name) =>
-      throw new ArgumentOutOfRangeException(name, "Index was out of range. Must be non-negative and less than the size of the collection.");
-    internal static void CheckRange(int start, int count, int length) {
-      if (start < 0 || count < 0 || start > length - count) throw new ArgumentOutOfRangeException(start < 0 ? "index" : "count");
-    }
+    ${writeEach(BOUND_CHECKS, writeBoundCheck)}
   }
 
   public class ObjectDisposedException(string objectName, string message = "Cannot access a disposed object.")

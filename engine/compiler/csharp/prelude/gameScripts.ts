@@ -109,11 +109,11 @@ namespace Glowsmith {
     public GameValue this[int index] { get => new(Array[index]); set => Array[index] = Helpers.ExportValue(value); }
     public void Add(object item) => Insert(Count, item);
     public void Insert(int index, object item) {
-      ArgumentOutOfRangeException.CheckIndex(index, Count + 1);
+      Arguments.CheckIndex(index, Count + 1);
       Items.Splice(index, 0, Helpers.ExportValue(item));
     }
     public void RemoveAt(int index) {
-      ArgumentOutOfRangeException.CheckIndex(index, Count);
+      Arguments.CheckIndex(index, Count);
       Items.Splice(index, 1);
     }
     public bool Remove(object item) {

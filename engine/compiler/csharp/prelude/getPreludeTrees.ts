@@ -3,6 +3,7 @@ import type { CompilationInput } from '../../languageFrontEnd';
 import { createDeferringGrammar } from '../../syntax/deferredBodies';
 import { createLexicalGrammar } from '../syntax/lexicalGrammar';
 import { parseFile } from '../syntax/parseFile';
+import { ARGUMENTS } from './arguments';
 import { ARRAYS } from './arrays';
 import { COLLECTION_INTERFACES } from './collectionInterfaces';
 import { COMPLEX } from './complex';
@@ -19,20 +20,28 @@ import { HASHTABLE } from './hashtable';
 import { HELPERS } from './helpers';
 import { LINQ } from './linq';
 import { LINQ_GROUPING } from './linqGrouping';
+import { LINQ_PROJECTION } from './linqProjection';
 import { LIST } from './list';
 import { writeMath } from './math';
 import { NATIVE } from './native';
 import { NUMBERS } from './numbers';
 import { OBJECTS } from './objects';
 import { QUEUES } from './queues';
+import { REGEX } from './regex';
+import { REGEX_NODES } from './regexNodes';
+import { REGEX_SYNTAX } from './regexSyntax';
 import { SORTED_COLLECTIONS } from './sortedCollections';
+import { SPANS } from './spans';
 import { STRING } from './string';
+import { GAME_THREAD, TASKS } from './tasks';
 import { TEXT } from './text';
+import { TEXT_STREAMS } from './textStreams';
 import { TIME } from './time';
 import { TUPLES } from './tuples';
 import { writeCustomBlocks, writeGameplayApi } from './writeGameplayApi';
 
 const STANDARD_SOURCES = {
+  ARGUMENTS,
   ARRAYS,
   COLLECTION_INTERFACES,
   COMPLEX,
@@ -47,14 +56,20 @@ const STANDARD_SOURCES = {
   HELPERS,
   LINQ,
   LINQ_GROUPING,
+  LINQ_PROJECTION,
   LIST,
   NATIVE,
   NUMBERS,
   OBJECTS,
   QUEUES,
+  REGEX,
+  REGEX_NODES,
+  REGEX_SYNTAX,
   SORTED_COLLECTIONS,
+  SPANS,
   STRING,
   TEXT,
+  TEXT_STREAMS,
   TIME,
   TUPLES,
 };
@@ -74,13 +89,14 @@ function parseSources(sources: Record<string, string>): SyntaxTree[] {
 export function getPreludeTrees({ target, customBlocks = [] }: CompilationInput): SyntaxTree[] {
   standardTrees ??= parseSources(STANDARD_SOURCES);
   if (target === 'console') {
-    consoleTrees ??= [...standardTrees, ...parseSources({ MATH: writeMath(target) })];
+    consoleTrees ??= [...standardTrees, ...parseSources({ MATH: writeMath(target), TASKS })];
     return consoleTrees;
   }
   gameTrees ??= parseSources({
     MATH: writeMath(target),
     GAME_SCRIPTS,
     GAME_MATH,
+    GAME_THREAD,
     GAMEPLAY_API: writeGameplayApi(),
   });
   return [

@@ -6,7 +6,10 @@ namespace System.Collections.Generic;
 public class Dictionary<TKey, TValue> : IDictionary<TKey, TValue>, IReadOnlyDictionary<TKey, TValue>, ICollection {
   readonly HashTable<TKey, TValue> table;
   public Dictionary(IEqualityComparer<TKey> comparer = null) { table = Helpers.CreateTable<TKey, TValue>(comparer); }
-  public Dictionary(int capacity, IEqualityComparer<TKey> comparer = null) : this(comparer) {}
+  public Dictionary(int capacity, IEqualityComparer<TKey> comparer = null) : this(comparer) {
+    if (capacity < 0) throw new ArgumentOutOfRangeException("capacity");
+  }
+  public void TrimExcess() {}
   public Dictionary(IEnumerable<KeyValuePair<TKey, TValue>> collection, IEqualityComparer<TKey> comparer = null) : this(comparer) {
     foreach (var pair in collection) Add(pair.Key, pair.Value);
   }
@@ -72,6 +75,12 @@ public class HashSet<T> : ISet<T>, IReadOnlyCollection<T> {
   HashSet<T> CreateSimilar(IEnumerable<T> items) => new(items, comparer);
   public int Count => table.Count;
   public bool Contains(T item) => table.FindSlot(item) >= 0;
+  public IEqualityComparer<T> Comparer => comparer ?? EqualityComparer<T>.Default;
+  public void TrimExcess() {}
+  public bool TryGetValue(T equalValue, out T actualValue) {
+    actualValue = Contains(equalValue) ? table.Keys[table.FindSlot(equalValue)] : default(T);
+    return Contains(equalValue);
+  }
   public bool Add(T item) {
     if (Contains(item)) return false;
     table.AddEntry(item, true);

@@ -39,9 +39,7 @@ public class Hashtable : ICollection, ICloneable {
     }
   }
   public void Add(object key, object value) {
-    if (ContainsKey(key)) {
-      throw new ArgumentException($"Item has already been added. Key in dictionary: '{buckets[indicesByKey[key]].Key}'  Key being added: '{key}'");
-    }
+    if (ContainsKey(key)) throw CollectionErrors.CreateLegacyDuplicateError(buckets[indicesByKey[key]].Key, key);
     this[key] = value;
   }
   public void Remove(object key) {

@@ -12,13 +12,22 @@ static partial class Helpers {
   }
   static string FormatTyped<T>(T value, string format) where T : IFormattable => value.ToString(format, null);
 
+  /// Stops the script, because the result of the construct would differ from that of .NET.
+  public static T Refuse<T>(string construct) {
+    Native.ThrowFault("unsupported", construct);
+    return default(T);
+  }
+  public static string RefuseSequenceText() => Refuse<string>("ToString() of a sequence; use string.Join");
+  /// .NET runs a filter before the finally blocks that the exception leaves.
+  public static bool CheckFilterOrder() => !Native.HasRunFinalizer() || Refuse<bool>("an exception filter with effects, around a finally block");
+
+  public static bool HasUsedLock;
+  public static void EnterLock(object target) => HasUsedLock = true;
+  public static Span<T> CreateSpan<T>(T[] items) => new Span<T>(items);
   public static decimal CreateDecimal(BigInteger mantissa, int scale) => decimal.Create(mantissa, scale);
   public static Index CreateIndexFromEnd(int offset) => new Index(offset, true);
   public static Range CreateRange(Index start, Index end) => new Range(start, end);
   public static List<T> CreateList<T>() => new List<T>();
-  public static int GetListVersion<T>(List<T> list) => list.version;
-  public static int GetListCount<T>(List<T> list) => list.size;
-  public static T[] GetListItems<T>(List<T> list) => list.items;
   public static void CheckListVersion<T>(List<T> list, int version) => CollectionErrors.CheckVersion(list.version, version);
   public static void AddAll<TSource, T>(ICollection<T> target, IEnumerable<TSource> items, Func<TSource, T> convert) {
     foreach (TSource item in items) target.Add(convert(item));
@@ -56,7 +65,8 @@ static partial class Helpers {
       if (first == null || second == null) return (second == null ? 1 : 0) - (first == null ? 1 : 0);
       if (Native.IsSubtype<T, IComparable<T>>()) return CompareTyped(first, second);
       else if (first is IComparable comparable) return comparable.CompareTo(second);
-      else throw new InvalidOperationException("Failed to compare two elements in the array.");
+      else if (second is IComparable reversed) return -reversed.CompareTo(first);
+      else throw new ArgumentException("At least one object must implement IComparable.");
     }
   }
   static int CompareTyped<T>(T first, T second) where T : IComparable<T> => first.CompareTo(second);
@@ -82,6 +92,7 @@ static partial class Helpers {
     "overflow" or "negativeLength" => new OverflowException(),
     "outOfMemory" => new OutOfMemoryException(),
     "invalidFormat" => new FormatException(detail),
+    "nullArgument" => new ArgumentNullException(detail),
     "invalidArgument" => new ArgumentException(detail),
     "invalidCast" => new InvalidCastException("Unable to cast object of type '" + detail.Replace("\n", "' to type '") + "'."),
     _ => null,
@@ -103,9 +114,6 @@ sealed class Iterator<T> : IEnumerable<T>, IEnumerator<T> {
     return !step.Done;
   }
   public void Dispose() => generator?.Return();
-  public override string ToString() {
-    Native.ThrowFault("unsupported", "ToString() of a sequence; use string.Join");
-    return "";
-  }
+  public override string ToString() => Helpers.RefuseSequenceText();
 }
 `;

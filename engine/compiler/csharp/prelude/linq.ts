@@ -15,7 +15,7 @@ function writeTotals([type, total, average]: string[]): string {
       foreach (${type} item in source) (total, count) = (checked(total + item), count + 1);
       return (total, count);
     }
-    public static ${type} Sum(this IEnumerable<${type}> source) => checked((${type})AddUp(source).Total);
+    public static ${type} Sum(this IEnumerable<${type}> source) => ${type === 'int' ? 'AddUpChecked(source)' : `(${type})AddUp(source).Total`};
     public static ${type} Sum<T>(this IEnumerable<T> source, Func<T, ${type}> selector) => source.Select(selector).Sum();
     public static ${average} Average(this IEnumerable<${type}> source) =>
       AddUp(source) is (var total, > 0 and var count) ? (${average})((${type === 'decimal' ? type : 'double'})total / count) : throw CreateEmptyError(false);
@@ -29,10 +29,10 @@ function writeTotals([type, total, average]: string[]): string {
 function writeSearch(name: string): string {
   return `public static T ${name}<T>(this IEnumerable<T> source) => TryGet${name}(source, out T item) ? item : throw CreateEmptyError(false);
     public static T ${name}<T>(this IEnumerable<T> source, Func<T, bool> predicate) =>
-      TryGet${name}(source.Where(predicate), out T item) ? item : throw CreateEmptyError(true);
+      TryGet${name}(source, predicate, out T item) ? item : throw CreateEmptyError(true);
     public static T ${name}OrDefault<T>(this IEnumerable<T> source, T defaultValue = default) => TryGet${name}(source, out T item) ? item : defaultValue;
     public static T ${name}OrDefault<T>(this IEnumerable<T> source, Func<T, bool> predicate, T defaultValue = default) =>
-      source.Where(predicate).${name}OrDefault(defaultValue);`;
+      TryGet${name}(source, predicate, out T item) ? item : defaultValue;`;
 }
 
 function writeExtreme([name, sign]: [string, number]): string {
@@ -51,10 +51,6 @@ public static partial class Enumerable {
 
   public static IEnumerable<T> Empty<T>() => new T[0];
   public static IEnumerable<T> AsEnumerable<T>(this IEnumerable<T> source) => source;
-  public static IEnumerable<int> Range(int start, int count) => count >= 0 ? Count(start, count) : throw new ArgumentOutOfRangeException("count");
-  static IEnumerable<int> Count(int start, int count) {
-    for (int offset = 0; offset < count; offset++) yield return start + offset;
-  }
   public static IEnumerable<T> Repeat<T>(T element, int count) => Range(0, count).Select(_ => element);
   public static IEnumerable<T> Cast<T>(this IEnumerable source) {
     foreach (object item in source) yield return (T)item;
@@ -69,9 +65,6 @@ public static partial class Enumerable {
     int index = 0;
     foreach (T item in source) if (predicate(item, index++)) yield return item;
   }
-  public static IEnumerable<TResult> Select<T, TResult>(this IEnumerable<T> source, Func<T, TResult> selector) {
-    foreach (T item in source) yield return selector(item);
-  }
   public static IEnumerable<TResult> Select<T, TResult>(this IEnumerable<T> source, Func<T, int, TResult> selector) {
     int index = 0;
     foreach (T item in source) yield return selector(item, index++);
@@ -84,13 +77,6 @@ public static partial class Enumerable {
   public static IEnumerable<TResult> SelectMany<T, TInner, TResult>(this IEnumerable<T> source, Func<T, IEnumerable<TInner>> collectionSelector, Func<T, TInner, TResult> resultSelector) {
     foreach (T item in source) foreach (TInner inner in collectionSelector(item)) yield return resultSelector(item, inner);
   }
-  public static IEnumerable<T> Take<T>(this IEnumerable<T> source, int count) {
-    if (count <= 0) yield break;
-    foreach (T item in source) {
-      yield return item;
-      if (--count == 0) yield break;
-    }
-  }
   public static IEnumerable<T> TakeWhile<T>(this IEnumerable<T> source, Func<T, bool> predicate) => source.TakeWhile((item, _) => predicate(item));
   public static IEnumerable<T> TakeWhile<T>(this IEnumerable<T> source, Func<T, int, bool> predicate) {
     int index = 0;
@@ -99,7 +85,6 @@ public static partial class Enumerable {
       yield return item;
     }
   }
-  public static IEnumerable<T> Skip<T>(this IEnumerable<T> source, int count) => source.Where((_, index) => index >= count);
   public static IEnumerable<T> SkipWhile<T>(this IEnumerable<T> source, Func<T, bool> predicate) => source.SkipWhile((item, _) => predicate(item));
   public static IEnumerable<T> SkipWhile<T>(this IEnumerable<T> source, Func<T, int, bool> predicate) {
     (int index, bool isSkipping) = (0, true);
@@ -127,6 +112,8 @@ public static partial class Enumerable {
     using var right = second.GetEnumerator();
     while (left.MoveNext() && right.MoveNext()) yield return resultSelector(left.Current, right.Current);
   }
+  public static IEnumerable<(TFirst First, TSecond Second, TThird Third)> Zip<TFirst, TSecond, TThird>(this IEnumerable<TFirst> first, IEnumerable<TSecond> second, IEnumerable<TThird> third) =>
+    first.Zip(second).Zip(third, (pair, last) => (pair.First, pair.Second, last));
   public static IEnumerable<T[]> Chunk<T>(this IEnumerable<T> source, int size) {
     if (size < 1) throw new ArgumentOutOfRangeException("size");
     var chunk = new List<T>();
@@ -139,9 +126,13 @@ public static partial class Enumerable {
     if (chunk.Count > 0) yield return chunk.ToArray();
   }
 
-  public static List<T> ToList<T>(this IEnumerable<T> source) => new List<T>(source ?? throw new ArgumentNullException("source"));
-  public static T[] ToArray<T>(this IEnumerable<T> source) => source.ToList().ToArray();
-  public static bool Any<T>(this IEnumerable<T> source) => TryGetFirst(source, out _);
+  public static List<T> ToList<T>(this IEnumerable<T> source) {
+    var list = new List<T>(source);
+    list.Capacity = list.Count;
+    return list;
+  }
+  public static T[] ToArray<T>(this IEnumerable<T> source) => new List<T>(source).ToArray();
+  public static bool Any<T>(this IEnumerable<T> source) => CountIndexed(source) is >= 0 and int count ? count > 0 : TryGetFirst(source, out _);
   public static bool Any<T>(this IEnumerable<T> source, Func<T, bool> predicate) {
     foreach (T item in source) if (predicate(item)) return true;
     return false;
@@ -162,11 +153,6 @@ public static partial class Enumerable {
   }
   public static long LongCount<T>(this IEnumerable<T> source) => source.Count();
   public static long LongCount<T>(this IEnumerable<T> source, Func<T, bool> predicate) => source.Count(predicate);
-  public static T ElementAt<T>(this IEnumerable<T> source, int index) {
-    if (source is IList<T> list && !(source is Collections.ObjectModel.ReadOnlyCollection<T>)) return list[index];
-    return index >= 0 && TryGetFirst(source.Skip(index), out T item) ? item : throw new ArgumentOutOfRangeException("index");
-  }
-  public static T ElementAtOrDefault<T>(this IEnumerable<T> source, int index) => index < 0 ? default(T) : source.Skip(index).FirstOrDefault();
 
   static bool TryGetFirst<T>(IEnumerable<T> source, out T result) {
     using var items = source.GetEnumerator();
@@ -174,14 +160,15 @@ public static partial class Enumerable {
     result = hasItem ? items.Current : default(T);
     return hasItem;
   }
-  static bool TryGetLast<T>(IEnumerable<T> source, out T result) {
-    IList<T> items = source as IList<T> ?? source.ToList();
-    result = items.Count > 0 ? items[items.Count - 1] : default(T);
-    return items.Count > 0;
-  }
-  static bool TryGetSingle<T>(IEnumerable<T> source, out T result) {
+  static bool TryGetFirst<T>(IEnumerable<T> source, Func<T, bool> predicate, out T result) => TryGetFirst(source.Where(predicate), out result);
+  /// A list is searched from its end.
+  static bool TryGetLast<T>(IEnumerable<T> source, Func<T, bool> predicate, out T result) =>
+    source is IList<T> ? TryGetFirst(source.Reverse(), predicate, out result) : TryGetLast(source.Where(predicate), out result);
+  static bool TryGetSingle<T>(IEnumerable<T> source, out T result) => TryGetOnly(source, "element", out result);
+  static bool TryGetSingle<T>(IEnumerable<T> source, Func<T, bool> predicate, out T result) => TryGetOnly(source.Where(predicate), "matching element", out result);
+  static bool TryGetOnly<T>(IEnumerable<T> source, string noun, out T result) {
     T[] items = source.Take(2).ToArray();
-    return items.Length < 2 ? TryGetFirst(items, out result) : throw new InvalidOperationException("Sequence contains more than one element");
+    return items.Length < 2 ? TryGetFirst(items, out result) : throw new InvalidOperationException("Sequence contains more than one " + noun);
   }
   ${writeEach(['First', 'Last', 'Single'], writeSearch)}
 
@@ -197,6 +184,11 @@ public static partial class Enumerable {
   }
   public static TResult Aggregate<T, TTotal, TResult>(this IEnumerable<T> source, TTotal seed, Func<TTotal, T, TTotal> func, Func<TTotal, TResult> resultSelector) =>
     resultSelector(source.Aggregate(seed, func));
+  static int AddUpChecked(IEnumerable<int> source) {
+    int total = 0;
+    foreach (int item in source) total = checked((int)((double)total + item));
+    return total;
+  }
   ${writeEach(SUMMABLE_TYPES, writeTotals)}
 
   static T FindExtreme<T, TKey>(IEnumerable<T> source, Func<T, TKey> getKey, IComparer<TKey> comparer, int sign) {

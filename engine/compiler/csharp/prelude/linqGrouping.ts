@@ -23,6 +23,7 @@ public interface ILookup<TKey, T> : IEnumerable<IGrouping<TKey, T>> {
 
 /// Sorts the indexes of the items, so that each key is computed once.
 sealed class OrderedSequence<T>(IEnumerable<T> source, Func<T[], Comparison<int>> createComparison) : IOrderedEnumerable<T> {
+  public override string ToString() => Helpers.RefuseSequenceText();
   public IOrderedEnumerable<T> CreateOrderedEnumerable<TKey>(Func<T, TKey> keySelector, IComparer<TKey> comparer, bool descending) =>
     new OrderedSequence<T>(source, items => {
       Comparison<int> compareEarlierKeys = createComparison?.Invoke(items);
@@ -36,8 +37,14 @@ sealed class OrderedSequence<T>(IEnumerable<T> source, Func<T[], Comparison<int>
     });
   public IEnumerator<T> GetEnumerator() {
     T[] items = source.ToArray();
-    int[] indexes = Enumerable.Range(0, items.Length).ToArray();
-    Native.SortStable(indexes, 0, indexes.Length, createComparison(items));
+    var indexes = new int[items.Length];
+    for (int index = 0; index < indexes.Length; index++) indexes[index] = index;
+    Comparison<int> compare = createComparison(items);
+    try {
+      Native.SortStable(indexes, 0, indexes.Length, compare);
+    } catch (Exception exception) {
+      throw Sorting.CreateComparisonError(exception);
+    }
     foreach (int index in indexes) yield return items[index];
   }
 }
@@ -102,6 +109,16 @@ public static partial class Enumerable {
     foreach (T item in source) if (seen.Add(keySelector(item))) yield return item;
   }
   public static IEnumerable<T> Union<T>(this IEnumerable<T> first, IEnumerable<T> second, IEqualityComparer<T> comparer = null) => first.Concat(second).Distinct(comparer);
+  public static IEnumerable<T> UnionBy<T, TKey>(this IEnumerable<T> first, IEnumerable<T> second, Func<T, TKey> keySelector) => first.Concat(second).DistinctBy(keySelector);
+  public static IEnumerable<T> IntersectBy<T, TKey>(this IEnumerable<T> first, IEnumerable<TKey> second, Func<T, TKey> keySelector) {
+    var remaining = second.ToHashSet();
+    foreach (T item in first) if (remaining.Remove(keySelector(item))) yield return item;
+  }
+  public static IEnumerable<T> ExceptBy<T, TKey>(this IEnumerable<T> first, IEnumerable<TKey> second, Func<T, TKey> keySelector) {
+    var seen = second.ToHashSet();
+    foreach (T item in first) if (seen.Add(keySelector(item))) yield return item;
+  }
+  public static Dictionary<TKey, TValue> ToDictionary<TKey, TValue>(this IEnumerable<(TKey Key, TValue Value)> source) => source.ToDictionary(pair => pair.Key, pair => pair.Value);
   public static IEnumerable<T> Intersect<T>(this IEnumerable<T> first, IEnumerable<T> second, IEqualityComparer<T> comparer = null) {
     var remaining = second.ToHashSet(comparer);
     foreach (T item in first) if (remaining.Remove(item)) yield return item;

@@ -4,8 +4,8 @@ namespace System.Collections.Generic;
 public class List<T> : IList<T>, IReadOnlyList<T>, ICollection {
   internal T[] items;
   internal int size, version;
-  public List(int capacity = 0) { items = new T[capacity]; }
-  public List(IEnumerable<T> collection) : this((collection as ICollection<T>)?.Count ?? 0) { AddRange(collection); }
+  public List(int capacity = 0) { items = new T[Arguments.RequireCount(capacity, "capacity")]; }
+  public List(IEnumerable<T> collection) : this((collection as ICollection<T>)?.Count ?? Math.Max(0, Enumerable.CountIndexed(collection))) { AddRange(collection); }
   public int Count => size;
   public int Capacity {
     get => items.Length;
@@ -24,11 +24,11 @@ public class List<T> : IList<T>, IReadOnlyList<T>, ICollection {
   }
   public T this[int index] {
     get {
-      if (index < 0 || index >= size) ArgumentOutOfRangeException.ThrowForIndex("index");
+      if (index < 0 || index >= size) Arguments.ThrowForIndex("index");
       return Native.ReadUnchecked(items, index);
     }
     set {
-      if (index < 0 || index >= size) ArgumentOutOfRangeException.ThrowForIndex("index");
+      if (index < 0 || index >= size) Arguments.ThrowForIndex("index");
       Native.WriteUnchecked(items, index, value);
       version++;
     }
@@ -58,15 +58,10 @@ public class List<T> : IList<T>, IReadOnlyList<T>, ICollection {
   }
   public void InsertRange(int index, IEnumerable<T> collection) {
     T[] inserted = collection.ToArray();
-    OpenGap(index, inserted.Length);
+    OpenGap(Arguments.RequirePosition(index, size, "index"), inserted.Length);
     inserted.CopyTo(items, index);
   }
-  void CheckRange(int index, int count) {
-    if (index < 0 || count < 0) throw new ArgumentOutOfRangeException(index < 0 ? "index" : "count", "Non-negative number required.");
-    if (count > size - index) {
-      throw new ArgumentException("Offset and length were out of bounds for the array or count is greater than the number of elements from index to the end of the source collection.");
-    }
-  }
+  void CheckRange(int index, int count) => Arguments.CheckRange(index, count, size, "count");
   public void RemoveRange(int index, int count) {
     CheckRange(index, count);
     size -= count;
@@ -75,7 +70,7 @@ public class List<T> : IList<T>, IReadOnlyList<T>, ICollection {
     version++;
   }
   public void RemoveAt(int index) {
-    ArgumentOutOfRangeException.CheckIndex(index, size);
+    Arguments.CheckIndex(index, size);
     RemoveRange(index, 1);
   }
   public bool Remove(T item) {
@@ -93,18 +88,18 @@ public class List<T> : IList<T>, IReadOnlyList<T>, ICollection {
 
   public bool Contains(T item) => IndexOf(item) >= 0;
   public int IndexOf(T item) => IndexOf(item, 0);
-  public int IndexOf(T item, int index) => Array.IndexOf(items, item, index, size - index);
+  public int IndexOf(T item, int index) => Array.IndexOf(items, item, Arguments.RequirePosition(index, size, "index"), size - index);
   public int LastIndexOf(T item) => Array.LastIndexOf(ToArray(), item);
   public int BinarySearch(T item, IComparer<T> comparer = null) => Array.BinarySearch(items, 0, size, item, comparer);
   public int FindIndex(Predicate<T> match) => FindIndex(0, match);
   public int FindIndex(int startIndex, Predicate<T> match) {
-    for (int index = startIndex; index < size; index++) if (match(items[index])) return index;
+    for (int index = Arguments.RequirePosition(startIndex, size, "startIndex"); index < size; index++) if (match(items[index])) return index;
     return -1;
   }
   public int FindLastIndex(Predicate<T> match) => Array.FindLastIndex(ToArray(), match);
   public T Find(Predicate<T> match) => FindIndex(match) is >= 0 and int index ? items[index] : default(T);
   public T FindLast(Predicate<T> match) => Array.FindLast(ToArray(), match);
-  public List<T> FindAll(Predicate<T> match) => this.Where(item => match(item)).ToList();
+  public List<T> FindAll(Predicate<T> match) => new(this.Where(item => match(item)));
   public bool Exists(Predicate<T> match) => FindIndex(match) >= 0;
   public bool TrueForAll(Predicate<T> match) => !Exists(item => !match(item));
   public List<TOutput> ConvertAll<TOutput>(Converter<T, TOutput> converter) => this.Select(item => converter(item)).ToList();
@@ -115,6 +110,15 @@ public class List<T> : IList<T>, IReadOnlyList<T>, ICollection {
     CheckRange(index, count);
     return new List<T>(items[index..(index + count)]);
   }
+  public List<T> Slice(int start, int length) => GetRange(start, length);
+  public int IndexOf(T item, int index, int count) => Array.IndexOf(ToArray(), item, index, count);
+  public int LastIndexOf(T item, int index) => Array.LastIndexOf(ToArray(), item, index);
+  public int BinarySearch(int index, int count, T item, IComparer<T> comparer) => Array.BinarySearch(ToArray(), index, count, item, comparer);
+  public int FindIndex(int startIndex, int count, Predicate<T> match) {
+    Arguments.CheckSearchRange(startIndex, count, size);
+    return Array.FindIndex(items[..(startIndex + count)], startIndex, match);
+  }
+  public void CopyTo(int index, T[] array, int arrayIndex, int count) => GetRange(index, count).CopyTo(array, arrayIndex);
   public T[] ToArray() => items[..size];
   public void CopyTo(T[] array, int arrayIndex = 0) => Array.Copy(items, 0, array, arrayIndex, size);
   public ObjectModel.ReadOnlyCollection<T> AsReadOnly() => new(this);

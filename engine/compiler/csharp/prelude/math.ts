@@ -19,8 +19,9 @@ function writeFloatOrdering(type: string): string {
 }
 
 function writeSigned(type: string): string {
-  return `public static int Sign(${type} value) => value < 0 ? -1 : value > 0 ? 1 : 0;
-    public static ${type} Clamp(${type} value, ${type} min, ${type} max) => value < min ? min : value > max ? max : value;`;
+  return `public static int Sign(${type} value) => value < 0 ? -1 : value > 0 ? 1 : value == 0 ? 0 : throw new ArithmeticException("Function does not accept floating point Not-a-Number values.");
+    public static ${type} Clamp(${type} value, ${type} min, ${type} max) =>
+      min > max ? throw new ArgumentException("'" + min + "' cannot be greater than " + max + ".") : value < min ? min : value > max ? max : value;`;
 }
 
 function writeSignedInteger(type: string): string {
@@ -49,8 +50,14 @@ public static class Math {
   [Library("trunc")] public static extern double Truncate(double value);
   ${writeLibraryName('Atan2')} public static extern double Atan2(double y, double x);
   ${writeLibraryName('Pow')} public static extern double Pow(double x, double y);
-  public static double Log(double a, double newBase) => newBase == 1 ? double.NaN : Log(a) / Log(newBase);
-  public static double IEEERemainder(double x, double y) => x - y * Round(x / y);
+  public static double Log(double a, double newBase) => newBase == 1 || (a != 1 && (newBase == 0 || newBase == double.PositiveInfinity)) ? double.NaN : Log(a) / Log(newBase);
+  public static double IEEERemainder(double x, double y) {
+    double remainder = x % y, other = remainder - Abs(y) * (x < 0 ? -1 : 1);
+    if (Abs(other) != Abs(remainder)) return Abs(other) < Abs(remainder) ? other : remainder;
+    return Abs(Round(x / y)) > Abs(x / y) ? other : remainder;
+  }
+  public static (double Sin, double Cos) SinCos(double x) => (Sin(x), Cos(x));
+  public static double ScaleB(double x, int n) => x * Pow(2, n / 2) * Pow(2, n - n / 2);
   public static double CopySign(double x, double y) => y < 0 || 1 / y < 0 ? -Abs(x) : Abs(x);
   public static long BigMul(int a, int b) => (long)a * b;
   public static double Round(double a) => Native.RoundHalfToEven(a);
@@ -113,7 +120,7 @@ public class Random {
   }
   public virtual double NextDouble() => Next() * (1.0 / Modulus);
   public float NextSingle() => (float)NextDouble();
-  public virtual int Next(int maxValue) => Next(0, maxValue);
+  public virtual int Next(int maxValue) => Next(0, Arguments.RequireNonNegative(maxValue, "maxValue"));
   public virtual int Next(int minValue, int maxValue) {
     if (minValue > maxValue) throw new ArgumentOutOfRangeException("minValue", "'minValue' cannot be greater than maxValue.");
     double range = (double)maxValue - minValue;

@@ -27,6 +27,8 @@ static class Native {
   public static extern string GetTypeName(object value);
   public static extern int GetIdentityHash(object value);
   public static extern bool AreSameReference(object first, object second, bool refusesStrings);
+  public static extern object RequireArrayClass(object value);
+  public static extern bool HasRunFinalizer();
   public static extern object CloneObject(object value);
   public static extern bool AreDelegatesEqual(object first, object second);
   public static extern Delegate[] ListInvocations(Delegate value);
@@ -46,10 +48,11 @@ static class Native {
   public static extern BigInteger? ParseInteger(string text, int radix);
   public static extern double? ParseFloat64(string text);
   public static extern BigInteger RaiseBigInteger(BigInteger value, int exponent);
+  public static extern int Clz32(int value);
   public static extern int CountSetBits<T>(T value);
   public static extern double RoundHalfToEven(double value);
   public static extern double RoundHalfAwayFromZero(double value);
-  public static extern double Hypot(double x, double y);
+  [Library("preciseHypot")] public static extern double Hypot(double x, double y);
 
   public static extern char GetCharacterAt(string text, int index);
   public static extern string ConvertCharacterToString(char character);
@@ -66,9 +69,13 @@ static class Native {
   public static extern string DecodeUtf8(byte[] bytes);
 
   public static extern void WriteOutput(string text);
+  public static extern int PeekInputCharacter();
+  public static extern int ReadInputCharacter();
+  public static extern string ReadInputLine();
   public static extern void WriteError(string text);
   public static extern double GetRandom();
   public static extern double GetCurrentTime();
+  public static extern int GetTimeZoneMinutes();
 }
 
 sealed class RuntimeClass {

@@ -29,6 +29,8 @@ export function writeValueInterfaces(type: string): string {
 export function writeNumberMembers(type: string): string {
   return `public int CompareTo(object value) => Helpers.CompareWithObject(this, value);
     public override bool Equals(object obj) => obj is ${type} other && Equals(other);
+    public static ${type} Parse(ReadOnlySpan<char> s) => Parse(s.ToString());
+    public TypeCode GetTypeCode() => Type.GetTypeCode(typeof(${type}));
     public string ToString(IFormatProvider provider) => ToString();
     public string ToString(string format, IFormatProvider provider) => ToString(format);
     public static ${type} Parse(string s, IFormatProvider provider) => Parse(s);
@@ -57,8 +59,20 @@ function writeInteger({ keyword, name, type, description }: IntegerRow): string 
     public override string ToString() => Native.FormatInteger(this, 10);
     public string ToString(string format) => Native.FormatDotNetInteger(this, ${bitCount}, format);
     public static ${keyword} Parse(string s) => Narrow(NumberParser.ParseInteger(s, 10));
-    public static ${keyword} Parse(string s, NumberStyles style) =>
-      style == NumberStyles.HexNumber ? FromBits(NumberParser.ParseInteger(s, 16)) : Parse(s);
+    public static ${keyword} Parse(string s, NumberStyles style, IFormatProvider provider = null) =>
+      style.HasFlag(NumberStyles.AllowHexSpecifier) ? FromBits(NumberParser.ParseInteger(s, 16)) : Parse(NumberParser.RequirePlain(s, style));
+    public static bool TryParse(string s, NumberStyles style, IFormatProvider provider, out ${keyword} result) {
+      if (!style.HasFlag(NumberStyles.AllowHexSpecifier)) return TryParse(NumberParser.RequirePlain(s, style), out result);
+      BigInteger? bits = Native.ParseInteger(s?.Trim() ?? "", 16);
+      bool fits = bits >= 0 && bits.Value >> ${bitCount} == 0;
+      result = fits ? FromBits(bits.Value) : default(${keyword});
+      return fits;
+    }
+    public static bool IsEvenInteger(${keyword} value) => value % 2 == 0;
+    public static bool IsOddInteger(${keyword} value) => value % 2 != 0;
+    public static bool IsNegative(${keyword} value) => value < 0;
+    public static bool IsPositive(${keyword} value) => value >= 0;
+    public static bool IsPow2(${keyword} value) => value > 0 && (value & value - 1) == 0;
     static ${keyword}? ParseOrNull(string s) => Native.ParseInteger(s.Trim(), 10) is BigInteger value && Fits(value) ? (${keyword})value : null;
     ${keyword === 'int' || keyword === 'long' ? writeMathShortcuts(keyword) : ''}
     static bool Fits(BigInteger value) => value >= MinValue && value <= MaxValue;
@@ -68,6 +82,8 @@ function writeInteger({ keyword, name, type, description }: IntegerRow): string 
     ${writeNumberMembers(keyword)}
   }`;
 }
+
+const FLOAT_FUNCTIONS = 'Sqrt Sin Cos Tan Exp Log Floor Ceiling Round Truncate'.split(' ');
 
 function writeFloat(keyword: 'float' | 'double'): string {
   const [name, maximum, epsilon] =
@@ -83,8 +99,13 @@ function writeFloat(keyword: 'float' | 'double'): string {
     public override string ToString() => ToString("G");
     public string ToString(string format) => Native.FormatDotNetFloat(this, ${keyword === 'float'}, format);
     ${writeMathShortcuts(keyword)}
-    public static ${keyword} Parse(string s, NumberStyles style, IFormatProvider provider = null) => Parse(s);
-    public static bool TryParse(string s, NumberStyles style, IFormatProvider provider, out ${keyword} result) => TryParse(s, out result);
+    public static ${keyword} Parse(string s, NumberStyles style, IFormatProvider provider = null) => Parse(NumberParser.RequirePlain(s, style));
+    public static bool TryParse(string s, NumberStyles style, IFormatProvider provider, out ${keyword} result) => TryParse(NumberParser.RequirePlain(s, style), out result);
+    public const ${keyword} Pi = (${keyword})Math.PI, E = (${keyword})Math.E, Tau = (${keyword})Math.Tau;
+    ${writeEach(FLOAT_FUNCTIONS, (name) => `public static ${keyword} ${name}(${keyword} x) => (${keyword})Math.${name}((double)x);`)}
+    public static ${keyword} Pow(${keyword} x, ${keyword} y) => (${keyword})Math.Pow(x, y);
+    public static bool IsInteger(${keyword} value) => value % 1 == 0;
+    public static bool IsNegative(${keyword} value) => BitConverter.DoubleToInt64Bits(value) < 0;
     public static bool IsNaN(${keyword} value) => value != value;
     public static bool IsFinite(${keyword} value) => value - value == 0;
     public static bool IsInfinity(${keyword} value) => value == PositiveInfinity || value == NegativeInfinity;
@@ -111,7 +132,7 @@ namespace System {
     public override int GetHashCode() => this ? 1 : 0;
     public override string ToString() => this ? TrueString : FalseString;
     public static bool Parse(string value) =>
-      TryParse(value, out bool result) ? result : throw new FormatException("String '" + value + "' was not recognized as a valid Boolean.");
+      TryParse(Arguments.RequireNonNull(value, "value"), out bool result) ? result : throw new FormatException("String '" + value + "' was not recognized as a valid Boolean.");
     public static bool TryParse(string value, out bool result) {
       result = value?.Trim().ToLower() == "true";
       return result || value?.Trim().ToLower() == "false";
@@ -122,6 +143,18 @@ namespace System {
     public static string Require(string s) => s ?? throw new ArgumentNullException("s");
     public static Exception CreateFormatError(string s) => new FormatException("The input string '" + s + "' was not in a correct format.");
     public static BigInteger ParseInteger(string s, int radix) => Native.ParseInteger(Require(s).Trim(), radix) ?? throw CreateFormatError(s);
+    /// Returns text that means the same under the default style, or refuses it.
+    public static string RequirePlain(string s, NumberStyles style) {
+      if (s == null || !s.Any(char.IsAsciiDigit)) return s;
+      string plain = style.HasFlag(NumberStyles.AllowThousands) ? RemoveGrouping(s) : s;
+      bool isPlain = plain.Select((character, index) => character switch {
+        '-' or '+' => index == 0 ? style.HasFlag(NumberStyles.AllowLeadingSign) : plain[index - 1] is 'e' or 'E',
+        '.' => style.HasFlag(NumberStyles.AllowDecimalPoint),
+        'e' or 'E' => style.HasFlag(NumberStyles.AllowExponent),
+        _ => char.IsAsciiDigit(character),
+      }).All(isAllowed => isAllowed);
+      return isPlain ? plain : Helpers.Refuse<string>("parsing '" + s + "' with NumberStyles");
+    }
     public static string RemoveGrouping(string s) {
       s = s.Trim();
       int pointIndex = s.Contains('.') ? s.IndexOf('.') : s.Length;
@@ -138,24 +171,36 @@ namespace System {
       int number => SplitBytes(number, 4),
       uint number => SplitBytes(number, 4),
       long number => SplitBytes(number, 8),
+      ulong number => SplitBytes((long)number, 8),
       short number => SplitBytes(number, 2),
+      ushort number => SplitBytes(number, 2),
+      char character => SplitBytes(character, 2),
+      bool flag => SplitBytes(flag ? 1 : 0, 1),
       float number => GetBytes(SingleToInt32Bits(number)),
       double number => GetBytes(DoubleToInt64Bits(number)),
-      _ => RefuseType(typeof(T)),
+      _ => Helpers.Refuse<byte[]>("BitConverter.GetBytes(" + typeof(T).Name + ")"),
     };
-    static byte[] RefuseType(Type type) {
-      Native.ThrowFault("unsupported", "BitConverter.GetBytes(" + type.Name + ")");
-      return null;
-    }
+    public const bool IsLittleEndian = true;
     static byte[] SplitBytes(long bits, int count) => Enumerable.Range(0, count).Select(index => (byte)(bits >> 8 * index)).ToArray();
-    public static int ToInt32(byte[] value, int startIndex = 0) => Enumerable.Range(0, 4).Aggregate(0, (bits, index) => bits | value[startIndex + index] << 8 * index);
-    public static uint ToUInt32(byte[] value, int startIndex = 0) => (uint)ToInt32(value, startIndex);
+    static long JoinBytes(byte[] value, int startIndex, int count) {
+      Arguments.CheckIndex(startIndex, Arguments.RequireNonNull(value, "value").Length, "startIndex");
+      if (startIndex > value.Length - count) {
+        throw new ArgumentException("The array starting from the specified index is not long enough to read a value of the specified type.", "value");
+      }
+      return Enumerable.Range(0, count).Aggregate(0L, (bits, index) => bits | (long)value[startIndex + index] << 8 * index);
+    }
+    ${writeEach(INTEGER_ROWS.slice(2), ({ keyword, name, type }) => `public static ${keyword} To${name}(byte[] value, int startIndex = 0) => (${keyword})JoinBytes(value, startIndex, ${INTEGER_LAYOUTS[type].bitCount / 8});`)}
+    public static float ToSingle(byte[] value, int startIndex = 0) => Int32BitsToSingle(ToInt32(value, startIndex));
+    public static double ToDouble(byte[] value, int startIndex = 0) => Int64BitsToDouble(ToInt64(value, startIndex));
     public static string ToString(byte[] value) => string.Join("-", value.Select(item => item.ToString("X2")));
   }
 }
 
 namespace System.Globalization {
-  public enum NumberStyles { Integer = 7, Float = 167, Any = 511, HexNumber = 515 }
+  [Flags] public enum NumberStyles {
+    None = 0, AllowLeadingWhite = 1, AllowTrailingWhite = 2, AllowLeadingSign = 4, Integer = 7, AllowDecimalPoint = 32, AllowThousands = 64, Number = 111,
+    AllowExponent = 128, Float = 167, Any = 511, AllowHexSpecifier = 512, HexNumber = 515,
+  }
   public sealed class CultureInfo : IFormatProvider {
     CultureInfo() {}
     public static CultureInfo InvariantCulture { get; } = new CultureInfo();
@@ -193,7 +238,7 @@ namespace System.Numerics {
     public override int GetHashCode() => (int)(this % int.MaxValue);
     public override string ToString() => Native.FormatInteger(this, 10);
     public string ToString(string format) => Native.FormatDotNetInteger(this, 0, format);
-    public static BigInteger Parse(string s) => NumberParser.ParseInteger(s, 10);
+    public static BigInteger Parse(string s) => ParseOrNull(Arguments.RequireNonNull(s, "value")) ?? throw new FormatException("The value could not be parsed.");
     static BigInteger? ParseOrNull(string s) => Native.ParseInteger(s.Trim(), 10);
     ${writeNumberMembers('BigInteger')}
     public static int Compare(BigInteger left, BigInteger right) => left.CompareTo(right);
@@ -211,9 +256,19 @@ namespace System.Numerics {
       return dividend / divisor;
     }
     public static BigInteger Pow(BigInteger value, int exponent) =>
-      exponent < 0 ? throw new ArgumentOutOfRangeException("exponent") : Native.RaiseBigInteger(value, exponent);
+      Native.RaiseBigInteger(value, Arguments.RequireNonNegative(exponent, "exponent"));
+    public static (BigInteger Quotient, BigInteger Remainder) DivRem(BigInteger left, BigInteger right) => (left / right, left % right);
+    public bool IsPowerOfTwo => this > 0 && (this & this - 1) == 0;
+    public long GetBitLength() => this == 0 || this == -1 ? 0 : Native.FormatInteger(this < 0 ? -this - 1 : this, 2).Length;
+    /// Above 32 bits, .NET adds the logarithm of the leading 64 bits to that of a power of two.
+    public static double Log(BigInteger value, double baseValue = Math.E) {
+      if (value <= int.MaxValue) return value < 0 ? double.NaN : Math.Log((double)value, baseValue);
+      int shift = (int)value.GetBitLength() - 64;
+      return Math.Log((double)(shift < 0 ? value << -shift : value >> shift), baseValue) + shift / Math.Log(baseValue, 2);
+    }
+    public static double Log10(BigInteger value) => Log(value, 10);
     public static BigInteger ModPow(BigInteger value, BigInteger exponent, BigInteger modulus) {
-      if (exponent < 0) throw new ArgumentOutOfRangeException("exponent");
+      Arguments.RequireNonNegative(exponent.Sign, "exponent");
       BigInteger result = 1 % modulus;
       for (; exponent > 0; exponent >>= 1, value = value * value % modulus) {
         if (!exponent.IsEven) result = result * value % modulus;
@@ -228,6 +283,15 @@ namespace System.Numerics {
 
   public static class BitOperations {
     public static int PopCount(ulong value) => Native.CountSetBits(value);
+    public static int LeadingZeroCount(uint value) => Native.Clz32((int)value);
+    public static int LeadingZeroCount(ulong value) => value == 0 ? 64 : 63 - Log2(value);
+    public static int TrailingZeroCount(int value) => value == 0 ? 32 : 31 - Native.Clz32(value & -value);
+    public static int TrailingZeroCount(uint value) => TrailingZeroCount((int)value);
+    public static int TrailingZeroCount(long value) => TrailingZeroCount((ulong)value);
+    public static int TrailingZeroCount(ulong value) => value == 0 ? 64 : Log2(value & ~value + 1);
+    public static bool IsPow2(long value) => long.IsPow2(value);
+    public static uint RotateLeft(uint value, int offset) => value << offset | value >> -offset;
+    public static uint RotateRight(uint value, int offset) => value >> offset | value << -offset;
     public static int Log2(ulong value) => Native.FormatInteger(value, 2).Length - 1;
   }
 }

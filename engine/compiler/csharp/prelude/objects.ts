@@ -21,10 +21,10 @@ export const OBJECTS = String.raw`
 namespace System;
 
 public class Object {
-  public virtual string ToString() => Native.GetTypeName(this);
+  public virtual string ToString() => Native.GetTypeName(Native.RequireArrayClass(this));
   public virtual bool Equals(object obj) => this == obj;
   public virtual int GetHashCode() => Native.GetIdentityHash(this);
-  public Type GetType() => Type.FromClass(Native.GetClassOf(this));
+  public Type GetType() => Type.FromClass(Native.GetClassOf(Native.RequireArrayClass(this)));
   protected object MemberwiseClone() => Native.CloneObject(this);
   public static bool Equals(object objA, object objB) => objA == objB || (objA != null && objB != null && objA.Equals(objB));
   public static bool ReferenceEquals(object objA, object objB) => Native.AreSameReference(objA, objB, true);
@@ -36,33 +36,36 @@ public abstract class Delegate {
   public Delegate[] GetInvocationList() => Native.ListInvocations(this);
   public override bool Equals(object obj) => obj is Delegate && Native.AreDelegatesEqual(this, obj);
   public override int GetHashCode() => 0;
-  public override string ToString() {
-    Native.ThrowFault("unsupported", "Delegate.ToString()");
-    return "";
-  }
+  public override string ToString() => Helpers.Refuse<string>("Delegate.ToString()");
 }
 
 public sealed class Type {
   static readonly HashTable<RuntimeClass, Type> types = Native.CreateHashTable<RuntimeClass, Type>(null, null);
   internal EnumTable EnumTable;
-  Type(string fullName) { FullName = fullName; }
+  readonly string text;
+  Type(string text) { this.text = text; }
   internal static Type FromClass(RuntimeClass runtimeClass) {
     int slot = types.FindSlot(runtimeClass);
     if (slot < 0) slot = types.AddEntry(runtimeClass, new Type(runtimeClass.TypeName));
     return types.Values[slot];
   }
-  public string FullName { get; }
+  /// That of a generic type names the assemblies of its arguments.
+  public string FullName => text.Contains('\x60') ? Helpers.Refuse<string>("Type.FullName of a generic type") : text;
   public string Name {
     get {
-      int end = FullName.IndexOf('[') < 0 ? FullName.Length : FullName.IndexOf('[');
-      string path = FullName.Substring(0, end);
-      int rankStart = FullName.Length;
-      while (FullName[rankStart - 1] == ']' && "[,".Contains(FullName[rankStart - 2])) rankStart = FullName.LastIndexOf('[', rankStart - 1);
-      return path.Substring(Math.Max(path.LastIndexOf('.'), path.LastIndexOf('+')) + 1) + FullName.Substring(rankStart);
+      int end = text.IndexOf('[') < 0 ? text.Length : text.IndexOf('[');
+      string path = text.Substring(0, end);
+      int rankStart = text.Length;
+      while (text[rankStart - 1] == ']' && "[,".Contains(text[rankStart - 2])) rankStart = text.LastIndexOf('[', rankStart - 1);
+      return path.Substring(Math.Max(path.LastIndexOf('.'), path.LastIndexOf('+')) + 1) + text.Substring(rankStart);
     }
   }
+  public static TypeCode GetTypeCode(Type type) =>
+    type.IsEnum ? Helpers.Refuse<TypeCode>("the TypeCode of an enum") : type.text == "System." + type.Name && Enum.TryParse(type.Name, out TypeCode code) ? code : TypeCode.Object;
+  public bool IsArray => Name.EndsWith(']');
+  public bool IsPrimitive => !IsEnum && GetTypeCode(this) is >= TypeCode.Boolean and <= TypeCode.Double;
   public bool IsEnum => EnumTable != null;
-  public override string ToString() => FullName;
+  public override string ToString() => text;
 }
 
 public struct Nullable<T> where T : struct {
@@ -75,7 +78,7 @@ public struct Nullable<T> where T : struct {
   public override int GetHashCode() => HasValue ? Value.GetHashCode() : 0;
 }
 
-public sealed class Lazy<T>(Func<T> valueFactory) {
+public sealed class Lazy<T>(Func<T> valueFactory, bool isThreadSafe = true) {
   T value;
   public bool IsValueCreated { get; private set; }
   public T Value {
@@ -105,6 +108,7 @@ public interface IObserver<in T> { void OnNext(T value); void OnError(Exception 
 public interface IObservable<out T> { IDisposable Subscribe(IObserver<T> observer); }
 
 public class Attribute {}
+public enum TypeCode { Empty, Object, DBNull, Boolean, Char, SByte, Byte, Int16, UInt16, Int32, UInt32, Int64, UInt64, Single, Double, Decimal, DateTime, String = 18 }
 public class EventArgs { public static readonly EventArgs Empty = new EventArgs(); }
 public static class GC { public static void SuppressFinalize(object obj) {} }
 

@@ -12,7 +12,8 @@ namespace System.Collections.Generic;
 public class Stack<T> : IReadOnlyCollection<T>, ICollection {
   readonly List<T> items = new List<T>();
   int version;
-  public Stack(int capacity = 0) {}
+  public Stack(int capacity = 0) { Arguments.RequireNonNegative(capacity, "capacity"); }
+  public void TrimExcess() {}
   public Stack(IEnumerable<T> collection) { items.AddRange(collection); }
   public int Count => items.Count;
   public void Push(T item) {
@@ -28,14 +29,17 @@ public class Stack<T> : IReadOnlyCollection<T>, ICollection {
   }
   ${writeTryMethod('Peek')}
   ${writeTryMethod('Pop')}
-  public void Clear() => items.Clear();
+  public void Clear() {
+    items.Clear();
+    version++;
+  }
   public bool Contains(T item) => items.Contains(item);
   public T[] ToArray() => Enumerable.ToArray(this);
   public void CopyTo(T[] array, int arrayIndex) => ToArray().CopyTo(array, arrayIndex);
   public IEnumerator<T> GetEnumerator() {
     for (int index = Count - 1, expectedVersion = version; index >= 0; index--) {
       yield return items[index];
-      CollectionErrors.CheckVersion(version, expectedVersion);
+      CollectionErrors.CheckEnumeratorVersion(version, expectedVersion);
     }
   }
 }
@@ -44,7 +48,8 @@ public class Stack<T> : IReadOnlyCollection<T>, ICollection {
 public class Queue<T> : IReadOnlyCollection<T>, ICollection {
   T[] items = new T[4];
   int head, size, version;
-  public Queue(int capacity = 0) {}
+  public Queue(int capacity = 0) { Arguments.RequireNonNegative(capacity, "capacity"); }
+  public void TrimExcess() {}
   public Queue(IEnumerable<T> collection) {
     foreach (T item in collection) Enqueue(item);
   }
@@ -114,6 +119,9 @@ public class PriorityQueue<TElement, TPriority> {
   }
   public TElement EnqueueDequeue(TElement element, TPriority priority) {
     if (Count == 0 || compare(priority, nodes[0].Priority) <= 0) return element;
+    return DequeueEnqueue(element, priority);
+  }
+  public TElement DequeueEnqueue(TElement element, TPriority priority) {
     TElement first = Peek();
     SiftDown((element, priority), 0);
     return first;
@@ -216,7 +224,7 @@ public class LinkedList<T> : ICollection<T>, IReadOnlyCollection<T>, ICollection
     int expectedVersion = version;
     for (LinkedListNode<T> node = First; node != null; node = node.Next) {
       yield return node.Value;
-      CollectionErrors.CheckVersion(version, expectedVersion);
+      CollectionErrors.CheckEnumeratorVersion(version, expectedVersion);
     }
   }
 }

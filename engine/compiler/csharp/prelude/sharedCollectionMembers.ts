@@ -16,7 +16,7 @@ export function writeDictionaryMembers(duplicateText = 'key'): string {
 /** The members of a set that follow from `Add`, `Remove`, `Contains` and `CreateSimilar`. */
 export function writeSetMembers(): string {
   return `public void UnionWith(IEnumerable<T> other) {
-      foreach (T item in other) Add(item);
+      foreach (T item in Arguments.RequireNonNull(other, "other")) Add(item);
     }
     public void ExceptWith(IEnumerable<T> other) {
       foreach (T item in other.ToArray()) Remove(item);

@@ -34,7 +34,7 @@ function writeSortedDictionary(name: string, duplicateText: string, ownMembers: 
     public IEnumerator<KeyValuePair<TKey, TValue>> GetEnumerator() {
       for (int index = 0, version = table.Version; index < Count; index++) {
         yield return new(table.Keys[index], table.Values[index]);
-        CollectionErrors.CheckVersion(table.Version, version);
+        CollectionErrors.CheckEnumeratorVersion(table.Version, version);
       }
     }
     ${writeDictionaryMembers(duplicateText)}
@@ -43,6 +43,8 @@ function writeSortedDictionary(name: string, duplicateText: string, ownMembers: 
 }
 
 const SORTED_LIST_MEMBERS = `
+  public SortedList(int capacity, IComparer<TKey> comparer = null) : this(comparer) {}
+  public void SetValueAtIndex(int index, TValue value) => table.Values[index] = value;
   public int IndexOfKey(TKey key) => Math.Max(-1, FindIndex(key));
   public int IndexOfValue(TValue value) => Array.IndexOf(table.Values, value);
   public TKey GetKeyAtIndex(int index) => table.Keys[index];
@@ -65,15 +67,16 @@ public class SortedSet<T> : ISet<T>, IReadOnlyCollection<T> {
       return storage;
     }
   }
-  SortedTable<T, bool> WritableTable => refresh == null ? storage : RefuseChangeOfView();
-  static SortedTable<T, bool> RefuseChangeOfView() {
-    Native.ThrowFault("unsupported", "changing the result of GetViewBetween");
-    return null;
-  }
+  SortedTable<T, bool> WritableTable => refresh == null ? storage : Helpers.Refuse<SortedTable<T, bool>>("changing the result of GetViewBetween");
   readonly IComparer<T> comparer;
   public SortedSet(IComparer<T> comparer = null) { storage = Native.CreateSortedTable<T, bool>(Helpers.GetComparison(this.comparer = comparer)); }
   public SortedSet(IEnumerable<T> collection, IComparer<T> comparer = null) : this(comparer) { UnionWith(collection); }
   SortedSet<T> CreateSimilar(IEnumerable<T> items) => new(items, comparer);
+  public IComparer<T> Comparer => comparer ?? Generic.Comparer<T>.Default;
+  public bool TryGetValue(T equalValue, out T actualValue) {
+    actualValue = Contains(equalValue) ? Table.Keys[Table.FindIndex(equalValue)] : default(T);
+    return Contains(equalValue);
+  }
   public int Count => Table.Keys.Length;
   public T Min => Count > 0 ? Table.Keys[0] : default(T);
   public T Max => Count > 0 ? Table.Keys[Count - 1] : default(T);
@@ -90,6 +93,7 @@ public class SortedSet<T> : ISet<T>, IReadOnlyCollection<T> {
   }
   public void Clear() => WritableTable.Clear();
   public SortedSet<T> GetViewBetween(T lowerValue, T upperValue) {
+    if (Helpers.GetComparison(comparer)(lowerValue, upperValue) > 0) throw new ArgumentException("Must be less than or equal to upperValue.", "lowerValue");
     var view = new SortedSet<T>(comparer);
     int version = -1;
     view.refresh = () => {
@@ -103,7 +107,7 @@ public class SortedSet<T> : ISet<T>, IReadOnlyCollection<T> {
   public IEnumerator<T> GetEnumerator() {
     for (int index = 0, version = Table.Version; index < Count; index++) {
       yield return Table.Keys[index];
-      CollectionErrors.CheckVersion(Table.Version, version);
+      CollectionErrors.CheckEnumeratorVersion(Table.Version, version);
     }
   }
   ${writeSetMembers()}

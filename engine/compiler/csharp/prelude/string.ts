@@ -17,13 +17,11 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   [Library("endsWith")] extern bool HasSuffix(string text);
   [Library("split")] extern string[] SplitAt(string separator);
 
-  static string Construct(char c, int count) => c.ToString().Repeat(CheckNonNegative(count, "count"));
+  static string Construct(char c, int count) => c.ToString().Repeat(Arguments.RequireNonNegative(count, "count"));
   static string Construct(char[] value) => value == null ? "" : Native.JoinCharacters(value, 0, value.Length);
+  static string Construct(ReadOnlySpan<char> value) => value.ToString();
+  public static implicit operator ReadOnlySpan<char>(string value) => value.AsSpan();
   static string Construct(char[] value, int startIndex, int length) => Construct(value).Substring(startIndex, length);
-  static int CheckNonNegative(int value, string name) {
-    if (value < 0) ArgumentOutOfRangeException.ThrowIfNegative(value, name);
-    return value;
-  }
   static bool IgnoresCase(StringComparison comparison) => (int)comparison % 2 == 1;
   string Fold(StringComparison comparison) => IgnoresCase(comparison) ? ToUpper() : this;
 
@@ -33,9 +31,15 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   public string this[Range range] => Substring(range.Start.GetOffset(Length), range.End.GetOffset(Length) - range.Start.GetOffset(Length));
   public IEnumerator<char> GetEnumerator() => new ArrayEnumerator<char>(ToCharArray());
   public char[] ToCharArray() => Native.ListCharacters(this);
-  public char[] ToCharArray(int startIndex, int length) => Substring(startIndex, length).ToCharArray();
+  public char[] ToCharArray(int startIndex, int length) {
+    ArgumentOutOfRangeException.ThrowIfGreaterThan(Arguments.RequireNonNegative(startIndex, "startIndex"), Length, "startIndex");
+    ArgumentOutOfRangeException.ThrowIfGreaterThan(startIndex, Length - Arguments.RequireNonNegative(length, "length"), "startIndex");
+    return Slice(startIndex, startIndex + length).ToCharArray();
+  }
   public void CopyTo(int sourceIndex, char[] destination, int destinationIndex, int count) => ToCharArray(sourceIndex, count).CopyTo(destination, destinationIndex);
   public object Clone() => this;
+  public static string Intern(string str) => str;
+  public TypeCode GetTypeCode() => TypeCode.String;
   public static string Copy(string str) => str;
   public override string ToString() => this;
   public override int GetHashCode() => Native.GetStringHash(this);
@@ -62,16 +66,26 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
 
   public string Substring(int startIndex) => Substring(startIndex, Length - startIndex);
   public string Substring(int startIndex, int length) {
-    CheckNonNegative(startIndex, "startIndex");
+    Arguments.RequireNonNegative(startIndex, "startIndex");
     if (startIndex > Length) throw new ArgumentOutOfRangeException("startIndex", "startIndex cannot be larger than length of string.");
-    if (CheckNonNegative(length, "length") > Length - startIndex) {
+    if (Arguments.RequireNonNegative(length, "length") > Length - startIndex) {
       throw new ArgumentOutOfRangeException("length", "Index and length must refer to a location within the string.");
     }
     return Slice(startIndex, startIndex + length);
   }
-  public string Insert(int startIndex, string value) => Substring(0, startIndex) + value + Substring(startIndex);
-  public string Remove(int startIndex) => Substring(0, startIndex);
-  public string Remove(int startIndex, int count) => Substring(0, startIndex) + Substring(startIndex + CheckNonNegative(count, "count"));
+  public string Insert(int startIndex, string value) {
+    ArgumentOutOfRangeException.ThrowIfGreaterThan((uint)startIndex, (uint)Length, "startIndex");
+    return Slice(0, startIndex) + Require(value) + Slice(startIndex, Length);
+  }
+  public string Remove(int startIndex) => startIndex >= 0
+    ? Slice(0, Length - Substring(startIndex).Length)
+    : throw new ArgumentOutOfRangeException("startIndex", "StartIndex cannot be less than zero.");
+  public string Remove(int startIndex, int count) {
+    Arguments.RequireNonNegative(startIndex, "startIndex");
+    ArgumentOutOfRangeException.ThrowIfGreaterThan(Arguments.RequireNonNegative(count, "count"), Length - startIndex, "count");
+    return Slice(0, startIndex) + Slice(startIndex + count, Length);
+  }
+  public string ReplaceLineEndings(string replacementText = "\n") => string.Join(replacementText, Replace("\r\n", "\n").Split('\n', '\r', '\f', '\u0085', '\u2028', '\u2029'));
   public string Replace(char oldChar, char newChar) => Replace(oldChar.ToString(), newChar.ToString());
   public string Replace(string oldValue, string newValue) => oldValue.Length > 0
     ? Native.ReplaceAllText(this, oldValue, newValue ?? "")
@@ -86,8 +100,9 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   public string ToLower(CultureInfo culture = null) => Native.ChangeTextCase(this, false);
   public string ToUpperInvariant() => ToUpper();
   public string ToLowerInvariant() => ToLower();
-  public string PadLeft(int totalWidth, char paddingChar = ' ') => new string(paddingChar, Math.Max(0, totalWidth - Length)) + this;
-  public string PadRight(int totalWidth, char paddingChar = ' ') => this + new string(paddingChar, Math.Max(0, totalWidth - Length));
+  public string PadLeft(int totalWidth, char paddingChar = ' ') => CreatePadding(totalWidth, paddingChar) + this;
+  public string PadRight(int totalWidth, char paddingChar = ' ') => this + CreatePadding(totalWidth, paddingChar);
+  string CreatePadding(int totalWidth, char character) => new string(character, Math.Max(0, Arguments.RequireNonNegative(totalWidth, "totalWidth") - Length));
   static bool IsAmong(char character, char[] characters) =>
     characters == null || characters.Length == 0 ? char.IsWhiteSpace(character) : Array.IndexOf(characters, character) >= 0;
   public string Trim(params char[] trimChars) => TrimStart(trimChars).TrimEnd(trimChars);
@@ -107,22 +122,29 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   public bool Contains(char value) => IndexOf(value) >= 0;
   public bool Contains(string value, StringComparison comparisonType = StringComparison.Ordinal) => IndexOf(value, comparisonType) >= 0;
   public bool StartsWith(char value) => HasPrefix(value.ToString());
-  public bool StartsWith(string value, StringComparison comparisonType = StringComparison.Ordinal) => Fold(comparisonType).HasPrefix(value.Fold(comparisonType));
+  public bool StartsWith(string value, StringComparison comparisonType = StringComparison.Ordinal) => Fold(comparisonType).HasPrefix(Require(value).Fold(comparisonType));
   public bool EndsWith(char value) => HasSuffix(value.ToString());
-  public bool EndsWith(string value, StringComparison comparisonType = StringComparison.Ordinal) => Fold(comparisonType).HasSuffix(value.Fold(comparisonType));
+  public bool EndsWith(string value, StringComparison comparisonType = StringComparison.Ordinal) => Fold(comparisonType).HasSuffix(Require(value).Fold(comparisonType));
   public int IndexOf(char value, int startIndex = 0) => IndexOf(value.ToString(), startIndex);
   public int IndexOf(char value, int startIndex, int count) => IndexOf(value.ToString(), startIndex, count);
-  public int IndexOf(string value, int startIndex, int count) => Substring(0, startIndex + count).IndexOf(value, startIndex);
+  public int IndexOf(string value, int startIndex, int count) {
+    Arguments.CheckSearchRange(startIndex, count, Length);
+    return Slice(0, startIndex + count).IndexOf(value, startIndex);
+  }
   public int IndexOf(string value, StringComparison comparisonType) => IndexOf(value, 0, comparisonType);
   public int IndexOf(string value, int startIndex = 0, StringComparison comparisonType = StringComparison.Ordinal) {
-    ArgumentOutOfRangeException.CheckIndex(startIndex, Length + 1, "startIndex");
+    Arguments.RequirePosition(startIndex, Length, "startIndex");
     return Fold(comparisonType).Find(Require(value).Fold(comparisonType), startIndex);
   }
   public int IndexOfAny(char[] anyOf, int startIndex = 0) => Array.FindIndex(ToCharArray(), startIndex, character => anyOf.Contains(character));
   public int LastIndexOf(char value) => LastIndexOf(value.ToString());
-  public int LastIndexOf(char value, int startIndex) => LastIndexOf(value.ToString(), startIndex);
+  public int LastIndexOf(char value, int startIndex) {
+    if (Length > 0) Arguments.CheckIndex(startIndex, Length, "startIndex");
+    return LastIndexOf(value.ToString(), startIndex);
+  }
+  public int LastIndexOf(char value, int startIndex, int count) => LastIndexOf(value, startIndex) is int index && index > startIndex - count ? index : -1;
   public int LastIndexOf(string value, int startIndex) => Slice(0, startIndex + 1).LastIndexOf(value);
-  public int LastIndexOf(string value, StringComparison comparisonType = StringComparison.Ordinal) => Fold(comparisonType).FindLast(value.Fold(comparisonType), Length);
+  public int LastIndexOf(string value, StringComparison comparisonType = StringComparison.Ordinal) => Fold(comparisonType).FindLast(Require(value).Fold(comparisonType), Length);
   public int LastIndexOfAny(char[] anyOf) => Array.FindLastIndex(ToCharArray(), character => anyOf.Contains(character));
 
   public string[] Split(params char[] separator) => Split(separator, int.MaxValue);
@@ -137,6 +159,7 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   public string[] Split(string[] separator, int count, StringSplitOptions options) =>
     SplitWhere(index => Array.Find(separator, text => !IsNullOrEmpty(text) && Slice(index, index + text.Length) == text)?.Length ?? 0, count, options);
   string[] SplitWhere(Func<int, int> measureSeparator, int count, StringSplitOptions options) {
+    if (Arguments.RequireNonNegative(count, "count") == 0) return [];
     var parts = new List<string>();
     bool removesEmpty = (options & StringSplitOptions.RemoveEmptyEntries) != 0;
     int start = 0;
@@ -158,7 +181,7 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   public static string Join(char separator, params object[] values) => Join<object>(separator.ToString(), values);
   public static string Join<T>(char separator, IEnumerable<T> values) => Join(separator.ToString(), values);
   public static string Join(string separator, params object[] values) => Join<object>(separator, values);
-  public static string Join(string separator, params string[] value) => Join<string>(separator, value);
+  public static string Join(string separator, params string[] value) => Join<string>(separator, Arguments.RequireNonNull(value, "value"));
   public static string Join(string separator, string value) => value ?? "";
   public static string Join(string separator, string[] value, int startIndex, int count) => Join(separator, value[startIndex..(startIndex + count)]);
   public static string Join<T>(string separator, IEnumerable<T> values) {
@@ -167,33 +190,47 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
     return text ?? "";
   }
   public static string Format(IFormatProvider provider, string format, params object[] args) => Format(format, args);
-  public static string Format(string format, params object[] args) {
+  public static string Format(string format, params object[] args) => new CompositeFormatter(Arguments.RequireNonNull(format, "format")).Format(args ?? new object[1]);
+}
+
+sealed class CompositeFormatter(string format) {
+  int offset;
+  Exception CreateError(string reason) => new FormatException("Input string was not in a correct format. Failure to parse near offset " + offset + ". " + reason);
+  char Current => offset < format.Length ? format[offset] : throw CreateError("Format item ends prematurely.");
+  bool Accept(char character) {
+    bool isAt = Current == character;
+    if (isAt) offset++;
+    return isAt;
+  }
+  int ReadNumber() {
+    if (!char.IsAsciiDigit(Current)) throw CreateError("Expected an ASCII digit.");
+    int number = 0;
+    while (char.IsAsciiDigit(Current)) number = 10 * number + format[offset++] - '0';
+    while (Accept(' ')) {}
+    return number;
+  }
+  public string Format(object[] items) {
     string text = "";
-    for (int index = 0; index < format.Length; index++) {
-      char character = format[index];
-      bool isBrace = character == '{' || character == '}';
-      if (!isBrace || (index + 1 < format.Length && format[index + 1] == character)) {
-        text += character;
-        if (isBrace) index++;
-        continue;
-      }
-      int end = format.IndexOf('}', index);
-      text += FormatItem(end > index ? format.Slice(index + 1, end) : "", args ?? new object[1]);
-      index = end;
+    while (offset < format.Length) {
+      char character = format[offset++];
+      if (character is not ('{' or '}') || Accept(character)) text += character;
+      else text += character == '{' ? FormatItem(items) : throw CreateError("Unexpected closing brace without a corresponding opening brace.");
     }
     return text;
   }
-  static string FormatItem(string item, object[] values) {
-    int colonIndex = item.IndexOf(':');
-    string[] numbers = (colonIndex < 0 ? item : item.Slice(0, colonIndex)).SplitAt(",");
-    int width = 0;
-    if (!int.TryParse(numbers[0], out int index) || index < 0 || (numbers.Length > 1 && !int.TryParse(numbers[1], out width))) {
-      throw new FormatException("Input string was not in a correct format.");
+  string FormatItem(object[] items) {
+    int index = ReadNumber(), width = 0;
+    if (Accept(',')) {
+      while (Accept(' ')) {}
+      width = Accept('-') ? -ReadNumber() : ReadNumber();
     }
-    if (index >= values.Length) {
+    string itemFormat = Accept(':') ? "" : null;
+    while (itemFormat != null && Current is not ('{' or '}')) itemFormat += format[offset++];
+    if (!Accept('}')) throw CreateError("Format item ends prematurely.");
+    if (index >= items.Length) {
       throw new FormatException("Index (zero based) must be greater than or equal to zero and less than the size of the argument list.");
     }
-    return Helpers.FormatAligned(values[index], colonIndex < 0 ? null : item.Substring(colonIndex + 1), width);
+    return Helpers.FormatAligned(items[index], itemFormat, width);
   }
 }
 `;

@@ -15,12 +15,19 @@ function writeTickComparisons(type: string): string {
     public int CompareTo(${type} value) => Ticks.CompareTo(value.Ticks);
     public int CompareTo(object value) => Helpers.CompareWithObject(this, value);
     public static int Compare(${type} t1, ${type} t2) => t1.CompareTo(t2);
+    public override int GetHashCode() => Ticks.GetHashCode();
     public bool Equals(${type} value) => this == value;
     public override string ToString() => ToString("");`;
 }
 
 export const TIME = String.raw`
 namespace System {
+  static class Clock {
+    /// The delays of tasks, which take no real time.
+    public static double SkippedMilliseconds;
+    public static double Milliseconds => Native.GetCurrentTime() + SkippedMilliseconds;
+  }
+
   public enum DayOfWeek { Sunday, Monday, Tuesday, Wednesday, Thursday, Friday, Saturday }
 
   public readonly struct TimeSpan : IFormattable, ${writeValueInterfaces('TimeSpan')} {
@@ -29,6 +36,16 @@ namespace System {
     public TimeSpan(int hours, int minutes, int seconds) : this(0, hours, minutes, seconds) {}
     public TimeSpan(int days, int hours, int minutes, int seconds, int milliseconds = 0)
       : this(((((days * 24L + hours) * 60 + minutes) * 60 + seconds) * 1000 + milliseconds) * TicksPerMillisecond) {}
+    static TimeSpan FromFractionalTicks(double ticks) {
+      if (double.IsNaN(ticks)) throw new ArgumentException("TimeSpan does not accept floating point Not-a-Number values.");
+      return Math.Abs(ticks) <= long.MaxValue ? new((long)ticks) : throw new OverflowException("TimeSpan overflowed because the duration is too long.");
+    }
+    public static TimeSpan MinValue => new(long.MinValue);
+    public static TimeSpan MaxValue => new(long.MaxValue);
+    public TimeSpan Negate() => -this;
+    public TimeSpan Multiply(double factor) => this * factor;
+    public TimeSpan Divide(double divisor) => this / divisor;
+    public static TimeSpan operator *(double factor, TimeSpan a) => a * factor;
     public static TimeSpan Zero => default;
     public static TimeSpan FromTicks(long value) => new(value);
     ${writeEach(
@@ -36,7 +53,7 @@ namespace System {
       ([unit, ticks, count]) => `public const long TicksPer${unit} = ${ticks};
       public int ${unit}s => (int)(Ticks / ${ticks} % ${count});
       public double Total${unit}s => (double)Ticks / ${ticks};
-      public static TimeSpan From${unit}s(double value) => new((long)(value * ${ticks}));`,
+      public static TimeSpan From${unit}s(double value) => FromFractionalTicks(value * ${ticks});`,
     )}
     public TimeSpan Add(TimeSpan ts) => this + ts;
     public TimeSpan Subtract(TimeSpan ts) => this - ts;
@@ -63,10 +80,7 @@ namespace System {
   }
 
   static class TimePattern {
-    public static string Refuse(string format) {
-      Native.ThrowFault("unsupported", "ToString(\"" + format + "\")");
-      return "";
-    }
+    public static string Refuse(string format) => Helpers.Refuse<string>("ToString(\"" + format + "\")");
     /// Replaces each run of one character, apart from quoted and escaped text.
     public static string Format(string pattern, Func<char, int, string> formatRun) {
       string text = "";
@@ -84,7 +98,7 @@ namespace System {
     }
   }
 
-  /// A date of the Gregorian calendar without a time zone. The clock gives universal time.
+  /// A date of the Gregorian calendar without a time zone.
   public readonly partial struct DateTime : IFormattable, ${writeValueInterfaces('DateTime')} {
     internal const string MonthNames = "January February March April May June July August September October November December";
     public long Ticks { get; }
@@ -101,11 +115,16 @@ namespace System {
     }
     static int CountDaysBefore(int year) => --year * 365 + year / 4 - year / 100 + year / 400;
     public static bool IsLeapYear(int year) => year % 4 == 0 && (year % 100 != 0 || year % 400 == 0);
-    public static int DaysInMonth(int year, int month) => month == 2 ? (IsLeapYear(year) ? 29 : 28) : 30 + (month + month / 8) % 2;
+    public static int DaysInMonth(int year, int month) {
+      if (month is < 1 or > 12) throw new ArgumentOutOfRangeException("month", month, "Month must be between one and twelve.");
+      return month == 2 ? (IsLeapYear(year) ? 29 : 28) : 30 + (month + month / 8) % 2;
+    }
+    static Exception CreateRangeError(string name) => new ArgumentOutOfRangeException(name, "The added or subtracted value results in an un-representable DateTime.");
+    DateTime Shift(long ticks, string name) => Ticks + ticks >= 0 && Ticks + ticks <= MaxValue.Ticks ? new(Ticks + ticks) : throw CreateRangeError(name);
     public static DateTime MinValue => default;
     public static DateTime MaxValue => new(3155378975999999999);
-    public static DateTime UtcNow => new DateTime(1970, 1, 1).AddMilliseconds(Native.GetCurrentTime());
-    public static DateTime Now => UtcNow;
+    public static DateTime UtcNow => new DateTime(1970, 1, 1).AddMilliseconds(Clock.Milliseconds);
+    public static DateTime Now => UtcNow.AddMinutes(Native.GetTimeZoneMinutes());
     public static DateTime Today => Now.Date;
 
     int DayCount => (int)(Ticks / TimeSpan.TicksPerDay);
@@ -128,18 +147,19 @@ namespace System {
       return (month, day);
     }
     ${writeEach(UNITS.slice(0, -1), ([unit]) => `public int ${unit} => TimeOfDay.${unit}s;`)}
-    ${writeEach(UNITS, ([unit]) => `public DateTime Add${unit}s(double value) => this + TimeSpan.From${unit}s(value);`)}
-    public DateTime AddTicks(long value) => new(Ticks + value);
-    public DateTime AddYears(int value) => AddMonths(12 * value);
+    ${writeEach(UNITS, ([unit]) => `public DateTime Add${unit}s(double value) => Add(TimeSpan.From${unit}s(value));`)}
+    public DateTime AddTicks(long value) => Shift(value, "value");
+    public DateTime AddYears(int value) => Year + value is >= 1 and <= 9999 ? AddMonths(12 * value) : throw CreateRangeError("value");
     public DateTime AddMonths(int months) {
       (int year, int monthIndex) = Math.DivRem(Year * 12 + Month - 1 + months, 12);
+      if (year is < 1 or > 9999) throw CreateRangeError("months");
       return new DateTime(year, monthIndex + 1, Math.Min(Day, DaysInMonth(year, monthIndex + 1))) + TimeOfDay;
     }
-    public DateTime Add(TimeSpan value) => this + value;
-    public DateTime Subtract(TimeSpan value) => this - value;
+    public DateTime Add(TimeSpan value) => AddTicks(value.Ticks);
+    public DateTime Subtract(TimeSpan value) => Add(-value);
     public TimeSpan Subtract(DateTime value) => this - value;
-    public static DateTime operator +(DateTime date, TimeSpan span) => new(date.Ticks + span.Ticks);
-    public static DateTime operator -(DateTime date, TimeSpan span) => new(date.Ticks - span.Ticks);
+    public static DateTime operator +(DateTime date, TimeSpan span) => date.Shift(span.Ticks, "t");
+    public static DateTime operator -(DateTime date, TimeSpan span) => date.Shift(-span.Ticks, "t");
     public static TimeSpan operator -(DateTime a, DateTime b) => new(a.Ticks - b.Ticks);
     ${writeTickComparisons('DateTime')}
 
@@ -185,15 +205,17 @@ namespace System.Diagnostics {
   public class Stopwatch {
     double startTime, earlierMilliseconds;
     public bool IsRunning { get; private set; }
-    public TimeSpan Elapsed => TimeSpan.FromMilliseconds(earlierMilliseconds + (IsRunning ? Native.GetCurrentTime() - startTime : 0));
+    public TimeSpan Elapsed => TimeSpan.FromMilliseconds(earlierMilliseconds + (IsRunning ? Clock.Milliseconds - startTime : 0));
     public long ElapsedMilliseconds => (long)Elapsed.TotalMilliseconds;
+    public const long Frequency = 1000000000;
+    public long ElapsedTicks => Elapsed.Ticks * 100;
     public static Stopwatch StartNew() {
       var stopwatch = new Stopwatch();
       stopwatch.Start();
       return stopwatch;
     }
     public void Start() {
-      if (!IsRunning) (startTime, IsRunning) = (Native.GetCurrentTime(), true);
+      if (!IsRunning) (startTime, IsRunning) = (Clock.Milliseconds, true);
     }
     public void Stop() => (earlierMilliseconds, IsRunning) = (Elapsed.TotalMilliseconds, false);
     public void Reset() => (earlierMilliseconds, IsRunning) = (0, false);

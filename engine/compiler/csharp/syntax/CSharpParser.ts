@@ -1,3 +1,4 @@
+import { ERROR_VALUE } from '../../classModel/binding/operands';
 import type {
   ExpressionSyntax,
   FunctionBody,
@@ -15,6 +16,7 @@ import { parseStatement } from './parseStatement';
 export interface FunctionFacts {
   isIterator: boolean;
   returnsValue: boolean;
+  hasAwait?: boolean;
 }
 
 /** The grammar rules are free functions in this directory, which recurse through this class. */
@@ -25,6 +27,12 @@ export class CSharpParser extends TokenCursor {
 
   parseExpression(): ExpressionSyntax {
     return this.parseNested(() => parseExpression(this));
+  }
+
+  /** Parses `keyword` and an expression. If they are not typed yet, the result binds as an error. */
+  parseExpressionAfter(keyword: string): ExpressionSyntax {
+    if (this.requireUnlessUnfinished(keyword)) return this.parseExpression();
+    return { kind: 'custom', bind: () => ERROR_VALUE, ...this.getSpanFrom(this.peek(-1).end) };
   }
 
   /** Parses operators of at least `minimumPrecedence`, and so no lambda, assignment or `?:`. */
@@ -45,8 +53,9 @@ export class CSharpParser extends TokenCursor {
   }
 
   parseBlock(): StatementSyntax {
-    if (!this.isAt('{')) this.require('{');
-    return this.parseStatement();
+    const { start } = this.current;
+    const statements = this.parseNested(() => this.parseBraced(() => this.parseStatement()));
+    return { kind: 'block', statements, ...this.getSpanFrom(start) };
   }
 
   /** Parses a block or an expression as the body of a function of its own. */
@@ -92,6 +101,7 @@ export class CSharpParser extends TokenCursor {
   createInnerParser(tokens: readonly Token[]): CSharpParser {
     return Object.assign(new CSharpParser(tokens, this.file, this.diagnostics), {
       depth: this.depth,
+      facts: this.facts,
       isSynthesized: this.isSynthesized,
     });
   }

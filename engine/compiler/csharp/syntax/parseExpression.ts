@@ -5,6 +5,7 @@ import {
   C_PRECEDENCES,
   parseBinaryExpression,
 } from '../../syntax/parseBinaryExpression';
+import { createAsyncBody, createAwait } from '../asyncFunctions';
 import type { CSharpParser } from './CSharpParser';
 import { parseInitializer } from './parseCreation';
 import { createHelperCall, createLiteral, findMinimumLiteral } from './parseLiteral';
@@ -31,7 +32,8 @@ const PREFIX_OPERATORS = new Set(['+', '-', '!', '~', '++', '--', '^']);
 const WORDS_AFTER_OPERANDS = new Set([...QUERY_KEYWORDS, 'with', 'and', 'or', 'when']);
 
 function isAtLambda(parser: CSharpParser): boolean {
-  const distance = Number(parser.isAt('static'));
+  let distance = Number(parser.isAt('static'));
+  if (parser.isAt('async', distance) && !parser.isAt('=>', distance + 1)) distance++;
   if (parser.isAtIdentifier(distance)) return parser.isAt('=>', distance + 1);
   return parser.isAt('(', distance) && parser.isAt('=>', parser.findEndOfParentheses(distance));
 }
@@ -39,15 +41,18 @@ function isAtLambda(parser: CSharpParser): boolean {
 function parseLambda(parser: CSharpParser): ExpressionSyntax {
   const { start } = parser.current;
   parser.accept('static');
+  const isAsync = !parser.isAt('=>', 1) && parser.accept('async');
   const parameters = parser.accept('(')
     ? parser.parseList(')', () => parseParameter(parser, true))
     : [{ name: parser.parseName(), type: null }];
   parser.require('=>');
+  const { body } = parser.parseFunctionBody();
+  const span = parser.getSpanFrom(start);
   return {
     kind: 'lambda',
     parameters,
-    body: parser.parseFunctionBody().body,
-    ...parser.getSpanFrom(start),
+    body: isAsync ? createAsyncBody(body, span) : body,
+    ...span,
   };
 }
 
@@ -73,12 +78,11 @@ export function parseExpression(parser: CSharpParser): ExpressionSyntax {
   const left = parser.parseBinary();
   if (parser.accept('?')) {
     const whenTrue = parser.parseExpression();
-    parser.require(':');
     return {
       kind: 'conditional',
       condition: left,
       whenTrue,
-      whenFalse: parser.parseExpression(),
+      whenFalse: parser.parseExpressionAfter(':'),
       ...parser.getSpanFrom(left.start),
     };
   }
@@ -103,8 +107,7 @@ function parseSwitchArms(parser: CSharpParser, operand: ExpressionSyntax): Expre
     '}',
     () => {
       const label = parseCaseLabel(parser);
-      parser.require('=>');
-      return { label, value: parser.parseExpression() };
+      return { label, value: parser.parseExpressionAfter('=>') };
     },
     true,
   );
@@ -198,16 +201,22 @@ function parsePrefix(parser: CSharpParser): ExpressionSyntax {
     : { kind: 'unary', operator, operand, ...span };
 }
 
+function parseAwait(parser: CSharpParser): ExpressionSyntax {
+  const { start } = parser.advance();
+  if (parser.isAt('foreach') || parser.isAt('using'))
+    parser.failUnsupported(`await ${parser.current.text}`);
+  parser.facts.hasAwait = true;
+  return createAwait(parser.parseUnary(), parser.getSpanFrom(start));
+}
+
 export function parseUnary(parser: CSharpParser): ExpressionSyntax {
   const { kind, text, start } = parser.current;
   if (kind === 'punctuator' && PREFIX_OPERATORS.has(text)) return parsePrefix(parser);
   if (parser.accept('throw'))
     return { kind: 'throw', operand: parser.parseBinary(), ...parser.getSpanFrom(start) };
-  if (
-    (parser.isAt('await') || parser.isAt('async')) &&
-    (parser.isAtIdentifier(1) || parser.isAt('(', 1))
-  )
-    parser.failUnsupported(text);
+  if (parser.isAt('async') && parser.isAt('delegate', 1)) parser.failUnsupported('async delegate');
+  if (parser.isAt('await') && (parser.peek(1).kind !== 'punctuator' || parser.isAt('(', 1)))
+    return parseAwait(parser);
   const type = parser.isAt('(') ? scanCastType(parser) : null;
   return type
     ? { kind: 'cast', type, operand: parser.parseUnary(), ...parser.getSpanFrom(start) }

@@ -11,6 +11,8 @@ import { DiagnosticList } from '../../diagnostics/DiagnosticList';
 import type { SourceText } from '../../diagnostics/SourceFile';
 import { SourceFile } from '../../diagnostics/SourceFile';
 import { Lexer } from '../../syntax/Lexer';
+import { lowerAsyncMethod } from '../asyncFunctions';
+import type { FunctionFacts } from './CSharpParser';
 import { CSharpParser } from './CSharpParser';
 import { createLexicalGrammar } from './lexicalGrammar';
 import { createLiteral } from './parseLiteral';
@@ -77,14 +79,14 @@ function parseNamespaceItem(
 
 function wrapTopLevelStatements(
   statements: StatementSyntax[],
-  returnsValue: boolean,
+  { returnsValue, hasAwait }: FunctionFacts,
 ): TypeDeclarationSyntax {
   const span = { start: statements[0].start, end: statements[statements.length - 1].end };
   const anchor = { start: span.start, end: span.start };
   const main: MethodSyntax = {
     kind: 'method',
     name: { ...anchor, text: TOP_LEVEL_METHOD_NAME },
-    modifiers: new Set(['static']),
+    modifiers: new Set(hasAwait ? ['static', 'async'] : ['static']),
     attributes: [],
     typeParameters: [],
     ...span,
@@ -107,7 +109,7 @@ function wrapTopLevelStatements(
     attributes: [],
     typeParameters: [],
     baseTypes: [],
-    members: [main],
+    members: [lowerAsyncMethod(main)],
     ...span,
   };
 }
@@ -124,7 +126,6 @@ export function parseFile(text: SourceText, grammar = createLexicalGrammar()): S
   const statements: StatementSyntax[] = [];
   while (!parser.isAtEnd)
     parser.parseWithRecovery(() => parseNamespaceItem(parser, root, statements));
-  if (statements.length > 0)
-    root.types.push(wrapTopLevelStatements(statements, parser.facts.returnsValue));
+  if (statements.length > 0) root.types.push(wrapTopLevelStatements(statements, parser.facts));
   return { file, root, diagnostics: diagnostics.listDiagnostics() };
 }

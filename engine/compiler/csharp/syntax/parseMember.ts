@@ -14,6 +14,7 @@ import {
   INDEXER_NAME,
   STATIC_CONSTRUCTOR_NAME,
 } from '../../classModel/syntaxTree';
+import { lowerAsyncMethod } from '../asyncFunctions';
 import type { CSharpParser } from './CSharpParser';
 import { parseArguments } from './parseArguments';
 import { parseVariableInitializer } from './parseCreation';
@@ -34,7 +35,6 @@ const KEYWORD_MODIFIERS = new Set(
   ),
 );
 const CONTEXTUAL_MODIFIERS = new Set(['partial', 'required', 'async', 'file']);
-const UNSUPPORTED_MODIFIERS = new Set(['async', 'unsafe']);
 
 export function isAtModifier(parser: CSharpParser, distance = 0): boolean {
   const { kind, text } = parser.peek(distance);
@@ -50,7 +50,7 @@ export function parsePrefix(parser: CSharpParser): Prefix {
   const attributes = parseAttributes(parser);
   const modifiers = new Set<string>();
   while (isAtModifier(parser)) {
-    if (UNSUPPORTED_MODIFIERS.has(parser.current.text)) parser.failUnsupported(parser.current.text);
+    if (parser.isAt('unsafe')) parser.failUnsupported('unsafe');
     modifiers.add(parser.advance().text);
   }
   return { start, modifiers, attributes };
@@ -125,8 +125,6 @@ function parseAccessors(
   };
   parser.parseBraced(() => {
     const prefix = parsePrefix(parser);
-    if (parser.isAt('add') || parser.isAt('remove'))
-      parser.failUnsupported(`event { ${parser.current.text} }`);
     if (!parser.isAt('set') && !parser.isAt('init') && !parser.isAt('get'))
       parser.fail('expectedToken', { token: 'get' });
     const { text } = parser.advance();
@@ -146,6 +144,35 @@ function parseAccessors(
 function toEvent(field: FieldSyntax, type: TypeSyntax): PropertySyntax {
   const accessor = { modifiers: new Set<string>(), body: null, start: field.start, end: field.end };
   return { ...field, kind: 'property', type, parameters: [], getter: accessor, setter: accessor };
+}
+
+/** The event is a property without a getter or a setter. `+=` and `-=` call its two methods. */
+function parseEventAccessors(
+  parser: CSharpParser,
+  prefix: Prefix,
+  type: TypeSyntax,
+  name: Identifier,
+): MemberSyntax[] {
+  const accessors = parser.parseBraced((): MethodSyntax => {
+    if (!parser.isAt('add') && !parser.isAt('remove'))
+      parser.fail('expectedToken', { token: 'add' });
+    const { text, start } = parser.advance();
+    return {
+      kind: 'method',
+      ...prefix,
+      name: { ...name, text: `${text} ${name.text}` },
+      returnType: null,
+      typeParameters: [],
+      parameters: [{ name: { start, end: start, text: 'value' }, type }],
+      ...parseMemberBody(parser),
+      ...parser.getSpanFrom(start),
+    };
+  });
+  const event = { ...prefix, name, type, ...parser.getSpanFrom(prefix.start) };
+  return [
+    { kind: 'property', ...event, parameters: [], getter: null, setter: null, initializer: null },
+    ...accessors,
+  ];
 }
 
 function parseFields(
@@ -215,15 +242,19 @@ export function parseMember(
   const name = isIndexer ? { ...parser.advance(), text: INDEXER_NAME } : parser.parseName();
   if (!isIndexer && (parser.isAt('(') || parser.isAt('<')))
     return [
-      {
+      lowerAsyncMethod({
         name,
         ...prefix,
         returnType: type,
         explicitInterface,
         ...parseMethodRest(parser),
         ...parser.getSpanFrom(prefix.start),
-      },
+      }),
     ];
+  if (prefix.modifiers.has('event') && parser.isAt('{')) {
+    if (explicitInterface) parser.failUnsupported('event', explicitInterface);
+    return parseEventAccessors(parser, prefix, type, name);
+  }
   if (isIndexer) parser.require('[');
   const parameters: ParameterSyntax[] = isIndexer
     ? parser.parseList(']', () => parseParameter(parser))

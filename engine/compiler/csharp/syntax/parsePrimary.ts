@@ -3,7 +3,7 @@ import { parseParenthesized } from '../../syntax/parseCommonStatement';
 import type { CSharpParser } from './CSharpParser';
 import { parseArguments, scanDeclaration } from './parseArguments';
 import { parseNew } from './parseCreation';
-import { createLiteral, parseLiteral } from './parseLiteral';
+import { createHelperCall, createLiteral, parseLiteral } from './parseLiteral';
 import { parseParameterList } from './parseSignature';
 import {
   createNamedType,
@@ -34,7 +34,7 @@ const TOKENS_AFTER_TYPE_ARGUMENTS = [
   '[',
   '=>',
 ];
-const UNSUPPORTED_KEYWORDS = new Set(['stackalloc', 'ref', 'fixed', 'unsafe', '&', '*']);
+const UNSUPPORTED_KEYWORDS = new Set(['ref', 'fixed', 'unsafe', '&', '*']);
 const BYTE_COUNTS = new Map(
   Object.entries({
     bool: 1,
@@ -119,6 +119,8 @@ function parseKeywordExpression(parser: CSharpParser): ExpressionSyntax {
       return { kind: token.text, ...getSpan() };
     case 'new':
       return parseNew(parser, token.start);
+    case 'stackalloc':
+      return createHelperCall('CreateSpan', [parseNew(parser, token.start)], getSpan());
     case 'default':
       return { kind: 'default', type: parser.isAt('(') ? parseTypeOperand() : null, ...getSpan() };
     case 'typeof':

@@ -116,16 +116,11 @@ function parseRangeVariable(parser: CSharpParser): { name: Identifier; source: E
   return { name, source: type ? callOperator(source, 'Cast', [], [type]) : source };
 }
 
-function parseAfter(parser: CSharpParser, keyword: string): ExpressionSyntax {
-  parser.require(keyword);
-  return parser.parseExpression();
-}
-
 function parseJoin(parser: CSharpParser, { source, variables }: Query): Query {
   const inner = parseRangeVariable(parser);
   const keys = [
-    createLambda(variables, parseAfter(parser, 'on')),
-    createLambda([inner.name], parseAfter(parser, 'equals')),
+    createLambda(variables, parser.parseExpressionAfter('on')),
+    createLambda([inner.name], parser.parseExpressionAfter('equals')),
   ];
   const group = parser.accept('into') ? parser.parseName() : null;
   const added = group ?? inner.name;
@@ -166,7 +161,7 @@ function parseClause(parser: CSharpParser, query: Query): Query | null {
     const name = parser.parseName();
     return {
       source: callOperator(source, 'Select', [
-        createLambda(variables, createTuple(variables, parseAfter(parser, '='))),
+        createLambda(variables, createTuple(variables, parser.parseExpressionAfter('='))),
       ]),
       variables: [...variables, name],
     };
@@ -185,10 +180,12 @@ function parseClause(parser: CSharpParser, query: Query): Query | null {
 
 function parseProjection(parser: CSharpParser, { source, variables }: Query): ExpressionSyntax {
   if (!parser.accept('group'))
-    return callOperator(source, 'Select', [createLambda(variables, parseAfter(parser, 'select'))]);
+    return callOperator(source, 'Select', [
+      createLambda(variables, parser.parseExpressionAfter('select')),
+    ]);
   const element = createLambda(variables, parser.parseExpression());
   return callOperator(source, 'GroupBy', [
-    createLambda(variables, parseAfter(parser, 'by')),
+    createLambda(variables, parser.parseExpressionAfter('by')),
     element,
   ]);
 }

@@ -7,16 +7,22 @@ import type {
   StatementSyntax,
   TypeSyntax,
 } from '../../classModel/syntaxTree';
-import { parseCommonStatement, parseParenthesized } from '../../syntax/parseCommonStatement';
+import {
+  parseBody,
+  parseCommonStatement,
+  parseParenthesized,
+} from '../../syntax/parseCommonStatement';
+import { lowerAsyncMethod } from '../asyncFunctions';
 import type { CSharpParser } from './CSharpParser';
 import { scanDeclaration } from './parseArguments';
 import { parseVariableInitializer } from './parseCreation';
 import { parseCaseLabel } from './parseExpression';
+import { createHelperCall } from './parseLiteral';
 import { parseMethodRest } from './parseSignature';
 import { createNamedType, parseType, scanOrRewind, scanType } from './parseType';
 
 function parseEmbeddedStatement(parser: CSharpParser): StatementSyntax {
-  const statement = parser.parseStatement();
+  const statement = parseBody(parser, () => parser.parseStatement());
   if (statement.kind === 'local' || statement.kind === 'localFunction')
     parser.reportError(statement, 'misplacedDeclaration');
   return statement;
@@ -62,7 +68,7 @@ function parseFor(parser: CSharpParser, start: number): StatementSyntax {
     ? [parseVariables(parser, type, null)]
     : parser.parseList(';', () => toStatement(parser.parseExpression()));
   if (type) parser.expect(';');
-  const condition = parser.isAt(';') ? null : parser.parseExpression();
+  const condition = parser.isAt(';') || parser.isAt(')') ? null : parser.parseExpression();
   parser.expect(';');
   const updates = parser.parseList(')', () => parser.parseExpression());
   return {
@@ -127,14 +133,35 @@ function parseSwitch(parser: CSharpParser, start: number): StatementSyntax {
   };
 }
 
+/** Whether the tokens up to `endDistance` name only the exception, its members and constants such as `Kind.First`. */
+function readsOnlyException(parser: CSharpParser, endDistance: number, name?: string): boolean {
+  for (let distance = 1; distance < endDistance; distance++) {
+    const isRoot =
+      parser.isAtIdentifier(distance) &&
+      !['.', '?.', 'is', 'not', 'or'].some((text) => parser.isAt(text, distance - 1));
+    const { text } = parser.peek(distance);
+    const isConstant =
+      /^[A-Z]/.test(text) && parser.isAt('.', distance + 1) && !parser.isAt('(', distance + 3);
+    if (isRoot && !isConstant && ![name, 'not', 'or', 'and'].includes(text)) return false;
+  }
+  return true;
+}
+
+/** A filter runs after the inner `finally` blocks here, so one that could notice that checks for them. */
+function parseFilter(parser: CSharpParser, exceptionName?: string): ExpressionSyntax {
+  const needsCheck = !readsOnlyException(parser, parser.findEndOfParentheses(0), exceptionName);
+  const right = parseParenthesized(parser, () => parser.parseExpression());
+  const span = { start: right.start, end: right.end };
+  const left = createHelperCall('CheckFilterOrder', [], span);
+  return needsCheck ? { kind: 'binary', operator: '&&', left, right, ...span } : right;
+}
+
 function parseCatchClause(parser: CSharpParser): CatchClause {
   const { start } = parser.advance();
   const types = parser.accept('(') ? [parseType(parser)] : [];
   const name = types.length > 0 && parser.isAtIdentifier() ? parser.parseName() : null;
   if (types.length > 0) parser.expect(')');
-  const filter = parser.accept('when')
-    ? parseParenthesized(parser, () => parser.parseExpression())
-    : null;
+  const filter = parser.accept('when') ? parseFilter(parser, name?.text) : null;
   return { types, name, filter, body: parser.parseBlock(), ...parser.getSpanFrom(start) };
 }
 
@@ -179,15 +206,12 @@ function finishWithSemicolon(parser: CSharpParser, statement: StatementSyntax): 
   return statement;
 }
 
-/** Scripts run on one thread, so a lock only evaluates its operand. */
+/** Scripts run on one thread, so a lock excludes nothing. */
 function parseLock(parser: CSharpParser, start: number): StatementSyntax {
   const operand = parseParenthesized(parser, () => parser.parseExpression());
-  const evaluation = toStatement({
-    kind: 'custom',
-    bind: (binder) => binder.bindValue(operand),
-    start,
-    end: operand.end,
-  });
+  const evaluation = toStatement(
+    createHelperCall('EnterLock', [operand], { start, end: operand.end }),
+  );
   return {
     kind: 'block',
     statements: [evaluation, parseEmbeddedStatement(parser)],
@@ -242,19 +266,20 @@ function parseYield(parser: CSharpParser): StatementSyntax {
 function parseDeclarationOrExpression(parser: CSharpParser): StatementSyntax {
   const { start } = parser.current;
   const isStatic = parser.accept('static');
-  if (parser.isAt('async') && parser.peek(1).kind !== 'punctuator') parser.failUnsupported('async');
-  const type = isStatic ? parseType(parser) : scanDeclaredType(parser);
+  const isAsync = parser.peek(1).kind !== 'punctuator' && parser.accept('async');
+  const isFunction = isStatic || isAsync;
+  const type = isFunction ? parseType(parser) : scanDeclaredType(parser);
   if (!type) return finishWithSemicolon(parser, toStatement(parser.parseExpression()));
-  if (!isStatic && !parser.isAt('(', 1) && !parser.isAt('<', 1))
+  if (!isFunction && !parser.isAt('(', 1) && !parser.isAt('<', 1))
     return finishWithSemicolon(parser, parseVariables(parser, type, null));
-  const declaration = {
+  const declaration = lowerAsyncMethod({
     name: parser.parseName(),
     returnType: type,
-    modifiers: new Set<string>(),
+    modifiers: new Set(isAsync ? ['async'] : []),
     attributes: [],
     ...parseMethodRest(parser),
     ...parser.getSpanFrom(start),
-  };
+  });
   return { kind: 'localFunction', declaration, ...parser.getSpanFrom(start) };
 }
 

@@ -1,0 +1,12 @@
+int[] numbers = [1, 2, 3, 4];
+IEnumerable<int> traced = numbers.Select(number => { Console.Write($"[{number}]"); return number; });
+Console.WriteLine(traced.Last());
+Console.WriteLine(traced.ElementAt(2));
+Console.WriteLine(traced.Skip(1).Take(2).Sum());
+Console.WriteLine(traced.Skip(3).First());
+Console.WriteLine(traced.Count());
+Console.WriteLine(traced.Any());
+Console.WriteLine(traced.Select(number => -number).Last());
+Console.WriteLine(Enumerable.Range(0, 5).Select(number => 12 / number).Skip(1).First());
+Console.WriteLine(numbers.Last(number => { Console.Write($"[{number}]"); return number < 4; }));
+Console.WriteLine(numbers.Where(number => number > 1).ToList().Capacity);

@@ -1,0 +1,37 @@
+import { runSource } from '../testing/runSource';
+import { csharpFrontEnd } from './csharpFrontEnd';
+
+const run = (source) => runSource(csharpFrontEnd, [{ path: 'Program.cs', source }]);
+
+test.each([
+  [
+    'a filter with an effect runs after a finally block',
+    `bool Log() { Console.WriteLine("filter"); return true; }
+    try { try { throw new Exception(); } finally { Console.WriteLine("finally"); } } catch (Exception) when (Log()) {}`,
+  ],
+  [
+    'a covariant array gets a value of another type',
+    'object[] items = new string[1]; items[0] = 1;',
+  ],
+  [
+    'an array of a covariant sequence is printed',
+    'IEnumerable<object> items = new List<int[]> { new int[1] }; Console.WriteLine(items.First());',
+  ],
+  ['an async void method throws', 'async void Fail() => throw new Exception(); Fail();'],
+  [
+    'two tasks block at the same time',
+    'Task.WaitAll(Task.Run(() => Thread.Sleep(10)), Task.Run(() => Thread.Sleep(20)));',
+  ],
+  [
+    'a pattern has a balancing group',
+    'System.Text.RegularExpressions.Regex.IsMatch("a", "(?<open>a)(?<-open>b)");',
+  ],
+])('the program stops as not supported when %s', (_description, source) => {
+  expect(run(source).failure?.message).toMatch(/^Not supported/);
+});
+
+test('a filter that only reads the exception may follow a finally block', () => {
+  const source = `try { try { throw new Exception("a"); } finally { Console.Write("finally "); } }
+    catch (Exception error) when (error.Message.Contains("a")) { Console.Write("caught"); }`;
+  expect(run(source).output).toBe('finally caught');
+});
