@@ -3,9 +3,17 @@ import { throwFault } from '../../library/faults';
 // Translates Java's regular expressions. Syntax that JavaScript lacks raises the fault `unsupported`.
 
 const CASE_INSENSITIVE = 2;
+const COMMENTS = 4;
 const MULTILINE = 8;
+const LITERAL = 16;
 const DOTALL = 32;
-const FLAGS_BY_LETTER: Record<string, number> = { i: CASE_INSENSITIVE, m: MULTILINE, s: DOTALL };
+const FLAGS_BY_LETTER: Record<string, number> = {
+  i: CASE_INSENSITIVE,
+  m: MULTILINE,
+  s: DOTALL,
+  x: COMMENTS,
+  u: 0,
+};
 
 const POSIX_CLASSES = new Map(
   Object.entries({
@@ -17,16 +25,30 @@ const POSIX_CLASSES = new Map(
     XDigit: '0-9a-fA-F',
     Punct: '!-\\/:-@\\[-`\\{-~',
     Space: ' \\t-\\r',
+    s: ' \\t-\\r',
     Blank: ' \\t',
     ASCII: '\\0-\\x7f',
     Print: ' -~',
+    Graph: '!-~',
+    Cntrl: '\\0-\\x1f\\x7f',
+    h: ' \\t\\xa0\\u1680\\u180e\\u2000-\\u200a\\u202f\\u205f\\u3000',
+    v: '\\n-\\r\\x85\\u2028\\u2029',
+    javaLowerCase: '\\p{Lowercase}',
+    javaUpperCase: '\\p{Uppercase}',
   }),
 );
 const ESCAPES = new Map(
-  Object.entries({ A: '(?<![^])', z: '(?![^])', Z: '(?=\\n?(?![^]))', R: '(?:\\r\\n|[\\n-\\r])' }),
+  Object.entries({
+    a: '\\x07',
+    e: '\\x1b',
+    A: '(?<![^])',
+    z: '(?![^])',
+    Z: '(?=\\n?(?![^]))',
+    R: '(?:\\r\\n|[\\n-\\r])',
+  }),
 );
 const CLASS_SUBTRACTION = /\[([^[\]]+)&&\[\^([^[\]]+)\]\]/g;
-const TOKEN = /\\Q[^]*?(?:\\E|$)|\\[pP]\{\w+\}|\\[^]|&&|\{\d+(?:,\d*)?\}\+?|[*+?]\+|[^]/gu;
+const TOKEN = /\\Q[^]*?(?:\\E|$)|\\[pP](?:\{\w+\}|\w)|\\[^]|&&|\{\d+(?:,\d*)?\}\+?|[*+?]\+|[^]/gu;
 
 function escapeLiteral(text: string): string {
   return text.replace(/[^\w\s]/gu, (character) => `\\u{${character.codePointAt(0)?.toString(16)}}`);
@@ -34,12 +56,19 @@ function escapeLiteral(text: string): string {
 
 function translateEscape(token: string, isInClass: boolean): string {
   const letter = token[1];
+  if (/^.p\w$/i.test(token)) return `\\${letter}{${token[2]}}`;
   if (letter === 'Q') return escapeLiteral(token.slice(2).replace(/\\E$/, ''));
   if (!/[a-z\d]/i.test(letter)) return escapeLiteral(token.slice(1));
-  const range = POSIX_CLASSES.get(/^[sS]$/.test(letter) ? 'Space' : token.slice(3, -1));
-  const isNegated = letter === 'S' || letter === 'P';
+  const range = POSIX_CLASSES.get(
+    /[hsv]/i.test(letter) ? letter.toLowerCase() : token.slice(3, -1),
+  );
+  const isNegated = /[HPSV]/.test(letter);
   if (range && !isInClass) return `[${isNegated ? '^' : ''}${range}]`;
   return range && !isNegated ? range : (ESCAPES.get(letter) ?? token.replace('{Is', '{'));
+}
+
+function removeComments(pattern: string): string {
+  return pattern.replace(/(\\Q[^]*?\\E|\\[^])|\s|#.*/g, '$1');
 }
 
 function translatePattern(pattern: string, isMultiline: boolean): string {
@@ -89,6 +118,15 @@ export class JavaPattern {
         end: groups.index + groups[0].length,
         getGroup: (index) => groups[index] ?? null,
         getNamedGroup: (name) => groups.groups?.[name] ?? null,
+        findGroupBound(group, side) {
+          // Recording the bounds of groups slows every match, so it is repeated for them.
+          const indexed = new RegExp(expression, `${expression.flags}d`);
+          indexed.lastIndex = start;
+          const { indices } = indexed.exec(text) as RegExpExecArray;
+          return (
+            (typeof group === 'string' ? indices?.groups?.[group] : indices?.[group])?.[side] ?? -1
+          );
+        },
       }
     );
   }
@@ -104,18 +142,22 @@ interface JavaMatch {
   end: number;
   getGroup(index: number): string | null;
   getNamedGroup(name: string): string | null;
+  /** `side` is 0 for the start and 1 for the end. Returns -1 if the group matched nothing. */
+  findGroupBound(group: number | string, side: number): number;
 }
 
 export function compileJavaPattern(pattern: string, givenFlags: number): JavaPattern {
-  const [prefix = '', letters = ''] = /^\(\?([ims]+)\)/.exec(pattern) ?? [];
+  const [prefix = '', letters = ''] = /^\(\?([imsux]+)\)/.exec(pattern) ?? [];
   const flagBits = [...letters].reduce(
     (bits, letter) => bits | FLAGS_BY_LETTER[letter],
     givenFlags,
   );
-  const flags = Object.keys(FLAGS_BY_LETTER)
-    .filter((letter) => flagBits & FLAGS_BY_LETTER[letter])
-    .join('');
-  const source = translatePattern(pattern.slice(prefix.length), flags.includes('m'));
+  const flags = [...'ims'].filter((letter) => flagBits & FLAGS_BY_LETTER[letter]).join('');
+  const body = pattern.slice(prefix.length);
+  const source =
+    givenFlags & LITERAL
+      ? escapeLiteral(pattern)
+      : translatePattern(flagBits & COMMENTS ? removeComments(body) : body, flags.includes('m'));
   try {
     return new JavaPattern(source, `${flags}u`);
   } catch {

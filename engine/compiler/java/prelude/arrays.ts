@@ -44,6 +44,18 @@ function writeArrayMethods(type: string): string {
   ${head} int binarySearch(${type}[] items, int start, int end, ${type} key) { checkRange(items.length, start, end); return search(start, end, index -> ${compare('items[index]', 'key')}); }
   ${head} void sort(${type}[] items) { sort(items, 0, items.length); }
   ${head} void parallelSort(${type}[] items) { sort(items); }
+  ${head} void parallelSort(${type}[] items, int start, int end) { sort(items, start, end); }
+  ${writeEach(
+    Object.entries({ equals: 'boolean', compare: 'int', mismatch: 'int' }),
+    ([
+      name,
+      result,
+    ]) => `${head} ${result} ${name}(${type}[] first, int start, int end, ${type}[] second, int otherStart, int otherEnd) {
+    checkRange(first.length, start, end);
+    checkRange(second.length, otherStart, otherEnd);
+    return ${name}(copyOfRange(first, start, end), copyOfRange(second, otherStart, otherEnd));
+  }`,
+  )}
   ${head} void sort(${type}[] items, int start, int end) { ${isGeneric ? 'sort(items, start, end, null);' : 'checkRange(items.length, start, end); Native.sortNumbers(items, start, end - start);'} }`;
 }
 
@@ -54,7 +66,11 @@ public final class Arrays {
   private Arrays() {}
   private static void checkRange(int length, int start, int end) {
     if (start > end) throw new IllegalArgumentException("fromIndex(" + start + ") > toIndex(" + end + ")");
-    if (start < 0 || end > length) throw new ArrayIndexOutOfBoundsException("Array index out of range: " + (start < 0 ? start : end));
+    if (start < 0 || end > length) throw new ArrayIndexOutOfBoundsException(start < 0 ? start : end);
+  }
+  private static void checkSlice(int length, int start, int end) {
+    if (start > end) throw new ArrayIndexOutOfBoundsException("origin(" + start + ") > fence(" + end + ")");
+    checkRange(length, start, end);
   }
   static int search(int start, int end, IntUnaryOperator compareAt) {
     for (int last = end - 1; start <= last; ) {
@@ -67,17 +83,24 @@ public final class Arrays {
   }
   ${writeEach([...PRIMITIVE_TYPES, 'T'], writeArrayMethods)}
   public static <T> int binarySearch(T[] items, T key, Comparator<? super T> order) { return search(0, items.length, index -> Helpers.compareWith(order, items[index], key)); }
+  public static <T> int binarySearch(T[] items, int start, int end, T key, Comparator<? super T> order) { checkRange(items.length, start, end); return search(start, end, index -> Helpers.compareWith(order, items[index], key)); }
+  public static <T> void parallelSort(T[] items, Comparator<? super T> order) { sort(items, order); }
+  public static <T> void parallelPrefix(T[] items, BinaryOperator<T> operator) { for (int index = 1; index < items.length; index++) items[index] = operator.apply(items[index - 1], items[index]); }
+  public static <T> void parallelSetAll(T[] items, IntFunction<? extends T> generate) { setAll(items, generate); }
+  public static <T> Spliterator<T> spliterator(T[] items) { return asList(items).spliterator(); }
   public static <T> List<T> asList(T... items) { return new ArrayView<>(items); }
   public static <T> void setAll(T[] items, IntFunction<? extends T> generate) { for (int index = 0; index < items.length; index++) items[index] = generate.apply(index); }
   public static <T> Stream<T> stream(T[] items) { return asList(items).stream(); }
-  public static <T> Stream<T> stream(T[] items, int start, int end) { return asList(items).subList(start, end).stream(); }
+  public static <T> Stream<T> stream(T[] items, int start, int end) { checkSlice(items.length, start, end); return asList(items).subList(start, end).stream(); }
   ${writeEach(
     STREAM_TYPES,
     ({
       type,
       prefix,
     }) => `public static ${prefix}Stream stream(${type}[] items) { return stream(items, 0, items.length); }
-  public static ${prefix}Stream stream(${type}[] items, int start, int end) { checkRange(items.length, start, end); return new ${prefix}Stream(IntStream.range(start, end).mapToObj(index -> items[index])); }
+  public static ${prefix}Stream stream(${type}[] items, int start, int end) { checkSlice(items.length, start, end); return new ${prefix}Stream(IntStream.range(start, end).mapToObj(index -> items[index])); }
+  public static void parallelPrefix(${type}[] items, ${prefix}BinaryOperator operator) { for (int index = 1; index < items.length; index++) items[index] = operator.applyAs${prefix}(items[index - 1], items[index]); }
+  public static void parallelSetAll(${type}[] items, ${type === 'int' ? 'IntUnaryOperator' : `IntTo${prefix}Function`} generate) { setAll(items, generate); }
   public static void setAll(${type}[] items, ${type === 'int' ? 'IntUnaryOperator' : `IntTo${prefix}Function`} generate) { for (int index = 0; index < items.length; index++) items[index] = generate.applyAs${prefix}(index); }`,
   )}
 

@@ -23,20 +23,27 @@ public interface ListIterator<E> extends Iterator<E> {
 public interface Enumeration<E> {
   boolean hasMoreElements();
   E nextElement();
+  default Iterator<E> asIterator() {
+    return new Iterator<E>() {
+      public boolean hasNext() { return hasMoreElements(); }
+      public E next() { return nextElement(); }
+    };
+  }
 }
 
 public interface RandomAccess {}
 
-// It only carries a sequence to StreamSupport.
-public final class Spliterator<T> {
-  public static final int ORDERED = 16;
-  final Iterable<T> items;
-  Spliterator(Iterable<T> items) { this.items = items; }
+public interface Spliterator<T> {
+  int DISTINCT = 1, SORTED = 4, ORDERED = 16, SIZED = 64, NONNULL = 256, IMMUTABLE = 1024, CONCURRENT = 4096, SUBSIZED = 16384;
+  boolean tryAdvance(Consumer<? super T> action);
+  default void forEachRemaining(Consumer<? super T> action) { while (tryAdvance(action)) {} }
 }
 
 public final class Spliterators {
   private Spliterators() {}
-  public static <T> Spliterator<T> spliteratorUnknownSize(Iterator<? extends T> items, int characteristics) { return new Spliterator<T>(() -> items); }
+  public static <T> Spliterator<T> spliteratorUnknownSize(Iterator<? extends T> items, int characteristics) {
+    return action -> { if (!items.hasNext()) return false; action.accept(items.next()); return true; };
+  }
 }
 
 public interface PrimitiveIterator {
@@ -131,7 +138,7 @@ public interface List<E> extends Collection<E> {
   static <E> List<E> of(E... items) { return copyOf(Arrays.asList(items)); }
   static <E> List<E> copyOf(Collection<? extends E> items) {
     for (E item : items) Objects.requireNonNull(item);
-    return Collections.unmodifiableList(new ArrayList<>(items));
+    return new ImmutableList<E>(items.toArray());
   }
 }
 
@@ -141,7 +148,7 @@ public interface Set<E> extends Collection<E> {
     for (E item : items) if (!set.add(Objects.requireNonNull(item))) throw new IllegalArgumentException("duplicate element: " + item);
     return Collections.unmodifiableSet(set);
   }
-  static <E> Set<E> copyOf(Collection<? extends E> items) { return Collections.unmodifiableSet(new LinkedHashSet<>(items)); }
+  static <E> Set<E> copyOf(Collection<? extends E> items) { for (E item : items) Objects.requireNonNull(item); return Collections.unmodifiableSet(new LinkedHashSet<>(items)); }
 }
 
 public interface Queue<E> extends Collection<E> {
@@ -185,6 +192,11 @@ public abstract class AbstractCollection<E> implements Collection<E> {
     for (E item : this) joiner.add(item == this ? "(this Collection)" : "" + item);
     return joiner.toString();
   }
+}
+
+public abstract class AbstractQueue<E> extends AbstractCollection<E> implements Queue<E> {
+  public boolean add(E item) { if (!offer(item)) throw new IllegalStateException("Queue full"); return true; }
+  public void clear() { while (poll() != null) {} }
 }
 
 public abstract class AbstractSet<E> extends AbstractCollection<E> implements Set<E> {

@@ -5,6 +5,7 @@ const REFUSED_COLLECTION_METHODS = [
   'boolean remove(Object item)',
   'boolean addAll(Collection<? extends E> items)',
   'boolean removeIf(Predicate<? super E> test)',
+  'void clear()',
 ];
 
 function writeRefusals(signatures: string[]): string {
@@ -15,7 +16,7 @@ function writeRefusals(signatures: string[]): string {
 }
 
 function writeReadOnlyView(kind: string, extraMembers: string): string {
-  return `final class Unmodifiable${kind}<E> extends Abstract${kind}<E> {
+  return `class Unmodifiable${kind}<E> extends Abstract${kind}<E> {
   private final ${kind}<E> source;
   Unmodifiable${kind}(${kind}<E> source) { this.source = source; }
   public int size() { return source.size(); }
@@ -33,14 +34,20 @@ package java.util;
 
 ${writeReadOnlyView('Collection', READ_ONLY_ITERATOR)}
 ${writeReadOnlyView('Set', READ_ONLY_ITERATOR)}
-${writeReadOnlyView('List', 'public E get(int index) { return source.get(index); }')}
+${writeReadOnlyView(
+  'List',
+  `public E get(int index) { return source.get(index); }
+  ${writeRefusals(['void sort(Comparator<? super E> order)', 'void replaceAll(UnaryOperator<E> operator)', 'boolean addAll(int index, Collection<? extends E> items)'])}`,
+)}
 
 final class UnmodifiableMap<K, V> extends AbstractMap<K, V> {
   private final Map<K, V> source;
   UnmodifiableMap(Map<K, V> source) { this.source = source; }
   public boolean containsKey(Object key) { return source.containsKey(key); }
   public V get(Object key) { return source.get(key); }
-  public Set<Entry<K, V>> entrySet() { return new UnmodifiableSet<>(source.entrySet()); }
+  public int size() { return source.size(); }
+  public Set<Entry<K, V>> entrySet() { return createEntrySet(() -> source.entrySet().stream().<Entry<K, V>>map(SimpleImmutableEntry::new).iterator()); }
+  ${writeRefusals(['V remove(Object key)', 'void clear()', 'void putAll(Map<? extends K, ? extends V> other)', 'V putIfAbsent(K key, V value)', 'V replace(K key, V value)', 'V computeIfAbsent(K key, Function<? super K, ? extends V> function)'])}
 }
 
 public final class Collections {
@@ -54,13 +61,19 @@ public final class Collections {
   )}
   public static <K, V> Map<K, V> unmodifiableMap(Map<? extends K, ? extends V> map) { return new UnmodifiableMap<>(map); }
   public static <K, V> Map<K, V> synchronizedMap(Map<K, V> map) { return map; }
-  public static <T> List<T> emptyList() { return List.of(); }
+  public static <K, V> SortedMap<K, V> synchronizedSortedMap(SortedMap<K, V> map) { return map; }
+  public static <T> SortedSet<T> synchronizedSortedSet(SortedSet<T> items) { return items; }
+  public static final List EMPTY_LIST = emptyList();
+  public static final Set EMPTY_SET = emptySet();
+  public static final Map EMPTY_MAP = emptyMap();
+  public static <T> Enumeration<T> emptyEnumeration() { return enumeration(Collections.<T>emptyList()); }
+  public static <T> List<T> emptyList() { return nCopies(0, null); }
   public static <T> Set<T> emptySet() { return Set.of(); }
   public static <K, V> Map<K, V> emptyMap() { return Map.of(); }
   public static <T> Iterator<T> emptyIterator() { return Collections.<T>emptyList().iterator(); }
   public static <T> List<T> singletonList(T item) { return nCopies(1, item); }
-  public static <T> Set<T> singleton(T item) { return Set.copyOf(singletonList(item)); }
-  public static <K, V> Map<K, V> singletonMap(K key, V value) { return Map.of(key, value); }
+  public static <T> Set<T> singleton(T item) { return unmodifiableSet(new HashSet<T>(singletonList(item))); }
+  public static <K, V> Map<K, V> singletonMap(K key, V value) { Map<K, V> map = new HashMap<>(); map.put(key, value); return unmodifiableMap(map); }
   public static <T> List<T> nCopies(int count, T item) {
     if (count < 0) throw new IllegalArgumentException("List length = " + count);
     T[] items = (T[]) new Object[count];
@@ -94,7 +107,7 @@ public final class Collections {
     Object[] items = list.toArray();
     for (int index = 0; index < items.length; index++) list.set(Math.floorMod(index + distance, items.length), items[index]);
   }
-  public static <T> void fill(List<? super T> list, T value) { list.replaceAll(item -> value); }
+  public static <T> void fill(List<? super T> list, T value) { for (int index = 0; index < list.size(); index++) list.set(index, value); }
   public static <T> void copy(List<? super T> target, List<? extends T> source) {
     if (source.size() > target.size()) throw new IndexOutOfBoundsException("Source does not fit in dest");
     for (int index = 0; index < source.size(); index++) target.set(index, source.get(index));
@@ -103,6 +116,10 @@ public final class Collections {
   public static <T> boolean addAll(Collection<? super T> target, T... items) { return target.addAll(Arrays.asList(items)); }
   public static int indexOfSubList(List<?> list, List<?> part) {
     for (int start = 0; start + part.size() <= list.size(); start++) if (list.subList(start, start + part.size()).equals(part)) return start;
+    return -1;
+  }
+  public static int lastIndexOfSubList(List<?> list, List<?> part) {
+    for (int start = list.size() - part.size(); start >= 0; start--) if (list.subList(start, start + part.size()).equals(part)) return start;
     return -1;
   }
   public static <T> Set<T> newSetFromMap(Map<T, Boolean> map) { return new KeySet<T>(map, true); }
@@ -129,41 +146,15 @@ public final class Objects {
   public static boolean isNull(Object value) { return value == null; }
   public static boolean nonNull(Object value) { return value != null; }
   public static <T> int compare(T a, T b, Comparator<? super T> order) { return a == b ? 0 : order.compare(a, b); }
-  public static <T> T requireNonNull(T value) { return requireNonNull(value, null); }
+  public static <T> T requireNonNull(T value) { return requireNonNull(value, (String) null); }
+  public static <T> T requireNonNull(T value, Supplier<String> getMessage) { return value != null ? value : requireNonNull(value, getMessage.get()); }
+  public static <T> T requireNonNullElseGet(T value, Supplier<? extends T> fallback) { return value != null ? value : requireNonNull(fallback.get(), "supplier.get()"); }
   public static <T> T requireNonNull(T value, String message) { if (value == null) throw new NullPointerException(message); return value; }
   public static <T> T requireNonNullElse(T value, T fallback) { return value != null ? value : requireNonNull(fallback, "defaultObj"); }
   public static int checkIndex(int index, int length) { Helpers.checkIndex(index, length); return index; }
-}
-
-public class BitSet implements Cloneable {
-  private final NavigableSet<Integer> indexes = new TreeSet<>();
-  public BitSet() {}
-  public BitSet(int capacity) {}
-  public boolean get(int index) { return indexes.contains(index); }
-  public void set(int index) { set(index, true); }
-  public void clear(int index) { set(index, false); }
-  public void flip(int index) { set(index, !get(index)); }
-  public void set(int index, boolean value) {
-    if (index < 0) throw new IndexOutOfBoundsException("bitIndex < 0: " + index);
-    if (value) indexes.add(index);
-    else indexes.remove(index);
+  public static int checkFromToIndex(int start, int end, int length) {
+    if (start < 0 || start > end || end > length) throw new IndexOutOfBoundsException("Range [" + start + ", " + end + ") out of bounds for length " + length);
+    return start;
   }
-  public void set(int start, int end) { set(start, end, true); }
-  public void set(int start, int end, boolean value) { for (int index = start; index < end; index++) set(index, value); }
-  public void flip(int start, int end) { for (int index = start; index < end; index++) flip(index); }
-  public void clear() { indexes.clear(); }
-  public void and(BitSet other) { indexes.retainAll(other.indexes); }
-  public void or(BitSet other) { indexes.addAll(other.indexes); }
-  public void andNot(BitSet other) { indexes.removeAll(other.indexes); }
-  public void xor(BitSet other) { for (int index : other.stream().toArray()) flip(index); }
-  public boolean isEmpty() { return indexes.isEmpty(); }
-  public int cardinality() { return indexes.size(); }
-  public int length() { return isEmpty() ? 0 : indexes.last() + 1; }
-  public int nextSetBit(int start) { return Objects.requireNonNullElse(indexes.ceiling(start), -1); }
-  public int nextClearBit(int start) { while (get(start)) start++; return start; }
-  public IntStream stream() { return new IntStream(indexes.stream()); }
-  public Object clone() { BitSet copy = new BitSet(); copy.or(this); return copy; }
-  public boolean equals(Object other) { return other instanceof BitSet bits && indexes.equals(bits.indexes); }
-  public String toString() { return indexes.toString().replace('[', '{').replace(']', '}'); }
 }
 `;

@@ -5,16 +5,20 @@ import { STREAM_TYPES } from './primitives';
 export const COLLECTORS = String.raw`
 package java.util.stream;
 
-public final class Collector<T, A, R> {
-  private final Supplier<A> supplier;
-  private final BiConsumer<A, T> accumulator;
-  private final Function<A, R> finisher;
-  Collector(Supplier<A> supplier, BiConsumer<A, T> accumulator, Function<A, R> finisher) { this.supplier = supplier; this.accumulator = accumulator; this.finisher = finisher; }
-  public static <T, R> Collector<T, R, R> of(Supplier<R> supplier, BiConsumer<R, T> accumulator, BinaryOperator<R> combiner) { return new Collector<T, R, R>(supplier, accumulator, result -> result); }
-  public static <T, A, R> Collector<T, A, R> of(Supplier<A> supplier, BiConsumer<A, T> accumulator, BinaryOperator<A> combiner, Function<A, R> finisher) { return new Collector<T, A, R>(supplier, accumulator, finisher); }
-  public Supplier<A> supplier() { return supplier; }
-  public BiConsumer<A, T> accumulator() { return accumulator; }
-  public Function<A, R> finisher() { return finisher; }
+public interface Collector<T, A, R> {
+  enum Characteristics { CONCURRENT, UNORDERED, IDENTITY_FINISH }
+  Supplier<A> supplier();
+  BiConsumer<A, T> accumulator();
+  BinaryOperator<A> combiner();
+  Function<A, R> finisher();
+  Set<Characteristics> characteristics();
+  static <T, R> Collector<T, R, R> of(Supplier<R> supplier, BiConsumer<R, T> accumulator, BinaryOperator<R> combiner, Characteristics... characteristics) { return new BasicCollector<T, R, R>(supplier, accumulator, result -> result); }
+  static <T, A, R> Collector<T, A, R> of(Supplier<A> supplier, BiConsumer<A, T> accumulator, BinaryOperator<A> combiner, Function<A, R> finisher, Characteristics... characteristics) { return new BasicCollector<T, A, R>(supplier, accumulator, finisher); }
+}
+
+record BasicCollector<T, A, R>(Supplier<A> supplier, BiConsumer<A, T> accumulator, Function<A, R> finisher) implements Collector<T, A, R> {
+  public BinaryOperator<A> combiner() { throw Helpers.failUnsupported("the combiner of a collector"); }
+  public Set<Characteristics> characteristics() { throw Helpers.failUnsupported("the characteristics of a collector"); }
 }
 
 public final class Collectors {
@@ -27,19 +31,19 @@ public final class Collectors {
   public static Collector<CharSequence, ?, String> joining() { return joining(""); }
   public static Collector<CharSequence, ?, String> joining(CharSequence delimiter) { return joining(delimiter, "", ""); }
   public static Collector<CharSequence, ?, String> joining(CharSequence delimiter, CharSequence prefix, CharSequence suffix) {
-    return new Collector<CharSequence, StringJoiner, String>(() -> new StringJoiner(delimiter, prefix, suffix), StringJoiner::add, StringJoiner::toString);
+    return new BasicCollector<CharSequence, StringJoiner, String>(() -> new StringJoiner(delimiter, prefix, suffix), StringJoiner::add, StringJoiner::toString);
   }
   public static <T, A, R, F> Collector<T, A, F> collectingAndThen(Collector<T, A, R> downstream, Function<R, F> finisher) {
-    return new Collector<T, A, F>(downstream.supplier(), downstream.accumulator(), downstream.finisher().andThen(finisher));
+    return new BasicCollector<T, A, F>(downstream.supplier(), downstream.accumulator(), downstream.finisher().andThen(finisher));
   }
   public static <T, U, A, R> Collector<T, ?, R> flatMapping(Function<? super T, ? extends Stream<? extends U>> function, Collector<? super U, A, R> downstream) {
-    return new Collector<T, A, R>(downstream.supplier(), (state, item) -> function.apply(item).forEach(part -> downstream.accumulator().accept(state, part)), downstream.finisher());
+    return new BasicCollector<T, A, R>(downstream.supplier(), (state, item) -> function.apply(item).forEach(part -> downstream.accumulator().accept(state, part)), downstream.finisher());
   }
   public static <T, U, A, R> Collector<T, ?, R> mapping(Function<? super T, ? extends U> function, Collector<? super U, A, R> downstream) {
-    return new Collector<T, A, R>(downstream.supplier(), (state, item) -> downstream.accumulator().accept(state, function.apply(item)), downstream.finisher());
+    return new BasicCollector<T, A, R>(downstream.supplier(), (state, item) -> downstream.accumulator().accept(state, function.apply(item)), downstream.finisher());
   }
   public static <T, A, R> Collector<T, ?, R> filtering(Predicate<? super T> test, Collector<? super T, A, R> downstream) {
-    return new Collector<T, A, R>(downstream.supplier(), (state, item) -> { if (test.test(item)) downstream.accumulator().accept(state, item); }, downstream.finisher());
+    return new BasicCollector<T, A, R>(downstream.supplier(), (state, item) -> { if (test.test(item)) downstream.accumulator().accept(state, item); }, downstream.finisher());
   }
   private static <T, R> Collector<T, ?, R> finishWith(Function<Stream<T>, R> function) { return collectingAndThen(Collectors.<T>toList(), items -> function.apply(items.stream())); }
   public static <T, F, S, R> Collector<T, ?, R> teeing(Collector<? super T, ?, F> first, Collector<? super T, ?, S> second, BiFunction<? super F, ? super S, R> merge) {
@@ -75,10 +79,11 @@ public final class Collectors {
     return Collector.<T, M>of(create, (map, item) -> map.merge(getKey.apply(item), getValue.apply(item), merge), null);
   }
   public static <T, K, U> Collector<T, ?, Map<K, U>> toUnmodifiableMap(Function<? super T, ? extends K> getKey, Function<? super T, ? extends U> getValue) { return collectingAndThen(toMap(getKey, getValue), Map::copyOf); }
+  public static <T, K, U> Collector<T, ?, Map<K, U>> toUnmodifiableMap(Function<? super T, ? extends K> getKey, Function<? super T, ? extends U> getValue, BinaryOperator<U> merge) { return collectingAndThen(toMap(getKey, getValue, merge), Map::copyOf); }
   public static <T, K> Collector<T, ?, Map<K, List<T>>> groupingBy(Function<? super T, ? extends K> getKey) { return groupingBy(getKey, toList()); }
   public static <T, K, A, D> Collector<T, ?, Map<K, D>> groupingBy(Function<? super T, ? extends K> getKey, Collector<? super T, A, D> downstream) { return groupingBy(getKey, HashMap::new, downstream); }
   public static <T, K, D, A, M extends Map<K, D>> Collector<T, ?, M> groupingBy(Function<? super T, ? extends K> getKey, Supplier<M> create, Collector<? super T, A, D> downstream) {
-    return new Collector<T, Map<K, A>, M>(Native.cast(create), (groups, item) -> {
+    return new BasicCollector<T, Map<K, A>, M>(Native.cast(create), (groups, item) -> {
       K key = Objects.requireNonNull(getKey.apply(item), "element cannot be mapped to a null key");
       downstream.accumulator().accept(groups.computeIfAbsent(key, same -> downstream.supplier().get()), item);
     }, groups -> { groups.replaceAll((key, state) -> (A) downstream.finisher().apply(state)); return (M) groups; });

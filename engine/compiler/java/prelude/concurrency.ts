@@ -12,6 +12,7 @@ function writeAtomicNumber({ type, prefix, box }: StreamType): string {
   public ${type} getAndIncrement() { return value++; }
   public ${type} getAndDecrement() { return value--; }
   public ${type} accumulateAndGet(${type} operand, ${prefix}BinaryOperator operator) { return value = operator.applyAs${prefix}(value, operand); }
+  public ${type} getAndAccumulate(${type} operand, ${prefix}BinaryOperator operator) { return getAndSet(operator.applyAs${prefix}(value, operand)); }
   ${writeEach(['int', 'long', 'float', 'double'], (target) => `public ${target} ${target}Value() { return (${target}) value; }`)}
 }`;
 }
@@ -29,7 +30,12 @@ function writeAtomicMembers(
   public void set(${type} changed) { value = changed; }
   public ${type} getAndSet(${type} changed) { ${type} old = value; value = changed; return old; }
   public boolean compareAndSet(${type} expected, ${type} changed) { if (value != expected) return false; value = changed; return true; }
-  ${operatorType ? `public ${type} updateAndGet(${operatorType} operator) { return value = operator.${apply}(value); }` : ''}
+  ${
+    operatorType
+      ? `public ${type} updateAndGet(${operatorType} operator) { return value = operator.${apply}(value); }
+  public ${type} getAndUpdate(${operatorType} operator) { return getAndSet(operator.${apply}(value)); }`
+      : ''
+  }
   public String toString() { return "" + value; }`;
 }
 
@@ -44,14 +50,16 @@ public class ConcurrentLinkedQueue<E> extends ArrayDeque<E> {
 public class CopyOnWriteArrayList<E> extends ArrayList<E> {
   public CopyOnWriteArrayList() {}
   public CopyOnWriteArrayList(Collection<? extends E> items) { super(items); }
+  public CopyOnWriteArrayList(E[] items) { this(Arrays.asList(items)); }
+  public boolean addIfAbsent(E item) { return !contains(item) && add(item); }
   public Iterator<E> iterator() { return Arrays.asList(items.clone()).iterator(); }
-  
 }
 public enum TimeUnit {
   NANOSECONDS(1), MICROSECONDS(1000), MILLISECONDS(1000_000), SECONDS(1000_000_000), MINUTES(60_000_000_000L), HOURS(3600_000_000_000L), DAYS(86400_000_000_000L);
   private final long nanoseconds;
   TimeUnit(long nanoseconds) { this.nanoseconds = nanoseconds; }
   public long convert(long duration, TimeUnit unit) { return (long) ((NativeInteger) duration * unit.nanoseconds / nanoseconds); }
+  public void sleep(long duration) throws InterruptedException { System.sleptMilliseconds += Math.max(0, toMillis(duration)); }
   ${writeEach([...TIME_UNITS.entries()], ([index, unit]) => `public long to${unit}(long duration) { return values()[${index}].convert(duration, this); }`)}
 }
 public final class ThreadLocalRandom extends Random {

@@ -12,12 +12,20 @@ final class FormatString {
     width = specifier.group(3) == null ? 0 : Integer.parseInt(specifier.group(3));
     precision = specifier.group(4) == null ? -1 : Integer.parseInt(specifier.group(4));
     conversion = specifier.group(5);
-    if (conversion.isEmpty() || !"bBsScCdoxXeEfgG%n".contains(conversion)) {
-      if (conversion.matches("[tTaAhH]")) Native.throwFault("unsupported", "the format " + specifier.group());
-      throw new UnknownFormatConversionException().withUnknownMessage();
+    if (conversion.isEmpty() || !"bBhHsScCdoxXeEfgG%n".contains(conversion)) {
+      if (conversion.matches("[tTaA]")) Native.throwFault("unsupported", "the format " + specifier.group());
+      throw conversion.matches("[a-zA-Z]") ? new UnknownFormatConversionException("Conversion = '" + conversion + "'") : new UnknownFormatConversionException().withUnknownMessage();
     }
-    boolean lacksWidth = width == 0 && (flags.contains("-") || flags.contains("0"));
-    if (lacksWidth || (precision >= 0 && "cCdoxX".contains(conversion)) || (flags.contains("0") && "sScCbB".contains(conversion))) throw new IllegalFormatException().withUnknownMessage();
+    String kind = conversion.toLowerCase();
+    if (precision >= 0 && "cdox".contains(kind)) throw new IllegalFormatPrecisionException("" + precision);
+    if (width == 0 && (flags.contains("-") || (flags.contains("0") && !"bhsc".contains(kind)))) throw new MissingFormatWidthException().withUnknownMessage();
+    if ((flags.contains("-") && flags.contains("0") && !"bhsc".contains(kind)) || (flags.contains("+") && flags.contains(" "))) throw new IllegalFormatFlagsException().withUnknownMessage();
+    rejectFlags("bhsc".contains(kind) ? "#+ 0,(" : kind == "d" || kind == "g" ? "#" : kind == "f" ? "" : ",");
+    if (flags.contains("#") && precision == 0) Native.throwFault("unsupported", "the format " + specifier.group());
+  }
+
+  private void rejectFlags(String rejected) {
+    for (char flag : rejected.toCharArray()) if (flags.indexOf(flag) >= 0) throw new FormatFlagsConversionMismatchException("Conversion = " + conversion.toLowerCase() + ", Flags = " + flag);
   }
 
   static String format(String format, Object[] values) {
@@ -53,25 +61,27 @@ final class FormatString {
   private String convert(Object value) {
     String kind = conversion.toLowerCase();
     if (kind == "b") value = value instanceof Boolean ? value : value != null;
-    if (kind == "s" || kind == "b" || value == null) {
+    if (kind == "h" && value != null) value = Integer.toHexString(value.hashCode());
+    if (kind == "s" || kind == "b" || kind == "h" || value == null) {
       String text = String.valueOf(value);
       return precision >= 0 ? text.slice(0, precision) : text;
     }
     boolean isInteger = value instanceof Integer || value instanceof Long || value instanceof Short || value instanceof Byte || value instanceof BigInteger;
     if (kind == "c" && value instanceof Character) return value.toString();
-    if (kind == "c" && isInteger) return Character.toString(((Number) value).intValue());
+    if (kind == "c" && isInteger && !(value instanceof Long || value instanceof BigInteger)) return Character.toString(((Number) value).intValue());
     if (kind == "d" && isInteger) return addSign(value.toString(), Native.formatJavaDecimal(value.toString(), "f", 0, flags.contains(",")));
     if ((kind == "x" || kind == "o") && isInteger) return formatBits((Number) value, kind == "x" ? 16 : 8);
     if ("efg".contains(kind) && (value instanceof Double || value instanceof Float || value instanceof BigDecimal)) {
       String text = value instanceof Float single ? "" + single.doubleValue() : value.toString();
-      if (text == "NaN" || text.endsWith("Infinity")) return text == "Infinity" && flags.contains("+") ? "+" + text : text;
+      if (text == "NaN" || text.endsWith("Infinity")) return text == "NaN" ? text : text == "Infinity" ? getPlusSign() + text : flags.contains("(") ? "(Infinity)" : text;
       return addSign(text, Native.formatJavaDecimal(text, kind, precision < 0 ? 6 : precision, flags.contains(",")));
     }
     throw new IllegalFormatConversionException(kind + " != " + value.getClass().getName());
   }
 
   private String formatBits(Number value, int radix) {
-    if (value instanceof BigInteger big) return addSign(big.toString(), big.abs().toString(radix));
+    if (value instanceof BigInteger big) return addSign(big.toString(), (!flags.contains("#") ? "" : radix == 16 ? "0x" : "0") + big.abs().toString(radix));
+    rejectFlags("( +");
     long mask = value instanceof Long ? -1 : value instanceof Integer ? 0xffffffffL : value instanceof Short ? 0xffff : 0xff;
     String digits = radix == 16 ? Long.toHexString(value.longValue() & mask) : Long.toOctalString(value.longValue() & mask);
     return padWithZeros(!flags.contains("#") ? "" : radix == 16 ? "0x" : "0", digits);
@@ -79,8 +89,10 @@ final class FormatString {
 
   private String addSign(String text, String magnitude) {
     if (text.startsWith("-")) return flags.contains("(") ? padWithZeros("(", magnitude + ")") : padWithZeros("-", magnitude);
-    return padWithZeros(flags.contains("+") ? "+" : flags.contains(" ") ? " " : "", magnitude);
+    return padWithZeros(getPlusSign(), magnitude);
   }
+
+  private String getPlusSign() { return flags.contains("+") ? "+" : flags.contains(" ") ? " " : ""; }
 
   private String padWithZeros(String prefix, String digits) {
     return prefix + "0".repeat(flags.contains("0") ? Math.max(0, width - prefix.length() - digits.length()) : 0) + digits;

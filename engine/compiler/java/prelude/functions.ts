@@ -7,7 +7,10 @@ function writePrimitiveFunctions({ type, prefix }: StreamType): string {
 public interface To${prefix}Function<T> { ${type} applyAs${prefix}(T value); }
 public interface To${prefix}BiFunction<T, U> { ${type} applyAs${prefix}(T first, U second); }
 public interface ${prefix}Supplier { ${type} getAs${prefix}(); }
-public interface ${prefix}Consumer { void accept(${type} value); }
+public interface ${prefix}Consumer {
+  void accept(${type} value);
+  default ${prefix}Consumer andThen(${prefix}Consumer after) { return value -> { accept(value); after.accept(value); }; }
+}
 public interface Obj${prefix}Consumer<T> { void accept(T first, ${type} second); }
 public interface ${prefix}BinaryOperator { ${type} applyAs${prefix}(${type} left, ${type} right); }
 public interface ${prefix}UnaryOperator {

@@ -4,12 +4,17 @@ import { SourceFile } from '../../diagnostics/SourceFile';
 import type { CompilationInput } from '../../languageFrontEnd';
 import { parseFile } from '../syntax/parseFile';
 import { ARRAYS } from './arrays';
-import { BIG_NUMBERS } from './bigNumbers';
+import { BIG_DECIMAL } from './bigDecimal';
+import { BIG_INTEGER } from './bigInteger';
+import { BIT_SET } from './bitSet';
+import { CALENDAR_FORMATS, CALENDARS } from './calendars';
 import { CHARACTERS } from './characters';
 import { COLLECTION_INTERFACES } from './collectionInterfaces';
 import { COLLECTIONS } from './collections';
 import { COLLECTORS } from './collectors';
 import { ATOMICS, CONCURRENCY, THREAD } from './concurrency';
+import { CONCURRENT_MAPS } from './concurrentMaps';
+import { DATE_FORMATS } from './dateFormats';
 import { DATE_UNITS, DATES } from './dates';
 import { DECIMAL_FORMAT } from './decimalFormat';
 import { BASE_64, CHARSETS } from './encodings';
@@ -26,8 +31,9 @@ import { writeMath } from './math';
 import { NATIVE } from './native';
 import { NUMBERS } from './numbers';
 import { OBJECTS } from './objects';
+import { OBSERVERS } from './observers';
 import { OPTIONALS } from './optionals';
-import { POINTS } from './points';
+import { GEOMETRY, POINTS } from './points';
 import { PRIMITIVE_TYPES } from './primitives';
 import { PRIMITIVE_STREAMS } from './primitiveStreams';
 import { QUEUES } from './queues';
@@ -38,25 +44,33 @@ import { STREAMS } from './streams';
 import { STRING } from './string';
 import { STRING_BUILDERS } from './stringBuilders';
 import { TEXT_UTILITIES } from './textUtilities';
+import { TIMES } from './times';
 import { writeCustomBlocks, writeGameplayApi } from './writeGameplayApi';
 
 const STANDARD_SOURCES = {
   ARRAYS,
   ATOMICS,
   BASE_64,
-  BIG_NUMBERS,
+  BIG_DECIMAL,
+  BIG_INTEGER,
+  BIT_SET,
+  CALENDARS,
+  CALENDAR_FORMATS,
   CHARACTERS,
   CHARSETS,
   COLLECTIONS,
   COLLECTION_INTERFACES,
   COLLECTORS,
   CONCURRENCY,
+  CONCURRENT_MAPS,
   DATES,
+  DATE_FORMATS,
   DATE_UNITS,
   DECIMAL_FORMAT,
   EXCEPTIONS,
   FORMAT_STRING,
   FUNCTIONS,
+  GEOMETRY,
   HASH_MAPS,
   IO,
   IO_EXCEPTIONS,
@@ -65,6 +79,7 @@ const STANDARD_SOURCES = {
   NATIVE,
   NUMBERS,
   OBJECTS,
+  OBSERVERS,
   OPTIONALS,
   POINTS,
   PRIMITIVE_STREAMS,
@@ -76,6 +91,7 @@ const STANDARD_SOURCES = {
   STRING,
   STRING_BUILDERS,
   TEXT_UTILITIES,
+  TIMES,
   UTILITY_EXCEPTIONS,
 };
 

@@ -22,8 +22,8 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
   public HashMap(int capacity, float loadFactor) { this(capacity); this.loadFactor = loadFactor; }
   public HashMap(Map<? extends K, ? extends V> other) { putAll(other); }
 
-  private static int roundCapacity(int count) { return count <= 1 ? 1 : Integer.highestOneBit(count - 1) << 1; }
-  private static int getHash(Object key) {
+  static int roundCapacity(int count) { return count <= 1 ? 1 : Integer.highestOneBit(count - 1) << 1; }
+  static int getHash(Object key) {
     int hash = Native.isNativeNumber(key) ? Native.readInt(key) : Native.isNativeString(key) ? Native.getStringHash(Native.cast(key)) : Objects.hashCode(key);
     return hash ^ hash >>> 16;
   }
@@ -171,7 +171,6 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
 
 public class LinkedHashMap<K, V> extends HashMap<K, V> {
   private HashNode<K, V> eldest, youngest;
-  
   public LinkedHashMap() {}
   public LinkedHashMap(int capacity) {}
   public LinkedHashMap(int capacity, float loadFactor) {}
@@ -209,14 +208,28 @@ public class HashSet<E> extends KeySet<E> implements Cloneable, Serializable {
 public class LinkedHashSet<E> extends HashSet<E> {
   public LinkedHashSet() { super(new LinkedHashMap<E, Object>()); }
   public LinkedHashSet(int capacity) { this(); }
+  public LinkedHashSet(int capacity, float loadFactor) { this(); }
   public LinkedHashSet(Collection<? extends E> items) { this(); addAll(items); }
   public Object clone() { return new LinkedHashSet<>(this); }
 }
 
+// The JVM has an abstract class here, which only Hashtable extends.
+public interface Dictionary<K, V> {
+  int size();
+  boolean isEmpty();
+  V get(Object key);
+  V put(K key, V value);
+  V remove(Object key);
+  Enumeration<K> keys();
+  Enumeration<V> elements();
+}
+
 // Iterates from the last bucket to the first, and each bucket from its newest entry.
-public class Hashtable<K, V> extends AbstractMap<K, V> {
+public class Hashtable<K, V> extends AbstractMap<K, V> implements Dictionary<K, V>, Cloneable {
   private final Map<K, V> entries = new HashMap<>();
   private List<K>[] buckets;
+  private float loadFactor = 0.75f;
+  public Hashtable(int capacity, float loadFactor) { this(capacity); this.loadFactor = loadFactor; }
   public Hashtable() { this(11); }
   public Hashtable(int capacity) { buckets = new List[Math.max(capacity, 1)]; }
   public Hashtable(Map<? extends K, ? extends V> other) { this(Math.max(2 * other.size(), 11)); putAll(other); }
@@ -234,7 +247,7 @@ public class Hashtable<K, V> extends AbstractMap<K, V> {
   public V put(K key, V value) {
     Objects.requireNonNull(value);
     if (containsKey(key)) return entries.put(key, value);
-    if (size() >= (int) (buckets.length * 0.75)) {
+    if (size() >= (int) (buckets.length * loadFactor)) {
       List<K> keys = listKeys();
       buckets = new List[2 * buckets.length + 1];
       for (K other : keys) getBucket(other).add(0, other);
@@ -244,6 +257,12 @@ public class Hashtable<K, V> extends AbstractMap<K, V> {
   }
   public V remove(Object key) { getBucket(key).remove(key); return entries.remove(key); }
   public boolean contains(Object value) { return containsValue(value); }
+  public Object clone() {
+    Hashtable<K, V> copy = new Hashtable<>(buckets.length, loadFactor);
+    copy.entries.putAll(entries);
+    for (K key : listKeys()) copy.getBucket(key).add(key);
+    return copy;
+  }
   public Enumeration<K> keys() { return Collections.enumeration(keySet()); }
   public Enumeration<V> elements() { return Collections.enumeration(values()); }
   public Set<Entry<K, V>> entrySet() { return createEntrySet(() -> new MappedIterator<K, Entry<K, V>>(new SnapshotIterator<K>((K[]) listKeys().toArray(), key -> remove(key)), this::findEntry)); }

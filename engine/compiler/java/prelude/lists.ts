@@ -8,6 +8,7 @@ public abstract class AbstractList<E> extends AbstractCollection<E> implements L
   public void add(int index, E item) { throw new UnsupportedOperationException(); }
   public E remove(int index) { throw new UnsupportedOperationException(); }
   public boolean addAll(int index, Collection<? extends E> items) {
+    checkPosition(index, size() + 1);
     for (Object item : items.toArray()) add(index++, (E) item);
     return !items.isEmpty();
   }
@@ -22,6 +23,7 @@ public abstract class AbstractList<E> extends AbstractCollection<E> implements L
     if (start > end) throw new IllegalArgumentException("fromIndex(" + start + ") > toIndex(" + end + ")");
     return new SubList<>(this, start, end - start);
   }
+  protected void removeRange(int start, int end) { while (end > start) remove(--end); }
   final void checkPosition(int index, int limit) { if (index < 0 || index >= limit) throw new IndexOutOfBoundsException("Index: " + index + ", Size: " + size()); }
   public boolean equals(Object other) { return other instanceof List<?> list && Arrays.equals(toArray(), list.toArray()); }
   public int hashCode() { return Arrays.hashCode(toArray()); }
@@ -32,7 +34,7 @@ final class IndexIterator<E> implements ListIterator<E> {
   private int cursor, latestIndex = -1, expectedModCount;
   IndexIterator(AbstractList<E> list, int cursor) { this.list = list; this.cursor = cursor; expectedModCount = list.modCount; }
   private void checkUnchanged() { if (list.modCount != expectedModCount) throw new ConcurrentModificationException(); }
-  public boolean hasNext() { return cursor != list.size(); }
+  public boolean hasNext() { return list instanceof LinkedList ? cursor < list.size() : cursor != list.size(); }
   public boolean hasPrevious() { return cursor > 0; }
   public int nextIndex() { return cursor; }
   public int previousIndex() { return cursor - 1; }
@@ -66,6 +68,7 @@ final class SubList<E> extends AbstractList<E> {
   public E get(int index) { Helpers.checkIndex(index, size()); return list.get(start + index); }
   public E set(int index, E item) { get(index); return list.set(start + index, item); }
   public void add(int index, E item) { checkPosition(index, size() + 1); list.add(start + index, item); size++; modCount = list.modCount; }
+  public void clear() { removeRange(0, size()); }
   public E remove(int index) { E item = get(index); list.remove(start + index); size--; modCount = list.modCount; return item; }
 }
 
@@ -137,18 +140,46 @@ public class ArrayList<E> extends GrowableList<E> implements Serializable {
 }
 
 public class Vector<E> extends GrowableList<E> implements Serializable {
-  public Vector() {}
-  public Vector(int capacity) {}
-  public Vector(Collection<? extends E> source) { items = (E[]) source.toArray(); }
-  void checkIndex(int index) { throw new ArrayIndexOutOfBoundsException().withUnknownMessage(); }
+  // The capacity has no effect, but programs print it.
+  private int capacity, increment;
+  public Vector() { this(10); }
+  public Vector(int capacity) { this(capacity, 0); }
+  public Vector(int capacity, int increment) {
+    if (capacity < 0) throw new IllegalArgumentException("Illegal Capacity: " + capacity);
+    this.capacity = capacity;
+    this.increment = increment;
+  }
+  public Vector(Collection<? extends E> source) { items = (E[]) source.toArray(); capacity = items.length; }
+  void checkIndex(int index) { if (index < 0 || index >= size()) throw index < 0 ? new ArrayIndexOutOfBoundsException().withUnknownMessage() : new ArrayIndexOutOfBoundsException(index); }
+  private void checkElementIndex(int index, int limit, String relation) {
+    if (index >= limit || index < 0) throw index < 0 ? new ArrayIndexOutOfBoundsException().withUnknownMessage() : new ArrayIndexOutOfBoundsException(index + relation + size());
+  }
+  public int capacity() { return capacity; }
+  public void ensureCapacity(int minimum) { if (minimum > capacity) capacity = Math.max(minimum, capacity + (increment > 0 ? increment : capacity)); }
+  public void trimToSize() { capacity = size(); }
+  public boolean add(E item) { ensureCapacity(size() + 1); return super.add(item); }
+  public void add(int index, E item) { checkElementIndex(index, size() + 1, " > "); ensureCapacity(size() + 1); super.add(index, item); }
+  public boolean addAll(Collection<? extends E> added) { ensureCapacity(size() + added.size()); return super.addAll(added); }
+  public boolean addAll(int index, Collection<? extends E> added) {
+    if (index < 0 || index > size()) throw new ArrayIndexOutOfBoundsException(index);
+    ensureCapacity(size() + added.size());
+    return super.addAll(index, added);
+  }
+  public void setSize(int size) { ensureCapacity(size); while (size() > size) remove(size() - 1); while (size() < size) add(null); }
+  public void copyInto(Object[] target) { System.arraycopy(items, 0, target, 0, size()); }
+  public int indexOf(Object item, int start) { for (int index = start; index < size(); index++) if (Objects.equals(item, get(index))) return index; return -1; }
+  public int lastIndexOf(Object item, int start) {
+    if (start >= size()) throw new IndexOutOfBoundsException(start + " >= " + size());
+    return subList(0, Math.max(0, start + 1)).lastIndexOf(item);
+  }
   public void addElement(E item) { add(item); }
-  public E elementAt(int index) { return get(index); }
+  public E elementAt(int index) { checkElementIndex(index, size(), " >= "); return get(index); }
   public E firstElement() { if (isEmpty()) throw new NoSuchElementException(); return get(0); }
   public E lastElement() { firstElement(); return get(size() - 1); }
   public void insertElementAt(E item, int index) { add(index, item); }
-  public void setElementAt(E item, int index) { set(index, item); }
+  public void setElementAt(E item, int index) { checkElementIndex(index, size(), " >= "); set(index, item); }
   public boolean removeElement(Object item) { return remove(item); }
-  public void removeElementAt(int index) { remove(index); }
+  public void removeElementAt(int index) { checkElementIndex(index, size(), " >= "); remove(index); }
   public void removeAllElements() { clear(); }
   public Enumeration<E> elements() { return Collections.enumeration(this); }
 }
@@ -159,6 +190,19 @@ public class Stack<E> extends Vector<E> {
   public E pop() { peek(); modCount++; return Native.asList(items).pop(); }
   public boolean empty() { return isEmpty(); }
   public int search(Object item) { int index = lastIndexOf(item); return index < 0 ? -1 : size() - index; }
+}
+
+// What List.of gives. Unlike a read-only view, it refuses to look for null.
+final class ImmutableList<E> extends UnmodifiableList<E> {
+  private final Object[] items;
+  ImmutableList(Object[] items) { super(new ArrayView<E>((E[]) items)); this.items = items; }
+  public E get(int index) {
+    // The JVM keeps one or two elements in fields, and more in an array.
+    if ((index < 0 || index >= size()) && (size() == 1 || size() == 2)) throw new IndexOutOfBoundsException("Index: " + index + " Size: " + size());
+    return (E) items[index];
+  }
+  public int indexOf(Object item) { return super.indexOf(Objects.requireNonNull(item)); }
+  public boolean contains(Object item) { return indexOf(item) >= 0; }
 }
 
 final class ArrayView<E> extends AbstractList<E> implements RandomAccess {

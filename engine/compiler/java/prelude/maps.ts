@@ -69,6 +69,7 @@ public abstract class AbstractMap<K, V> implements Map<K, V> {
     final K key;
     V value;
     public SimpleEntry(K key, V value) { this.key = key; this.value = value; }
+    public SimpleEntry(Entry<? extends K, ? extends V> entry) { this(entry.getKey(), entry.getValue()); }
     public K getKey() { return key; }
     public V getValue() { return value; }
     public V setValue(V changed) { V old = value; value = changed; return old; }
@@ -78,6 +79,7 @@ public abstract class AbstractMap<K, V> implements Map<K, V> {
   }
   public static class SimpleImmutableEntry<K, V> extends SimpleEntry<K, V> {
     public SimpleImmutableEntry(K key, V value) { super(key, value); }
+    public SimpleImmutableEntry(Entry<? extends K, ? extends V> entry) { super(entry); }
     public V setValue(V changed) { throw new UnsupportedOperationException(); }
   }
 
@@ -109,7 +111,7 @@ public abstract class AbstractMap<K, V> implements Map<K, V> {
   public int hashCode() { return entrySet().hashCode(); }
   public String toString() {
     StringJoiner joiner = new StringJoiner(", ", "{", "}");
-    for (Entry<K, V> entry : entrySet()) joiner.add(entry.getKey() + "=" + entry.getValue());
+    for (Entry<K, V> entry : entrySet()) joiner.add((entry.getKey() == this ? "(this Map)" : entry.getKey()) + "=" + (entry.getValue() == this ? "(this Map)" : entry.getValue()));
     return joiner.toString();
   }
 }

@@ -39,8 +39,15 @@ function writeStatistics({ type, prefix, box }: StreamType): string {
     count++;
     min = Math.min(min, value);
     max = Math.max(max, value);
-    ${isDouble ? 'double corrected = value - excess, total = sum + corrected; excess = total - sum - corrected; sum = total; plainSum += value;' : 'sum += value;'}
+    ${isDouble ? 'addCompensated(value); plainSum += value;' : 'sum += value;'}
   }
+  public void combine(${prefix}SummaryStatistics other) {
+    count += other.count;
+    min = Math.min(min, other.min);
+    max = Math.max(max, other.max);
+    ${isDouble ? 'plainSum += other.plainSum; addCompensated(other.sum); addCompensated(-other.excess);' : 'sum += other.sum;'}
+  }
+  ${isDouble ? 'private void addCompensated(double value) { double corrected = value - excess, total = sum + corrected; excess = total - sum - corrected; sum = total; }' : ''}
   public long getCount() { return count; }
   public ${isDouble ? 'double' : 'long'} getSum() { return ${isDouble ? 'Double.isInfinite(plainSum) ? plainSum : sum - excess' : 'sum'}; }
   public ${type} getMin() { return min; }
@@ -67,6 +74,7 @@ ${writeEach(
   STREAM_TYPES,
   ({ type, prefix }) => `public final class Optional${prefix} {
   ${writeOptionalMembers(`Optional${prefix}`, type, `getAs${prefix}`, prefix)}
+  public ${prefix}Stream stream() { return new ${prefix}Stream(Stream.ofNullable(value)); }
 }`,
 )}
 ${writeEach(STREAM_TYPES, writeStatistics)}

@@ -21,7 +21,11 @@ function writePrimitiveStream(streamType: StreamType): string {
       'test::test',
     ]),
     ...['limit', 'skip'].map((stage) => [stage, 'long count', 'count']),
-    ...['distinct', 'sorted', 'parallel', 'sequential'].map((stage) => [stage, '', '']),
+    ...['distinct', 'sorted', 'parallel', 'sequential', 'unordered'].map((stage) => [
+      stage,
+      '',
+      '',
+    ]),
     ['map', `${prefix}UnaryOperator function`, `function::${apply}`],
     [
       'flatMap',
@@ -30,7 +34,16 @@ function writePrimitiveStream(streamType: StreamType): string {
     ],
     ['peek', `${prefix}Consumer action`, 'action::accept'],
   ];
-  return `public final class ${name} {
+  return `public final class ${name} implements AutoCloseable {
+  public static final class Builder implements ${prefix}Consumer {
+    private final Stream.Builder<${box}> items = Stream.builder();
+    private Builder() {}
+    public void accept(${type} value) { items.add(value); }
+    public Builder add(${type} value) { accept(value); return this; }
+    public ${name} build() { return new ${name}(items.build()); }
+  }
+  public static Builder builder() { return new Builder(); }
+  public void close() { items.close(); }
   private final Stream<${box}> items;
   ${name}(Stream<${box}> items) { this.items = items; }
   public static ${name} of(${type}... values) { return Arrays.stream(values); }

@@ -42,6 +42,7 @@ public class LinkedList<E> extends AbstractList<E> implements Deque<E>, Cloneabl
     pollFirst();
     return item;
   }
+  public void clear() { while (count > 0) pollLast(); }
   public Iterator<E> descendingIterator() {
     ListIterator<E> items = listIterator(count);
     return new Iterator<E>() {
@@ -72,7 +73,7 @@ public class ArrayDeque<E> extends AbstractCollection<E> implements Deque<E>, Cl
 }
 
 // A binary heap. Programs print its array, so ties are broken as on the JVM.
-public class PriorityQueue<E> extends AbstractCollection<E> implements Queue<E>, Serializable {
+public class PriorityQueue<E> extends AbstractQueue<E> implements Serializable {
   private E[] heap = {};
   private Comparator<? super E> order;
   public PriorityQueue() {}
@@ -108,7 +109,7 @@ public class PriorityQueue<E> extends AbstractCollection<E> implements Queue<E>,
   }
   public Comparator<? super E> comparator() { return order; }
   public int size() { return heap.length; }
-  public boolean add(E item) { return offer(item); }
+  public void clear() { heap = (E[]) new Object[0]; }
   public boolean offer(E item) { Native.asList(heap).push(Objects.requireNonNull(item)); raise(heap.length - 1, item); return true; }
   public E peek() { return heap.length == 0 ? null : heap[0]; }
   public E poll() { return heap.length == 0 ? null : removeAt(0); }

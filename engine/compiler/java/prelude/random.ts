@@ -37,16 +37,25 @@ public class Random implements Serializable {
     return bits % range + origin;
   }`,
   )}
-  public long nextLong(long bound) { return nextLong(0, bound); }
-  public double nextDouble(double bound) { return nextDouble() * bound; }
-  public double nextDouble(double origin, double bound) { return nextDouble() * (bound - origin) + origin; }
+  public long nextLong(long bound) { if (bound <= 0) throw new IllegalArgumentException("bound must be positive"); return nextLong(0, bound); }
+  ${writeEach(
+    Object.entries({ float: 'Float', double: 'Double' }),
+    ([type, name]) => `public ${type} next${name}(${type} bound) {
+    if (!(bound > 0 && ${name}.isFinite(bound))) throw new IllegalArgumentException("bound must be finite and positive");
+    return next${name}(0, bound);
+  }
+  public ${type} next${name}(${type} origin, ${type} bound) {
+    if (!(origin < bound && ${name}.isFinite(bound - origin))) throw new IllegalArgumentException("bound must be greater than origin");
+    return Math.min(next${name}() * (bound - origin) + origin, Math.nextDown(bound));
+  }`,
+  )}
   public double nextGaussian() {
     Double spare = spareGaussian;
     spareGaussian = null;
     while (spare == null) {
       double x = 2 * nextDouble() - 1, y = 2 * nextDouble() - 1, square = x * x + y * y;
       if (square >= 1 || square == 0) continue;
-      double scale = Math.sqrt(-2 * Math.log(square) / square);
+      double scale = StrictMath.sqrt(-2 * StrictMath.log(square) / square);
       spareGaussian = y * scale;
       return x * scale;
     }
@@ -62,5 +71,15 @@ public class Random implements Serializable {
   public ${prefix}Stream ${type}s(${type} origin, ${type} bound) { return ${prefix}Stream.generate(() -> next${prefix}(origin, bound)); }
   public ${prefix}Stream ${type}s(long count, ${type} origin, ${type} bound) { return ${type}s(origin, bound).limit(count); }`,
   )}
+}
+
+public final class UUID implements Comparable<UUID>, Serializable {
+  private final long high, low;
+  public UUID(long high, long low) { this.high = high; this.low = low; }
+  public static UUID randomUUID() { Random random = new Random(); return new UUID(random.nextLong() & ~0xf000L | 0x4000, random.nextLong() >>> 2 | Long.MIN_VALUE); }
+  public int compareTo(UUID other) { return high != other.high ? Long.compare(high, other.high) : Long.compare(low, other.low); }
+  public boolean equals(Object other) { return other instanceof UUID id && compareTo(id) == 0; }
+  public int hashCode() { return Long.hashCode(high ^ low); }
+  public String toString() { return String.format("%016x%016x", high, low).replaceFirst("(.{8})(.{4})(.{4})(.{4})", "$1-$2-$3-$4-"); }
 }
 `;

@@ -4,7 +4,7 @@ export const REGEX = String.raw`
 package java.util.regex;
 
 public final class Pattern {
-  public static final int CASE_INSENSITIVE = 2, MULTILINE = 8, DOTALL = 32;
+  public static final int CASE_INSENSITIVE = 2, COMMENTS = 4, MULTILINE = 8, LITERAL = 16, DOTALL = 32, UNICODE_CASE = 64;
   private static final int MAX_CACHED_COUNT = 256;
   private static final Map<String, Pattern> cache = new HashMap<>();
   private final String source;
@@ -21,6 +21,7 @@ public final class Pattern {
   public String pattern() { return source; }
   public String toString() { return source; }
   public Predicate<String> asPredicate() { return text -> matcher(text).find(); }
+  public Predicate<String> asMatchPredicate() { return text -> matcher(text).matches(); }
   public Stream<String> splitAsStream(CharSequence input) { return Arrays.stream(split(input)); }
   public String[] split(CharSequence input) { return split(input, 0); }
   public String[] split(CharSequence input, int limit) {
@@ -36,9 +37,14 @@ public final class Pattern {
   }
 }
 
+// A pattern that does not compile stops the script, so nothing throws this.
+public class PatternSyntaxException extends IllegalArgumentException { private PatternSyntaxException() {} }
+
 public interface MatchResult {
   int start();
   int end();
+  int start(int index);
+  int end(int index);
   String group();
   String group(int index);
   int groupCount();
@@ -67,13 +73,25 @@ public final class Matcher implements MatchResult {
   }
   public int start() { return getMatch().start; }
   public int end() { return getMatch().end; }
+  ${writeEach(
+    [...['start', 'end'].entries()],
+    ([
+      side,
+      name,
+    ]) => `public int ${name}(int index) { group(index); return getMatch().findGroupBound(index, ${side}); }
+  public int ${name}(String name) { group(name); return getMatch().findGroupBound(name, ${side}); }`,
+  )}
+  public Pattern pattern() { return pattern; }
   public String group() { return group(0); }
   public String group(int index) {
     String group = getMatch().getGroup(index);
     if (group == null && (index < 0 || index > groupCount())) throw new IndexOutOfBoundsException("No group " + index);
     return group;
   }
-  public String group(String name) { return getMatch().getNamedGroup(name); }
+  public String group(String name) {
+    if (getMatch() != null && !pattern.pattern().contains("(?<" + name + ">")) throw new IllegalArgumentException("No group with name <" + name + ">");
+    return latest.getNamedGroup(name);
+  }
   public int groupCount() { return pattern.compiled.countGroups(); }
   public MatchResult toMatchResult() { return (Matcher) Native.cloneObject(this); }
   public Stream<MatchResult> results() { return Stream.generate(() -> find() ? toMatchResult() : null).takeWhile(Objects::nonNull); }
@@ -87,7 +105,7 @@ public final class Matcher implements MatchResult {
       else if (!replacement.startsWith("{", ++index)) {
         int number = index < replacement.length() ? Character.digit(replacement.charAt(index), 10) : -1;
         if (number < 0) throw new IllegalArgumentException("Illegal group reference");
-        if (groupCount() > 9) Native.throwFault("unsupported", "a replacement for more than 9 groups");
+        while (index + 1 < replacement.length() && Character.isDigit(replacement.charAt(index + 1)) && 10 * number + replacement.charAt(index + 1) - '0' <= groupCount()) number = 10 * number + replacement.charAt(++index) - '0';
         output += Objects.toString(group(number), "");
       } else output += Objects.toString(group(replacement.substring(index + 1, index = replacement.indexOf('}', index))), "");
     }

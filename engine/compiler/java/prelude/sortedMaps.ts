@@ -65,6 +65,7 @@ public class TreeMap<K, V> extends AbstractMap<K, V> implements NavigableMap<K, 
   static <K> K findKey(Entry<K, ?> entry) { return entry == null ? null : entry.getKey(); }
   // Returns the index of the key, or the complement of the index at which it belongs.
   private int search(Object key) {
+    if (order == null) Objects.requireNonNull(key);
     int start = 0, end = entries.length;
     while (start < end) {
       int middle = start + end >>> 1, comparison = Helpers.compareWith(order, key, entries[middle].key);
@@ -120,6 +121,7 @@ public class TreeMap<K, V> extends AbstractMap<K, V> implements NavigableMap<K, 
   public NavigableMap<K, V> headMap(K end, boolean isInclusive) { return restrict(!isDescending, end, isInclusive); }
   public NavigableMap<K, V> tailMap(K start, boolean isInclusive) { return restrict(isDescending, start, isInclusive); }
   public NavigableSet<K> navigableKeySet() { return new TreeSet<K>(this, false); }
+  public Set<K> keySet() { return navigableKeySet(); }
   public Set<Entry<K, V>> entrySet() { return createEntrySet(() -> new EntryIterator()); }
   public Object clone() { return new TreeMap<>(this); }
 
@@ -188,6 +190,8 @@ public class TreeSet<E> extends KeySet<E> implements NavigableSet<E>, Cloneable,
 }
 
 public class EnumMap<K extends Enum<K>, V> extends TreeMap<K, V> {
+  public EnumMap<K, V> clone() { return new EnumMap<>(this); }
+  Entry<K, V> findEntry(Object key) { return key == null ? null : super.findEntry(key); }
   public EnumMap(Class<K> type) {}
   public EnumMap(Map<K, ? extends V> other) { putAll(other); }
 }

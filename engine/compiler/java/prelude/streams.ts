@@ -7,7 +7,10 @@ package java.util.stream;
 
 public final class StreamSupport {
   private StreamSupport() {}
-  public static <T> Stream<T> stream(Spliterator<T> source, boolean isParallel) { return Stream.from(source.items); }
+  public static <T> Stream<T> stream(Spliterator<T> source, boolean isParallel) {
+    Object[] latest = new Object[1];
+    return Stream.generate(() -> source.tryAdvance(item -> latest[0] = item)).takeWhile(hasItem -> hasItem).map(hasItem -> (T) latest[0]);
+  }
 }
 
 public final class Stream<T> implements AutoCloseable {
@@ -40,9 +43,10 @@ public final class Stream<T> implements AutoCloseable {
       return started[0].hasNext() ? started[0].next() : END;
     });
   }
+  public static <T> Stream<T> of(T item) { return Collections.singletonList(item).stream(); }
   public static <T> Stream<T> of(T... items) { return Arrays.stream(items); }
   public static <T> Builder<T> builder() { return new Builder<>(); }
-  public static <T> Stream<T> empty() { return of(); }
+  public static <T> Stream<T> empty() { return Collections.<T>emptyList().stream(); }
   public static <T> Stream<T> ofNullable(T item) { return item == null ? empty() : List.<T>of(item).stream(); }
   public static <T> Stream<T> generate(Supplier<? extends T> supplier) { return new Stream<T>(supplier); }
   public static <T> Stream<T> iterate(T seed, UnaryOperator<T> next) {
@@ -106,6 +110,9 @@ public final class Stream<T> implements AutoCloseable {
   public Stream<T> dropWhile(Predicate<? super T> test) { boolean[] isDropping = {true}; return filter(item -> !(isDropping[0] = isDropping[0] && test.test(item))); }
   public Stream<T> parallel() { return this; }
   public Stream<T> sequential() { return this; }
+  public Stream<T> unordered() { return this; }
+  public Spliterator<T> spliterator() { return Spliterators.spliteratorUnknownSize(iterator(), 0); }
+  public <R> Stream<R> mapMulti(BiConsumer<? super T, ? super Consumer<R>> expand) { return flatMap(item -> { Builder<R> parts = builder(); expand.accept(item, parts); return parts.build(); }); }
   public void close() { source = null; }
 
   public void forEach(Consumer<? super T> action) {
@@ -127,7 +134,11 @@ public final class Stream<T> implements AutoCloseable {
   public Object[] toArray() { return collectList().toArray(); }
   public <A> A[] toArray(IntFunction<A[]> createArray) { return collectList().toArray(createArray); }
   public <R> R collect(Supplier<R> create, BiConsumer<R, ? super T> accumulate, BiConsumer<R, R> combine) { R result = create.get(); forEach(item -> accumulate.accept(result, item)); return result; }
-  public <R, A> R collect(Collector<? super T, A, R> collector) { return collector.finisher().apply(collect(collector.supplier(), collector.accumulator(), null)); }
+  public <R, A> R collect(Collector<? super T, A, R> collector) {
+    A state = collect(collector.supplier(), collector.accumulator(), null);
+    boolean isFinished = !(collector instanceof BasicCollector) && collector.characteristics().contains(Collector.Characteristics.IDENTITY_FINISH);
+    return isFinished ? (R) state : collector.finisher().apply(state);
+  }
   public <U> U reduce(U identity, BiFunction<U, ? super T, U> accumulate, BinaryOperator<U> combine) {
     Supplier<Object> items = takeSource();
     for (Object item = items.get(); item != END; item = items.get()) identity = accumulate.apply(identity, (T) item);

@@ -4,16 +4,31 @@ export const TEXT_UTILITIES = String.raw`
 package java.util;
 
 public final class Scanner implements Iterator<String>, Closeable {
-  private static final Pattern LINE_END = Pattern.compile("\\r\\n|[\\r\\n]");
+  private static final Pattern LINE_END = Pattern.compile("\\r\\n|[\\r\\n]"), WHITESPACE = Pattern.compile("\\s+");
   private final Reader source;
   private String text;
   private int index, tokenEnd;
-  private Pattern delimiter = Pattern.compile("\\s+");
+  private Pattern delimiter = WHITESPACE;
   private boolean isClosed;
   public Scanner(Reader source) { this.source = source; }
   public Scanner(InputStream source) { this(new InputStreamReader(source)); }
+  public Scanner(InputStream source, String charsetName) { this(source, Charset.forName(charsetName)); }
+  public Scanner(InputStream source, Charset charset) { this(new InputStreamReader(source, charset)); }
   public Scanner(String text) { this(new StringReader(text)); }
   public Scanner useDelimiter(String pattern) { delimiter = Pattern.compile(pattern); return this; }
+  public Scanner useDelimiter(Pattern pattern) { delimiter = pattern; return this; }
+  public Pattern delimiter() { return delimiter; }
+  public Scanner reset() { delimiter = WHITESPACE; return this; }
+  public Stream<String> tokens() { return Stream.generate(() -> hasNext() ? next() : null).takeWhile(Objects::nonNull); }
+  public String next(String pattern) { return takeValue(hasNext(pattern) ? peekToken() : null); }
+  public boolean hasNextInt(int radix) { return peekValue("[-+]?\\w+", token -> Integer.valueOf(token, radix)) != null; }
+  public int nextInt(int radix) { return takeValue(peekValue("[-+]?\\w+", token -> Integer.valueOf(token, radix))); }
+  public String findInLine(String pattern) {
+    NativeMatch lineEnd = LINE_END.compiled.match(getText(), index, "find");
+    NativeMatch match = Pattern.compile(pattern).compiled.match(lineEnd == null ? text : text.substring(0, lineEnd.start), index, "find");
+    if (match != null) index = match.end;
+    return match == null ? null : match.getGroup(0);
+  }
   public Scanner useLocale(Locale locale) { return this; }
   public void close() { isClosed = true; }
 
@@ -96,22 +111,26 @@ public final class Scanner implements Iterator<String>, Closeable {
 }
 
 public class StringTokenizer implements Enumeration<Object> {
-  private final ArrayDeque<String> tokens = new ArrayDeque<>();
+  private final String text;
+  private final boolean returnsDelimiters;
+  private String delimiters;
+  private int index;
   public StringTokenizer(String text) { this(text, " \t\n\r\f"); }
   public StringTokenizer(String text, String delimiters) { this(text, delimiters, false); }
-  public StringTokenizer(String text, String delimiters, boolean returnsDelimiters) {
-    for (int start = 0, end = 0; end <= text.length(); end++) {
-      if (end < text.length() && delimiters.indexOf(text.charAt(end)) < 0) continue;
-      if (end > start) tokens.add(text.substring(start, end));
-      if (returnsDelimiters && end < text.length()) tokens.add(text.substring(end, end + 1));
-      start = end + 1;
-    }
+  public StringTokenizer(String text, String delimiters, boolean returnsDelimiters) { this.text = text.toString(); this.delimiters = delimiters; this.returnsDelimiters = returnsDelimiters; }
+  private int skipWhile(int start, boolean isDelimiter) { while (start < text.length() && delimiters.indexOf(text.charAt(start)) >= 0 == isDelimiter) start++; return start; }
+  private int findStart(int from) { return returnsDelimiters ? from : skipWhile(from, true); }
+  private int findEnd(int start) { return Math.max(start + 1, skipWhile(start, false)); }
+  public boolean hasMoreTokens() { return findStart(index) < text.length(); }
+  public String nextToken() {
+    if (!hasMoreTokens()) throw new NoSuchElementException();
+    int start = findStart(index);
+    return text.substring(start, index = findEnd(start));
   }
-  public boolean hasMoreTokens() { return !tokens.isEmpty(); }
-  public String nextToken() { return tokens.remove(); }
+  public String nextToken(String changedDelimiters) { delimiters = changedDelimiters; return nextToken(); }
   public boolean hasMoreElements() { return hasMoreTokens(); }
   public Object nextElement() { return nextToken(); }
-  public int countTokens() { return tokens.size(); }
+  public int countTokens() { int count = 0; for (int start = findStart(index); start < text.length(); start = findStart(findEnd(start))) count++; return count; }
 }
 
 public final class Formatter implements Closeable {
@@ -119,6 +138,11 @@ public final class Formatter implements Closeable {
   public Formatter() { this(new StringBuilder()); }
   public Formatter(Appendable output) { this.output = output; }
   public Formatter format(String format, Object... values) { FormatString.formatInto(output::append, format, values); return this; }
+  public Formatter(Locale locale) { this(); }
+  public Formatter(Appendable output, Locale locale) { this(output); }
+  public Formatter format(Locale locale, String format, Object... values) { return format(format, values); }
+  public Appendable out() { return output; }
+  public void flush() {}
   public void close() {}
   public String toString() { return output.toString(); }
 }
