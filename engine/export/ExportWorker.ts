@@ -8,6 +8,8 @@ export interface ExportWorker {
   computeSha256(content: Uint8Array): Promise<Uint8Array>;
   deflateEntry(content: Uint8Array): Promise<CodedEntry>;
   inflateEntry(compressedBytes: Uint8Array, sizeBytes: number): Promise<CodedEntry>;
+  /** Returns the PNG for an app without an icon of its own. */
+  drawDefaultIcon(): Promise<Uint8Array>;
   /** Returns a PKCS#12 file with a new RSA key. */
   createKeystore(options: KeystoreOptions): Promise<Uint8Array>;
   unlockKeystore(keystore: Uint8Array, credentials: KeystoreCredentials): Promise<SigningKey>;

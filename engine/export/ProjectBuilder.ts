@@ -12,7 +12,6 @@ import type { ProjectReader } from '../project/ProjectReader';
 import { isFileAsset } from '../project/records/asset';
 import { writeAab } from './android/aab/writeAab';
 import { writeApk } from './android/apk/writeApk';
-import { drawDefaultIcon } from './android/drawDefaultIcon';
 import type { ArchiveFile } from './ArchiveFile';
 import type { Builder, ExportRequest } from './Builder';
 import { listDesktopFiles } from './desktopFiles';
@@ -110,7 +109,7 @@ export class ProjectBuilder implements Builder {
           extension: getExtension(iconAsset.path),
           bytes: await fileSystem.readBytes(joinPath(filesDirectory, iconAsset.path)),
         }
-      : { extension: 'png', bytes: drawDefaultIcon() };
+      : { extension: 'png', bytes: await worker.drawDefaultIcon() };
     const writeApp = request.format === 'apk' ? writeApk : writeAab;
     await writeApp(target, { ...settings, orientation: project.orientation, icon, gameFiles }, key);
   }

@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 
+import { drawDefaultIcon } from './android/drawDefaultIcon';
 import { computeCrc32 } from './binary/checksums';
 import type { ExportWorker } from './ExportWorker';
 import { createKeystore, type RandomSource } from './keystore/createKeystore';
@@ -14,6 +15,7 @@ export function createLocalExportWorker(getRandomBytes: RandomSource): ExportWor
     computeSha256: async (content) => sha256(content),
     deflateEntry: async (content) => deflateEntry(content),
     inflateEntry: async (compressedBytes, sizeBytes) => inflateEntry(compressedBytes, sizeBytes),
+    drawDefaultIcon: async () => drawDefaultIcon(),
     createKeystore: async (options) => createKeystore(options, getRandomBytes),
     unlockKeystore: async (keystore, credentials) => unlockKeystore(keystore, credentials),
     signContent: async (key, content) => signContent(key, content),

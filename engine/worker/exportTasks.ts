@@ -14,6 +14,7 @@ export const exportTasks = {
     parameters: z.object({ compressedBytes: bytesSchema, sizeBytes: z.int() }),
     result: codedEntrySchema,
   },
+  drawDefaultIcon: { parameters: z.null(), result: bytesSchema },
   createKeystore: {
     parameters: z.object({ ownerName: z.string(), alias: z.string(), password: z.string() }),
     result: bytesSchema,

@@ -10,6 +10,7 @@ export const exportTaskHandlers: WorkerTaskHandlers<keyof typeof exportTasks> = 
   computeCrc32: ({ content }) => worker.computeCrc32(content),
   deflateEntry: ({ content }) => worker.deflateEntry(content),
   inflateEntry: ({ compressedBytes, sizeBytes }) => worker.inflateEntry(compressedBytes, sizeBytes),
+  drawDefaultIcon: () => worker.drawDefaultIcon(),
   createKeystore: (options) => worker.createKeystore(options),
   unlockKeystore: ({ keystore, credentials }) => worker.unlockKeystore(keystore, credentials),
   signContent: ({ key, content }) => worker.signContent(key, content),

@@ -26,6 +26,7 @@ export function createExportWorker(
     ...createZipWorker(runTask, signal),
     computeSha256: async (content) => hexToBytes(await cryptography.computeSha256(content)),
     deflateEntry: (content) => runTask('deflateEntry', { content }, signal),
+    drawDefaultIcon: () => runTask('drawDefaultIcon', null, signal),
     createKeystore: (options) => runTask('createKeystore', options, signal),
     unlockKeystore: (keystore, credentials) =>
       runTask('unlockKeystore', { keystore, credentials }, signal),
