@@ -1,4 +1,5 @@
 const LEADING_KEYS = ['formatVersion', 'id', 'name'];
+const ITEM_SEPARATOR = ',\n    ';
 
 function getKeyRank(key: string): number {
   const index = LEADING_KEYS.indexOf(key);
@@ -27,22 +28,27 @@ export function formatArrayItem(item: object): string {
 }
 
 export function joinArrayItems(itemTexts: readonly string[]): string {
-  return itemTexts.join(',\n    ');
+  return itemTexts.join(ITEM_SEPARATOR);
 }
 
 /** The key of a top-level array, and its items as `formatArrayItem` or `joinArrayItems` returned them. */
 type FormattedArray = [key: string, itemTexts: readonly string[]];
 
+function listArrayParts(itemTexts: readonly string[]): string[] {
+  if (itemTexts.length === 0) return ['[]'];
+  return ['[\n    ', ...itemTexts.flatMap((text) => [ITEM_SEPARATOR, text]).slice(1), '\n  ]'];
+}
+
 /** Formats `value`, with `arrays` as further fields, in a stable key order, so that one edit is a small diff. */
 export function formatJson(value: object, arrays: readonly FormattedArray[] = []): string {
-  const fields = Object.entries(value)
-    .filter(([, field]) => field !== undefined)
-    .map(([key, field]) => [key, formatIndented(field, '  ')]);
-  for (const [key, itemTexts] of arrays)
-    fields.push([key, itemTexts.length > 0 ? `[\n    ${joinArrayItems(itemTexts)}\n  ]` : '[]']);
+  const fields = [
+    ...Object.entries(value)
+      .filter(([, field]) => field !== undefined)
+      .map(([key, field]) => ({ key, parts: [formatIndented(field, '  ')] })),
+    ...arrays.map(([key, itemTexts]) => ({ key, parts: listArrayParts(itemTexts) })),
+  ].sort((first, second) => compareKeys(first.key, second.key));
   if (Array.isArray(value) || fields.length === 0) return `${formatIndented(value, '')}\n`;
-  const lines = fields
-    .sort(([first], [second]) => compareKeys(first, second))
-    .map(([key, text]) => `  ${JSON.stringify(key)}: ${text}`);
-  return `{\n${lines.join(',\n')}\n}\n`;
+  // One join copies the text of a large scene once.
+  const parts = fields.flatMap(({ key, parts }) => [',\n', `  ${JSON.stringify(key)}: `, ...parts]);
+  return ['{\n', ...parts.slice(1), '\n}\n'].join('');
 }

@@ -5,6 +5,8 @@ import type { Steps } from '../../tasks/steps';
 import { mapInSteps } from '../../tasks/steps';
 import { formatSchemaError } from '../records/validateRecord';
 
+const BYTE_ORDER_MARK = '\uFEFF';
+
 export function createDamagedFileError(path: string, detail: string): AppError {
   return new AppError('project.fileDamaged', { path, detail });
 }
@@ -28,7 +30,8 @@ function parseValue<Value>(
 
 /** Throws `project.fileDamaged` if `text` is not JSON that `schema` accepts. */
 export function parseJsonFile<Value>(path: string, text: string, schema: z.ZodType<Value>): Value {
-  return parseValue(path, () => JSON.parse(text.replace(/^\uFEFF/, '')), schema);
+  const json = text.startsWith(BYTE_ORDER_MARK) ? text.slice(1) : text;
+  return parseValue(path, () => JSON.parse(json), schema);
 }
 
 /** Validates the array `file[key]` with one step for each item. Throws `project.fileDamaged`. */
