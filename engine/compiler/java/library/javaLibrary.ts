@@ -1,7 +1,8 @@
 import * as math from './javaMath';
 import * as numberText from './javaNumberText';
-import { compileJavaPattern } from './javaPatterns';
 import * as values from './javaValues';
+import { hasUnicodeProperty } from './patterns/characterSets';
+import { compileJavaPattern } from './patterns/JavaPattern';
 
 export const javaLibrary = {
   ...math,
@@ -10,5 +11,6 @@ export const javaLibrary = {
 
   compileJavaPattern,
   expm1: Math.expm1,
+  hasUnicodeProperty,
   log1p: Math.log1p,
 };

@@ -93,15 +93,6 @@ export function formatNativeValue(value: string | number | bigint | boolean | nu
   return `${value}`;
 }
 
-const propertyPatterns = new Map<string, RegExp>();
-
-/** `property` is what a regular expression accepts in `\p{}`. An invalid code point has none. */
-export function hasUnicodeProperty(codePoint: number, property: string): boolean {
-  const pattern = propertyPatterns.get(property) ?? new RegExp(`\\p{${property}}`, 'u');
-  propertyPatterns.set(property, pattern);
-  return codePoint >= 0 && codePoint <= 0x10ffff && pattern.test(String.fromCodePoint(codePoint));
-}
-
 /** Returns how many milliseconds the device's clock is ahead of UTC at the Unix time `time`. */
 export function getZoneOffset(time: number): number {
   return new Date(time).getTimezoneOffset() * -60_000;

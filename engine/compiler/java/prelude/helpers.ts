@@ -49,6 +49,7 @@ final class Helpers {
       case "indexOutOfRange": return new ArrayIndexOutOfBoundsException(detail);
       case "divideByZero": return new ArithmeticException("/ by zero");
       case "negativeLength": return new NegativeArraySizeException(detail);
+      case "invalidFormat": return new PatternSyntaxException().withUnknownMessage();
       case "invalidCast": return detail.isEmpty() || detail.contains("?") ? new ClassCastException().withUnknownMessage() : new ClassCastException(describeCast(detail.slice(0, detail.find("\n", 0)), detail.slice(detail.find("\n", 0) + 1, detail.length())));
       default: return null;
     }

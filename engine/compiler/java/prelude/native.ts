@@ -52,7 +52,8 @@ final class Native {
   static native boolean hasUnicodeProperty(int codePoint, String property);
   static native byte[] encodeUtf8(String text);
   static native String decodeUtf8(char[] bytes);
-  static native NativePattern compileJavaPattern(String pattern, int flags);
+  static native NativePattern compileJavaPattern(String pattern, int flags, Object checkBudget);
+  static native void checkBudget();
 
   static native void writeOutput(String text);
   static native void writeError(String text);
@@ -76,13 +77,13 @@ final class RuntimeClass { native String typeName; }
 
 final class NativePattern {
   native NativeMatch match(String text, int start, String mode);
-  native int countGroups();
+  native int groupCount;
+  native int findGroupIndex(String name);
 }
 
 final class NativeMatch {
   native int start, end;
   native String getGroup(int index);
-  native String getNamedGroup(String name);
-  native int findGroupBound(Object indexOrName, int side);
+  native int getBound(int index, int side);
 }
 `;

@@ -9,7 +9,7 @@ public final class Pattern {
   private static final Map<String, Pattern> cache = new HashMap<>();
   private final String source;
   final NativePattern compiled;
-  private Pattern(String source, int flags) { this.source = source; compiled = Native.compileJavaPattern(source, flags); }
+  private Pattern(String source, int flags) { this.source = source; compiled = Native.compileJavaPattern(source, flags, Native.findClosure((Runnable) Native::checkBudget)); }
   public static Pattern compile(String regex) {
     if (cache.size() > MAX_CACHED_COUNT) cache.clear();
     return cache.computeIfAbsent(regex, source -> new Pattern(source, 0));
@@ -37,8 +37,7 @@ public final class Pattern {
   }
 }
 
-// A pattern that does not compile stops the script, so nothing throws this.
-public class PatternSyntaxException extends IllegalArgumentException { private PatternSyntaxException() {} }
+public class PatternSyntaxException extends IllegalArgumentException { PatternSyntaxException() {} }
 
 public interface MatchResult {
   int start();
@@ -78,21 +77,23 @@ public final class Matcher implements MatchResult {
     ([
       side,
       name,
-    ]) => `public int ${name}(int index) { group(index); return getMatch().findGroupBound(index, ${side}); }
-  public int ${name}(String name) { group(name); return getMatch().findGroupBound(name, ${side}); }`,
+    ]) => `public int ${name}(int index) { group(index); return latest.getBound(index, ${side}); }
+  public int ${name}(String name) { return ${name}(getGroupIndex(name)); }`,
   )}
   public Pattern pattern() { return pattern; }
   public String group() { return group(0); }
   public String group(int index) {
-    String group = getMatch().getGroup(index);
-    if (group == null && (index < 0 || index > groupCount())) throw new IndexOutOfBoundsException("No group " + index);
-    return group;
+    getMatch();
+    if (index < 0 || index > groupCount()) throw new IndexOutOfBoundsException("No group " + index);
+    return latest.getGroup(index);
   }
-  public String group(String name) {
-    if (getMatch() != null && !pattern.pattern().contains("(?<" + name + ">")) throw new IllegalArgumentException("No group with name <" + name + ">");
-    return latest.getNamedGroup(name);
+  public String group(String name) { return group(getGroupIndex(name)); }
+  private int getGroupIndex(String name) {
+    int index = pattern.compiled.findGroupIndex(name);
+    if (index < 0) throw new IllegalArgumentException("No group with name <" + name + ">");
+    return index;
   }
-  public int groupCount() { return pattern.compiled.countGroups(); }
+  public int groupCount() { return pattern.compiled.groupCount; }
   public MatchResult toMatchResult() { return (Matcher) Native.cloneObject(this); }
   public Stream<MatchResult> results() { return Stream.generate(() -> find() ? toMatchResult() : null).takeWhile(Objects::nonNull); }
   public static String quoteReplacement(String text) { return text.replace("\\", "\\\\").replace("$", "\\$"); }

@@ -1,5 +1,6 @@
 import type { ExpressionSyntax, StatementSyntax } from '../../classModel/syntaxTree';
 import type { Token } from '../../syntax/Lexer';
+import { parseBody } from '../../syntax/parseCommonStatement';
 import { TokenCursor } from '../../syntax/TokenCursor';
 import { getFileIndex } from './javaNodes';
 import { parseExpression } from './parseExpression';
@@ -26,7 +27,7 @@ export class JavaParser extends TokenCursor {
   }
 
   parseEmbeddedStatement(): StatementSyntax {
-    return parseEmbeddedStatement(this);
+    return parseBody(this, () => parseEmbeddedStatement(this));
   }
 
   parseBlock(): StatementSyntax & { kind: 'block' } {

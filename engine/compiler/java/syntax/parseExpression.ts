@@ -122,7 +122,7 @@ export function parseConditional(parser: JavaParser): ExpressionSyntax {
   });
   if (!parser.accept('?')) return condition;
   const whenTrue = parser.parseExpression();
-  parser.require(':');
+  if (!parser.requireUnlessUnfinished(':')) return whenTrue;
   return {
     kind: 'conditional',
     condition,

@@ -84,7 +84,7 @@ function parseFor(parser: JavaParser, start: number): StatementSyntax {
     ? [parseVariables(parser, type, isFinal)]
     : parseExpressions(parser, ';').map(toStatement);
   if (type) parser.expect(';');
-  const condition = parser.isAt(';') ? null : parser.parseExpression();
+  const condition = parser.isAt(';') || parser.isAt(')') ? null : parser.parseExpression();
   parser.expect(';');
   return {
     kind: 'for',
