@@ -34,7 +34,9 @@ function getRestingHeight({ store }: SceneEditor, element: ElementRecord): numbe
     composeTransform({ ...element.transform, pos: ZERO_VECTOR }),
     getLocalBounds(store, element),
   );
-  return min.y === max.y ? PLANE_CLEARANCE : -min.y;
+  // A model that hangs below its origin, such as an island, is itself a surface to build on.
+  const isSurface = min.y === max.y || (element.kind === 'mesh' && max.y < PLANE_CLEARANCE);
+  return isSurface ? PLANE_CLEARANCE : -min.y;
 }
 
 function getWorldTransform(
