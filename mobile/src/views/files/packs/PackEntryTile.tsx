@@ -23,7 +23,9 @@ interface PackEntryTileProps {
   width: number;
   isSelected: boolean;
   playback: SoundPlayback;
-  onPress(asset: AssetRecord, sheetImage?: AssetRecord): void;
+  /** With it a tap selects the entry, even before its preview has loaded. */
+  onSelect?(): void;
+  onOpen(asset: AssetRecord, sheetImage?: AssetRecord): void;
 }
 
 export function PackEntryTile({
@@ -32,7 +34,8 @@ export function PackEntryTile({
   width,
   isSelected,
   playback,
-  onPress,
+  onSelect,
+  onOpen,
 }: PackEntryTileProps): ReactElement {
   const getCaption = useAssetCaption();
   const { showError } = useToast();
@@ -66,8 +69,9 @@ export function PackEntryTile({
         entry?.asset.type === 'sound' && <SoundButton sound={entry.asset} playback={playback} />
       }
       onPress={() => {
-        if (entry) onPress(entry.asset, entry.sheetImage);
-        else if (error) showError(error);
+        if (error) showError(error);
+        else if (onSelect) onSelect();
+        else if (entry) onOpen(entry.asset, entry.sheetImage);
       }}
     />
   );

@@ -61,13 +61,15 @@ export function PackPreview({
   if (!data) return <LoadingState />;
   const { inspector, entryFiles } = data;
 
-  function handleEntryPress(path: string, asset: AssetRecord, sheetImage?: AssetRecord): void {
-    if (onSelectionChange)
-      return onSelectionChange(
-        selectedPaths.includes(path)
-          ? selectedPaths.filter((other) => other !== path)
-          : [...selectedPaths, path],
-      );
+  function toggleSelection(path: string): void {
+    onSelectionChange?.(
+      selectedPaths.includes(path)
+        ? selectedPaths.filter((other) => other !== path)
+        : [...selectedPaths, path],
+    );
+  }
+
+  function openEntry(asset: AssetRecord, sheetImage?: AssetRecord): void {
     showDialog<void>((close) => (
       <ModalSheet title={getAssetName(asset)} onClose={() => close()}>
         <PreviewFrame style={styles.entryViewer}>
@@ -99,7 +101,8 @@ export function PackPreview({
             width={width}
             isSelected={selectedPaths.includes(file.path)}
             playback={playback}
-            onPress={(asset, sheetImage) => handleEntryPress(file.path, asset, sheetImage)}
+            onSelect={onSelectionChange && (() => toggleSelection(file.path))}
+            onOpen={openEntry}
           />
         )}
       />
