@@ -81,6 +81,7 @@ test.each([
     ['Rig|RunBack', 'Rig|Run', 'Rig|IDLE', 'HeroJump', 'free_fall'],
     { idleClip: 'Rig|IDLE', runClip: 'Rig|Run', jumpClip: 'HeroJump', fallClip: 'free_fall' },
   ],
+  [['fly'], undefined],
   [[], undefined],
 ])('a character with the clips %j gets the animator parameters %j', (clipNames, expected) => {
   const keyframeClips = clipNames.map((name) => ({ name, duration: 1, tracks: {} }));

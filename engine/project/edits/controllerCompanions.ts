@@ -29,7 +29,7 @@ function findClipName(clipNames: string[], word: string): string | undefined {
     .sort((first, second) => first.length - second.length)[0];
 }
 
-/** Returns the `movementAnimator` parameters that fit the element's clips, or null if it needs no animator. */
+/** Returns the `movementAnimator` parameters that fit the element's clips, or null if it has an animator or no clips to switch between. */
 export function describeAnimator(
   reader: ProjectReader,
   element: ElementRecord,
@@ -38,7 +38,7 @@ export function describeAnimator(
   if (!isAnimated) return null;
   const subtree = listSubtree(reader, element.id);
   const clipNames = subtree.flatMap((part) => listClipNames(reader, part));
-  if (clipNames.length === 0 || hasAnyBehavior(subtree, ['movementAnimator'])) return null;
+  if (clipNames.length < 2 || hasAnyBehavior(subtree, ['movementAnimator'])) return null;
   const params: Record<string, string> = {};
   for (const [parameter, words] of Object.entries(CLIP_WORDS)) {
     const name = words.map((word) => findClipName(clipNames, word)).find(Boolean);

@@ -54,7 +54,10 @@ export function BehaviorPicker({ element, dimension, onClose }: BehaviorPickerPr
     (declaration) =>
       (declaration.dimension ?? dimension) === dimension &&
       (category ?? declaration.category) === declaration.category &&
-      matchesQuery(query, `${getSetLabel(declaration.key)} ${getDescription(declaration.key)}`),
+      matchesQuery(
+        query,
+        `${getSetLabel(declaration.key)} ${getDescription(declaration.key)} ${declaration.key}`,
+      ),
   );
 
   function renderBehavior(declaration: BehaviorDeclaration): ReactElement {
