@@ -162,7 +162,7 @@ export const behaviorOptionMessages = defineMessages({
     ru: 'Непрозрачность',
     ar: 'العتامة',
   },
-  'option.tint': { en: 'Colour', es: 'Color', fr: 'Couleur', pt: 'Cor', ru: 'Цвет', ar: 'اللون' },
+  'option.tint': { en: 'Color', es: 'Color', fr: 'Couleur', pt: 'Cor', ru: 'Цвет', ar: 'اللون' },
   'option.start': {
     en: 'Start',
     es: 'Inicio',

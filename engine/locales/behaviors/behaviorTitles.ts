@@ -853,7 +853,7 @@ export const behaviorTitleMessages = defineMessages({
     ar: 'انتقال سلس',
   },
   'tween.description': {
-    en: 'Eases size, position, angle or colour to a value.',
+    en: 'Eases size, position, angle or color to a value.',
     es: 'Anima el tamaño, la posición, el ángulo o el color.',
     fr: 'Anime la taille, la position, l’angle ou la couleur.',
     pt: 'Anima o tamanho, a posição, o ângulo ou a cor.',
@@ -871,7 +871,7 @@ export const behaviorTitleMessages = defineMessages({
   },
   flash: { en: 'Flash', es: 'Destello', fr: 'Flash', pt: 'Piscar', ru: 'Вспышка', ar: 'وميض' },
   'flash.description': {
-    en: 'Blinks or changes colour briefly.',
+    en: 'Blinks or changes color briefly.',
     es: 'Parpadea o cambia de color un instante.',
     fr: 'Clignote ou change brièvement de couleur.',
     pt: 'Pisca ou muda de cor por um instante.',

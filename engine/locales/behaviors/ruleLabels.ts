@@ -283,7 +283,7 @@ export const ruleLabelMessages = defineMessages({
     ar: 'سرعة التسلق',
   },
   'property.centerOnGrab': {
-    en: 'Centre the climber',
+    en: 'Center the climber',
     es: 'Centrar al trepar',
     fr: 'Centrer le grimpeur',
     pt: 'Centralizar ao subir',

@@ -306,7 +306,7 @@ export const operatorMessages = defineMessages({
     ar: 'أحمر %{red} أخضر %{green} أزرق %{blue}',
   },
   'makeColor.help': {
-    en: 'Mixes a colour from amounts between 0 and 1.',
+    en: 'Mixes a color from amounts between 0 and 1.',
     es: 'Mezcla un color con cantidades entre 0 y 1.',
     fr: 'Compose une couleur avec des quantités entre 0 et 1.',
     pt: 'Mistura uma cor com quantidades entre 0 e 1.',

@@ -83,7 +83,7 @@ export const pillMessages = defineMessages({
     ar: 'متغير محلي',
   },
 
-  color: { en: 'colour', es: 'color', fr: 'couleur', pt: 'cor', ru: 'цвет', ar: 'لون' },
+  color: { en: 'color', es: 'color', fr: 'couleur', pt: 'cor', ru: 'цвет', ar: 'لون' },
   option: { en: 'option', es: 'opción', fr: 'option', pt: 'opção', ru: 'вариант', ar: 'خيار' },
   localName: { en: 'name', es: 'nombre', fr: 'nom', pt: 'nome', ru: 'имя', ar: 'اسم' },
   prefab: {

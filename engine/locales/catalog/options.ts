@@ -101,7 +101,7 @@ export const optionMessages = defineMessages({
     ar: 'يسار',
   },
   'option.center': {
-    en: 'Centre',
+    en: 'Center',
     es: 'Centro',
     fr: 'Centre',
     pt: 'Centro',

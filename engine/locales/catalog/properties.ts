@@ -114,7 +114,7 @@ export const propertyMessages = defineMessages({
     ru: 'Размер',
     ar: 'الحجم',
   },
-  'property.tint': { en: 'Colour', es: 'Color', fr: 'Couleur', pt: 'Cor', ru: 'Цвет', ar: 'اللون' },
+  'property.tint': { en: 'Color', es: 'Color', fr: 'Couleur', pt: 'Cor', ru: 'Цвет', ar: 'اللون' },
   'property.opacity': {
     en: 'Opacity',
     es: 'Opacidad',
@@ -277,7 +277,7 @@ export const propertyMessages = defineMessages({
   },
   'property.lightType': { en: 'Type', es: 'Tipo', fr: 'Type', pt: 'Tipo', ru: 'Тип', ar: 'النوع' },
   'property.color': {
-    en: 'Colour',
+    en: 'Color',
     es: 'Color',
     fr: 'Couleur',
     pt: 'Cor',
@@ -446,7 +446,7 @@ export const propertyMessages = defineMessages({
     ar: 'حجم النهاية',
   },
   'property.startColor': {
-    en: 'Start colour',
+    en: 'Start color',
     es: 'Color inicial',
     fr: 'Couleur initiale',
     pt: 'Cor inicial',
@@ -454,7 +454,7 @@ export const propertyMessages = defineMessages({
     ar: 'لون البداية',
   },
   'property.endColor': {
-    en: 'End colour',
+    en: 'End color',
     es: 'Color final',
     fr: 'Couleur finale',
     pt: 'Cor final',
@@ -739,7 +739,7 @@ export const propertyMessages = defineMessages({
     ar: 'مقاطع الإطارات المفتاحية',
   },
   'property.ambientColor': {
-    en: 'Ambient colour',
+    en: 'Ambient color',
     es: 'Color ambiental',
     fr: 'Couleur ambiante',
     pt: 'Cor ambiente',
@@ -756,7 +756,7 @@ export const propertyMessages = defineMessages({
   },
   'property.hasSky': { en: 'Sky', es: 'Cielo', fr: 'Ciel', pt: 'Céu', ru: 'Небо', ar: 'السماء' },
   'property.skyColor': {
-    en: 'Sky colour',
+    en: 'Sky color',
     es: 'Color del cielo',
     fr: 'Couleur du ciel',
     pt: 'Cor do céu',
@@ -764,7 +764,7 @@ export const propertyMessages = defineMessages({
     ar: 'لون السماء',
   },
   'property.horizonColor': {
-    en: 'Horizon colour',
+    en: 'Horizon color',
     es: 'Color del horizonte',
     fr: 'Couleur de l’horizon',
     pt: 'Cor do horizonte',
@@ -796,7 +796,7 @@ export const propertyMessages = defineMessages({
     ar: 'الضباب',
   },
   'property.fogColor': {
-    en: 'Fog colour',
+    en: 'Fog color',
     es: 'Color de la niebla',
     fr: 'Couleur du brouillard',
     pt: 'Cor da névoa',

@@ -94,7 +94,7 @@ export const widgetPropertyMessages = defineMessages({
     ar: 'معطّل',
   },
   'widget.mapTarget': {
-    en: 'Centred on',
+    en: 'Centered on',
     es: 'Centrado en',
     fr: 'Centrée sur',
     pt: 'Centrado em',
@@ -262,7 +262,7 @@ export const widgetPropertyMessages = defineMessages({
     ar: 'المظهر',
   },
   'boxStyle.topColor': {
-    en: 'Top colour',
+    en: 'Top color',
     es: 'Color superior',
     fr: 'Couleur du haut',
     pt: 'Cor de cima',
@@ -270,7 +270,7 @@ export const widgetPropertyMessages = defineMessages({
     ar: 'اللون العلوي',
   },
   'boxStyle.bottomColor': {
-    en: 'Bottom colour',
+    en: 'Bottom color',
     es: 'Color inferior',
     fr: 'Couleur du bas',
     pt: 'Cor de baixo',
@@ -278,7 +278,7 @@ export const widgetPropertyMessages = defineMessages({
     ar: 'اللون السفلي',
   },
   'boxStyle.contentColor': {
-    en: 'Text colour',
+    en: 'Text color',
     es: 'Color del texto',
     fr: 'Couleur du texte',
     pt: 'Cor do texto',
@@ -294,7 +294,7 @@ export const widgetPropertyMessages = defineMessages({
     ar: 'سماكة الإطار',
   },
   'boxStyle.borderColor': {
-    en: 'Border colour',
+    en: 'Border color',
     es: 'Color del borde',
     fr: 'Couleur du bord',
     pt: 'Cor da borda',
@@ -302,7 +302,7 @@ export const widgetPropertyMessages = defineMessages({
     ar: 'لون الإطار',
   },
   'boxStyle.shadowColor': {
-    en: 'Shadow colour',
+    en: 'Shadow color',
     es: 'Color de sombra',
     fr: 'Couleur de l’ombre',
     pt: 'Cor da sombra',

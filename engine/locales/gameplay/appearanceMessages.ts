@@ -42,7 +42,7 @@ export const appearanceMessages = defineMessages({
     ar: 'لوّن %{element} بـ %{color}',
   },
   'setTint.help': {
-    en: 'Colours an element and its children. White is no tint.',
+    en: 'Colors an element and its children. White is no tint.',
     es: 'Colorea un elemento y sus hijos. Blanco es sin tinte.',
     fr: 'Colore un élément et ses enfants. Blanc : aucune teinte.',
     pt: 'Colore um elemento e seus filhos. Branco é sem tinta.',
@@ -234,7 +234,7 @@ export const appearanceMessages = defineMessages({
     ar: 'لون %{element}',
   },
   'getTint.help': {
-    en: 'The colour that it is tinted with.',
+    en: 'The color that it is tinted with.',
     es: 'El color con el que está teñido.',
     fr: 'La couleur de sa teinte.',
     pt: 'A cor com que está tingido.',

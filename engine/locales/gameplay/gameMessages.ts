@@ -250,7 +250,7 @@ export const gameMessages = defineMessages({
     ar: 'تتبع الكاميرا %{element} بتنعيم %{smoothing}',
   },
   'followWithCamera.help': {
-    en: 'Keeps an element in the centre. Leave it empty to stop.',
+    en: 'Keeps an element in the center. Leave it empty to stop.',
     es: 'Mantiene un elemento centrado. Déjalo vacío para parar.',
     fr: 'Garde un élément au centre. Laissez vide pour arrêter.',
     pt: 'Mantém um elemento no centro. Deixe vazio para parar.',

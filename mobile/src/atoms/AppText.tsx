@@ -8,7 +8,12 @@ import { addDirectionMarks } from '~/theme/directionMarks';
 import type { ColorName } from '~/theme/theme';
 import { useTheme } from '~/theme/ThemeContext';
 import type { TextVariant } from '~/theme/typography';
-import { getTextStyle, MAX_DENSE_FONT_SCALE, MAX_FONT_SCALE } from '~/theme/typography';
+import {
+  getTextStyle,
+  MAX_DENSE_FONT_SCALE,
+  MAX_FONT_SCALE,
+  protectFrenchSpaces,
+} from '~/theme/typography';
 
 import { useIsRightToLeft } from './DirectionView';
 
@@ -34,6 +39,10 @@ export function AppText({
   const { textDirection } = useServices();
   const isRightToLeft = useIsRightToLeft();
   const textAlign = align === 'center' ? align : textDirection.textAlign[align];
+  function typesetText(text: string): string {
+    if (isRightToLeft) return addDirectionMarks(text);
+    return language === 'fr' && variant !== 'mono' ? protectFrenchSpaces(text) : text;
+  }
   return (
     <Text
       maxFontSizeMultiplier={isDense ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE}
@@ -44,7 +53,7 @@ export function AppText({
         style,
       ]}
     >
-      {isRightToLeft && typeof children === 'string' ? addDirectionMarks(children) : children}
+      {typeof children === 'string' ? typesetText(children) : children}
     </Text>
   );
 }

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 12,
+    paddingVertical: 6,
   },
   title: { flex: 1, fontSize: 14 },
   content: { gap: 8, paddingHorizontal: 12, paddingBottom: 12 },

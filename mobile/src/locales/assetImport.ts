@@ -220,7 +220,7 @@ export const assetImportMessages = defineMessages({
     ar: 'مصمتة',
   },
   iconColor: {
-    en: 'Icon colour',
+    en: 'Icon color',
     es: 'Color del icono',
     fr: 'Couleur de l’icône',
     pt: 'Cor do ícone',

@@ -134,7 +134,7 @@ export const filesMessages = defineMessages({
   searchFiles: {
     en: 'Search files',
     es: 'Buscar archivos',
-    fr: 'Rechercher des fichiers',
+    fr: 'Rechercher',
     pt: 'Buscar arquivos',
     ru: 'Поиск файлов',
     ar: 'ابحث في الملفات',

@@ -189,7 +189,7 @@ export const interfaceMessages = defineMessages({
   themes: { en: 'Theme', es: 'Tema', fr: 'Thème', pt: 'Tema', ru: 'Тема', ar: 'السمة' },
   fonts: { en: 'Font', es: 'Fuente', fr: 'Police', pt: 'Fonte', ru: 'Шрифт', ar: 'الخط' },
   editTheme: {
-    en: 'Colours and shapes',
+    en: 'Colors and shapes',
     es: 'Colores y formas',
     fr: 'Couleurs et formes',
     pt: 'Cores e formas',

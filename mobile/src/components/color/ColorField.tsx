@@ -39,7 +39,9 @@ export function ColorField({
       style={[styles.field, style]}
     >
       <ColorSwatch color={value} />
-      <AppText variant="mono">{value.toUpperCase()}</AppText>
+      <AppText isDense variant="mono">
+        {value.toUpperCase()}
+      </AppText>
     </Touchable>
   );
 }
