@@ -188,7 +188,7 @@ describe('diagnostics', () => {
   test.each([
     ['await foreach', 'await foreach (var item in items) {}'],
     ['unsafe', 'unsafe { }'],
-    ['ref', 'int a = 1; ref int b = ref a;'],
+    ['ref', 'class A { int a; ref int Find() => ref a; }'],
   ])('the unsupported construct %s is named', (construct, source) => {
     expect(check(source)[0]).toMatchObject({
       code: 'unsupportedConstruct',

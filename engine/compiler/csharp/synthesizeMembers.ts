@@ -33,7 +33,7 @@ function parseSynthesized(definition: TypeDefinition, source: string): MemberSyn
     diagnostics,
   );
   parser.isSynthesized = true;
-  return parseMembers(parser, definition.name);
+  return parseMembers(parser, definition.name, definition.category);
 }
 
 function listPrimaryParameters({ declarations }: TypeDefinition): PrimaryParameter[] {

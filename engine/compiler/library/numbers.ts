@@ -55,6 +55,11 @@ export function convertChecked(value: number | bigint, type: IntegerType): numbe
   return isInRange(integer, type) ? wrapInteger(integer, type) : throwFault('overflow');
 }
 
+/** Like `convertChecked`, but the fault's detail is `type`. */
+export function narrowBigInteger(value: bigint, type: IntegerType): number | bigint {
+  return isInRange(value, type) ? wrapInteger(value, type) : throwFault('overflow', type);
+}
+
 export function roundHalfToEven(value: number): number {
   const rounded = Math.round(value);
   return Math.abs(value % 1) === 0.5 && rounded % 2 !== 0 ? rounded - 1 : rounded;

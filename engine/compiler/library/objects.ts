@@ -20,6 +20,10 @@ export function defineClass(
   constructor.prototype = Object.assign(prototype, members, { runtimeClass: prototype, typeName });
 }
 
+export function getBaseClass(runtimeClass: RuntimeClass): RuntimeClass | null {
+  return Object.getPrototypeOf(runtimeClass);
+}
+
 /** Gives an array a class, for virtual calls and type tests. The first class that it gets stays. */
 export function tagArray<Target extends Partial<RuntimeClass> | null>(
   array: Target,

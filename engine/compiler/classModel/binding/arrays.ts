@@ -18,7 +18,7 @@ import type { ExpressionOf, ExpressionSyntax } from '../syntaxTree';
 import type { Binder } from './Binder';
 import { bindArguments } from './callArguments';
 import { bindIndexer, callNamedMethod } from './calls';
-import { canConvert, findCommonType } from './conversions';
+import { canConvert, canConvertType, findCommonType } from './conversions';
 import { emitCall } from './emitCall';
 import type { Argument, Operand, TargetTyped, Value } from './operands';
 import { createTargetTyped, createValue, ERROR_VALUE, isError } from './operands';
@@ -234,6 +234,14 @@ function addSpread(
   return binder.callHelper('AddAll', [itemType, elementType], [collection, items, convert], span);
 }
 
+/** Returns the array type that a struct of the library, such as a span, is a view of. */
+function findViewedArrayType(binder: Binder, type: Type): Type | null {
+  if (type.kind !== 'named' || !type.definition.isLibrary || !hasCategory(type, 'struct'))
+    return null;
+  const arrayType = type.typeArguments.length === 1 && getArrayType(type.typeArguments[0]);
+  return arrayType && canConvertType(binder, arrayType, type) ? arrayType : null;
+}
+
 export function bindCollection(binder: Binder, syntax: ExpressionOf<'collection'>): TargetTyped {
   const elements = bindElements(
     binder,
@@ -242,6 +250,8 @@ export function bindCollection(binder: Binder, syntax: ExpressionOf<'collection'
   const isSpread = (index: number) => syntax.elements[index].isSpread;
 
   function canConvertTo(type: Type): boolean {
+    const arrayType = findViewedArrayType(binder, type);
+    if (arrayType) return canConvertTo(arrayType);
     const elementType = hasRole(type, 'string') ? undefined : findSequenceElementType(binder, type);
     return (
       !!elementType &&
@@ -252,6 +262,8 @@ export function bindCollection(binder: Binder, syntax: ExpressionOf<'collection'
   }
 
   function convertTo(type: Type): Value {
+    const arrayType = findViewedArrayType(binder, type);
+    if (arrayType) return binder.convert(convertTo(arrayType), type, syntax);
     const elementType = findSequenceElementType(binder, type) as Type;
     if (type.kind === 'array' && !elements.some((_element, index) => isSpread(index)))
       return createArrayLiteral(binder, elementType, elements);

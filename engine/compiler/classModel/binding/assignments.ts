@@ -268,18 +268,18 @@ function narrowResult(
   ).code;
 }
 
-/** Returns null unless `syntax` is `+=` or `-=` on an event that declares its accessors. */
+/** Returns null unless `syntax` is `+=` or `-=` on an event, outside the accessor that it calls. */
 function bindEventAccessor(
   binder: Binder,
   { member, owner, receiver, type }: PropertyAccess,
   { operator, value }: ExpressionOf<'assignment'>,
 ): Value | null {
-  if (member.getter || (operator !== '+' && operator !== '-')) return null;
+  if (operator !== '+' && operator !== '-') return null;
   const [accessor] = listDeclaredMethods(
     owner,
     `${operator === '+' ? 'add' : 'remove'} ${member.name}`,
   );
-  if (!accessor) return null;
+  if (!accessor || accessor.member === binder.environment.method) return null;
   const handler = binder.bindConverted(value, type);
   return createValue(
     VOID_TYPE,

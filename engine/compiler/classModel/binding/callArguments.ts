@@ -87,7 +87,11 @@ export function resolveOrReport(
   return null;
 }
 
-function passByReference(binder: Binder, { operand, span }: Argument, type: Type): Expression {
+export function passByReference(
+  binder: Binder,
+  { operand, span }: Argument,
+  type: Type,
+): Expression {
   const value = operand.kind === 'targetTyped' ? operand.convertTo(type) : operand;
   if (value.kind === 'value' && value.type.kind === 'error') return NULL;
   if (value.kind !== 'value' || value.storage !== 'variable' || !isPlace(value.code))

@@ -139,7 +139,7 @@ function findStandardConversion(
     )
       return (code) => convertNumber(code, fromNumeric, toNumeric);
     if (isExplicit && fromNumeric === 'bigInteger' && !isFloatType(toNumeric))
-      return (code) => callLibrary('convertChecked', code, createConstant(toNumeric));
+      return (code) => callLibrary('narrowBigInteger', code, createConstant(toNumeric));
     return isExplicit ? createNumericConversion(binder, fromNumeric, toNumeric) : null;
   }
 

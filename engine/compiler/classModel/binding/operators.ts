@@ -313,11 +313,11 @@ function liftBinary(
     [left, right].some(({ type }) => hasRole(type, 'nullable')) &&
     isValueType(left.type) &&
     isValueType(right.type);
-  if (
-    !isLifted ||
-    (hasRole(stripNullable(left.type), 'boolean') && (operator === '&' || operator === '|'))
-  )
-    return null;
+  if (!isLifted) return null;
+  if (hasRole(stripNullable(left.type), 'boolean') && (operator === '&' || operator === '|')) {
+    const helperName = operator === '&' ? 'AndNullable' : 'OrNullable';
+    return binder.callHelper(helperName, [], [left, right], span);
+  }
   const effects: Expression[] = [];
   const [first, second] = [left, right].map((value) => ({
     ...captureOperand(value, effects),

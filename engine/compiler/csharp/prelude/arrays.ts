@@ -1,4 +1,5 @@
 import { listIntegers, writeEach } from '../../classModel/writeRepeated';
+import { UNTYPED_LIST_MEMBERS } from './wrapperCollections';
 
 /** The binder reads the elements from the first field, at the index that `GetOffset` returns. */
 function writeRectangularArray(rank: number): string {
@@ -184,7 +185,7 @@ public abstract class Array : ICollection, ICloneable {
 }
 
 /// The members of T[]. Here "this" is the array itself.
-sealed class ArrayObject<T> : Array, IList<T>, IReadOnlyList<T> {
+sealed class ArrayObject<T> : Array, IList<T>, IReadOnlyList<T>, IList {
   T[] Items => Native.Reinterpret<ArrayObject<T>, T[]>(this);
   [NativeLength] public override int Length => Items.Length;
   public override int GetLength(int dimension) => dimension == 0 ? Length : throw new IndexOutOfRangeException();
@@ -212,6 +213,7 @@ sealed class ArrayObject<T> : Array, IList<T>, IReadOnlyList<T> {
   int IReadOnlyCollection<T>.Count => Length;
   bool ICollection<T>.Contains(T item) => IndexOf(Items, item) >= 0;
   int IList<T>.IndexOf(T item) => IndexOf(Items, item);
+  ${UNTYPED_LIST_MEMBERS}
   static Exception CreateFixedSizeError() => new NotSupportedException("Collection was of a fixed size.");
   void ICollection<T>.Add(T item) => throw CreateFixedSizeError();
   void ICollection<T>.Clear() => throw CreateFixedSizeError();

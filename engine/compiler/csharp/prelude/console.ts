@@ -19,17 +19,20 @@ namespace System {
       else output.Write(value);
     }
     ${writeOutputMethods('public static')}
-    public static TextReader In => input ??= new StandardInput();
+    public static TextReader In => input ??= new StreamReader(OpenStandardInput());
     public static string ReadLine() => In.ReadLine();
     public static int Read() => In.Read();
     public static void SetIn(TextReader newIn) => input = Arguments.RequireNonNull(newIn, "newIn");
     public static void SetOut(TextWriter newOut) => output = Arguments.RequireNonNull(newOut, "newOut");
     public static void SetError(TextWriter newError) => error = Arguments.RequireNonNull(newError, "newError");
+    public static Stream OpenStandardInput() => new Stream(null);
+    public static Stream OpenStandardOutput() => new Stream(new StandardWriter(false));
+    public static void SetCursorPosition(int left, int top) {}
     public static bool IsInputRedirected => true;
     public static bool IsOutputRedirected => true;
     public static ConsoleKeyInfo ReadKey(bool intercept = false) => new ConsoleKeyInfo((char)Math.Max(0, Read()));
-    public static TextWriter Out => output ?? new TextWriter(text => Native.WriteOutput(text));
-    public static TextWriter Error => error ?? new TextWriter(text => Native.WriteError(text));
+    public static TextWriter Out => output ?? new StandardWriter(false);
+    public static TextWriter Error => error ?? new StandardWriter(true);
     public static ConsoleColor ForegroundColor { get; set; }
     public static ConsoleColor BackgroundColor { get; set; }
     public static string Title { get; set; }

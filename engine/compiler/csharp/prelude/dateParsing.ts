@@ -21,6 +21,24 @@ public readonly partial struct DateTime {
   }
 }
 
+public readonly partial struct TimeSpan {
+  public static TimeSpan Parse(string s, IFormatProvider provider = null) => TryParse(Arguments.RequireNonNull(s, "input"), out TimeSpan result)
+    ? result
+    : throw new FormatException("String '" + s + "' was not recognized as a valid TimeSpan.");
+
+  /// Reads [-][days.]hours:minutes[:seconds[.fraction]]. Other text with digits is unsupported, not invalid.
+  public static bool TryParse(string s, out TimeSpan result) {
+    result = default;
+    if (s == null || !s.Any(char.IsDigit)) return false;
+    var match = Text.RegularExpressions.Regex.Match(s.Trim(), @"^(-)?(?:(\d{1,6})\.)?([01]?\d|2[0-3]):([0-5]?\d)(?::([0-5]?\d)(?:\.(\d{1,7}))?)?$");
+    if (!match.Success) return Helpers.Refuse<bool>("TimeSpan.Parse(\"" + s + "\")");
+    int ReadGroup(int number) => int.Parse("0" + match.Groups[number].Value);
+    result = new TimeSpan(ReadGroup(2), ReadGroup(3), ReadGroup(4), ReadGroup(5)) + FromTicks(int.Parse(match.Groups[6].Value.PadRight(7, '0')));
+    if (match.Groups[1].Success) result = -result;
+    return true;
+  }
+}
+
 sealed class DateParser(string text) {
   int position, year = -1, month = -1, day = -1, hour, minute, second, meridiemIndex = -1;
 

@@ -15,6 +15,7 @@ import { ENUMS } from './enums';
 import { EXCEPTIONS } from './exceptions';
 import { GAME_MATH } from './gameMath';
 import { GAME_SCRIPTS } from './gameScripts';
+import { writeGeometry } from './geometry';
 import { HASH_COLLECTIONS } from './hashCollections';
 import { HASHTABLE } from './hashtable';
 import { HELPERS } from './helpers';
@@ -38,6 +39,7 @@ import { TEXT } from './text';
 import { TEXT_STREAMS } from './textStreams';
 import { TIME } from './time';
 import { TUPLES } from './tuples';
+import { WRAPPER_COLLECTIONS } from './wrapperCollections';
 import { writeCustomBlocks, writeGameplayApi } from './writeGameplayApi';
 
 const STANDARD_SOURCES = {
@@ -72,6 +74,7 @@ const STANDARD_SOURCES = {
   TEXT_STREAMS,
   TIME,
   TUPLES,
+  WRAPPER_COLLECTIONS,
 };
 
 let standardTrees: SyntaxTree[] | undefined;
@@ -89,7 +92,10 @@ function parseSources(sources: Record<string, string>): SyntaxTree[] {
 export function getPreludeTrees({ target, customBlocks = [] }: CompilationInput): SyntaxTree[] {
   standardTrees ??= parseSources(STANDARD_SOURCES);
   if (target === 'console') {
-    consoleTrees ??= [...standardTrees, ...parseSources({ MATH: writeMath(target), TASKS })];
+    consoleTrees ??= [
+      ...standardTrees,
+      ...parseSources({ MATH: writeMath(target), GEOMETRY: writeGeometry(), TASKS }),
+    ];
     return consoleTrees;
   }
   gameTrees ??= parseSources({

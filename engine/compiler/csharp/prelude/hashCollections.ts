@@ -3,7 +3,7 @@ import { writeDictionaryMembers, writeSetMembers } from './sharedCollectionMembe
 export const HASH_COLLECTIONS = String.raw`
 namespace System.Collections.Generic;
 
-public class Dictionary<TKey, TValue> : IDictionary<TKey, TValue>, IReadOnlyDictionary<TKey, TValue>, ICollection {
+public class Dictionary<TKey, TValue> : IDictionary<TKey, TValue>, IReadOnlyDictionary<TKey, TValue>, IDictionary {
   readonly HashTable<TKey, TValue> table;
   public Dictionary(IEqualityComparer<TKey> comparer = null) { table = Helpers.CreateTable<TKey, TValue>(comparer); }
   public Dictionary(int capacity, IEqualityComparer<TKey> comparer = null) : this(comparer) {
@@ -50,7 +50,8 @@ public class Dictionary<TKey, TValue> : IDictionary<TKey, TValue>, IReadOnlyDict
     : ObjectModel.ReadOnlyCollection<TValue>(dictionary.Select(pair => pair.Value), () => dictionary.Count) {}
 
   public Enumerator GetEnumerator() => new Enumerator(table);
-  public sealed class Enumerator : IEnumerator<KeyValuePair<TKey, TValue>> {
+  IEnumerator<KeyValuePair<TKey, TValue>> IEnumerable<KeyValuePair<TKey, TValue>>.GetEnumerator() => GetEnumerator();
+  public struct Enumerator : IEnumerator<KeyValuePair<TKey, TValue>> {
     readonly HashTable<TKey, TValue> table;
     readonly int version;
     int slot = -1;

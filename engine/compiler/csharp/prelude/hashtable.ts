@@ -5,7 +5,7 @@
 export const HASHTABLE = String.raw`
 namespace System.Collections;
 
-public class Hashtable : ICollection, ICloneable {
+public class Hashtable : IDictionary, ICloneable {
   const float LoadFactor = 0.72f;
   const int HashPrime = 101;
   static readonly int[] BucketCounts = {
@@ -21,6 +21,12 @@ public class Hashtable : ICollection, ICloneable {
 
   public Hashtable(int capacity = 0) { buckets = new DictionaryEntry[GetBucketCount((int)(capacity / LoadFactor))]; }
   static int GetBucketCount(int minimum) => minimum <= BucketCounts[^1] ? BucketCounts.First(count => count >= minimum) : throw new OutOfMemoryException();
+  public Hashtable(IDictionary d) : this(d.Count) {
+    foreach (DictionaryEntry entry in d) Add(entry.Key, entry.Value);
+  }
+  public bool IsReadOnly => false;
+  public bool IsFixedSize => false;
+  public bool IsSynchronized => false;
   public int Count => indicesByKey.Count;
   public ICollection Keys => new EntryProjection(this, entry => entry.Key);
   public ICollection Values => new EntryProjection(this, entry => entry.Value);

@@ -1,3 +1,6 @@
+import { writeEach } from '../../classModel/writeRepeated';
+import { INTEGER_ROWS } from './numbers';
+
 /** What the compiler calls for language constructs, and the default equality and order of a `T`. */
 export const HELPERS = String.raw`
 namespace System;
@@ -21,6 +24,8 @@ static partial class Helpers {
   /// .NET runs a filter before the finally blocks that the exception leaves.
   public static bool CheckFilterOrder() => !Native.HasRunFinalizer() || Refuse<bool>("an exception filter with effects, around a finally block");
 
+  public static bool? AndNullable(bool? first, bool? second) => first == false || second == false ? false : first == null ? null : second;
+  public static bool? OrNullable(bool? first, bool? second) => first == true || second == true ? true : first == null ? null : second;
   public static bool HasUsedLock;
   public static void EnterLock(object target) => HasUsedLock = true;
   public static Span<T> CreateSpan<T>(T[] items) => new Span<T>(items);
@@ -89,6 +94,7 @@ static partial class Helpers {
     "nullReference" => new NullReferenceException(),
     "indexOutOfRange" => new IndexOutOfRangeException(),
     "divideByZero" => new DivideByZeroException(),
+    "overflow" when detail != "" => new OverflowException("Value was either too large or too small for " + DescribeInteger(detail) + "."),
     "overflow" or "negativeLength" => new OverflowException(),
     "outOfMemory" => new OutOfMemoryException(),
     "invalidFormat" => new FormatException(detail),
@@ -97,6 +103,7 @@ static partial class Helpers {
     "invalidCast" => new InvalidCastException("Unable to cast object of type '" + detail.Replace("\n", "' to type '") + "'."),
     _ => null,
   };
+  static string DescribeInteger(string type) => type switch { ${writeEach(INTEGER_ROWS, ({ type, description }) => `"${type}" => "${description}",`)} _ => type };
   public static string DescribeException(Exception exception) => exception.GetType().Name + ": " + exception.Message;
 }
 

@@ -1,7 +1,9 @@
+import { UNTYPED_LIST_MEMBERS } from './wrapperCollections';
+
 export const LIST = String.raw`
 namespace System.Collections.Generic;
 
-public class List<T> : IList<T>, IReadOnlyList<T>, ICollection {
+public class List<T> : IList<T>, IReadOnlyList<T>, IList {
   internal T[] items;
   internal int size, version;
   public List(int capacity = 0) { items = new T[Arguments.RequireCount(capacity, "capacity")]; }
@@ -138,9 +140,11 @@ public class List<T> : IList<T>, IReadOnlyList<T>, ICollection {
     Array.Sort(items, index, count, comparer);
     version++;
   }
+  ${UNTYPED_LIST_MEMBERS}
 
   public Enumerator GetEnumerator() => new Enumerator(this);
-  public sealed class Enumerator : IEnumerator<T> {
+  IEnumerator<T> IEnumerable<T>.GetEnumerator() => GetEnumerator();
+  public struct Enumerator : IEnumerator<T> {
     readonly List<T> list;
     readonly int version;
     int index;

@@ -24,6 +24,7 @@ static class Native {
 
   public static extern RuntimeClass GetClass<T>();
   public static extern RuntimeClass GetClassOf(object value);
+  public static extern RuntimeClass GetBaseClass(RuntimeClass runtimeClass);
   public static extern string GetTypeName(object value);
   public static extern int GetIdentityHash(object value);
   public static extern bool AreSameReference(object first, object second, bool refusesStrings);

@@ -202,10 +202,19 @@ namespace System.Globalization {
     AllowExponent = 128, Float = 167, Any = 511, AllowHexSpecifier = 512, HexNumber = 515,
   }
   public sealed class CultureInfo : IFormatProvider {
-    CultureInfo() {}
-    public static CultureInfo InvariantCulture { get; } = new CultureInfo();
+    public CultureInfo(string name) {
+      if (name != "") Native.ThrowFault("unsupported", "the culture '" + name + "'");
+    }
+    public DateTimeFormatInfo DateTimeFormat => new DateTimeFormatInfo();
+    public static CultureInfo InvariantCulture { get; } = new CultureInfo("");
     public static CultureInfo CurrentCulture { get; set; } = InvariantCulture;
     public TextInfo TextInfo => new TextInfo();
+  }
+  public sealed class DateTimeFormatInfo : IFormatProvider {
+    internal DateTimeFormatInfo() {}
+    public string GetMonthName(int month) => new DateTime(1, month, 1).ToString("MMMM");
+    public string GetAbbreviatedMonthName(int month) => GetMonthName(month)[..3];
+    public string GetDayName(DayOfWeek dayofweek) => dayofweek.ToString();
   }
   public sealed class TextInfo {
     internal TextInfo() {}
@@ -227,6 +236,24 @@ namespace System.Numerics {
   public struct BigInteger : IFormattable, ${writeValueInterfaces('BigInteger')} {
     public const BigInteger Zero = 0, One = 1, MinusOne = -1;
     static BigInteger Construct(BigInteger value) => value;
+    static BigInteger Construct(decimal value) => (BigInteger)value;
+    static BigInteger Construct(ulong value) => value;
+    static BigInteger Construct(byte[] value) {
+      BigInteger bits = value.Reverse().Aggregate(Zero, (sum, item) => sum << 8 | item);
+      return value.Length > 0 && value[^1] >= 128 ? bits - (One << 8 * value.Length) : bits;
+    }
+    public byte[] ToByteArray() {
+      BigInteger value = this;
+      return Enumerable.Range(0, (int)GetBitLength() / 8 + 1).Select(index => (byte)(value >> 8 * index & 255)).ToArray();
+    }
+    /// A first hexadecimal digit of 8 or more makes the number negative.
+    public static BigInteger Parse(string s, NumberStyles style, IFormatProvider provider = null) {
+      if (!style.HasFlag(NumberStyles.AllowHexSpecifier)) return Parse(NumberParser.RequirePlain(s, style));
+      BigInteger bits = Native.ParseInteger(s = s.Trim(), 16) ?? Parse("");
+      return s[0] >= '8' ? bits - (One << 4 * s.Length) : bits;
+    }
+    static BigInteger Construct(int value) => value;
+    static BigInteger Construct(uint value) => value;
     static BigInteger Construct(long value) => value;
     static BigInteger Construct(double value) => (BigInteger)value;
     public bool IsZero => this == 0;

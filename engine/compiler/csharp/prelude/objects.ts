@@ -33,6 +33,8 @@ public class Object {
 public abstract class ValueType {}
 
 public abstract class Delegate {
+  [Library("combineDelegates")] public static extern Delegate Combine(Delegate a, Delegate b);
+  [Library("removeDelegate")] public static extern Delegate Remove(Delegate a, Delegate value);
   public Delegate[] GetInvocationList() => Native.ListInvocations(this);
   public override bool Equals(object obj) => obj is Delegate && Native.AreDelegatesEqual(this, obj);
   public override int GetHashCode() => 0;
@@ -43,10 +45,11 @@ public sealed class Type {
   static readonly HashTable<RuntimeClass, Type> types = Native.CreateHashTable<RuntimeClass, Type>(null, null);
   internal EnumTable EnumTable;
   readonly string text;
-  Type(string text) { this.text = text; }
+  readonly RuntimeClass runtimeClass;
+  Type(RuntimeClass runtimeClass) { (this.runtimeClass, text) = (runtimeClass, runtimeClass.TypeName); }
   internal static Type FromClass(RuntimeClass runtimeClass) {
     int slot = types.FindSlot(runtimeClass);
-    if (slot < 0) slot = types.AddEntry(runtimeClass, new Type(runtimeClass.TypeName));
+    if (slot < 0) slot = types.AddEntry(runtimeClass, new Type(runtimeClass));
     return types.Values[slot];
   }
   /// That of a generic type names the assemblies of its arguments.
@@ -62,9 +65,17 @@ public sealed class Type {
   }
   public static TypeCode GetTypeCode(Type type) =>
     type.IsEnum ? Helpers.Refuse<TypeCode>("the TypeCode of an enum") : type.text == "System." + type.Name && Enum.TryParse(type.Name, out TypeCode code) ? code : TypeCode.Object;
+  Type Parent => Native.GetBaseClass(runtimeClass) is RuntimeClass parent ? FromClass(parent) : null;
+  bool DerivesFrom(Type type) => Parent != null && (Parent == type || Parent.DerivesFrom(type));
+  /// The collections here have base classes that those of .NET lack.
+  public Type BaseType => text.StartsWith("System.Collections.") ? Helpers.Refuse<Type>("the BaseType of " + text)
+    : DerivesFrom(typeof(Enum)) ? typeof(Enum) : Parent;
+  public bool IsSubclassOf(Type c) => BaseType != null && (BaseType == c || BaseType.IsSubclassOf(c));
+  public bool IsValueType => DerivesFrom(typeof(ValueType)) && this != typeof(Enum);
+  public string Namespace => text.Split('[')[0].LastIndexOf('.') is >= 0 and int end ? text.Substring(0, end) : null;
   public bool IsArray => Name.EndsWith(']');
   public bool IsPrimitive => !IsEnum && GetTypeCode(this) is >= TypeCode.Boolean and <= TypeCode.Double;
-  public bool IsEnum => EnumTable != null;
+  public bool IsEnum => DerivesFrom(typeof(Enum));
   public override string ToString() => text;
 }
 

@@ -8,6 +8,14 @@ export function writeDictionaryMembers(duplicateText = 'key'): string {
       this[key] = value;
       return true;
     }
+    IDictionary Untyped => Helpers.Refuse<IDictionary>("a generic dictionary as IDictionary");
+    object IDictionary.this[object key] { get => Untyped[key]; set => Untyped[key] = value; }
+    ICollection IDictionary.Keys => Untyped.Keys;
+    ICollection IDictionary.Values => Untyped.Values;
+    void IDictionary.Add(object key, object value) => Untyped.Add(key, value);
+    void IDictionary.Remove(object key) => Untyped.Remove(key);
+    bool IDictionary.Contains(object key) => key is TKey typed && ContainsKey(typed);
+    IDictionaryEnumerator IDictionary.GetEnumerator() => Untyped.GetEnumerator();
     public bool Remove(TKey key, out TValue value) => TryGetValue(key, out value) && Remove(key);
     public bool ContainsValue(TValue value) => Values.Contains(value);
     public TValue GetValueOrDefault(TKey key, TValue defaultValue = default) => TryGetValue(key, out TValue value) ? value : defaultValue;`;

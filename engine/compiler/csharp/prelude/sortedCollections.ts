@@ -1,7 +1,7 @@
 import { writeDictionaryMembers, writeSetMembers } from './sharedCollectionMembers';
 
 function writeSortedDictionary(name: string, duplicateText: string, ownMembers: string): string {
-  return `public class ${name}<TKey, TValue> : IDictionary<TKey, TValue>, IReadOnlyDictionary<TKey, TValue> {
+  return `public class ${name}<TKey, TValue> : IDictionary<TKey, TValue>, IReadOnlyDictionary<TKey, TValue>, IDictionary {
     readonly SortedTable<TKey, TValue> table;
     public ${name}(IComparer<TKey> comparer = null) { table = Native.CreateSortedTable<TKey, TValue>(Helpers.GetComparison(comparer)); }
     public ${name}(IDictionary<TKey, TValue> dictionary, IComparer<TKey> comparer = null) : this(comparer) {

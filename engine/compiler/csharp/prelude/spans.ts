@@ -56,6 +56,15 @@ public readonly struct ReadOnlySpan<T> {
   public T this[Index index] => this[index.GetOffset(Length)];
 }
 
+public static class Buffer {
+  /// Copies whole elements between arrays of one type.
+  public static void BlockCopy<T>(T[] src, int srcOffset, T[] dst, int dstOffset, int count) {
+    int size = default(T) is byte ? 1 : BitConverter.GetBytes(default(T)).Length;
+    if (srcOffset % size != 0 || dstOffset % size != 0 || count % size != 0) Native.ThrowFault("unsupported", "Buffer.BlockCopy of a part of an element");
+    Array.Copy(src, srcOffset / size, dst, dstOffset / size, count / size);
+  }
+}
+
 public static class MemoryExtensions {
   public static Span<T> AsSpan<T>(this T[] items, int start = 0) => new Span<T>(items).Slice(start);
   public static Span<T> AsSpan<T>(this T[] items, int start, int length) => new(items, start, length);

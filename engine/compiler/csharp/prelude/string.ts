@@ -38,6 +38,8 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   }
   public void CopyTo(int sourceIndex, char[] destination, int destinationIndex, int count) => ToCharArray(sourceIndex, count).CopyTo(destination, destinationIndex);
   public object Clone() => this;
+  [Library("normalize")] extern string NormalizeTo(string form);
+  public string Normalize(NormalizationForm normalizationForm = NormalizationForm.FormC) => NormalizeTo("NF" + normalizationForm.ToString().Substring("Form".Length));
   public static string Intern(string str) => str;
   public TypeCode GetTypeCode() => TypeCode.String;
   public static string Copy(string str) => str;

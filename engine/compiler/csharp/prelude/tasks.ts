@@ -125,6 +125,7 @@ namespace System.Threading.Tasks {
       return task;
     }
 
+    public static TaskFactory Factory => new TaskFactory();
     public static Task CompletedTask => FromResult(true);
     public static Task<TResult> FromResult<TResult>(TResult result) {
       var task = new Task<TResult>();
@@ -201,6 +202,11 @@ namespace System.Threading.Tasks {
     public new Task<TResult> ConfigureAwait(bool continueOnCapturedContext) => this;
     public Task ContinueWith(Action<Task<TResult>> continuationAction) => RunAfter(this, () => continuationAction(this));
     public Task<TNewResult> ContinueWith<TNewResult>(Func<Task<TResult>, TNewResult> continuationFunction) => RunAfter(this, () => continuationFunction(this));
+  }
+
+  public sealed class TaskFactory {
+    public Task StartNew(Action action) => Task.RunAfter(Task.CompletedTask, action);
+    public Task<TResult> StartNew<TResult>(Func<TResult> function) => Task.RunAfter(Task.CompletedTask, function);
   }
 
   public sealed class TaskCompletionSource<TResult> {

@@ -162,6 +162,8 @@ namespace System.Text {
     public bool Equals(StringBuilder sb) => ToString() == sb?.ToString();
   }
 
+  public enum NormalizationForm { FormC = 1, FormD = 2, FormKC = 5, FormKD = 6 }
+
   public sealed class Encoding {
     readonly bool isAscii;
     Encoding(bool isAscii) { this.isAscii = isAscii; }

@@ -16,18 +16,19 @@ export function writeOutputMethods(modifiers: string): string {
 export const TEXT_STREAMS = String.raw`
 namespace System.IO;
 
-public class TextWriter : IDisposable {
-  readonly Action<string> writeText;
+public abstract class TextWriter : IDisposable {
   protected bool isClosed;
-  internal TextWriter(Action<string> writeText) { this.writeText = writeText; }
-  public void Write(string value) => writeText(isClosed ? throw new ObjectDisposedException(null, "Cannot write to a closed TextWriter.") : value ?? "");
+  internal TextWriter() {}
+  internal abstract void WriteText(string text);
+  public void Write(string value) => WriteText(isClosed ? throw new ObjectDisposedException(null, "Cannot write to a closed TextWriter.") : value ?? "");
   ${writeOutputMethods('public')}
-  public void Flush() {}
+  public virtual void Flush() {}
   public void Close() => Dispose();
   public virtual void Dispose() {}
 }
 
-public sealed class StringWriter(StringBuilder sb) : TextWriter(text => sb.Append(text)) {
+public sealed class StringWriter(StringBuilder sb) : TextWriter {
+  internal override void WriteText(string text) => sb.Append(text);
   public StringWriter() : this(new StringBuilder()) {}
   public StringBuilder GetStringBuilder() => sb;
   public override void Dispose() => isClosed = true;
@@ -70,7 +71,44 @@ public sealed class StringReader(string s) : TextReader {
   public override void Dispose() => text = null;
 }
 
-sealed class StandardInput : TextReader {
+/// Only the standard streams exist.
+public sealed class Stream : IDisposable {
+  internal readonly TextWriter writer;
+  internal Stream(TextWriter writer) { this.writer = writer; }
+  public void Dispose() {}
+}
+
+/// As in .NET, text is written when the buffer is full or flushed.
+public sealed class StreamWriter : TextWriter {
+  const int BufferLength = 1024;
+  readonly Stream stream;
+  string buffer = "";
+  public bool AutoFlush { get; set; }
+  public StreamWriter(Stream stream) { this.stream = stream; }
+  internal override void WriteText(string text) {
+    buffer += text;
+    for (; buffer.Length > BufferLength; buffer = buffer.Substring(BufferLength)) stream.writer.Write(buffer.Substring(0, BufferLength));
+    if (AutoFlush) Flush();
+  }
+  public override void Flush() {
+    stream.writer.Write(buffer);
+    buffer = "";
+  }
+  public override void Dispose() {
+    Flush();
+    isClosed = true;
+  }
+}
+
+sealed class StandardWriter(bool isError) : TextWriter {
+  internal override void WriteText(string text) {
+    if (isError) Native.WriteError(text);
+    else Native.WriteOutput(text);
+  }
+}
+
+public sealed class StreamReader(Stream stream) : TextReader {
+  public bool EndOfStream => Peek() < 0;
   public override int Peek() => Native.PeekInputCharacter();
   public override int Read() => Native.ReadInputCharacter();
   public override string ReadLine() => Native.ReadInputLine();

@@ -30,7 +30,7 @@ namespace System {
 
   public enum DayOfWeek { Sunday, Monday, Tuesday, Wednesday, Thursday, Friday, Saturday }
 
-  public readonly struct TimeSpan : IFormattable, ${writeValueInterfaces('TimeSpan')} {
+  public readonly partial struct TimeSpan : IFormattable, ${writeValueInterfaces('TimeSpan')} {
     public long Ticks { get; }
     public TimeSpan(long ticks) { Ticks = ticks; }
     public TimeSpan(int hours, int minutes, int seconds) : this(0, hours, minutes, seconds) {}

@@ -20,6 +20,7 @@ function writeTuple(name: 'Tuple' | 'ValueTuple', count: number): string {
       ${join((index) => `if (order == 0) order = Helpers.Compare(Item${index}, other.Item${index});`, ' ')}
       return order;
     }
+    ${isClass && count > 1 ? `public Value${type} ToValueTuple() => new(${join((index) => `Item${index}`, ', ')});` : ''}
     ${isClass ? `public void Deconstruct(${join((index) => `out T${index} item${index}`, ', ')}) { ${join((index) => `item${index} = Item${index};`, ' ')} }` : ''}
   }
   public static partial class ${name} {

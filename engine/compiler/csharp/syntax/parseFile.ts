@@ -37,11 +37,15 @@ function scanImport(parser: CSharpParser): ImportSyntax | null {
 
 function isAtTypeDeclaration(parser: CSharpParser): boolean {
   let distance = 0;
+  while (parser.isAt('[', distance)) {
+    while (!parser.isAt(']', distance) && parser.peek(distance).kind !== 'end') distance++;
+    distance++;
+  }
+  const firstModifier = parser.peek(distance).text;
   while (isAtModifier(parser, distance)) distance++;
   return (
-    parser.isAt('[') ||
     isAtTypeKeyword(parser, distance) ||
-    ['public', 'private', 'protected', 'internal'].some((keyword) => parser.isAt(keyword))
+    ['public', 'private', 'protected', 'internal'].includes(firstModifier)
   );
 }
 

@@ -18,6 +18,7 @@ import { lowerAsyncMethod } from '../asyncFunctions';
 import type { CSharpParser } from './CSharpParser';
 import { parseArguments } from './parseArguments';
 import { parseVariableInitializer } from './parseCreation';
+import { createFieldEvent, parseEventAccessors } from './parseEvent';
 import {
   parseAttributes,
   parseMemberBody,
@@ -140,46 +141,12 @@ function parseAccessors(
   return { ...accessors, initializer };
 }
 
-/** An event is an automatic property, so that an interface can have one. */
-function toEvent(field: FieldSyntax, type: TypeSyntax): PropertySyntax {
-  const accessor = { modifiers: new Set<string>(), body: null, start: field.start, end: field.end };
-  return { ...field, kind: 'property', type, parameters: [], getter: accessor, setter: accessor };
-}
-
-/** The event is a property without a getter or a setter. `+=` and `-=` call its two methods. */
-function parseEventAccessors(
-  parser: CSharpParser,
-  prefix: Prefix,
-  type: TypeSyntax,
-  name: Identifier,
-): MemberSyntax[] {
-  const accessors = parser.parseBraced((): MethodSyntax => {
-    if (!parser.isAt('add') && !parser.isAt('remove'))
-      parser.fail('expectedToken', { token: 'add' });
-    const { text, start } = parser.advance();
-    return {
-      kind: 'method',
-      ...prefix,
-      name: { ...name, text: `${text} ${name.text}` },
-      returnType: null,
-      typeParameters: [],
-      parameters: [{ name: { start, end: start, text: 'value' }, type }],
-      ...parseMemberBody(parser),
-      ...parser.getSpanFrom(start),
-    };
-  });
-  const event = { ...prefix, name, type, ...parser.getSpanFrom(prefix.start) };
-  return [
-    { kind: 'property', ...event, parameters: [], getter: null, setter: null, initializer: null },
-    ...accessors,
-  ];
-}
-
 function parseFields(
   parser: CSharpParser,
   prefix: Prefix,
   type: TypeSyntax,
   firstName: Identifier,
+  isInInterface: boolean,
 ): MemberSyntax[] {
   const fields: FieldSyntax[] = [];
   do {
@@ -194,7 +161,9 @@ function parseFields(
     });
   } while (parser.accept(','));
   parser.expect(';');
-  return prefix.modifiers.has('event') ? fields.map((field) => toEvent(field, type)) : fields;
+  return prefix.modifiers.has('event')
+    ? fields.flatMap((field) => createFieldEvent({ ...field, type }, isInInterface))
+    : fields;
 }
 
 /** Parses the `IShape.` of an explicit implementation, and stops before the member's name. */
@@ -215,6 +184,7 @@ export function parseMember(
   parser: CSharpParser,
   prefix: Prefix,
   typeName: string,
+  isInInterface: boolean,
 ): MemberSyntax[] {
   // A finalizer is checked as a method. It never runs, which .NET also allows.
   if (parser.accept('~'))
@@ -252,15 +222,15 @@ export function parseMember(
       }),
     ];
   if (prefix.modifiers.has('event') && parser.isAt('{')) {
-    if (explicitInterface) parser.failUnsupported('event', explicitInterface);
-    return parseEventAccessors(parser, prefix, type, name);
+    const head = { ...prefix, name, type, explicitInterface, initializer: null, end: name.end };
+    return parseEventAccessors(parser, head);
   }
   if (isIndexer) parser.require('[');
   const parameters: ParameterSyntax[] = isIndexer
     ? parser.parseList(']', () => parseParameter(parser))
     : [];
   if (!isIndexer && !parser.isAt('{') && !parser.isAt('=>'))
-    return parseFields(parser, prefix, type, name);
+    return parseFields(parser, prefix, type, name, isInInterface);
   return [
     {
       kind: 'property',

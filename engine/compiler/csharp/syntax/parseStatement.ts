@@ -18,7 +18,8 @@ import { scanDeclaration } from './parseArguments';
 import { parseVariableInitializer } from './parseCreation';
 import { parseCaseLabel } from './parseExpression';
 import { createHelperCall } from './parseLiteral';
-import { parseMethodRest } from './parseSignature';
+import { parseRefLocal } from './parseRefLocal';
+import { parseAttributes, parseMethodRest } from './parseSignature';
 import { createNamedType, parseType, scanOrRewind, scanType } from './parseType';
 
 function parseEmbeddedStatement(parser: CSharpParser): StatementSyntax {
@@ -242,6 +243,7 @@ const KEYWORD_STATEMENTS = new Map(
     using: parseUsing,
     lock: parseLock,
     goto: parseGoto,
+    ref: parseRefLocal,
     const: (parser) =>
       finishWithSemicolon(parser, parseVariables(parser, parseType(parser), 'const')),
     throw: (parser, start) =>
@@ -265,6 +267,7 @@ function parseYield(parser: CSharpParser): StatementSyntax {
 
 function parseDeclarationOrExpression(parser: CSharpParser): StatementSyntax {
   const { start } = parser.current;
+  parseAttributes(parser);
   const isStatic = parser.accept('static');
   const isAsync = parser.peek(1).kind !== 'punctuator' && parser.accept('async');
   const isFunction = isStatic || isAsync;

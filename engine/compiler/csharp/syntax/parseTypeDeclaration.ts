@@ -33,13 +33,17 @@ export function isAtTypeKeyword(parser: CSharpParser, distance = 0): boolean {
   return ['class', 'struct', 'interface', 'enum'].some((keyword) => parser.isAt(keyword, distance));
 }
 
-export function parseMembers(parser: CSharpParser, typeName: string): MemberSyntax[] {
+export function parseMembers(
+  parser: CSharpParser,
+  typeName: string,
+  category: TypeCategory,
+): MemberSyntax[] {
   return parser
     .parseBraced(() => {
       const prefix = parsePrefix(parser);
       return isAtTypeKeyword(parser)
         ? [parser.parseNested(() => parseTypeDeclaration(parser, prefix))]
-        : parseMember(parser, prefix, typeName);
+        : parseMember(parser, prefix, typeName, category === 'interface');
     })
     .flat();
 }
@@ -103,7 +107,7 @@ function deferMembers(
   function parseBody(): MemberSyntax[] {
     const lexer = new Lexer(file, createLexicalGrammar(), diagnostics);
     const parsed = parseDeferredBody(lexer, { start, end }, diagnostics, (tokens) =>
-      parseMembers(parser.createInnerParser(tokens), head.name.text),
+      parseMembers(parser.createInnerParser(tokens), head.name.text, head.category),
     );
     return [...primaryConstructors, ...parsed];
   }
@@ -185,7 +189,7 @@ export function parseTypeDeclaration(parser: CSharpParser, prefix: Prefix): Type
       ? parseEnumMembers(parser)
       : parser.isAt(';')
         ? []
-        : parseMembers(parser, name.text);
+        : parseMembers(parser, name.text, category);
   parser.accept(';');
   return {
     ...head,

@@ -1,0 +1,10 @@
+int[] counts = [1, 2];
+ref int last = ref counts[1];
+last += 10;
+var cells = new (int Row, int Column)[1];
+ref var cell = ref cells[0];
+cell.Row = 4;
+int total = 3;
+ref readonly int view = ref total;
+total++;
+Console.WriteLine($"{counts[1]} {cells[0]} {view}");
