@@ -48,7 +48,7 @@ export function guardComplexity({ compilation }: Context, action: () => void): v
 /** Parses the input and declares the library. */
 export function analyzeProgram({ files, target, customBlocks = [] }: CompilationInput): Analysis {
   const libraries = [
-    ...listStandardLibraries(files.map(({ source }) => source).join('\n')),
+    ...listStandardLibraries(files.map(({ source }) => source).join('\n'), target === 'game'),
     ...(target === 'game' ? listGameLibraries(customBlocks) : []),
   ];
   const unit = parseFiles(

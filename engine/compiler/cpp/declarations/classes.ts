@@ -20,6 +20,7 @@ import { expandPack } from '../templates/packs';
 import { requireConstant } from '../expressions/constants';
 import { bindExpression } from '../expressions/bindExpression';
 import { exposeUnionMembers, overlayUnionMembers } from './unions';
+import { listOutOfLineDefinitions } from '../templates/declareTemplate';
 
 export function createClassSymbol(name: string, key: string, parent: Scope): ClassSymbol {
   const scope = new Scope(parent);
@@ -55,11 +56,10 @@ export function declareClassName(
   const existing = context.scope.symbols.get(token.text);
   const type = existing?.kind === 'type' ? existing.getType() : null;
   if (type?.kind === 'class') return type.symbol;
-  // `typeid` can name a class of the global namespace, whose id starts with 0.
-  const idPrefix = context.scope === context.compilation.globalScope ? '0' : '';
+
   const symbol = createClassSymbol(
     token.text,
-    `${token.text}#${idPrefix}${context.compilation.createId()}`,
+    context.compilation.createKey(token.text, context.scope),
     context.scope,
   );
   addSymbol(context, token.text, { ...createTypeSymbol(symbol.type, token), membership });
@@ -110,11 +110,17 @@ function countSubobjects(symbol: ClassSymbol, ancestor: ClassSymbol): number {
 
 function declareBases(context: Context, symbol: ClassSymbol, node: ClassNode): void {
   const bases = node.bases.flatMap((base) =>
-    (base.packNames ? expandPack(context, base.packNames) : [context]).map((inner) => ({
+    (base.isPack ? expandPack(context, base.names) : [context]).map((inner) => ({
       ...base,
       type: resolveType(inner, base.type),
     })),
   );
+  const isParameter = (name: string) =>
+    !!symbol.instanceOf && !!symbol.scope.parent?.symbols.has(name);
+  symbol.hasOnlyDependentBases =
+    bases.length > 0 &&
+    !isPreludeToken(node.token) &&
+    bases.every(({ names }) => names.some(isParameter));
   for (const { type, access, isVirtual } of bases) {
     if (type.kind !== 'class' || type.symbol.node?.specifiers.has('final'))
       fail(context, 'invalidBaseType', { type: formatType(type) });
@@ -190,11 +196,22 @@ export function finishClass(context: Context, symbol: ClassSymbol): void {
   symbol.state = 'complete';
 }
 
+/** Finds the definition of a template's nested class that is written outside the template. */
+function selectNestedDefinition(context: Context, symbol: ClassSymbol): void {
+  const owner = symbol.scope.parent?.owner;
+  const [definition] = owner ? listOutOfLineDefinitions(context, owner, symbol.name) : [];
+  if (definition?.node.kind !== 'class') return;
+  symbol.node = definition.node;
+  symbol.scope = new Scope(definition.scope);
+  symbol.scope.owner = symbol;
+}
+
 /** With `allowsPartial`, a class whose members are still being declared is accepted. */
 export function completeClass(outer: Context, symbol: ClassSymbol, allowsPartial = false): void {
   if (symbol.state === 'complete' || (symbol.state === 'completing' && allowsPartial)) return;
   if (symbol.state === 'invalid') fail(outer, null);
   if (symbol.instanceOf && !symbol.node) selectClassDefinition(outer, symbol, symbol.instanceOf);
+  if (!symbol.node) selectNestedDefinition(outer, symbol);
   const { node } = symbol;
   if (!node?.members || symbol.state === 'completing')
     fail(outer, 'cppIncompleteType', { type: formatType(symbol.type) });

@@ -17,6 +17,7 @@ import {
   destroyObject,
   getDestructor,
   needsDestruction,
+  guardTemporaries,
 } from '../expressions/lifetimes';
 import { getFieldOperand } from '../expressions/names';
 import { assignMemberwise } from '../expressions/operators';
@@ -31,7 +32,7 @@ import { requestFunction } from './functionBodies';
 import { getSignature } from './functions';
 import { resolveType } from './resolveType';
 import { classifyTransfer } from './specialMembers';
-import { storeMember } from './unions';
+import { storeMember, isStoredIn } from './unions';
 
 // A constructor takes the object, its arguments and `isSubobject`, and returns the object. A
 // destructor takes the object and `isSubobject`. Only a complete object handles its virtual bases.
@@ -201,9 +202,12 @@ export function bindConstructorBody(
 
   const isDelegating = initializers.has(owner);
   const bindStep = (part: ClassSymbol | FieldSymbol) => {
-    const statement = {
-      ...evaluate(bindFullExpression(context, () => initializePart(part))),
-      location: node.body ? getLocation(node.token) : undefined,
+    const location = node.body ? getLocation(node.token) : undefined;
+    const statement: Statement = {
+      kind: 'block',
+      body: guardTemporaries(context, () => [
+        { ...evaluate(bindFullExpression(context, () => initializePart(part))), location },
+      ]),
     };
     return {
       statement: owner.virtualBases.some((base) => base === part)
@@ -218,8 +222,14 @@ export function bindConstructorBody(
       body,
     );
   const baseSteps = (isDelegating ? [owner] : listBases(owner)).map(bindStep);
-  const unionMembers = [...initializers.keys()].filter((part) => 'member' in part && part.readFrom);
-  const fieldSteps = isDelegating ? [] : [...owner.fields, ...unionMembers].map(bindStep);
+  const unionMembers = [...initializers.keys()].flatMap((part) =>
+    'member' in part && part.readFrom ? [part] : [],
+  );
+  const fieldSteps = isDelegating
+    ? []
+    : owner.fields
+        .flatMap((field) => [field, ...unionMembers.filter((member) => isStoredIn(member, field))])
+        .map(bindStep);
   const body = nestSteps(fieldSteps, bindStatements(context, node.body ?? []));
   return [
     ...nestSteps(baseSteps, dispatchAsOwner(context, body, isSubobject)),
@@ -237,7 +247,7 @@ export function bindDestructorBody(
   const finalizer = [...listBases(owner), ...owner.fields]
     .reverse()
     .flatMap((part) => destroyPart(context, part, isSubobject));
-  return node.returnedValues.length > 0
+  return body.length > 0 && finalizer.length > 0
     ? [{ kind: 'try', body, finalizer }]
     : [...body, ...finalizer];
 }

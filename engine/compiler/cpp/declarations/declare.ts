@@ -40,7 +40,7 @@ function declareEnum(context: Context, node: DeclarationOf<'enum'>, membership?:
   const symbol: EnumSymbol = { scope: new Scope(context.scope), isScoped, underlyingType };
   const type: Type = {
     kind: 'enum',
-    key: `${token.text}#${context.compilation.createId()}`,
+    key: context.compilation.createKey(token.text, context.scope),
     symbol,
   };
   addSymbol(context, token.text, { ...createTypeSymbol(type, token), membership });

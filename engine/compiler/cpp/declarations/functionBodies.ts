@@ -66,7 +66,7 @@ export function findDefinition(
 /** Schedules the binding of the function's body, and returns the function that it will fill. */
 export function requestFunction(context: Context, symbol: FunctionSymbol): IrFunction {
   const { compilation } = context;
-  if (symbol.node.specifiers.has('constexpr'))
+  if (symbol.node.specifiers.has('constexpr') || symbol.node.specifiers.has('default'))
     compilation.constexprFunctions.set(symbol.ir, symbol);
   if (symbol.state === 'declared' && !context.isUnevaluated) {
     symbol.state = 'requested';

@@ -1,10 +1,4 @@
-import {
-  callLibrary,
-  createAssignment,
-  createConstant,
-  evaluate,
-  readVariable,
-} from '../../ir/builders';
+import { callLibrary, createAssignment, evaluate, readVariable } from '../../ir/builders';
 import type { Expression, Place, Variable } from '../../ir/nodes';
 import { findConstant } from '../expressions/constants';
 import { findDestructorValue } from '../expressions/lifetimes';
@@ -12,7 +6,7 @@ import type { Context } from '../model/Compilation';
 import { createLazy, fail } from '../model/Compilation';
 import { findInScope, resolveQualifiers } from '../model/lookup';
 import type { Operand } from '../model/operands';
-import { createLvalue, createVariableOperand, getZero } from '../model/operands';
+import { createVariableOperand, getZero, createNamedConstant } from '../model/operands';
 import type { Membership, ValueSymbol } from '../model/symbols';
 import type { Type } from '../model/types';
 import { getLocation } from '../statements/bindStatement';
@@ -24,6 +18,8 @@ import { isPreludeToken } from '../syntax/tokens';
 import { listOutOfLineDefinitions } from '../templates/declareTemplate';
 import { addSymbol } from './declare';
 import { resolveType } from './resolveType';
+import { listChildExpressions } from '../../ir/traversal';
+import { declareStructuredBindings } from '../statements/localVariables';
 
 /** The objects with static storage that are destroyed when the program ends. */
 export const STATIC_OBJECTS: Variable = { storage: 'global' };
@@ -48,7 +44,18 @@ export function findConstantOperand(
     type.isConst && (type.kind === 'arithmetic' || type.kind === 'enum')
       ? findConstant(context, value)
       : undefined;
-  return constant === undefined ? null : createLvalue(type, createConstant(constant));
+  return constant === undefined ? null : createNamedConstant(type, constant);
+}
+
+/** Lets constant expressions read the variable in `storage`, if it is `constexpr`. */
+export function recordConstant(
+  { compilation }: Context,
+  { specifiers }: VariableNode,
+  storage: Place,
+  value: Expression,
+): void {
+  if (specifiers.has('constexpr') && storage.kind === 'variable')
+    compilation.constantInitializers.set(storage.variable, value);
 }
 
 /** Returns `value`, and schedules its destruction for the end of the program. */
@@ -57,6 +64,24 @@ export function registerStaticObject(context: Context, type: Type, value: Expres
   return destructor
     ? callLibrary('registerObject', readVariable(STATIC_OBJECTS), value, destructor)
     : value;
+}
+
+/** Tests for an initializer that calls no function and reads no variable, which runs before all others. */
+function isStaticData(context: Context, code: Expression): boolean {
+  if (code.kind === 'variable') {
+    const initializer = context.compilation.constantInitializers.get(code.variable);
+    return (
+      code.variable.storage === 'temporary' ||
+      (initializer?.kind === 'callLibrary' && initializer.name === 'createStringLiteral')
+    );
+  }
+  if (code.kind === 'assign' && code.target.kind === 'field')
+    return [code.target.object, code.value].every((part) => isStaticData(context, part));
+  if (code.kind === 'callLibrary' && !/^(createPointer|joinArrays)$/.test(code.name)) return false;
+  return (
+    !/^(call|callClosure|callVirtual|callGameplay|callExternal|closure|throw)$/.test(code.kind) &&
+    listChildExpressions(code).every((child) => isStaticData(context, child))
+  );
 }
 
 /** `publish` receives the variable before its initializer is bound, which may refer to it. */
@@ -69,14 +94,18 @@ export function defineGlobal(
 ): Operand {
   const { compilation } = outer;
   const context = compilation.createContext(outer.scope);
-  if (node.bindings) fail(context, 'unsupportedConstruct', { construct: 'static auto [a, b]' });
+
   const variable = prepareVariable(context, node, false);
   const storage = existingStorage ?? createGlobalStorage(variable.type);
   const operand = createVariableOperand(variable.type, storage);
   publish?.(operand);
   const value = variable.bindValue();
+  recordConstant(context, node, storage, value);
+  if (node.bindings) declareStructuredBindings(context, node, operand, undefined);
   const initializers =
-    isEarly || value.kind === 'constant' ? compilation.earlyInitializers : compilation.initializers;
+    isEarly || isStaticData(context, value)
+      ? compilation.earlyInitializers
+      : compilation.initializers;
   initializers.push({
     ...evaluate(
       createAssignment(storage, registerStaticObject(context, variable.ownedType, value)),
@@ -120,6 +149,9 @@ export function declareGlobalVariable(
     !!node.initializer ||
     (membership ? node.specifiers.has('inline') : !node.specifiers.has('extern'));
   if (existing?.kind === 'value') {
+    // An explicit specialization defines the member of one instance of a class template.
+    if (node.initializer && scope.owner?.instanceOf && isQualified(node.name))
+      existing.isDeclaredOnly = true;
     if (isDefinition && existing.isDeclaredOnly)
       return defineEagerly({ ...context, scope }, node, existing);
     if (!isDefinition || (isQualified(node.name) && !node.initializer)) return;

@@ -28,8 +28,10 @@ function getElementStorage(type: Type): ArrayStorage {
 /** Replaces the declared fields of the union `symbol` with its bytes. */
 export function overlayUnionMembers(context: Context, symbol: ClassSymbol): void {
   const members = symbol.fields;
+  // An address has no bytes that a program could rely on, so a pointer keeps a field of its own.
+  const pointers = members.filter(({ type }) => type.kind === 'pointer');
   const bytes: Member = {};
-  for (const field of members) {
+  for (const field of members.filter((member) => !pointers.includes(member))) {
     const { type, name, node, bitWidth } = field;
     const storage = getElementStorage(type);
     if (node) context.compilation.moveSite(node.token);
@@ -62,6 +64,7 @@ export function overlayUnionMembers(context: Context, symbol: ClassSymbol): void
       member: bytes,
       membership: { owner: symbol, access: 'public' },
     },
+    ...pointers,
   ];
 }
 
@@ -86,4 +89,15 @@ export function storeMember(object: Expression, field: FieldSymbol, value: Expre
   return readFrom && type.kind === 'array'
     ? callExternal(target, 'set', value)
     : createAssignment(target as Place, wrapBitField(value, type, bitWidth));
+}
+
+/** Tests whether `field`, the bytes of a union or an anonymous union, holds the union member `member`. */
+export function isStoredIn(member: FieldSymbol, { type, membership }: FieldSymbol): boolean {
+  const members =
+    type.kind === 'class'
+      ? type.symbol.unionMembers
+      : type.kind === 'array'
+        ? membership.owner.unionMembers
+        : [];
+  return !!members?.some(({ node }) => node === member.node);
 }

@@ -5,6 +5,7 @@ import {
   createArithmetic,
   createConditional,
   createNumber,
+  createLogical,
 } from '../../ir/operations';
 import { resolveType } from '../declarations/resolveType';
 import type { Context } from '../model/Compilation';
@@ -164,9 +165,13 @@ function bindTypeid(
     ? createValue(namedType, NULL)
     : bindExpression(context, node.operand as ExpressionNode);
   const isDynamic = !namedType && type.kind === 'class' && type.symbol.overriders.size > 0;
-  return callPreludeFunction(context, '__get_type_info', [
-    createValue(NATIVE, isDynamic ? callLibrary('getTypeName', code) : createConstant(type.key)),
-  ]);
+  const key = isDynamic
+    ? callLibrary(
+        'getTypeName',
+        createLogical('??', code, callPreludeFunction(context, '__throw_bad_typeid', []).code),
+      )
+    : createConstant(type.key);
+  return callPreludeFunction(context, '__get_type_info', [createValue(NATIVE, key)]);
 }
 
 function bindFold(context: Context, { operator, left, right }: ExpressionOf<'fold'>): Operand {

@@ -1,4 +1,11 @@
-import { callLibrary, captureValue, createSequence, NULL, createConstant } from '../../ir/builders';
+import {
+  callLibrary,
+  captureValue,
+  createSequence,
+  NULL,
+  createConstant,
+  TRUE,
+} from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import { requestFunction } from '../declarations/functionBodies';
 import { getReturnType, getSignature, isPassedByValue } from '../declarations/functions';
@@ -11,25 +18,27 @@ import {
   findName,
   findTemplate,
   listAssociatedFunctions,
+  getStandardScope,
+  isStandardInstance,
 } from '../model/lookup';
 import type { Operand } from '../model/operands';
 import { createLvalue, createResult, hasSideEffects, createValue } from '../model/operands';
 import type { FunctionSymbol } from '../model/symbols';
 import { hasReceiver, isConstructor, listOverloads } from '../model/symbols';
 import type { Type } from '../model/types';
-import { formatType, removeReference, INT } from '../model/types';
+import { formatType, removeReference, INT, BOOL } from '../model/types';
 import type { ExpressionNode, ExpressionOf } from '../syntax/syntaxTree';
 import { isQualified } from '../syntax/syntaxTree';
 import { isPreludeToken } from '../syntax/tokens';
 import { resolveTemplateArguments } from '../templates/instantiation';
 import { bindArguments, bindExpression } from './bindExpression';
 import { bindConstruction } from './casts';
-import { convertOperand, findBaseDistance, getStoredValue } from './conversions';
+import { convertOperand, findBaseDistance, getStoredValue, findConversion } from './conversions';
 import { inlineCall } from './inlineCall';
 import { findIntrinsic } from './intrinsics';
 import { materialize } from './lifetimes';
 import { bindSymbol, listVisibleFunctions } from './names';
-import { findOperatorCall } from './operators';
+import { findOperatorCall, applyBinary } from './operators';
 import type { Call, Match } from './overloadResolution';
 import { findBestOverload } from './overloadResolution';
 
@@ -94,6 +103,14 @@ export function emitArguments(
 
 export function emitCall(context: Context, match: Match): Operand {
   const { symbol, call } = match;
+  // The object before a static method is evaluated, although the method does not get it.
+  if (call.receiver && !hasReceiver(symbol) && hasSideEffects(call.receiver.code)) {
+    const result = emitCall(context, { ...match, call: { ...call, receiver: null } });
+    return {
+      ...result,
+      code: createSequence([materialize(context, call.receiver).code], result.code),
+    };
+  }
   const { node, selector } = symbol;
   if (hasReceiver(symbol) && !match.receiver)
     fail(context, 'instanceRequired', { name: symbol.name });
@@ -165,7 +182,11 @@ export function callOverloads(
 
 /** `std::function` and `std::bind` call a pointer to a member with a pointer to the object. */
 function dereferenceReceiver(context: Context, operand: Operand, parameter: Type): Operand {
-  const { type, code } = operand;
+  const isSmartPointer = ['shared_ptr', 'unique_ptr'].some((name) =>
+    isStandardInstance(context, operand.type, name),
+  );
+  const needsPointee = isSmartPointer && !findConversion(context, operand, parameter);
+  const { type, code } = (needsPointee && findOperatorCall(context, '->', [operand])) || operand;
   const isReceiver =
     type.kind === 'pointer' &&
     parameter.kind === 'reference' &&
@@ -235,6 +256,10 @@ function foldStringComparison(
 
 export function bindCall(context: Context, node: ExpressionOf<'call'>): Operand {
   const { callee } = node;
+  if (callee.kind === 'member' && callee.token.text === 'flip' && node.arguments.length === 0) {
+    const bit = bindExpression(context, callee.object);
+    if (bit.isProxy) return applyBinary(context, '^=', bit, createValue(BOOL, TRUE));
+  }
   if (callee.kind !== 'name')
     return callOperand(
       context,
@@ -283,6 +308,20 @@ export function bindCall(context: Context, node: ExpressionOf<'call'>): Operand 
       ),
     ]),
   ];
+  // The iterators of `vector` and `string` are pointers here, but classes of `std` in g++.
+  const hasIterator = operands.some(({ type }) => type.kind === 'pointer');
+  if (
+    hasIterator &&
+    !findBestOverload(context, functions, {
+      operands,
+      templateArguments: resolveExplicitArguments(),
+    })
+  )
+    functions.push(
+      ...listOverloads(getStandardScope(context).symbols.get(name.last.text)).filter(
+        ({ template }) => template,
+      ),
+    );
   if (functions.length === 0) failUnknownName(context, name, 'unknownName');
   return callOperand(
     context,

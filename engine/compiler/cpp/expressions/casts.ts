@@ -21,11 +21,25 @@ import type { Operand } from '../model/operands';
 import { createResult, createValue, getArrayStorage, getZero } from '../model/operands';
 import type { TemplateSymbol } from '../model/symbols';
 import type { Type, TypeOf } from '../model/types';
-import { CHAR, formatType, hasIdentity, removeReference, setConst, VOID } from '../model/types';
+import {
+  formatType,
+  hasIdentity,
+  removeReference,
+  setConst,
+  VOID,
+  createReferenceType,
+  BOOL,
+} from '../model/types';
 import type { ExpressionOf, Initializer, TypeNode } from '../syntax/syntaxTree';
 import { deduceAuto, deduceClass } from '../templates/functionTemplates';
 import { bindArguments, bindExpression, callPreludeFunction } from './bindExpression';
-import { failConversion, findBaseDistance, findConversion, getPointeeKey } from './conversions';
+import {
+  failConversion,
+  findBaseDistance,
+  findConversion,
+  getPointeeKey,
+  isInheritedMember,
+} from './conversions';
 import { initialize } from './initialization';
 import { materialize } from './lifetimes';
 import { convertArithmetic } from './numbers';
@@ -88,17 +102,13 @@ function castPointer(
 ): Expression | null {
   const [from, to] = [source.target, type.target];
   if (from.isConst && !to.isConst && keyword === 'static_cast') return null;
-  if (isRelated(context, from, to)) return code;
+  if (isRelated(context, from, to) || isInheritedMember(context, to, from)) return code;
   if (from.kind === 'void') return castVoidPointer(context, code, to);
   if (to.kind === 'void') return callLibrary('createVoidPointer', code, getPointeeKey(from));
   if (keyword === 'static_cast') return null;
-  if ([from, to].every((target) => target.kind === 'arithmetic' && target.rank === CHAR.rank))
-    return callLibrary(
-      'reinterpretBytes',
-      code,
-      createConstant(from.key !== 'unsigned char'),
-      createConstant(to.key !== 'unsigned char'),
-    );
+  const storages = [from, to].map(getArrayStorage);
+  if (!storages.includes('any'))
+    return callLibrary('reinterpretNumbers', code, ...storages.map(createConstant));
   let element = from;
   while (element.kind === 'array') element = element.target;
   // The elements of a multidimensional array can be addressed in one run.
@@ -205,6 +215,7 @@ export function resolveInitializedType(
   if (!containsAuto(node)) return resolveType(context, node);
   const list = style === 'list' ? operands[0].type : null;
   const sources = list?.kind === 'list' ? list.items : operands;
+  if (node.kind === 'autoType' && sources[0]?.isProxy) return createReferenceType(BOOL);
   return sources.length === 1
     ? deduceAuto(context, node, sources[0])
     : fail(context, 'cannotInferType');

@@ -1,72 +1,179 @@
-import { createConstant } from '../../ir/builders';
-import type { ConstantValue, Expression, Label, Statement, Variable } from '../../ir/nodes';
+import { createConstant, NULL } from '../../ir/builders';
+import type {
+  ConstantValue,
+  Expression,
+  Label,
+  Statement,
+  Variable,
+  Member,
+  Place,
+} from '../../ir/nodes';
 import {
   convertNumber,
   createArithmetic,
   createComparison,
   createUnary,
+  createNumber,
 } from '../../ir/operations';
 import { bindFunctionBody } from '../declarations/functionBodies';
 import type { Context } from '../model/Compilation';
 import { fail } from '../model/Compilation';
 import type { Operand } from '../model/operands';
 import { isFloating } from '../model/types';
+import { getIdentityHash } from '../../library/objects';
+import { standardLibrary } from '../../library/standardLibrary';
+import { Fault } from '../../library/faults';
 
 const MAX_STEP_COUNT = 200_000;
 const MAX_CALL_DEPTH = 200;
 
 class NotConstant {}
 
-type Variables = Map<Variable, ConstantValue>;
+/** A constant, or an object or array of the evaluation. An object's keys are those of `getMemberKey`. */
+type Value = ConstantValue | { [key: string | number]: Value };
+type Variables = Map<Variable, Value>;
 type Completion =
-  { kind: 'return'; value: ConstantValue } | { kind: 'break' | 'continue'; label: Label } | null;
+  { kind: 'return'; value: Value } | { kind: 'break' | 'continue'; label: Label } | null;
 
-/** Runs the scalar subset of the IR, which is what a `constexpr` function of numbers lowers to. */
+/** The runtime functions that depend on nothing but their arguments. */
+const PURE_FUNCTIONS =
+  /^(create(Pointer|StringLiteral)|offset(Object)?Pointer|get(ObjectAddress|PointedObject)|(subtract|compare)Pointers|arePointersEqual|joinArrays|readCString|truncateTo(Int|Long)|sqrt|floor|ceil|abs)$/;
+
+const MAX_ARRAY_LENGTH = 10_000;
+
+function getMemberKey(member: Member): string {
+  return member.externalName ?? `#${getIdentityHash(member)}`;
+}
+
+function requireValue<Result>(value: Result | undefined): Result {
+  if (value === undefined) throw new NotConstant();
+  return value;
+}
+
+/** Runs the subset of the IR that `constexpr` functions and variables lower to. */
 class ConstantEvaluator {
   private stepCount = 0;
   private callDepth = 0;
+  private readonly constants: Variables = new Map();
 
   constructor(private readonly context: Context) {}
 
-  evaluate(node: Expression, variables: Variables): ConstantValue {
+  evaluate(node: Expression, variables: Variables): Value {
     if (++this.stepCount > MAX_STEP_COUNT) throw new NotConstant();
     const getValue = (operand: Expression) => this.evaluate(operand, variables);
-    const fold = (operand: Expression) => createConstant(getValue(operand));
-    let folded: Expression = node;
-    if (node.kind === 'arithmetic')
-      folded = createArithmetic(node.operator, node.type, fold(node.left), fold(node.right));
-    else if (node.kind === 'unary')
-      folded = createUnary(node.operator, node.type, fold(node.operand));
-    else if (node.kind === 'convert')
-      folded = convertNumber(fold(node.operand), node.from, node.to);
-    else if (node.kind === 'compare')
-      folded = createComparison(node.operator, fold(node.left), fold(node.right));
-    else if (node.kind === 'not') return !getValue(node.operand);
-    else if (node.kind === 'logical')
-      return node.operator === '&&'
-        ? getValue(node.left) && getValue(node.right)
-        : getValue(node.left) || getValue(node.right);
-    else if (node.kind === 'conditional')
-      return getValue(getValue(node.condition) ? node.whenTrue : node.whenFalse);
-    else if (node.kind === 'sequence')
-      return [...node.effects, node.result].map(getValue)[node.effects.length];
-    else if (node.kind === 'variable' && variables.has(node.variable))
-      return variables.get(node.variable) ?? null;
-    else if (node.kind === 'call') return this.call(node, node.arguments.map(getValue));
-    else if (
-      node.kind === 'assign' &&
-      node.target.kind === 'variable' &&
-      (node.target.variable.storage === 'temporary' || variables.has(node.target.variable))
-    ) {
-      const value = getValue(node.value);
-      variables.set(node.target.variable, value);
-      return value;
+    const fold = (operand: Expression) => createConstant(getValue(operand) as ConstantValue);
+    const unwrap = (folded: Expression) =>
+      requireValue(folded.kind === 'constant' ? folded.value : undefined);
+    switch (node.kind) {
+      case 'constant':
+        return node.value;
+      case 'arithmetic':
+        return unwrap(
+          createArithmetic(node.operator, node.type, fold(node.left), fold(node.right)),
+        );
+      case 'unary':
+        return unwrap(createUnary(node.operator, node.type, fold(node.operand)));
+      case 'convert':
+        return unwrap(convertNumber(fold(node.operand), node.from, node.to));
+      case 'compare':
+        return unwrap(createComparison(node.operator, fold(node.left), fold(node.right)));
+      case 'not':
+        return !getValue(node.operand);
+      case 'logical':
+        return node.operator === '&&'
+          ? getValue(node.left) && getValue(node.right)
+          : getValue(node.left) || getValue(node.right);
+      case 'conditional':
+        return getValue(getValue(node.condition) ? node.whenTrue : node.whenFalse);
+      case 'sequence':
+        return [...node.effects, node.result].map(getValue)[node.effects.length];
+      case 'variable':
+        return variables.has(node.variable)
+          ? requireValue(variables.get(node.variable))
+          : this.readConstant(node.variable);
+      case 'call':
+        return this.call(node, node.arguments.map(getValue));
+      case 'assign':
+        return this.assign(node, variables);
+      default:
+        return this.evaluateObject(node, variables);
     }
-    if (folded.kind !== 'constant') throw new NotConstant();
-    return folded.value;
   }
 
-  private call({ target }: Expression & { kind: 'call' }, values: ConstantValue[]): ConstantValue {
+  private evaluateObject(node: Expression, variables: Variables): Value {
+    const getValue = (operand: Expression) => this.evaluate(operand, variables);
+    const createObject = (fields: [Member, Expression][]) =>
+      Object.fromEntries(fields.map(([member, value]) => [getMemberKey(member), getValue(value)]));
+    switch (node.kind) {
+      case 'field':
+      case 'element': {
+        const [holder, key] = this.locate(node, variables);
+        return holder[key];
+      }
+      case 'newObject':
+        return createObject(
+          node.class.fields.map(({ member, initialValue }) => [member, initialValue]),
+        );
+      case 'record':
+        return createObject(node.fields.map(({ member, value }) => [member, value]));
+      case 'arrayLiteral':
+        return node.elements.map(getValue) as unknown as Value;
+      case 'newArray': {
+        const length = Number(getValue(node.length));
+        if (length > MAX_ARRAY_LENGTH) throw new NotConstant();
+        const fill = node.fill ?? (node.storage === 'any' ? NULL : createNumber(0, node.storage));
+        return Array.from({ length }, () => getValue(fill)) as unknown as Value;
+      }
+      case 'callLibrary':
+        if (!PURE_FUNCTIONS.test(node.name)) throw new NotConstant();
+        return (standardLibrary[node.name] as (...values: Value[]) => Value)(
+          ...node.arguments.map(getValue),
+        );
+      default:
+        throw new NotConstant();
+    }
+  }
+
+  private locate(
+    place: Exclude<Place, { kind: 'variable' }>,
+    variables: Variables,
+  ): [Record<string | number, Value>, string | number] {
+    const holder = this.evaluate(
+      place.kind === 'field' ? place.object : place.array,
+      variables,
+    ) as Record<string | number, Value> | null;
+    const key =
+      place.kind === 'field'
+        ? getMemberKey(place.member)
+        : Number(this.evaluate(place.index, variables));
+    if (holder?.[key] === undefined) throw new NotConstant();
+    return [holder, key];
+  }
+
+  private assign(
+    { target, value: source }: Expression & { kind: 'assign' },
+    variables: Variables,
+  ): Value {
+    if (target.kind !== 'variable') {
+      const [holder, key] = this.locate(target, variables);
+      return (holder[key] = this.evaluate(source, variables));
+    }
+    if (target.variable.storage !== 'temporary' && !variables.has(target.variable))
+      throw new NotConstant();
+    const value = this.evaluate(source, variables);
+    variables.set(target.variable, value);
+    return value;
+  }
+
+  private readConstant(variable: Variable): Value {
+    if (!this.constants.has(variable)) {
+      const initializer = requireValue(this.context.compilation.constantInitializers.get(variable));
+      this.constants.set(variable, this.evaluate(initializer, new Map()));
+    }
+    return requireValue(this.constants.get(variable));
+  }
+
+  private call({ target }: Expression & { kind: 'call' }, values: Value[]): Value {
     const symbol = this.context.compilation.constexprFunctions.get(target);
     if (!symbol || ++this.callDepth > MAX_CALL_DEPTH) throw new NotConstant();
     bindFunctionBody(this.context, symbol);
@@ -104,6 +211,20 @@ class ConstantEvaluator {
         );
       case 'loop':
         return this.runLoop(node, variables);
+      case 'switch': {
+        const value = this.evaluate(node.value, variables) as ConstantValue;
+        const matchIndex = node.cases.findIndex(({ values }) => values.includes(value));
+        const start =
+          matchIndex >= 0 ? matchIndex : node.cases.findIndex(({ isDefault }) => isDefault);
+        const completion =
+          start < 0
+            ? null
+            : this.run(
+                node.cases.slice(start).flatMap(({ body }) => body),
+                variables,
+              );
+        return completion?.kind === 'break' && completion.label === node.label ? null : completion;
+      }
       case 'break':
       case 'continue':
         return node;
@@ -137,9 +258,10 @@ class ConstantEvaluator {
 export function findConstant(context: Context, code: Expression): ConstantValue | undefined {
   if (code.kind === 'constant') return code.value;
   try {
-    return new ConstantEvaluator(context).evaluate(code, new Map());
+    const value = new ConstantEvaluator(context).evaluate(code, new Map());
+    return typeof value === 'object' && value !== null ? undefined : value;
   } catch (error) {
-    if (error instanceof NotConstant) return undefined;
+    if (error instanceof NotConstant || error instanceof Fault) return undefined;
     throw error;
   }
 }

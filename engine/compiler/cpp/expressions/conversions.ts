@@ -6,7 +6,7 @@ import { getReturnType } from '../declarations/functions';
 import type { Context } from '../model/Compilation';
 import { fail, isLibraryCode } from '../model/Compilation';
 import type { Operand } from '../model/operands';
-import { createCell, createValue, getReference } from '../model/operands';
+import { createCell, createValue, getReference, getArrayStorage } from '../model/operands';
 import type { Type, TypeOf } from '../model/types';
 import {
   BOOL,
@@ -19,8 +19,10 @@ import {
   removeReference,
   UNSIGNED,
   INT,
+  createFunctionType,
+  createPointerType,
 } from '../model/types';
-import { findFunctionConversion } from './functionValues';
+import { findFunctionConversion, getFunctionType } from './functionValues';
 import { copyObject } from './initialization';
 import { materialize } from './lifetimes';
 import { findListConversion } from './listInitialization';
@@ -63,7 +65,22 @@ export function findBaseDistance(context: Context, derived: Type, base: Type): n
 
 /** What a `void*` remembers of the type that it points to. */
 export function getPointeeKey(type: Type): Expression {
+  const storage = getArrayStorage(type);
+  if (storage !== 'any') return createConstant(storage);
   return createConstant(type.kind === 'class' ? 'class' : type.key.replace(/ const/g, ''));
+}
+
+/** A pointer to a member of a class is also one to a member of its derived classes. */
+export function isInheritedMember(context: Context, from: Type, to: Type): boolean {
+  if (from.kind !== 'function' || to.kind !== 'function') return false;
+  const [[base, ...rest], [derived]] = [from.parameters, to.parameters];
+  return (
+    base?.kind === 'reference' &&
+    derived?.kind === 'reference' &&
+    derived.target.kind === 'class' &&
+    createFunctionType(from.returns, [derived, ...rest]).key === to.key &&
+    !!findBaseDistance(context, derived.target, base.target)
+  );
 }
 
 function findPointerConversion(
@@ -92,6 +109,7 @@ function findPointerConversion(
   const qualification = !from.isConst && to.isConst ? 0.5 : 0;
   if (from.key.replace(/ const/g, '') === to.key.replace(/ const/g, '') && from.kind !== 'class')
     return convertTo(RANKS.exact, qualification);
+  if (isInheritedMember(context, from, to)) return convertTo(RANKS.conversion, 0);
   if (to.kind === 'void')
     return from.kind === 'function'
       ? null
@@ -121,6 +139,13 @@ function findStandardConversion(context: Context, operand: Operand, type: Type):
   }
   if (source.key === type.key && !hasIdentity(type))
     return { rank: RANKS.exact, apply: () => createValue(type, operand.code) };
+  if (
+    type.kind === 'nullptr' &&
+    operand.isLiteral &&
+    operand.code.kind === 'constant' &&
+    Number(operand.code.value) === 0
+  )
+    return { rank: RANKS.conversion, distance: 2, apply: () => createValue(type, NULL) };
   if (type.kind !== 'arithmetic') return null;
   if (type.key === BOOL.key && /^(pointer|array|function)$/.test(source.kind))
     return {
@@ -169,6 +194,12 @@ function findReferenceBinding(
   }
   if (!acceptsRvalue && operand.type.kind !== 'overloads')
     return allowsUserDefined ? findUserConversion(context, operand, target, 'lvalue') : null;
+  // The result of a conversion function is bound as it is, without a copy to a base class.
+  const direct =
+    allowsUserDefined && !isRvalue && target.kind === 'class'
+      ? findUserConversion(context, operand, target, 'lvalue')
+      : null;
+  if (direct) return { ...direct, binding };
   const conversion = findConversion(context, operand, target, allowsUserDefined);
   return (
     conversion && { ...conversion, binding, apply: () => materialize(context, conversion.apply()) }
@@ -233,6 +264,16 @@ export function convertToBoolean(context: Context, operand: Operand): Expression
 
 /** Prepares an operand of a built-in operator. A class may have a conversion function to a scalar. */
 export function convertToScalar(context: Context, operand: Operand): Operand {
+  const [callOperator] =
+    operand.type.kind === 'class' && operand.type.symbol.captures?.length === 0
+      ? operand.type.symbol.methods
+      : [];
+  if (callOperator && !callOperator.template)
+    return convertOperand(
+      context,
+      operand,
+      createPointerType(getFunctionType(context, callOperator)),
+    );
   if (operand.type.key === UNSIGNED.key && (operand.bitWidth ?? 32) < 32)
     return createValue(INT, convertArithmetic(operand.code, UNSIGNED, INT));
   const functions = listConversionFunctions(context, operand.type, false).filter(

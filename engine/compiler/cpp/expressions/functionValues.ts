@@ -15,10 +15,12 @@ import { isPreludeToken } from '../syntax/tokens';
 import { deduceFunction } from '../templates/functionTemplates';
 import { callOverloads } from './calls';
 import type { Conversion } from './conversions';
-import { findConversion, getStoredValue, RANKS } from './conversions';
+import { findConversion, getStoredValue, RANKS, convertOperand } from './conversions';
 import { findUserConversion } from './userConversions';
+import { measureTemplate } from '../templates/specificity';
+import { createMethodPointer } from './memberPointers';
 
-function getFunctionType(context: Context, symbol: FunctionSymbol): TypeOf<'function'> {
+export function getFunctionType(context: Context, symbol: FunctionSymbol): TypeOf<'function'> {
   return createFunctionType(
     getReturnType(context, symbol),
     getSignature(context, symbol).parameters,
@@ -60,7 +62,7 @@ function findOnlyFunction(
       : [symbol],
   );
   const own = candidates.filter(({ node }) => !isPreludeToken(node.token));
-  const [only, other] = own.length > 0 ? own : candidates;
+  const [only, other] = own.length > 0 ? own : candidates.filter(({ template }) => !template);
   return only && !other && !only.template ? only : null;
 }
 
@@ -104,8 +106,26 @@ export function findFunctionConversion(
         ? listOverloads(source.symbol.scope.symbols.get('operator()'))
         : [];
   const explicitArguments = (source.kind === 'overloads' && source.templateArguments) || [];
+  const [receiver, ...parameters] = expected.parameters;
+  const method = functions.find(
+    (candidate) =>
+      hasReceiver(candidate) &&
+      source.kind === 'overloads' &&
+      !candidate.template &&
+      receiver?.kind === 'reference' &&
+      !!receiver.target.isConst === candidate.node.type.qualifiers.has('const') &&
+      getFunctionType(context, candidate).key ===
+        createFunctionType(expected.returns, parameters).key,
+  );
+  if (method)
+    return {
+      rank: RANKS.exact,
+      apply: () => convertOperand(context, createMethodPointer(context, method), type),
+    };
   const operands = expected.parameters.map((parameter) => createResult(parameter, NULL));
-  for (const candidate of functions) {
+  for (const candidate of [...functions].sort(
+    (first, second) => measureTemplate(second) - measureTemplate(first),
+  )) {
     const symbol = candidate.template
       ? deduceFunction(context, candidate, explicitArguments, (deduction) =>
           deduction.matchCall(candidate.node.type.parameters, operands),

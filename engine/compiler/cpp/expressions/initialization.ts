@@ -1,4 +1,10 @@
-import { callLibrary, createConstant, createSequence, FALSE } from '../../ir/builders';
+import {
+  callLibrary,
+  createConstant,
+  createSequence,
+  FALSE,
+  createExpressionFunction,
+} from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import { completeClass, requireCompleteType } from '../declarations/classes';
 import { createHelperFunction, requestFunction } from '../declarations/functionBodies';
@@ -19,7 +25,7 @@ import {
   findBaseDistance,
   getStoredValue,
 } from './conversions';
-import { bindFullExpression, materialize } from './lifetimes';
+import { materialize, bindClosureValue, findDestructorValue } from './lifetimes';
 import {
   findListConstructor,
   findListConversion,
@@ -97,15 +103,17 @@ export function createDefaultArray(
   length: Expression,
 ): Expression {
   const storage = getArrayStorage(elementType);
-  return {
-    kind: 'newArray',
-    storage,
-    length,
-    fill:
-      storage === 'any'
-        ? bindFullExpression(context, () => initialize(context, elementType, [], 'direct'))
-        : undefined,
-  };
+  if (storage !== 'any') return { kind: 'newArray', storage, length };
+  const fill = bindClosureValue(context, () => initialize(context, elementType, [], 'direct'));
+  const destructor = context.isUnevaluated ? null : findDestructorValue(context, elementType);
+  if (!destructor) return { kind: 'newArray', storage, length, fill };
+  const create: Expression = { kind: 'closure', target: createExpressionFunction(0, () => fill) };
+  return callLibrary(
+    'constructElements',
+    callLibrary('checkArrayLength', length),
+    create,
+    destructor,
+  );
 }
 
 /** Pads the array `items`, which has `itemCount` elements, with value-initialized ones. */

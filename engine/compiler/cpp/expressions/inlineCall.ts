@@ -11,7 +11,7 @@ import { enterScope } from '../model/Compilation';
 import type { Operand } from '../model/operands';
 import { captureOperand, createLvalue, createValue, hasSideEffects } from '../model/operands';
 import type { Type } from '../model/types';
-import { hasIdentity, removeReference, setConst, VOID } from '../model/types';
+import { hasIdentity, removeReference, setConst, VOID, BOOL } from '../model/types';
 import { selectConstexprBranch } from '../statements/bindStatement';
 import type { StatementNode } from '../syntax/syntaxTree';
 import { bindExpression } from './bindExpression';
@@ -101,5 +101,10 @@ export function inlineCall(
     bindInlineStatements(context, symbol.node.body ?? [], effects),
     getReturnType(outer, symbol),
   );
-  return { ...result, code: createSequence(effects, result.code) };
+  const isProxy =
+    result.type.key === BOOL.key &&
+    result.category === 'lvalue' &&
+    !result.type.isConst &&
+    /^(vector|bitset)$/.test(symbol.membership?.owner.name ?? '');
+  return { ...result, isProxy, code: createSequence(effects, result.code) };
 }

@@ -39,7 +39,7 @@ import { convertToIndex } from './numbers';
 import { decayOperand } from './pointers';
 import { createDefaultArray, initialize } from './initialization';
 import { isAbstract } from '../declarations/virtualFunctions';
-import { getLayout } from '../model/layout';
+import { CURRENT_EXCEPTION } from '../statements/exceptions';
 
 /** Takes the explicit template arguments and the arguments of the call. */
 type Intrinsic = (context: Context, types: Type[], operands: Operand[]) => Operand;
@@ -143,11 +143,13 @@ const TRAITS: Record<string, (context: Context, ...types: Type[]) => boolean> = 
     const symbol = findCompleteClass(context, type);
     return !!symbol && isAbstract(symbol);
   },
-  __is_empty: (context, type) =>
-    !!findCompleteClass(context, type) &&
-    getLayout(context, type).size === 1 &&
-    type.kind === 'class' &&
-    type.symbol.irClass.fields.length === 0,
+  __is_empty: (context, type) => {
+    const symbol = findCompleteClass(context, type);
+    return (
+      !!symbol &&
+      symbol.irClass.fields.length + symbol.overriders.size + symbol.virtualBases.length === 0
+    );
+  },
   __is_constructible: (context, type, ...parameters) =>
     attempt(context, () =>
       initialize(
@@ -230,6 +232,9 @@ const INTRINSICS = new Map<string, Intrinsic>(
         VOID,
         callLibrary('registerObject', readVariable(STATIC_OBJECTS), NULL, callback.code),
       ),
+    __current_exception: () => createValue(NATIVE, readVariable(CURRENT_EXCEPTION)),
+    __rethrow: (_context, _types, [exception]) =>
+      createValue(VOID, { kind: 'throw', operand: callLibrary('prepareRethrow', exception.code) }),
     __destroy_static_objects: () =>
       createValue(VOID, callLibrary('destroyObjects', readVariable(STATIC_OBJECTS))),
     __underlying: (_context, [type]) =>

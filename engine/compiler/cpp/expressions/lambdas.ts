@@ -66,7 +66,7 @@ export function bindLambda(context: Context, node: ExpressionOf<'lambda'>): Oper
       : [bindCaptured(context, capture)];
     return operands.map((operand) => {
       const type =
-        name.text === 'this' || isByReference
+        (name.text === 'this' && !capture.copiesObject) || isByReference
           ? createReferenceType(operand.type)
           : value
             ? decayType(operand.type)

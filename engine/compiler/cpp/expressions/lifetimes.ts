@@ -7,8 +7,10 @@ import {
   createTemporary,
   evaluate,
   FALSE,
+  TRUE,
+  createConstant,
 } from '../../ir/builders';
-import type { Expression, Statement } from '../../ir/nodes';
+import type { Expression, Statement, Place } from '../../ir/nodes';
 import { completeClass } from '../declarations/classes';
 import { createHelperFunction, requestFunction } from '../declarations/functionBodies';
 import { isConstraintSatisfied } from '../declarations/functions';
@@ -17,6 +19,7 @@ import type { Operand } from '../model/operands';
 import type { ClassSymbol, FunctionSymbol } from '../model/symbols';
 import { listOverloads } from '../model/symbols';
 import type { Type } from '../model/types';
+import { hoistDeclarations } from '../statements/switches';
 
 export function getDestructor(symbol: ClassSymbol): FunctionSymbol {
   return listOverloads(symbol.scope.symbols.get('~'))[0];
@@ -55,6 +58,18 @@ export function destroyObject(context: Context, type: Type, object: Expression):
   return destroyElement ? callLibrary('destroyElements', object, destroyElement) : object;
 }
 
+/** Runs `bind` for code that the back end puts in a closure, which cannot share the lists of its statement. */
+export function bindClosureValue(context: Context, bind: () => Expression): Expression {
+  const { frame } = context;
+  const outerLists = frame.statementTemporaries;
+  frame.statementTemporaries = undefined;
+  try {
+    return bindFullExpression(context, bind);
+  } finally {
+    frame.statementTemporaries = outerLists;
+  }
+}
+
 /** Makes a prvalue with identity a temporary, which is destroyed at the end of the full-expression. */
 export function materialize(context: Context, operand: Operand): Operand {
   const { type, category, code } = operand;
@@ -74,43 +89,64 @@ export function materialize(context: Context, operand: Operand): Operand {
   };
 }
 
-function bindWithTemporaries(
-  { frame }: Context,
-  bind: () => Expression,
-): { code: Expression; setup?: Expression; cleanup?: Expression } {
+export type PartGuard = (type: Type, code: Expression) => Expression;
+
+/**
+ * Builds an object from parts. `build` passes each through `guardPart`, so that the finished parts
+ * are destroyed if a later one throws.
+ */
+export function buildFromParts(
+  context: Context,
+  build: (guardPart: PartGuard) => Expression,
+): Expression {
+  let count = 0;
+  const getList = () => (context.frame.temporaries ??= createTemporary());
+  const object = build((type, code) => {
+    const destructor = context.isUnevaluated ? null : findDestructorValue(context, type);
+    if (!destructor) return code;
+    count++;
+    return callLibrary('registerObject', getList(), code, destructor, TRUE);
+  });
+  return count > 0 ? callLibrary('releaseParts', object, getList(), createConstant(count)) : object;
+}
+
+function createObjectList(list: Place): Expression {
+  return createAssignment(list, { kind: 'arrayLiteral', storage: 'any', elements: [] });
+}
+
+/** Gives the value of the expression that `bind` returns, after destroying its temporaries. */
+export function bindFullExpression({ frame }: Context, bind: () => Expression): Expression {
   const outerList = frame.temporaries;
   frame.temporaries = undefined;
   try {
     const code = bind();
-    const list = frame.temporaries;
-    return list
-      ? {
-          code,
-          setup: createAssignment(list, { kind: 'arrayLiteral', storage: 'any', elements: [] }),
-          cleanup: callLibrary('destroyObjects', list),
-        }
-      : { code };
+    const list = frame.temporaries as Place | undefined;
+    if (!list) return code;
+    frame.statementTemporaries?.push(list);
+    const effects = [createObjectList(list)];
+    const result = captureValue(code, effects);
+    return createSequence([...effects, callLibrary('destroyObjects', list)], result);
   } finally {
     frame.temporaries = outerList;
   }
 }
 
-/** Gives the value of the expression that `bind` returns, after destroying its temporaries. */
-export function bindFullExpression(context: Context, bind: () => Expression): Expression {
-  const { code, setup, cleanup } = bindWithTemporaries(context, bind);
-  if (!setup || !cleanup) return code;
-  const effects = [setup];
-  const result = captureValue(code, effects);
-  return createSequence([...effects, cleanup], result);
-}
-
-/** Evaluates a full-expression and discards its value. Its temporaries are destroyed also if it throws. */
-export function bindExpressionStatement(context: Context, bind: () => Operand): Statement {
-  const { code, setup, cleanup } = bindWithTemporaries(
-    context,
-    () => materialize(context, bind()).code,
-  );
-  return setup && cleanup
-    ? { kind: 'try', body: [evaluate(setup), evaluate(code)], finalizer: [evaluate(cleanup)] }
-    : evaluate(code);
+/** Makes the statements that `bind` returns destroy their temporaries also if they throw. */
+export function guardTemporaries({ frame }: Context, bind: () => Statement[]): Statement[] {
+  const outerLists = frame.statementTemporaries;
+  const lists: Place[] = (frame.statementTemporaries = []);
+  try {
+    const statements = bind();
+    if (lists.length === 0) return statements;
+    const declarations: Statement[] = [];
+    const body = hoistDeclarations(statements, declarations);
+    const finalizer = lists.map((list) => evaluate(callLibrary('destroyObjects', list)));
+    return [
+      ...declarations,
+      ...lists.map((list) => evaluate(createObjectList(list))),
+      { kind: 'try', body, finalizer },
+    ];
+  } finally {
+    frame.statementTemporaries = outerLists;
+  }
 }

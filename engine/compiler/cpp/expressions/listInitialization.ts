@@ -35,11 +35,12 @@ import {
   padArray,
   constructInPlace,
 } from './initialization';
-import { materialize } from './lifetimes';
+import { materialize, buildFromParts } from './lifetimes';
 import type { Match } from './overloadResolution';
 import { findBestOverload } from './overloadResolution';
 import { storeMember } from '../declarations/unions';
 import { mentionsName } from '../declarations/specialMembers';
+import type { PartGuard } from './lifetimes';
 
 /** Builds the code of an initialization that is known to be possible. */
 type Plan = () => Expression;
@@ -123,15 +124,17 @@ function planArray(context: Context, type: TypeOf<'array'>, queue: Operand[]): P
   return (
     plans &&
     (() =>
-      padArray(
-        context,
-        type,
-        {
-          kind: 'arrayLiteral',
-          storage: getArrayStorage(type.target),
-          elements: plans.map((plan) => plan()),
-        },
-        plans.length,
+      buildFromParts(context, (guardPart) =>
+        padArray(
+          context,
+          type,
+          {
+            kind: 'arrayLiteral',
+            storage: getArrayStorage(type.target),
+            elements: plans.map((plan) => guardPart(type.target, plan())),
+          },
+          plans.length,
+        ),
       ))
   );
 }
@@ -151,7 +154,7 @@ export function planAggregate(
   symbol: ClassSymbol,
   queue: Operand[],
 ): ((object: Expression) => Expression) | null {
-  const steps: ((object: Expression) => Expression)[] = [];
+  const steps: ((object: Expression, guardPart: PartGuard) => Expression)[] = [];
   for (const base of symbol.bases) {
     const isCopied =
       queue.length > 0 && findBaseDistance(context, queue[0].type, base.symbol.type) !== null;
@@ -173,26 +176,26 @@ export function planAggregate(
   // A list initializes one member of a union: the designated one, or else the first.
   const unionMember =
     queue[0] && symbol.unionMembers?.find(({ name }) => name === (queue[0].designator ?? name));
-  for (const field of unionMember ? [...symbol.fields, unionMember] : symbol.fields) {
+  for (const field of new Set(unionMember ? [...symbol.fields, unionMember] : symbol.fields)) {
     const isGiven =
       queue.length > 0 &&
-      !/^\((bytes|padding)/.test(field.name) &&
+      (symbol.unionMembers ? field === unionMember : !field.name.startsWith('(padding')) &&
       (queue[0].designator ?? field.name) === field.name;
     const plan = isGiven ? planElement(context, field.type, queue) : undefined;
     if (plan === null) return null;
-    steps.push((object) =>
-      storeMember(
-        object,
-        field,
-        plan?.() ??
-          initializeFieldByDefault({ ...context, self: createLvalue(symbol.type, object) }, field),
-      ),
+    const bindValue = (object: Expression) =>
+      plan?.() ??
+      initializeFieldByDefault({ ...context, self: createLvalue(symbol.type, object) }, field);
+    steps.push((object, guardPart) =>
+      storeMember(object, field, guardPart(field.type, bindValue(object))),
     );
   }
   return (allocation) => {
     const effects: Expression[] = [];
     const object = captureValue(allocation, effects);
-    return createSequence([...effects, ...steps.map((step) => step(object))], object);
+    return buildFromParts(context, (guardPart) =>
+      createSequence([...effects, ...steps.map((step) => step(object, guardPart))], object),
+    );
   };
 }
 
@@ -242,17 +245,18 @@ function findInitializerListConversion(
   const conversions = items.flatMap((item) => findConversion(context, item, elementType) ?? []);
   if (conversions.length < items.length) return null;
   const apply = () => {
-    const elements = conversions.map(
-      (conversion, index) => rejectNarrowing(context, items[index], elementType, conversion).code,
-    );
-    const array = materialize(
-      context,
-      createValue(createArrayType(elementType, null), {
-        kind: 'arrayLiteral',
-        storage: 'any',
-        elements,
-      }),
-    );
+    const code = buildFromParts(context, (guardPart) => ({
+      kind: 'arrayLiteral',
+      storage: 'any',
+      elements: conversions.map((conversion, index) =>
+        guardPart(
+          elementType,
+          rejectNarrowing(context, items[index], elementType, conversion).code,
+        ),
+      ),
+    }));
+    const elements = createValue(createArrayType(elementType, null), code);
+    const array = context.ownedListKey === type.key ? elements : materialize(context, elements);
     const effects: Expression[] = [];
     const list = captureValue(allocateObject(context, type.symbol), effects);
     return createValue(

@@ -32,6 +32,7 @@ import { parseFloatLiteral, parseIntegerLiteral } from '../syntax/numberLiterals
 import type { CppToken } from '../syntax/tokens';
 import { createLongDoubleConstant } from './longDoubles';
 import { parseLongDouble } from '../library/longDoubles';
+import type { Variable } from '../../ir/nodes';
 
 function bindNumber(context: Context, text: string): Operand {
   const integer = parseIntegerLiteral(text);
@@ -67,11 +68,12 @@ function bindNumber(context: Context, text: string): Operand {
 export function bindStringLiteral({ compilation }: Context, text: string): Operand {
   let array = compilation.stringLiterals.get(text);
   if (!array) {
-    const place = readVariable({ storage: 'global' });
-    compilation.literalInitializers.push(
-      evaluate(createAssignment(place, callLibrary('createStringLiteral', createConstant(text)))),
-    );
+    const variable: Variable = { storage: 'global' };
+    const place = readVariable(variable);
+    const value = callLibrary('createStringLiteral', createConstant(text));
+    compilation.literalInitializers.push(evaluate(createAssignment(place, value)));
     compilation.stringLiterals.set(text, (array = place));
+    compilation.constantInitializers.set(variable, value);
   }
   return {
     ...createLvalue(createArrayType(setConst(CHAR, true), createConstant(text.length + 1)), array),

@@ -1,7 +1,6 @@
 import { createHelperFunction } from '../declarations/functionBodies';
 import { getReturnType, getSignature } from '../declarations/functions';
 import type { Context } from '../model/Compilation';
-import { failUnsupported } from '../model/Compilation';
 import { checkAccess, findName } from '../model/lookup';
 import type { Operand } from '../model/operands';
 import { createResult, createValue } from '../model/operands';
@@ -17,16 +16,21 @@ import type { ExpressionNode } from '../syntax/syntaxTree';
 import { callOverloads } from './calls';
 import { getStoredValue } from './conversions';
 import { getFieldOperand } from './names';
+import type { FieldSymbol, FunctionSymbol, Membership } from '../model/symbols';
 
 // A pointer to a member is a pointer to a function whose first parameter is the object. For a
 // field, that function returns a reference. The parser rewrites the types and `.*` to match.
 
 function createAccessor(
   context: Context,
+  member: FieldSymbol | FunctionSymbol,
   returns: Type,
   parameters: Type[],
   access: (context: Context, operands: Operand[]) => Operand,
 ): Operand {
+  const { memberAccessors } = context.compilation;
+  const existing = memberAccessors.get(member);
+  if (existing) return existing;
   const target = createHelperFunction(
     { ...context, self: null },
     parameters.length,
@@ -39,10 +43,12 @@ function createAccessor(
         ),
       ),
   );
-  return createValue(createPointerType(createFunctionType(returns, parameters)), {
+  const accessor = createValue(createPointerType(createFunctionType(returns, parameters)), {
     kind: 'functionValue',
     target,
   });
+  if (!context.isUnevaluated) memberAccessors.set(member, accessor);
+  return accessor;
 }
 
 /** Binds `&Class::member`, given the operand of `&`. Returns null if that is anything else. */
@@ -55,20 +61,29 @@ export function findMemberPointer(context: Context, node: ExpressionNode): Opera
     checkAccess(context, symbol.name, symbol.membership);
     return createAccessor(
       context,
+      symbol,
       createReferenceType(symbol.type),
       [createReferenceType(setConst(symbol.membership.owner.type, true))],
       (_inner, [object]) => getFieldOperand(object, symbol),
     );
   }
   const [method, overload] = listOverloads(symbol);
-  if (!method?.membership || !hasReceiver(method)) return null;
-  if (overload || method.template)
-    failUnsupported(context, `&${method.membership.owner.name}::${method.name}`);
+  // A conversion selects among overloads.
+  return method && hasReceiver(method) && !overload && !method.template
+    ? createMethodPointer(context, method)
+    : null;
+}
+
+export function createMethodPointer(context: Context, method: FunctionSymbol): Operand {
   const receiverType = createReferenceType(
-    setConst(method.membership.owner.type, method.node.type.qualifiers.has('const')),
+    setConst(
+      (method.membership as Membership).owner.type,
+      method.node.type.qualifiers.has('const'),
+    ),
   );
   return createAccessor(
     context,
+    method,
     getReturnType(context, method),
     [receiverType, ...getSignature(context, method).parameters],
     (inner, [receiver, ...operands]) =>

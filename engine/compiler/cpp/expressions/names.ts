@@ -1,4 +1,4 @@
-import { NULL } from '../../ir/builders';
+import { NULL, createSequence } from '../../ir/builders';
 import type { Context } from '../model/Compilation';
 import { fail } from '../model/Compilation';
 import {
@@ -11,7 +11,12 @@ import {
   resolveQualifiers,
 } from '../model/lookup';
 import type { Operand } from '../model/operands';
-import { createLvalue, createValue, createVariableOperand } from '../model/operands';
+import {
+  createLvalue,
+  createValue,
+  createVariableOperand,
+  hasSideEffects,
+} from '../model/operands';
 import type { ClassSymbol, FieldSymbol, NameSymbol, FunctionSymbol } from '../model/symbols';
 import type { Type } from '../model/types';
 import { formatType, setConst } from '../model/types';
@@ -126,7 +131,9 @@ export function bindSymbol(
     !context.isUnevaluated
   )
     fail(context, 'cppNotCaptured', { name: text });
-  return operand;
+  return object && hasSideEffects(object.code)
+    ? { ...operand, code: createSequence([materialize(context, object).code], operand.code) }
+    : operand;
 }
 
 export function bindName(context: Context, name: Name): Operand {

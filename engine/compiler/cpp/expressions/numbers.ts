@@ -69,6 +69,14 @@ export function convertArithmetic(
   }
   if (to.key === LONG_DOUBLE.key) return convertToLongDouble(code, from);
   if (from.key === LONG_DOUBLE.key) return wrapResult(convertFromLongDouble(code, to), to);
+  if (isFloating(from) && !isFloating(to) && to.size <= 8 && code.kind !== 'constant')
+    return to.size < 4 || to.numeric === 'int32'
+      ? convertNumber(callLibrary('truncateToInt', code), 'int32', to.numeric)
+      : convertNumber(
+          callLibrary('truncateToLong', code, createConstant(to.numeric === 'uint64')),
+          'int64',
+          to.numeric,
+        );
   const truncated =
     isBigIntType(from.numeric) && to.size < 8 && !isFloatType(to.numeric)
       ? findTruncated(code)

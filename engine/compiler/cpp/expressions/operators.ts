@@ -18,6 +18,7 @@ import {
   findUnqualified,
   getTypeScope,
   listAssociatedFunctions,
+  getStandardScope,
 } from '../model/lookup';
 import type { Operand } from '../model/operands';
 import { captureLvalue, createLvalue, createValue, hasSideEffects } from '../model/operands';
@@ -69,7 +70,13 @@ function listFreeOperators(context: Context, name: string, operands: Operand[]):
     ),
   ]);
   const hasClass = operands.some(({ type }) => type.kind === 'class');
-  return [...functions].filter(({ node }) => hasClass || !isPreludeToken(node.token));
+  const isByte =
+    operands[0].type.kind === 'enum' &&
+    operands[0].type.symbol.isScoped &&
+    operands[0].type.symbol.scope.parent === getStandardScope(context);
+  return [...functions].filter(
+    ({ node, template }) => hasClass || !isPreludeToken(node.token) || (isByte && !template),
+  );
 }
 
 /** Calls the overloaded operator that applies to `operands`, or returns null. */
@@ -213,6 +220,8 @@ export function applyBinary(
       BOOL,
       createLogical(operator, convertToBoolean(context, left), convertToBoolean(context, right)),
     );
+  if (/^[-+]=$/.test(operator) && isTemporaryIterator(left))
+    return applyBuiltinBinary(context, operator[0], left, right);
   return operator.endsWith('=') && !isComparison(operator)
     ? assignScalar(context, operator, left, right)
     : applyBuiltinBinary(context, operator, left, right);
@@ -245,7 +254,13 @@ export function assignMemberwise(context: Context, target: Operand, source: Oper
   });
 }
 
+/** `++items.begin()` is valid, because the iterator that is a pointer here is a class in g++. */
+function isTemporaryIterator({ type, category }: Operand): boolean {
+  return type.kind === 'pointer' && category === 'prvalue';
+}
+
 export function applyPostfix(context: Context, operator: string, operand: Operand): Operand {
+  if (isTemporaryIterator(operand)) return operand;
   const overloaded = findOperatorCall(context, operator, [
     operand,
     createValue(INT, createConstant(0)),
@@ -271,8 +286,10 @@ export function applyPostfix(context: Context, operator: string, operand: Operan
 export function applyUnary(context: Context, operator: string, operand: Operand): Operand {
   const overloaded = findOperatorCall(context, operator, [operand]);
   if (overloaded) return overloaded;
-  if (operator === '!') return createValue(BOOL, createNot(convertToBoolean(context, operand)));
+  if (operator === '!' || (operator === '~' && operand.isProxy))
+    return createValue(BOOL, createNot(convertToBoolean(context, operand)));
   if (operator === '++' || operator === '--') {
+    if (isTemporaryIterator(operand)) return applyBuiltinBinary(context, operator[0], operand, ONE);
     requireModifiable(context, operator, operand);
     return assignScalar(context, `${operator[0]}=`, operand, ONE);
   }

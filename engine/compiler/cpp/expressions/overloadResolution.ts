@@ -126,8 +126,8 @@ function compareConversions(
   );
 }
 
-function getSpecificity(symbol: FunctionSymbol): number {
-  return measureTemplate(symbol.instanceOf?.template ?? symbol);
+function getSpecificity({ symbol, conversions }: Match): number {
+  return measureTemplate(symbol.instanceOf?.template ?? symbol, conversions.length);
 }
 
 function isBetter(first: Match, second: Match): boolean {
@@ -139,9 +139,7 @@ function isBetter(first: Match, second: Match): boolean {
     orders.some((order) => order > 0),
   ];
   if (hasBetter !== hasWorse) return hasBetter;
-  const specificityOrder = hasBetter
-    ? 0
-    : getSpecificity(first.symbol) - getSpecificity(second.symbol);
+  const specificityOrder = hasBetter ? 0 : getSpecificity(first) - getSpecificity(second);
   if (specificityOrder !== 0) return specificityOrder > 0;
   // The library is declared whether or not its header is included, so it yields to the program.
   const [isFirstOwn, isSecondOwn] = [first, second].map(

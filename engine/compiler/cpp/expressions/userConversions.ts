@@ -7,26 +7,35 @@ import { createResult } from '../model/operands';
 import type { FunctionSymbol } from '../model/symbols';
 import { listOverloads } from '../model/symbols';
 import type { Type } from '../model/types';
-import { createReferenceType } from '../model/types';
+import { createReferenceType, setConst } from '../model/types';
 import { callOverloads } from './calls';
 import type { Conversion } from './conversions';
 import { convertOperand, findConversion, RANKS } from './conversions';
 import { emitConstruction } from './initialization';
 import { findBestOverload } from './overloadResolution';
+import { deduceFunction } from '../templates/functionTemplates';
 
 export function listConversionFunctions(
   context: Context,
   type: Type,
   includesExplicit: boolean,
+  target?: Type,
 ): FunctionSymbol[] {
   if (type.kind !== 'class') return [];
   completeClass(context, type.symbol, true);
   const functions = [type.symbol, ...type.symbol.ancestors.keys()].flatMap(({ scope }) =>
     listOverloads(scope.symbols.get('operator')),
   );
-  return functions.filter(
-    ({ node, template }) => !template && (includesExplicit || !node.specifiers.has('explicit')),
-  );
+  const instantiate = (symbol: FunctionSymbol) =>
+    (target &&
+      deduceFunction(context, symbol, [], (deduction) =>
+        deduction.matchType(symbol.node.type.target, setConst(target, false)),
+      )) ??
+    [];
+  return [
+    ...functions.filter(({ template }) => !template),
+    ...functions.filter(({ template }) => template).flatMap(instantiate),
+  ].filter(({ node }) => includesExplicit || !node.specifiers.has('explicit'));
 }
 
 export function callConversionFunction(
@@ -62,7 +71,7 @@ export function findUserConversion(
   }
   const target = mode === 'lvalue' ? createReferenceType(type) : type;
   let best: Conversion | null = null;
-  for (const symbol of listConversionFunctions(context, operand.type, mode === 'explicit')) {
+  for (const symbol of listConversionFunctions(context, operand.type, mode === 'explicit', type)) {
     if (operand.type.isConst && !symbol.node.type.qualifiers.has('const')) continue;
     const second = findConversion(
       context,

@@ -2,11 +2,11 @@ import { checkArrayLength } from '../../library/arrays';
 import { throwFault } from '../../library/faults';
 import { parseInteger } from '../../library/numbers';
 import { convertCharacterToText, decodeByteText, writeCString } from './byteStrings';
-import { formatFloat, padField } from './numberFormats';
+import { formatFloat, padField, parseCFloat } from './numberFormats';
 import type { Pointer } from './pointers';
 import type { LongDouble } from './longDoubles';
 import { parseLongDouble } from './longDoubles';
-import { createNaN } from './specialFunctions';
+import { groupDigits } from '../../library/decimalDigits';
 
 /** The values of `std::ios::fmtflags`. */
 export const FORMAT_FLAGS = {
@@ -44,6 +44,9 @@ export class Stream {
   state = 0;
   readPosition = 0;
   writePosition = 0;
+  /** What the stream's locale puts between groups of three digits, and before a fraction. */
+  groupSeparator = '';
+  decimalPoint = '.';
   /** The result of `gcount`. */
   lastCount = 0;
 
@@ -74,7 +77,8 @@ export class Stream {
     const radix = this.getRadix();
     if (radix === 10)
       return this.writeField(
-        (isSigned && value >= 0 && this.hasFlag('showpos') ? '+' : '') + String(value),
+        (isSigned && value >= 0 && this.hasFlag('showpos') ? '+' : '') +
+          this.localizeNumber(String(value)),
         true,
       );
     const prefix =
@@ -93,7 +97,9 @@ export class Stream {
       precision: this.precision < 0 ? 6 : this.precision,
       keepsPoint: this.hasFlag('showpoint'),
     });
-    this.writeNumber(this.hasFlag('showpos') && text[0] !== '-' ? `+${text}` : text);
+    this.writeNumber(
+      (this.hasFlag('showpos') && text[0] !== '-' ? '+' : '') + this.localizeNumber(text),
+    );
   }
 
   /** Removes and decodes the written text, apart from the first bytes of an unfinished character. */
@@ -239,6 +245,15 @@ export class Stream {
     }
   }
 
+  private localizeNumber(text: string): string {
+    if (this.groupSeparator === '' && this.decimalPoint === '.') return text;
+    return text.replace(
+      /(\d+)(\.?)/,
+      (_match, digits: string, point: string) =>
+        groupDigits(digits, this.groupSeparator) + (point && this.decimalPoint),
+    );
+  }
+
   private hasFlag(name: keyof typeof FORMAT_FLAGS): boolean {
     return (this.flags & FORMAT_FLAGS[name]) !== 0;
   }
@@ -264,17 +279,6 @@ export class Stream {
     if (text === null) this.state |= FAIL_BIT;
     return text;
   }
-}
-
-function parseCFloat(text: string): number {
-  const isNegative = text[0] === '-';
-  if (text.includes('nan')) return createNaN(isNegative);
-  const [, whole, fraction = '', exponent = '0'] =
-    /0x(\w+?)(?:\.([\da-f]*))?(?:p(.+))?$/.exec(text) ?? [];
-  const magnitude = whole
-    ? parseInt(whole + fraction, 16) * 2 ** (Number(exponent) - 4 * fraction.length)
-    : Infinity;
-  return isNegative ? -magnitude : magnitude;
 }
 
 function assignScanned(target: Pointer | undefined, value: string | LongDouble | bigint): void {

@@ -6,6 +6,8 @@ import { createNodeTree } from './NodeTree';
 import { formatPrintf } from './numberFormats';
 import * as objectLifetimes from './objectLifetimes';
 import * as pointers from './pointers';
+import * as regularExpressions from './regularExpressions';
+import * as reinterpretation from './reinterpretation';
 import * as longDoubles from './longDoubles';
 import * as calendarTimes from './calendarTimes';
 import * as specialFunctions from './specialFunctions';
@@ -20,6 +22,8 @@ export const cppLibrary = {
   ...calendarTimes,
   ...longDoubles,
   ...pointers,
+  ...regularExpressions,
+  ...reinterpretation,
   ...specialFunctions,
   ...typedStorage,
   createNodeHashTable,

@@ -8,6 +8,8 @@ interface CppException {
   typeKey: string;
   destroy: ((value: unknown) => void) | null;
   isRethrown: boolean;
+  /** The running handlers and the `exception_ptr` objects that refer to it. */
+  handlerCount: number;
 }
 
 const FAULT_TEXTS: Partial<Record<FaultKind, string>> = {
@@ -35,6 +37,10 @@ const MANGLED_NAMES = new Map(
     float: 'f',
     double: 'd',
     'long double': 'e',
+    wchar_t: 'w',
+    char16_t: 'Ds',
+    char32_t: 'Di',
+    'std::nullptr_t': 'Dn',
   }),
 );
 
@@ -43,7 +49,7 @@ export function createException(
   typeKey: string,
   destroy: CppException['destroy'],
 ): CppException {
-  return { value, typeKey, destroy, isRethrown: false };
+  return { value, typeKey, destroy, isRethrown: false, handlerCount: 0 };
 }
 
 export function createFaultException(kind: FaultKind, detail: string): CppException {
@@ -56,10 +62,16 @@ export function prepareRethrow(exception: CppException | null): CppException {
   return exception;
 }
 
+/** Runs when a handler starts, which `isCaught` marks, or when an `exception_ptr` is created. */
+export function retainException(exception: CppException, isCaught = true): CppException {
+  if (isCaught) exception.isRethrown = false;
+  exception.handlerCount++;
+  return exception;
+}
+
 /** Runs when a handler ends. */
 export function releaseException(exception: CppException): void {
-  if (!exception.isRethrown) exception.destroy?.(exception.value);
-  exception.isRethrown = false;
+  if (--exception.handlerCount === 0 && !exception.isRethrown) exception.destroy?.(exception.value);
 }
 
 /** A class's type key is its name, `#` and a number. */
@@ -86,11 +98,14 @@ export function mangleTypeName(typeKey: string): string {
   if (typeKey.endsWith('*')) return `P${mangleTypeName(typeKey.slice(0, -1))}`;
   if (typeKey.endsWith(' const')) return `K${mangleTypeName(typeKey.slice(0, -' const'.length))}`;
   const name = removeIds(typeKey);
-  const isGlobalClass = /^\w+#0\d+$/.test(typeKey);
-  return (
-    MANGLED_NAMES.get(typeKey) ??
-    (isGlobalClass
-      ? `${name.length}${name}`
-      : throwFault('unsupported', `typeid(${name}).name() is not supported`))
-  );
+  const [, element, length] = /^([^[]*)\[(\d+)\]$/.exec(typeKey) ?? [];
+  if (element) return `A${length}_${mangleTypeName(element)}`;
+  // An id that starts with 0 marks a name of the global namespace.
+  const [, globalName, argumentList] = /^(\w+)#0\d+(?:<([\w ,]+)>)?$/.exec(typeKey) ?? [];
+  if (globalName)
+    return `${globalName.length}${globalName}${argumentList ? `I${argumentList.split(', ').map(mangleTypeName).join('')}E` : ''}`;
+  if (name === 'string') return 'NSt7__cxx1112basic_stringIcSt11char_traitsIcESaIcEEE';
+  const item = MANGLED_NAMES.get(/^vector<([\w ]+), allocator/.exec(name)?.[1] ?? '');
+  if (item) return `St6vectorI${item}SaI${item}EE`;
+  return MANGLED_NAMES.get(typeKey) ?? throwFault('unsupported', `typeid(${name}).name()`);
 }

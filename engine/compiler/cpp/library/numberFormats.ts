@@ -4,7 +4,7 @@ import { throwFault } from '../../library/faults';
 import { readCString } from './byteStrings';
 import type { Pointer } from './pointers';
 import { getPointerAddress } from './pointers';
-import { getFloatExponent, hasSignBit } from './specialFunctions';
+import { getFloatExponent, hasSignBit, createNaN } from './specialFunctions';
 import type { LongDouble } from './longDoubles';
 import { getLongDoubleDigits } from './longDoubles';
 
@@ -155,4 +155,17 @@ export function formatPrintf(format: string, values: unknown[]): string {
       );
     },
   );
+}
+
+/** Parses `inf`, `nan` or a hexadecimal number, in lower case. */
+export function parseCFloat(text: string): number {
+  const isNegative = text[0] === '-';
+  if (text.includes('nan')) return createNaN(isNegative);
+  const [, whole, fraction = '', exponent = '0'] =
+    /0x([\da-f]*)(?:\.([\da-f]*))?(?:p(.+))?$/.exec(text) ?? [];
+  const magnitude =
+    whole === undefined
+      ? Infinity
+      : parseInt(whole + fraction, 16) * 2 ** (Number(exponent) - 4 * fraction.length);
+  return isNegative ? -magnitude : magnitude;
 }

@@ -3,18 +3,47 @@ import type { RuntimeClass } from '../../library/objects';
 
 type Destructor = (object: unknown) => void;
 
+/** `isPart` marks an element or a field of an object that is still being constructed. */
+type ObjectList = { object: unknown; destroy: Destructor; isPart: boolean }[];
+
 /** Adds a temporary or a static object to a list that `destroyObjects` empties. */
 export function registerObject<Value>(
-  list: (() => void)[],
+  list: ObjectList,
   object: Value,
   destroy: Destructor,
+  isPart = false,
 ): Value {
-  list.push(() => destroy(object));
+  list.push({ object, destroy, isPart });
   return object;
 }
 
-export function destroyObjects(list: (() => void)[]): void {
-  for (let destroy = list.pop(); destroy; destroy = list.pop()) destroy();
+/** Removes the last `count` parts from `list`, because their `owner` is now complete. */
+export function releaseParts<Value>(owner: Value, list: ObjectList, count: number): Value {
+  for (let index = list.length - 1, remaining = count; remaining > 0; index--) {
+    if (!list[index].isPart) continue;
+    list.splice(index, 1);
+    remaining--;
+  }
+  return owner;
+}
+
+export function destroyObjects(list: ObjectList): void {
+  for (let entry = list.pop(); entry; entry = list.pop()) entry.destroy(entry.object);
+}
+
+/** If `create` throws, the elements that it has created are destroyed. */
+export function constructElements(
+  length: number,
+  create: () => unknown,
+  destroy: Destructor,
+): unknown[] {
+  const elements: unknown[] = [];
+  try {
+    while (elements.length < length) elements.push(create());
+    return elements;
+  } finally {
+    if (elements.length < length) destroyElements(elements, destroy);
+  }
 }
 
 export function destroyElements(array: unknown[], destroy: Destructor): void {

@@ -2,6 +2,8 @@ import { checkArrayLength } from '../../library/arrays';
 import { throwFault, throwIndexOutOfRange, throwNullReference } from '../../library/faults';
 import { getIdentityHash, SlotReference } from '../../library/objects';
 import { sharesElements } from './typedStorage';
+import type { NumberStorage } from './reinterpretation';
+import { reinterpretNumbers } from './reinterpretation';
 
 // A pointer to a scalar is a `Pointer`. A pointer to a class or an array is that object itself,
 // which gets a `container` and a `key` when its address is taken as an element. Null is null.
@@ -13,6 +15,8 @@ export interface Container<Item = unknown> {
   sentinels?: Map<number, ObjectPointer>;
   /** The result of `flattenPointer` for this row. */
   flattened?: Pointer;
+  /** The array of which this is a view with another element type. */
+  origin?: Container;
   /** The content of a string literal. */
   text?: string;
 }
@@ -33,7 +37,7 @@ interface Reference {
   value: unknown;
 }
 
-/** A `void*`. It can be cast back only to the type that it came from. */
+/** A `void*`. It can be cast back only to the type that it came from, or from one number type to another. */
 export class VoidPointer {
   constructor(
     public pointer: Pointer | ObjectPointer | null,
@@ -139,11 +143,26 @@ export function arePointersEqual(first: AnyPointer, second: AnyPointer): boolean
   );
 }
 
+/** The address of a reference to an object lacks its array, which can be that of `other`. */
+function locateElement(
+  pointer: ObjectPointer | Pointer | null,
+  other: ObjectPointer | Pointer | null,
+): void {
+  if (!pointer || pointer instanceof Pointer || !Array.isArray(other?.container)) return;
+  const { container } = other;
+  if (container[pointer.key ?? -1] === pointer && pointer.container === container) return;
+  if (pointer.container?.sentinels?.get(pointer.key ?? 0) === pointer) return;
+  const index = container.indexOf(pointer);
+  if (index >= 0) getObjectAddress(container, index);
+}
+
 export function subtractPointers(
   first: Pointer | ObjectPointer | null,
   second: Pointer | ObjectPointer | null,
 ): number {
   if (first === second) return 0;
+  locateElement(first, second);
+  locateElement(second, first);
   // In `*(&items + 1) - items`, the first pointer is into the array that would follow the second's.
   const row = first?.container as ObjectPointer | undefined;
   if (second?.container && row?.container?.[(row.key ?? 0) - 1] === second.container)
@@ -166,6 +185,10 @@ function getSerialNumber(pointer: Pointer | ObjectPointer | null): number {
 export function comparePointers(first: AnyPointer, second: AnyPointer): number {
   const left = unwrapPointer(first);
   const right = unwrapPointer(second);
+  if (!left?.container || !right?.container) {
+    locateElement(left, right);
+    locateElement(right, left);
+  }
   const isSameArray = left?.container && right && sharesElements(left.container, right.container);
   return isSameArray
     ? (left.key ?? 0) - (right.key ?? 0)
@@ -196,6 +219,10 @@ export function allocateMemory(byteCount: number, contents: VoidPointer | null):
   return new VoidPointer(contents?.pointer ?? null, null, byteCount);
 }
 
+function isNumberStorage(typeKey: string): typeKey is NumberStorage {
+  return /^(u?int|float)\d+$/.test(typeKey);
+}
+
 export function castVoidPointer(
   source: VoidPointer | null,
   typeKey: string,
@@ -216,6 +243,8 @@ export function castVoidPointer(
       : new Pointer(container, 0);
     source.typeKey = typeKey;
   }
+  if (isNumberStorage(typeKey) && isNumberStorage(source.typeKey))
+    return reinterpretNumbers(source.pointer as Pointer, source.typeKey, typeKey);
   if (source.typeKey !== typeKey)
     throwFault(
       'unsupported',
@@ -258,23 +287,4 @@ export function sortIntegers(
   sorted.sort();
   for (let index = 0; index < count; index++)
     container[key + index] = sorted[isDescending ? count - 1 - index : index];
-}
-
-/** Views `char` elements as `unsigned char`, or the reverse. */
-export function reinterpretBytes(
-  pointer: Pointer<number> | null,
-  isSourceSigned: boolean,
-  isSigned: boolean,
-): Pointer<number> | null {
-  if (pointer === null || isSourceSigned === isSigned) return pointer;
-  const convertByte = (byte: number, toSigned: boolean) =>
-    toSigned ? (byte << 24) >> 24 : byte & 0xff;
-  const handler: ProxyHandler<Container<number>> = {
-    get(target, name) {
-      const value = Reflect.get(target, name);
-      return typeof value === 'number' && name !== 'length' ? convertByte(value, isSigned) : value;
-    },
-    set: (target, name, value) => Reflect.set(target, name, convertByte(value, isSourceSigned)),
-  };
-  return new Pointer(new Proxy(pointer.container, handler), pointer.key);
 }

@@ -1,13 +1,21 @@
 import type { MessageParameters } from '../../../i18n/messages';
 import type { DiagnosticCode } from '../../diagnostics/DiagnosticList';
 import { DiagnosticList } from '../../diagnostics/DiagnosticList';
-import type { Expression, IrFunction, Label, Member, Place, Statement } from '../../ir/nodes';
+import type {
+  Expression,
+  IrFunction,
+  Label,
+  Member,
+  Place,
+  Statement,
+  Variable,
+} from '../../ir/nodes';
 import type { SharedFunction } from '../../languageFrontEnd';
 import { CompileError, runWithRecovery } from '../CompileError';
 import type { CppToken } from '../syntax/tokens';
 import { isPreludeToken } from '../syntax/tokens';
 import type { Operand } from './operands';
-import type { ClassSymbol, FunctionSymbol, NameSymbol } from './symbols';
+import type { ClassSymbol, FunctionSymbol, NameSymbol, FieldSymbol } from './symbols';
 import { Scope } from './symbols';
 import type { Type } from './types';
 
@@ -16,6 +24,8 @@ export interface Frame {
   symbol?: FunctionSymbol;
   /** The list of the current full-expression's temporaries that have destructors. */
   temporaries?: Place;
+  /** Each such list of the current statement. They are emptied if the statement throws. */
+  statementTemporaries?: Place[];
   /** The local that every `return` names, which is constructed in place of the result. */
   namedResult?: { name: string; isReturned: Place; symbol?: NameSymbol };
   /** Set if the code uses `this` for more than its fields. */
@@ -30,6 +40,8 @@ export interface Context {
   self: Operand | null;
   /** Set in the operand of `sizeof` or `decltype`. */
   isUnevaluated?: boolean;
+  /** The key of the `initializer_list` type whose elements belong to the variable being initialized. */
+  ownedListKey?: string;
   breakLabel?: Label;
   continueLabel?: Label;
   gotoTargets?: ReadonlyMap<string, () => Statement[]>;
@@ -53,7 +65,11 @@ export class Compilation {
   readonly earlyInitializers: Statement[] = [];
   readonly initializers: Statement[] = [];
   readonly stringLiterals = new Map<string, Expression>();
+  /** The initializers of string literals and `constexpr` variables. */
+  readonly constantInitializers = new Map<Variable, Expression>();
   readonly constexprFunctions = new Map<IrFunction, FunctionSymbol>();
+  /** One function for each member whose address is taken, so that equal pointers compare equal. */
+  readonly memberAccessors = new Map<FieldSymbol | FunctionSymbol, Operand>();
   readonly allocatedClasses = new Set<ClassSymbol>();
   readonly calledSelectors = new Set<Member>();
   readonly userClasses: ClassSymbol[] = [];
@@ -79,6 +95,11 @@ export class Compilation {
   createId(): number {
     if (++this.idCount > MAX_INSTANTIATION_COUNT) throw new CompileError(this.site, 'tooComplex');
     return this.idCount;
+  }
+
+  /** The key of a type or template `name` that is declared in `scope`. `typeid` can name it if its id starts with 0. */
+  createKey(name: string, scope: Scope): string {
+    return `${name}#${scope === this.globalScope ? '0' : ''}${this.createId()}`;
   }
 
   moveSite(token: CppToken): void {

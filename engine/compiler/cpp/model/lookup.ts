@@ -15,8 +15,9 @@ import type {
 } from './symbols';
 import { listOverloads } from './symbols';
 import type { Type } from './types';
-import { formatType, removeReference } from './types';
+import { formatType, removeReference, setConst } from './types';
 import { resolveType } from '../declarations/resolveType';
+import { instantiateStandardClass } from '../templates/functionTemplates';
 
 function isTypeLike(symbol: NameSymbol): boolean {
   return symbol.kind !== 'value' && symbol.kind !== 'field' && symbol.kind !== 'overloads';
@@ -70,12 +71,23 @@ export function findInScope(
   return symbol;
 }
 
+function isLibrarySymbol(symbol: NameSymbol): boolean {
+  const token = symbol.token ?? listOverloads(symbol)[0]?.node.token;
+  return !!token && isPreludeToken(token);
+}
+
 export function findUnqualified(
   context: Context,
   name: string,
   isType = false,
 ): NameSymbol | undefined {
   for (let scope: Scope | null = context.scope; scope; scope = scope.parent) {
+    const skipsBases = scope.owner?.hasOnlyDependentBases && !scope.symbols.has(name);
+    const outer =
+      skipsBases &&
+      scope.parent &&
+      findUnqualified({ ...context, scope: scope.parent }, name, isType);
+    if (outer && !isLibrarySymbol(outer)) return outer;
     const symbol = findInScope(context, scope, name, isType);
     if (symbol?.kind !== 'overloads' || scope.owner) {
       if (symbol) return symbol;
@@ -101,6 +113,12 @@ export function findMember(
 }
 
 export function getTypeScope(context: Context, type: Type): Scope {
+  // A pointer stands for the iterator of a `vector`, which has member types in g++.
+  if (type.kind === 'pointer')
+    return getTypeScope(
+      context,
+      instantiateStandardClass(context, 'iterator_traits', [setConst(type, false)]),
+    );
   if (type.kind === 'class') completeClass(context, type.symbol, true);
   if (type.kind !== 'class' && type.kind !== 'enum')
     fail(context, 'invalidOperands', { operator: '::', types: formatType(type) });

@@ -8,8 +8,9 @@ import {
   isPlace,
   NULL,
   REFERENCE_VALUE,
+  readVariable,
 } from '../../ir/builders';
-import type { ArrayStorage, Expression, Place } from '../../ir/nodes';
+import type { ArrayStorage, Expression, Place, ConstantValue } from '../../ir/nodes';
 import { createNumber } from '../../ir/operations';
 import { listChildExpressions } from '../../ir/traversal';
 import type { Type } from './types';
@@ -28,6 +29,8 @@ export interface Operand {
   isLiteral?: boolean;
   /** Set on a field: its type without the `const` of its object. */
   declaredType?: Type;
+  /** Set on an element of a `vector<bool>` or a `bitset`, which `auto` refers to instead of copying. */
+  isProxy?: boolean;
   /** Set on a bit-field. */
   bitWidth?: number;
 }
@@ -85,13 +88,24 @@ export function mapLvalue(
   return createSequence([...effects, { ...code, target }], transform(target));
 }
 
-/** Returns the cell of a scalar lvalue. A folded constant or an inlined parameter gets a new one. */
+const storageByConstant = new WeakMap<Expression, Place>();
+
+/** The operand for the name of a constant. It reads as `value`, and has one address. */
+export function createNamedConstant(type: Type, value: ConstantValue): Operand {
+  const code = createConstant(value);
+  storageByConstant.set(code, readVariable({ storage: 'global', initialValue: value }));
+  return createLvalue(type, code);
+}
+
+/** Returns the cell of a scalar lvalue. An inlined parameter gets a new one. */
 export function getReference(code: Expression): Expression {
-  return mapLvalue(code, (target) =>
-    isPlace(target) && !(target.kind === 'variable' && target.variable.storage === 'temporary')
+  return mapLvalue(code, (value) => {
+    const target = storageByConstant.get(value) ?? value;
+    return isPlace(target) &&
+      !(target.kind === 'variable' && target.variable.storage === 'temporary')
       ? createReference(target)
-      : createCell(target),
-  );
+      : createCell(target);
+  });
 }
 
 /** Returns the place of a scalar lvalue, which can be read and written once `effects` have run. */

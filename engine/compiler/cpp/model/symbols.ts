@@ -97,7 +97,10 @@ export interface TemplateSymbol
   instances: Map<string, TemplateArgument>;
   deductionGuides: TemplateDefinition<FunctionTypeNode>[];
   /** Members that are defined outside the class. `headers` are their template parameter lists. */
-  outOfLineMembers: { headers: TemplateParameterNode[][]; node: FunctionNode | VariableNode }[];
+  outOfLineMembers: {
+    headers: TemplateParameterNode[][];
+    node: FunctionNode | VariableNode | ClassNode;
+  }[];
 }
 
 export type NameSymbol =
@@ -139,6 +142,8 @@ export interface ClassSymbol {
   irClass: IrClass;
   needsDestruction?: boolean;
   unionMembers?: FieldSymbol[];
+  /** An unqualified name then means what it means around the template, rather than a base's member. */
+  hasOnlyDependentBases?: boolean;
   /** Set on a closure type. A capture named `this` holds the enclosing object. */
   captures?: FieldSymbol[];
 }

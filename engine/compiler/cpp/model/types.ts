@@ -87,6 +87,9 @@ export const BUILTIN_TYPES: ReadonlyMap<string, Type> = new Map(
     defineArithmetic('signed char', 'int8', 1, 1),
     UNSIGNED_CHAR,
     defineArithmetic('short', 'int16', 2, 2),
+    defineArithmetic('char16_t', 'uint16', 2, 2),
+    defineArithmetic('wchar_t', 'int32', 2, 4),
+    defineArithmetic('char32_t', 'uint32', 2, 4),
     defineArithmetic('unsigned short', 'uint16', 2, 2),
   ].map((type) => [type.key, type]),
 );
@@ -167,7 +170,8 @@ export function findArithmeticType(type: Type): ArithmeticType | null {
 }
 
 export function promoteType(type: ArithmeticType): ArithmeticType {
-  return type.rank < INT.rank ? INT : (setConst(type, false) as ArithmeticType);
+  if (type.rank < INT.rank) return type.numeric === 'uint32' ? UNSIGNED : INT;
+  return setConst(type, false) as ArithmeticType;
 }
 
 export function getCommonType(first: ArithmeticType, second: ArithmeticType): ArithmeticType {

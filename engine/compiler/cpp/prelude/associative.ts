@@ -23,7 +23,7 @@ const VARIANTS: Variant[] = ['map', 'set', 'multimap', 'multiset'].flatMap((name
 );
 
 /** `__find` returns a node or null, and `__add` links an element whose key may be present only in a multi container. */
-function writeTreeMembers({ name, isMulti }: Variant): string {
+function writeTreeMembers({ name, isMap, isMulti }: Variant): string {
   return `__node_list* nodes = __createNodeTree();
   Compare is_less = Compare();
   template <bool IsUpper> __node* __bound(const K& key) const {
@@ -41,8 +41,10 @@ public:
   ${name}(initializer_list<value_type> values, const Compare& order) : is_less(order) { insert(values); }
   template <class It> ${name}(It first, It last, const Compare& order) : is_less(order) { insert(first, last); }
   ${name}(const ${name}& other) : is_less(other.is_less) { for (auto& element : other) __call(nodes, "insert", nodes->header, value_type(element)); }
-  ${name}(${name}&& other) : is_less(other.is_less) { swap(other); }
+  ${name}(${name}&& other) : is_less(other.is_less) { __exchange(nodes, other.nodes); }
   Compare key_comp() const { return is_less; }
+  auto value_comp() const { return [order = is_less](const value_type& a, const value_type& b) { return order(a${isMap ? '.first' : ''}, b${isMap ? '.first' : ''}); }; }
+  void swap(${name}& other) { __exchange(nodes, other.nodes); __exchange(is_less, other.is_less); }
   ${writeConstOverloads(`ITERATOR lower_bound(const K& key) CONST { return ITERATOR(__bound<false>(key)); }
   ITERATOR upper_bound(const K& key) CONST { return ITERATOR(__bound<true>(key)); }
   pair<ITERATOR, ITERATOR> equal_range(const K& key) CONST { return {lower_bound(key), upper_bound(key)}; }`)}`;
@@ -73,6 +75,13 @@ public:
     for (auto position = other.begin(); position != other.end(); ++position) __call(nodes, "appendCopy", position.node, value_type(*position));
   }
   ${name}(${name}&& other) : hasher(other.hasher), is_equal(other.is_equal) { swap(other); }
+  void swap(${name}& other) { __exchange(nodes, other.nodes); __exchange(hasher, other.hasher); __exchange(is_equal, other.is_equal); }
+  explicit ${name}(initializer_list<value_type> values, int count, const Hash& hash_key = Hash(), const Equal& test = Equal()) : ${name}(count, hash_key, test) { insert(values); }
+  Hash hash_function() const { return hasher; }
+  Equal key_eq() const { return is_equal; }
+  float max_load_factor() const { return 1; }
+  size_t bucket(const K& key) const { return hasher(key) % bucket_count(); }
+  size_t bucket_size(size_t index) const { int total = 0; for (auto position = begin(); position != end(); ++position) total += bucket(__key(position.node)) == index; return total; }
   size_t bucket_count() const { return nodes->bucketCount; }
   float load_factor() const { return float(size()) / bucket_count(); }
   void rehash(int count) { __call(nodes, "rehash", count); }
@@ -92,6 +101,8 @@ public:
 function writeMapMembers({ isOrdered }: Variant): string {
   return `__node* __find_or_add(const K& key) { __node* node = __find(key); return node ? node : __add(key, value_type(__adopted(), key)); }
   __node* __require(const K& key) const { __node* node = __find(key); return node ? node : throw out_of_range("${isOrdered ? 'map' : 'unordered_map'}::at"); }
+  
+  template <class A, class B> auto insert(pair<A, B>&& value) requires(!__is_same<pair<A, B>, value_type>()) { return emplace(std::move(value)); }
   inline V& operator[](const K& key) { return __get_value<value_type>(__find_or_add(key)).second; }
   ${writeConstOverloads('inline CONST V& at(const K& key) CONST { return __get_value<value_type>(__require(key)).second; }')}
   template <class... A> pair<iterator, bool> try_emplace(const K& key, A&&... values) {
@@ -107,7 +118,7 @@ function writeMapMembers({ isOrdered }: Variant): string {
 
 function writeContainer(variant: Variant): string {
   const { name, isOrdered, isMap, isMulti } = variant;
-  const parameters = `class K${isMap ? ', class V' : ''}, ${isOrdered ? 'class Compare = less<K>' : 'class Hash = hash<K>, class Equal = equal_to<K>'}`;
+  const parameters = `class K${isMap ? ', class V' : ''}, ${isOrdered ? 'class Compare = less<K>' : 'class Hash = hash<K>, class Equal = equal_to<K>'}, class Allocator = allocator<${isMap ? 'pair<const K, V>' : 'K'}>`;
   const getKey = (element: string) => (isMap ? `${element}.first` : element);
   const result = isMulti ? 'iterator' : 'pair<iterator, bool>';
   const position = isMulti ? '' : '.first';
@@ -132,7 +143,16 @@ private:
   ${name}& operator=(const ${name}& other) { return *this = ${name}(other); }
   ${name}& operator=(${name}&& other) { swap(other); if (this != &other) other.clear(); return *this; }
   ${name}& operator=(initializer_list<value_type> values) { clear(); __prepare(values.size()); insert(values); return *this; }
-  void swap(${name}& other) { __exchange(nodes, other.nodes); }
+  struct node_type {
+    shared_ptr<value_type> element;
+    bool empty() const { return !element; }
+    explicit operator bool() const { return !empty(); }
+    ${isMap ? 'K& key() const { return const_cast<K&>(element->first); } V& mapped() const { return element->second; }' : 'K& value() const { return *element; }'}
+  };
+  node_type extract(const_iterator position) { __call(nodes, "remove", position.node); return {shared_ptr<value_type>(&__get_value<value_type>(position.node))}; }
+  node_type extract(const K& key) { return count(key) ? extract(find(key)) : node_type(); }
+  template <class N> void insert(N&& node) requires(__is_same<N, node_type>()) { if (node) emplace(std::move(*node.element)); node.element.reset(); }
+  void merge(${name}& other) { for (auto position = other.begin(); position != other.end();) if (${isMulti} || !count(__key(position.node))) { __call(other.nodes, "remove", position.node); __insert(*position++); } else ++position; }
   void clear() {
     if constexpr (__needs_destruction<value_type>()) for (auto position = ${isOrdered ? 'rbegin(); position != rend()' : 'begin(); position != end()'}; ++position) __destroy(*position);
     __call(nodes, "clear");
@@ -169,6 +189,7 @@ template <class T> struct hash {
   }
 };
 template <> struct hash<string> { size_t operator()(const string& text) const { return __hashText(text.__to_text()); } };
+template <> struct hash<type_index> { size_t operator()(const type_index& type) const { return type.hash_code(); } };
 template <> struct hash<string_view> { size_t operator()(string_view text) const { return hash<string>()(string(text)); } };
 
 ${writeEach(VARIANTS, writeContainer)}

@@ -54,18 +54,17 @@ template <class T> T* memset(T* target, int byte, size_t byte_count) {
 }
 template <class T> size_t __measure(const T& value) { if constexpr (__is_array<T>()) return __length(value) * __measure(value[0]); else return sizeof(T); }
 template <class T> void __copy_bytes(T& target, const T& source) { if constexpr (__is_array<T>()) for (int i = 0; i < __length(target); i++) __copy_bytes(target[i], source[i]); else target = source; }
-template <class T> T* memmove(T* target, const T* source, size_t byte_count) {
+template <class T> T* memmove(T* target, const T* source, size_t byte_count) requires(!std::is_void_v<T>) {
   __require_whole<T>(byte_count);
   int count = byte_count / sizeof(T);
   if (target < source) for (int i = 0; i < count; i++) __copy_bytes(target[i], source[i]); else while (count--) __copy_bytes(target[count], source[count]);
   return target;
 }
-template <class T> T* memcpy(T* target, const T* source, size_t byte_count) { return memmove(target, source, byte_count); }
-template <class T> int memcmp(const T* a, const T* b, size_t byte_count) requires(std::is_integral_v<T>) {
-  for (size_t i = 0; i < byte_count; i++) if (int difference = __get_byte(a, i) - __get_byte(b, i)) return difference;
-  return 0;
-}
-template <class T> int __get_byte(const T* items, size_t index) { return (items[index / sizeof(T)] >> 8 * (index % sizeof(T))) & 255; }
+template <class T, class U> T* memcpy(T* target, const U* source, size_t byte_count) { memmove(target, source, byte_count); return target; }
+template <class T, class U> void* memmove(T* target, const U* source, size_t byte_count) requires(!__is_same<T, U>() || std::is_void_v<T>) { return memmove((unsigned char*)target, (const unsigned char*)source, byte_count), target; }
+
+void* memset(void* target, int byte, size_t byte_count) { return memset((unsigned char*)target, byte, byte_count), target; }
+int memcmp(const void* a, const void* b, int count) { for (int i = 0; i < count; i++) if (int difference = ((const unsigned char*)a)[i] - ((const unsigned char*)b)[i]) return difference; return 0; }
 void* memchr(const char* text, int character, int count) { return __point_at(text, std::string(text, count).find(char(character))); }
 void* malloc(size_t byte_count) { return __allocateMemory(byte_count, nullptr); }
 void* calloc(size_t count, size_t size) { return malloc(count * size); }
@@ -126,7 +125,7 @@ char* fgets(char* text, int capacity, FILE* file) {
 }
 
 // Local variables are not destroyed on exit, but their destructors run as the stack unwinds, so output is muted.
-void exit(int code) { __destroy_static_objects(); __has_exited = true; __exitProgram(code); }
+void exit(int code) { static int first_code = code; __destroy_static_objects(); __has_exited = true; __exitProgram(first_code); }
 int atexit(void (*callback)()) { __call_at_exit(callback); return 0; }
 // A Linux shell lacks these commands of Windows, with which many console programs start or end.
 int system(const char* command) {

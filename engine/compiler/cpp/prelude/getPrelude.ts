@@ -27,6 +27,7 @@ import { VALARRAY } from './valarray';
 import type { KnownNames } from '../syntax/Parser';
 import { VARIANT, ANY } from './variant';
 import { COMPLEX } from './complex';
+import { REGEX } from './regex';
 
 // The standard library is written in C++, with these extensions:
 // - A free function without a body calls the function of library/ that has its name without `__`.
@@ -67,9 +68,10 @@ const OPTIONAL_PARTS: [pattern: RegExp, source: string][] = [
   [/\b(tm|ctime|asctime|localtime|gmtime|strftime)\b/, CALENDAR],
   [/\b(mutex|atomic|once_flag)\b/, SYNCHRONIZATION],
   [
-    /\b(seed_seq|mt19937_64|minstd_rand0?|generate_canonical)\b|\b(?!uniform_)\w+_distribution\b/,
+    /\b(seed_seq|mt19937_64|minstd_rand0?|generate_canonical|sample)\b|\b(?!uniform_)\w+_distribution\b/,
     MORE_RANDOM,
   ],
+  [/\bregex\b/, REGEX],
   [/\bvalarray\b/, VALARRAY],
 ];
 
@@ -110,14 +112,14 @@ export function getPrelude(): ParsedUnit {
 const partsBySource = new Map<string, ParsedUnit>();
 
 /** The library units that the program with the text `programSource` needs. */
-export function listStandardLibraries(programSource: string): ParsedUnit[] {
-  const parts = OPTIONAL_PARTS.filter(([pattern]) => pattern.test(programSource)).map(
-    ([, source]) => {
-      const part = partsBySource.get(source) ?? parseLibrary(source, getPrelude());
-      partsBySource.set(source, part);
-      return part;
-    },
-  );
+export function listStandardLibraries(programSource: string, isGame: boolean): ParsedUnit[] {
+  const parts = OPTIONAL_PARTS.filter(
+    ([pattern, source]) => pattern.test(programSource) && !(isGame && source === REGEX),
+  ).map(([, source]) => {
+    const part = partsBySource.get(source) ?? parseLibrary(source, getPrelude());
+    partsBySource.set(source, part);
+    return part;
+  });
   return [getPrelude(), ...parts];
 }
 

@@ -33,7 +33,7 @@ template <class T> struct __node_iterator {
   template <class U> inline bool operator!=(const __node_iterator<U>& other) const { return node != other.node; }
 };
 
-template <class T> class list {
+template <class T, class Allocator = allocator<T>> class list {
   __node_list* nodes = __createNodeList();
 public:
   typedef T value_type;
@@ -76,6 +76,7 @@ public:
   }
   void splice(const_iterator position, list& other, const_iterator first, const_iterator last) { while (first != last) splice(position, other, first++); }
   void splice(const_iterator position, list& other) { splice(position, other, other.begin(), other.end()); }
+  void splice(const_iterator position, list&& other) { splice(position, other); }
   template <class P> void remove_if(P test) { for (iterator position = begin(); position != end();) if (test(*position)) position = erase(position); else ++position; }
   void remove(const T& value) { remove_if([&](const T& element) { return element == value; }); }
   template <class P = equal_to<>> void unique(P test = P()) { for (iterator position = begin(); position != end();) if (position != begin() && test(*std::prev(position), *position)) position = erase(position); else ++position; }
@@ -98,15 +99,19 @@ template <class T> class forward_list : public list<T> {
 public:
   using list<T>::list;
   typedef __node_iterator<T> iterator;
+  typedef __node_iterator<const T> const_iterator;
   template <class It> forward_list(It first, It last) requires(!__is_arithmetic<It>()) : list<T>(first, last) {}
   forward_list() {}
   iterator before_begin() { return this->end(); }
-  template <class... A> iterator emplace_after(iterator position, A&&... values) { return this->emplace(++position, std::forward<A>(values)...); }
-  template <class... A> iterator insert_after(iterator position, const A&... values) { this->insert(++position, values...); return --position; }
-  iterator insert_after(iterator position, initializer_list<T> values) { this->insert(++position, values); return --position; }
-  iterator erase_after(iterator position) { return this->erase(++position); }
-  iterator erase_after(iterator position, iterator last) { return this->erase(++position, last); }
-  void splice_after(iterator position, forward_list& other) { this->splice(++position, other); }
+  const_iterator cbefore_begin() const { return this->end(); }
+  template <class... A> iterator emplace_after(const_iterator position, A&&... values) { return this->emplace(++position, std::forward<A>(values)...); }
+  template <class... A> iterator insert_after(const_iterator position, const A&... values) { this->insert(++position, values...); return iterator(position.node->previous); }
+  iterator insert_after(const_iterator position, initializer_list<T> values) { return insert_after(position, values.begin(), values.end()); }
+  iterator erase_after(const_iterator position) { return this->erase(++position); }
+  iterator erase_after(const_iterator position, const_iterator last) { return this->erase(++position, last); }
+  void splice_after(const_iterator position, forward_list& other) { this->splice(++position, other); }
+  void splice_after(const_iterator position, forward_list& other, const_iterator before) { this->splice(++position, other, ++before); }
+  void splice_after(const_iterator position, forward_list& other, const_iterator before, const_iterator last) { this->splice(++position, other, ++before, last); }
 };
 }
 `;

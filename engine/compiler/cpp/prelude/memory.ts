@@ -1,4 +1,4 @@
-import { writeEach, DERIVED_COMPARISONS } from './writeRepeated';
+import { writeEach, DERIVED_COMPARISONS, COMPARISONS } from './writeRepeated';
 
 function writePointerAccess(element: string): string {
   return `inline ${element}* get() const { return pointer; }
@@ -10,7 +10,7 @@ function writePointerAccess(element: string): string {
 
 function writePointerComparisons(name: string): string {
   return writeEach(
-    ['==', '!=', '<'],
+    COMPARISONS,
     (
       operator,
     ) => `template <class... A, class... B> inline bool operator${operator}(const ${name}<A...>& a, const ${name}<B...>& b) { return a.get() ${operator} b.get(); }
@@ -34,22 +34,30 @@ template <class T, class Deleter = default_delete<T>> class unique_ptr {
 public:
   typedef E element_type;
   unique_ptr(nullptr_t = nullptr) : pointer(nullptr), deleter() {}
-  explicit unique_ptr(E* owned, Deleter destroy = Deleter()) : pointer(owned), deleter(destroy) {}
-  unique_ptr(unique_ptr&& other) : pointer(other.release()), deleter(other.deleter) {}
-  template <class U, class D> unique_ptr(unique_ptr<U, D>&& other) requires(__is_convertible<U*, T*>()) : pointer(other.release()), deleter(other.deleter) {}
+  explicit unique_ptr(E* owned) : pointer(owned), deleter() {}
+  unique_ptr(E* owned, const Deleter& destroy) : pointer(owned), deleter(destroy) {}
+  unique_ptr(E* owned, remove_reference_t<Deleter>&& destroy) : pointer(owned), deleter(std::move(destroy)) {}
+  unique_ptr(unique_ptr&& other) : pointer(other.release()), deleter(std::forward<Deleter>(other.deleter)) {}
+  template <class U, class D> unique_ptr(unique_ptr<U, D>&& other) requires(__is_convertible<U*, T*>()) : pointer(other.release()), deleter(std::forward<D>(other.deleter)) {}
   ~unique_ptr() { reset(); }
-  unique_ptr& operator=(unique_ptr&& other) { reset(other.release()); return *this; }
+  unique_ptr& operator=(unique_ptr&& other) { reset(other.release()); if constexpr (!__is_same<Deleter, default_delete<T>>()) deleter = std::forward<Deleter>(other.deleter); return *this; }
   unique_ptr& operator=(nullptr_t) { reset(); return *this; }
   ${writePointerAccess('E')}
   Deleter& get_deleter() { return deleter; }
   E* release() { E* released = pointer; pointer = nullptr; return released; }
   void reset(E* owned = nullptr) { E* previous = pointer; pointer = owned; if (previous) deleter(previous); }
-  void swap(unique_ptr& other) { __exchange(pointer, other.pointer); }
+  void swap(unique_ptr& other) { __exchange(pointer, other.pointer); __exchange(deleter, other.deleter); }
 };
 template <class T, class... A> inline unique_ptr<T> make_unique(A&&... values) {
   if constexpr (__is_array<T>()) return unique_ptr<T>(new remove_extent_t<T>[(values, ...)]()); else return unique_ptr<T>(new T(std::forward<A>(values)...));
 }
 ${writePointerComparisons('unique_ptr')}
+
+template <class T> struct auto_ptr : unique_ptr<T> {
+  explicit auto_ptr(T* owned = nullptr) : unique_ptr<T>(owned) {}
+  auto_ptr(const auto_ptr& other) : unique_ptr<T>(const_cast<auto_ptr&>(other).release()) {}
+  auto_ptr& operator=(const auto_ptr& other) { this->reset(const_cast<auto_ptr&>(other).release()); return *this; }
+};
 
 struct __shared_state { int use_count = 1; virtual void dispose() = 0; };
 template <class T, class Deleter> struct __shared_owner : __shared_state {
@@ -105,7 +113,7 @@ template <class T> class weak_ptr { T* pointer = nullptr;
   __shared_state* state = nullptr;
 public:
   weak_ptr() {}
-  template <class U> weak_ptr(const shared_ptr<U>& other) : pointer(other.pointer), state(other.state) {}
+  ${writeEach(['shared_ptr', 'weak_ptr'], (name) => `template <class U> weak_ptr(const ${name}<U>& other) requires(__is_convertible<U*, T*>()) : pointer(other.pointer), state(other.state) {}`)}
   long use_count() const { return state ? state->use_count : 0; }
   bool expired() const { return use_count() == 0; }
   shared_ptr<T> lock() const { return expired() ? shared_ptr<T>() : shared_ptr<T>(state, pointer); }

@@ -14,6 +14,11 @@ struct __additive_generator {
 __additive_generator __rand_state(1);
 int rand() { return __rand_state.next(); }
 void srand(unsigned seed) { __rand_state = __additive_generator(seed); }
+long random() { return rand(); }
+void srandom(unsigned seed) { srand(seed); }
+long __rand48_state = 0;
+void srand48(long seed) { __rand48_state = long(unsigned(seed)) << 16 | 0x330E; }
+double drand48() { __rand48_state = (__rand48_state * 0x5DEECE66DUL + 11) % (1UL << 48); return __rand48_state / double(1L << 48); }
 
 namespace std {
 struct random_device {
@@ -212,5 +217,18 @@ public:
   vector<double> probabilities() const { return chances; }
   template <class G> T operator()(G& generator) const { return limits.size() < 2 ? 0 : std::lower_bound(limits.begin(), limits.end(), __draw_fraction<double>(generator)) - limits.begin(); }
 };
+// Selection sampling, which takes two choices from one random number while the generator's range allows that.
+template <class It, class Out, class G> Out sample(It first, It last, Out out, long count, G&& generator) {
+  long remaining = std::distance(first, last);
+  count = std::min(count, remaining);
+  auto consider = [&](long choice) { remaining--; if (choice < count) *out = *first, ++out, count--; ++first; };
+  if (remaining > 0 && (generator.max() - generator.min()) / remaining >= remaining) while (count > 0 && remaining >= 2) {
+    long second_range = remaining - 1, both = __draw(generator, remaining * second_range - 1);
+    consider(both / second_range);
+    if (count > 0) consider(both % second_range);
+  }
+  while (count > 0) consider(__draw(generator, remaining - 1));
+  return out;
+}
 }
 `;

@@ -144,8 +144,9 @@ public:
   inline CONST T* data() CONST { return begin(); }`)}
   ${writeIndexedMembers('vector::_M_range_check: __n (which is %zu) >= this->size() (which is %zu)')}
   void pop_back() { __destroy(back()); if (empty()) __at<T>(items, -1); if (__is_typed()) __shrink(1); else __call(items, "pop"); }
-  size_t max_size() const { return LONG_MAX / sizeof(T); }
-  size_t capacity() const { return reserved; }
+  size_t max_size() const requires(!__is_same<T, bool>()) { return LONG_MAX / sizeof(T); }
+  void flip() requires(__is_same<T, bool>()) { for (int i = 0; i < __count(); i++) (*this)[i] = !(*this)[i]; }
+  size_t capacity() const requires(!__is_same<T, bool>()) { return reserved; }
   void shrink_to_fit() { reserved = __count(); }
   void swap(vector& other) { __exchange(items, other.items); __exchange(reserved, other.reserved); }
   // Elements stay where they are, unless the program could see that they were not copied or moved.
@@ -167,8 +168,9 @@ public:
 };
 ${writeContainerOperators('template <class T>', 'vector<T>')}
 
+__native __forwardElements(__native previous, __native items, int shift);
 // The elements are at the end of an array, after "head" unused slots.
-template <class T> class deque {
+template <class T, class Allocator = allocator<T>> class deque {
   __native items = __array();
   int head = 0;
   inline int __count() const { return __length(items) - head; }
@@ -178,7 +180,7 @@ template <class T> class deque {
   void __shrink(int removed_count) { __length(items) -= removed_count; }
   void __append(__native element) { __checkArrayLength(__call<int>(items, "push", element)); }
   void __prepend(__native element) {
-    if (head == 0) head = __count() + 4, items = __call<__native>(__createFilledArray(head, element), "concat", items);
+    if (head == 0) head = __count() + 4, items = __forwardElements(items, __call<__native>(__createFilledArray(head, element), "concat", items), head);
     __at<__native>(items, --head) = element;
   }
 public:
@@ -198,7 +200,7 @@ public:
   void pop_front() {
     front();
     __destroy(front());
-    if (++head > 1024 && head > 2 * __count()) items = __call<__native>(items, "slice", head), head = 0;
+    if (++head > 1024 && head > 2 * __count()) items = __forwardElements(items, __call<__native>(items, "slice", head), -head), head = 0;
   }
   void shrink_to_fit() {}
   void swap(deque& other) { __exchange(items, other.items); __exchange(head, other.head); }
@@ -240,8 +242,10 @@ protected:
 public:
   typedef T value_type;
   typedef size_t size_type;
+  typedef Container container_type;
   ${name}() {}
   explicit ${name}(const Container& elements) : c(elements) {}
+  explicit ${name}(Container&& elements) : c(std::move(elements)) {}
   inline bool empty() const { return c.empty(); }
   inline size_t size() const { return c.size(); }
   ${writeConstOverloads(
@@ -262,7 +266,9 @@ public:
   void swap(${name}& other) { c.swap(other.c); }
   bool operator==(const ${name}& other) const { return c == other.c; }
   bool operator!=(const ${name}& other) const { return c != other.c; }
-};`,
+  bool operator<(const ${name}& other) const { return c < other.c; }
+};
+template <class Container> ${name}(Container) -> ${name}<typename Container::value_type, Container>;`,
 )}
 
 template <class T, class Container = vector<T>, class Compare = less<T>> class priority_queue {
@@ -283,7 +289,7 @@ public:
   inline void push(T&& value) { c.push_back(std::move(value)); __restore(); }
   template <class... A> inline void emplace(A&&... values) { c.emplace_back(std::forward<A>(values)...); __restore(); }
   void pop() { int index = c.size() - 1; if (index > 0) __replace_top(c.begin(), index, index, comp); c.pop_back(); }
-  void swap(priority_queue& other) { c.swap(other.c); }
+  void swap(priority_queue& other) { c.swap(other.c); __exchange(comp, other.comp); }
 };
 }
 `;

@@ -29,7 +29,7 @@ function writeManipulator(name: string, action: string): string {
 /** Declares library/Stream.ts. */
 export const NATIVE_STREAM = String.raw`
 extern struct __stream {
-  __native text;
+  __native text, groupSeparator, decimalPoint;
   int flags, width, precision, state, lastCount, readPosition, writePosition;
   char fill;
   inline void skip_spaces() { __call(this, "skipSpaces"); }
@@ -51,6 +51,25 @@ bool __has_exited = false, __has_read_input = false;
 namespace std {
 class ostream;
 enum __device_t { __memory, __standard_output, __standard_error, __standard_input };
+template <class C> class numpunct {
+protected:
+  virtual C do_thousands_sep() const { return ','; }
+  virtual C do_decimal_point() const { return '.'; }
+  virtual string do_grouping() const { return ""; }
+};
+// The "C" locale, whose punctuation of numbers a program can replace.
+class locale {
+  string separator;
+  char point = '.';
+public:
+  locale(const string& name = "C") { if (name != "C" && name != "") __throwFault(__text("unsupported"), ("std::locale(\"" + name + "\")").__to_text()); }
+  locale(const locale& base, numpunct<char>* facet) : separator(facet->do_grouping().empty() ? 0 : 1, facet->do_thousands_sep()), point(facet->do_decimal_point()) {
+    if (facet->do_grouping().find_first_not_of('\3') != string::npos) __throwFault(__text("unsupported"), __text("A do_grouping other than groups of 3"));
+  }
+  static locale classic() { return locale(); }
+};
+${writeEach(['tolower', 'toupper'], (name) => `template <class C> C ${name}(C character, const locale& rules) { return ::${name}(character); }`)}
+${writeEach('alpha digit alnum space upper lower punct'.split(' '), (name) => `template <class C> bool is${name}(C character, const locale& rules) { return ::is${name}(character); }`)}
 class streambuf { __device_t device; __stream* data; };
 
 class ios_base {
@@ -80,6 +99,8 @@ public:
   streambuf* rdbuf() const { streambuf* buffer = new streambuf(); buffer->device = device; buffer->data = data; return buffer; }
   streambuf* rdbuf(streambuf* buffer) { streambuf* previous = rdbuf(); device = buffer->device; data = buffer->data; __copy_format(previous->data); clear(); return previous; }
   int __locate(long offset, seekdir origin, int current) const { return offset + (origin == beg ? 0 : origin == cur ? current : __length(data->text)); }
+  void imbue(const locale& rules) { data->groupSeparator = rules.separator.__to_text(); data->decimalPoint = __convertCharacterToText(rules.point); }
+  locale getloc() const { locale rules; rules.separator = string::__from_text(data->groupSeparator); rules.point = string::__from_text(data->decimalPoint)[0]; return rules; }
   int rdstate() const { return data->state; }
   void clear(int state = 0) { data->state = state; }
   void setstate(int state) { data->state |= state; }
@@ -255,7 +276,7 @@ public:
 ostream cout(1), cerr(2), clog(2);
 istream cin(3);
 
-template <class T> struct ostream_iterator : __output_iterator<ostream_iterator<T>> {
+template <class T, class C = char> struct ostream_iterator : __output_iterator<ostream_iterator<T, C>> {
   ostream* stream;
   const char* separator;
   ostream_iterator(ostream& target, const char* delimiter = "") : stream(&target), separator(delimiter) {}
@@ -281,6 +302,7 @@ template <class C> struct ostreambuf_iterator : __output_iterator<ostreambuf_ite
 template <class C> struct istreambuf_iterator {
   __stream* source = nullptr;
   istreambuf_iterator() {}
+  istreambuf_iterator(streambuf* buffer) : source(istream(buffer).__load()) {}
   istreambuf_iterator(istream& stream) : source(stream.__load()) {}
   bool __is_at_end() const { return !source || source->readPosition >= __length(source->text); }
   char operator*() const { return __is_at_end() ? -1 : __call<int>(source->text, "charCodeAt", source->readPosition); }

@@ -4,6 +4,7 @@ import {
   writeEach,
   COMPARISONS,
   writeCharacterAliases,
+  writeComparisons,
 } from './writeRepeated';
 
 const SEARCHES = Object.entries({
@@ -25,6 +26,7 @@ const FIXED_MESSAGES = Object.entries({
   bad_alloc: 'std::bad_alloc',
   bad_cast: 'std::bad_cast',
   bad_exception: 'std::bad_exception',
+  bad_typeid: 'std::bad_typeid',
   bad_function_call: 'bad_function_call',
   bad_optional_access: 'bad optional access',
   bad_variant_access: 'std::get: wrong index for variant',
@@ -186,8 +188,8 @@ public:
   typedef char value_type;
   typedef const char *iterator, *const_iterator;
   static constexpr size_t npos = -1;
-  string_view(const char* text = "") : characters(text), count(__length(__readCString(text))) {}
-  string_view(const char* text, int length) : characters(text), count(length) {}
+  constexpr string_view(const char* text = "") : characters(text), count(__length(__readCString(text))) {}
+  constexpr string_view(const char* text, int length) : characters(text), count(length) {}
   string_view(const string& text) : characters(text.data()), count(text.size()) {}
   inline size_t size() const { return count; }
   inline size_t length() const { return count; }
@@ -258,6 +260,14 @@ class type_info {
   bool operator==(const type_info& other) const { return key == other.key; }
   bool operator!=(const type_info& other) const { return key != other.key; }
 };
+class type_index {
+  type_info type;
+public:
+  type_index(const type_info& source) : type(source) {}
+  const char* name() const { return type.name(); }
+  size_t hash_code() const { return type.hash_code(); }
+};
+${writeComparisons('', 'type_index', 'a.type == b.type', 'strcmp(a.name(), b.name()) < 0')}
 }
 std::type_info __get_type_info(__native key) { return std::type_info(key); }
 class __builtin_va_list {
@@ -278,6 +288,24 @@ template <class... A> va_list __pack_arguments(A... values) {
   list.type_keys = __array(__type_key<decltype(__promote(values))>()...);
   return list;
 }
+namespace std {
+class exception_ptr {
+  __native thrown = __as<__native>(nullptr);
+public:
+  exception_ptr(nullptr_t = nullptr) {}
+  exception_ptr(const exception_ptr& other) : exception_ptr(__adopted(), other.thrown) {}
+  exception_ptr(__adopted, __native exception) : thrown(exception) { if (*this) __retainException(thrown, false); }
+  ~exception_ptr() { if (*this) __releaseException(thrown); }
+  exception_ptr& operator=(exception_ptr other) { __exchange(thrown, other.thrown); return *this; }
+  explicit operator bool() const { return __as<void*>(thrown) != nullptr; }
+};
+exception_ptr current_exception() { return exception_ptr(__adopted(), __current_exception()); }
+void rethrow_exception(exception_ptr pointer) { __rethrow(pointer.thrown); }
+template <class T> exception_ptr make_exception_ptr(T value) { try { throw value; } catch (...) { return current_exception(); } }
+}
+void __retainException(__native exception, bool is_caught);
+void __releaseException(__native exception);
+void __throw_bad_typeid() { throw std::bad_typeid(); }
 void __throw_bad_cast() { throw std::bad_cast(); }
 __native __describe_exception(__native thrown, std::exception* standard) { return __describeCppException(thrown, standard ? __decodeByteText(__readCString(standard->what())) : __as<__native>(nullptr)); }
 void __fail_assertion(const char* condition) { __throwFault(__text("invalidArgument"), __decodeByteText(std::__format("Assertion failed: %s", condition).__to_text())); }

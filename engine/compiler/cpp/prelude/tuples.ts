@@ -15,6 +15,7 @@ template <class H, class... T> struct tuple<H, T...> {
   tuple(const tuple&) = default;
   tuple(tuple&&) = default;
   tuple& operator=(const tuple& other) { head = other.head; tail = other.tail; return *this; }
+  tuple& operator=(tuple&& other) { head = std::forward<H>(other.head); tail = std::move(other.tail); return *this; }
   template <class... U> tuple& operator=(const tuple<U...>& other) { head = other.head; tail = other.tail; return *this; }
   template <class A, class B> tuple& operator=(const pair<A, B>& other) { head = other.first; tail.head = other.second; return *this; }
   void swap(tuple& other) { __swap_objects(*this, other); }
@@ -46,7 +47,7 @@ template <size_t I, class T> struct tuple_element { typedef remove_reference_t<d
 template <size_t I, class T> using tuple_element_t = typename tuple_element<I, T>::type;
 
 template <class F, class T, size_t... I> decltype(auto) __apply(F& function, T& values, integer_sequence<size_t, I...>) { return function(std::get<I>(values)...); }
-template <class F, class T> decltype(auto) apply(F&& function, T&& values) { return __apply(function, values, make_index_sequence<tuple_size_v<remove_reference_t<T>>>()); }
+template <class F, class T> decltype(auto) apply(F&& function, T&& values) requires(sizeof(tuple_size<remove_reference_t<T>>::value) > 0) { return __apply(function, values, make_index_sequence<tuple_size_v<remove_reference_t<T>>>()); }
 template <class... T> tuple<T...> __as_tuple(const tuple<T...>& values) { return values; }
 template <class A, class B> tuple<A, B> __as_tuple(const pair<A, B>& values) { return values; }
 template <class... A, class... B> tuple<A..., B...> __join_tuples(tuple<A...> first, tuple<B...> second) {

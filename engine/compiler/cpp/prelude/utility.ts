@@ -112,6 +112,7 @@ namespace rel_ops {
 ${writeEach(Object.entries(DERIVED_COMPARISONS), ([operator, result]) => `template <class T> bool operator${operator}(const T& a, const T& b) { return ${result}; }`)}
 }
 enum class byte : unsigned char {};
+${writeEach(['<<', '>>'], (operator) => `byte operator${operator}(byte value, int count) { return byte(int(value) ${operator} count); }`)}
 template <class T> T to_integer(byte value) { return T(value); }
 ${writeEach([...'&|^'], (operator) => `byte operator${operator}(byte a, byte b) { return byte(int(a) ${operator} int(b)); }`)}
 

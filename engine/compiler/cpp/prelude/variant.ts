@@ -33,6 +33,9 @@ public:
     return visitor(*__find<I>());
   }
 };
+template <class V> struct variant_size;
+template <class... T> struct variant_size<variant<T...>> : integral_constant<size_t, sizeof...(T)> {};
+template <class V> constexpr size_t variant_size_v = variant_size<remove_const_t<V>>::value;
 template <size_t I, class... T> auto* get_if(const variant<T...>* value) { return value->template __find<I>(); }
 template <class U, class... T> U* get_if(const variant<T...>* value) { return std::get_if<__choices<0, T...>::template __index_of<U>()>(value); }
 template <class U, class... T> bool holds_alternative(const variant<T...>& value) { return std::get_if<U>(&value); }

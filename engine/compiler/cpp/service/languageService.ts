@@ -11,7 +11,7 @@ import { isSymbol } from '../../syntax/TokenCursor';
 import { analyzeProgram, guardComplexity } from '../analyzeProgram';
 import type { Context } from '../model/Compilation';
 import { attempt, PROBE_NAME } from '../model/Compilation';
-import { findTemplate, getTypeScope } from '../model/lookup';
+import { findTemplate, getTypeScope, getStandardScope } from '../model/lookup';
 import type { FunctionSymbol, NameSymbol, Scope } from '../model/symbols';
 import { listOverloads } from '../model/symbols';
 import type { CppToken } from '../syntax/tokens';
@@ -55,6 +55,8 @@ function runProbe(
       scope = memberScope ? null : scope.parent
     )
       collectSymbols(scope, symbols);
+    if (memberScope === getStandardScope(context))
+      collectSymbols(context.compilation.libraryScope, symbols);
     probe ??= { context: lookupContext, symbols, isMemberLookup: memberScope !== null };
   };
   guardComplexity(context, checkProgram);
@@ -78,9 +80,17 @@ export function listCompletions(
   if (!isInCode || /^\d/.test(source.slice(start, offset))) return { start, items: [] };
   // An unfinished statement or declaration parses once something ends it.
   const isAtLineEnd = /^[ \t]*(\r?\n|$)/.test(source.slice(end, end + 200));
-  const probe = (
-    isAtLineEnd ? [`${PROBE_NAME};`, `${PROBE_NAME} name;`, PROBE_NAME] : [PROBE_NAME]
-  ).reduce<Probe | null>((found, text) => found ?? runProbe(input, path, start, end, text), null);
+  const before = source.slice(Math.max(0, start - 80), start);
+  const isInTemplateArguments = /<[\w\s:,]*$/.test(before);
+  const endings = [
+    ...(isAtLineEnd ? [';', ' name;'] : []),
+    '',
+    ...(isInTemplateArguments ? ['>(0)'] : []),
+  ];
+  const probe = endings.reduce<Probe | null>(
+    (found, ending) => found ?? runProbe(input, path, start, end, PROBE_NAME + ending),
+    null,
+  );
   const symbols = probe
     ? [...probe.symbols]
         .filter(
@@ -90,7 +100,7 @@ export function listCompletions(
         )
         .map(([name, symbol]) => describeSymbol(probe.context, name, symbol))
     : [];
-  const followsAccess = /(\.|->|::)\s*$/.test(source.slice(Math.max(0, start - 80), start));
+  const followsAccess = /(\.|->|::)\s*$/.test(before);
   return {
     start,
     items: [

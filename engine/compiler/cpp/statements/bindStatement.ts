@@ -1,4 +1,4 @@
-import { createAssignment, createIf, TRUE } from '../../ir/builders';
+import { createAssignment, createIf, TRUE, evaluate } from '../../ir/builders';
 import type { Expression, Statement } from '../../ir/nodes';
 import type { SourceLocation } from '../../programInterface';
 import { declare } from '../declarations/declare';
@@ -6,7 +6,7 @@ import { getSignature } from '../declarations/functions';
 import { bindDiscarded, bindExpression } from '../expressions/bindExpression';
 import { findConstant } from '../expressions/constants';
 import { convert, convertToBoolean, findConversion } from '../expressions/conversions';
-import { bindExpressionStatement, bindFullExpression } from '../expressions/lifetimes';
+import { bindFullExpression, materialize, guardTemporaries } from '../expressions/lifetimes';
 import type { Context } from '../model/Compilation';
 import { enterScope, fail, failUnsupported } from '../model/Compilation';
 import { findName } from '../model/lookup';
@@ -19,7 +19,7 @@ import type { CppToken } from '../syntax/tokens';
 import { isPreludeToken } from '../syntax/tokens';
 import { deduceAuto } from '../templates/functionTemplates';
 import { bindTry } from './exceptions';
-import { declareLocal } from './localVariables';
+import { declareLocal, splitMemberBinding, declareExternalVariable } from './localVariables';
 import { bindLoop, bindRangeFor } from './loops';
 import { bindLabeledStatements, bindSwitch } from './switches';
 
@@ -141,13 +141,15 @@ function bindIf(outer: Context, node: StatementOf<'if'>): Statement {
 function bindStatement(context: Context, node: StatementNode): Statement {
   switch (node.kind) {
     case 'expression':
-      return bindExpressionStatement(context, () => {
-        const operand = bindDiscarded(context, node.expression);
-        return operand.type.kind === 'list' ||
-          (operand.type.kind === 'overloads' && operand.type.receiver)
-          ? fail(context, 'invalidStatement')
-          : operand;
-      });
+      return evaluate(
+        bindFullExpression(context, () => {
+          const operand = bindDiscarded(context, node.expression);
+          return operand.type.kind === 'list' ||
+            (operand.type.kind === 'overloads' && operand.type.receiver)
+            ? fail(context, 'invalidStatement')
+            : materialize(context, operand).code;
+        }),
+      );
     case 'block':
       return { kind: 'block', body: bindBlock(context, [node]) };
     case 'if':
@@ -182,6 +184,13 @@ function bindStatement(context: Context, node: StatementNode): Statement {
   }
 }
 
+const variableScopes = new WeakSet<Statement>();
+
+/** Tests for the `try` that destroys a variable, and that holds the rest of the variable's block. */
+export function isVariableScope(statement: Statement): boolean {
+  return variableScopes.has(statement);
+}
+
 /** Binds `nodes` in the current scope. What follows a variable with a destructor runs in a `try`. */
 export function bindStatements(
   context: Context,
@@ -196,20 +205,30 @@ export function bindStatements(
     const location = getLocation(node.token);
     compilation.moveSite(node.token);
     if (node.kind !== 'declarations') {
-      compilation.recover(() => current.push({ ...bindStatement(context, node), location }));
+      compilation.recover(() =>
+        current.push(
+          ...guardTemporaries(context, () => [{ ...bindStatement(context, node), location }]),
+        ),
+      );
       continue;
     }
-    for (const declaration of node.declarations) {
+    for (const declaration of node.declarations.flatMap(splitMemberBinding)) {
       compilation.recover(() => {
         if (declaration.kind !== 'variable') return declare(context, declaration);
         if (declaration.specifiers.has('extern'))
-          return declare({ ...context, scope: context.scope.namespace }, declaration);
-        const local = declareLocal(context, declaration);
-        current.push(...local.statements.map((statement) => ({ ...statement, location })));
-        if (local.finalizer.length === 0) return;
-        const body: Statement[] = [];
-        current.push({ kind: 'try', body, finalizer: local.finalizer });
-        current = body;
+          return declareExternalVariable(context, declaration);
+        const scope: Statement & { kind: 'try' } = { kind: 'try', body: [] };
+        current.push(
+          ...guardTemporaries(context, () => {
+            const local = declareLocal(context, declaration);
+            scope.finalizer = local.finalizer;
+            return local.statements.map((statement) => ({ ...statement, location }));
+          }),
+        );
+        if (!scope.finalizer?.length) return;
+        variableScopes.add(scope);
+        current.push(scope);
+        current = scope.body;
       });
     }
   }

@@ -22,29 +22,34 @@ import { convert } from '../expressions/conversions';
 import { resolveFunctionOperand } from '../expressions/functionValues';
 import { findDestructorValue } from '../expressions/lifetimes';
 import type { Context } from '../model/Compilation';
-import { enterScope } from '../model/Compilation';
+import { enterScope, failUnsupported } from '../model/Compilation';
 import { getStandardScope } from '../model/lookup';
 import type { Operand } from '../model/operands';
 import { createLvalue, createValue } from '../model/operands';
 import type { TypeSymbol } from '../model/symbols';
 import { createValueSymbol } from '../model/symbols';
 import type { Type } from '../model/types';
-import { createPointerType, decayType, NATIVE, removeReference, VOID } from '../model/types';
+import {
+  createPointerType,
+  decayType,
+  NATIVE,
+  removeReference,
+  VOID,
+  setConst,
+} from '../model/types';
 import type { StatementNode, StatementOf } from '../syntax/syntaxTree';
-import { createName, createNameExpression } from '../syntax/syntaxTree';
+import { createNameExpression, createHiddenVariable } from '../syntax/syntaxTree';
 import { bindBlock } from './bindStatement';
 
 // library/exceptions.ts describes the record that is thrown.
 
 const TYPE_KEY: Member = { externalName: 'typeKey' };
 /** The exception that the innermost running handler has caught. */
-const CURRENT_EXCEPTION: Variable = { storage: 'global' };
+export const CURRENT_EXCEPTION: Variable = { storage: 'global' };
 
 function getExceptionKey(type: Type): string {
   if (type.kind === 'class') return 'class';
-  return type.kind === 'pointer' && type.target.kind === 'class'
-    ? 'class*'
-    : type.key.replace(/ const/g, '');
+  return type.kind === 'pointer' && type.target.kind === 'class' ? 'class*' : type.key;
 }
 
 export function bindThrow(context: Context, thrown: Operand | null): Operand {
@@ -68,7 +73,12 @@ export function bindThrow(context: Context, thrown: Operand | null): Operand {
 function matchException(context: Context, exception: Expression, type: Type | null): Expression {
   const typeKey = readField(exception, TYPE_KEY);
   if (!type) return createComparison('!=', typeKey, createConstant('fault'));
-  const hasKey = createComparison('==', typeKey, createConstant(getExceptionKey(type)));
+  // A handler for a pointer to a constant also catches a pointer to a variable.
+  const mutableType =
+    type.kind === 'pointer' ? createPointerType(setConst(type.target, false)) : type;
+  const hasKey = [...new Set([type, mutableType].map(getExceptionKey))]
+    .map((key) => createComparison('==', typeKey, createConstant(key)))
+    .reduce((first, second) => createLogical('||', first, second));
   const target = type.kind === 'pointer' ? type.target : type;
   if (target.kind !== 'class') return hasKey;
   completeClass(context, target.symbol);
@@ -86,6 +96,8 @@ export function bindTry(context: Context, node: StatementOf<'try'>): Statement {
   const body = bindBlock(context, [node.body]);
   const branches = node.handlers.map(({ parameter, body: handlerBody }) => {
     const type = parameter && decayType(removeReference(resolveType(context, parameter.type)));
+    if (type?.kind === 'pointer' && type.target.kind === 'void')
+      failUnsupported(context, 'catch (void*)');
     const inner = enterScope(
       context,
       type ? [['(exception)', createValueSymbol(createLvalue(type, dereference(exception)))]] : [],
@@ -97,17 +109,12 @@ export function bindTry(context: Context, node: StatementOf<'try'>): Statement {
             kind: 'declarations',
             token,
             declarations: [
-              {
-                kind: 'variable',
+              createHiddenVariable(
                 token,
-                name: createName(token),
-                type: parameter.type,
-                specifiers: new Set(),
-                initializer: {
-                  style: 'copy',
-                  arguments: [createNameExpression(token, '(exception)')],
-                },
-              },
+                token.text,
+                parameter.type,
+                createNameExpression(token, '(exception)'),
+              ),
             ],
           },
         ]
@@ -118,7 +125,7 @@ export function bindTry(context: Context, node: StatementOf<'try'>): Statement {
     ];
     const statements: Statement[] = [
       declareVariable(outerException, current),
-      evaluate(createAssignment(current, exception)),
+      evaluate(createAssignment(current, callLibrary('retainException', exception))),
       { kind: 'try', body: bindBlock(inner, [...declarations, handlerBody]), finalizer },
     ];
     return { condition: matchException(context, exception, type), statements };

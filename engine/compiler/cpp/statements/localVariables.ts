@@ -9,35 +9,55 @@ import {
   readElement,
   readVariable,
   TRUE,
+  readField,
 } from '../../ir/builders';
 import type { Statement } from '../../ir/nodes';
 import { createNot } from '../../ir/operations';
-import { addSymbol } from '../declarations/declare';
+import { addSymbol, declare } from '../declarations/declare';
 import { getSignature } from '../declarations/functions';
 import {
   createGlobalStorage,
   findConstantOperand,
   registerStaticObject,
+  recordConstant,
 } from '../declarations/globalVariables';
 import { allocateObject } from '../declarations/virtualFunctions';
 import { destroyObject, needsDestruction } from '../expressions/lifetimes';
 import { getFieldOperand } from '../expressions/names';
-import type { Context } from '../model/Compilation';
-import { fail } from '../model/Compilation';
-import { isStandardInstance } from '../model/lookup';
+import type { Context, Frame } from '../model/Compilation';
+import { fail, failUnsupported } from '../model/Compilation';
+import { isStandardInstance, findTemplate, getStandardScope } from '../model/lookup';
 import type { Operand } from '../model/operands';
 import { createLvalue, createVariableOperand, getZero } from '../model/operands';
-import type { ValueSymbol } from '../model/symbols';
+import type { ValueSymbol, NameSymbol } from '../model/symbols';
 import { createValueSymbol } from '../model/symbols';
-import type { Type } from '../model/types';
+import type { Type, TypeOf } from '../model/types';
 import { BOOL, findArrayLength, formatType } from '../model/types';
-import type { VariableNode } from '../syntax/syntaxTree';
+import type { VariableNode, DeclarationNode, TypeNode, ExpressionNode } from '../syntax/syntaxTree';
 import { prepareVariable } from './prepareVariable';
+import { createNameExpression, createHiddenVariable, isTypeNode } from '../syntax/syntaxTree';
+import { isPreludeToken } from '../syntax/tokens';
+import { mentionsName } from '../declarations/specialMembers';
 
 export interface LocalDeclaration {
   statements: Statement[];
   /** Runs when the variable goes out of scope. */
   finalizer: Statement[];
+}
+
+/** Tests whether the program has specialized `std::tuple_size` for the class. */
+function hasTupleInterface(context: Context, { symbol }: TypeOf<'class'>): boolean {
+  const specializations =
+    findTemplate(getStandardScope(context).symbols.get('tuple_size'))?.specializations ?? [];
+  return specializations.some(({ node }) => {
+    const [pattern] = node.name.last.templateArguments ?? [];
+    return (
+      !isPreludeToken(node.token) &&
+      pattern &&
+      isTypeNode(pattern) &&
+      mentionsName(pattern, symbol.name)
+    );
+  });
 }
 
 function listComponents(context: Context, operand: Operand): Operand[] {
@@ -48,6 +68,8 @@ function listComponents(context: Context, operand: Operand): Operand[] {
     );
   if (type.kind !== 'class')
     fail(context, 'invalidOperands', { operator: '[]', types: formatType(type) });
+  if (hasTupleInterface(context, type))
+    failUnsupported(context, `std::tuple_size<${formatType(type)}>`);
   const fields = type.symbol.fields.map((field) => getFieldOperand(operand, field));
   if (isStandardInstance(context, type, 'array')) return listComponents(context, fields[0]);
   return isStandardInstance(context, type, 'tuple') && fields.length > 0
@@ -55,10 +77,12 @@ function listComponents(context: Context, operand: Operand): Operand[] {
     : fields;
 }
 
-function declareStructuredBindings(
+/** `frame` is undefined for a variable with static storage. */
+export function declareStructuredBindings(
   context: Context,
   { bindings = [] }: VariableNode,
   object: Operand,
+  frame: Frame | undefined,
 ): void {
   const components = listComponents(context, object);
   if (components.length !== bindings.length)
@@ -66,7 +90,7 @@ function declareStructuredBindings(
   bindings.forEach((token, index) =>
     addSymbol(context, token.text, {
       ...createValueSymbol(components[index], token),
-      frame: context.frame,
+      frame,
     }),
   );
 }
@@ -92,8 +116,10 @@ function declareStaticLocal(
   const variable = prepareVariable(context, node, false);
   const [storage, isInitialized] = [createGlobalStorage(variable.type), createGlobalStorage(BOOL)];
   symbol.getOperand = () => createVariableOperand(variable.type, storage);
-  addSymbol(context, node.token.text, symbol);
+  addSymbol(context, node.name.last.text, symbol);
   const value = variable.bindValue();
+  recordConstant(context, node, storage, value);
+  if (node.bindings) declareStructuredBindings(context, node, symbol.getOperand(), undefined);
   const constant = findConstantOperand(context, variable, value);
   if (constant) symbol.getOperand = () => constant;
   return [
@@ -124,7 +150,8 @@ function declareAutomaticLocal(
   const value = prepared.bindValue();
   const result = findConstantOperand(context, prepared, value) ?? operand;
   symbol.getOperand = () => result;
-  if (node.bindings) declareStructuredBindings(context, node, operand);
+  recordConstant(context, node, storage, value);
+  if (node.bindings) declareStructuredBindings(context, node, operand, context.frame);
 
   // An initializer can capture the variable, as a recursive `std::function` does, so it exists first.
   const initialization = !isSelfReferential
@@ -138,6 +165,16 @@ function declareAutomaticLocal(
   let finalizer = needsDestruction(context, ownedType)
     ? [evaluate(destroyObject(context, ownedType, storage))]
     : [];
+  if (prepared.ownedElements)
+    finalizer = [
+      evaluate(
+        destroyObject(
+          context,
+          prepared.ownedElements.type,
+          readField(storage, prepared.ownedElements.member),
+        ),
+      ),
+    ];
   const { namedResult } = context.frame;
   if (namedResult && isNamedResult(context, node, type)) {
     namedResult.symbol = symbol;
@@ -162,4 +199,44 @@ export function declareLocal(context: Context, node: VariableNode): LocalDeclara
     // After an error the name exists without a value, so that its uses are not reported too.
     if (!context.scope.symbols.has(name)) context.scope.symbols.set(name, symbol);
   }
+}
+
+/** A reference to a member of a temporary keeps the whole temporary alive, so that gets a variable of its own. */
+export function splitMemberBinding(node: DeclarationNode): DeclarationNode[] {
+  if (
+    node.kind !== 'variable' ||
+    !node.initializer ||
+    !node.type.kind.endsWith('ReferenceType') ||
+    node.specifiers.has('static')
+  )
+    return [node];
+  const [value, other] = node.initializer.arguments;
+  if (
+    other ||
+    value?.kind !== 'member' ||
+    value.isArrow ||
+    !/^(call|construct)$/.test(value.object.kind)
+  )
+    return [node];
+  const { token } = node;
+  const ownerName = `(owner of ${node.name.last.text})`;
+  const ownerType: TypeNode = { kind: 'rvalueReferenceType', target: { kind: 'autoType' } };
+  const owner = createNameExpression(token, ownerName);
+  const object: ExpressionNode = {
+    kind: 'cast',
+    token,
+    keyword: 'static_cast',
+    type: { kind: 'decltypeType', operand: owner, spelling: ownerName },
+    operand: owner,
+  };
+  return [
+    createHiddenVariable(token, ownerName, ownerType, value.object),
+    { ...node, initializer: { ...node.initializer, arguments: [{ ...value, object }] } },
+  ];
+}
+
+export function declareExternalVariable(context: Context, node: VariableNode): void {
+  const { namespace } = context.scope;
+  declare({ ...context, scope: namespace }, node);
+  addSymbol(context, node.token.text, namespace.symbols.get(node.token.text) as NameSymbol);
 }

@@ -10,7 +10,7 @@ import { createValue } from '../model/operands';
 import { createValueSymbol } from '../model/symbols';
 import { formatType, INT } from '../model/types';
 import type { ExpressionNode, StatementNode, StatementOf, TypeNode } from '../syntax/syntaxTree';
-import { createName, createNameExpression } from '../syntax/syntaxTree';
+import { createName, createNameExpression, createHiddenVariable } from '../syntax/syntaxTree';
 import type { CppToken } from '../syntax/tokens';
 import { bindBlock, bindCondition, bindStatements, getLocation } from './bindStatement';
 
@@ -72,16 +72,7 @@ function createDeclaration(
   return {
     kind: 'declarations',
     token,
-    declarations: [
-      {
-        kind: 'variable',
-        token,
-        name: createName(token, name),
-        type,
-        specifiers: new Set(),
-        initializer: { style: 'copy', arguments: [value] },
-      },
-    ],
+    declarations: [createHiddenVariable(token, name, type, value)],
   };
 }
 

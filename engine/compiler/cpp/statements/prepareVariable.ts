@@ -1,23 +1,33 @@
 import { createConstant, createLocal, declareVariable, readVariable } from '../../ir/builders';
-import type { Expression, Statement } from '../../ir/nodes';
+import type { Expression, Statement, Member } from '../../ir/nodes';
 import { resolveType } from '../declarations/resolveType';
 import { bindArguments } from '../expressions/bindExpression';
 import { isDeduced, resolveInitializedType } from '../expressions/casts';
 import { findBaseDistance } from '../expressions/conversions';
 import { initialize, isCharacterLiteralFor } from '../expressions/initialization';
-import { bindFullExpression } from '../expressions/lifetimes';
+import { bindFullExpression, needsDestruction } from '../expressions/lifetimes';
 import { countElements } from '../expressions/listInitialization';
 import type { Context } from '../model/Compilation';
 import { fail } from '../model/Compilation';
 import type { Operand } from '../model/operands';
 import type { Type } from '../model/types';
-import { createArrayType, formatType, hasIdentity, setConst } from '../model/types';
+import {
+  createArrayType,
+  formatType,
+  hasIdentity,
+  setConst,
+  removeReference,
+} from '../model/types';
 import type { VariableNode } from '../syntax/syntaxTree';
+import { isStandardInstance } from '../model/lookup';
+import { completeClass } from '../declarations/classes';
 
 export interface PreparedVariable {
   type: Type;
   /** What the variable destroys: `type`, or the temporary whose lifetime a reference extends. */
   ownedType: Type;
+  /** Set on an `initializer_list` whose elements live as long as the variable. */
+  ownedElements?: { type: Type; member: Member };
   /** The declarations of a variable-length array's lengths. */
   lengths: Statement[];
   /** Call it once the variable is in scope, because its initializer can name it. */
@@ -68,6 +78,24 @@ function findExtendedType(context: Context, type: Type, operands: Operand[]): Ty
   return first.type.kind === 'class' || first.type.kind === 'list' ? null : type.target;
 }
 
+function findOwnedElements(
+  context: Context,
+  declaredType: Type,
+  [first]: Operand[],
+): PreparedVariable['ownedElements'] {
+  const type = removeReference(declaredType);
+  if (
+    first?.type.kind !== 'list' ||
+    type.kind !== 'class' ||
+    !isStandardInstance(context, type, 'initializer_list')
+  )
+    return undefined;
+  const [element] = type.symbol.instanceOf?.arguments ?? [];
+  if (element.kind !== 'type' || !needsDestruction(context, element.getType())) return undefined;
+  completeClass(context, type.symbol);
+  return { type: createArrayType(element.getType(), null), member: type.symbol.fields[0].member };
+}
+
 export function prepareVariable(
   context: Context,
   node: VariableNode,
@@ -89,6 +117,7 @@ export function prepareVariable(
   if (
     declaredType &&
     declaredType.kind !== 'reference' &&
+    !isStandardInstance(context, declaredType, 'initializer_list') &&
     !(declaredType.kind === 'array' && !declaredType.length)
   ) {
     const type = finishType(declaredType);
@@ -113,7 +142,9 @@ export function prepareVariable(
       ),
     );
     variable.ownedType = findExtendedType(context, variable.type, operands) ?? variable.type;
-    return initialize(context, variable.ownedType, operands, style);
+    variable.ownedElements = findOwnedElements(context, variable.type, operands);
+    const ownedListKey = variable.ownedElements && removeReference(variable.type).key;
+    return initialize({ ...context, ownedListKey }, variable.ownedType, operands, style);
   });
   return { ...variable, bindValue: () => value };
 }

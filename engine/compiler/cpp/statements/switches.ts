@@ -19,7 +19,7 @@ import type { Context } from '../model/Compilation';
 import { fail, failUnsupported } from '../model/Compilation';
 import { INT, isFloating, promoteType } from '../model/types';
 import type { StatementNode, StatementOf } from '../syntax/syntaxTree';
-import { bindBlock, bindStatements, getLocation } from './bindStatement';
+import { bindBlock, bindStatements, getLocation, isVariableScope } from './bindStatement';
 
 interface Section<Kind> {
   head: StatementOf<Kind> | null;
@@ -40,7 +40,7 @@ function splitSections<Kind extends 'case' | 'label'>(
 }
 
 /** Moves the declarations of `statements` to `hoisted`, so that they survive a jump. */
-function hoistDeclarations(statements: Statement[], hoisted: Statement[]): Statement[] {
+export function hoistDeclarations(statements: Statement[], hoisted: Statement[]): Statement[] {
   return statements.map((statement) => {
     if (statement.kind !== 'declare') return statement;
     hoisted.push(
@@ -54,6 +54,24 @@ function hoistDeclarations(statements: Statement[], hoisted: Statement[]): State
       location: statement.location,
     };
   });
+}
+
+const MAX_CASE_RANGE_LENGTH = 1024;
+
+/** `default` has the value null. */
+function listCaseValues(
+  context: Context,
+  { value, lastValue }: StatementOf<'case'>,
+  type: IntegerType,
+): ConstantValue[] {
+  if (!value) return [null];
+  const [first, last] = [value, lastValue ?? value].map((node) =>
+    requireConstant(context, bindExpression(context, node)),
+  );
+  if (last - first >= MAX_CASE_RANGE_LENGTH) failUnsupported(context, `case ${first} ... ${last}`);
+  return Array.from({ length: Number(last - first) + 1 }, (_item, offset) =>
+    wrapInteger(first + BigInt(offset), type),
+  );
 }
 
 export function bindSwitch(
@@ -78,15 +96,11 @@ export function bindSwitch(
       const values: ConstantValue[] = [];
       if (head) {
         context.compilation.moveSite(head.token);
-        const constant =
-          head.value &&
-          wrapInteger(
-            requireConstant(context, bindExpression(context, head.value)),
-            type.numeric as IntegerType,
-          );
-        if (seenValues.has(constant)) fail(context, 'duplicateCase');
-        seenValues.add(constant);
-        if (constant !== null) values.push(constant);
+        for (const constant of listCaseValues(context, head, type.numeric as IntegerType)) {
+          if (seenValues.has(constant)) fail(context, 'duplicateCase');
+          seenValues.add(constant);
+          if (constant !== null) values.push(constant);
+        }
       }
       return {
         values,
@@ -122,8 +136,7 @@ export function bindLabeledStatements(
   const cases = sections.map(({ body }, index): SwitchCase => {
     const statements = bindStatements({ ...outer, gotoTargets }, body);
     const next = sections[index + 1]?.head;
-    if (next && statements.some((statement) => statement.kind === 'try' && statement.finalizer))
-      failUnsupported(outer, `${next.token.text}:`);
+    if (next && statements.some(isVariableScope)) failUnsupported(outer, `${next.token.text}:`);
     return { values: [index], isDefault: false, body: hoistDeclarations(statements, hoisted) };
   });
   return [

@@ -4,6 +4,7 @@ import { isSymbol, MAX_NESTING_DEPTH } from '../../syntax/TokenCursor';
 import { CompileError } from '../CompileError';
 import type { CppToken } from './tokens';
 import { scanTokens } from './tokens';
+import { encodeByteText } from '../library/byteStrings';
 
 export interface Macro {
   name: CppToken;
@@ -53,6 +54,14 @@ function takeArguments(name: CppToken, parameters: string[], pending: CppToken[]
   return values;
 }
 
+function expandBuiltinMacro(token: CppToken): CppToken {
+  if (isSymbol(token, '__FILE__'))
+    return { ...token, kind: 'string', text: encodeByteText(token.file.path) };
+  return isSymbol(token, '__LINE__')
+    ? { ...token, kind: 'number', text: String(token.file.getLine(token.start)) }
+    : token;
+}
+
 export class MacroExpander {
   private expandedCount = 0;
 
@@ -71,11 +80,7 @@ export class MacroExpander {
         !token.hiddenNames?.includes(token.text) &&
         (!macro.parameters || (pending.length > 0 && isSymbol(pending[pending.length - 1], '(')));
       if (!isInvoked) {
-        output.push(
-          isSymbol(token, '__LINE__')
-            ? { ...token, kind: 'number', text: String(token.file.getLine(token.start)) }
-            : token,
-        );
+        output.push(expandBuiltinMacro(token));
         continue;
       }
       const values = macro.parameters ? takeArguments(token, macro.parameters, pending) : [];

@@ -1,3 +1,5 @@
+import { parseCFloat } from '../library/numberFormats';
+
 export interface IntegerLiteral {
   value: bigint;
   isDecimal: boolean;
@@ -19,6 +21,9 @@ export function parseIntegerLiteral(spelling: string): IntegerLiteral | null {
 }
 
 export function parseFloatLiteral(spelling: string): { value: number; suffix: string } | null {
+  const [, hexadecimal, hexadecimalSuffix] =
+    /^(0x[\da-f.]+p[+-]?\d+)(f?)$/.exec(spelling.toLowerCase()) ?? [];
+  if (hexadecimal) return { value: parseCFloat(hexadecimal), suffix: hexadecimalSuffix };
   const match = /^((?:\d+\.\d*|\.\d+)(?:e[+-]?\d+)?|\d+e[+-]?\d+)([fl]?)$/.exec(
     spelling.replace(/'/g, '').toLowerCase(),
   );

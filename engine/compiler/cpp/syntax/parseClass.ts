@@ -25,7 +25,8 @@ function parseBase(parser: Parser, defaultAccess: Access): ClassNode['bases'][nu
     type,
     access,
     isVirtual: words.includes('virtual'),
-    packNames: parser.accept('...') ? parser.listNamesFrom(index) : undefined,
+    names: parser.listNamesFrom(index),
+    isPack: parser.accept('...'),
   };
 }
 

@@ -27,6 +27,7 @@ import type {
 import { createName, isQualified } from './syntaxTree';
 import { isPreludeToken } from './tokens';
 import type { CppToken } from './tokens';
+import { extractTemplateParameters } from './parseLambda';
 
 type Position = 'namespace' | 'member' | 'local';
 
@@ -35,9 +36,14 @@ function parseTemplateParameter(parser: Parser, index: number): TemplateParamete
   if (isTemplate) parser.skipBalanced('<', '>');
   const isType = parser.isAtAny('class typename') && !parser.isAtAny(':: <', 2);
   if (isType) parser.advance();
-  const valueType = isType ? null : parsePointerOperators(parser, parseTypeSpecifiers(parser).type);
-  const isPack = parser.accept('...');
-  const name = parser.isAtIdentifier() ? parser.advance().text : `(unnamed ${index})`;
+  const declarator = isType
+    ? null
+    : parseDeclarator(parser, parseTypeSpecifiers(parser).type, 'parameter');
+  const valueType = declarator?.type ?? null;
+  const isPack = declarator?.isPack ?? parser.accept('...');
+  const name =
+    (isType && parser.isAtIdentifier() ? parser.advance() : declarator?.name?.last)?.text ??
+    `(unnamed ${index})`;
   parser.scope.entries.set(name, isType ? 'type' : 'value');
   if (isTemplate) parser.templates.add(name);
   return {
@@ -62,6 +68,15 @@ function parseTemplate(parser: Parser, position: Position): DeclarationNode[] {
     if (!declaration) parser.fail('expectedType');
     if (declaration.kind === 'variable' && !isQualified(declaration.name))
       parser.templates.add(declaration.token.text);
+    if (declaration.kind === 'template' && declaration.isAbbreviated)
+      return [
+        {
+          kind: 'template',
+          token,
+          parameters: [...parameters, ...declaration.parameters],
+          declaration: declaration.declaration,
+        },
+      ];
     return [
       declaration.kind === 'friendClass'
         ? declaration
@@ -230,8 +245,10 @@ function parseSimpleDeclaration(
       createHiddenField(tag.token, `(union ${parser.index})`, head.type, new Set(['anonymous'])),
     ];
   }
-  if (declarations.length > 0 && (parser.current.kind === 'keyword' || parser.isAtEnd))
-    parser.require(';');
+  if (declarations.length > 0 && (parser.current.kind === 'keyword' || parser.isAtEnd)) {
+    parser.expect(';');
+    return declarations;
+  }
   do {
     const variable = parseVariableHead(
       parser,
@@ -242,9 +259,14 @@ function parseSimpleDeclaration(
     if (specifiers.has('typedef')) declarations.push({ kind: 'alias', token, type });
     else if (type.kind === 'functionType') {
       if (isTemplate && !specifiers.has('untyped')) parser.templates.add(name.last.text);
+      const parameters = extractTemplateParameters(parser, type);
       const node = parseFunction(parser, name, type, specifiers);
       if (node.body && position === 'local') parser.fail('misplacedDeclaration', {}, token);
-      declarations.push(node);
+      declarations.push(
+        parameters.length > 0
+          ? { kind: 'template', token, parameters, declaration: node, isAbbreviated: true }
+          : node,
+      );
       if (node.body) return declarations;
     } else {
       const bitWidth =

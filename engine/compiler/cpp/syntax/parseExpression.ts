@@ -16,6 +16,7 @@ import {
 import type { ArgumentNode, Expansion, ExpressionNode, Initializer, TypeNode } from './syntaxTree';
 import type { CppToken } from './tokens';
 import { createNameExpression } from './syntaxTree';
+import { decodeByteText } from '../library/byteStrings';
 
 const TEMPLATE_PRECEDENCES = new Map(
   [...C_PRECEDENCES].filter(([operator]) => operator !== '>' && operator !== '>>'),
@@ -115,6 +116,10 @@ function parseFold(parser: Parser): ExpressionNode {
   return { kind: 'fold', token, operator, left, right };
 }
 
+const CHARACTER_TYPES = new Map(
+  Object.entries({ L: 'wchar_t', u: 'char16_t', U: 'char32_t', u8: 'char' }),
+);
+
 /** A number with a suffix of the program's, or one of <chrono> or <complex>. */
 const SUFFIXED_NUMBER = /^(?!0x)([\d.']+(?:e[-+]?\d+)?)(_\w+|h|min|[mun]?s|i)$/;
 
@@ -206,6 +211,22 @@ function parsePrimary(parser: Parser): ExpressionNode {
     return parseLiteral(parser);
   }
   if (!parser.isAtIdentifier() && !parser.isAtAny(':: operator')) parser.fail('expectedExpression');
+  if (
+    CHARACTER_TYPES.has(token.text) &&
+    parser.isAtIdentifier() &&
+    parser.peek(1).kind === 'character'
+  ) {
+    parser.advance();
+    const codePoint = decodeByteText(parser.takeToken().text).codePointAt(0) ?? 0;
+    const type: TypeNode = { kind: 'builtinType', name: CHARACTER_TYPES.get(token.text) ?? '' };
+    return {
+      kind: 'cast',
+      token,
+      keyword: '(',
+      type,
+      operand: { kind: 'literal', token: { ...token, kind: 'number', text: String(codePoint) } },
+    };
+  }
   if (/^(L|u|U|u8)$/.test(token.text) && /^(string|character)$/.test(parser.peek(1).kind))
     parser.failUnsupported(`${token.text}"…"`);
   const name = parseName(parser, 'expression');
@@ -371,8 +392,11 @@ export function parseConditional(parser: Parser): ExpressionNode {
   const { token } = parser;
   if (!parser.accept('?')) return condition;
   const whenTrue = parseExpression(parser);
-  parser.require(':');
-  return { kind: 'conditional', token, condition, whenTrue, whenFalse: parseAssignment(parser) };
+  const isUnfinished = !parser.isAt(':');
+  parser.expect(':');
+  return isUnfinished
+    ? whenTrue
+    : { kind: 'conditional', token, condition, whenTrue, whenFalse: parseAssignment(parser) };
 }
 
 export function parseAssignment(parser: Parser): ExpressionNode {

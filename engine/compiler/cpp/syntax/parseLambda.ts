@@ -18,7 +18,7 @@ function replaceAuto(type: TypeNode, createReplacement: () => TypeNode): TypeNod
 }
 
 /** Turns each `auto` parameter of `type` into a template parameter. */
-function extractTemplateParameters(
+export function extractTemplateParameters(
   parser: Parser,
   type: FunctionTypeNode,
 ): TemplateParameterNode[] {
@@ -40,11 +40,13 @@ export function parseLambda(parser: Parser): ExpressionNode {
     parser.isAtAny('& =') && parser.isAtAny(', ]', 1) ? parser.advance().text : null;
   if (defaultCapture) parser.accept(',');
   const captures = parser.parseList(']', (): LambdaCapture => {
-    if (parser.isAt('*')) parser.failUnsupported('[*this]');
+    if (parser.isAt('this', 1) && parser.accept('*'))
+      return { name: parser.takeToken(), isByReference: false, copiesObject: true };
     const isByReference = parser.accept('&');
     const name = parser.isAt('this') ? parser.takeToken() : parser.takeIdentifier();
-    if (!parser.isAtAny('= {')) return { name, isByReference };
-    const closer = parser.advance().text === '{' ? '}' : null;
+    parser.accept('...');
+    if (!parser.isAtAny('= { (')) return { name, isByReference };
+    const closer = { '{': '}', '(': ')' }[parser.advance().text];
     const value = parseAssignment(parser);
     if (closer) parser.require(closer);
     return { name, isByReference, value };
@@ -60,7 +62,7 @@ export function parseLambda(parser: Parser): ExpressionNode {
     token,
     name: createName(token, 'operator()'),
     type,
-    specifiers: new Set(),
+    specifiers: new Set(['constexpr']),
     memberInitializers: [],
     body: null,
     returnedValues: [],

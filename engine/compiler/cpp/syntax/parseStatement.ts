@@ -17,7 +17,7 @@ import {
 import type { Condition, StatementNode, StatementOf } from './syntaxTree';
 import { createNameExpression } from './syntaxTree';
 
-const DECLARATION_KEYWORDS = `${BUILTIN_KEYWORDS} ${SPECIFIER_KEYWORDS} const volatile auto decltype typename struct class enum union using namespace static_assert wchar_t char16_t char32_t`;
+const DECLARATION_KEYWORDS = `${BUILTIN_KEYWORDS} ${SPECIFIER_KEYWORDS} const volatile auto decltype typename struct class enum union using namespace static_assert alignas`;
 
 function isAtDeclaration(parser: Parser): boolean {
   const isFunctionalCast =
@@ -36,6 +36,7 @@ function isAtDeclaration(parser: Parser): boolean {
     (isType &&
       (parser.isAtIdentifier() ||
         parser.isAtAny('* & &&') ||
+        (parser.isAt('(') && parser.isAt('::', 2) && parser.isAt('*', 3)) ||
         (parser.isAt('(') &&
           parser.isAtAny('* &', 1) &&
           parser.isAt(')', 3) &&
@@ -79,14 +80,14 @@ function parseCondition(parser: Parser): Condition {
   };
 }
 
-/** Tests whether a `;` comes before the parenthesis that closes the statement's head. */
-function hasSemicolonInHead(parser: Parser): boolean {
+/** Tests whether `separator` comes before the parenthesis that closes the statement's head. */
+function isInHead(parser: Parser, separator: string): boolean {
   for (
     let distance = 0, depth = 0;
     depth >= 0 && parser.peek(distance).kind !== 'end';
     distance++
   ) {
-    if (depth === 0 && parser.isAt(';', distance)) return true;
+    if (depth === 0 && parser.isAt(separator, distance)) return true;
     depth += Number(parser.isAtAny('( {', distance)) - Number(parser.isAtAny(') }', distance));
   }
   return false;
@@ -94,7 +95,7 @@ function hasSemicolonInHead(parser: Parser): boolean {
 
 function parseHead(parser: Parser): Condition {
   parser.require('(');
-  const initializers = hasSemicolonInHead(parser) ? [parseSimpleStatement(parser)] : [];
+  const initializers = isInHead(parser, ';') ? [parseSimpleStatement(parser)] : [];
   const { declarations, value } = parseCondition(parser);
   parser.expect(')');
   return { declarations: [...initializers, ...declarations], value };
@@ -103,7 +104,7 @@ function parseHead(parser: Parser): Condition {
 function parseFor(parser: Parser): StatementNode {
   const token = parser.takeToken();
   parser.require('(');
-  if (!hasSemicolonInHead(parser)) {
+  if (!isInHead(parser, ';') && isInHead(parser, ':')) {
     const variable = parseVariableHead(parser, parseTypeSpecifiers(parser));
     parser.require(':');
     const range = parseExpression(parser);
@@ -111,8 +112,8 @@ function parseFor(parser: Parser): StatementNode {
     return { kind: 'rangeFor', token, variable, range, body: parseStatement(parser) };
   }
   const initializer = parseSimpleStatement(parser);
-  const condition = parser.isAt(';') ? null : parseCondition(parser);
-  parser.require(';');
+  const condition = parser.isAtAny('; )') ? null : parseCondition(parser);
+  parser.expect(';');
   const update = parser.isAt(')') ? null : parseExpression(parser);
   parser.expect(')');
   return {
@@ -130,14 +131,20 @@ function parseTry(parser: Parser): StatementNode {
   const token = parser.takeToken();
   const body = parseStatement(parser);
   const handlers: StatementOf<'try'>['handlers'] = [];
-  do {
-    parser.require('catch');
+  if (!parser.isAt('catch')) parser.expect('catch');
+  while (parser.accept('catch')) {
     parser.require('(');
     const parameter = parser.accept('...') ? null : parseParameter(parser);
     parser.expect(')');
     handlers.push({ parameter, body: parseStatement(parser) });
-  } while (parser.isAt('catch'));
+  }
   return { kind: 'try', token, body, handlers };
+}
+
+function parseSwitchBody(parser: Parser): StatementNode[] {
+  const body = [parseStatement(parser)];
+  while (body[body.length - 1].kind === 'case') body.push(parseStatement(parser));
+  return body[0].kind === 'block' ? body[0].body : body;
 }
 
 function parseCompoundStatement(parser: Parser): StatementNode {
@@ -163,9 +170,7 @@ function parseCompoundStatement(parser: Parser): StatementNode {
       kind: 'switch',
       token,
       condition: parseHead(parser),
-      body: parser.isAt('{')
-        ? parser.parseBraced(() => parseStatement(parser))
-        : parser.failUnsupported('switch (…) case'),
+      body: parseSwitchBody(parser),
     };
   const loop = { kind: 'loop', token, initializer: null, update: null } as const;
   if (token.text === 'while')
@@ -176,7 +181,9 @@ function parseCompoundStatement(parser: Parser): StatementNode {
       isPostTest: false,
     };
   const body = parseStatement(parser);
-  parser.require('while');
+  const isUnfinished = !parser.isAt('while');
+  parser.expect('while');
+  if (isUnfinished) return body;
   const value = parseParenthesized(parser);
   parser.expect(';');
   return { ...loop, condition: { declarations: [], value }, body, isPostTest: true };
@@ -194,6 +201,12 @@ function parseJump(parser: Parser): StatementNode {
 export function parseStatement(parser: Parser): StatementNode {
   parser.skipAttributes();
   const { token } = parser;
+  // The statement that lacks its body stays in the tree, so that completion works in its head.
+  if (parser.isAt('}')) {
+    const { end } = parser.peek(-1);
+    parser.reportError({ start: end, end }, 'expectedStatement');
+    return { kind: 'block', token, body: [] };
+  }
   if (parser.isAtAny('{ if for while do switch try'))
     return parser.parseInScope(() => parseCompoundStatement(parser));
   if (parser.isAtAny('break continue goto return')) {
@@ -203,8 +216,9 @@ export function parseStatement(parser: Parser): StatementNode {
   }
   if (parser.isAtAny('case default')) {
     const value = parser.advance().text === 'case' ? parseConditional(parser) : null;
-    parser.require(':');
-    return { kind: 'case', token, value };
+    const lastValue = parser.accept('...') ? parseConditional(parser) : undefined;
+    parser.expect(':');
+    return { kind: 'case', token, value, lastValue };
   }
   if (!parser.isAtIdentifier() || !parser.isAt(':', 1)) return parseSimpleStatement(parser);
   parser.index += 2;

@@ -13,8 +13,8 @@ import { createName, isQualified } from './syntaxTree';
 import type { CppToken } from './tokens';
 
 export const BUILTIN_KEYWORDS =
-  'void bool char short int long signed unsigned float double __int128';
-const TYPE_KEYWORDS = `${BUILTIN_KEYWORDS} const volatile auto decltype typename struct class enum union wchar_t char16_t char32_t`;
+  'void bool char short int long signed unsigned float double __int128 wchar_t char16_t char32_t';
+const TYPE_KEYWORDS = `${BUILTIN_KEYWORDS} const volatile auto decltype typename struct class enum union`;
 export const SPECIFIER_KEYWORDS =
   'static extern inline constexpr virtual explicit friend typedef mutable register thread_local';
 
@@ -52,7 +52,9 @@ export function isAtType(parser: Parser): boolean {
 
 function getBuiltinName(words: string[]): string {
   const longCount = words.filter((word) => word === 'long').length;
-  const base = words.find((word) => /^(void|bool|char|short|float|double|__int128)$/.test(word));
+  const base = words.find((word) =>
+    /^(void|bool|char|short|float|double|__int128|wchar_t|char16_t|char32_t)$/.test(word),
+  );
   if (base === 'double' && longCount > 0) return 'long double';
   const name = base ?? ['int', 'long', 'long long'][Math.min(longCount, 2)];
   if (words.includes('unsigned')) return `unsigned ${name}`;
@@ -80,8 +82,7 @@ function isAtSpecialFunction(parser: Parser): boolean {
 }
 
 function parseNamedType(parser: Parser, result: Specifiers): TypeNode {
-  if (parser.isAtAny('wchar_t char16_t char32_t alignas asm'))
-    parser.failUnsupported(parser.current.text);
+  if (parser.isAtAny('alignas asm')) parser.failUnsupported(parser.current.text);
   if (parser.isAtAny('struct class union')) return parseClass(parser, result);
   if (parser.isAt('enum')) return parseEnum(parser, result);
   if (parser.accept('auto')) return { kind: 'autoType' };
@@ -276,7 +277,12 @@ export function parseDeclarator(
     const type = parsePointerOperators(parser, baseType);
     if (
       parser.isAt('(') &&
-      (parser.isAtAny('* & &&', 1) || (parser.isAt('::', 2) && parser.isAt('*', 3)))
+      (parser.isAtAny('* & &&', 1) ||
+        (position !== 'abstract' &&
+          parser.isAtIdentifier(1) &&
+          parser.isAt(')', 2) &&
+          parser.isAt('(', 3)) ||
+        (parser.isAt('::', 2) && parser.isAt('*', 3)))
     ) {
       // The suffixes after the parentheses apply first, so the inner declarator is parsed last.
       const innerIndex = parser.index + 1;

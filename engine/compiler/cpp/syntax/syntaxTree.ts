@@ -68,6 +68,8 @@ export interface Initializer {
 export interface LambdaCapture {
   name: CppToken;
   isByReference: boolean;
+  /** Set on `*this`. */
+  copiesObject?: boolean;
   value?: ExpressionNode;
 }
 
@@ -141,8 +143,8 @@ export type StatementNode = { token: CppToken } & (
     }
   | { kind: 'rangeFor'; variable: VariableNode; range: ExpressionNode; body: StatementNode }
   | { kind: 'switch'; condition: Condition; body: StatementNode[] }
-  /** `value` is null for `default`. */
-  | { kind: 'case'; value: ExpressionNode | null }
+  /** `value` is null for `default`. `lastValue` ends the range of `case 1 ... 5`. */
+  | { kind: 'case'; value: ExpressionNode | null; lastValue?: ExpressionNode }
   /** The `token` of a `label` or `goto` is the label's name. */
   | { kind: 'break' | 'continue' | 'label' | 'goto' }
   | { kind: 'return'; value: ExpressionNode | null }
@@ -190,7 +192,7 @@ export interface ClassNode {
   defaultAccess: Access;
   /** `extern` gives the fields of a library class their own names at run time. */
   specifiers: ReadonlySet<string>;
-  bases: { type: TypeNode; access: Access; isVirtual: boolean; packNames?: string[] }[];
+  bases: { type: TypeNode; access: Access; isVirtual: boolean; isPack: boolean; names: string[] }[];
   members: DeclarationNode[] | null;
 }
 
@@ -221,7 +223,13 @@ export type DeclarationNode =
           isPack?: boolean;
         }
       | { kind: 'deductionGuide'; type: FunctionTypeNode }
-      | { kind: 'template'; parameters: TemplateParameterNode[]; declaration: DeclarationNode }
+      /** `isAbbreviated` marks a function whose template parameters come from `auto` parameters. */
+      | {
+          kind: 'template';
+          parameters: TemplateParameterNode[];
+          declaration: DeclarationNode;
+          isAbbreviated?: boolean;
+        }
       | { kind: 'access' | 'friendClass' }
       | { kind: 'staticAssert'; condition: ExpressionNode }
     ));
@@ -242,4 +250,21 @@ export function createNameExpression(token: CppToken, text = token.text): Expres
 
 export function isQualified({ isGlobal, qualifiers }: Name): boolean {
   return isGlobal || qualifiers.length > 0;
+}
+
+/** Declares a variable that the compiler adds. */
+export function createHiddenVariable(
+  token: CppToken,
+  name: string,
+  type: TypeNode,
+  value: ExpressionNode,
+): VariableNode {
+  return {
+    kind: 'variable',
+    token,
+    name: createName(token, name),
+    type,
+    specifiers: new Set(),
+    initializer: { style: 'copy', arguments: [value] },
+  };
 }

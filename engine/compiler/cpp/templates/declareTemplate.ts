@@ -1,7 +1,7 @@
 import { addSymbol, declare } from '../declarations/declare';
 import { declareFunction, getSignature, hasSameParameters } from '../declarations/functions';
 import type { Context } from '../model/Compilation';
-import { enterScope, fail, failUnsupported } from '../model/Compilation';
+import { enterScope, fail } from '../model/Compilation';
 import { failUnknownName, findName, findTemplate } from '../model/lookup';
 import type {
   ClassSymbol,
@@ -17,37 +17,54 @@ import type {
   FunctionNode,
   TemplateParameterNode,
   VariableNode,
+  ClassNode,
 } from '../syntax/syntaxTree';
-import { listParameterPatterns } from './Deduction';
+import { listParameterPatterns, Deduction } from './Deduction';
 import { deduceFunction } from './functionTemplates';
-import { groupArguments, resolveTemplateArguments } from './instantiation';
+import { resolveTemplateArguments } from './instantiation';
 import { createName } from '../syntax/syntaxTree';
-import { measureTemplate } from './specificity';
+import { measureTemplate, measureSpecificity } from './specificity';
 
 /** Lists the definitions of `owner`'s members named `name` that are outside its class template. */
 export function listOutOfLineDefinitions(
   context: Context,
   owner: ClassSymbol,
   name: string,
-): TemplateDefinition<FunctionNode | VariableNode>[] {
+): TemplateDefinition<FunctionNode | VariableNode | ClassNode>[] {
   let scope: Scope | null = owner.scope;
   while (scope && !scope.owner?.instanceOf) scope = scope.parent;
   const instanceOf = scope?.owner?.instanceOf;
   if (!instanceOf) return [];
+  const isPrimary = scope?.owner?.node === instanceOf.template.node;
   return instanceOf.template.outOfLineMembers
     .filter(
       ({ node }) =>
         node.name.last.text === name &&
         node.name.qualifiers[node.name.qualifiers.length - 1].text === owner.name,
     )
-    .map(({ headers: [classParameters, parameters = []], node }) => ({
-      node,
-      parameters,
-      scope: enterScope(
-        { ...context, scope: owner.scope },
-        groupArguments(classParameters, instanceOf.arguments) ?? [],
-      ).scope,
-    }));
+    .flatMap(({ headers: [classParameters, parameters = []], node }) => {
+      const patterns =
+        node.name.qualifiers.find(({ templateArguments }) => templateArguments)
+          ?.templateArguments ?? [];
+      const specificity = measureSpecificity(patterns, classParameters);
+      const deduction = new Deduction(
+        { ...context, scope: instanceOf.template.scope },
+        classParameters,
+      );
+      // The member of a partial specialization has that specialization's pattern in its name.
+      if (
+        specificity <= 0 !== isPrimary ||
+        !deduction.matchArguments(patterns, instanceOf.arguments)
+      )
+        return [];
+      return {
+        node,
+        parameters,
+        specificity,
+        scope: enterScope({ ...context, scope: owner.scope }, deduction.bindings).scope,
+      };
+    })
+    .sort((first, second) => second.specificity - first.specificity);
 }
 
 function specializeFunction(context: Context, node: FunctionNode): void {
@@ -98,7 +115,7 @@ function declarePrimaryTemplate(
   ) {
     return addSymbol(context, token.text, {
       kind: 'template',
-      key: `${token.text}#${compilation.createId()}`,
+      key: compilation.createKey(token.text, scope),
       token,
       membership,
       parameters,
@@ -156,11 +173,6 @@ export function declareTemplate(
     const owner =
       findTemplate(findName(context, ownerName, true)) ??
       failUnknownName(context, ownerName, 'unknownType');
-    if (
-      node.kind === 'class' ||
-      owner.specializations.some((definition) => definition.parameters.length > 0)
-    )
-      failUnsupported(context, `${ownerName.last.text}<…>::${node.token.text}`);
     owner.outOfLineMembers.push({ headers, node });
   } else if (node.kind === 'function') {
     if (parameters.length === 0) specializeFunction(context, node);

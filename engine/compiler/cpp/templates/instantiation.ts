@@ -17,7 +17,7 @@ import type {
   TemplateSymbol,
 } from '../model/symbols';
 import { createTypeSymbol, createValueSymbol, Scope } from '../model/symbols';
-import { getQualifiedKey } from '../model/types';
+import { getQualifiedKey, decayType, removeReference } from '../model/types';
 import type {
   ExpressionNode,
   TemplateArgumentNode,
@@ -29,6 +29,9 @@ import { Deduction } from './Deduction';
 import { expandPack } from './packs';
 import { measureSpecificity } from './specificity';
 import type { Type } from '../model/types';
+import { getIdentityHash } from '../../library/objects';
+import { decayOperand } from '../expressions/pointers';
+import { resolveFunctionOperand } from '../expressions/functionValues';
 
 /** Bounds the instantiation of a template with ever longer arguments. */
 const MAX_KEY_LENGTH = 20_000;
@@ -37,7 +40,8 @@ export function getArgumentKey(argument: TemplateArgument | PackSymbol): string 
   if (argument.kind === 'pack') return argument.items.map(getArgumentKey).join(', ');
   if (argument.kind === 'type') return getQualifiedKey(argument.getType());
   const { code } = argument.getOperand();
-  return code.kind === 'constant' ? String(code.value) : '';
+  if (code.kind !== 'functionValue') return code.kind === 'constant' ? String(code.value) : '';
+  return `function#${getIdentityHash(code.target)}`;
 }
 
 export function createTemplateType(symbol: TemplateSymbol): Type {
@@ -60,13 +64,16 @@ function resolveTemplateArgument(
     symbol?.kind === 'value'
       ? symbol.getOperand()
       : bindExpression(context, node as ExpressionNode);
-  const value =
-    operand.type.kind === 'arithmetic' || operand.type.kind === 'enum'
-      ? findConstant(context, operand.code)
-      : undefined;
-  return createValueSymbol(
-    createValue(operand.type, createConstant(value ?? fail(context, 'constantRequired'))),
-  );
+  const pointer = decayOperand(resolveFunctionOperand(context, operand));
+  if (pointer.code.kind === 'functionValue') return createValueSymbol(pointer);
+  const value = /^(arithmetic|enum|nullptr)$/.test(operand.type.kind)
+    ? findConstant(context, operand.code)
+    : undefined;
+  if (value === undefined) fail(context, 'constantRequired');
+  return createValueSymbol({
+    ...createValue(operand.type, createConstant(value)),
+    isLiteral: operand.isLiteral,
+  });
 }
 
 export function resolveTemplateArguments(
@@ -108,7 +115,7 @@ export function completeBindings(
       if ((argument.kind === 'value') !== !!valueType)
         fail(context, 'wrongTypeArgumentCount', { name });
       if (argument.kind === 'type' || !valueType || containsAuto(valueType)) return argument;
-      const type = resolveType(context, valueType);
+      const type = decayType(removeReference(resolveType(context, valueType)));
       return createValueSymbol(createValue(type, convert(context, argument.getOperand(), type)));
     };
     const argument =

@@ -28,12 +28,15 @@ export function measureSpecificity(
   return measureAll(patterns);
 }
 
-/** Measures the parameters of a function template. A function that is no template is the most specific. */
-export function measureTemplate({ node, template }: FunctionSymbol): number {
+/** Measures the first `argumentCount` parameters of a function template. A function that is no template is the most specific. */
+export function measureTemplate(
+  { node, template }: FunctionSymbol,
+  argumentCount = Infinity,
+): number {
+  const parameters = node.type.parameters.filter(
+    ({ packNames }, index) => index < argumentCount || packNames,
+  );
   return template
-    ? measureSpecificity(
-        listParameterPatterns(node.type.parameters, node.token),
-        template.parameters,
-      )
+    ? measureSpecificity(listParameterPatterns(parameters, node.token), template.parameters)
     : Number.MAX_SAFE_INTEGER;
 }
