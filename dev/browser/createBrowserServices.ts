@@ -69,7 +69,6 @@ export async function createBrowserServices(): Promise<DeviceServices> {
     // A desktop has no vibration motor.
     haptics: { play: () => undefined, vibrate: () => undefined },
     clipboard: {
-      readText: () => navigator.clipboard.readText().catch(() => ''),
       writeText: (text) => navigator.clipboard.writeText(text),
     },
     network: browserNetwork,

@@ -16,6 +16,8 @@ import type {
  * app's event loop, ahead of the user's touches.
  */
 const MAX_UNACKNOWLEDGED_CHUNK_COUNT = 4;
+/** Encoding is slow without a JIT, so the interface gets a turn after this time. */
+const ENCODING_SLICE_MILLISECONDS = 4;
 
 export interface ChannelOptions<
   Local extends EndpointDeclaration,
@@ -134,18 +136,23 @@ export class Channel<Local extends EndpointDeclaration, Remote extends EndpointD
   }
 
   private flushOutbox(): void {
+    const deadline = Date.now() + ENCODING_SLICE_MILLISECONDS;
     while (this.outbox.length > 0) {
       const { done, value: text } = this.outbox[0].next();
-      if (done) this.outbox.shift();
-      else if (isFullChunk(text)) return this.postFullChunk(text);
-      else this.options.postText(text);
+      if (done) {
+        this.outbox.shift();
+        continue;
+      }
+      const needsAcknowledgement = isFullChunk(text);
+      if (needsAcknowledgement) this.unacknowledgedChunkCount += 1;
+      this.options.postText(text);
+      if (needsAcknowledgement && (this.isWindowFull() || Date.now() >= deadline))
+        return this.scheduleFlush();
     }
   }
 
-  private postFullChunk(text: string): void {
-    this.unacknowledgedChunkCount += 1;
-    this.options.postText(text);
-    this.scheduleFlush();
+  private isWindowFull(): boolean {
+    return this.unacknowledgedChunkCount >= MAX_UNACKNOWLEDGED_CHUNK_COUNT;
   }
 
   private receiveAcknowledgement(): void {
@@ -153,10 +160,8 @@ export class Channel<Local extends EndpointDeclaration, Remote extends EndpointD
     if (this.isAwaitingAcknowledgement) this.scheduleFlush();
   }
 
-  /** Encoding is slow without a JIT, so the interface gets a turn after each full chunk. */
   private scheduleFlush(): void {
-    this.isAwaitingAcknowledgement =
-      this.unacknowledgedChunkCount >= MAX_UNACKNOWLEDGED_CHUNK_COUNT;
+    this.isAwaitingAcknowledgement = this.isWindowFull();
     if (!this.isAwaitingAcknowledgement) setTimeout(() => this.flushOutbox(), 0);
   }
 }

@@ -200,6 +200,7 @@ test('an Ogg sound is previewed on a phone whose player lacks the codec', async 
     project: await createImportedProject({ 'tone.ogg': bytes }),
     tab: 'files',
   });
+  await tapButton(page, 'tone');
   await tapButton(page, 'Play sound');
   await expect.poll(() => readSavedFile(page, '.wav')).toBeDefined();
   const preview = await normalizeSound(await readSavedFile(page, '.wav'), 'WAV');

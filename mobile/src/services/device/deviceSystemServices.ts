@@ -25,7 +25,6 @@ export const deviceSharing: FileSharing = {
 };
 
 export const deviceClipboard: ClipboardService = {
-  readText: () => Clipboard.getStringAsync(),
   async writeText(text) {
     await Clipboard.setStringAsync(text);
   },
