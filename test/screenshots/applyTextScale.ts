@@ -13,7 +13,7 @@ export async function applyTextScale(page: Page, textScale: number): Promise<voi
       if (animation.id === animationId) animation.cancel();
 
     const keyframes = new Map<Element, Keyframe>();
-    for (const element of document.querySelectorAll('[dir], input, textarea')) {
+    for (const element of document.querySelectorAll('[dir], span, input, textarea')) {
       const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
       let fiber = element[fiberKey]?.return;
       while (fiber && fiber.type !== 'div' && !fiber.memoizedProps?.maxFontSizeMultiplier)

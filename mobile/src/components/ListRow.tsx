@@ -48,7 +48,7 @@ export function ListRow({
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="caption" color="mutedText" numberOfLines={3}>
+          <AppText variant="caption" color="mutedText" numberOfLines={7}>
             {subtitle}
           </AppText>
         )}

@@ -84,7 +84,7 @@ export const assistantMessages = defineMessages({
   placeholder: {
     en: 'Ask, or describe a change',
     es: 'Pregunta o describe un cambio',
-    fr: 'Posez une question ou décrivez un changement',
+    fr: 'Question ou modification',
     pt: 'Pergunte ou descreva uma mudança',
     ru: 'Спросите или опишите изменение',
     ar: 'اسأل أو صف تغييرًا',

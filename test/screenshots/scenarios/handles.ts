@@ -8,7 +8,13 @@ import { createSceneSteps } from '../sceneSteps';
 
 export const capturePointHandles: Scenario = async (context) => {
   const { page, openApp, capture } = context;
-  const { tap, translate, selectInHierarchy } = createSceneSteps(context);
+  const { tap, translate } = createSceneSteps(context);
+  // A short hierarchy has no search field.
+  async function selectElement(name: string): Promise<void> {
+    await tap('hierarchy');
+    await tapButton(page, name);
+    await tap('hierarchy');
+  }
   const project = createGameProject();
   project.add({
     name: 'Rock',
@@ -23,11 +29,11 @@ export const capturePointHandles: Scenario = async (context) => {
     behaviors: [createBehavior('followPath', { waypoints })],
   });
   await openApp({ project });
-  await selectInHierarchy('Rock');
+  await selectElement('Rock');
   await tap('editCollider');
   await capture('handles-polygon');
   await tap('done');
-  await selectInHierarchy('Bat');
+  await selectElement('Bat');
   await tap('editPoints');
   await capture('handles-path');
   await tap('done');

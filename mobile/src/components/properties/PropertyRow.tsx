@@ -65,7 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   // A long word widens the label instead of breaking, and the control wraps below it if it must.
-  inlineLabel: { minWidth: 72, maxWidth: 124 },
+  inlineLabel: { minWidth: '30%', maxWidth: 124 },
   control: { flexGrow: 1, flexBasis: 150 },
   labelText: { flexShrink: 1, fontSize: 13, lineHeight: 18 },
   overrideButton: { minHeight: MIN_TOUCH_SIZE },
