@@ -26,15 +26,18 @@ const TRANSFORMS = [
   'transform-unicode-regex',
 ];
 
+/** As in React Native, promise callbacks run before the next timer. */
+const VM_OPTIONS = ['-O', '-w', '-Xmicrotask-queue'];
+
 const require = createRequire(import.meta.url);
 
-async function bundleModule(modulePath: string, input: unknown): Promise<string> {
+async function bundleModule(modulePath: string, unusedImports: string[]): Promise<string> {
   const { outputFiles } = await build({
     stdin: {
       contents: `
         import './hostGlobals.js';
         import { run } from ${JSON.stringify(modulePath)};
-        Promise.resolve(${JSON.stringify(input)}).then(run).then(
+        Promise.resolve(JSON.parse(globalThis.inputJson)).then(run).then(
           (result) => print('${RESULT_PREFIX}' + JSON.stringify(result)),
           (error) => print(error.stack),
         );`,
@@ -44,8 +47,8 @@ async function bundleModule(modulePath: string, input: unknown): Promise<string>
     write: false,
     format: 'iife',
     target: 'es2020',
-    supported: { 'async-generator': false, 'for-await': false },
-    external: ['node:*'],
+    supported: { 'async-generator': false, 'for-await': false, 'dynamic-import': false },
+    external: ['node:*', ...unusedImports],
     logLevel: 'error',
   });
   const { code } = await transformAsync(outputFiles[0].text, {
@@ -60,22 +63,28 @@ async function bundleModule(modulePath: string, input: unknown): Promise<string>
   return code;
 }
 
-/** Calls the module's exported `run(input)` in the Hermes VM. Input and result are JSON values. */
+/**
+ * Calls the module's exported `run(input)` in the Hermes VM. Input and result are JSON values.
+ * `unusedImports` are patterns of dynamic imports that the run never reaches, which are left out to save time.
+ */
 export async function runInHermes<Result>(
   modulePath: string,
   input: unknown = null,
+  unusedImports: string[] = [],
 ): Promise<Result> {
   const directory = await mkdtemp(join(tmpdir(), 'glowsmith-hermes-'));
   try {
     const scriptPath = join(directory, 'bundle.js');
-    await writeFile(scriptPath, await bundleModule(modulePath, input));
+    // The input can be megabytes, so it bypasses the bundler.
+    const inputStatement = `globalThis.inputJson = ${JSON.stringify(JSON.stringify(input))};`;
+    await writeFile(scriptPath, inputStatement + (await bundleModule(modulePath, unusedImports)));
     const packageDirectory = dirname(require.resolve('hermes-engine-cli/package.json'));
     const binaryPath = join(
       packageDirectory,
       BINARY_DIRECTORY_BY_PLATFORM[process.platform],
       'hermes',
     );
-    const { stdout } = await promisify(execFile)(binaryPath, ['-O', '-w', scriptPath], {
+    const { stdout } = await promisify(execFile)(binaryPath, [...VM_OPTIONS, scriptPath], {
       maxBuffer: 2 ** 28,
     });
     const resultLine = stdout.split('\n').find((line) => line.startsWith(RESULT_PREFIX));
