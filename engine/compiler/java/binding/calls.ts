@@ -11,11 +11,12 @@ import type { Type } from '../../classModel/symbols/types';
 import { isPrimitive } from '../../classModel/symbols/types';
 import type { ExpressionOf, ExpressionSyntax, Identifier } from '../../classModel/syntaxTree';
 import { createSequence } from '../../ir/builders';
-import { getFileIndex } from '../syntax/javaNodes';
+import { getFileIndex, hasConstantForm } from '../syntax/javaNodes';
 import { attachArrayClass } from './arrayTypes';
 import { listEnclosingLevels } from './enclosingInstances';
 import { bindInvocation } from './invocation';
 import { bindQualifier, isInherited, reportMissingMember } from './names';
+import { addNullMessage, describeCall } from './nullMessages';
 import type { Overload } from './overloads';
 import { selectOrReport } from './overloads';
 import { castGenericValue, needsCast } from './uncheckedValues';
@@ -140,5 +141,14 @@ export function bindMethodCall(binder: Binder, syntax: ExpressionOf<'call'>): Op
     syntax.callee.kind === 'member'
       ? syntax.callee.typeArguments.map((type) => binder.resolveType(type))
       : [];
-  return invokeMethod(binder, name, overload, receiver, callArguments, explicitTypes);
+  // The JVM evaluates the arguments first, so the check can come before them only if they do nothing.
+  const checked =
+    receiver &&
+    syntax.callee.kind === 'member' &&
+    syntax.arguments.every(({ value }) => hasConstantForm(value, true))
+      ? addNullMessage(binder, receiver, syntax.callee.target, () =>
+          describeCall(binder, receiver.type, overload.member),
+        )
+      : receiver;
+  return invokeMethod(binder, name, overload, checked, callArguments, explicitTypes);
 }

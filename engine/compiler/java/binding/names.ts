@@ -23,6 +23,7 @@ import type { Expression, Place } from '../../ir/nodes';
 import { hasConstantForm } from '../syntax/javaNodes';
 import { recordCapture } from './effectivelyFinal';
 import { findCapture, listEnclosingLevels } from './enclosingInstances';
+import { addNullMessage } from './nullMessages';
 import { getReadableType } from './wildcards';
 
 /** Evaluates a final field whose initializer is a constant expression. */
@@ -178,7 +179,11 @@ export function bindJavaMember(binder: Binder, syntax: ExpressionOf<'member'>): 
   const receiver = target.kind === 'value' ? target : null;
 
   const field = findField(binder, type, name.text);
-  if (field) return accessJavaField(binder, name, field, receiver);
+  const checked =
+    receiver && type.kind === 'array'
+      ? addNullMessage(binder, receiver, syntax.target, () => 'read the array length')
+      : receiver;
+  if (field) return accessJavaField(binder, name, field, checked);
   const nested =
     !receiver && type.kind === 'named' && binder.resolver.findNestedType(type, name, []);
   return nested ? { kind: 'type', type: nested } : reportMissingMember(binder, type, name);

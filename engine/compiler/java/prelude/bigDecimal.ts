@@ -3,7 +3,10 @@ import { writeEach } from '../../classModel/writeRepeated';
 export const BIG_DECIMAL = String.raw`
 package java.math;
 
-public enum RoundingMode { UP, DOWN, CEILING, FLOOR, HALF_UP, HALF_DOWN, HALF_EVEN, UNNECESSARY }
+public enum RoundingMode {
+  UP, DOWN, CEILING, FLOOR, HALF_UP, HALF_DOWN, HALF_EVEN, UNNECESSARY;
+  public static RoundingMode valueOf(int mode) { if (mode < 0 || mode > 7) throw new IllegalArgumentException("Invalid rounding mode"); return values()[mode]; }
+}
 
 public final class MathContext {
   public static final MathContext DECIMAL32 = new MathContext(7, RoundingMode.HALF_EVEN), DECIMAL64 = new MathContext(16, RoundingMode.HALF_EVEN), DECIMAL128 = new MathContext(34, RoundingMode.HALF_EVEN);
@@ -74,8 +77,8 @@ public class BigDecimal extends Number implements Comparable<BigDecimal> {
   ${writeEach(['abs', 'negate', 'plus'], (name) => `public BigDecimal ${name}(MathContext context) { return ${name}().round(context); }`)}
   public BigDecimal ulp() { return valueOf(1, scale); }
   public BigDecimal scaleByPowerOfTen(int count) { return new BigDecimal(unscaled, scale - count); }
-  public BigDecimal setScale(int newScale, int mode) { return setScale(newScale, RoundingMode.values()[mode]); }
-  public BigDecimal divide(BigDecimal divisor, int resultScale, int mode) { return divide(divisor, resultScale, RoundingMode.values()[mode]); }
+  public BigDecimal setScale(int newScale, int mode) { return setScale(newScale, RoundingMode.valueOf(mode)); }
+  public BigDecimal divide(BigDecimal divisor, int resultScale, int mode) { return divide(divisor, resultScale, RoundingMode.valueOf(mode)); }
   public BigDecimal divide(BigDecimal divisor, int mode) { return divide(divisor, scale, mode); }
   public BigDecimal divideToIntegralValue(BigDecimal divisor) {
     checkDivisor(divisor);

@@ -17,7 +17,10 @@ public class BigInteger extends Number implements Comparable<BigInteger> {
     if (bytes.length == 0) throw new NumberFormatException("Zero length BigInteger");
     value = joinBytes(bytes[0] < 0 ? -1 : 0, bytes);
   }
-  public BigInteger(int signum, byte[] magnitude) { value = signum * joinBytes(0, magnitude); }
+  public BigInteger(int signum, byte[] magnitude) {
+    value = signum * joinBytes(0, magnitude);
+    if (signum() != signum && joinBytes(0, magnitude) != 0) throw new NumberFormatException().withUnknownMessage();
+  }
   public BigInteger(int bitCount, Random random) {
     byte[] bytes = new byte[(bitCount + 7) / 8];
     random.nextBytes(bytes);

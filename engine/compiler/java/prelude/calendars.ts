@@ -10,6 +10,7 @@ public class Date implements Comparable<Date>, Cloneable, Serializable {
   private long time;
   public Date() { this(System.currentTimeMillis()); }
   public Date(long time) { this.time = time; }
+  public Date(int yearsSince1900, int month, int day) { this(new GregorianCalendar(1900 + yearsSince1900, month, day).getTimeInMillis()); }
   public long getTime() { return time; }
   public void setTime(long changed) { time = changed; }
   public Instant toInstant() { return Instant.ofEpochMilli(time); }

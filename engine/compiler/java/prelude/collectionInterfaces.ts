@@ -145,7 +145,7 @@ public interface List<E> extends Collection<E> {
 public interface Set<E> extends Collection<E> {
   static <E> Set<E> of(E... items) {
     Set<E> set = new LinkedHashSet<>();
-    for (E item : items) if (!set.add(Objects.requireNonNull(item))) throw new IllegalArgumentException("duplicate element: " + item);
+    for (E item : items) if (!set.add(Helpers.dereference(item))) throw new IllegalArgumentException("duplicate element: " + item);
     return Collections.unmodifiableSet(set);
   }
   static <E> Set<E> copyOf(Collection<? extends E> items) { for (E item : items) Objects.requireNonNull(item); return Collections.unmodifiableSet(new LinkedHashSet<>(items)); }

@@ -40,14 +40,22 @@ ${writeReadOnlyView(
   ${writeRefusals(['void sort(Comparator<? super E> order)', 'void replaceAll(UnaryOperator<E> operator)', 'boolean addAll(int index, Collection<? extends E> items)'])}`,
 )}
 
-final class UnmodifiableMap<K, V> extends AbstractMap<K, V> {
+// What Map.of gives. Unlike a read-only view, it refuses to look for null.
+final class ImmutableMap<K, V> extends UnmodifiableMap<K, V> {
+  ImmutableMap(Map<K, V> source) { super(source); }
+  public boolean containsKey(Object key) { return super.containsKey(Helpers.dereference(key)); }
+  public boolean containsValue(Object value) { return super.containsValue(Helpers.dereference(value)); }
+  public V get(Object key) { return super.get(Helpers.dereference(key)); }
+}
+
+class UnmodifiableMap<K, V> extends AbstractMap<K, V> {
   private final Map<K, V> source;
   UnmodifiableMap(Map<K, V> source) { this.source = source; }
   public boolean containsKey(Object key) { return source.containsKey(key); }
   public V get(Object key) { return source.get(key); }
   public int size() { return source.size(); }
   public Set<Entry<K, V>> entrySet() { return createEntrySet(() -> source.entrySet().stream().<Entry<K, V>>map(SimpleImmutableEntry::new).iterator()); }
-  ${writeRefusals(['V remove(Object key)', 'void clear()', 'void putAll(Map<? extends K, ? extends V> other)', 'V putIfAbsent(K key, V value)', 'V replace(K key, V value)', 'V computeIfAbsent(K key, Function<? super K, ? extends V> function)'])}
+  ${writeRefusals(['V remove(Object key)', 'boolean remove(Object key, Object value)', 'void clear()', 'void putAll(Map<? extends K, ? extends V> other)', 'V putIfAbsent(K key, V value)', 'V replace(K key, V value)', 'V computeIfAbsent(K key, Function<? super K, ? extends V> function)'])}
 }
 
 public final class Collections {

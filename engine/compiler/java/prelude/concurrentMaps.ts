@@ -8,16 +8,18 @@ public class ConcurrentHashMap<K, V> extends AbstractMap<K, V> implements Concur
   private int size;
   public ConcurrentHashMap() { buckets = new HashNode[16]; }
   public ConcurrentHashMap(int capacity) { buckets = new HashNode[HashMap.roundCapacity((int) (1 + capacity / 0.75))]; }
+  public ConcurrentHashMap(Map<? extends K, ? extends V> other) { this(); putAll(other); }
   public static <K> Set<K> newKeySet() { return Collections.newSetFromMap(new ConcurrentHashMap<K, Boolean>()); }
-  private int getIndex(Object key) { return HashMap.getHash(Objects.requireNonNull(key)) & buckets.length - 1; }
+  private int getIndex(Object key) { return HashMap.getHash(Helpers.dereference(key)) & buckets.length - 1; }
   Entry<K, V> findEntry(Object key) {
     HashNode<K, V> node = buckets[getIndex(key)];
     while (node != null && !key.equals(node.key)) node = node.next;
     return node;
   }
   public int size() { return size; }
+  public boolean containsValue(Object value) { return super.containsValue(Objects.requireNonNull(value)); }
   public V put(K key, V value) {
-    Entry<K, V> entry = findEntry(key);
+    Entry<K, V> entry = findEntry(Objects.requireNonNull(key));
     if (entry != null) return entry.setValue(Objects.requireNonNull(value));
     HashNode<K, V> node = new HashNode<K, V>(HashMap.getHash(key), key, Objects.requireNonNull(value)), last = buckets[getIndex(key)];
     while (last != null && last.next != null) last = last.next;
@@ -52,7 +54,7 @@ public class ConcurrentHashMap<K, V> extends AbstractMap<K, V> implements Concur
     return node.value;
   }
   public void putAll(Map<? extends K, ? extends V> other) {
-    while (HashMap.roundCapacity(other.size() + other.size() / 2 + 1) > buckets.length - (size > 0 ? buckets.length >>> 2 : 0)) grow();
+    while (HashMap.roundCapacity(other.size() + other.size() / 2 + 1) > buckets.length - (buckets.length >>> 2)) grow();
     super.putAll(other);
   }
   public Set<Entry<K, V>> entrySet() {

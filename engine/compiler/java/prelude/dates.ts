@@ -46,14 +46,14 @@ public final class Year {
 }
 
 public final class LocalDate implements Temporal, Comparable<LocalDate> {
-  private static final int DAYS_BEFORE_1970 = 719162;
+  private static final int DAYS_BEFORE_1970 = 719162, MAX_YEAR = 999_999_999;
   private final int year, month, day;
   private LocalDate(int year, int month, int day) { this.year = year; this.month = month; this.day = day; }
-  static int checkField(String name, int value, int minimum, int maximum) {
+  static int checkField(String name, long value, int minimum, int maximum) {
     if (value < minimum || value > maximum) throw (DateTimeException) new DateTimeException(name).withUnknownMessage();
-    return value;
+    return (int) value;
   }
-  public static LocalDate of(int year, Month month, int day) { return new LocalDate(year, month.getValue(), checkField("DayOfMonth", day, 1, month.length(Year.isLeap(year)))); }
+  public static LocalDate of(int year, Month month, int day) { return new LocalDate(checkField("Year", year, -MAX_YEAR, MAX_YEAR), month.getValue(), checkField("DayOfMonth", day, 1, month.length(Year.isLeap(year)))); }
   public static LocalDate of(int year, int month, int day) { return of(year, Month.of(month), day); }
   public static LocalDate now() { return LocalDateTime.now().toLocalDate(); }
   public static LocalDate ofYearDay(int year, int day) { return of(year, 1, 1).plusDays(checkField("DayOfYear", day, 1, Year.of(year).length()) - 1); }
@@ -76,9 +76,9 @@ public final class LocalDate implements Temporal, Comparable<LocalDate> {
   public LocalDate minus(Period period) { return minusMonths(period.toTotalMonths()).minusDays(period.getDays()); }
   public Period until(LocalDate end) { return Period.between(this, end); }
   public long until(LocalDate end, ChronoUnit unit) { return unit.between(this, end); }
-  public Stream<LocalDate> datesUntil(LocalDate end) { return LongStream.range(toEpochDay(), end.toEpochDay()).mapToObj(LocalDate::ofEpochDay); }
+  public Stream<LocalDate> datesUntil(LocalDate end) { if (end.isBefore(this)) throw new IllegalArgumentException(end + " < " + this); return LongStream.range(toEpochDay(), end.toEpochDay()).mapToObj(LocalDate::ofEpochDay); }
   public static LocalDate ofEpochDay(long epochDay) {
-    int year = (int) Math.floor(epochDay / 365.2425) + 1971, month = 12;
+    int year = checkField("Year", (long) Math.floor(epochDay / 365.2425) + 1971, -MAX_YEAR, MAX_YEAR), month = 12;
     while (of(year, 1, 1).toEpochDay() > epochDay) year--;
     while (of(year, month, 1).toEpochDay() > epochDay) month--;
     return of(year, month, (int) (epochDay - of(year, month, 1).toEpochDay()) + 1);
@@ -98,7 +98,7 @@ public final class LocalDate implements Temporal, Comparable<LocalDate> {
   public LocalDate plusWeeks(long count) { return plusDays(7 * count); }
   public LocalDate plusYears(long count) { return plusMonths(12 * count); }
   public LocalDate plusMonths(long count) {
-    LocalDate first = of(year + (int) Math.floorDiv(month - 1 + count, 12), getMonth().plus(count), 1);
+    LocalDate first = of(checkField("Year", year + Math.floorDiv(month - 1 + count, 12), -MAX_YEAR, MAX_YEAR), getMonth().plus(count), 1);
     return first.withDayOfMonth(Math.min(day, first.lengthOfMonth()));
   }
   ${writeEach(['Days', 'Weeks', 'Months', 'Years'], (unit) => `public LocalDate minus${unit}(long count) { return plus${unit}(-count); }`)}
@@ -174,6 +174,7 @@ public enum ChronoUnit {
   // In nanoseconds, or in months from MONTHS on.
   final long length;
   ChronoUnit(long length) { this.length = length; }
+  ChronoUnit requireBelow(ChronoUnit limit) { if (compareTo(limit) >= 0) throw new UnsupportedTemporalTypeException("Unsupported unit: " + this); return this; }
   boolean isCalendarUnit() { return compareTo(MONTHS) >= 0; }
   public long between(Temporal start, Temporal end) {
     boolean isSupported = start instanceof LocalDate ? compareTo(DAYS) >= 0 : start instanceof LocalDateTime || compareTo(start instanceof LocalTime ? DAYS : WEEKS) < 0;

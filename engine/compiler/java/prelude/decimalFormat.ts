@@ -21,7 +21,7 @@ public class DecimalFormatSymbols {
   public void setGroupingSeparator(char separator) { groupingSeparator = separator; }
 }
 
-public class NumberFormat {
+public class NumberFormat implements Cloneable {
   String prefix = "", suffix = "", negativePrefix = "-", negativeSuffix = "";
   int minimumIntegerDigits = 1, maximumIntegerDigits = Integer.MAX_VALUE, minimumFractionDigits, maximumFractionDigits = 3;
   int pointShift, groupingSize = 3, exponentDigits;
@@ -46,6 +46,7 @@ public class NumberFormat {
   public void setRoundingMode(RoundingMode mode) { this.mode = mode; }
   public void setGroupingUsed(boolean usesGrouping) { this.usesGrouping = usesGrouping; }
   public RoundingMode getRoundingMode() { return mode; }
+  public Object clone() { return Native.cloneObject(this); }
   public boolean isGroupingUsed() { return usesGrouping; }
   ${writeEach(
     ['IntegerDigits', 'FractionDigits'],
@@ -133,6 +134,7 @@ public class DecimalFormat extends NumberFormat {
     boolean lacksZero = parts.group(3) != null && !(whole + fraction).contains("0");
     if (lacksZero && whole.isEmpty()) minimumFractionDigits = Math.min(1, maximumFractionDigits);
     if (lacksZero && !whole.isEmpty()) minimumIntegerDigits = 1;
+    maximumIntegerDigits = exponentDigits > 0 ? whole.length() : Integer.MAX_VALUE;
     pointShift = (parts.group(1) + parts.group(5)).replaceAll("'[^']*'", "").contains("%") ? 2 : 0;
   }
 }

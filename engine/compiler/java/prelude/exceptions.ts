@@ -37,7 +37,7 @@ ${writeExceptions({
   NoSuchElementException: 'InputMismatchException',
   IllegalArgumentException: 'IllegalFormatException',
   IllegalFormatException:
-    'IllegalFormatConversionException MissingFormatArgumentException UnknownFormatConversionException MissingFormatWidthException IllegalFormatPrecisionException FormatFlagsConversionMismatchException IllegalFormatFlagsException',
+    'IllegalFormatConversionException MissingFormatArgumentException UnknownFormatConversionException MissingFormatWidthException IllegalFormatPrecisionException FormatFlagsConversionMismatchException IllegalFormatFlagsException IllegalFormatCodePointException',
 })}`;
 
 export const IO_EXCEPTIONS = `package java.io;

@@ -68,7 +68,10 @@ final class FormatString {
     }
     boolean isInteger = value instanceof Integer || value instanceof Long || value instanceof Short || value instanceof Byte || value instanceof BigInteger;
     if (kind == "c" && value instanceof Character) return value.toString();
-    if (kind == "c" && isInteger && !(value instanceof Long || value instanceof BigInteger)) return Character.toString(((Number) value).intValue());
+    if (kind == "c" && isInteger && !(value instanceof Long || value instanceof BigInteger)) {
+      if (!Character.isValidCodePoint(((Number) value).intValue())) throw new IllegalFormatCodePointException().withUnknownMessage();
+      return Character.toString(((Number) value).intValue());
+    }
     if (kind == "d" && isInteger) return addSign(value.toString(), Native.formatJavaDecimal(value.toString(), "f", 0, flags.contains(",")));
     if ((kind == "x" || kind == "o") && isInteger) return formatBits((Number) value, kind == "x" ? 16 : 8);
     if ("efg".contains(kind) && (value instanceof Double || value instanceof Float || value instanceof BigDecimal)) {

@@ -19,7 +19,11 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
     if (capacity < 0) throw new IllegalArgumentException("Illegal initial capacity: " + capacity);
     this.capacity = roundCapacity(capacity);
   }
-  public HashMap(int capacity, float loadFactor) { this(capacity); this.loadFactor = loadFactor; }
+  public HashMap(int capacity, float loadFactor) {
+    this(capacity);
+    if (!(loadFactor > 0)) throw new IllegalArgumentException("Illegal load factor: " + loadFactor);
+    this.loadFactor = loadFactor;
+  }
   public HashMap(Map<? extends K, ? extends V> other) { putAll(other); }
 
   static int roundCapacity(int count) { return count <= 1 ? 1 : Integer.highestOneBit(count - 1) << 1; }
@@ -172,9 +176,9 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
 public class LinkedHashMap<K, V> extends HashMap<K, V> {
   private HashNode<K, V> eldest, youngest;
   public LinkedHashMap() {}
-  public LinkedHashMap(int capacity) {}
-  public LinkedHashMap(int capacity, float loadFactor) {}
-  public LinkedHashMap(int capacity, float loadFactor, boolean isAccessOrdered) { this.isAccessOrdered = isAccessOrdered; }
+  public LinkedHashMap(int capacity) { super(capacity); }
+  public LinkedHashMap(int capacity, float loadFactor) { super(capacity, loadFactor); }
+  public LinkedHashMap(int capacity, float loadFactor, boolean isAccessOrdered) { super(capacity, loadFactor); this.isAccessOrdered = isAccessOrdered; }
   public LinkedHashMap(Map<? extends K, ? extends V> other) { putAll(other); }
   protected boolean removeEldestEntry(Entry<K, V> eldest) { return false; }
   private void linkLast(HashNode<K, V> node) {
@@ -207,8 +211,8 @@ public class HashSet<E> extends KeySet<E> implements Cloneable, Serializable {
 
 public class LinkedHashSet<E> extends HashSet<E> {
   public LinkedHashSet() { super(new LinkedHashMap<E, Object>()); }
-  public LinkedHashSet(int capacity) { this(); }
-  public LinkedHashSet(int capacity, float loadFactor) { this(); }
+  public LinkedHashSet(int capacity) { this(capacity, 0.75f); }
+  public LinkedHashSet(int capacity, float loadFactor) { super(new LinkedHashMap<E, Object>(capacity, loadFactor)); }
   public LinkedHashSet(Collection<? extends E> items) { this(); addAll(items); }
   public Object clone() { return new LinkedHashSet<>(this); }
 }
@@ -231,7 +235,7 @@ public class Hashtable<K, V> extends AbstractMap<K, V> implements Dictionary<K, 
   private float loadFactor = 0.75f;
   public Hashtable(int capacity, float loadFactor) { this(capacity); this.loadFactor = loadFactor; }
   public Hashtable() { this(11); }
-  public Hashtable(int capacity) { buckets = new List[Math.max(capacity, 1)]; }
+  public Hashtable(int capacity) { if (capacity < 0) throw new IllegalArgumentException("Illegal Capacity: " + capacity); buckets = new List[Math.max(capacity, 1)]; }
   public Hashtable(Map<? extends K, ? extends V> other) { this(Math.max(2 * other.size(), 11)); putAll(other); }
   private List<K> getBucket(Object key) {
     int index = (key.hashCode() & Integer.MAX_VALUE) % buckets.length;
@@ -242,7 +246,10 @@ public class Hashtable<K, V> extends AbstractMap<K, V> implements Dictionary<K, 
     for (int index = buckets.length - 1; index >= 0; index--) if (buckets[index] != null) keys.addAll(buckets[index]);
     return keys;
   }
-  Entry<K, V> findEntry(Object key) { return ((HashMap<K, V>) entries).findEntry(Objects.requireNonNull(key)); }
+  Entry<K, V> findEntry(Object key) { return ((HashMap<K, V>) entries).findEntry(Helpers.dereference(key)); }
+  public boolean containsValue(Object value) { return entries.containsValue(Objects.requireNonNull(value)); }
+  // Unlike the iterators, this starts at the first bucket.
+  public void forEach(BiConsumer<? super K, ? super V> action) { for (List<K> bucket : buckets) if (bucket != null) for (K key : bucket) action.accept(key, get(key)); }
   public int size() { return entries.size(); }
   public V put(K key, V value) {
     Objects.requireNonNull(value);

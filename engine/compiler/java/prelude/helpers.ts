@@ -33,6 +33,9 @@ final class Helpers {
   }
   // It never returns. Its result lets a caller write a throw statement.
   static RuntimeException failUnsupported(String construct) { Native.throwFault("unsupported", construct); return null; }
+  // Fails as a use of null does, whose message is unknown.
+  static <T> T dereference(T value) { if (value == null) throw new NullPointerException().withUnknownMessage(); return value; }
+  public static Object throwNullPointer(String message) { throw new NullPointerException(message); }
   static void checkIndex(int index, int length) {
     if (index < 0 || index >= length) throw new IndexOutOfBoundsException("Index " + index + " out of bounds for length " + length);
   }

@@ -167,6 +167,7 @@ public class Vector<E> extends GrowableList<E> implements Serializable {
   }
   public void setSize(int size) { ensureCapacity(size); while (size() > size) remove(size() - 1); while (size() < size) add(null); }
   public void copyInto(Object[] target) { System.arraycopy(items, 0, target, 0, size()); }
+  public ListIterator<E> listIterator(int index) { if (index < 0 || index > size()) throw new IndexOutOfBoundsException("Index: " + index); return super.listIterator(index); }
   public int indexOf(Object item, int start) { for (int index = start; index < size(); index++) if (Objects.equals(item, get(index))) return index; return -1; }
   public int lastIndexOf(Object item, int start) {
     if (start >= size()) throw new IndexOutOfBoundsException(start + " >= " + size());
@@ -202,6 +203,7 @@ final class ImmutableList<E> extends UnmodifiableList<E> {
     return (E) items[index];
   }
   public int indexOf(Object item) { return super.indexOf(Objects.requireNonNull(item)); }
+  public int lastIndexOf(Object item) { return super.lastIndexOf(Objects.requireNonNull(item)); }
   public boolean contains(Object item) { return indexOf(item) >= 0; }
 }
 
@@ -211,5 +213,6 @@ final class ArrayView<E> extends AbstractList<E> implements RandomAccess {
   public int size() { return items.length; }
   public E get(int index) { return items[index]; }
   public E set(int index, E item) { E old = items[index]; items[index] = item; return old; }
+  public Iterator<E> iterator() { return new SnapshotIterator<E>(items, item -> { throw new UnsupportedOperationException("remove"); }); }
 }
 `;

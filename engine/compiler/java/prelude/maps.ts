@@ -55,11 +55,11 @@ public interface Map<K, V> {
   default V computeIfPresent(K key, BiFunction<? super K, ? super V, ? extends V> function) { return get(key) == null ? null : compute(key, function); }
   default V merge(K key, V value, BiFunction<? super V, ? super V, ? extends V> function) { return compute(key, (same, old) -> old == null ? value : function.apply(old, value)); }
   static <K, V> Entry<K, V> entry(K key, V value) { return new AbstractMap.SimpleImmutableEntry<>(Objects.requireNonNull(key), Objects.requireNonNull(value)); }
-  static <K, V> Map<K, V> copyOf(Map<? extends K, ? extends V> map) { return Collections.unmodifiableMap(new LinkedHashMap<>(map)); }
+  static <K, V> Map<K, V> copyOf(Map<? extends K, ? extends V> map) { return new ImmutableMap<K, V>(new LinkedHashMap<>(map)); }
   static <K, V> Map<K, V> ofEntries(Entry<? extends K, ? extends V>... entries) {
     Map<K, V> map = new LinkedHashMap<>();
     for (Entry<K, V> entry : entries) if (map.put(entry.getKey(), entry.getValue()) != null) throw new IllegalArgumentException("duplicate key: " + entry.getKey());
-    return Collections.unmodifiableMap(map);
+    return new ImmutableMap<>(map);
   }
   ${writeEach(listIntegers(0, 10), writeMapFactory)}
 }

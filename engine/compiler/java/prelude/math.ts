@@ -40,6 +40,10 @@ function writeFloatFunctions(type: string): string {
   public static ${type} nextDown(${type} a) { return -nextUp(-a); }
   public static ${type} nextAfter(${type} start, double direction) { return start < direction ? nextUp(start) : start > direction ? nextDown(start) : start == direction ? (${type}) direction : ${box}.NaN; }
   public static ${type} ulp(${type} a) { return !${box}.isFinite(a) ? abs(a) : abs(a) == ${box}.MAX_VALUE ? ulp(nextDown(abs(a))) : nextUp(abs(a)) - abs(a); }
+  public static ${type} fma(${type} a, ${type} b, ${type} c) {
+    if (!${box}.isFinite(a) || !${box}.isFinite(b) || a == 0 || b == 0) return a * b + c;
+    return ${box}.isFinite(c) ? new BigDecimal(a).multiply(new BigDecimal(b)).add(new BigDecimal(c)).${type}Value() : c;
+  }
   public static int getExponent(${type} a) { return (int) (${box}.${toBits}(a) << 1 >>> ${fractionBitCount + 1}) - ${box}.MAX_EXPONENT; }
   public static ${type} scalb(${type} a, int exponent) {
     double scaled = a;
@@ -82,10 +86,6 @@ function writeMathClass(
     double rest = abs(a % (2 * b)), divisor = abs(b);
     if (2 * rest > divisor && 2 * (rest -= divisor) >= divisor) rest -= divisor;
     return copySign(1, a) * rest;
-  }
-  public static double fma(double a, double b, double c) {
-    if (!Double.isFinite(a) || !Double.isFinite(b) || a == 0 || b == 0) return a * b + c;
-    return Double.isFinite(c) ? new BigDecimal(a).multiply(new BigDecimal(b)).add(new BigDecimal(c)).doubleValue() : c;
   }
   public static int toIntExact(long value) {
     if ((int) value != value) throw new ArithmeticException("integer overflow");

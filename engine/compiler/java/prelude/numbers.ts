@@ -55,6 +55,7 @@ function writeInteger(type: string, bitCount: number): string {
   public static ${type} parseUnsigned${capitalize(type)}(String text) { return parseUnsigned${capitalize(type)}(text, 10); }
   public static ${type} parseUnsigned${capitalize(type)}(String text, int radix) { return (${type}) parseInRange(text, radix, 0, toUnsigned(-1)); }
   public static ${box} decode(String text) {
+    if (text.isEmpty()) throw new NumberFormatException("Zero length string");
     String digits = text.replaceFirst("^([-+]?)(0[xX]|#)", "$1");
     return ${parser}(digits, digits != text ? 16 : text.matches("[-+]?0.+") ? 8 : 10);
   }
@@ -69,7 +70,6 @@ function writeInteger(type: string, bitCount: number): string {
   public static ${type} remainderUnsigned(${type} a, ${type} b) { return (${type}) (toUnsigned(a) % toUnsigned(b)); }
   public static String toString(${type} value, int radix) { return Native.formatInteger(value, radix < 2 || radix > 36 ? 10 : radix); }
   public static String toUnsignedString(${type} value, int radix) { return Native.formatInteger(toUnsigned(value), radix < 2 || radix > 36 ? 10 : radix); }
-  public static ${type} ${parser}(CharSequence text, int start, int end, int radix) { return ${parser}(text.subSequence(start, end).toString(), radix); }
   ${writeEach(Object.entries({ Binary: 2, Octal: 8, Unsigned: 10, Hex: 16 }), ([name, radix]) => `public static String to${name}String(${type} value) { return Native.formatInteger(toUnsigned(value), ${radix}); }`)}
   public static int bitCount(${type} value) { int count = 0; for (; value != 0; value &= value - 1) count++; return count; }
   public static int numberOfLeadingZeros(${type} value) { return ${type === 'int' ? 'Native.clz32(value)' : 'value >>> 32 == 0 ? 32 + Native.clz32((int) value) : Native.clz32((int) (value >>> 32))'}; }
@@ -108,6 +108,7 @@ function writeFloat(type: string, bitCount: number, limits: string): string {
   const bits = bitCount === 32 ? 'int' : 'long';
   return `public final class ${box} extends Number implements Comparable<${box}> {
   ${writeBoxMembers(type, false)}
+  ${type === 'float' ? 'public Float(double value) { this((float) value); }' : ''}
   ${writeArithmetic(type)}
   public static final ${type} ${limits}, NaN = 0f / 0, POSITIVE_INFINITY = 1f / 0, NEGATIVE_INFINITY = -1f / 0;
   public static final int SIZE = ${bitCount}, BYTES = ${bitCount / 8};

@@ -65,7 +65,7 @@ public final class Optional<T> {
   public static <T> Optional<T> ofNullable(T value) { return new Optional<>(value); }
   public Optional<T> filter(Predicate<? super T> test) { return value == null || test.test(value) ? this : empty(); }
   public <U> Optional<U> map(Function<? super T, ? extends U> function) { return new Optional<U>(value == null ? null : function.apply(value)); }
-  public <U> Optional<U> flatMap(Function<? super T, ? extends Optional<? extends U>> function) { return value == null ? empty() : function.apply(value); }
+  public <U> Optional<U> flatMap(Function<? super T, ? extends Optional<? extends U>> function) { return value == null ? empty() : Objects.requireNonNull(function.apply(value)); }
   public Optional<T> or(Supplier<? extends Optional<? extends T>> other) { return value != null ? this : other.get(); }
   public Stream<T> stream() { return Stream.ofNullable(value); }
 }

@@ -9,7 +9,11 @@ public final class Pattern {
   private static final Map<String, Pattern> cache = new HashMap<>();
   private final String source;
   final NativePattern compiled;
-  private Pattern(String source, int flags) { this.source = source; compiled = Native.compileJavaPattern(source, flags, Native.findClosure((Runnable) Native::checkBudget)); }
+  private Pattern(String source, int flags) {
+    if ((flags & ~0x7e) != 0) Native.throwFault("unsupported", "the pattern flags " + flags);
+    this.source = source;
+    compiled = Native.compileJavaPattern(source, flags, Native.findClosure((Runnable) Native::checkBudget));
+  }
   public static Pattern compile(String regex) {
     if (cache.size() > MAX_CACHED_COUNT) cache.clear();
     return cache.computeIfAbsent(regex, source -> new Pattern(source, 0));
@@ -63,21 +67,29 @@ public final class Matcher implements MatchResult {
   public boolean matches() { return search(0, "whole"); }
   public boolean lookingAt() { return search(0, "prefix"); }
   public boolean find() { return search(searchIndex, "find"); }
-  public boolean find(int start) { return search(start, "find"); }
+  public boolean find(int start) {
+    if (start < 0 || start > text.length()) throw new IndexOutOfBoundsException("Illegal start index");
+    return search(start, "find");
+  }
   public Matcher reset() { return reset(text); }
   public Matcher reset(CharSequence input) { text = input.toString(); latest = null; searchIndex = appendIndex = 0; return this; }
   private NativeMatch getMatch() {
     if (latest == null) throw new IllegalStateException("No match found");
     return latest;
   }
-  public int start() { return getMatch().start; }
-  public int end() { return getMatch().end; }
+  private NativeMatch getAvailableMatch() {
+    if (latest == null) throw new IllegalStateException("No match available");
+    return latest;
+  }
+  public int start() { return getAvailableMatch().start; }
+  public int end() { return getAvailableMatch().end; }
+  public String toString() { return "java.util.regex.Matcher[pattern=" + pattern + " region=0," + text.length() + " lastmatch=" + (latest == null ? "" : group()) + "]"; }
   ${writeEach(
     [...['start', 'end'].entries()],
     ([
       side,
       name,
-    ]) => `public int ${name}(int index) { group(index); return latest.getBound(index, ${side}); }
+    ]) => `public int ${name}(int index) { getAvailableMatch(); group(index); return latest.getBound(index, ${side}); }
   public int ${name}(String name) { return ${name}(getGroupIndex(name)); }`,
   )}
   public Pattern pattern() { return pattern; }
@@ -89,6 +101,7 @@ public final class Matcher implements MatchResult {
   }
   public String group(String name) { return group(getGroupIndex(name)); }
   private int getGroupIndex(String name) {
+    getMatch();
     int index = pattern.compiled.findGroupIndex(name);
     if (index < 0) throw new IllegalArgumentException("No group with name <" + name + ">");
     return index;

@@ -80,7 +80,7 @@ public final class Stream<T> implements AutoCloseable {
     ({
       prefix,
     }) => `public ${prefix}Stream mapTo${prefix}(To${prefix}Function<? super T> function) { return new ${prefix}Stream(map(function::applyAs${prefix})); }
-  public ${prefix}Stream flatMapTo${prefix}(Function<? super T, ? extends ${prefix}Stream> function) { return new ${prefix}Stream(flatMap(item -> function.apply(item).boxed())); }`,
+  public ${prefix}Stream flatMapTo${prefix}(Function<? super T, ? extends ${prefix}Stream> function) { return new ${prefix}Stream(flatMap(item -> { ${prefix}Stream part = function.apply(item); return part == null ? null : part.boxed(); })); }`,
   )}
   public Stream<T> peek(Consumer<? super T> action) { return map(item -> { action.accept(item); return item; }); }
   public Stream<T> distinct() { return filter(new HashSet<T>()::add); }

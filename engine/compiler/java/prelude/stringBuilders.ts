@@ -22,7 +22,10 @@ function writeBuilder(name: string): string {
   )}
   public ${name} append(CharSequence value) { return append("" + value); }
   public ${name} append(CharSequence value, int start, int end) { return append(value.subSequence(start, end)); }
-  public ${name} append(char[] value, int start, int count) { return append(String.valueOf(value, start, count)); }
+  public ${name} append(char[] value, int start, int count) {
+    if (start < 0 || count < 0 || start + count > value.length) throw new IndexOutOfBoundsException("start " + start + ", end " + (start + count) + ", length " + value.length);
+    return append(String.valueOf(value, start, count));
+  }
   public ${name} appendCodePoint(int codePoint) { return append(Character.toString(codePoint)); }
   private ${name} insertText(int index, String value) {
     if (index < 0 || index > length()) throw new StringIndexOutOfBoundsException("offset " + index + ", length " + length());
@@ -39,7 +42,7 @@ function writeBuilder(name: string): string {
   public ${name} deleteCharAt(int index) { charAt(index); return delete(index, index + 1); }
   public void setCharAt(int index, char value) { charAt(index); replace(index, index + 1, "" + value); }
   public char charAt(int index) {
-    if (index < 0 || index >= length()) throw new StringIndexOutOfBoundsException("index " + index + ",length " + length());
+    if (index < 0 || index >= length()) throw new StringIndexOutOfBoundsException("index " + index + ", length " + length());
     return text.charCodeAt(index);
   }
   public void setLength(int length) {
@@ -63,7 +66,6 @@ function writeBuilder(name: string): string {
   public int lastIndexOf(String part, int start) { return text.lastIndexOf(part, start); }
   public int codePointBefore(int index) { return text.codePointBefore(index); }
   public int codePointCount(int start, int end) { return text.codePointCount(start, end); }
-  public ${name} insert(int index, char[] value, int start, int count) { return insertText(index, String.valueOf(value, start, count)); }
   public String substring(int start) { return substring(start, length()); }
   public String substring(int start, int end) { checkRange(start, end); return text.slice(start, end); }
   public CharSequence subSequence(int start, int end) { return substring(start, end); }

@@ -4,7 +4,7 @@ export const TEXT_UTILITIES = String.raw`
 package java.util;
 
 public final class Scanner implements Iterator<String>, Closeable {
-  private static final Pattern LINE_END = Pattern.compile("\\r\\n|[\\r\\n]"), WHITESPACE = Pattern.compile("\\s+");
+  private static final Pattern LINE_END = Pattern.compile("\\r\\n|[\\r\\n]"), WHITESPACE = Pattern.compile("\\p{javaWhitespace}+");
   private final Reader source;
   private String text;
   private int index, tokenEnd;
@@ -31,6 +31,7 @@ public final class Scanner implements Iterator<String>, Closeable {
   }
   public Scanner useLocale(Locale locale) { return this; }
   public void close() { isClosed = true; }
+  public String toString() { throw Helpers.failUnsupported("the text of a Scanner"); }
 
   private String getText() {
     if (isClosed) throw new IllegalStateException("Scanner closed");

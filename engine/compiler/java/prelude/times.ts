@@ -2,6 +2,18 @@ import { writeEach } from '../../classModel/writeRepeated';
 
 const TIME_UNITS = ['Nanos', 'Seconds', 'Minutes', 'Hours'];
 
+const SECONDS_COMPARISON =
+  'Duration.countWhole(nanos, ChronoUnit.SECONDS) == Duration.countWhole(other.nanos, ChronoUnit.SECONDS) ? getNano() - other.getNano() : nanos < other.nanos ? -1 : 1';
+
+/** Programs print these results, whose magnitudes are the JVM's. */
+const COMPARISONS: Record<string, string> = {
+  Duration: SECONDS_COMPARISON,
+  Instant: SECONDS_COMPARISON,
+  LocalTime: 'Long.signum((long) (nanos - other.nanos))',
+  LocalDateTime:
+    'toLocalDate().equals(other.toLocalDate()) ? toLocalTime().compareTo(other.toLocalTime()) : toLocalDate().compareTo(other.toLocalDate())',
+};
+
 /** The members of a class whose one field is a count of nanoseconds, and which declares `plus`. */
 function writeNanosecondMembers(name: string, units: string[]): string {
   return `final NativeInteger nanos;
@@ -11,7 +23,7 @@ function writeNanosecondMembers(name: string, units: string[]): string {
   public ${name} minus(Duration duration) { return plus(duration.negated()); }
   ${writeEach(units, (unit) => writeEach(['plus', 'minus'], (verb) => `public ${name} ${verb}${unit}(long count) { return ${verb}(count, ChronoUnit.${unit.toUpperCase()}); }`))}
   public int getNano() { return (int) Duration.getRest(nanos, ChronoUnit.SECONDS); }
-  public int compareTo(${name} other) { return nanos < other.nanos ? -1 : nanos > other.nanos ? 1 : 0; }
+  public int compareTo(${name} other) { return ${COMPARISONS[name]}; }
   public boolean equals(Object other) { return other instanceof ${name} value && nanos == value.nanos; }
   ${name === 'Duration' ? '' : `public boolean isBefore(${name} other) { return nanos < other.nanos; } public boolean isAfter(${name} other) { return nanos > other.nanos; }`}`;
 }
@@ -64,7 +76,7 @@ public final class Instant implements Temporal, Comparable<Instant> {
   public static Instant now() { return ofEpochMilli(System.currentTimeMillis()); }
   public static Instant ofEpochMilli(long count) { return new Instant(Duration.ofMillis(count).nanos); }
   public static Instant ofEpochSecond(long count) { return new Instant(Duration.ofSeconds(count).nanos); }
-  public Instant plus(long count, ChronoUnit unit) { return new Instant(nanos + Duration.of(count, unit).nanos); }
+  public Instant plus(long count, ChronoUnit unit) { return new Instant(nanos + Duration.of(count, unit.requireBelow(ChronoUnit.WEEKS)).nanos); }
   public long toEpochMilli() { return Duration.countWhole(nanos, ChronoUnit.MILLIS); }
   public long getEpochSecond() { return Duration.countWhole(nanos, ChronoUnit.SECONDS); }
   public int hashCode() { return new Duration(nanos).hashCode(); }
@@ -81,10 +93,10 @@ public final class LocalTime implements Temporal, Comparable<LocalTime> {
     int seconds = 3600 * LocalDate.checkField("HourOfDay", hour, 0, 23) + 60 * LocalDate.checkField("MinuteOfHour", minute, 0, 59) + LocalDate.checkField("SecondOfMinute", second, 0, 59);
     return new LocalTime(Duration.ofSeconds(seconds).nanos + LocalDate.checkField("NanoOfSecond", nano, 0, 999_999_999));
   }
-  public static LocalTime ofSecondOfDay(long seconds) { return MIDNIGHT.plusSeconds(LocalDate.checkField("SecondOfDay", Math.toIntExact(seconds), 0, 86399)); }
+  public static LocalTime ofSecondOfDay(long seconds) { return MIDNIGHT.plusSeconds(LocalDate.checkField("SecondOfDay", seconds, 0, 86399)); }
   public static LocalTime parse(CharSequence text) { return parse(text, DateTimeFormatter.ISO_LOCAL_TIME); }
   public static LocalTime parse(CharSequence text, DateTimeFormatter formatter) { return formatter.parseFields(text).toLocalTime(); }
-  public LocalTime plus(long count, ChronoUnit unit) { return new LocalTime(Duration.getRest(nanos + Duration.of(count, unit).nanos, ChronoUnit.DAYS)); }
+  public LocalTime plus(long count, ChronoUnit unit) { return new LocalTime(Duration.getRest(nanos + Duration.of(count, unit.requireBelow(ChronoUnit.DAYS)).nanos, ChronoUnit.DAYS)); }
   public int toSecondOfDay() { return (int) (nanos / 1000_000_000); }
   public int getHour() { return toSecondOfDay() / 3600; }
   public int getMinute() { return toSecondOfDay() / 60 % 60; }
