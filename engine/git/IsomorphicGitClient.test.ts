@@ -3,7 +3,7 @@ import { symlinkSync, writeFileSync } from 'node:fs';
 import { removeElement } from '../project/edits/elementEdits';
 import { addSoundAsset } from '../project/testing/openTestSession';
 import { IsomorphicGitClient } from './IsomorphicGitClient';
-import { nodeObjectEncoder } from './testing/nodeObjectEncoder';
+import { nodeGitWorker } from './testing/nodeGitWorker';
 import {
   AUTHOR,
   cloneProject,
@@ -123,7 +123,7 @@ describe('a transfer', () => {
       creator.fileSystem,
       createTransport(tokensByOrigin),
       creator.session,
-      nodeObjectEncoder,
+      nodeGitWorker,
     ).push();
   }
 

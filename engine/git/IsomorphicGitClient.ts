@@ -1,7 +1,7 @@
 import { AppError } from '../errors/AppError';
 import type { FileSystem } from '../files/FileSystem';
 import { PROJECT_FILE_PATH } from '../project/format/filePaths';
-import { createFileDiff, type FileDiff } from './diff/createFileDiff';
+import type { FileDiff } from './diff/createFileDiff';
 import { findRecordName } from './fileContent';
 import { includeAssetChanges } from './includeAssetChanges';
 import type {
@@ -21,7 +21,7 @@ import type { GitTransport } from './remote/GitTransport';
 import { DEFAULT_BRANCH, normalizeBranchName } from './remote/remoteAddress';
 import { RemoteConnection } from './remote/RemoteConnection';
 import { type FileTree, listChangedPaths } from './repository/FileTree';
-import type { ObjectEncoder } from './repository/ObjectEncoder';
+import type { GitWorker } from './GitWorker';
 import { getBranchRef, getTrackingRef, Repository } from './repository/Repository';
 import { WorkingTree } from './repository/WorkingTree';
 
@@ -41,10 +41,10 @@ export class IsomorphicGitClient implements GitClient {
     fileSystem: FileSystem,
     private readonly transport: GitTransport,
     location: RepositoryLocation,
-    encoder: ObjectEncoder,
+    private readonly worker: GitWorker,
   ) {
-    this.repository = new Repository(fileSystem, location.filesDirectory, encoder);
-    this.workingTree = new WorkingTree(fileSystem, location, this.repository, encoder);
+    this.repository = new Repository(fileSystem, location.filesDirectory, worker);
+    this.workingTree = new WorkingTree(fileSystem, location, this.repository, worker);
     this.merger = new BranchMerger(fileSystem, this.repository, this.workingTree);
   }
 
@@ -96,7 +96,7 @@ export class IsomorphicGitClient implements GitClient {
   async getFileDiff(path: string): Promise<FileDiff> {
     const { headFiles, workingFiles } = await this.readTrees();
     const headFile = headFiles.get(path);
-    return createFileDiff(
+    return this.worker.createFileDiff(
       path,
       headFile ? await this.repository.readBytes(headFile) : null,
       workingFiles.has(path) ? await this.workingTree.readBytes(path) : null,

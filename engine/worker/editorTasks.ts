@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { bytesSchema } from '../channel/messages';
 import type { ProjectCompilation } from '../compiler/compileProject';
-import type { ScriptField } from '../compiler/languageFrontEnd';
+import type { ApiReferenceSection, ScriptField } from '../compiler/languageFrontEnd';
+import type { FileDiff } from '../git/diff/createFileDiff';
 import { SCRIPT_LANGUAGES } from '../project/primitives';
 import type { ToolOutput } from '../tools/assetTool';
 import type { ModelDocument, Part } from '../tools/model/modelDocument';
@@ -31,6 +32,14 @@ export const editorTasks = {
     }),
     result: declareObject<ScriptField[]>().nullable(),
   },
+  listApiReference: {
+    parameters: z.enum(SCRIPT_LANGUAGES),
+    result: declareObject<ApiReferenceSection[]>(),
+  },
+  createStarterSource: {
+    parameters: z.object({ language: z.enum(SCRIPT_LANGUAGES), path: z.string() }),
+    result: z.string(),
+  },
   uniteParts: { parameters: z.object({ parts: partsSchema }), result: partsSchema },
   subtractParts: {
     parameters: z.object({ targets: partsSchema, cutters: partsSchema }),
@@ -47,4 +56,13 @@ export const editorTasks = {
     }),
   },
   compressGitObject: { parameters: z.object({ content: bytesSchema }), result: bytesSchema },
+  decompressGitObject: { parameters: z.object({ content: bytesSchema }), result: bytesSchema },
+  createFileDiff: {
+    parameters: z.object({
+      path: z.string(),
+      before: bytesSchema.nullable(),
+      after: bytesSchema.nullable(),
+    }),
+    result: declareObject<FileDiff>(),
+  },
 };

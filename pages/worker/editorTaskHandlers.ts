@@ -1,19 +1,26 @@
 import { compileProject } from '@glowsmith/engine/compiler/compileProject';
 import { loadFrontEnd } from '@glowsmith/engine/compiler/loadFrontEnd';
+import { createFileDiff } from '@glowsmith/engine/git/diff/createFileDiff';
+import { createStarterSource } from '@glowsmith/engine/project/edits/scriptEdits';
 import { RecordTable } from '@glowsmith/engine/project/RecordTable';
 import { localToolEncoder } from '@glowsmith/engine/tools/localToolEncoder';
 import { subtractParts, uniteParts } from '@glowsmith/engine/tools/model/booleanOperations';
 import type { editorTasks } from '@glowsmith/engine/worker/editorTasks';
 import type { WorkerTaskHandlers } from '@glowsmith/engine/worker/workerProtocol';
-import { zlibSync } from 'fflate';
+import { unzlibSync, zlibSync } from 'fflate';
 
 export const editorTaskHandlers: WorkerTaskHandlers<keyof typeof editorTasks> = {
   compileProject: ({ recordTexts }) =>
     compileProject(new RecordTable(recordTexts.map((text) => JSON.parse(text)))),
   listScriptFields: async ({ language, files, path }) =>
     (await loadFrontEnd(language)).listScriptFields({ files, target: 'game' }, path),
+  listApiReference: async (language) => (await loadFrontEnd(language)).listApiReference(),
+  createStarterSource: async ({ language, path }) =>
+    createStarterSource(await loadFrontEnd(language), path),
   uniteParts: ({ parts }) => [uniteParts(parts)],
   subtractParts: ({ targets, cutters }) => subtractParts(targets, cutters),
   ...localToolEncoder,
   compressGitObject: ({ content }) => zlibSync(content),
+  decompressGitObject: ({ content }) => unzlibSync(content),
+  createFileDiff: ({ path, before, after }) => createFileDiff(path, before, after),
 };

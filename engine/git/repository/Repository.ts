@@ -7,7 +7,8 @@ import { isSafeRelativePath, joinPath } from '../../files/paths';
 import type { GitAuthor, GitRemote } from '../GitClient';
 import { createGitFileSystem } from './createGitFileSystem';
 import { type FileTree, REGULAR_FILE_MODE, type TreeFile } from './FileTree';
-import { addBlobHeader, type ObjectEncoder } from './ObjectEncoder';
+import type { GitWorker } from '../GitWorker';
+import { addBlobHeader } from './addBlobHeader';
 
 export const REMOTE_NAME = 'origin';
 const REMOTE_URL_KEY = `remote.${REMOTE_NAME}.url`;
@@ -27,7 +28,7 @@ export class Repository {
   constructor(
     private readonly fileSystem: FileSystem,
     filesDirectory: string,
-    private readonly encoder: ObjectEncoder,
+    private readonly worker: GitWorker,
   ) {
     this.gitDirectory = joinPath(filesDirectory, '.git');
     this.gitOptions = { fs: createGitFileSystem(fileSystem), dir: filesDirectory, cache: {} };
@@ -91,8 +92,20 @@ export class Repository {
   }
 
   async readBytes(file: TreeFile): Promise<Uint8Array> {
-    const { blob } = await git.readBlob({ ...this.gitOptions, oid: file.oid });
-    return new Uint8Array(blob.buffer, blob.byteOffset, blob.length);
+    const { oid } = file;
+    // `git.readBlob` would inflate and hash on the calling thread. A packed object comes back inflated.
+    const { format, object } = await git.readObject({
+      ...this.gitOptions,
+      oid,
+      format: 'deflated',
+    });
+    const { buffer, byteOffset, length } = object as Uint8Array;
+    const bytes = new Uint8Array(buffer, byteOffset, length);
+    if (format !== 'deflated') return bytes;
+    const blob = await this.worker.decompress(bytes);
+    if ((await this.worker.computeSha1(blob)) !== oid)
+      throw new Error(`The content of Git object ${oid} does not match its id`);
+    return blob.subarray(blob.indexOf(0) + 1);
   }
 
   async readText(file: TreeFile): Promise<string> {
@@ -101,9 +114,9 @@ export class Repository {
 
   async writeFile(content: Uint8Array | string, mode = REGULAR_FILE_MODE): Promise<TreeFile> {
     const blob = addBlobHeader(typeof content === 'string' ? strToU8(content) : content);
-    const oid = await this.encoder.computeSha1(blob);
+    const oid = await this.worker.computeSha1(blob);
     // `git.writeBlob` would hash and compress on the calling thread.
-    const object = await this.encoder.compress(blob);
+    const object = await this.worker.compress(blob);
     await git.writeObject({ ...this.gitOptions, format: 'deflated', oid, object });
     return { oid, mode };
   }

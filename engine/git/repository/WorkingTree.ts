@@ -14,7 +14,7 @@ import { runInSlices } from '../../tasks/steps';
 import type { RepositoryLocation } from '../GitClient';
 import { computeBlobIds } from './computeBlobIds';
 import { type FileTree, isRegularFile, listChangedPaths, REGULAR_FILE_MODE } from './FileTree';
-import type { ObjectEncoder } from './ObjectEncoder';
+import type { GitWorker } from '../GitWorker';
 import { getBranchRef, type Repository } from './Repository';
 
 const CHECKOUT_DIRECTORY_NAME = 'git-checkout';
@@ -33,7 +33,7 @@ export class WorkingTree {
     private readonly fileSystem: FileSystem,
     private readonly location: RepositoryLocation,
     private readonly repository: Repository,
-    private readonly encoder: ObjectEncoder,
+    private readonly worker: GitWorker,
   ) {
     this.journal = new Journal(fileSystem, getParentPath(location.filesDirectory));
   }
@@ -56,7 +56,7 @@ export class WorkingTree {
     for (const path of await this.listPaths()) {
       if (headFiles.has(path) || !(await this.isExcluded(path))) paths.push(path);
     }
-    const blobIds = await computeBlobIds(this.fileSystem, this.location, paths, this.encoder);
+    const blobIds = await computeBlobIds(this.fileSystem, this.location, paths, this.worker);
     const files: FileTree = new Map([...headFiles].filter(([, file]) => !isRegularFile(file)));
     paths.forEach((path, index) => {
       const headFile = headFiles.get(path);

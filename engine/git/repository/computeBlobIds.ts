@@ -8,7 +8,8 @@ import { isFileAsset } from '../../project/records/asset';
 import { readStateFile, writeStateFile } from '../../files/stateFile';
 import { runInSlices } from '../../tasks/steps';
 import type { RepositoryLocation } from '../GitClient';
-import { addBlobHeader, type ObjectEncoder } from './ObjectEncoder';
+import type { GitWorker } from '../GitWorker';
+import { addBlobHeader } from './addBlobHeader';
 
 const CACHE_FILE_NAME = 'git-blob-ids.json';
 /** Android's file times have whole seconds, so a younger file can change again unnoticed. */
@@ -21,7 +22,7 @@ export async function computeBlobIds(
   fileSystem: FileSystem,
   { filesDirectory, localDirectory }: RepositoryLocation,
   paths: string[],
-  encoder: ObjectEncoder,
+  worker: GitWorker,
 ): Promise<string[]> {
   const cachePath = joinPath(localDirectory, CACHE_FILE_NAME);
   const previousCache = (await readStateFile(fileSystem, cachePath, cacheSchema)) ?? {};
@@ -37,7 +38,7 @@ export async function computeBlobIds(
     const key = [path, sizeBytes, modifiedAt, contentHashes.get(path)].join(':');
     const blobId =
       previousCache[key] ??
-      (await encoder.computeSha1(addBlobHeader(await fileSystem.readBytes(absolutePath))));
+      (await worker.computeSha1(addBlobHeader(await fileSystem.readBytes(absolutePath))));
     if (isCacheable) nextCache[key] = blobId;
     blobIds.push(blobId);
   }

@@ -4,7 +4,14 @@ import { makePrefab } from '../prefabs/prefabEdits';
 import { createId } from '../primitives';
 import { createScriptRecord } from '../records/textFiles';
 import { createTestProject } from '../testing/createTestProject';
-import { addScript, attachScript, removeScript, renameScript } from './scriptEdits';
+import {
+  addScript,
+  attachScript,
+  createStarterSource,
+  parseNewScriptPath,
+  removeScript,
+  renameScript,
+} from './scriptEdits';
 
 function createProject(sourcesByPath = { 'scripts/Hero.cs': 'class Hero {}' }) {
   const project = createTestProject({ scriptMode: 'csharp' });
@@ -20,10 +27,11 @@ function createProject(sourcesByPath = { 'scripts/Hero.cs': 'class Hero {}' }) {
     ...project,
     script: scripts[0],
     element,
-    create: (name) =>
-      history.applyEdit((transaction) =>
-        addScript(transaction, { name, language: 'csharp', frontEnd: csharpFrontEnd }),
-      ),
+    create(name) {
+      const path = parseNewScriptPath(name, 'csharp');
+      const source = createStarterSource(csharpFrontEnd, path);
+      return history.applyEdit((transaction) => addScript(transaction, path, source));
+    },
     rename: (name) =>
       history.applyEdit((transaction) => renameScript(transaction, scripts[0].id, name)),
     listAttachments: () => store.listRecords('element').flatMap((record) => record.scripts),

@@ -50,7 +50,8 @@ function assertPathIsUnused(reader: ProjectReader, path: string): void {
     throw new AppError('scripts.nameTaken');
 }
 
-function createStarterSource(frontEnd: LanguageFrontEnd, path: string): string {
+/** Throws `scripts.nameReserved`. It runs the compiler, so the app calls it in the worker page. */
+export function createStarterSource(frontEnd: LanguageFrontEnd, path: string): string {
   if (HEADER_EXTENSIONS.includes(getExtension(path))) return '#pragma once\n\n';
   const name = getFileStem(path);
   const source = frontEnd.createStarterScript(name);
@@ -76,18 +77,15 @@ function updateAttachments(
   }
 }
 
-/** Adds the starter script of `frontEnd`, which is that of `language`. Throws an `AppError` for a refused `name`. */
-export function addScript(
-  transaction: Transaction,
-  {
-    name,
-    language,
-    frontEnd,
-  }: { name: string; language: ScriptLanguage; frontEnd: LanguageFrontEnd },
-): ScriptRecord {
-  const path = parseScriptPath(name, `scripts/Script.${DEFAULT_EXTENSIONS[language]}`);
+/** Returns the path of a new script. Throws an `AppError` for a refused `name`. */
+export function parseNewScriptPath(name: string, language: ScriptLanguage): string {
+  return parseScriptPath(name, `scripts/Script.${DEFAULT_EXTENSIONS[language]}`);
+}
+
+/** Throws `scripts.nameTaken`. */
+export function addScript(transaction: Transaction, path: string, source: string): ScriptRecord {
   assertPathIsUnused(transaction, path);
-  const script = createScriptRecord(path, createStarterSource(frontEnd, path));
+  const script = createScriptRecord(path, source);
   transaction.putRecord(script);
   return script;
 }

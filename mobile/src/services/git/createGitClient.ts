@@ -5,6 +5,7 @@ import { IsomorphicGitClient } from '@glowsmith/engine/git/IsomorphicGitClient';
 
 import type { DeviceServices } from '~/services/DeviceServices';
 import { readPreference } from '~/services/storedPreferences';
+import { createGitWorker } from '~/services/worker/createGitWorker';
 import type { RunWorkerTask } from '~/services/worker/WorkerTaskQueue';
 
 import { createGitHttpClient } from './createGitHttpClient';
@@ -22,9 +23,6 @@ export function createGitClient(
     fileSystem,
     { createHttpClient: createGitHttpClient, findCredentials },
     location,
-    {
-      computeSha1: cryptography.computeSha1,
-      compress: (content) => runTask('compressGitObject', { content }),
-    },
+    createGitWorker(runTask, cryptography),
   );
 }

@@ -7,6 +7,7 @@ import {
 import { splitSignature } from '@glowsmith/engine/codeEditor/splitSignature';
 import type { ScriptLanguage } from '@glowsmith/engine/project/primitives';
 import { FlashList } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
@@ -21,14 +22,16 @@ import { ListRow } from '~/components/ListRow';
 import { LoadingState } from '~/components/LoadingState';
 import { ModalSheet } from '~/components/overlays/ModalSheet';
 import { useLanguage } from '~/contexts/SettingsContext';
-import { useFrontEnd } from '~/hooks/useFrontEnd';
 import { useTranslator } from '~/hooks/useTranslator';
 import { codeMessages } from '~/locales/code';
 import { commonMessages } from '~/locales/common';
 import { projectOptionMessages } from '~/locales/projectOptions';
+import { useWorkerTasks } from '~/services/worker/workerTasks';
 import { getSyntaxColors } from '~/theme/syntaxColors';
 import { RADII } from '~/theme/theme';
 import { createThemedStyles } from '~/theme/ThemeContext';
+
+import { getApiReferenceQuery } from './getApiReferenceQuery';
 
 interface ApiReferenceSheetProps {
   scriptLanguage: ScriptLanguage;
@@ -47,14 +50,14 @@ export function ApiReferenceSheet({
   const translateCommon = useTranslator(commonMessages);
   const translateOption = useTranslator(projectOptionMessages);
   const language = useLanguage();
-  const { data: frontEnd, error, refetch } = useFrontEnd(scriptLanguage);
-  const sections = useMemo(() => sortApiSections(frontEnd?.listApiReference() ?? []), [frontEnd]);
+  const { data, error, refetch } = useQuery(getApiReferenceQuery(useWorkerTasks(), scriptLanguage));
+  const sections = useMemo(() => sortApiSections(data ?? []), [data]);
   const entries = useMemo(() => listApiEntries(sections, language), [sections, language]);
   const [query, setQuery] = useState(initialQuery);
 
   function renderList(): ReactElement {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (!frontEnd) return <LoadingState />;
+    if (!data) return <LoadingState />;
     if (query.trim() === '') {
       return (
         <FlashList

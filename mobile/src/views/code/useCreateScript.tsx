@@ -1,6 +1,9 @@
-import { loadFrontEnd } from '@glowsmith/engine/compiler/loadFrontEnd';
 import { findCodeLanguage } from '@glowsmith/engine/project/codeLanguage';
-import { addScript, attachScript } from '@glowsmith/engine/project/edits/scriptEdits';
+import {
+  addScript,
+  attachScript,
+  parseNewScriptPath,
+} from '@glowsmith/engine/project/edits/scriptEdits';
 import type { ScriptLanguage } from '@glowsmith/engine/project/primitives';
 import { SCRIPT_LANGUAGES } from '@glowsmith/engine/project/primitives';
 import type { ScriptRecord } from '@glowsmith/engine/project/records/textFiles';
@@ -12,6 +15,7 @@ import { useTranslator } from '~/hooks/useTranslator';
 import { codeMessages } from '~/locales/code';
 import { commonMessages } from '~/locales/common';
 import { projectOptionMessages } from '~/locales/projectOptions';
+import { useWorkerTasks } from '~/services/worker/workerTasks';
 
 /** Turns the element name "big rock 2" into the class name `BigRock2`. */
 function suggestClassName(elementName: string): string {
@@ -25,6 +29,7 @@ export function useCreateScript(): (
 ) => Promise<ScriptRecord | null> {
   const { store, history } = useProjectSession();
   const { showDialog, promptText } = useDialogs();
+  const runWorkerTask = useWorkerTasks();
   const translate = useTranslator(codeMessages);
   const translateCommon = useTranslator(commonMessages);
   const translateOption = useTranslator(projectOptionMessages);
@@ -59,9 +64,10 @@ export function useCreateScript(): (
       isCode: true,
       confirmLabel: translateCommon('create'),
       async onSubmit(name) {
-        const frontEnd = await loadFrontEnd(language);
+        const path = parseNewScriptPath(name, language);
+        const source = await runWorkerTask('createStarterSource', { language, path });
         script = history.applyEdit((transaction) => {
-          const addedScript = addScript(transaction, { name, language, frontEnd });
+          const addedScript = addScript(transaction, path, source);
           for (const id of elementIds) attachScript(transaction, id, addedScript.path);
           return addedScript;
         });

@@ -1,8 +1,8 @@
 import { createFileEntry } from '@glowsmith/engine/assets/projectTree';
-import { loadFrontEnd } from '@glowsmith/engine/compiler/loadFrontEnd';
 import { getFileName } from '@glowsmith/engine/files/paths';
 import { attachScript } from '@glowsmith/engine/project/edits/scriptEdits';
 import { deriveId } from '@glowsmith/engine/project/primitives';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { useDialogs } from '~/contexts/DialogContext';
 import { useProjectSession } from '~/contexts/ProjectContext';
@@ -11,10 +11,12 @@ import { useApplyEdit } from '~/hooks/useApplyEdit';
 import { useShowSource } from '~/hooks/useShowSource';
 import { useTranslator } from '~/hooks/useTranslator';
 import { codeMessages } from '~/locales/code';
+import { useWorkerTasks } from '~/services/worker/workerTasks';
 import { useEntryActions } from '~/views/files/browser/useEntryActions';
 import { useReferencePicker } from '~/views/references/useReferencePicker';
 
 import { ApiReferenceSheet } from './ApiReferenceSheet';
+import { getApiReferenceQuery } from './getApiReferenceQuery';
 import { TextSettingsSheet } from './TextSettingsSheet';
 import type { CodeChannel } from './useCodePage';
 
@@ -26,6 +28,8 @@ export interface ScriptActions {
 
 export function useScriptActions(path: string, openSearch: () => void): ScriptActions {
   const { store } = useProjectSession();
+  const queryClient = useQueryClient();
+  const runWorkerTask = useWorkerTasks();
   const translate = useTranslator(codeMessages);
   const { showDialog, showActionMenu } = useDialogs();
   const { showToast, showError } = useToast();
@@ -48,7 +52,9 @@ export function useScriptActions(path: string, openSearch: () => void): ScriptAc
   async function showDefinition(channel: CodeChannel): Promise<void> {
     const { name, location } = await channel.sendRequest('findDefinition', null);
     if (location) return showSource(location);
-    const sections = (await loadFrontEnd(getScript().language)).listApiReference();
+    const sections = await queryClient.fetchQuery(
+      getApiReferenceQuery(runWorkerTask, getScript().language),
+    );
     if (sections.some(({ typeName }) => typeName === name)) showApiReference(`${name}.`);
     else if (sections.some(({ members }) => members.some((member) => member.name === name)))
       showApiReference(name);

@@ -1,0 +1,18 @@
+import type { GitWorker } from '@glowsmith/engine/git/GitWorker';
+
+import type { Cryptography } from '~/services/Cryptography';
+
+import type { RunWorkerTask } from './WorkerTaskQueue';
+
+/** Hashes natively, and sends every other step to the worker page. */
+export function createGitWorker(
+  runTask: RunWorkerTask,
+  { computeSha1 }: Pick<Cryptography, 'computeSha1'>,
+): GitWorker {
+  return {
+    computeSha1,
+    compress: (content) => runTask('compressGitObject', { content }),
+    decompress: (content) => runTask('decompressGitObject', { content }),
+    createFileDiff: (path, before, after) => runTask('createFileDiff', { path, before, after }),
+  };
+}
