@@ -99,6 +99,11 @@ function createDefaultMaterialPlugin({ json }: GLTFParser): GLTFLoaderPlugin {
     };
     return (json.materials ??= []).push({ pbrMetallicRoughness }) - 1;
   }
+  // A material that declares no surface is the same white metal.
+  for (const material of json.materials ?? []) {
+    if (Object.keys(material.pbrMetallicRoughness ?? {}).length === 0)
+      material.pbrMetallicRoughness = { metallicFactor: 0, roughnessFactor: DEFAULT_ROUGHNESS };
+  }
   const [plainIndex, vertexColorIndex] = [addMaterial(DEFAULT_SHADE), addMaterial(1)];
   for (const mesh of json.meshes ?? []) {
     for (const primitive of mesh.primitives)

@@ -190,3 +190,8 @@ test.each([
   );
   expect(listMeshes(root)[0].material).toMatchObject({ metalness: 0, color: { r: shade } });
 });
+
+test('a material that declares no surface is a non-metal', async () => {
+  const { root } = await loadModel(createTriangleGlb({ materials: [{ name: 'base' }] }));
+  expect(listMeshes(root)[0].material.metalness).toBe(0);
+});
