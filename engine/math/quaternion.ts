@@ -11,16 +11,19 @@ export interface Quaternion {
 /** The sine of the pitch above which yaw and roll cannot be told apart. */
 const GIMBAL_LOCK_THRESHOLD = 0.9999999;
 
-/** A class for the reason that the runtime's vector is one: V8 then stores into it without allocating. */
+/** Declared like the runtime's `Vector`, so that V8 stores into it without allocating. */
 class Rotation implements Quaternion {
-  x = 0;
-  y = 0;
-  z = 0;
-  w = 1;
+  x = NaN;
+  y = NaN;
+  z = NaN;
+  w = NaN;
 }
 
 export function createQuaternion(): Quaternion {
-  return new Rotation();
+  const rotation = new Rotation();
+  rotation.x = rotation.y = rotation.z = 0;
+  rotation.w = 1;
+  return rotation;
 }
 
 /** Converts Euler angles in degrees, applied in YXZ order. Writes and returns `result`. */

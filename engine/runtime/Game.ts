@@ -155,7 +155,7 @@ export class Game {
     while (this.pendingSteps >= 1 - TIME_TOLERANCE) {
       this.pendingSteps -= 1;
       if (this.isPaused) continue;
-      world.step(STEP_SECONDS);
+      world.step();
       input.finishStep();
     }
     const sceneRequest = this.transition.advance(STEP_SECONDS);

@@ -5,12 +5,13 @@ import type { Dimension, Vector3 } from '../project/primitives';
 
 /**
  * A class, because V8 gives all `{ x, y, z }` literals one shape, and some hold no numbers (the
- * schemas do). Each store into such an object allocates, and a store into this one does not.
+ * schemas do). Each store into such an object allocates, and a store into this one does not. The
+ * fields start as NaN, since fields that start as integers change the shape at their first fraction.
  */
 class Vector implements Vector3 {
-  x = 0;
-  y = 0;
-  z = 0;
+  x = NaN;
+  y = NaN;
+  z = NaN;
 }
 
 export type Axis = keyof Vector3;

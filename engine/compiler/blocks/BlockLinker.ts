@@ -11,7 +11,15 @@ import {
   readField,
   readVariable,
 } from '../ir/builders';
-import type { Expression, IrFunction, IrScript, Member, Place, Statement } from '../ir/nodes';
+import type {
+  Expression,
+  IrClass,
+  IrFunction,
+  IrScript,
+  Member,
+  Place,
+  Statement,
+} from '../ir/nodes';
 import { createLogical, createNot } from '../ir/operations';
 import type { SharedFunction } from '../languageFrontEnd';
 import type { CheckedBlocks } from './checkBlocks';
@@ -29,6 +37,26 @@ function createEdgeGuard(condition: Expression, previousValue: Place): Statement
   ];
 }
 
+function createIdentityFunction(): IrFunction {
+  const value = createLocal();
+  return { parameters: [value], body: [{ kind: 'return', value: readVariable(value) }] };
+}
+
+/** Returns a function that takes an element, and returns a new `stateClass` that has it as `elementMember`. */
+function createStateFactory(stateClass: IrClass, elementMember: Member): IrFunction {
+  const [state, element] = [createLocal(), createLocal()];
+  return {
+    parameters: [element],
+    body: [
+      declareVariable(state, { kind: 'newObject', class: stateClass }),
+      evaluate(
+        createAssignment(readField(readVariable(state), elementMember), readVariable(element)),
+      ),
+      { kind: 'return', value: readVariable(state) },
+    ],
+  };
+}
+
 /**
  * Lowers checked blocks in two steps, because code and custom blocks call each other: first
  * `customBlocks` declares the functions, then `lowerScripts` fills them in.
@@ -37,6 +65,7 @@ export class BlockLinker {
   readonly customBlocks: SharedFunction[] = [];
   private readonly targetsById = new Map<string, IrFunction>();
   private readonly globalSlotCaches = new Map<string, Place>();
+  private readonly identityFunction = createIdentityFunction();
   private codeFunctions = new Map<string, IrFunction>();
 
   constructor(private readonly blocks: CheckedBlocks) {
@@ -99,35 +128,30 @@ export class BlockLinker {
   private lowerEvent(event: CheckedEvent): IrScript {
     const { record, eventKey, filters, trigger } = event;
     const stateClass = createClass('Blocks');
-    const [state, newState, element] = [createLocal(), createLocal(), createLocal()];
+    const [state, element] = [createLocal(), createLocal()];
     function addField(initialValue: Expression, member: Member = {}): Place {
       stateClass.fields.push({ member, initialValue });
       return readField(readVariable(state), member);
     }
-    const elementMember: Member = {};
-    const lowerer = this.createLowerer(addField(NULL, elementMember), () => addField(NULL));
+    const lowerer = this.createLowerer(readVariable(element), () => addField(NULL));
     const guard = trigger ? createEdgeGuard(lowerer.lowerExpression(trigger), addField(FALSE)) : [];
+    const parameters = event.parameters.map((local) => lowerer.getLocalVariable(local));
+    const body = lowerer.lowerBody(
+      event,
+      guard.map((statement) => ({ ...statement, location: { blockId: record.id } })),
+    );
+    // An event that remembers nothing between its runs has the element itself as its state.
+    const hasFields = stateClass.fields.length > 0;
+    const elementMember: Member = {};
+    const elementValue = hasFields ? addField(NULL, elementMember) : readVariable(state);
     const target: IrFunction = {
-      parameters: [state, ...event.parameters.map((local) => lowerer.getLocalVariable(local))],
-      body: lowerer.lowerBody(
-        event,
-        guard.map((statement) => ({ ...statement, location: { blockId: record.id } })),
-      ),
+      parameters: [state, ...parameters],
+      body: [declareVariable(element, elementValue), ...body],
       isGenerator: event.canWait,
-    };
-    const create: IrFunction = {
-      parameters: [element],
-      body: [
-        declareVariable(newState, { kind: 'newObject', class: stateClass }),
-        evaluate(
-          createAssignment(readField(readVariable(newState), elementMember), readVariable(element)),
-        ),
-        { kind: 'return', value: readVariable(newState) },
-      ],
     };
     return {
       origin: { kind: 'blocks', blockId: record.id, ownerId: record.ownerId },
-      create,
+      create: hasFields ? createStateFactory(stateClass, elementMember) : this.identityFunction,
       handlers: [{ eventKey, filters, target }],
     };
   }

@@ -176,7 +176,7 @@ export type Statement = { location?: SourceLocation } & (
 
 export interface IrScript {
   origin: ScriptOrigin;
-  /** Takes the element (or null) and the field values, and returns the state, which is an object. */
+  /** Takes the element (or null) and the field values, and returns the state, which for code is an object. */
   create: IrFunction;
   /** Each target takes the state and the event's payload. A generator is a handler that can wait. */
   handlers: { eventKey: string; filters: JsonObject; target: IrFunction }[];

@@ -62,6 +62,13 @@ export class WaitingTasks {
 
   /** Resumes the tasks that are due. One that is added meanwhile first resumes in the next step. */
   advanceStep(): void {
+    this.resumeDueTasks();
+    if (this.endedCount <= this.tasks.length * MAX_ENDED_FRACTION) return;
+    this.tasks.retain(isWaiting);
+    this.endedCount = 0;
+  }
+
+  private resumeDueTasks(): void {
     const { tasks, hasFailedScript } = this;
     this.hasFailedScript = false;
     for (let index = 0, taskCount = tasks.length; index < taskCount; index += 1) {
@@ -73,9 +80,6 @@ export class WaitingTasks {
         this.setWait(waitingTask, null);
       else if (isDue) this.setWait(waitingTask, this.resumeTask(waitingTask));
     }
-    if (this.endedCount <= tasks.length * MAX_ENDED_FRACTION) return;
-    tasks.retain(isWaiting);
-    this.endedCount = 0;
   }
 
   private setWait(waitingTask: WaitingTask, wait: TaskWait): void {

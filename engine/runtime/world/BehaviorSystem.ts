@@ -1,6 +1,7 @@
 import type { Behavior, BehaviorClass } from '../../behaviors/Behavior';
 import { getBehaviorDefaults, PLAYER_TAG } from '../../behaviors/behaviorDeclarations';
 import { findBehaviorClass } from '../../behaviors/behaviorRegistry';
+import { STEP_SECONDS } from '../limits';
 import { copyVector, createVector, ORIGIN } from '../vectorMath';
 import type { Entity } from './Entity';
 import type { SteadyMotion } from './TransformStore';
@@ -13,14 +14,9 @@ interface BehaviorGroup {
   steppedMembers: Set<Behavior>;
 }
 
-interface HookCall {
-  hook: Behavior['update'];
-  deltaSeconds: number;
-}
-
-/** For `Set.forEach`, which unlike `for...of` allocates no iterator. */
-function callHook(this: HookCall, behavior: Behavior): void {
-  if (behavior.isEnabled && behavior.entity.isActive) this.hook?.call(behavior, this.deltaSeconds);
+/** For `Set.forEach`, which unlike `for...of` allocates no iterator. `this` is the hook. */
+function callHook(this: (deltaSeconds: number) => void, behavior: Behavior): void {
+  if (behavior.isEnabled && behavior.entity.isActive) this.call(behavior, STEP_SECONDS);
 }
 
 const motion: SteadyMotion = { velocity: createVector(), degreesPerSecond: 0 };
@@ -28,7 +24,6 @@ const motion: SteadyMotion = { velocity: createVector(), degreesPerSecond: 0 };
 /** Creates and runs the behaviors of a world. */
 export class BehaviorSystem {
   private readonly groups: BehaviorGroup[] = [];
-  private readonly hookCall: HookCall = { hook: undefined, deltaSeconds: 0 };
 
   attachBehaviors(entity: Entity): void {
     const { record, world } = entity;
@@ -99,13 +94,11 @@ export class BehaviorSystem {
     entity.world.transforms.setSteadyMotion(entity.index, motion);
   }
 
-  runHook(hookName: 'update' | 'lateUpdate' | 'updateForView', deltaSeconds: number): void {
-    const { hookCall: call } = this;
-    call.deltaSeconds = deltaSeconds;
+  runHook(hookName: 'update' | 'lateUpdate' | 'updateForView'): void {
     for (let index = 0; index < this.groups.length; index += 1) {
       const { behaviorClass, steppedMembers } = this.groups[index];
-      call.hook = (behaviorClass.prototype as Behavior)[hookName];
-      if (call.hook) steppedMembers.forEach(callHook, call);
+      const hook = (behaviorClass.prototype as Behavior)[hookName];
+      if (hook) steppedMembers.forEach(callHook, hook);
     }
   }
 

@@ -9,6 +9,7 @@ import type { ParticleEmitter } from '../particles/ParticleEmitter';
 import type { Body } from '../physics/Body';
 import type { RunningScript, Subscription } from '../scripts/Subscription';
 import type { Variable } from '../Variable';
+import { createVector, setVector } from '../vectorMath';
 import type { ElementPlan } from './InstantiationCache';
 import type { ReferenceScope } from './ReferenceScope';
 import { SceneNode } from './SceneNode';
@@ -35,6 +36,7 @@ const GEOMETRY_PROPS = new Set([
 ]);
 
 const NO_ITEMS: readonly never[] = [];
+const vector = createVector();
 
 export type EntityOfKind<Kind extends ElementKind> = Entity & {
   kind: Kind;
@@ -43,23 +45,24 @@ export type EntityOfKind<Kind extends ElementKind> = Entity & {
 
 /** An element of a running game. */
 export class Entity extends SceneNode {
+  // The fields that each step reads come first, and so share a line of the processor's cache.
   parent: Entity | null = null;
-  /** May hold destroyed entities until the end of the step. */
-  readonly children: Entity[] = [];
   /** Whether the entity and all of its ancestors are enabled, and it is not destroyed. */
   isActive = true;
+  isDestroyed = false;
+  readonly kind: ElementKind;
+  /** The record's own object until the first `setProp`. */
+  props: ElementRecord['props'];
+  /** May hold destroyed entities until the end of the step. */
+  readonly children: Entity[] = [];
   /** Whether it is active, and it and all of its ancestors are visible. */
   isShown = true;
   isEnabled = true;
-  isDestroyed = false;
   visible: boolean;
   readonly record: ElementRecord;
   /** The id of the record. Spawned copies of a prefab share it. */
   readonly id: string;
   readonly name: string;
-  readonly kind: ElementKind;
-  /** The record's own object until the first `setProp`. */
-  props: ElementRecord['props'];
   layer: number;
   /** Within a layer, a lower key draws first. */
   sortKey = 0;
@@ -92,9 +95,9 @@ export class Entity extends SceneNode {
     this.tags = record.tags;
     const { pos, rot, scale } = record.transform;
     const { is2d } = world.transforms;
-    this.setLocalPosition(is2d && pos.z !== 0 ? { ...pos, z: 0 } : pos);
-    this.setRotation(rot);
-    this.setScale(is2d && scale.z !== 1 ? { ...scale, z: 1 } : scale);
+    this.setLocalPosition(setVector(vector, pos.x, pos.y, is2d ? 0 : pos.z));
+    this.setRotation(setVector(vector, rot.x, rot.y, rot.z));
+    this.setScale(setVector(vector, scale.x, scale.y, is2d ? 1 : scale.z));
     world.transforms.resetInterpolation(this.index);
   }
 

@@ -10,7 +10,7 @@ import { AnimationSystem } from '../animation/AnimationSystem';
 import { TweenSystem } from '../animation/TweenSystem';
 import { retainItems } from '../arrays';
 import type { Game } from '../Game';
-import { MAX_BODY_COUNT, MAX_ENTITY_COUNT } from '../limits';
+import { MAX_BODY_COUNT, MAX_ENTITY_COUNT, STEP_SECONDS } from '../limits';
 import { PhysicsSystem } from '../physics/PhysicsSystem';
 import { ReusableList } from '../ReusableList';
 import { EventDispatcher } from '../scripts/EventDispatcher';
@@ -97,24 +97,25 @@ export class World {
     this.transforms.savePrevious();
   }
 
-  step(deltaSeconds: number): void {
+  /** Advances by one fixed step. */
+  step(): void {
     this.transforms.beginStep();
-    this.elapsedSeconds += deltaSeconds;
-    this.behaviors.runHook('update', deltaSeconds);
-    this.scripts.broadcast('fixedUpdate', deltaSeconds);
-    this.tweens.update(deltaSeconds);
-    this.animations.update(deltaSeconds);
+    this.elapsedSeconds += STEP_SECONDS;
+    this.behaviors.runHook('update');
+    this.scripts.broadcast('fixedUpdate', STEP_SECONDS);
+    this.tweens.update(STEP_SECONDS);
+    this.animations.update(STEP_SECONDS);
     this.startEntities();
-    this.physics.step(deltaSeconds);
+    this.physics.step(STEP_SECONDS);
     this.scripts.resumeTasks();
-    this.scripts.broadcast('update', deltaSeconds);
-    this.timers.update(deltaSeconds);
-    this.behaviors.runHook('lateUpdate', deltaSeconds);
-    this.camera.update(deltaSeconds);
-    this.behaviors.runHook('updateForView', deltaSeconds);
+    this.scripts.broadcast('update', STEP_SECONDS);
+    this.timers.update(STEP_SECONDS);
+    this.behaviors.runHook('lateUpdate');
+    this.camera.update(STEP_SECONDS);
+    this.behaviors.runHook('updateForView');
     this.events.pollViewExits();
     this.completeChanges();
-    this.updateEmitters(deltaSeconds);
+    this.updateEmitters(STEP_SECONDS);
   }
 
   /** Finishes what handlers deferred. It runs while the game is paused too. */
