@@ -10,17 +10,17 @@ import type { Page } from '@playwright/test';
 
 import type { SeededProject } from './app';
 
-/** Replaces the display's clock. `runFrame()` then runs one 60 Hz frame and returns its milliseconds of script time. */
+/** Replaces the display's clock. `runFrame()` then runs one frame, at 60 Hz by default, and returns its milliseconds of script time. */
 export const MANUAL_FRAMES_SCRIPT = `{
   let callbacks = new Map();
   let nextId = 1;
   let time = null;
   window.requestAnimationFrame = (callback) => (callbacks.set(nextId, callback), nextId++);
   window.cancelAnimationFrame = (id) => callbacks.delete(id);
-  window.runFrame = () => {
+  window.runFrame = (milliseconds = 1000 / 60) => {
     const dueCallbacks = callbacks;
     callbacks = new Map();
-    time = (time ?? performance.now()) + 1000 / 60;
+    time = (time ?? performance.now()) + milliseconds;
     const startTime = performance.now();
     for (const callback of dueCallbacks.values()) callback(time);
     return performance.now() - startTime;
