@@ -5,7 +5,7 @@ import { pushStick } from '../../runtime/testing/playerInput';
 import { TestScene } from '../../runtime/testing/TestScene';
 import { createVector } from '../../runtime/vectorMath';
 import { createTestProject } from '../testing/createTestProject';
-import { addBehaviorRequirements } from './behaviorEdits';
+import { addBehaviorRequirements, addControllerCompanions } from './behaviorEdits';
 
 function getBodyAfterAdding(behaviorKey, body) {
   const { store, history, add } = createTestProject();
@@ -40,7 +40,7 @@ test('a behavior that is no controller leaves an existing body as it is', () => 
 function addController(scene, behaviorKey, fields = {}) {
   const { id } = scene.add('Hero', { at: [0, 0.5], behaviors: { [behaviorKey]: {} }, ...fields });
   scene.history.applyEdit((transaction) =>
-    addBehaviorRequirements(transaction, id, findBehavior(behaviorKey)),
+    addControllerCompanions(transaction, id, findBehavior(behaviorKey), 'Camera'),
   );
   return scene.store.getRecord('element', id);
 }
@@ -52,7 +52,7 @@ test.each([
   ['3d', 'topDownController'],
   ['3d', 'vehicleController'],
   ['3d', 'laneRunner'],
-])('in %s, %s with its requirements stays in view as it travels', async (dimension, key) => {
+])('in %s, %s with its camera stays in view as it travels', async (dimension, key) => {
   const scene = new TestScene(dimension);
   scene.addGround();
   addController(scene, key);

@@ -48,21 +48,30 @@ export function addBehaviorRequirements(
   transaction: Transaction,
   elementId: string,
   declaration: BehaviorDeclaration,
-  cameraName = 'Camera',
 ): void {
   const element = transaction.getRecord('element', elementId);
   if (getBodyChange(element, declaration))
     updateElement(transaction, elementId, { body: { sensor: false, ...declaration.body } });
-  const animatorParams = describeAnimator(transaction, element, declaration);
-  if (animatorParams) addBehavior(transaction, elementId, 'movementAnimator', animatorParams);
-  const camera = describeFollowCamera(transaction, element, declaration);
-  if (camera) addElement(transaction, { ...camera, name: cameraName });
   // Controls inside a prefab would appear once for each instance.
   if (!declaration.controls || !transaction.findRecord('scene', element.containerId)) return;
   const params = element.behaviors.find(
     ({ behaviorKey }) => behaviorKey === declaration.key,
   )?.params;
   addScreenControls(transaction, element.containerId, listBehaviorControls(declaration, params));
+}
+
+/** Gives a controller's element an animator for its clips, and a scene without a camera one that follows it. */
+export function addControllerCompanions(
+  transaction: Transaction,
+  elementId: string,
+  declaration: BehaviorDeclaration,
+  cameraName: string,
+): void {
+  const element = transaction.getRecord('element', elementId);
+  const animatorParams = describeAnimator(transaction, element, declaration);
+  if (animatorParams) addBehavior(transaction, elementId, 'movementAnimator', animatorParams);
+  const camera = describeFollowCamera(transaction, element, declaration);
+  if (camera) addElement(transaction, { ...camera, name: cameraName });
 }
 
 /** Returns an enabled behavior of the element that writes the position as `declaration` does. */

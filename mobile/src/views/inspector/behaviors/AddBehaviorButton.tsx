@@ -2,6 +2,7 @@ import type { BehaviorDeclaration } from '@glowsmith/engine/behaviors/behaviorDe
 import {
   addBehavior,
   addBehaviorRequirements,
+  addControllerCompanions,
   getBodyChange,
 } from '@glowsmith/engine/project/edits/behaviorEdits';
 import {
@@ -31,8 +32,9 @@ export function AddBehaviorButton({ elementIds }: { elementIds: readonly string[
     applyEdit((transaction) => {
       for (const id of elementIds) {
         addBehavior(transaction, id, declaration.key);
-        if (includesRequirements)
-          addBehaviorRequirements(transaction, id, declaration, getSetLabel('camera'));
+        if (!includesRequirements) continue;
+        addBehaviorRequirements(transaction, id, declaration);
+        addControllerCompanions(transaction, id, declaration, getSetLabel('camera'));
       }
     });
   }
