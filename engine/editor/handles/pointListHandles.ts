@@ -10,7 +10,7 @@ export interface PointList {
   points: readonly Vector3[];
   /** From the space of `points` to the world. */
   matrix: Matrix4;
-  /** A closed list is a polygon of at least three points. An open one is a path of at least one. */
+  /** A closed list is a polygon of at least three points. An open one is a path of at least one, which starts at the origin. */
   isClosed: boolean;
   constraint?: PointHandle['constraint'];
   writePoints(transaction: Transaction, points: Vector3[]): void;
@@ -65,9 +65,10 @@ export function createPointListHandles({
     );
   }
   const canRemove = points.length > (isClosed ? 3 : 1);
+  const drawnPoints = isClosed ? outline : [ZERO_VECTOR, ...points];
   return {
     handles,
-    outlines: [outline.map((point) => transformPoint(matrix, point))],
+    outlines: [drawnPoints.map((point) => transformPoint(matrix, point))],
     removeVertex: canRemove
       ? (transaction, pointIndex) =>
           writePoints(

@@ -21,7 +21,7 @@ export function CreditsScreen(): ReactElement {
       </Card>
     </Section>
   ));
-  const middleIndex = Math.ceil(sections.length / 2);
+  const middleIndex = Math.floor(sections.length / 2);
   return (
     <Screen isWide title={translate('credits')}>
       <AppText color="mutedText">{translate('creditsIntroduction')}</AppText>

@@ -13,6 +13,7 @@ import { useToast } from '~/contexts/ToastContext';
 import type { ColorName } from '~/theme/theme';
 import { MIN_TOUCH_SIZE, RADII } from '~/theme/theme';
 import { createThemedStyles } from '~/theme/ThemeContext';
+import { ARABIC_LETTER } from '~/theme/typography';
 
 import type { NumberLimits } from './numberLimits';
 import { offsetNumber } from './numberLimits';
@@ -60,6 +61,8 @@ export function NumberField({
   const { haptics } = useServices();
   const { showError } = useToast();
   const [scrubStartValue, setScrubStartValue] = useState<number | null>(null);
+  // An Arabic unit follows its number, on the left.
+  const isRightToLeftUnit = ARABIC_LETTER.test(unit ?? '');
   const limits = { min, max, isInteger };
   const text = value === null ? '—' : formatNumberText(value, Math.abs(value) < 1 ? 4 : 2);
   const openKeypad = (): void =>
@@ -99,7 +102,11 @@ export function NumberField({
         <Touchable accessibilityLabel={label} aria-valuetext={text} onPress={openKeypad}>
           <DirectionView
             direction="ltr"
-            style={[styles.field, scrubStartValue !== null && styles.scrubbedField]}
+            style={[
+              styles.field,
+              isRightToLeftUnit && styles.reversedField,
+              scrubStartValue !== null && styles.scrubbedField,
+            ]}
           >
             {!!prefix && (
               <AppText isDense variant="captionStrong" color={prefixColor}>
@@ -112,7 +119,7 @@ export function NumberField({
               align="end"
               numberOfLines={1}
               adjustsFontSizeToFit
-              style={styles.value}
+              style={[styles.value, isRightToLeftUnit && styles.reversedValue]}
             >
               {text}
             </AppText>
@@ -141,6 +148,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.field,
     backgroundColor: colors.field,
   },
+  reversedField: { flexDirection: 'row-reverse' },
+  reversedValue: { flexGrow: 0 },
   scrubbedField: { borderColor: colors.accent },
   value: { flexGrow: 1, flexShrink: 1 },
 }));
