@@ -85,6 +85,8 @@ export function emitConversion(
   operand: string,
   resolveLibrary: LibraryResolver,
 ): string {
+  if (to === 'float32' && isBigIntType(from))
+    return `${resolveLibrary('roundBigIntToFloat32')}(${operand})`;
   if (isFloatType(to)) return emitWrapped(isBigIntType(from) ? `Number(${operand})` : operand, to);
   if (isFloatType(from)) {
     const isNarrow = to !== 'uint32' && !isBigIntType(to);

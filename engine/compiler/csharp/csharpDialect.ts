@@ -18,15 +18,18 @@ const ARRAY_SUFFIXES = new Map([
   ['array4', '[,,,]'],
 ]);
 
-function getDefinitionName({ name, outer, namespace, ownTypeParameters }: TypeDefinition): string {
+function getDefinitionName(definition: TypeDefinition): string {
+  const { name, outer, namespace, ownTypeParameters } = definition;
   const prefix = outer
     ? `${getDefinitionName(outer)}+`
     : namespace.parent
       ? `${namespace.qualifiedName}.`
       : '';
   const isAnonymous = namespace.qualifiedName === 'System.Anonymous';
+  // The prelude refuses to print a name with this mark, because .NET has another class there.
+  const mark = definition.isLibrary && !definition.modifiers.has('public') ? '?' : '';
   return (
-    (isAnonymous ? '<>f__' : prefix) +
+    (isAnonymous ? '<>f__' : mark + prefix) +
     name +
     (ownTypeParameters.length > 0 ? `\`${ownTypeParameters.length}` : '')
   );

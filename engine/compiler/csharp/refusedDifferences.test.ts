@@ -17,6 +17,11 @@ test.each([
     'an array of a covariant sequence is printed',
     'IEnumerable<object> items = new List<int[]> { new int[1] }; Console.WriteLine(items.First());',
   ],
+  [
+    'the type of a lazy sequence is named',
+    'Console.WriteLine(new int[1].Select(item => item).GetType().Name);',
+  ],
+  ['a search by culture meets a combining mark', 'Console.WriteLine("e\\u0301".StartsWith("e"));'],
   ['an async void method throws', 'async void Fail() => throw new Exception(); Fail();'],
   [
     'two tasks block at the same time',

@@ -56,3 +56,19 @@ export function truncateFloat(value: number, type: IntegerType | 'bigInteger'): 
   if (value <= Number(minimum)) return wrapInteger(minimum, type);
   return wrapInteger(value >= Number(maximum) ? maximum : BigInt(Math.trunc(value)), type);
 }
+
+/**
+ * Rounds a number whose nearest double is `nearest`. If that is the midpoint of two floats,
+ * `compareExact` tells by its sign on which side of `nearest` the number lies.
+ */
+export function roundToFloat32(nearest: number, compareExact: () => bigint): number {
+  const step = Math.abs(nearest) * Number.EPSILON;
+  const [below, above] = [Math.fround(nearest - step), Math.fround(nearest + step)];
+  const side = below < above && (below + above) / 2 === nearest ? compareExact() : 0n;
+  return side === 0n ? Math.fround(nearest) : side < 0n ? below : above;
+}
+
+export function roundBigIntToFloat32(value: bigint): number {
+  const nearest = Number(value);
+  return roundToFloat32(nearest, () => value - BigInt(nearest));
+}

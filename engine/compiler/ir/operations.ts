@@ -5,6 +5,7 @@ import {
   INTEGER_LAYOUTS,
   isBigIntType,
   isFloatType,
+  roundBigIntToFloat32,
   truncateFloat,
   wrapInteger,
 } from './numericTypes';
@@ -102,6 +103,8 @@ export function convertNumber(operand: Expression, from: NumericType, to: Numeri
   const value = findNumericConstant(operand);
   if (value === undefined || (to === 'bigInteger' && isFloatType(from)))
     return { kind: 'convert', from, to, operand };
+  if (to === 'float32' && typeof value === 'bigint')
+    return createConstant(roundBigIntToFloat32(value));
   if (isFloatType(to)) return createConstant(roundFloat(Number(value), to));
   return createConstant(
     isFloatType(from) ? truncateFloat(Number(value), to) : wrapInteger(BigInt(value), to),

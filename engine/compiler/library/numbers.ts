@@ -1,6 +1,8 @@
 import type { IntegerType } from '../ir/numericTypes';
-import { isInRange, truncateFloat, wrapInteger } from '../ir/numericTypes';
+import { isInRange, roundToFloat32, truncateFloat, wrapInteger } from '../ir/numericTypes';
 import { throwFault } from './faults';
+
+export { roundBigIntToFloat32 } from '../ir/numericTypes';
 
 export const {
   abs,
@@ -114,7 +116,26 @@ export function parseInteger(text: string, radix: number): bigint | null {
 
 /** Parses decimal notation with an optional exponent, `NaN` or `Infinity`, or returns null. */
 export function parseFloat64(text: string): number | null {
-  return /^[+-]?((\d+\.?\d*|\.\d+)(e[+-]?\d+)?|NaN|Infinity)$/i.test(text) ? Number(text) : null;
+  const isNumber = /^[+-]?((\d+\.?\d*|\.\d+)(e[+-]?\d+)?|NaN|Infinity)$/i.test(text);
+  return isNumber ? Number(text.replace(/infinity/i, 'Infinity')) : null;
+}
+
+/** Every midpoint of two floats is a multiple of 2 to the power of minus this. */
+const FLOAT32_FRACTION_BITS = 150;
+
+/** Like `parseFloat64`, for the nearest float. */
+export function parseFloat32(text: string): number | null {
+  const nearest = parseFloat64(text);
+  if (nearest === null) return null;
+  return roundToFloat32(nearest, () => {
+    const [significand, exponentText = '0'] = text.split(/e/i);
+    const [whole, fraction = ''] = significand.split('.');
+    const exponent = Number(exponentText) - fraction.length;
+    const exact = BigInt(whole + fraction) << BigInt(FLOAT32_FRACTION_BITS);
+    const midpoint = BigInt(nearest * 2 ** FLOAT32_FRACTION_BITS);
+    const scale = raiseBigInteger(10n, Math.abs(exponent));
+    return exponent < 0 ? exact - midpoint * scale : exact * scale - midpoint;
+  });
 }
 
 export function raiseBigInteger(base: bigint, exponent: number): bigint {

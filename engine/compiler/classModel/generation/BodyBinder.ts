@@ -148,6 +148,19 @@ function checkRequiredArguments(
   });
 }
 
+/** Passes an exception of a creator's static initializer to the prelude, if that has a helper for it. */
+function wrapInitializerFailure(binder: Binder, type: NamedType, body: Statement[]): Statement[] {
+  const [helper] = listDeclaredMethods(binder.getRole('helpers'), 'FailTypeInitializer');
+  if (!helper || type.definition.isLibrary) return body;
+  const variable = createLocal();
+  const failure = callFunction(
+    binder.generator.getFunction({ ...helper, typeArguments: [] }),
+    createConstant(binder.dialect.getRuntimeTypeName(type)),
+    readVariable(variable),
+  );
+  return [{ kind: 'try', body, handler: { variable, body: [evaluate(failure)] } }];
+}
+
 /** Binds the methods of one compilation, for the real generator or as a dry run. */
 export class BodyBinder {
   readonly generator: Generator;
@@ -247,12 +260,15 @@ export class BodyBinder {
       })),
     };
     const object = readVariable(holder);
-    initializer.body = [
-      evaluate(createAssignment(object, { kind: 'newObject', class: storageClass })),
+    const statements = [
       ...fields.flatMap((field) => initializeField(binder, field, object, false)),
       ...listDeclaredMethods(type, STATIC_CONSTRUCTOR_NAME).map((constructor) =>
         evaluate(callFunction(generator.getFunction({ ...constructor, typeArguments: [] }))),
       ),
+    ];
+    initializer.body = [
+      evaluate(createAssignment(object, { kind: 'newObject', class: storageClass })),
+      ...wrapInitializerFailure(binder, type, statements),
       { kind: 'return', value: object },
     ];
   }

@@ -50,7 +50,7 @@ public readonly record struct Range(Index Start, Index End) {
   public override string ToString() => Start + ".." + End;
 }
 
-public abstract class Array : ICollection, ICloneable {
+public abstract partial class Array : ICollection, ICloneable {
   int ICollection.Count => Length;
   public abstract int Length { get; }
   public long LongLength => Length;
@@ -64,9 +64,7 @@ public abstract class Array : ICollection, ICloneable {
   internal virtual void ClearRange(int start, int count) => Storage.ClearRange(start, count);
   public virtual object GetValue(int index) => Storage.GetValue(index);
   public virtual void SetValue(object value, int index) => Storage.SetValue(value, index);
-  public IEnumerator GetEnumerator() {
-    for (int index = 0; index < Length; index++) yield return GetValue(index);
-  }
+  public IEnumerator GetEnumerator() => new UntypedArrayEnumerator(this);
 
   public long GetLongLength(int dimension) => GetLength(dimension);
   public void CopyTo(Array array, int index) => Copy(this, 0, array, index, Length);
@@ -79,11 +77,8 @@ public abstract class Array : ICollection, ICloneable {
     Copy(items, sourceIndex, new object[destinationArray.Length], destinationIndex, length);
     for (int offset = 0; offset < length; offset++) destinationArray.SetValue(items[sourceIndex + offset], destinationIndex + offset);
   }
-  public static int BinarySearch(Array array, object value) => BinarySearch(array.Cast<object>().ToArray(), value);
-  public static int LastIndexOf<T>(T[] array, T value, int startIndex) {
-    if (array.Length > 0) Arguments.CheckIndex(startIndex, array.Length, "startIndex");
-    return array.Length > 0 ? LastIndexOf(array[..(startIndex + 1)], value) : -1;
-  }
+  public static Array CreateInstance(Type elementType, int length) =>
+    elementType.ArrayFactory?.CreateArray(Arguments.RequireCount(length, "length")) ?? Helpers.Refuse<Array>("Array.CreateInstance without typeof");
   public static T[] Empty<T>() => new T[0];
   public static void Clear(Array array) => Clear(array, 0, array.Length);
   public static void Clear(Array array, int index, int length) => array.ClearRange(index, length);
@@ -116,8 +111,9 @@ public abstract class Array : ICollection, ICloneable {
     array = resized;
   }
   public static Collections.ObjectModel.ReadOnlyCollection<T> AsReadOnly<T>(T[] array) => new(array);
-  public static int IndexOf(Array array, object value) => IndexOf(array.Cast<object>().ToArray(), value);
   public static void Sort(Array array) => Rearrange(array, items => Sort(items));
+  public static void Sort(Array array, IComparer comparer) => Rearrange(array, items => Sort(items, comparer));
+  public static void Reverse(Array array, int index, int length) => Rearrange(array, items => Reverse(items, index, length));
   public static void Reverse(Array array) => Rearrange(array, items => Reverse(items));
   static void Rearrange(Array array, Action<object[]> rearrange) {
     object[] items = array.Cast<object>().ToArray();
@@ -129,43 +125,9 @@ public abstract class Array : ICollection, ICloneable {
     Arguments.CheckRange(index, length, array.Length, "length");
     for (int last = index + length - 1; index < last; index++, last--) Sorting.Swap(array, index, last);
   }
-  public static int IndexOf<T>(T[] array, T value, int startIndex = 0) => IndexOf(array, value, startIndex, array.Length - startIndex);
-  public static int IndexOf<T>(T[] array, T value, int startIndex, int count) {
-    Arguments.CheckSearchRange(startIndex, count, array.Length);
-    for (int index = startIndex; index < startIndex + count; index++) if (Helpers.AreEqual(array[index], value)) return index;
-    return -1;
-  }
-  public static int LastIndexOf<T>(T[] array, T value) => FindLastIndex(array, item => Helpers.AreEqual(item, value));
-  public static int FindIndex<T>(T[] array, Predicate<T> match) => FindIndex(array, 0, match);
-  public static int FindIndex<T>(T[] array, int startIndex, Predicate<T> match) {
-    for (int index = Arguments.RequirePosition(startIndex, array.Length, "startIndex"); index < array.Length; index++) if (match(array[index])) return index;
-    return -1;
-  }
-  public static int FindLastIndex<T>(T[] array, Predicate<T> match) {
-    int index = array.Length - 1;
-    while (index >= 0 && !match(array[index])) index--;
-    return index;
-  }
-  public static T Find<T>(T[] array, Predicate<T> match) => FindIndex(array, match) is >= 0 and int index ? array[index] : default(T);
-  public static T FindLast<T>(T[] array, Predicate<T> match) => FindLastIndex(array, match) is >= 0 and int index ? array[index] : default(T);
-  public static T[] FindAll<T>(T[] array, Predicate<T> match) => array.Where(item => match(item)).ToArray();
-  public static bool Exists<T>(T[] array, Predicate<T> match) => FindIndex(array, match) >= 0;
-  public static bool TrueForAll<T>(T[] array, Predicate<T> match) => !Exists(array, item => !match(item));
   public static TOutput[] ConvertAll<T, TOutput>(T[] array, Converter<T, TOutput> converter) => array.Select(item => converter(item)).ToArray();
   public static void ForEach<T>(T[] array, Action<T> action) {
     foreach (T item in array) action(item);
-  }
-  public static int BinarySearch<T>(T[] array, T value, IComparer<T> comparer = null) => BinarySearch(array, 0, array.Length, value, comparer);
-  public static int BinarySearch<T>(T[] array, int index, int length, T value, IComparer<T> comparer = null) {
-    Arguments.CheckRange(index, length, array.Length, "length");
-    Comparison<T> compare = Helpers.GetComparison(comparer);
-    for (int high = index + length - 1; index <= high; ) {
-      int middle = index + (high - index) / 2, order = compare(array[middle], value);
-      if (order == 0) return middle;
-      if (order < 0) index = middle + 1;
-      else high = middle - 1;
-    }
-    return ~index;
   }
   public static void Sort<T>(T[] array, Comparison<T> comparison) => Sorting.Sort(array, 0, array.Length, comparison);
   public static void Sort<T>(T[] array, IComparer<T> comparer = null) => Sort(array, 0, array.Length, comparer);
@@ -176,11 +138,13 @@ public abstract class Array : ICollection, ICloneable {
     if (Native.HasTypedArray<T>() && comparer == null && !Exists(array, item => !Native.AreIdentical(item, item))) Native.SortNumbers(array, index, length);
     else Sorting.Sort(array, index, length, Helpers.GetComparison(comparer));
   }
-  public static void Sort<TKey, T>(TKey[] keys, T[] items, IComparer<TKey> comparer = null) {
-    (TKey Key, T Item)[] pairs = keys.Zip(items).ToArray();
+  public static void Sort<TKey, T>(TKey[] keys, T[] items, IComparer<TKey> comparer = null) => Sort(keys, items, 0, keys.Length, comparer);
+  public static void Sort<TKey, T>(TKey[] keys, T[] items, int index, int length, IComparer<TKey> comparer = null) {
+    Arguments.CheckRange(index, length, Math.Min(keys.Length, items.Length), "length");
+    (TKey Key, T Item)[] pairs = keys.Zip(items).Skip(index).Take(length).ToArray();
     Comparison<TKey> compare = Helpers.GetComparison(comparer);
     Sort(pairs, (first, second) => compare(first.Key, second.Key));
-    for (int index = 0; index < pairs.Length; index++) (keys[index], items[index]) = pairs[index];
+    for (int offset = 0; offset < length; offset++) (keys[index + offset], items[index + offset]) = pairs[offset];
   }
 }
 
@@ -222,9 +186,24 @@ sealed class ArrayObject<T> : Array, IList<T>, IReadOnlyList<T>, IList {
   void IList<T>.RemoveAt(int index) => throw CreateFixedSizeError();
 }
 
+/// A virtual method is generated only if it is called, so typeof costs no array code.
+abstract class ArrayFactory {
+  public abstract Array CreateArray(int length);
+}
+sealed class ArrayFactory<T> : ArrayFactory {
+  public override Array CreateArray(int length) => new T[length];
+}
+
+sealed class UntypedArrayEnumerator(Array array) : IEnumerator {
+  int index = -1;
+  public object Current => index >= 0 && index < array.Length ? array.GetValue(index) : throw CollectionErrors.CreateCurrentError(index);
+  public bool MoveNext() => ++index < array.Length;
+  public void Reset() => index = -1;
+}
+
 sealed class ArrayEnumerator<T>(T[] items) : IEnumerator<T> {
   int index = -1;
-  public T Current => items[index];
+  public T Current => index >= 0 && index < items.Length ? items[index] : throw CollectionErrors.CreateCurrentError(index);
   public bool MoveNext() => ++index < items.Length;
   public void Reset() => index = -1;
   public void Dispose() {}

@@ -25,6 +25,11 @@ namespace System.Collections {
     public bool IsFixedSize => false;
     public bool IsReadOnly => false;
     public bool IsSynchronized => false;
+    public Array ToArray(Type type) {
+      Array array = Array.CreateInstance(type, Count);
+      CopyTo(array);
+      return array;
+    }
     public object Clone() => new ArrayList(this);
     public void Sort(IComparer comparer) => Sort((first, second) => comparer.Compare(first, second));
   }
@@ -37,14 +42,20 @@ namespace System.Collections {
     public new void Add(object key, object value) => this[key] = ContainsKey(key) ? throw CollectionErrors.CreateLegacyDuplicateError(GetKey(IndexOfKey(key)), key) : value;
     public void SetByIndex(int index, object value) => SetValueAtIndex(index, value);
     public bool Contains(object key) => ContainsKey(key);
+    public SortedList(int initialCapacity = 0) {}
+    public bool IsFixedSize => false;
+    public bool IsReadOnly => false;
+    public bool IsSynchronized => false;
     public object GetKey(int index) => GetKeyAtIndex(index);
     public object GetByIndex(int index) => GetValueAtIndex(index);
     public new IEnumerator<DictionaryEntry> GetEnumerator() => this.Select(pair => new DictionaryEntry(pair.Key, pair.Value)).GetEnumerator();
   }
   public class Stack(IEnumerable col = null) : Stack<object>(col?.Cast<object>() ?? []) {
+    public bool IsSynchronized => false;
     public object Clone() => new Stack(this.Reverse());
   }
   public class Queue(IEnumerable col = null) : Queue<object>(col?.Cast<object>() ?? []) {
+    public bool IsSynchronized => false;
     public object Clone() => new Queue(this);
   }
 
@@ -203,6 +214,7 @@ namespace System.Collections.Generic {
     public static TKey RequireKey<TKey>(TKey key) => key != null ? key : throw new ArgumentNullException("key");
     public static Exception CreateMissingKeyError<TKey>(TKey key) => new KeyNotFoundException("The given key '" + key + "' was not present in the dictionary.");
     public static Exception CreateDuplicateKeyError<TKey>(TKey key) => new ArgumentException("An item with the same key has already been added. Key: " + key);
+    public static Exception CreateCurrentError(int index) => new InvalidOperationException(index < 0 ? "Enumeration has not started. Call MoveNext." : "Enumeration already finished.");
     public static Exception CreateReadOnlyError() => new NotSupportedException("Collection is read-only.");
   }
 }

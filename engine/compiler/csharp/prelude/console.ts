@@ -39,7 +39,7 @@ namespace System {
     public static Encoding OutputEncoding { get; set; }
     public static Encoding InputEncoding { get; set; }
     public static bool CursorVisible { set {} }
-    public static void Beep() {}
+    public static void Beep(int frequency = 0, int duration = 0) {}
     public static void ResetColor() {}
     public static void Clear() {}
   }

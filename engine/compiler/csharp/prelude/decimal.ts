@@ -111,6 +111,7 @@ public readonly struct Decimal : IFormattable, ${writeValueInterfaces('decimal')
   public static decimal Parse(string s) => ParseOrNull(NumberParser.Require(s)) ?? throw NumberParser.CreateFormatError(s);
   static decimal? ParseOrNull(string s) {
     s = NumberParser.RemoveGrouping(s);
+    if (s.EndsWith('-') || s.EndsWith('+')) s = s[^1] + s[..^1];
     int pointIndex = s.IndexOf('.');
     BigInteger? digits = Native.ParseInteger(pointIndex < 0 ? s : s.Remove(pointIndex, 1), 10);
     return digits == null ? null : Create(digits.Value, pointIndex < 0 ? 0 : s.Length - pointIndex - 1);

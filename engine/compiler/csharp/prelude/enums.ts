@@ -26,6 +26,10 @@ public abstract class Enum : ValueType, IComparable, IFormattable {
       : throw new ArgumentException("Requested value '" + value + "' was not found.");
   public static string Format(Type enumType, object value, string format) => ((Enum)ToObject(enumType, value)).ToString(format);
   public static object Parse(Type enumType, string value, bool ignoreCase = false) => GetTable(enumType).Parse(value, ignoreCase);
+  public static bool TryParse(Type enumType, string value, out object result) {
+    result = value == null ? null : GetTable(enumType).FindValue(value);
+    return result != null;
+  }
   public static bool TryParse<T>(string value, out T result) => TryParse(value, false, out result);
   public static bool TryParse<T>(string value, bool ignoreCase, out T result) {
     result = default(T);
@@ -49,10 +53,11 @@ abstract class EnumObject<T> : Enum {
   public override string ToString(string format) => format?.ToUpper() switch {
     null or "" or "G" => ToString(),
     "D" => Number.ToString(),
-    "X" => ((int)Number).ToString("X8"),
+    "X" => Number.ToString("X16")[^CountHexDigits()..],
     "F" => EnumTable<T>.FindName(Number) ?? FormatFlags(),
     _ => throw new FormatException("Format string can be only \"G\", \"g\", \"X\", \"x\", \"F\", \"f\", \"D\" or \"d\"."),
   };
+  static int CountHexDigits() => new[] { 2, 4, 8 }.FirstOrDefault(count => Native.ConvertNumber<T, long>(Native.ConvertNumber<long, T>(1L << 4 * count)) == 0, 16);
   string FormatFlags() {
     (long remaining, string text) = (Number, "");
     foreach (T value in EnumTable<T>.ListValues().Reverse()) {
@@ -69,6 +74,7 @@ abstract class EnumTable {
   public abstract Array GetValues();
   public abstract string[] GetNames();
   public abstract string GetName(long number);
+  public abstract object FindValue(string text);
   public abstract object Parse(string text, bool ignoresCase);
 }
 
@@ -85,6 +91,7 @@ sealed class EnumTable<T> : EnumTable {
   public override Array GetValues() => ListValues();
   public override string[] GetNames() => ListIndexesInOrder().Select(index => names[index]).ToArray();
   public override string GetName(long number) => FindName(number);
+  public override object FindValue(string text) => Enum.TryParse(text, out T value) ? (object)value : null;
   public override object Parse(string text, bool ignoresCase) => Enum.Parse<T>(text, ignoresCase);
 }
 `;

@@ -111,6 +111,11 @@ namespace System {
   public class ObjectDisposedException(string objectName, string message = "Cannot access a disposed object.")
     : InvalidOperationException(message + (string.IsNullOrEmpty(objectName) ? "" : "\nObject name: '" + objectName + "'.")) {}
 
+  public sealed class TypeInitializationException(string fullTypeName, Exception innerException)
+    : SystemException("The type initializer for '" + fullTypeName + "' threw an exception.", innerException) {
+    public string TypeName => fullTypeName;
+  }
+
   public class AggregateException(string message, IEnumerable<Exception> innerExceptions) : Exception(message, innerExceptions.FirstOrDefault()) {
     public AggregateException(params Exception[] innerExceptions) : this(innerExceptions.AsEnumerable()) {}
     public AggregateException(IEnumerable<Exception> innerExceptions) : this("One or more errors occurred.", innerExceptions) {}

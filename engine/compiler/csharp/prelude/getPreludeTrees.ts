@@ -5,6 +5,7 @@ import { createLexicalGrammar } from '../syntax/lexicalGrammar';
 import { parseFile } from '../syntax/parseFile';
 import { ARGUMENTS } from './arguments';
 import { ARRAYS } from './arrays';
+import { ARRAY_SEARCH } from './arraySearch';
 import { COLLECTION_INTERFACES } from './collectionInterfaces';
 import { COMPLEX } from './complex';
 import { CONSOLE } from './console';
@@ -44,6 +45,7 @@ import { writeCustomBlocks, writeGameplayApi } from './writeGameplayApi';
 
 const STANDARD_SOURCES = {
   ARGUMENTS,
+  ARRAY_SEARCH,
   ARRAYS,
   COLLECTION_INTERFACES,
   COMPLEX,

@@ -56,7 +56,7 @@ public class Dictionary<TKey, TValue> : IDictionary<TKey, TValue>, IReadOnlyDict
     readonly int version;
     int slot = -1;
     internal Enumerator(HashTable<TKey, TValue> table) { this.table = table; version = table.Version; }
-    public KeyValuePair<TKey, TValue> Current => new(table.Keys[slot], table.Values[slot]);
+    public KeyValuePair<TKey, TValue> Current => slot < 0 ? default : new(table.Keys[slot], table.Values[slot]);
     public bool MoveNext() {
       CollectionErrors.CheckVersion(table.Version, version);
       int next = table.FindNextSlot(slot);

@@ -40,6 +40,7 @@ static partial class Helpers {
   public static Type GetTypeOf<T>() {
     Type type = Type.FromClass(Native.GetClass<T>());
     if (Native.IsSubtype<T, Enum>() && Native.IsValueType<T>()) type.EnumTable ??= new EnumTable<T>();
+    type.ArrayFactory ??= new ArrayFactory<T>();
     return type;
   }
   public static void ThrowUnmatchedValue<T>(T value) =>
@@ -104,7 +105,13 @@ static partial class Helpers {
     _ => null,
   };
   static string DescribeInteger(string type) => type switch { ${writeEach(INTEGER_ROWS, ({ type, description }) => `"${type}" => "${description}",`)} _ => type };
-  public static string DescribeException(Exception exception) => exception.GetType().Name + ": " + exception.Message;
+  public static string DescribeException(Exception exception) => exception is TypeInitializationException { InnerException: not null }
+    ? DescribeException(exception.InnerException)
+    : exception.GetType().Name + ": " + exception.Message;
+  public static void FailTypeInitializer(string typeName, Exception cause) {
+    if (!Native.IsGame()) throw new TypeInitializationException(typeName, cause);
+    throw cause;
+  }
 }
 
 /// The object that a method with yield returns.

@@ -139,7 +139,7 @@ public static partial class Enumerable {
   }
   public static bool All<T>(this IEnumerable<T> source, Func<T, bool> predicate) => !source.Any(item => !predicate(item));
   public static bool Contains<T>(this IEnumerable<T> source, T value, IEqualityComparer<T> comparer = null) =>
-    source.Any(item => comparer == null ? Helpers.AreEqual(item, value) : comparer.Equals(item, value));
+    comparer == null && source is ICollection<T> collection ? collection.Contains(value) : source.Any(item => comparer == null ? Helpers.AreEqual(item, value) : comparer.Equals(item, value));
   public static bool SequenceEqual<T>(this IEnumerable<T> first, IEnumerable<T> second, IEqualityComparer<T> comparer = null) {
     comparer ??= EqualityComparer<T>.Default;
     using var others = second.GetEnumerator();

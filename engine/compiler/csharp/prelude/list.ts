@@ -116,10 +116,10 @@ public class List<T> : IList<T>, IReadOnlyList<T>, IList {
   public int IndexOf(T item, int index, int count) => Array.IndexOf(ToArray(), item, index, count);
   public int LastIndexOf(T item, int index) => Array.LastIndexOf(ToArray(), item, index);
   public int BinarySearch(int index, int count, T item, IComparer<T> comparer) => Array.BinarySearch(ToArray(), index, count, item, comparer);
-  public int FindIndex(int startIndex, int count, Predicate<T> match) {
-    Arguments.CheckSearchRange(startIndex, count, size);
-    return Array.FindIndex(items[..(startIndex + count)], startIndex, match);
-  }
+  public int LastIndexOf(T item, int index, int count) => Array.LastIndexOf(ToArray(), item, index, count);
+  public int FindIndex(int startIndex, int count, Predicate<T> match) => Array.FindIndex(ToArray(), startIndex, count, match);
+  public int FindLastIndex(int startIndex, Predicate<T> match) => Array.FindLastIndex(ToArray(), startIndex, match);
+  public int FindLastIndex(int startIndex, int count, Predicate<T> match) => Array.FindLastIndex(ToArray(), startIndex, count, match);
   public void CopyTo(int index, T[] array, int arrayIndex, int count) => GetRange(index, count).CopyTo(array, arrayIndex);
   public T[] ToArray() => items[..size];
   public void CopyTo(T[] array, int arrayIndex = 0) => Array.Copy(items, 0, array, arrayIndex, size);

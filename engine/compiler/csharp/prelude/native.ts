@@ -48,6 +48,7 @@ static class Native {
   public static extern string FormatDotNetDecimal(BigInteger mantissa, int scale, string format);
   public static extern BigInteger? ParseInteger(string text, int radix);
   public static extern double? ParseFloat64(string text);
+  public static extern float? ParseFloat32(string text);
   public static extern BigInteger RaiseBigInteger(BigInteger value, int exponent);
   public static extern int Clz32(int value);
   public static extern int CountSetBits<T>(T value);
@@ -61,6 +62,7 @@ static class Native {
   public static extern char[] ListCharacters(string text);
   public static extern int CompareOrdinal(string first, string second);
   public static extern int CompareByCulture(string first, string second, bool ignoresCase);
+  public static extern bool HasCombiningMark(string text);
   public static extern int GetStringHash(string text);
   public static extern string ReplaceAllText(string text, string oldText, string newText);
   public static extern bool IsInCharacterClass(char character, string className);

@@ -112,7 +112,7 @@ function writeFloat(keyword: 'float' | 'double'): string {
     public static bool IsPositiveInfinity(${keyword} value) => value == PositiveInfinity;
     public static bool IsNegativeInfinity(${keyword} value) => value == NegativeInfinity;
     public static ${keyword} Parse(string s) => ParseOrNull(NumberParser.Require(s)) ?? throw NumberParser.CreateFormatError(s);
-    static ${keyword}? ParseOrNull(string s) => (${keyword}?)Native.ParseFloat64(NumberParser.RemoveGrouping(s));
+    static ${keyword}? ParseOrNull(string s) => Native.ParseFloat${keyword === 'float' ? 32 : 64}(NumberParser.RemoveGrouping(s));
     ${writeNumberMembers(keyword)}
   }`;
 }

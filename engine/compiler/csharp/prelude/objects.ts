@@ -21,7 +21,7 @@ export const OBJECTS = String.raw`
 namespace System;
 
 public class Object {
-  public virtual string ToString() => Native.GetTypeName(Native.RequireArrayClass(this));
+  public virtual string ToString() => Type.RequirePublicName(Native.GetTypeName(Native.RequireArrayClass(this)));
   public virtual bool Equals(object obj) => this == obj;
   public virtual int GetHashCode() => Native.GetIdentityHash(this);
   public Type GetType() => Type.FromClass(Native.GetClassOf(Native.RequireArrayClass(this)));
@@ -44,39 +44,41 @@ public abstract class Delegate {
 public sealed class Type {
   static readonly HashTable<RuntimeClass, Type> types = Native.CreateHashTable<RuntimeClass, Type>(null, null);
   internal EnumTable EnumTable;
-  readonly string text;
+  internal ArrayFactory ArrayFactory;
   readonly RuntimeClass runtimeClass;
-  Type(RuntimeClass runtimeClass) { (this.runtimeClass, text) = (runtimeClass, runtimeClass.TypeName); }
+  Type(RuntimeClass runtimeClass) { this.runtimeClass = runtimeClass; }
+  internal static string RequirePublicName(string name) => name[0] == '?' ? Helpers.Refuse<string>("the name of an internal type of the library") : name;
+  string Text => RequirePublicName(runtimeClass.TypeName);
   internal static Type FromClass(RuntimeClass runtimeClass) {
     int slot = types.FindSlot(runtimeClass);
     if (slot < 0) slot = types.AddEntry(runtimeClass, new Type(runtimeClass));
     return types.Values[slot];
   }
   /// That of a generic type names the assemblies of its arguments.
-  public string FullName => text.Contains('\x60') ? Helpers.Refuse<string>("Type.FullName of a generic type") : text;
+  public string FullName => Text.Contains('\x60') ? Helpers.Refuse<string>("Type.FullName of a generic type") : Text;
   public string Name {
     get {
-      int end = text.IndexOf('[') < 0 ? text.Length : text.IndexOf('[');
-      string path = text.Substring(0, end);
-      int rankStart = text.Length;
-      while (text[rankStart - 1] == ']' && "[,".Contains(text[rankStart - 2])) rankStart = text.LastIndexOf('[', rankStart - 1);
-      return path.Substring(Math.Max(path.LastIndexOf('.'), path.LastIndexOf('+')) + 1) + text.Substring(rankStart);
+      int end = Text.IndexOf('[') < 0 ? Text.Length : Text.IndexOf('[');
+      string path = Text.Substring(0, end);
+      int rankStart = Text.Length;
+      while (Text[rankStart - 1] == ']' && "[,".Contains(Text[rankStart - 2])) rankStart = Text.LastIndexOf('[', rankStart - 1);
+      return path.Substring(Math.Max(path.LastIndexOf('.'), path.LastIndexOf('+')) + 1) + Text.Substring(rankStart);
     }
   }
   public static TypeCode GetTypeCode(Type type) =>
-    type.IsEnum ? Helpers.Refuse<TypeCode>("the TypeCode of an enum") : type.text == "System." + type.Name && Enum.TryParse(type.Name, out TypeCode code) ? code : TypeCode.Object;
+    type.IsEnum ? Helpers.Refuse<TypeCode>("the TypeCode of an enum") : type.Text == "System." + type.Name && Enum.TryParse(type.Name, out TypeCode code) ? code : TypeCode.Object;
   Type Parent => Native.GetBaseClass(runtimeClass) is RuntimeClass parent ? FromClass(parent) : null;
   bool DerivesFrom(Type type) => Parent != null && (Parent == type || Parent.DerivesFrom(type));
   /// The collections here have base classes that those of .NET lack.
-  public Type BaseType => text.StartsWith("System.Collections.") ? Helpers.Refuse<Type>("the BaseType of " + text)
+  public Type BaseType => Text.StartsWith("System.Collections.") ? Helpers.Refuse<Type>("the BaseType of " + Text)
     : DerivesFrom(typeof(Enum)) ? typeof(Enum) : Parent;
   public bool IsSubclassOf(Type c) => BaseType != null && (BaseType == c || BaseType.IsSubclassOf(c));
   public bool IsValueType => DerivesFrom(typeof(ValueType)) && this != typeof(Enum);
-  public string Namespace => text.Split('[')[0].LastIndexOf('.') is >= 0 and int end ? text.Substring(0, end) : null;
+  public string Namespace => Text.Split('[')[0].LastIndexOf('.') is >= 0 and int end ? Text.Substring(0, end) : null;
   public bool IsArray => Name.EndsWith(']');
   public bool IsPrimitive => !IsEnum && GetTypeCode(this) is >= TypeCode.Boolean and <= TypeCode.Double;
   public bool IsEnum => DerivesFrom(typeof(Enum));
-  public override string ToString() => text;
+  public override string ToString() => Text;
 }
 
 public struct Nullable<T> where T : struct {
@@ -91,6 +93,7 @@ public struct Nullable<T> where T : struct {
 
 public sealed class Lazy<T>(Func<T> valueFactory, bool isThreadSafe = true) {
   T value;
+  public override string ToString() => IsValueCreated ? value.ToString() : "Value is not created.";
   public bool IsValueCreated { get; private set; }
   public T Value {
     get {

@@ -29,8 +29,8 @@ function writeSortedDictionary(name: string, duplicateText: string, ownMembers: 
       return index >= 0;
     }
     public void Clear() => table.Clear();
-    public IList<TKey> Keys => new ObjectModel.ReadOnlyCollection<TKey>(this.Select(pair => pair.Key), () => Count, index => table.Keys[index]);
-    public IList<TValue> Values => new ObjectModel.ReadOnlyCollection<TValue>(this.Select(pair => pair.Value), () => Count, index => table.Values[index]);
+    public IList<TKey> Keys => new SortedView<TKey>(this.Select(pair => pair.Key), () => Count, index => table.Keys[index]);
+    public IList<TValue> Values => new SortedView<TValue>(this.Select(pair => pair.Value), () => Count, index => table.Values[index]);
     public IEnumerator<KeyValuePair<TKey, TValue>> GetEnumerator() {
       for (int index = 0, version = table.Version; index < Count; index++) {
         yield return new(table.Keys[index], table.Values[index]);
@@ -56,6 +56,8 @@ namespace System.Collections.Generic;
 
 ${writeSortedDictionary('SortedDictionary', 'KeyValuePair.Create(key, value)', '')}
 ${writeSortedDictionary('SortedList', `key + " (Parameter 'key')"`, SORTED_LIST_MEMBERS)}
+
+sealed class SortedView<T>(IEnumerable<T> items, Func<int> getCount, Func<int, T> getItem) : ObjectModel.ReadOnlyCollection<T>(items, getCount, getItem) {}
 
 public class SortedSet<T> : ISet<T>, IReadOnlyCollection<T> {
   SortedTable<T, bool> storage;

@@ -23,13 +23,19 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   public static implicit operator ReadOnlySpan<char>(string value) => value.AsSpan();
   static string Construct(char[] value, int startIndex, int length) => Construct(value).Substring(startIndex, length);
   static bool IgnoresCase(StringComparison comparison) => (int)comparison % 2 == 1;
+  /// A search by culture ignores null characters, and treats a letter and its combining marks as one.
+  string FoldForSearch(string value, StringComparison comparison) {
+    bool dependsOnCulture = comparison < StringComparison.Ordinal && !Native.IsGame() && (Require(value).Contains('\0') || Native.HasCombiningMark(this) || Native.HasCombiningMark(value));
+    return dependsOnCulture ? Helpers.Refuse<string>("searching by culture in text with combining marks or null characters; use StringComparison.Ordinal") : Require(value).Fold(comparison);
+  }
   string Fold(StringComparison comparison) => IgnoresCase(comparison) ? ToUpper() : this;
 
   [NativeLength] public int Length => Native.GetLength(this);
   public char this[int index] => Native.GetCharacterAt(this, index);
   public char this[Index index] => this[index.GetOffset(Length)];
   public string this[Range range] => Substring(range.Start.GetOffset(Length), range.End.GetOffset(Length) - range.Start.GetOffset(Length));
-  public IEnumerator<char> GetEnumerator() => new ArrayEnumerator<char>(ToCharArray());
+  public CharEnumerator GetEnumerator() => new CharEnumerator(this);
+  public string ToString(IFormatProvider provider) => this;
   public char[] ToCharArray() => Native.ListCharacters(this);
   public char[] ToCharArray(int startIndex, int length) {
     ArgumentOutOfRangeException.ThrowIfGreaterThan(Arguments.RequireNonNegative(startIndex, "startIndex"), Length, "startIndex");
@@ -58,6 +64,8 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   public static int Compare(string strA, string strB, bool ignoreCase = false) => Compare(strA, strB, (StringComparison)(ignoreCase ? 1 : 0));
   public static int Compare(string strA, int indexA, string strB, int indexB, int length, bool ignoreCase = false) =>
     Compare(strA.Slice(indexA, indexA + length), strB.Slice(indexB, indexB + length), ignoreCase);
+  public static int Compare(string strA, int indexA, string strB, int indexB, int length, StringComparison comparisonType) =>
+    Compare(strA.Slice(indexA, indexA + length), strB.Slice(indexB, indexB + length), comparisonType);
   public static int Compare(string strA, string strB, StringComparison comparisonType) {
     if (strA == null || strB == null) return strA == strB ? 0 : strA == null ? -1 : 1;
     if (comparisonType < StringComparison.Ordinal) return Native.CompareByCulture(strA, strB, IgnoresCase(comparisonType));
@@ -124,30 +132,37 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   public bool Contains(char value) => IndexOf(value) >= 0;
   public bool Contains(string value, StringComparison comparisonType = StringComparison.Ordinal) => IndexOf(value, comparisonType) >= 0;
   public bool StartsWith(char value) => HasPrefix(value.ToString());
-  public bool StartsWith(string value, StringComparison comparisonType = StringComparison.Ordinal) => Fold(comparisonType).HasPrefix(Require(value).Fold(comparisonType));
+  public bool StartsWith(string value, StringComparison comparisonType = StringComparison.CurrentCulture) => Fold(comparisonType).HasPrefix(FoldForSearch(value, comparisonType));
   public bool EndsWith(char value) => HasSuffix(value.ToString());
-  public bool EndsWith(string value, StringComparison comparisonType = StringComparison.Ordinal) => Fold(comparisonType).HasSuffix(Require(value).Fold(comparisonType));
-  public int IndexOf(char value, int startIndex = 0) => IndexOf(value.ToString(), startIndex);
-  public int IndexOf(char value, int startIndex, int count) => IndexOf(value.ToString(), startIndex, count);
-  public int IndexOf(string value, int startIndex, int count) {
+  public bool EndsWith(string value, StringComparison comparisonType = StringComparison.CurrentCulture) => Fold(comparisonType).HasSuffix(FoldForSearch(value, comparisonType));
+  public int IndexOf(char value, int startIndex = 0) => IndexOf(value.ToString(), startIndex, StringComparison.Ordinal);
+  public int IndexOf(char value, int startIndex, int count) => IndexOf(value.ToString(), startIndex, count, StringComparison.Ordinal);
+  public int IndexOf(string value, int startIndex, int count, StringComparison comparisonType = StringComparison.CurrentCulture) {
     Arguments.CheckSearchRange(startIndex, count, Length);
-    return Slice(0, startIndex + count).IndexOf(value, startIndex);
+    return Slice(0, startIndex + count).IndexOf(value, startIndex, comparisonType);
   }
   public int IndexOf(string value, StringComparison comparisonType) => IndexOf(value, 0, comparisonType);
-  public int IndexOf(string value, int startIndex = 0, StringComparison comparisonType = StringComparison.Ordinal) {
+  public int IndexOf(string value, int startIndex = 0, StringComparison comparisonType = StringComparison.CurrentCulture) {
     Arguments.RequirePosition(startIndex, Length, "startIndex");
-    return Fold(comparisonType).Find(Require(value).Fold(comparisonType), startIndex);
+    return Fold(comparisonType).Find(FoldForSearch(value, comparisonType), startIndex);
   }
-  public int IndexOfAny(char[] anyOf, int startIndex = 0) => Array.FindIndex(ToCharArray(), startIndex, character => anyOf.Contains(character));
-  public int LastIndexOf(char value) => LastIndexOf(value.ToString());
-  public int LastIndexOf(char value, int startIndex) {
-    if (Length > 0) Arguments.CheckIndex(startIndex, Length, "startIndex");
-    return LastIndexOf(value.ToString(), startIndex);
+  public int IndexOfAny(char[] anyOf, int startIndex = 0) => IndexOfAny(anyOf, startIndex, Length - startIndex);
+  public int IndexOfAny(char[] anyOf, int startIndex, int count) => Array.FindIndex(ToCharArray(), startIndex, count, character => anyOf.Contains(character));
+  public int LastIndexOf(char value) => FindLast(value.ToString(), Length);
+  public int LastIndexOf(char value, int startIndex) => LastIndexOf(value, startIndex, startIndex + 1);
+  public int LastIndexOf(char value, int startIndex, int count) => Array.LastIndexOf(ToCharArray(), value, startIndex, count);
+  public int LastIndexOf(string value, int startIndex, int count, StringComparison comparisonType = StringComparison.CurrentCulture) {
+    if (Length > 0) Arguments.CheckSearchRange(0, count, Arguments.RequirePosition(startIndex, Length, "startIndex") + 1);
+    int start = Math.Max(0, startIndex + 1 - count);
+    return Slice(start, startIndex + 1).LastIndexOf(value, comparisonType) is >= 0 and int index ? start + index : -1;
   }
-  public int LastIndexOf(char value, int startIndex, int count) => LastIndexOf(value, startIndex) is int index && index > startIndex - count ? index : -1;
-  public int LastIndexOf(string value, int startIndex) => Slice(0, startIndex + 1).LastIndexOf(value);
-  public int LastIndexOf(string value, StringComparison comparisonType = StringComparison.Ordinal) => Fold(comparisonType).FindLast(Require(value).Fold(comparisonType), Length);
-  public int LastIndexOfAny(char[] anyOf) => Array.FindLastIndex(ToCharArray(), character => anyOf.Contains(character));
+  public int LastIndexOf(string value, int startIndex, StringComparison comparisonType = StringComparison.CurrentCulture) =>
+    LastIndexOf(value, startIndex, startIndex + 1, comparisonType);
+  public int LastIndexOf(string value, StringComparison comparisonType = StringComparison.CurrentCulture) => Fold(comparisonType).FindLast(FoldForSearch(value, comparisonType), Length);
+  public int IndexOf(char value, StringComparison comparisonType) => IndexOf(value.ToString(), comparisonType);
+  public int LastIndexOfAny(char[] anyOf) => LastIndexOfAny(anyOf, Length - 1);
+  public int LastIndexOfAny(char[] anyOf, int startIndex) => LastIndexOfAny(anyOf, startIndex, startIndex + 1);
+  public int LastIndexOfAny(char[] anyOf, int startIndex, int count) => Array.FindLastIndex(ToCharArray(), startIndex, count, character => anyOf.Contains(character));
 
   public string[] Split(params char[] separator) => Split(separator, int.MaxValue);
   public string[] Split(char separator, StringSplitOptions options = 0) => Split(separator.ToString(), options);
@@ -158,7 +173,7 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
     options == 0 && !IsNullOrEmpty(separator) ? SplitAt(separator) : Split(separator, int.MaxValue, options);
   public string[] Split(string separator, int count, StringSplitOptions options = 0) => Split(new[] { separator }, count, options);
   public string[] Split(string[] separator, StringSplitOptions options) => Split(separator, int.MaxValue, options);
-  public string[] Split(string[] separator, int count, StringSplitOptions options) =>
+  public string[] Split(string[] separator, int count, StringSplitOptions options) => separator is null or [] ? Split(new char[0], count, options) :
     SplitWhere(index => Array.Find(separator, text => !IsNullOrEmpty(text) && Slice(index, index + text.Length) == text)?.Length ?? 0, count, options);
   string[] SplitWhere(Func<int, int> measureSeparator, int count, StringSplitOptions options) {
     if (Arguments.RequireNonNegative(count, "count") == 0) return [];
@@ -193,6 +208,19 @@ public sealed class String : IEnumerable<char>, ICloneable, ${writeValueInterfac
   }
   public static string Format(IFormatProvider provider, string format, params object[] args) => Format(format, args);
   public static string Format(string format, params object[] args) => new CompositeFormatter(Arguments.RequireNonNull(format, "format")).Format(args ?? new object[1]);
+}
+
+public sealed class CharEnumerator : IEnumerator<char>, ICloneable {
+  readonly string text;
+  int index = -1;
+  internal CharEnumerator(string text) { this.text = text; }
+  public char Current => index >= 0 && index < text.Length
+    ? text[index]
+    : throw CollectionErrors.CreateCurrentError(index);
+  public bool MoveNext() => (index = Math.Min(index + 1, text.Length)) < text.Length;
+  public void Reset() => index = -1;
+  public void Dispose() {}
+  public object Clone() => new CharEnumerator(text) { index = index };
 }
 
 sealed class CompositeFormatter(string format) {

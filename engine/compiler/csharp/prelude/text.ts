@@ -145,6 +145,7 @@ namespace System.Text {
     public StringBuilder AppendJoin(char separator, params object[] values) => Append(string.Join(separator, values));
     public StringBuilder Insert<T>(int index, T value) => SetText(ToString().Insert(Arguments.RequirePosition(index, Length, "index"), Helpers.ToText(value)));
     public StringBuilder Insert(int index, char[] value) => Insert(index, new string(value));
+    public StringBuilder Insert(int index, char[] value, int startIndex, int charCount) => Insert(index, new string(value, startIndex, charCount));
     public StringBuilder Insert(int index, string value, int count) => Insert(index, value.Repeat(count));
     public StringBuilder Remove(int startIndex, int length) {
       Arguments.RequireNonNegative(length, "length");

@@ -16,6 +16,7 @@ function writeTickComparisons(type: string): string {
     public int CompareTo(object value) => Helpers.CompareWithObject(this, value);
     public static int Compare(${type} t1, ${type} t2) => t1.CompareTo(t2);
     public override int GetHashCode() => Ticks.GetHashCode();
+    public static bool Equals(${type} t1, ${type} t2) => t1 == t2;
     public bool Equals(${type} value) => this == value;
     public override string ToString() => ToString("");`;
 }
