@@ -126,7 +126,9 @@ function declareUsing(
     failUnknownName(context, name, 'unknownName');
   if (kind === 'usingDeclaration') {
     const { text } = name.last;
-    const functions = [...listOverloads(scope.symbols.get(text)), ...listOverloads(symbol)];
+    const functions = [
+      ...new Set([...listOverloads(scope.symbols.get(text)), ...listOverloads(symbol)]),
+    ];
     if (symbol.kind === 'overloads')
       scope.symbols.set(text, { kind: 'overloads', functions, membership });
     else if (!scope.symbols.has(text))

@@ -21,8 +21,20 @@ import { fail } from '../model/Compilation';
 import type { Operand } from '../model/operands';
 import { isFloating } from '../model/types';
 import { getIdentityHash } from '../../library/objects';
-import { standardLibrary } from '../../library/standardLibrary';
 import { Fault } from '../../library/faults';
+import {
+  arePointersEqual,
+  comparePointers,
+  createPointer,
+  getObjectAddress,
+  getPointedObject,
+  offsetObjectPointer,
+  offsetPointer,
+  subtractPointers,
+} from '../library/pointers';
+import { createStringLiteral, readCString } from '../library/byteStrings';
+import { joinArrays } from '../library/objectLifetimes';
+import { truncateToInt, truncateToLong } from '../library/reinterpretation';
 
 const MAX_STEP_COUNT = 200_000;
 const MAX_CALL_DEPTH = 200;
@@ -36,8 +48,25 @@ type Completion =
   { kind: 'return'; value: Value } | { kind: 'break' | 'continue'; label: Label } | null;
 
 /** The runtime functions that depend on nothing but their arguments. */
-const PURE_FUNCTIONS =
-  /^(create(Pointer|StringLiteral)|offset(Object)?Pointer|get(ObjectAddress|PointedObject)|(subtract|compare)Pointers|arePointersEqual|joinArrays|readCString|truncateTo(Int|Long)|sqrt|floor|ceil|abs)$/;
+const PURE_FUNCTIONS: Record<string, unknown> = {
+  arePointersEqual,
+  comparePointers,
+  createPointer,
+  createStringLiteral,
+  getObjectAddress,
+  getPointedObject,
+  joinArrays,
+  offsetObjectPointer,
+  offsetPointer,
+  readCString,
+  subtractPointers,
+  truncateToInt,
+  truncateToLong,
+  abs: Math.abs,
+  ceil: Math.ceil,
+  floor: Math.floor,
+  sqrt: Math.sqrt,
+};
 
 const MAX_ARRAY_LENGTH = 10_000;
 
@@ -124,11 +153,12 @@ class ConstantEvaluator {
         const fill = node.fill ?? (node.storage === 'any' ? NULL : createNumber(0, node.storage));
         return Array.from({ length }, () => getValue(fill)) as unknown as Value;
       }
-      case 'callLibrary':
-        if (!PURE_FUNCTIONS.test(node.name)) throw new NotConstant();
-        return (standardLibrary[node.name] as (...values: Value[]) => Value)(
-          ...node.arguments.map(getValue),
-        );
+      case 'callLibrary': {
+        const compute = requireValue(PURE_FUNCTIONS[node.name]) as (...values: Value[]) => Value;
+        const values = node.arguments.map(getValue);
+        if (values.includes(null)) throw new NotConstant();
+        return compute(...values);
+      }
       default:
         throw new NotConstant();
     }

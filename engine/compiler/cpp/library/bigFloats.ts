@@ -9,6 +9,9 @@ export interface BigFloat {
 /** The bits that a quotient and a root have at least. */
 export const WORKING_BIT_COUNT = 192;
 
+/** A term that is smaller by more bits than the whole range of a `long double` is left out of a sum. */
+const MAX_EXACT_SHIFT = 2 ** 16;
+
 export function createBigFloat(mantissa: bigint, exponent = 0): BigFloat {
   return { mantissa, exponent };
 }
@@ -57,12 +60,10 @@ export function negateBigFloat({ mantissa, exponent }: BigFloat): BigFloat {
 }
 
 export function addBigFloats(first: BigFloat, second: BigFloat): BigFloat {
-  return first.exponent < second.exponent
-    ? addBigFloats(second, first)
-    : createBigFloat(
-        (first.mantissa << BigInt(first.exponent - second.exponent)) + second.mantissa,
-        second.exponent,
-      );
+  const shift = first.exponent - second.exponent;
+  if (shift < 0) return addBigFloats(second, first);
+  if (shift > MAX_EXACT_SHIFT) return first.mantissa === 0n ? second : first;
+  return createBigFloat((first.mantissa << BigInt(shift)) + second.mantissa, second.exponent);
 }
 
 export function subtractBigFloats(first: BigFloat, second: BigFloat): BigFloat {

@@ -103,6 +103,13 @@ export function replaceCharacters(
   for (const character of tail) characters.push(character);
 }
 
+export function appendCharacters(characters: number[], suffix: number[]): void {
+  const [start, count] = [characters.length - 1, suffix.length - 1];
+  checkArrayLength(start + count);
+  for (let index = 0; index < count; index++) characters[start + index] = suffix[index];
+  characters[start + count] = 0;
+}
+
 /** Searches from `start` in the direction of `step`, which is 1 or -1. Returns -1 if there is no match. */
 export function findCharacters(
   characters: number[],

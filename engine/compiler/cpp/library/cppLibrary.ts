@@ -13,6 +13,7 @@ import * as calendarTimes from './calendarTimes';
 import * as specialFunctions from './specialFunctions';
 import * as typedStorage from './typedStorage';
 import { createStream } from './Stream';
+import { sortIntegers } from './sortIntegers';
 
 /** The `callLibrary` functions that only C++ uses. */
 export const cppLibrary = {
@@ -31,6 +32,7 @@ export const cppLibrary = {
   createNodeTree,
   createStream,
   formatPrintf,
+  sortIntegers,
   computeRemainder: (dividend: number, divisor: number): number => dividend % divisor,
 
   joinTexts: (first: string, second: string): string => first + second,

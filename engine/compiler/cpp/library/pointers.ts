@@ -274,17 +274,3 @@ export function flattenPointer(row: (Container & ObjectPointer) | null): Pointer
   };
   return (row.flattened = new Pointer(new Proxy({ length: rows.length * width }, handler), 0));
 }
-
-export function sortIntegers(
-  { container, key }: Pointer<number>,
-  count: number,
-  isDescending: boolean,
-): void {
-  if (key < 0 || key + count > container.length)
-    throwIndexOutOfRange(key < 0 ? key : container.length, container.length);
-  const sorted = new Int32Array(count);
-  for (let index = 0; index < count; index++) sorted[index] = container[key + index];
-  sorted.sort();
-  for (let index = 0; index < count; index++)
-    container[key + index] = sorted[isDescending ? count - 1 - index : index];
-}

@@ -159,8 +159,14 @@ private:
   }
   template <class... A> inline ${result} emplace(A&&... values) { return __insert(value_type(std::forward<A>(values)...)); }
   template <class... A> iterator emplace_hint(const_iterator hint, A&&... values) { return emplace(std::forward<A>(values)...)${position}; }
-  inline ${result} insert(const value_type& value) { return emplace(value); }
-  inline ${result} insert(value_type&& value) { return emplace(std::move(value)); }
+  ${writeEach(
+    Object.entries({ 'const value_type&': 'value', 'value_type&&': 'std::move(value)' }),
+    ([type, source]) =>
+      isMulti
+        ? `inline iterator insert(${type} value) { return emplace(${source}); }`
+        : `${result} insert(${type} value) { __node* node = __find(${getKey('value')}); return {iterator(node ? node : __add_element(value_type(${source}))), !node}; }`,
+  )}
+  __node* __add_element(__native element) { return __add(${getKey('__as<value_type>(element)')}, element); }
   iterator insert(const_iterator hint, const value_type& value) { return emplace(value)${position}; }
   void insert(initializer_list<value_type> values) { insert(values.begin(), values.end()); }
   template <class It> void insert(It first, It last) { for (; first != last; ++first) emplace(*first); }

@@ -22,7 +22,7 @@ import { TUPLES } from './tuples';
 import { C_MATH, GLOBAL_MATH, GLOBAL_ABS } from './cMath';
 import { BITSET } from './bitset';
 import { CHRONO, CALENDAR } from './chrono';
-import { SYNCHRONIZATION } from './synchronization';
+import { SYNCHRONIZATION, EXECUTION_POLICIES } from './synchronization';
 import { VALARRAY } from './valarray';
 import type { KnownNames } from '../syntax/Parser';
 import { VARIANT, ANY } from './variant';
@@ -71,6 +71,7 @@ const OPTIONAL_PARTS: [pattern: RegExp, source: string][] = [
     /\b(seed_seq|mt19937_64|minstd_rand0?|generate_canonical|sample)\b|\b(?!uniform_)\w+_distribution\b/,
     MORE_RANDOM,
   ],
+  [/\bexecution::/, EXECUTION_POLICIES],
   [/\bregex\b/, REGEX],
   [/\bvalarray\b/, VALARRAY],
 ];

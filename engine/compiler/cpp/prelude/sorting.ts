@@ -69,7 +69,7 @@ template <class It, class C> void __sort_roughly(It items, int start, int end, i
 void __sortIntegers(__native first, int count, bool is_descending);
 template <class It, class C = less<>> void sort(It first, It last, C is_less = C()) {
   int count = last - first;
-  // Equal integers cannot be told apart, so the engine's own sort gives the same result.
+  // Equal integers cannot be told apart, so a faster sort gives the same result.
   constexpr bool is_descending = __is_same<C, greater<>>() || __is_same<C, greater<int>>();
   if constexpr (__is_same<It, int*>() && (is_descending || __is_same<C, less<>>())) if (count > 16) return __sortIntegers(first, count, is_descending);
   __sort_roughly(first, 0, count, 2 * (31 - __clz32(count)), is_less);

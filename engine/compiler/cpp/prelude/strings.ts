@@ -58,6 +58,7 @@ __native __decodeByteText(__native text);
 int __compareCharacters(__native first, __native second);
 int __findCharacters(__native characters, __native pattern, int start, int step);
 void __replaceCharacters(__native characters, int start, int count, __native replacement);
+void __appendCharacters(__native characters, __native suffix);
 void __writeCString(char* target, __native text);
 int __checkArrayLength(int length);
 __native __describeCppException(__native exception, __native message);
@@ -127,7 +128,7 @@ public:
   void swap(string& other) { __exchange(items, other.items); }
   void push_back(char character) { (*this)[__checkArrayLength(__count())] = character; __call(items, "push", 0); }
   void pop_back() { back() = 0; __call(items, "pop"); }
-  string& operator+=(const string& text) { __replaceCharacters(items, __count(), 0, text.items); return *this; }
+  string& operator+=(const string& text) { __appendCharacters(items, text.items); return *this; }
   string& operator+=(const char* text) { return *this += string(text); }
   string& operator+=(char character) { push_back(character); return *this; }
   string& append(const string& text) { return *this += text; }
@@ -169,6 +170,7 @@ public:
   )}
 };
 ${writeEach(['const string&', 'const char*', 'char'], (type) => `string operator+(const string& a, ${type} b) { string sum = a; sum += b; return sum; }`)}
+${writeEach(['const string&', 'const char*', 'char'], (type) => `string operator+(string&& a, ${type} b) { a += b; return std::move(a); }`)}
 string operator+(const char* a, const string& b) { string sum = a; sum += b; return sum; }
 string operator+(char a, const string& b) { string sum(1, a); sum += b; return sum; }
 ${writeEach(

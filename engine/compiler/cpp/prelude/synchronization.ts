@@ -35,3 +35,14 @@ public:
 };
 }
 `;
+
+const PARALLEL_ALGORITHMS =
+  'all_of any_of copy count count_if fill find find_if for_each max_element min_element reduce sort stable_sort transform transform_reduce';
+
+/** Every execution policy runs an algorithm in sequence. */
+export const EXECUTION_POLICIES = String.raw`
+namespace std {
+namespace execution { struct __policy {}; const __policy seq, par, par_unseq; }
+${writeEach(PARALLEL_ALGORITHMS.split(' '), (name) => `template <class It, class... A> auto ${name}(const execution::__policy& policy, It first, It last, A... values) { return std::${name}(first, last, values...); }`)}
+}
+`;

@@ -4,6 +4,11 @@ const OPERATORS = [...'+-*/%&|^'];
 
 export const VALARRAY = String.raw`
 namespace std {
+class slice {
+  size_t first, count, step;
+public:
+  slice(size_t start, size_t size, size_t stride) : first(start), count(size), step(stride) {}
+};
 template <class T> class valarray {
   vector<T> items;
 public:
@@ -16,6 +21,8 @@ public:
   valarray& operator=(const T& value) { std::fill(items.begin(), items.end(), value); return *this; }
   valarray& operator=(initializer_list<T> values) { items = values; return *this; }
   ${writeConstOverloads('inline CONST T& operator[](int index) CONST { return items[index]; } CONST T* begin() CONST { return items.begin(); } CONST T* end() CONST { return items.end(); }')}
+  // The result is a constant, because an assignment to it would not reach this array.
+  const valarray operator[](const slice& part) const { valarray result(part.count); for (int i = 0; i < part.count; i++) result[i] = items[part.first + i * part.step]; return result; }
   inline size_t size() const { return items.size(); }
   void resize(size_t count, T value = T()) { items.assign(count, value); }
   void swap(valarray& other) { items.swap(other.items); }
