@@ -67,7 +67,7 @@ function formatErasedType(binder: Binder, type: Type): string {
     return formatErasedType(binder, type.bounds[0]);
   if (type.kind !== 'named') return 'Object';
   if (isPrimitive(type)) return type.definition.name;
-  return binder.dialect.getRuntimeTypeName(type).replace(/^java\.lang\.(?=String|Object)/, '');
+  return binder.dialect.getRuntimeTypeName(type).replace(/^java\.lang\.(?=String$|Object$)/, '');
 }
 
 /** Returns null for a library method whose signature can differ from the JVM's. */

@@ -39,6 +39,7 @@ import { PRIMITIVE_STREAMS } from './primitiveStreams';
 import { QUEUES } from './queues';
 import { RANDOM } from './random';
 import { REGEX } from './regex';
+import { SEARCH_TREE } from './searchTree';
 import { SORTED_MAPS } from './sortedMaps';
 import { STREAMS } from './streams';
 import { STRING } from './string';
@@ -86,6 +87,7 @@ const STANDARD_SOURCES = {
   QUEUES,
   RANDOM,
   REGEX,
+  SEARCH_TREE,
   SORTED_MAPS,
   STREAMS,
   STRING,

@@ -66,7 +66,7 @@ public interface Map<K, V> {
 
 public abstract class AbstractMap<K, V> implements Map<K, V> {
   public static class SimpleEntry<K, V> implements Entry<K, V> {
-    final K key;
+    K key;
     V value;
     public SimpleEntry(K key, V value) { this.key = key; this.value = value; }
     public SimpleEntry(Entry<? extends K, ? extends V> entry) { this(entry.getKey(), entry.getValue()); }
@@ -131,6 +131,7 @@ class KeySet<E> extends AbstractSet<E> {
   final boolean ownsMap;
   KeySet(Map<E, ?> map, boolean ownsMap) { this.map = map; this.ownsMap = ownsMap; }
   public int size() { return map.size(); }
+  public boolean isEmpty() { return map.isEmpty(); }
   public boolean contains(Object item) { return map.containsKey(item); }
   public boolean add(E item) { return ownsMap ? map.put(item, true) == null : super.add(item); }
   public boolean remove(Object item) { int oldSize = size(); map.remove(item); return size() != oldSize; }

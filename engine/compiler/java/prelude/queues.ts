@@ -43,6 +43,13 @@ public class LinkedList<E> extends AbstractList<E> implements Deque<E>, Cloneabl
     return item;
   }
   public void clear() { while (count > 0) pollLast(); }
+  public boolean removeIf(Predicate<? super E> test) {
+    List<E> kept = stream().filter(test.negate()).toList();
+    if (kept.size() == count) return false;
+    clear();
+    for (E item : kept) slots[findSlot(count++)] = item;
+    return true;
+  }
   public Iterator<E> descendingIterator() {
     ListIterator<E> items = listIterator(count);
     return new Iterator<E>() {
@@ -67,6 +74,7 @@ public class ArrayDeque<E> extends AbstractCollection<E> implements Deque<E>, Cl
   public E peekLast() { return items.peekLast(); }
   public E pollFirst() { return items.pollFirst(); }
   public E pollLast() { return items.pollLast(); }
+  public void clear() { items.clear(); }
   public Iterator<E> iterator() { return items.iterator(); }
   public Iterator<E> descendingIterator() { return items.descendingIterator(); }
   public ArrayDeque<E> clone() { return new ArrayDeque<>(this); }

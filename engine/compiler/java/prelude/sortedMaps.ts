@@ -35,7 +35,8 @@ public interface NavigableMap<K, V> extends SortedMap<K, V> {
   default NavigableSet<K> descendingKeySet() { return descendingMap().navigableKeySet(); }
   default NavigableMap<K, V> subMap(K start, boolean includesStart, K end, boolean includesEnd) {
     if (Helpers.compareWith(comparator(), start, end) > 0) throw new IllegalArgumentException("fromKey > toKey");
-    return tailMap(start, includesStart).headMap(end, includesEnd);
+    boolean isEmptyRange = !includesStart && Helpers.compareWith(comparator(), start, end) == 0;
+    return tailMap(start, includesStart).headMap(end, includesEnd && !isEmptyRange);
   }
   default SortedMap<K, V> headMap(K end) { return headMap(end, false); }
   default SortedMap<K, V> tailMap(K start) { return tailMap(start, true); }
@@ -45,79 +46,65 @@ public interface NavigableMap<K, V> extends SortedMap<K, V> {
     (
       end,
     ) => `default K ${end}Key() { if (isEmpty()) throw new NoSuchElementException(); return ${end}Entry().getKey(); }
-  default Entry<K, V> poll${capitalize(end)}Entry() { Entry<K, V> entry = ${end}Entry(); if (entry != null) remove(entry.getKey()); return entry; }`,
+  Entry<K, V> poll${capitalize(end)}Entry();`,
   )}
 }
 
-// A sorted array of entries. A view shares the array, and has its own bounds and direction.
+// A view shares the tree, and has its own bounds and direction.
 public class TreeMap<K, V> extends AbstractMap<K, V> implements NavigableMap<K, V>, Cloneable, Serializable {
   private record Bound<K>(K key, boolean isInclusive) {}
-  private SimpleEntry<K, V>[] entries = new SimpleEntry[0];
-  private int[] modCount = {0};
-  private Comparator<? super K> order;
+  private final SearchTree<K, V> tree;
   private Bound<K> low, high;
   private boolean isDescending;
-  public TreeMap() {}
-  public TreeMap(Comparator<? super K> order) { this.order = order; }
-  public TreeMap(Map<? extends K, ? extends V> other) { putAll(other); }
-  public TreeMap(SortedMap<K, ? extends V> other) { order = other.comparator(); putAll(other); }
+  private TreeMap(SearchTree<K, V> tree, Bound<K> low, Bound<K> high, boolean isDescending) { this.tree = tree; this.low = low; this.high = high; this.isDescending = isDescending; }
+  public TreeMap() { this((Comparator<K>) null); }
+  public TreeMap(Comparator<? super K> order) { tree = new SearchTree<K, V>(order); }
+  public TreeMap(Map<? extends K, ? extends V> other) { this(); putAll(other); }
+  public TreeMap(SortedMap<K, ? extends V> other) { this(other.comparator()); putAll(other); }
 
   static <K> K findKey(Entry<K, ?> entry) { return entry == null ? null : entry.getKey(); }
-  // Returns the index of the key, or the complement of the index at which it belongs.
-  private int search(Object key) {
-    if (order == null) Objects.requireNonNull(key);
-    int start = 0, end = entries.length;
-    while (start < end) {
-      int middle = start + end >>> 1, comparison = Helpers.compareWith(order, key, entries[middle].key);
-      if (comparison == 0) return middle;
-      if (comparison > 0) start = middle + 1;
-      else end = middle;
-    }
-    return ~start;
+  private static <K, V> Entry<K, V> copyEntry(Entry<K, V> entry) { return entry == null ? null : new SimpleImmutableEntry<>(entry); }
+  // With isClosed, the key of an exclusive bound counts as inside.
+  private boolean passesBound(Object key, boolean isHigh, boolean isClosed) {
+    Bound<K> bound = isHigh ? high : low;
+    int comparison = bound == null ? 0 : Helpers.compareWith(tree.order, key, bound.key);
+    return bound != null && (comparison == 0 ? !bound.isInclusive && !isClosed : comparison > 0 == isHigh);
   }
-  private int countBelow(K key, boolean countsEqual) { int index = search(key); return index < 0 ? ~index : countsEqual ? index + 1 : index; }
-  private int getStart() { return low == null ? 0 : countBelow(low.key, !low.isInclusive); }
-  private int getEnd() { return high == null ? entries.length : countBelow(high.key, high.isInclusive); }
-  private boolean isWithin(Object key, Bound<K> bound, int side) { return bound == null || side * Integer.signum(Helpers.compareWith(order, key, bound.key)) < (bound.isInclusive ? 1 : 0); }
-  private Entry<K, V> copyEntry(int index) { return index < getStart() || index >= getEnd() ? null : new SimpleImmutableEntry<>(entries[index].key, entries[index].value); }
+  private boolean isInRange(Object key, boolean isClosed) { return !passesBound(key, false, isClosed) && !passesBound(key, true, isClosed); }
+  private TreeNode<K, V> limitNode(TreeNode<K, V> node, boolean isHigh) { return node == null || passesBound(node.key, isHigh, false) ? null : node; }
+  private TreeNode<K, V> findEnd(boolean isHigh) {
+    Bound<K> bound = isHigh ? high : low;
+    return tree.root == null ? null : limitNode(bound == null ? tree.root.getOutermost(isHigh) : tree.findNeighbor(bound.key, !isHigh, bound.isInclusive), !isHigh);
+  }
   private Entry<K, V> findNeighbor(K key, boolean isAfter, boolean isInclusive) {
-    return copyEntry(isAfter != isDescending ? Math.max(countBelow(key, !isInclusive), getStart()) : Math.min(countBelow(key, isInclusive), getEnd()) - 1);
-  }
-  private TreeMap<K, V> createView() {
-    TreeMap<K, V> view = new TreeMap<>(order);
-    view.entries = entries;
-    view.modCount = modCount;
-    view.low = low;
-    view.high = high;
-    view.isDescending = isDescending;
-    return view;
+    boolean isHigh = isAfter != isDescending;
+    return copyEntry(passesBound(key, !isHigh, false) ? findEnd(!isHigh) : limitNode(tree.findNeighbor(key, isHigh, isInclusive), isHigh));
   }
   private TreeMap<K, V> restrict(boolean isHigh, K key, boolean isInclusive) {
-    TreeMap<K, V> view = createView();
-    if (isHigh) view.high = new Bound<>(key, isInclusive);
-    else view.low = new Bound<>(key, isInclusive);
-    return view;
+    if (!isInRange(key, !isInclusive)) throw new IllegalArgumentException((isHigh != isDescending ? "toKey" : "fromKey") + " out of range");
+    Bound<K> bound = new Bound<>(key, isInclusive);
+    return new TreeMap<K, V>(tree, isHigh ? low : bound, isHigh ? bound : high, isDescending);
   }
 
-  Entry<K, V> findEntry(Object key) { int index = search(key); return index >= getStart() && index < getEnd() ? entries[index] : null; }
-  public int size() { return Math.max(0, getEnd() - getStart()); }
-  public Comparator<? super K> comparator() { return isDescending ? Collections.reverseOrder(order) : order; }
-  public V put(K key, V value) {
-    if (entries.length == 0) Helpers.compareWith(order, key, key);
-    if (!isWithin(key, low, -1) || !isWithin(key, high, 1)) throw new IllegalArgumentException("key out of range");
-    int index = search(key);
-    if (index >= 0) return entries[index].setValue(value);
-    Native.asList(entries).splice(~index, 0, new SimpleEntry<>(key, value));
-    modCount[0]++;
-    return null;
+  Entry<K, V> findEntry(Object key) { return isInRange(key, false) ? tree.findNode(key) : null; }
+  public int size() {
+    if (low == null && high == null) return tree.size;
+    int count = 0;
+    for (TreeNode<K, V> node = findEnd(false); node != null; node = limitNode(node.findNeighbor(true), true)) count++;
+    return count;
   }
-  public V remove(Object key) { Entry<K, V> entry = findEntry(key); if (entry == null) return null; removeRange(search(key), 1); return entry.getValue(); }
-  private void removeRange(int start, int count) { Native.asList(entries).splice(start, count); modCount[0]++; }
-  public void clear() { removeRange(getStart(), size()); }
+  public boolean isEmpty() { return low == null && high == null ? tree.size == 0 : findEnd(false) == null; }
+  public Comparator<? super K> comparator() { return isDescending ? Collections.reverseOrder(tree.order) : tree.order; }
+  public V put(K key, V value) { if (!isInRange(key, false)) throw new IllegalArgumentException("key out of range"); return tree.put(key, value); }
+  public V remove(Object key) { Entry<K, V> removed = removeNode((TreeNode<K, V>) findEntry(key)); return removed == null ? null : removed.getValue(); }
+  private Entry<K, V> removeNode(TreeNode<K, V> node) { Entry<K, V> entry = copyEntry(node); if (node != null) tree.remove(node); return entry; }
+  public void clear() { if (low == null && high == null) tree.clear(); else while (pollFirstEntry() != null) {} }
   ${writeEach(NEIGHBORS, ([name, options]) => `public Entry<K, V> ${name}Entry(K key) { return findNeighbor(key, ${options}); }`)}
-  public Entry<K, V> firstEntry() { return copyEntry(isDescending ? getEnd() - 1 : getStart()); }
-  public Entry<K, V> lastEntry() { return copyEntry(isDescending ? getStart() : getEnd() - 1); }
-  public NavigableMap<K, V> descendingMap() { TreeMap<K, V> view = createView(); view.isDescending = !isDescending; return view; }
+  public Entry<K, V> firstEntry() { return copyEntry(findEnd(isDescending)); }
+  public Entry<K, V> lastEntry() { return copyEntry(findEnd(!isDescending)); }
+  public Entry<K, V> pollFirstEntry() { return removeNode(findEnd(isDescending)); }
+  public Entry<K, V> pollLastEntry() { return removeNode(findEnd(!isDescending)); }
+  public NavigableMap<K, V> descendingMap() { return new TreeMap<K, V>(tree, low, high, !isDescending); }
   public NavigableMap<K, V> headMap(K end, boolean isInclusive) { return restrict(!isDescending, end, isInclusive); }
   public NavigableMap<K, V> tailMap(K start, boolean isInclusive) { return restrict(isDescending, start, isInclusive); }
   public NavigableSet<K> navigableKeySet() { return new TreeSet<K>(this, false); }
@@ -126,22 +113,22 @@ public class TreeMap<K, V> extends AbstractMap<K, V> implements NavigableMap<K, 
   public Object clone() { return new TreeMap<>(this); }
 
   private final class EntryIterator implements Iterator<Entry<K, V>> {
-    private final int step = isDescending ? -1 : 1;
-    private int cursor = isDescending ? getEnd() - 1 : getStart(), remainingCount = size(), expectedModCount = modCount[0];
-    private boolean canRemove;
-    public boolean hasNext() { return remainingCount > 0; }
+    private TreeNode<K, V> latest, upcoming = findEnd(isDescending);
+    private int expectedModCount = tree.modCount;
+    public boolean hasNext() { return upcoming != null; }
     public Entry<K, V> next() {
-      if (!hasNext()) throw new NoSuchElementException();
-      if (modCount[0] != expectedModCount) throw new ConcurrentModificationException();
-      remainingCount--;
-      canRemove = true;
-      return entries[(cursor += step) - step];
+      if (upcoming == null) throw new NoSuchElementException();
+      if (tree.modCount != expectedModCount) throw new ConcurrentModificationException();
+      upcoming = limitNode((latest = upcoming).findNeighbor(!isDescending), !isDescending);
+      return latest;
     }
     public void remove() {
-      if (!canRemove) throw new IllegalStateException();
-      removeRange(isDescending ? cursor + 1 : --cursor, 1);
-      canRemove = false;
-      expectedModCount = modCount[0];
+      if (latest == null) throw new IllegalStateException();
+      // The removal moves the entry of the successor into this node.
+      if (!isDescending && upcoming != null && latest.left != null && latest.right != null) upcoming = latest;
+      tree.remove(latest);
+      latest = null;
+      expectedModCount = tree.modCount;
     }
   }
 }
