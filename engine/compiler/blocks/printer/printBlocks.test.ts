@@ -1,3 +1,4 @@
+import { javaFrontEnd } from '../../java/javaFrontEnd';
 import { describe, expect, test } from '@jest/globals';
 
 import { createBinary, createBlock, readLocal } from '../../../blocks/blockBuilder';
@@ -66,6 +67,15 @@ public class Hero : Script
   test('Java keeps else on the line of the closing brace', () => {
     const { store, hero } = createCoinScene();
     expect(printBlocks(store, hero.id, 'java')[0].source).toContain('} else {\n');
+  });
+
+  test('an endless loop leaves no unreachable Java statement in the next event', () => {
+    const scene = new BlockScene().addEvents([
+      onStart(createBlock('while', { condition: true }, [log(1)])),
+      onStart(log(2)),
+    ]);
+    const files = printBlocks(scene.store, scene.hero.id, 'java');
+    expect(javaFrontEnd.check({ files, target: 'game' })).toEqual([]);
   });
 
   test('a class takes neither the name of an API class nor that of an existing script', () => {

@@ -9,7 +9,7 @@ import type {
   CheckedExpression,
   CheckedStatement,
 } from '../checkedNodes';
-import { listStatements } from '../controlFlow';
+import { canCompleteLast, listStatements } from '../controlFlow';
 import type { ClassMembers } from './ClassMembers';
 import type { MethodSource } from './Dialect';
 import { findFilterValue } from './handlerPlan';
@@ -117,8 +117,9 @@ export function printHandler(
 
   function printBody({ parameters, body }: CheckedEvent, isLast: boolean): string[] {
     parameters.forEach((local, index) => printer.aliasLocal(local, payload[index]));
-    if (isLast || !listStatements(body).some(({ kind }) => kind === 'return'))
-      return printer.printStatements(body);
+    const alwaysCompletes =
+      canCompleteLast(body) && !listStatements(body).some(({ kind }) => kind === 'return');
+    if (isLast || alwaysCompletes) return printer.printStatements(body);
     const name = members.createMethodName(`handle ${eventKey}`);
     extractedMethods.push(printPrivateMethod(members, `void ${name}`, parameters, body));
     return [
