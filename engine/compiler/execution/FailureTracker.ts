@@ -4,12 +4,15 @@ import type { LinkedProgram } from './linkedProgram';
 
 class BudgetExceeded {}
 
-/** Firefox throws an `InternalError`; the other engines a `RangeError` that names the stack. */
+/**
+ * Firefox throws an `InternalError`; the other engines a `RangeError` that names the stack. This can
+ * run on a full stack, where compiling a regular expression would throw a `SyntaxError`.
+ */
 function isStackOverflow(error: unknown): boolean {
   return (
     error instanceof Error &&
     (error.name === 'InternalError' ||
-      (error instanceof RangeError && /stack/i.test(error.message)))
+      (error instanceof RangeError && error.message.includes('stack')))
   );
 }
 
