@@ -3,7 +3,7 @@ import { symlinkSync, writeFileSync } from 'node:fs';
 import { removeElement } from '../project/edits/elementEdits';
 import { addSoundAsset } from '../project/testing/openTestSession';
 import { IsomorphicGitClient } from './IsomorphicGitClient';
-import { nodeGitWorker } from './testing/nodeGitWorker';
+import { localGitWorker } from './testing/localGitWorker';
 import {
   AUTHOR,
   cloneProject,
@@ -123,7 +123,7 @@ describe('a transfer', () => {
       creator.fileSystem,
       createTransport(tokensByOrigin),
       creator.session,
-      nodeGitWorker,
+      localGitWorker,
     ).push();
   }
 

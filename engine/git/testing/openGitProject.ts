@@ -7,7 +7,7 @@ import { ProjectLibrary } from '../../project/storage/ProjectLibrary';
 import { addSoundAsset, openTestSession } from '../../project/testing/openTestSession';
 import { GitSession } from '../GitSession';
 import { IsomorphicGitClient } from '../IsomorphicGitClient';
-import { nodeGitWorker } from './nodeGitWorker';
+import { localGitWorker } from './localGitWorker';
 import { GIT_TOKEN } from './startGitServer';
 
 export const AUTHOR = { name: 'Zoë', email: 'zoe@example.com' };
@@ -24,7 +24,7 @@ export function createTransport(tokensByOrigin) {
 
 /** One person's phone with a project open. Its functions save and reload as the app does. */
 function createCreator(fileSystem, session, transport) {
-  const client = new IsomorphicGitClient(fileSystem, transport, session, nodeGitWorker);
+  const client = new IsomorphicGitClient(fileSystem, transport, session, localGitWorker);
   const applyEdit = (edit) => session.history.applyEdit(edit);
   const findElement = (name) =>
     session.store.listRecords('element').find((element) => element.name === name);
@@ -70,7 +70,7 @@ export async function cloneProject(server, url, branch = '') {
   const library = new ProjectLibrary(fileSystem, '/documents');
   const pendingProject = await library.beginProject();
   const transport = createTransport({ [server.origin]: GIT_TOKEN });
-  await new IsomorphicGitClient(fileSystem, transport, pendingProject, nodeGitWorker).clone({
+  await new IsomorphicGitClient(fileSystem, transport, pendingProject, localGitWorker).clone({
     url,
     branch,
   });

@@ -1,4 +1,5 @@
 import { MemoryFileSystem } from '@glowsmith/engine/files/testing/MemoryFileSystem';
+import { localGitWorker } from '@glowsmith/engine/git/testing/localGitWorker';
 import { Buffer } from 'buffer';
 
 const AUTHOR = { name: 'Zoë', email: 'zoe@example.com' };
@@ -9,7 +10,7 @@ export async function run() {
   globalThis.Buffer ??= Buffer;
   const { Repository } = await import('@glowsmith/engine/git/repository/Repository');
   const { mergeTrees } = await import('@glowsmith/engine/git/merge/mergeTrees');
-  const repository = new Repository(new MemoryFileSystem(), '/project');
+  const repository = new Repository(new MemoryFileSystem(), '/project', localGitWorker);
   await repository.initialize({ url: 'https://example.com/game.git', branch: 'main' });
   async function commitScript(source) {
     const files = new Map([['scripts/Héros.cs', await repository.writeFile(source)]]);

@@ -1,0 +1,13 @@
+import { sha1 } from '@noble/hashes/legacy.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { unzlibSync, zlibSync } from 'fflate';
+
+import { createFileDiff } from '../diff/createFileDiff';
+
+/** Runs the steps on the calling thread, with the libraries of the worker page. */
+export const localGitWorker = {
+  computeSha1: async (bytes) => bytesToHex(sha1(bytes)),
+  compress: async (bytes) => zlibSync(bytes),
+  decompress: async (bytes) => unzlibSync(bytes),
+  createFileDiff: async (path, before, after) => createFileDiff(path, before, after),
+};
