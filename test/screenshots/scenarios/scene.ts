@@ -61,9 +61,9 @@ export const captureCanvasModes: Scenario = async (context) => {
   await capture('scene-collider');
   await tap('done');
   await tap('horizontalLayout');
-  await capture('scene-side-panel-collapsed');
-  await tap('inspector');
   await capture('scene-side-panel');
+  await tap('collapsePanel');
+  await capture('scene-side-panel-collapsed');
 };
 
 export const captureLevel3d: Scenario = async (context) => {

@@ -84,5 +84,5 @@ export function FontStage({ fontStyle }: { fontStyle: FontStyle }): ReactElement
 
 const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row', margin: 12, marginTop: 4 },
-  tools: { alignSelf: 'flex-end', margin: 6, marginStart: 0 },
+  tools: { alignSelf: 'flex-end', margin: 6 },
 });
