@@ -45,8 +45,11 @@ export type ScriptOrigin =
   /** An event block record. Runs on its scene, or on its element and that element's instances. */
   | { kind: 'blocks'; blockId: string; ownerId: string };
 
+/** The event that ends an instance which has not failed: its element is removed, or its scene ends. */
+export const DISPOSAL_EVENT_KEY = 'disposal';
+
 export interface EventHandlerDefinition {
-  /** The key of an `EventDeclaration`. */
+  /** The key of an `EventDeclaration`, or `DISPOSAL_EVENT_KEY`. */
   eventKey: string;
   /** The values of the declaration's `filters`. An absent filter matches every occurrence. */
   filters: JsonObject;

@@ -26,6 +26,7 @@ import { INT, NATIVE } from './model/types';
 import { listStandardLibraries, joinLibraries } from './prelude/getPrelude';
 import { createFailureFunctions } from './statements/exceptions';
 import { parseFiles } from './syntax/parseFiles';
+import { addSerialNumbers } from './expressions/pointers';
 
 export interface Analysis {
   /** Its scope is the global one. */
@@ -102,6 +103,7 @@ export function completeProgram(
   const { compilation } = context;
   const failureFunctions = createFailureFunctions(context);
   fillVirtualTables(context);
+  addSerialNumbers(context);
   const createObjectList = evaluate(
     createAssignment(readVariable(STATIC_OBJECTS), {
       kind: 'arrayLiteral',

@@ -78,12 +78,12 @@ describe('the gameplay API', () => {
     expect(listMessages()).toEqual(['resumed', 'destroyed']);
   });
 
-  test('a script’s destructor runs after on_destroy', async () => {
+  test('a script’s destructor runs after on_destroy and after the method that destroyed its element', async () => {
     const { step, listMessages } = await playScript(`~Hero() { Game::log("destructor"); }
-      void start() override { element().destroy(); }
+      void start() override { element().destroy(); Game::log("method"); }
       void on_destroy() override { Game::log("event"); }`);
     step(2);
-    expect(listMessages()).toEqual(['event', 'destructor']);
+    expect(listMessages()).toEqual(['event', 'method', 'destructor']);
   });
 
   test('abs of a double keeps its fraction', async () => {

@@ -1,3 +1,4 @@
+import { DISPOSAL_EVENT_KEY } from '../../compiler/programInterface';
 import type { ScriptDefinition, ScriptInstance, ScriptTask } from '../../compiler/programInterface';
 import { AppError } from '../../errors/AppError';
 import type { JsonObject } from '../../project/primitives';
@@ -84,6 +85,7 @@ export class ScriptSystem {
   }
 
   stopScripts(owner: Entity | null): void {
+    this.raise(DISPOSAL_EVENT_KEY, owner);
     const scripts = this.listScripts(owner);
     for (let index = 0; index < scripts.length; index += 1) this.stopScript(scripts[index]);
   }
@@ -131,7 +133,10 @@ export class ScriptSystem {
         continue;
       // These reach an entity even while it is disabled or being destroyed.
       const isUnconditional =
-        eventKey === 'start' || eventKey === 'destroyed' || CONTACT_EVENTS.has(eventKey);
+        eventKey === 'start' ||
+        eventKey === 'destroyed' ||
+        eventKey === DISPOSAL_EVENT_KEY ||
+        CONTACT_EVENTS.has(eventKey);
       if (isUnconditional ? !subscription.script.isStopped : subscription.isListening)
         this.invoke(subscription, first, second, third);
     }

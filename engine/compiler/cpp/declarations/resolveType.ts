@@ -116,6 +116,6 @@ export function resolveType(context: Context, node: TypeNode): Type {
   if (node.kind === 'arrayType')
     return createArrayType(target, node.length && resolveArrayLength(context, node.length));
   return node.kind === 'pointerType'
-    ? createPointerType(target)
+    ? { ...createPointerType(target), isToMethod: node.isToMethod }
     : createReferenceType(target, node.kind === 'rvalueReferenceType');
 }

@@ -43,10 +43,16 @@ function createAccessor(
         ),
       ),
   );
-  const accessor = createValue(createPointerType(createFunctionType(returns, parameters)), {
-    kind: 'functionValue',
-    target,
-  });
+  const accessor = createValue(
+    {
+      ...createPointerType(createFunctionType(returns, parameters)),
+      isToMethod: !('member' in member),
+    },
+    {
+      kind: 'functionValue',
+      target,
+    },
+  );
   if (!context.isUnevaluated) memberAccessors.set(member, accessor);
   return accessor;
 }

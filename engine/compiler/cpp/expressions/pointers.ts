@@ -187,7 +187,20 @@ export function applyPointerOperator(
         'int64',
       ),
     );
+  const pointee = pointers?.[0].type.kind === 'pointer' ? pointers[0].type.target : null;
+  if (pointee?.kind === 'class' && /^[<>]/.test(operator))
+    context.compilation.orderedClasses.add(pointee.symbol);
   return pointers && isComparison(operator)
     ? createValue(BOOL, comparePointers(operator, ...pointers))
     : null;
+}
+
+/** An allocator gives ascending addresses, so objects whose pointers are ordered are numbered as they are created. */
+export function addSerialNumbers({ compilation }: Context): void {
+  for (const symbol of compilation.allocatedClasses)
+    if ([symbol, ...symbol.ancestors.keys()].some((base) => compilation.orderedClasses.has(base)))
+      symbol.irClass.fields.push({
+        member: { externalName: 'serialNumber' },
+        initialValue: callLibrary('takeSerialNumber'),
+      });
 }

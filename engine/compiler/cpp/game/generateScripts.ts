@@ -1,6 +1,7 @@
 import type { IrFunction, IrScript } from '../../ir/nodes';
 import type { ValueType } from '../../../catalog/gameplayDeclarations';
 import type { SharedFunction } from '../../languageFrontEnd';
+import { DISPOSAL_EVENT_KEY } from '../../programInterface';
 import { createHelperFunction } from '../declarations/functionBodies';
 import { getReturnType, getSignature } from '../declarations/functions';
 import { isAbstract } from '../declarations/virtualFunctions';
@@ -88,13 +89,13 @@ function listHandlers(context: Context, script: ClassSymbol): IrScript['handlers
   });
 }
 
-/** The destructor runs after `on_destroy`. */
+/** `element().destroy()` raises `on_destroy` at once. The destructor waits until no method is running. */
 function listDestructionHandlers(context: Context, script: ClassSymbol): IrScript['handlers'] {
   if (!needsDestruction(context, script.type)) return [];
   const target = createHelperFunction(context, 1, (inner, state) =>
     destroyObject(inner, script.type, state),
   );
-  return [{ eventKey: 'destroyed', filters: {}, target }];
+  return [{ eventKey: DISPOSAL_EVENT_KEY, filters: {}, target }];
 }
 
 function createFactory(context: Context, script: ClassSymbol): IrFunction {

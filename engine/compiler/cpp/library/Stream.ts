@@ -181,6 +181,11 @@ export class Stream {
     const special = acceptsCForms ? this.match(C_FLOAT) : null;
     if (special !== null) return parseCFloat(special.toLowerCase());
     const text = this.require(FLOAT) ?? '0';
+    // A stream consumes an exponent that lacks its digits, and fails.
+    if (!acceptsCForms && this.state === 0 && !/e/i.test(text) && this.match(/e[-+]?/iy) !== null) {
+      this.state |= FAIL_BIT;
+      return 0;
+    }
     if (byteCount > 8) return parseLongDouble(text);
     const value = byteCount === 4 ? Math.fround(Number(text)) : Number(text);
     if (!Number.isFinite(value)) this.state |= FAIL_BIT;
@@ -205,11 +210,16 @@ export class Stream {
 
   /** Implements `scanf`. Returns the number of assigned targets, or -1 if the input ended before the first. */
   scan(format: string, targets: Pointer[]): number {
+    const [start, remaining] = [this.readPosition, [...targets]];
     let count = 0;
     this.state = 0;
     for (const [directive, isSkipped, width, size, conversion] of format.matchAll(
       /%(\*?)(\d*)([hlzjtL]*)(\[[^]+?\]|[^%])|%%|[^]/g,
     )) {
+      if (conversion === 'n') {
+        assignScanned(remaining.shift(), this.readPosition - start);
+        continue;
+      }
       if (conversion ? !/^[c[]/.test(conversion) : directive.trim() === '') this.skipSpaces();
       if (directive.trim() === '') continue;
       if (this.readPosition >= this.text.length) return count || -1;
@@ -220,7 +230,9 @@ export class Stream {
       }
       const value = this.scanValue(conversion, size, Number(width));
       if (this.state & FAIL_BIT) break;
-      if (!isSkipped) assignScanned(targets[count++], value);
+      if (isSkipped) continue;
+      assignScanned(remaining.shift(), value);
+      count++;
     }
     this.state = 0;
     return count;

@@ -103,6 +103,11 @@ export function replaceCharacters(
   for (const character of tail) characters.push(character);
 }
 
+export function assignCharacters(characters: number[], source: number[]): void {
+  for (let index = 0; index < source.length; index++) characters[index] = source[index];
+  if (characters.length > source.length) characters.length = source.length;
+}
+
 export function appendCharacters(characters: number[], suffix: number[]): void {
   const [start, count] = [characters.length - 1, suffix.length - 1];
   checkArrayLength(start + count);

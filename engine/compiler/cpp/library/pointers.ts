@@ -31,6 +31,8 @@ export class Pointer<Item = unknown> {
 interface ObjectPointer {
   container?: Container<ObjectPointer>;
   key?: number;
+  /** Set on an object of a class whose pointers the program orders. */
+  serialNumber?: number;
 }
 
 interface Reference {
@@ -92,7 +94,12 @@ function createSentinel(container: Container<ObjectPointer>, key: number): Objec
   return new Proxy(
     { container, key },
     {
-      get: (target, name) => (name === 'container' || name === 'key' ? target[name] : fail()),
+      get: (target, name) =>
+        name === 'container' || name === 'key'
+          ? target[name]
+          : name === 'serialNumber'
+            ? undefined
+            : fail(),
       set: fail,
     },
   );
@@ -132,6 +139,13 @@ function unwrapPointer(pointer: AnyPointer): Pointer | ObjectPointer | null {
 }
 
 export function arePointersEqual(first: AnyPointer, second: AnyPointer): boolean {
+  // An object or an array has the address of its first part, which the representation cannot tell.
+  const typeKeys =
+    first instanceof VoidPointer && second instanceof VoidPointer
+      ? [first.typeKey, second.typeKey]
+      : [];
+  if (typeKeys[0] !== typeKeys[1] && typeKeys.some((key) => key === 'class' || key?.endsWith(']')))
+    throwFault('unsupported', 'A comparison of void pointers to different types');
   const left = unwrapPointer(first);
   const right = unwrapPointer(second);
   return (
@@ -175,9 +189,15 @@ export function subtractPointers(
 const serialNumbers = new WeakMap<object, number>();
 let serialCount = 0;
 
+export function takeSerialNumber(): number {
+  return ++serialCount;
+}
+
 function getSerialNumber(pointer: Pointer | ObjectPointer | null): number {
+  const first = (pointer?.container?.[0] ?? pointer) as ObjectPointer | null;
+  if (first?.serialNumber !== undefined) return first.serialNumber;
   const owner = pointer?.container ?? pointer;
-  if (owner && !serialNumbers.has(owner)) serialNumbers.set(owner, ++serialCount);
+  if (owner && !serialNumbers.has(owner)) serialNumbers.set(owner, takeSerialNumber());
   return (owner && serialNumbers.get(owner)) ?? 0;
 }
 

@@ -71,6 +71,8 @@ export class Compilation {
   /** One function for each member whose address is taken, so that equal pointers compare equal. */
   readonly memberAccessors = new Map<FieldSymbol | FunctionSymbol, Operand>();
   readonly allocatedClasses = new Set<ClassSymbol>();
+  /** The classes whose pointers are compared with `<` or its like. */
+  readonly orderedClasses = new Set<ClassSymbol>();
   readonly calledSelectors = new Set<Member>();
   readonly userClasses: ClassSymbol[] = [];
   readonly userFunctions: FunctionSymbol[] = [];

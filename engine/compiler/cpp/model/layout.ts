@@ -14,6 +14,7 @@ interface Layout {
 }
 
 const POINTER_SIZE = 8;
+const BIT_VECTOR_SIZE = 40;
 
 /** The sizes of libstdc++'s classes, whose fields differ from this library's. */
 const LIBRARY_SIZES = new Map(
@@ -23,8 +24,7 @@ const LIBRARY_SIZES = new Map(
     vector: 24,
     list: 24,
     deque: 80,
-    stack: 80,
-    queue: 80,
+
     map: 48,
     set: 48,
     unordered_map: 56,
@@ -57,9 +57,13 @@ function getClassLayout(context: Context, symbol: ClassSymbol): Layout {
   const isLibraryClass =
     symbol.node &&
     isPreludeToken(symbol.node.token) &&
-    symbol.name !== 'pair' &&
-    symbol.name !== 'array';
-  const librarySize = isLibraryClass ? LIBRARY_SIZES.get(symbol.name) : undefined;
+    !/^(pair|array|stack|queue|complex)$/.test(symbol.name);
+  const isBitVector = formatType(symbol.type).startsWith('vector<bool,');
+  const librarySize = isLibraryClass
+    ? isBitVector
+      ? BIT_VECTOR_SIZE
+      : LIBRARY_SIZES.get(symbol.name)
+    : undefined;
   if (librarySize) return { size: librarySize, alignment: POINTER_SIZE, dataSize: librarySize };
   if (isLibraryClass || symbol.virtualBases.length > 0)
     failUnsupported(context, `sizeof(${formatType(symbol.type)})`);
@@ -72,6 +76,16 @@ function getClassLayout(context: Context, symbol: ClassSymbol): Layout {
     offset = alignUp(offset, layout.alignment) + layout.dataSize;
     alignment = Math.max(alignment, layout.alignment);
   }
+  // An empty base takes no space, unless a field of the same type would share its address.
+  const firstType = symbol.fields[0]?.type;
+  if (
+    offset === 0 &&
+    firstType?.kind === 'class' &&
+    symbol.bases.some(
+      (base) => base.symbol === firstType.symbol || firstType.symbol.ancestors.has(base.symbol),
+    )
+  )
+    offset = 1;
   for (const { type, bitWidth, name } of symbol.fields) {
     const layout = getLayout(context, type);
     const size = bitWidth === undefined ? layout.size : bitWidth / 8;
@@ -94,6 +108,8 @@ function getClassLayout(context: Context, symbol: ClassSymbol): Layout {
 export function getLayout(context: Context, type: Type): Layout {
   if (type.kind === 'class') return getClassLayout(context, type.symbol);
   if (type.kind === 'enum') return createScalarLayout(type.symbol.underlyingType.size);
+  if (type.kind === 'pointer' && type.isToMethod)
+    return { size: 2 * POINTER_SIZE, alignment: POINTER_SIZE, dataSize: 2 * POINTER_SIZE };
   if (type.kind !== 'array')
     return createScalarLayout(type.kind === 'arithmetic' ? type.size : POINTER_SIZE);
   const { size, alignment } = getLayout(context, type.target);

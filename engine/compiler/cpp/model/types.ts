@@ -18,7 +18,8 @@ export type Type = { key: string; isConst?: boolean } & (
   | { kind: 'opaque' }
   | { kind: 'enum'; symbol: EnumSymbol }
   | { kind: 'class'; symbol: ClassSymbol }
-  | { kind: 'pointer'; target: Type }
+  /** `isToMethod` changes only the result of `sizeof`. */
+  | { kind: 'pointer'; target: Type; isToMethod?: boolean }
   | { kind: 'reference'; target: Type; isRvalue: boolean }
   /** `length` is null if unknown, and not a constant for a variable-length array. */
   | { kind: 'array'; target: Type; length: Expression | null }

@@ -88,6 +88,7 @@ template <class It> struct move_iterator {
   explicit move_iterator(It position) : current(position) {}
   It base() const { return current; }
   decltype(auto) operator*() const { return std::move(*current); }
+  inline auto&& operator[](int offset) const { return std::move(current[offset]); }
   move_iterator& operator++() { ++current; return *this; }
   long operator-(const move_iterator& other) const requires(__is_random_access_v<It>) { return current - other.current; }
   bool operator==(const move_iterator& other) const { return current == other.current; }

@@ -12,10 +12,11 @@ export function writeSequenceMembers(name: string): string {
   ${name}(${name}&& other) { swap(other); }
   ~${name}() requires(__needs_destruction<T>()) { clear(); }
   ${name}& operator=(${name}&& other) { ${name} taken = std::move(other); swap(taken); return *this; }
-  ${name}& operator=(initializer_list<T> values) { return *this = ${name}(values); }
-  void assign(int count, const T& value) { *this = ${name}(count, value); }
-  void assign(initializer_list<T> values) { *this = values; }
-  template <class It> void assign(It first, It last) requires(!__is_arithmetic<It>()) { *this = ${name}(first, last); }
+  ${name}& operator=(initializer_list<T> values) { assign(values); return *this; }
+void assign(int count, const T& value) { __assign(${name}(count, value)); }
+void assign(initializer_list<T> values) { __assign(${name}(values)); }
+template <class It> void assign(It first, It last) requires(!__is_arithmetic<It>()) { __assign(${name}(first, last)); }
+void __assign(${name}&& other) { ${name === 'vector' ? 'if (other.size() <= reserved) return __reuse(std::make_move_iterator(other.begin()), other.size());' : ''} *this = std::move(other); }
   ${ITERATION_MEMBERS}`;
 }
 
@@ -136,9 +137,12 @@ public:
   }
   vector& operator=(const vector& other) {
     if (other.__count() > reserved) return *this = vector(other);
-    for (int i = 0; i < other.__count(); i++) if (i < __count()) (*this)[i] = other[i]; else push_back(other[i]);
-    __truncate(other.__count());
+    __reuse(other.begin(), other.__count());
     return *this;
+  }
+  template <class It> void __reuse(It source, int count) {
+    for (int i = 0; i < count; i++) if (i < __count()) (*this)[i] = source[i]; else push_back(source[i]);
+    __truncate(count);
   }
   ${writeConstOverloads(`inline CONST T& operator[](int index) CONST { return __at<T>(items, index); }
   inline CONST T* data() CONST { return begin(); }`)}
@@ -147,7 +151,7 @@ public:
   size_t max_size() const requires(!__is_same<T, bool>()) { return LONG_MAX / sizeof(T); }
   void flip() requires(__is_same<T, bool>()) { for (int i = 0; i < __count(); i++) (*this)[i] = !(*this)[i]; }
   size_t capacity() const requires(!__is_same<T, bool>()) { return reserved; }
-  void shrink_to_fit() { reserved = __count(); }
+  void shrink_to_fit() { if (reserved > __count()) reserved = 0, reserve(__count()); }
   void swap(vector& other) { __exchange(items, other.items); __exchange(reserved, other.reserved); }
   // Elements stay where they are, unless the program could see that they were not copied or moved.
   void reserve(int count) {

@@ -218,7 +218,7 @@ public:
     if (__is_read_only) data->readPosition++, setstate(badbit); else __call(data, "replaceNext", character);
     return *this;
   }
-  long tellg() { return fail() ? -1 : data->readPosition; }
+  long tellg() { if (!good()) setstate(failbit); return fail() ? -1 : data->readPosition; }
   istream& seekg(long offset, seekdir origin = beg) {
     __load()->state &= ~eofbit;
     int position = __locate(offset, origin, data->readPosition);

@@ -59,6 +59,7 @@ int __compareCharacters(__native first, __native second);
 int __findCharacters(__native characters, __native pattern, int start, int step);
 void __replaceCharacters(__native characters, int start, int count, __native replacement);
 void __appendCharacters(__native characters, __native suffix);
+void __assignCharacters(__native characters, __native source);
 void __writeCString(char* target, __native text);
 int __checkArrayLength(int length);
 __native __describeCppException(__native exception, __native message);
@@ -97,8 +98,8 @@ public:
   template <class It> string(It first, It last) requires(!__is_arithmetic<It>()) : string() { for (; first != last; ++first) push_back(*first); }
   static inline string __from_text(__native text) { return string(__adopted(), __convertTextToCharacters(text)); }
   inline __native __to_text() const { return __convertCharactersToText(items); }
-  string& operator=(const string& other) { items = __call<__native>(other.items, "slice"); return *this; }
-  string& operator=(string&& other) { __native taken = other.items; other.items = __array(0); items = taken; return *this; }
+  string& operator=(const string& other) { __assignCharacters(items, other.items); return *this; }
+  string& operator=(string&& other) { if (other.__count() < 16) *this = other; else items = other.items; other.items = __array(0); return *this; }
   string& operator=(const char* text) { return *this = string(text); }
   string& operator=(char character) { return *this = string(1, character); }
   string& operator=(initializer_list<char> characters) { return *this = string(characters); }

@@ -5,8 +5,9 @@ namespace std {
 template <class... T> struct tuple { tuple(const T&... values); };
 template <> struct tuple<> {};
 template <class H, class... T> struct tuple<H, T...> {
-  H head;
+  // As in libstdc++, the last element is constructed first.
   tuple<T...> tail;
+  H head;
   tuple() : head(), tail() {}
   tuple(const H& first, const T&... rest) requires(!is_reference_v<H>) : head(first), tail(rest...) {}
   template <class U, class... V> tuple(U&& first, V&&... rest) requires(sizeof...(V) == sizeof...(T) && __is_convertible<U, H>()) : head(std::forward<U>(first)), tail(std::forward<V>(rest)...) {}

@@ -73,7 +73,7 @@ function listComponents(context: Context, operand: Operand): Operand[] {
   const fields = type.symbol.fields.map((field) => getFieldOperand(operand, field));
   if (isStandardInstance(context, type, 'array')) return listComponents(context, fields[0]);
   return isStandardInstance(context, type, 'tuple') && fields.length > 0
-    ? [fields[0], ...listComponents(context, fields[1])]
+    ? [fields[1], ...listComponents(context, fields[0])]
     : fields;
 }
 

@@ -31,6 +31,8 @@ export class Parser extends TokenCursor {
   scope = new Scope<'type' | 'value'>();
   className = '';
   returnedValues: (ExpressionNode | null)[] = [];
+  /** Each name in an expression so far, with the scope that declares it, if one does. */
+  readonly nameUses: { text: string; scope: Parser['scope'] | null }[] = [];
   /** The indexes of the `<` tokens that start no template arguments, so that each is tried once. */
   readonly comparisonIndexes = new Set<number>();
 
@@ -95,6 +97,12 @@ export class Parser extends TokenCursor {
   /** Tests whether `name` is a type or a class template in some scope. */
   mayBeType(name: string): boolean {
     return this.types.has(name) || this.scope.find(name) === 'type';
+  }
+
+  recordUse(text: string): void {
+    let scope: Parser['scope'] | null = this.scope;
+    while (scope && !scope.entries.has(text)) scope = scope.parent;
+    this.nameUses.push({ text, scope });
   }
 
   declareValue(name: string): void {

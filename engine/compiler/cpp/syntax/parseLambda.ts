@@ -34,6 +34,17 @@ export function extractTemplateParameters(
   return templateParameters;
 }
 
+/** Lists the names that the code which `parse` reads uses without declaring them. */
+function listFreeNames(parser: Parser, parse: () => void): string[] {
+  const start = parser.nameUses.length;
+  const outerScopes = new Set<Parser['scope'] | null>([null]);
+  for (let scope: Parser['scope'] | null = parser.scope; scope; scope = scope.parent)
+    outerScopes.add(scope);
+  parse();
+  const uses = parser.nameUses.slice(start).filter(({ scope }) => outerScopes.has(scope));
+  return [...new Set(uses.map(({ text }) => text))];
+}
+
 export function parseLambda(parser: Parser): ExpressionNode {
   const token = parser.takeToken();
   const defaultCapture =
@@ -44,6 +55,7 @@ export function parseLambda(parser: Parser): ExpressionNode {
       return { name: parser.takeToken(), isByReference: false, copiesObject: true };
     const isByReference = parser.accept('&');
     const name = parser.isAt('this') ? parser.takeToken() : parser.takeIdentifier();
+    parser.recordUse(name.text);
     parser.accept('...');
     if (!parser.isAtAny('= { (')) return { name, isByReference };
     const closer = { '{': '}', '(': ')' }[parser.advance().text];
@@ -67,11 +79,7 @@ export function parseLambda(parser: Parser): ExpressionNode {
     body: null,
     returnedValues: [],
   };
-  const { index } = parser;
-  parseFunctionBody(parser, node);
-  const names = parser
-    .listNamesFrom(index)
-    .filter((text) => !type.parameters.some(({ name }) => name?.text === text));
+  const names = listFreeNames(parser, () => parseFunctionBody(parser, node));
   return {
     kind: 'lambda',
     token,

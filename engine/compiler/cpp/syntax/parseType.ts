@@ -151,6 +151,7 @@ function parseMemberPointer(parser: Parser, member: TypeNode): TypeNode {
   };
   return {
     kind: 'pointerType',
+    isToMethod: member.kind === 'functionType',
     target: { ...type, parameters: [{ name: null, type: receiver }, ...type.parameters] },
   };
 }

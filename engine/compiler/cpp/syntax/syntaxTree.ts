@@ -44,6 +44,7 @@ export type TypeNode =
   | {
       kind: 'constType' | 'pointerType' | 'lvalueReferenceType' | 'rvalueReferenceType';
       target: TypeNode;
+      isToMethod?: boolean;
     }
   | { kind: 'arrayType'; target: TypeNode; length: ExpressionNode | null }
   | FunctionTypeNode;
@@ -103,7 +104,7 @@ export type ExpressionNode = { token: CppToken } & (
   | { kind: 'new'; type: TypeNode; initializer: Initializer | null }
   | { kind: 'delete'; operand: ExpressionNode; isArray: boolean }
   | { kind: 'throw'; operand: ExpressionNode | null }
-  /** `names` are the identifiers of the body, among which are its implicit captures. */
+  /** `names` are the body's uses of outer names, among which are its implicit captures. */
   | {
       kind: 'lambda';
       defaultCapture: string | null;
