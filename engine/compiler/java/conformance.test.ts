@@ -55,13 +55,18 @@ describe('what would differ from the JVM', () => {
     ['a missing class', 'WeakHashMap map = null;', 'unknownType', { name: 'WeakHashMap' }],
     ['a missing method', 'Thread.currentThread().join();', 'unknownMember', { name: 'join' }],
     [
-      '== between strings of unknown origin',
-      'boolean matches = args[0] == "a";',
-      'stringIdentity',
-      {},
+      'a finalizer',
+      'new Object() { protected void finalize() {} };',
+      'unsupportedConstruct',
+      { construct: 'finalize' },
     ],
   ])('%s is a compile error', (_description, statements, code, parameters) => {
     expect(findFirstProblem(statements)).toMatchObject({ code, parameters });
+  });
+
+  test('== between strings of unknown origin is a compile error in a game', () => {
+    const files = createFiles('boolean matches = args[0] == "a";');
+    expect(javaFrontEnd.check({ files, target: 'game' })[0].code).toBe('stringIdentity');
   });
 
   test.each([
@@ -82,6 +87,10 @@ describe('what would differ from the JVM', () => {
       'Object names = (String[]) List.of("a").toArray();',
     ],
     ['a Unicode block in a pattern', '"a".matches("\\\\p{InGreek}");'],
+    [
+      '== with a string that may have been interned',
+      'String text = "a" + args.length; boolean matches = text.intern() == text;',
+    ],
   ])('%s stops the program', (_description, statements) => {
     expect(runSource(javaFrontEnd, createFiles(statements)).failure?.message).toMatch(
       /^Not supported/,

@@ -11,7 +11,7 @@ import { getFileIndex, hasConstantForm } from '../syntax/javaNodes';
 import { findField } from './names';
 
 // A String, Integer or Long is a JavaScript primitive, which has no identity. `==` on two of them is
-// decided from where they were created, and is refused where that is unknown.
+// decided from where they were created, and has no result where that is unknown and they are equal.
 
 /** A `shared` object is interned or cached by its value. A `fresh` one is distinct from all others. */
 interface Origin {
@@ -51,12 +51,17 @@ function findOrigin(binder: Binder, syntax: ExpressionSyntax, depth = 0): Origin
     syntax.callee.name.text === 'intern';
   const value = depth < MAX_NESTING_DEPTH && findOnlyValue(binder, syntax);
   if (value) return findOrigin(binder, value, depth + 1);
-  if (isInterned || syntax.kind === 'new') return { kind: isInterned ? 'shared' : 'fresh', syntax };
+  if (isInterned) return { kind: 'shared', syntax };
+  // `intern()` makes its receiver the shared object, unless a literal already is.
+  const isCopyOfLiteral = syntax.kind === 'new' && syntax.arguments[0]?.value.kind === 'literal';
+  const canBeInterned = !isCopyOfLiteral && getFileIndex(binder.context.file).callsIntern;
+  const created: Origin | null = canBeInterned ? null : { kind: 'fresh', syntax };
+  if (syntax.kind === 'new') return created;
   const isSum = syntax.kind === 'binary' && syntax.operator === '+';
   if (!isSum && !hasConstantForm(syntax, true)) return null;
   const { type, code } = inspectValue(binder, syntax);
   if (code.kind === 'constant' || isPrimitive(type)) return { kind: 'shared', syntax };
-  return isSum ? { kind: 'fresh', syntax } : null;
+  return isSum ? created : null;
 }
 
 /** Tests whether two references are one object. */
@@ -69,7 +74,7 @@ export function compareIdentity(
   const areEqual = createComparison('==', left.code, right.code);
   const lacksIdentity = ({ type }: Value) =>
     type.kind !== 'null' &&
-    (['string', 'boxedInt32', 'boxedInt64'] as const).some((role) =>
+    (['string', 'boxedInt32', 'boxedInt64', 'boxedBoolean'] as const).some((role) =>
       isSubtype(binder.compilation, binder.getRole(role), binder.getConcreteType(type)),
     );
   if (binder.context.isLibrary || areEqual.kind === 'constant') return areEqual;
@@ -78,7 +83,9 @@ export function compareIdentity(
   const [first, second] = [syntax.left, syntax.right].map((operand) => findOrigin(binder, operand));
   if (!first || !second) {
     if (isShortcut) return areEqual;
-    return hasRole(left.type, 'string') && hasRole(right.type, 'string')
+    // A script is refused at once, since a game should not stop when two strings turn out equal.
+    const areStrings = hasRole(left.type, 'string') && hasRole(right.type, 'string');
+    return areStrings && binder.compilation.input.target === 'game'
       ? binder.fail(syntax, 'stringIdentity').code
       : callLibrary('areJavaObjectsIdentical', left.code, right.code, FALSE);
   }

@@ -105,7 +105,10 @@ function validateOverride(compilation: Compilation, method: MethodSymbol): void 
   const isAccessor = (owner.syntax as JavaClass).components?.some(
     (component) => component.name.text === name,
   );
-  if (overridden.some((other) => !canOverride(compilation, method, other)))
+  // Nothing here would ever call it.
+  if (name === 'finalize' && overridden.length > 0)
+    compilation.reportError(file, head.name, 'unsupportedConstruct', { construct: 'finalize' });
+  else if (overridden.some((other) => !canOverride(compilation, method, other)))
     compilation.reportError(file, head.name, 'incompatibleOverride', { name });
   else if (
     overridden.length === 0 &&

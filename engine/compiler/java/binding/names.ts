@@ -24,6 +24,7 @@ import { hasConstantForm } from '../syntax/javaNodes';
 import { recordCapture } from './effectivelyFinal';
 import { findCapture, listEnclosingLevels } from './enclosingInstances';
 import { addNullMessage } from './nullMessages';
+import { castGenericValue, needsCast } from './uncheckedValues';
 import { getReadableType } from './wildcards';
 
 /** Evaluates a final field whose initializer is a constant expression. */
@@ -90,10 +91,9 @@ export function accessJavaField(
       : binder.generator.getStaticField(field, binder.getConcreteType(owner));
   const needsReceiver = field.isStatic && receiver && receiver.code.kind !== 'variable';
   const storage = field.isReadOnly && !canInitialize(binder, field) ? 'readOnly' : 'variable';
-  return {
-    ...createValue(type, needsReceiver ? prependEffect(receiver.code, place) : place, storage),
-    field,
-  };
+  const code = needsReceiver ? prependEffect(receiver.code, place) : place;
+  const value = { ...createValue(type, code, storage), field };
+  return needsCast(binder, field.type, type) ? castGenericValue(binder, value) : value;
 }
 
 export function findField(

@@ -96,7 +96,10 @@ function convertResult(binder: Binder, result: Value, type: Type, span: Span): E
 
 function bindTargetOperand(binder: Binder, syntax: ExpressionSyntax): Operand {
   if (syntax.kind === 'name') recordAssignment(binder, syntax.name);
-  return binder.bindOperand(syntax);
+  const operand = binder.bindOperand(syntax);
+  return operand.kind === 'value'
+    ? { ...operand, code: relaxCast(binder, operand.code, binder.getRole('object')) }
+    : operand;
 }
 
 export function bindAssignmentOperator(binder: Binder, syntax: ExpressionOf<'assignment'>): Value {

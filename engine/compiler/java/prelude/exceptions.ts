@@ -80,6 +80,12 @@ public class Throwable implements Serializable {
   }
 }
 
+public class ExceptionInInitializerError extends Error {
+  public ExceptionInInitializerError(String message) { super(message); }
+  public ExceptionInInitializerError(Throwable cause) { super(null, cause); }
+  public Throwable getException() { return getCause(); }
+}
+
 public class AssertionError extends Error {
   public AssertionError() {}
   public AssertionError(Object detail) { super(String.valueOf(detail)); }

@@ -36,6 +36,7 @@ final class Helpers {
   // Fails as a use of null does, whose message is unknown.
   static <T> T dereference(T value) { if (value == null) throw new NullPointerException().withUnknownMessage(); return value; }
   public static Object throwNullPointer(String message) { throw new NullPointerException(message); }
+  public static void FailTypeInitializer(String className, Throwable failure) { throw failure instanceof Error ? failure : new ExceptionInInitializerError(failure); }
   static void checkIndex(int index, int length) {
     if (index < 0 || index >= length) throw new IndexOutOfBoundsException("Index " + index + " out of bounds for length " + length);
   }
@@ -66,6 +67,7 @@ final class Helpers {
     return className.startsWith("java.") || className.contains("[Ljava.") || (className.startsWith("[") && !className.endsWith(";")) ? "module java.base of loader 'bootstrap'" : "unnamed module of loader 'app'";
   }
   public static String DescribeException(Throwable exception) {
+    if (exception instanceof ExceptionInInitializerError && exception.getCause() != null) return "ExceptionInInitializerError: " + DescribeException(exception.getCause());
     String message = exception.hasUnknownMessage ? null : exception.getMessage();
     return exception.getClass().getSimpleName() + (message == null ? "" : ": " + message);
   }

@@ -153,6 +153,7 @@ function parseSelection(parser: JavaParser, target: ExpressionSyntax): Expressio
   }
   const { typeArguments } = parseTypeArguments(parser);
   const name = parser.requireIdentifier();
+  if (name.text === 'intern') parser.fileIndex.callsIntern = true;
   if (parser.isLibrary && target.kind === 'name' && target.name.text === HELPERS_NAME)
     return {
       kind: 'helperCall',

@@ -1,6 +1,8 @@
 import java.util.*;
 
 public class Main {
+    static class Box<T> { T value; }
+
     static <T> T convert(Object value) { return (T) value; }
 
     static void attempt(Runnable action) {
@@ -22,6 +24,11 @@ public class Main {
         attempt(() -> { for (Object item : numbers) System.out.println(item); });
         attempt(() -> numbers.forEach(number -> System.out.println(number * 2)));
         attempt(() -> { String text = convert(2.5); System.out.println(text); });
+        Box<Integer> box = new Box<>();
+        box.value = 1;
+        box.value++;
+        ((Box) box).value = "text";
+        attempt(() -> System.out.println(box.value + 1));
         attempt(() -> new TreeSet<Object>(List.of("a", 1)));
         attempt(() -> Arrays.sort(new Object[] {1, 2.5}));
     }

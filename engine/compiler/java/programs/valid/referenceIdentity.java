@@ -13,6 +13,7 @@ public class Main {
         System.out.println((literal == shared) + " " + (literal == joined) + " " + (literal == constantStart + "lo") + " " + (PREFIX + "lo" == shared));
         System.out.println((created == other) + " " + (other == literal) + " " + areEqual(created, other));
         System.out.println(areIdentical(5, 5) + " " + areIdentical("a", "b") + " " + areIdentical(2.5, 2.5));
+        System.out.println(start.toUpperCase() == "" || shared.substring(1) == literal);
         switch (9) { case area -> System.out.println("constant"); default -> {} }
     }
 }
