@@ -18,6 +18,7 @@ function runMain(statements) {
 describe('an unsupported construct is an error that names it', () => {
   test.each([
     ['union Value { int whole; bool flag; };', 'union { bool flag; }'],
+    ['volatile int* address;', 'volatile T*'],
     ['auto text = L"wide";', 'L"…"'],
     ['int main() { std::ifstream file("a"); }', 'std::ifstream'],
     ['int main() { std::thread worker; }', 'std::thread'],

@@ -106,6 +106,8 @@ export function createPointerType(target: Type): TypeOf<'pointer'> {
 export function createReferenceType(target: Type, isRvalue = false): Type {
   if (target.kind === 'reference')
     return createReferenceType(target.target, isRvalue && target.isRvalue);
+  // Both kinds of reference to a function bind the same operands and yield an lvalue.
+  if (target.kind === 'function' && isRvalue) return createReferenceType(target);
   return {
     kind: 'reference',
     key: getQualifiedKey(target) + (isRvalue ? '&&' : '&'),

@@ -10,7 +10,7 @@ import { scanTokens } from './tokens';
 
 /** The whole library is always declared, so including one of these has no effect. */
 const LIBRARY_HEADERS = new Set(
-  `algorithm any array assert.h atomic bits/stdc++.h bitset cassert cctype cerrno cfloat chrono cinttypes climits clocale cmath complex
+  `algorithm any array assert.h atomic bits/stdc++.h bitset cassert cctype cerrno cfloat chrono cinttypes ciso646 climits clocale cmath complex
   cstdarg cstdbool cstddef cstdint cstdio cstdlib cstring ctgmath ctime ctype.h deque errno.h exception execution float.h forward_list fstream
   functional glowsmith.h initializer_list inttypes.h iomanip ios iosfwd iostream istream iterator limits limits.h list locale
   locale.h malloc.h map math.h memory memory.h mutex new numeric optional ostream queue random ratio regex set sstream stack

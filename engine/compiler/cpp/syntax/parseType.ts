@@ -125,6 +125,8 @@ export function parseTypeSpecifiers(parser: Parser, allowsSpecialFunction = fals
       return { ...result, specifiers: result.specifiers.add('untyped') };
     else namedType = parseNamedType(parser, result);
   }
+  // Types do not record `volatile`, on which the choice of an overload for a pointer depends.
+  if (result.specifiers.has('volatile') && parser.isAt('*')) parser.failUnsupported('volatile T*');
   const type = namedType ?? { kind: 'builtinType', name: getBuiltinName(words) };
   return {
     ...result,

@@ -85,10 +85,8 @@ export class Deduction {
       );
     const isForwarding =
       pattern.kind === 'rvalueReferenceType' && this.findParameterName(target) !== null;
-    return this.matchType(
-      target,
-      isForwarding && operand.category === 'lvalue' ? createReferenceType(type) : type,
-    );
+    const isLvalue = operand.category === 'lvalue' || type.kind === 'function';
+    return this.matchType(target, isForwarding && isLvalue ? createReferenceType(type) : type);
   }
 
   matchArguments(
