@@ -20,6 +20,12 @@ const TYPED_ARRAY_NAMES: Record<Exclude<ArrayStorage, 'any'>, string> = {
   float64: 'Float64Array',
 };
 
+function needsDivisorGuard(node: ExpressionOf<'arithmetic'>): boolean {
+  const isDivision = node.operator === '/' || node.operator === '%';
+  const hasVariableDivisor = isDivision && node.type === 'int32' && node.right.kind !== 'constant';
+  return hasVariableDivisor || !!node.checksDivisionOverflow;
+}
+
 /** What holds throughout one version of an innermost loop. */
 interface LoopFacts {
   knownValues: ReadonlyMap<Variable, boolean>;
@@ -59,7 +65,7 @@ export class ExpressionEmitter {
       case 'reference':
         return this.emitReference(node.target);
       case 'arithmetic':
-        if (node.checksDivisionOverflow) return this.emitCheckedDivision(node);
+        if (needsDivisorGuard(node)) return this.emitGuardedDivision(node);
         return emitArithmetic(
           node.operator,
           node.type,
@@ -192,12 +198,15 @@ export class ExpressionEmitter {
       : this.emit(value ? whenTrue : whenFalse);
   }
 
-  /** A positive divisor needs no further test. */
-  private emitCheckedDivision({ operator, type, left, right }: ExpressionOf<'arithmetic'>): string {
+  /** The test for a positive divisor also spares the engine its own tests for 0 and -1. */
+  private emitGuardedDivision(node: ExpressionOf<'arithmetic'>): string {
+    const { getLibraryName } = this.symbols;
     const [dividend, divisor] = [this.createTemporaryName(), this.createTemporaryName()];
-    const operands = `${dividend}=${this.emit(left)},${divisor}=${this.emit(right)}`;
-    const check = `${this.symbols.getLibraryName('checkDivisor')}(${dividend},${divisor})`;
-    const quotient = emitWrapped(`${dividend}${operator}${divisor}`, type);
+    const operands = `${dividend}=${this.emit(node.left)},${divisor}=${this.emit(node.right)}`;
+    const check = node.checksDivisionOverflow
+      ? `${getLibraryName('checkDivisor')}(${dividend},${divisor})`
+      : `${divisor}||${getLibraryName('throwDivideByZero')}()`;
+    const quotient = emitWrapped(`${dividend}${node.operator}${divisor}`, node.type);
     return `(${operands},${divisor}>0?${quotient}:(${check},${quotient}))`;
   }
 

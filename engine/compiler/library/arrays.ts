@@ -49,6 +49,7 @@ export function sortStable<Item>(
   count: number,
   compare: (first: Item, second: Item) => number,
 ): void {
+  if (Array.isArray(items) && count === items.length) return void items.sort(compare);
   const sorted: Item[] = [];
   for (let offset = 0; offset < count; offset++) sorted.push(items[start + offset]);
   sorted.sort(compare);
