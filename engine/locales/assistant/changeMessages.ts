@@ -26,7 +26,7 @@ export const changeMessages = defineMessages({
     ru: '%{subject}: изменить «%{item}»',
     ar: '\u200f%{subject}: تغيير %{item}',
   },
-  blocks: { en: 'blocks', es: 'bloques', fr: 'des blocs', pt: 'blocos', ru: 'блоки', ar: 'لبنات' },
+  blocks: { en: 'blocks', es: 'bloques', fr: 'des blocs', pt: 'blocos', ru: 'блоки', ar: 'كتل' },
   settings: {
     en: 'settings',
     es: 'los ajustes',

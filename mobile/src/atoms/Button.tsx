@@ -59,6 +59,7 @@ export function Button({
         icon && <Icon name={icon} size={18} color={color} />
       )}
       <AppText
+        isDense={variant === 'primary'}
         variant={variant === 'primary' ? 'display' : 'label'}
         color={color}
         align="center"

@@ -31,7 +31,7 @@ export const guideMessages = defineMessages({
     fr: 'Ouvrez Logique et ajoutez un bloc ou un script.',
     pt: 'Abra Lógica e adicione um bloco ou script.',
     ru: 'Откройте «Логику» и добавьте блок или скрипт.',
-    ar: 'افتح المنطق وأضف لبنة أو نصًا برمجيًا.',
+    ar: 'افتح المنطق وأضف كتلة أو برنامجًا نصيًا.',
   },
   play: {
     en: 'Press Play, at the top, to try your game.',

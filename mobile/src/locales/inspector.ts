@@ -296,7 +296,7 @@ export const inspectorMessages = defineMessages({
   searchBehaviors: {
     en: 'Search behaviors',
     es: 'Buscar comportamientos',
-    fr: 'Rechercher un comportement',
+    fr: 'Rechercher',
     pt: 'Buscar comportamentos',
     ru: 'Поиск поведений',
     ar: 'ابحث في السلوكيات',

@@ -83,7 +83,7 @@ export const projectSettingsMessages = defineMessages({
     fr: 'Les comportements, les blocs et le code les lisent par leur nom : toucher, clavier et manette fonctionnent tous.',
     pt: 'Comportamentos, blocos e código os leem pelo nome, então toque, teclado e controle funcionam.',
     ru: 'Поведения, блоки и код обращаются к ним по имени, поэтому работают касания, клавиатура и геймпад.',
-    ar: 'تقرؤها السلوكيات واللبنات والشيفرة بالاسم، فيعمل اللمس ولوحة المفاتيح وذراع التحكم معًا.',
+    ar: 'تقرؤها السلوكيات والكتل والشيفرة بالاسم، فيعمل اللمس ولوحة المفاتيح وذراع التحكم معًا.',
   },
   addButton: {
     en: 'Add button',

@@ -37,7 +37,7 @@ export const storeMessages = defineMessages({
   search: {
     en: 'Search the store',
     es: 'Buscar en la tienda',
-    fr: 'Rechercher dans la boutique',
+    fr: 'Rechercher',
     pt: 'Buscar na loja',
     ru: 'Поиск в магазине',
     ar: 'ابحث في المتجر',

@@ -28,7 +28,7 @@ export function ListingCard({ listing }: { listing: Listing }): ReactElement {
       <Card isFlush>
         <ListingPicture listing={listing} />
         <View style={styles.texts}>
-          <AppText variant="label" numberOfLines={1}>
+          <AppText isDense variant="label" numberOfLines={1}>
             {title}
           </AppText>
           <AppText variant="caption" color="mutedText" numberOfLines={1}>

@@ -76,7 +76,7 @@ export function KeyframeTrack({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  label: { width: 76 },
+  label: { width: '30%', marginEnd: 4 },
   lane: {
     flex: 1,
     paddingHorizontal: 14,
