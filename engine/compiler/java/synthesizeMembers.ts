@@ -7,8 +7,12 @@ import type { MemberSyntax, ParameterSyntax } from '../classModel/syntaxTree';
 import { CONSTRUCTOR_NAME, STATIC_CONSTRUCTOR_NAME } from '../classModel/syntaxTree';
 import { DiagnosticList } from '../diagnostics/DiagnosticList';
 import { SourceFile } from '../diagnostics/SourceFile';
+import {
+  bindSupertypeInitialization,
+  hasStaticEffects,
+  listInitializedSupertypes,
+} from './binding/staticInitialization';
 import type { JavaClass } from './syntax/javaNodes';
-import { hasConstantForm } from './syntax/javaNodes';
 import { JavaParser } from './syntax/JavaParser';
 import { createLexer } from './syntax/lexicalGrammar';
 import { createCanonicalConstructor, parseMember } from './syntax/parseMember';
@@ -91,26 +95,24 @@ function synthesizeRecordMembers(
   ];
 }
 
-/** An empty static constructor makes the first use of a class run its static initializers. */
-function createInitializationTrigger({
-  members,
-  syntax,
-  isLibrary,
-}: TypeDefinition): MemberSyntax[] {
-  const hasEffects = members.fields.some(
-    ({ isStatic, initializer }) => isStatic && initializer && !hasConstantForm(initializer, true),
+/** A static constructor makes the first use of a class run its static initializers. */
+function createInitializationTrigger(definition: TypeDefinition): MemberSyntax[] {
+  const types = [definition, ...listInitializedSupertypes(definition)];
+  if (definition.isLibrary || !types.some(hasStaticEffects)) return [];
+  const span = { start: definition.syntax.name.start, end: definition.syntax.name.start };
+  // A class with initializers of its own already begins them with those of its supertypes.
+  const method = createCanonicalConstructor(
+    span,
+    [],
+    [{ kind: 'custom', ...span, bind: bindSupertypeInitialization }],
   );
-  const { start } = syntax.name;
-  const method = createCanonicalConstructor({ start, end: start }, [], []);
-  return hasEffects && !isLibrary
-    ? [
-        {
-          ...method,
-          name: { ...method.name, text: STATIC_CONSTRUCTOR_NAME },
-          modifiers: new Set(['static']),
-        },
-      ]
-    : [];
+  return [
+    {
+      ...method,
+      name: { ...method.name, text: STATIC_CONSTRUCTOR_NAME },
+      modifiers: new Set(['static']),
+    },
+  ];
 }
 
 /** The members that Java declares implicitly for enums and records. */

@@ -5,15 +5,18 @@ import { listStaticImports } from '../../classModel/binding/memberAccess';
 import type { Argument, Operand, Value } from '../../classModel/binding/operands';
 import { createValue, ERROR_VALUE, isError } from '../../classModel/binding/operands';
 import type { Compilation } from '../../classModel/Compilation';
+import type { MethodInstance } from '../../classModel/generation/Generator';
 import { isMethodReference, lookUpMembers } from '../../classModel/symbols/memberLookup';
 import type { MemberReference, MemberSymbol, MethodSymbol } from '../../classModel/symbols/members';
 import type { Type } from '../../classModel/symbols/types';
 import { isPrimitive } from '../../classModel/symbols/types';
 import type { ExpressionOf, ExpressionSyntax, Identifier } from '../../classModel/syntaxTree';
-import { createSequence } from '../../ir/builders';
+import { captureValue, createSequence } from '../../ir/builders';
+import type { Expression } from '../../ir/nodes';
 import { getFileIndex, hasConstantForm } from '../syntax/javaNodes';
 import { attachArrayClass } from './arrayTypes';
 import { listEnclosingLevels } from './enclosingInstances';
+import { observesCheckOrder } from './exceptions';
 import { bindInvocation } from './invocation';
 import { bindQualifier, isInherited, reportMissingMember } from './names';
 import { addNullMessage, describeCall } from './nullMessages';
@@ -49,6 +52,20 @@ function canBeOverridden({ userTrees }: Compilation, method: MethodSymbol): bool
   return false;
 }
 
+function emitCallAfterArguments(
+  binder: Binder,
+  instance: MethodInstance,
+  receiver: Value,
+  values: Expression[],
+): Expression {
+  if (instance.member.isStatic) return emitCall(binder, instance, null, values);
+  const effects: Expression[] = [];
+  const [code, ...captured] = [receiver.code, ...values].map((value) =>
+    captureValue(value, effects),
+  );
+  return createSequence(effects, emitCall(binder, instance, { ...receiver, code }, captured));
+}
+
 /** `receiver` is null after a type name and in a static context. */
 export function invokeMethod(
   binder: Binder,
@@ -78,10 +95,11 @@ export function invokeMethod(
     span: name,
     emit(values, type) {
       const instance = { ...overload, typeArguments: member.typeParameters };
-      const result = createValue(
-        type,
-        createSequence(effects, emitCall(binder, instance, self, values)),
-      );
+      const call =
+        self && !self.isThis && values.length > 0 && observesCheckOrder(binder)
+          ? emitCallAfterArguments(binder, instance, self, values)
+          : emitCall(binder, instance, self, values);
+      const result = createValue(type, createSequence(effects, call));
       return needsCast(binder, member.returnType, type) ? castGenericValue(binder, result) : result;
     },
   });

@@ -24,17 +24,17 @@ import { CONSTRUCTOR_NAME } from '../../classModel/syntaxTree';
 import type { Span } from '../../diagnostics/SourceFile';
 import {
   callFunction,
+  callLibrary,
   captureValue,
   createAssignment,
   createConstant,
   createExpressionFunction,
   createSequence,
-  evaluate,
   NULL,
   readField,
   requireNonNull,
 } from '../../ir/builders';
-import type { Expression, Statement } from '../../ir/nodes';
+import type { Expression } from '../../ir/nodes';
 import type { JavaCreation } from '../syntax/javaNodes';
 import { getLanguageType } from './boxing';
 import { findLinkField, findLinkValue, listEnclosingLevels } from './enclosingInstances';
@@ -268,12 +268,6 @@ export function bindConstructorChain(binder: Binder, { syntax, owner }: MethodSy
   ).code;
 }
 
-export function bindBaseInitialization(binder: Binder): Statement[] {
-  const baseType = getBaseType(binder.enclosingType.selfType);
-  const holder = baseType && binder.generator.findStaticHolder(baseType);
-  return holder ? [evaluate(holder)] : [];
-}
-
 /** Creates an array with one dimension per length, whose innermost elements have `elementType`. */
 export function createNestedArray(
   binder: Binder,
@@ -305,9 +299,11 @@ export function bindArrayCreation(
   );
   if (lengths.length === 1) return createNestedArray(binder, elementType, lengths);
   // Each length is evaluated once, and a temporary cannot be used by the closure that creates a row.
-  const target = createExpressionFunction(
-    lengths.length,
-    (...parameters) => createNestedArray(binder, elementType, parameters).code,
+  const target = createExpressionFunction(lengths.length, (...parameters) =>
+    createSequence(
+      parameters.map((length) => callLibrary('checkArrayLength', length)),
+      createNestedArray(binder, elementType, parameters).code,
+    ),
   );
   return createValue(lengths.reduce(getArrayType, elementType), callFunction(target, ...lengths));
 }

@@ -29,6 +29,17 @@ function listThrownTypes(compilation: Compilation, { syntax, context }: MethodSy
   );
 }
 
+/**
+ * Java evaluates a stored value before the index is checked, and arguments before the receiver is.
+ * Only a program that catches exceptions can go on after such a check, so only it pays for the order.
+ */
+export function observesCheckOrder({ compilation, context }: Binder): boolean {
+  return (
+    !context.isLibrary &&
+    compilation.userTrees.some(({ file }) => getFileIndex(file).hasCatchClause)
+  );
+}
+
 /** Reports a checked exception that is neither caught nor declared. */
 function checkHandled(binder: Binder, type: Type, span: Span): void {
   const {

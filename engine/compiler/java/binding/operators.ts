@@ -10,7 +10,7 @@ import type { Type } from '../../classModel/symbols/types';
 import { hasRole, isNumeric, isPrimitive, isReferenceType } from '../../classModel/symbols/types';
 import type { ExpressionOf, ExpressionSyntax } from '../../classModel/syntaxTree';
 import type { Span } from '../../diagnostics/SourceFile';
-import { callLibrary, createConstant, createSequence } from '../../ir/builders';
+import { callLibrary, captureValue, createConstant, createSequence } from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import { createConcatenation, createNot } from '../../ir/operations';
 import { formatJavaFloat } from '../library/javaNumberText';
@@ -18,6 +18,7 @@ import { checkStore, needsStoreCheck } from './arrayTypes';
 import { getUnboxedType, unboxValue } from './boxing';
 import { canCast } from './conversions';
 import { recordAssignment } from './effectivelyFinal';
+import { observesCheckOrder } from './exceptions';
 import { compareIdentity } from './identity';
 import { relaxCast } from './uncheckedValues';
 
@@ -109,12 +110,9 @@ export function bindAssignmentOperator(binder: Binder, syntax: ExpressionOf<'ass
     syntax.target.kind === 'index' &&
     operand.kind === 'value' &&
     needsStoreCheck(binder, operand.type);
-  const target = prepareTarget(
-    binder,
-    operand,
-    syntax.target,
-    syntax.operator || checksStore ? effects : null,
-  );
+  const storesLast = syntax.target.kind === 'index' && observesCheckOrder(binder);
+  const capturesTarget = syntax.operator || checksStore || storesLast;
+  const target = prepareTarget(binder, operand, syntax.target, capturesTarget ? effects : null);
   const value = syntax.operator
     ? convertResult(
         binder,
@@ -131,7 +129,8 @@ export function bindAssignmentOperator(binder: Binder, syntax: ExpressionOf<'ass
     : binder.bindConverted(syntax.value, target.type);
   const place = checksStore ? target.read().code : null;
   const stored = place?.kind === 'element' ? checkStore(binder, place.array, value, syntax) : value;
-  return createValue(target.type, createSequence(effects, target.write(stored)));
+  const write = target.write(storesLast ? captureValue(stored, effects) : stored);
+  return createValue(target.type, createSequence(effects, write));
 }
 
 export function bindIncrementOperator(binder: Binder, syntax: ExpressionOf<'increment'>): Value {

@@ -68,6 +68,19 @@ export function canStoreInJavaArray(array: TaggedArray, value: unknown): boolean
   return array.testElement === undefined || value === null || array.testElement(value);
 }
 
+/** Whether `target` can hold the `count` elements of `source` from `start`. */
+export function canCopyJavaElements(
+  source: ArrayLike<unknown>,
+  start: number,
+  count: number,
+  target: TaggedArray,
+): boolean {
+  if (source.constructor !== target.constructor) return false;
+  for (let index = start; target.testElement && index < start + count; index++)
+    if (!canStoreInJavaArray(target, source[index])) return false;
+  return true;
+}
+
 export function requireJavaArrayClass(value: unknown): unknown {
   return Array.isArray(value) && !(value as TaggedArray).runtimeClass
     ? throwFault('unsupported', 'a cast or type test of an array whose element class is unknown')

@@ -16,7 +16,7 @@ function writeArrayMethods(type: string): string {
     return joiner.toString();
   }
   ${head} void fill(${type}[] items, ${type} value) { fill(items, 0, items.length, value); }
-  ${head} void fill(${type}[] items, int start, int end, ${type} value) { checkRange(items.length, start, end); for (int index = start; index < end; index++) items[index] = value; }
+  ${head} void fill(${type}[] items, int start, int end, ${type} value) { checkRange(items.length, start, end); ${isGeneric ? 'if (start < end) Helpers.checkArrayStore(items, value);' : ''} for (int index = start; index < end; index++) items[index] = value; }
   ${head} ${type}[] copyOf(${type}[] items, int length) { if (length < 0) throw new NegativeArraySizeException("" + length); return copyOfRange(items, 0, length); }
   ${head} ${type}[] copyOfRange(${type}[] items, int start, int end) {
     if (start > end) throw new IllegalArgumentException(start + " > " + end);

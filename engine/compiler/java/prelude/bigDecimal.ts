@@ -142,7 +142,7 @@ public class BigDecimal extends Number implements Comparable<BigDecimal> {
     return stripped;
   }
   public BigDecimal stripTrailingZeros() { return signum() == 0 ? ZERO : stripZerosTo(Integer.MIN_VALUE); }
-  public BigDecimal movePointLeft(int count) { return new BigDecimal(unscaled, scale + count).setScale(Math.max(scale + count, 0)); }
+  public BigDecimal movePointLeft(int count) { return count == 0 ? this : new BigDecimal(unscaled, scale + count).setScale(Math.max(scale + count, 0)); }
   public BigDecimal movePointRight(int count) { return movePointLeft(-count); }
   public BigInteger toBigInteger() { return setScale(0, RoundingMode.DOWN).unscaled; }
   public int intValue() { return toBigInteger().intValue(); }

@@ -19,7 +19,7 @@ public class BigInteger extends Number implements Comparable<BigInteger> {
   }
   public BigInteger(int signum, byte[] magnitude) {
     value = signum * joinBytes(0, magnitude);
-    if (signum() != signum && joinBytes(0, magnitude) != 0) throw new NumberFormatException().withUnknownMessage();
+    if (Math.abs(signum) > 1 || (signum == 0 && joinBytes(0, magnitude) != 0)) throw new NumberFormatException().withUnknownMessage();
   }
   public BigInteger(int bitCount, Random random) {
     byte[] bytes = new byte[(bitCount + 7) / 8];

@@ -200,6 +200,13 @@ public abstract class AbstractQueue<E> extends AbstractCollection<E> implements 
 }
 
 public abstract class AbstractSet<E> extends AbstractCollection<E> implements Set<E> {
+  // The smaller side is walked, so its notion of equality is not the one that decides.
+  public boolean removeAll(Collection<?> items) {
+    int oldSize = size();
+    if (oldSize > items.size()) for (Object item : items) remove(item);
+    else super.removeAll(items);
+    return size() != oldSize;
+  }
   public boolean equals(Object other) { return other instanceof Set<?> set && set.size() == size() && containsAll(set); }
   public int hashCode() { int hash = 0; for (E item : this) hash += Objects.hashCode(item); return hash; }
 }

@@ -121,7 +121,7 @@ public final class Collections {
     for (int index = 0; index < source.size(); index++) target.set(index, source.get(index));
   }
   public static <T> boolean replaceAll(List<T> list, T old, T value) { boolean isFound = list.contains(old); list.replaceAll(item -> Objects.equals(item, old) ? value : item); return isFound; }
-  public static <T> boolean addAll(Collection<? super T> target, T... items) { return target.addAll(Arrays.asList(items)); }
+  public static <T> boolean addAll(Collection<? super T> target, T... items) { boolean isChanged = false; for (T item : items) isChanged |= target.add(item); return isChanged; }
   public static int indexOfSubList(List<?> list, List<?> part) {
     for (int start = 0; start + part.size() <= list.size(); start++) if (list.subList(start, start + part.size()).equals(part)) return start;
     return -1;
@@ -146,7 +146,10 @@ public final class Collections {
 public final class Objects {
   private Objects() {}
   public static boolean equals(Object a, Object b) { return a == b || (a != null && a.equals(b)); }
-  public static boolean deepEquals(Object a, Object b) { return equals(Arrays.convertDeeply(a), Arrays.convertDeeply(b)); }
+  public static boolean deepEquals(Object a, Object b) {
+    if (!(a instanceof Object[] first && b instanceof Object[] second)) return a == null || b == null || !a.getClass().isArray() ? equals(a, b) : a.getClass() == b.getClass() && Arrays.convertDeeply(a).equals(Arrays.convertDeeply(b));
+    return first.length == second.length && IntStream.range(0, first.length).allMatch(index -> deepEquals(first[index], second[index]));
+  }
   public static int hashCode(Object value) { return value == null ? 0 : value.hashCode(); }
   public static int hash(Object... values) { return Arrays.hashCode(values); }
   public static String toString(Object value) { return "" + value; }

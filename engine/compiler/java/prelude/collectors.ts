@@ -63,7 +63,7 @@ public final class Collectors {
         ['summarizing', `${prefix}SummaryStatistics`, 'summaryStatistics()'],
       ],
       ([name, result, terminal]) =>
-        `public static <T> Collector<T, ?, ${result}> ${name}${prefix}(To${prefix}Function<? super T> function) { return finishWith(items -> items.mapTo${prefix}(function).${terminal}); }`,
+        `public static <T> Collector<T, ?, ${result}> ${name}${prefix}(To${prefix}Function<? super T> function) { return Collectors.<T, ${box}, Object, ${result}>mapping(function::applyAs${prefix}, Collectors.<${box}, ${result}>finishWith(items -> new ${prefix}Stream(items).${terminal})); }`,
     ),
   )}
 

@@ -52,6 +52,7 @@ public class CopyOnWriteArrayList<E> extends ArrayList<E> {
   public CopyOnWriteArrayList(Collection<? extends E> items) { super(items); }
   public CopyOnWriteArrayList(E[] items) { this(Arrays.asList(items)); }
   public boolean addIfAbsent(E item) { return !contains(item) && add(item); }
+  public void forEach(Consumer<? super E> action) { iterator().forEachRemaining(action); }
   void checkIndex(int index) { E item = items[index]; }
   public Iterator<E> iterator() { return Arrays.asList(items.clone()).iterator(); }
 }

@@ -6,9 +6,11 @@ public interface ConcurrentMap<K, V> extends Map<K, V> {}
 public class ConcurrentHashMap<K, V> extends AbstractMap<K, V> implements ConcurrentMap<K, V> {
   private HashNode<K, V>[] buckets;
   private int size;
-  public ConcurrentHashMap() { buckets = new HashNode[16]; }
-  public ConcurrentHashMap(int capacity) { buckets = new HashNode[HashMap.roundCapacity((int) (1 + capacity / 0.75))]; }
-  public ConcurrentHashMap(Map<? extends K, ? extends V> other) { this(); putAll(other); }
+  // The JVM sizes a map that has had neither a capacity nor an entry by its first putAll.
+  private boolean isUnsized;
+  public ConcurrentHashMap() { this(11); isUnsized = true; }
+  public ConcurrentHashMap(int capacity) { if (capacity < 0) throw new IllegalArgumentException(); buckets = new HashNode[HashMap.roundCapacity((int) (1 + capacity / 0.75))]; }
+  public ConcurrentHashMap(Map<? extends K, ? extends V> other) { this(11); putAll(other); }
   public static <K> Set<K> newKeySet() { return Collections.newSetFromMap(new ConcurrentHashMap<K, Boolean>()); }
   private int getIndex(Object key) { return HashMap.getHash(Helpers.dereference(key)) & buckets.length - 1; }
   Entry<K, V> findEntry(Object key) {
@@ -25,6 +27,7 @@ public class ConcurrentHashMap<K, V> extends AbstractMap<K, V> implements Concur
     while (last != null && last.next != null) last = last.next;
     if (last == null) buckets[getIndex(key)] = node;
     else last.next = node;
+    isUnsized = false;
     if (++size >= buckets.length - (buckets.length >>> 2)) grow();
     return null;
   }
@@ -54,7 +57,9 @@ public class ConcurrentHashMap<K, V> extends AbstractMap<K, V> implements Concur
     return node.value;
   }
   public void putAll(Map<? extends K, ? extends V> other) {
-    while (HashMap.roundCapacity(other.size() + other.size() / 2 + 1) > buckets.length - (buckets.length >>> 2)) grow();
+    int capacity = HashMap.roundCapacity(other.size() + other.size() / 2 + 1);
+    if (isUnsized) buckets = new HashNode[capacity];
+    while (capacity > buckets.length - (buckets.length >>> 2)) grow();
     super.putAll(other);
   }
   public Set<Entry<K, V>> entrySet() {

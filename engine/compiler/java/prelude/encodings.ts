@@ -19,7 +19,7 @@ public final class Charset {
   public String name() { return name; }
   public String toString() { return name; }
   byte[] encodeText(String text) {
-    if (name == "UTF-8") { byte[] unsigned = Native.encodeUtf8(text); return Arrays.copyOf(unsigned, unsigned.length); }
+    if (name == "UTF-8") { byte[] unsigned = Native.encodeUtf8(text); byte[] signed = new byte[unsigned.length]; Native.copyElements(unsigned, 0, signed, 0, signed.length); return signed; }
     boolean isWide = name.startsWith("UTF-16");
     int[] units = (isWide ? (name == "UTF-16" && !text.isEmpty() ? (char) 0xfeff + text : text).chars() : text.codePoints()).toArray();
     byte[] bytes = new byte[units.length * (isWide ? 2 : 1)];

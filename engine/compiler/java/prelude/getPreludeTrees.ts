@@ -23,6 +23,7 @@ import { FORMAT_STRING } from './formatString';
 import { FUNCTIONS } from './functions';
 import { GAME_HELPERS, GAME_TYPES } from './gameScripts';
 import { HASH_MAPS } from './hashMaps';
+import { HASHTABLE } from './hashtable';
 import { writeHelpers } from './helpers';
 import { IO } from './io';
 import { LISTS } from './lists';
@@ -72,6 +73,7 @@ const STANDARD_SOURCES = {
   FORMAT_STRING,
   FUNCTIONS,
   GEOMETRY,
+  HASHTABLE,
   HASH_MAPS,
   IO,
   IO_EXCEPTIONS,

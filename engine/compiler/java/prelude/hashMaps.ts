@@ -9,7 +9,9 @@ final class HashNode<K, V> extends AbstractMap.SimpleEntry<K, V> {
 }
 
 public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Serializable {
-  private static final int DEFAULT_CAPACITY = 16, MAX_CHAIN_LENGTH = 8, MIN_TREE_CAPACITY = 64;
+  private static final int DEFAULT_CAPACITY = 16, MAX_CHAIN_LENGTH = 8, MIN_TREE_CAPACITY = 64, MAX_UNTREED_LENGTH = 6;
+  // By bucket, once a chain has grown long. A tree only decides the order of its chain.
+  private SearchTree<HashNode<K, V>, Object>[] trees;
   private HashNode<K, V>[] buckets;
   private int capacity, size, modCount;
   private double loadFactor = 0.75;
@@ -37,6 +39,52 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
     capacity = old != null ? 2 * capacity : capacity > 0 ? capacity : DEFAULT_CAPACITY;
     buckets = new HashNode[capacity];
     for (int index = 0; old != null && index < old.length; index++) moveChain(old[index]);
+    if (trees != null) splitTrees();
+  }
+  private void splitTrees() {
+    SearchTree<HashNode<K, V>, Object>[] old = trees;
+    trees = new SearchTree[capacity];
+    for (int index = 0; index < capacity; index++) {
+      SearchTree<HashNode<K, V>, Object> tree = old[index % old.length];
+      int length = 0;
+      for (HashNode<K, V> node = buckets[index]; tree != null && node != null; node = node.next) length++;
+      if (length > MAX_UNTREED_LENGTH && length == tree.size) trees[index] = tree;
+      else if (length > MAX_UNTREED_LENGTH) buildTree(index);
+    }
+  }
+  // The JVM orders other keys of one hash by their identity hashes.
+  private static int compareNodes(HashNode first, HashNode second) {
+    if (first.hash != second.hash || first == second) return Integer.compare(first.hash, second.hash);
+    boolean areComparable = first.key instanceof Comparable && second.key != null && Native.getClassOf(first.key) == Native.getClassOf(second.key);
+    int order = areComparable ? Helpers.compareWith(null, first.key, second.key) : 0;
+    return order != 0 ? order : Integer.compare(Native.getIdentityHash(first), Native.getIdentityHash(second));
+  }
+  private void buildTree(int index) {
+    if (trees == null) trees = new SearchTree[capacity];
+    trees[index] = new SearchTree<HashNode<K, V>, Object>(HashMap::compareNodes);
+    for (HashNode<K, V> node = buckets[index]; node != null; node = node.next) trees[index].put(node, null);
+    moveRootToFront(index);
+  }
+  private void moveRootToFront(int index) {
+    HashNode<K, V> root = trees[index].root.key;
+    removeFromChain(root);
+    root.next = buckets[index];
+    buckets[index] = root;
+  }
+  // A new node follows the one under which it is inserted.
+  private void insertIntoTree(int index, HashNode<K, V> node) {
+    trees[index].put(node, null);
+    HashNode<K, V> parent = trees[index].latestParentKey;
+    node.next = parent.next;
+    parent.next = node;
+    moveRootToFront(index);
+  }
+  // An iterator's removal leaves the order of the chain as it is.
+  private void removeFromTree(int index, HashNode<K, V> node, boolean canReorder) {
+    TreeNode<HashNode<K, V>, Object> root = trees[index].root;
+    if (buckets[index] == null || (canReorder && (root.right == null || root.left == null || root.left.left == null))) { trees[index] = null; return; }
+    trees[index].remove(trees[index].findNode(node));
+    if (canReorder) moveRootToFront(index);
   }
   private void moveChain(HashNode<K, V> node) {
     while (node != null) {
@@ -70,23 +118,29 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
     if (buckets == null) grow();
     HashNode<K, V> node = new HashNode<K, V>(hash, key, value);
     int chainLength = 1;
-    if (isComputed) {
+    if (trees != null && trees[hash & capacity - 1] != null) insertIntoTree(hash & capacity - 1, node);
+    else if (isComputed) {
       node.next = buckets[hash & capacity - 1];
       buckets[hash & capacity - 1] = node;
       for (HashNode<K, V> other = node; other != null; other = other.next) chainLength++;
     } else chainLength = append(node);
     if (chainLength > MAX_CHAIN_LENGTH && capacity < MIN_TREE_CAPACITY) grow();
+    else if (chainLength > MAX_CHAIN_LENGTH) buildTree(hash & capacity - 1);
     modCount++;
     if (isOverfull(++size) && !isComputed) grow();
     handleInsertion(node);
   }
-  private void unlink(HashNode<K, V> node) {
+  private void removeFromChain(HashNode<K, V> node) {
     HashNode<K, V> previous = buckets[node.hash & capacity - 1];
     if (previous == node) buckets[node.hash & capacity - 1] = node.next;
     else {
       while (previous.next != node) previous = previous.next;
       previous.next = node.next;
     }
+  }
+  private void unlink(HashNode<K, V> node, boolean canReorder) {
+    removeFromChain(node);
+    if (trees != null && trees[node.hash & capacity - 1] != null) removeFromTree(node.hash & capacity - 1, node, canReorder);
     size--;
     modCount++;
     handleRemoval(node);
@@ -106,6 +160,20 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
   public V get(Object key) { HashNode<K, V> node = accessNode(getHash(key), key); return node == null ? null : node.value; }
   public V getOrDefault(Object key, V fallback) { HashNode<K, V> node = accessNode(getHash(key), key); return node == null ? fallback : node.value; }
   public V put(K key, V value) { return store(key, value); }
+  // Like the JVM's, these call no method that a subclass overrides.
+  public V putIfAbsent(K key, V value) {
+    int hash = getHash(key);
+    HashNode<K, V> node = accessNode(hash, key);
+    if (node == null) insert(hash, key, value, false);
+    return node == null ? null : node.value != null ? node.value : node.setValue(value);
+  }
+  public V replace(K key, V value) { HashNode<K, V> node = accessNode(getHash(key), key); return node == null ? null : node.setValue(value); }
+  public boolean remove(Object key, Object value) {
+    HashNode<K, V> node = findNode(getHash(key), key);
+    if (node == null || !Objects.equals(value, node.value)) return false;
+    unlink(node, true);
+    return true;
+  }
   private V store(K key, V value) {
     int hash = getHash(key);
     HashNode<K, V> node = accessNode(hash, key);
@@ -120,16 +188,16 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
   }
   public V remove(Object key) {
     HashNode<K, V> node = findNode(getHash(key), key);
-    if (node != null) unlink(node);
+    if (node != null) unlink(node, true);
     return node == null ? null : node.value;
   }
-  public void clear() { for (HashNode<K, V> node = findSuccessor(null); node != null; node = findSuccessor(node)) unlink(node); }
+  public void clear() { for (HashNode<K, V> node = findSuccessor(null); node != null; node = findSuccessor(node)) unlink(node, false); }
   private HashNode<K, V> prepareComputation(int hash, K key) { if (buckets == null || isOverfull(size)) grow(); return accessNode(hash, key); }
   private V storeComputed(HashNode<K, V> node, int hash, K key, int expectedModCount, V value) {
     if (modCount != expectedModCount) throw new ConcurrentModificationException();
     if (node == null && value != null) insert(hash, key, value, true);
     else if (value != null) node.value = value;
-    else if (node != null) unlink(node);
+    else if (node != null) unlink(node, true);
     return value;
   }
   public V compute(K key, BiFunction<? super K, ? super V, ? extends V> function) {
@@ -151,6 +219,11 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
     HashNode<K, V> node = prepareComputation(hash, key);
     return storeComputed(node, hash, key, modCount, node == null || node.value == null ? value : function.apply(node.value, value));
   }
+  public void forEach(BiConsumer<? super K, ? super V> action) {
+    int expectedModCount = modCount;
+    super.forEach(action);
+    if (modCount != expectedModCount) throw new ConcurrentModificationException();
+  }
   public Set<Entry<K, V>> entrySet() { return createEntrySet(() -> new NodeIterator()); }
   public Object clone() { return new HashMap<>(this); }
 
@@ -166,7 +239,7 @@ public class HashMap<K, V> extends AbstractMap<K, V> implements Cloneable, Seria
     }
     public void remove() {
       if (latest == null) throw new IllegalStateException();
-      unlink(latest);
+      unlink(latest, false);
       latest = null;
       expectedModCount = modCount;
     }
@@ -215,63 +288,5 @@ public class LinkedHashSet<E> extends HashSet<E> {
   public LinkedHashSet(int capacity, float loadFactor) { super(new LinkedHashMap<E, Object>(capacity, loadFactor)); }
   public LinkedHashSet(Collection<? extends E> items) { this(); addAll(items); }
   public Object clone() { return new LinkedHashSet<>(this); }
-}
-
-// The JVM has an abstract class here, which only Hashtable extends.
-public interface Dictionary<K, V> {
-  int size();
-  boolean isEmpty();
-  V get(Object key);
-  V put(K key, V value);
-  V remove(Object key);
-  Enumeration<K> keys();
-  Enumeration<V> elements();
-}
-
-// Iterates from the last bucket to the first, and each bucket from its newest entry.
-public class Hashtable<K, V> extends AbstractMap<K, V> implements Dictionary<K, V>, Cloneable {
-  private final Map<K, V> entries = new HashMap<>();
-  private List<K>[] buckets;
-  private float loadFactor = 0.75f;
-  public Hashtable(int capacity, float loadFactor) { this(capacity); this.loadFactor = loadFactor; }
-  public Hashtable() { this(11); }
-  public Hashtable(int capacity) { if (capacity < 0) throw new IllegalArgumentException("Illegal Capacity: " + capacity); buckets = new List[Math.max(capacity, 1)]; }
-  public Hashtable(Map<? extends K, ? extends V> other) { this(Math.max(2 * other.size(), 11)); putAll(other); }
-  private List<K> getBucket(Object key) {
-    int index = (key.hashCode() & Integer.MAX_VALUE) % buckets.length;
-    return buckets[index] == null ? buckets[index] = new LinkedList<>() : buckets[index];
-  }
-  private List<K> listKeys() {
-    List<K> keys = new ArrayList<>();
-    for (int index = buckets.length - 1; index >= 0; index--) if (buckets[index] != null) keys.addAll(buckets[index]);
-    return keys;
-  }
-  Entry<K, V> findEntry(Object key) { return ((HashMap<K, V>) entries).findEntry(Helpers.dereference(key)); }
-  public boolean containsValue(Object value) { return entries.containsValue(Objects.requireNonNull(value)); }
-  // Unlike the iterators, this starts at the first bucket.
-  public void forEach(BiConsumer<? super K, ? super V> action) { for (List<K> bucket : buckets) if (bucket != null) for (K key : bucket) action.accept(key, get(key)); }
-  public int size() { return entries.size(); }
-  public V put(K key, V value) {
-    Objects.requireNonNull(value);
-    if (containsKey(key)) return entries.put(key, value);
-    if (size() >= (int) (buckets.length * loadFactor)) {
-      List<K> keys = listKeys();
-      buckets = new List[2 * buckets.length + 1];
-      for (K other : keys) getBucket(other).add(0, other);
-    }
-    getBucket(key).add(0, key);
-    return entries.put(key, value);
-  }
-  public V remove(Object key) { getBucket(key).remove(key); return entries.remove(key); }
-  public boolean contains(Object value) { return containsValue(value); }
-  public Object clone() {
-    Hashtable<K, V> copy = new Hashtable<>(buckets.length, loadFactor);
-    copy.entries.putAll(entries);
-    for (K key : listKeys()) copy.getBucket(key).add(key);
-    return copy;
-  }
-  public Enumeration<K> keys() { return Collections.enumeration(keySet()); }
-  public Enumeration<V> elements() { return Collections.enumeration(values()); }
-  public Set<Entry<K, V>> entrySet() { return createEntrySet(() -> new MappedIterator<K, Entry<K, V>>(new SnapshotIterator<K>((K[]) listKeys().toArray(), key -> remove(key)), this::findEntry)); }
 }
 `;

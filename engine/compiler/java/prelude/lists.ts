@@ -104,6 +104,11 @@ abstract class GrowableList<E> extends AbstractList<E> implements RandomAccess, 
     return true;
   }
   public Iterator<E> iterator() { return new ArrayIterator<>(this); }
+  public void forEach(Consumer<? super E> action) {
+    int expectedModCount = modCount;
+    super.forEach(action);
+    if (modCount != expectedModCount) throw new ConcurrentModificationException();
+  }
   public void clear() { modCount++; Native.asList(items).length = 0; }
   public Object[] toArray() { return items.clone(); }
   public void sort(Comparator<? super E> order) { Arrays.sort(items, order); modCount++; }
@@ -173,7 +178,7 @@ public class Vector<E> extends GrowableList<E> implements Serializable {
     if (start >= size()) throw new IndexOutOfBoundsException(start + " >= " + size());
     return subList(0, Math.max(0, start + 1)).lastIndexOf(item);
   }
-  public void addElement(E item) { add(item); }
+  public void addElement(E item) { ensureCapacity(size() + 1); super.add(item); }
   public E elementAt(int index) { checkElementIndex(index, size(), " >= "); return get(index); }
   public E firstElement() { if (isEmpty()) throw new NoSuchElementException(); return get(0); }
   public E lastElement() { firstElement(); return get(size() - 1); }
@@ -182,11 +187,17 @@ public class Vector<E> extends GrowableList<E> implements Serializable {
   public boolean removeElement(Object item) { return remove(item); }
   public void removeElementAt(int index) { checkElementIndex(index, size(), " >= "); remove(index); }
   public void removeAllElements() { clear(); }
-  public Enumeration<E> elements() { return Collections.enumeration(this); }
+  public Enumeration<E> elements() {
+    return new Enumeration<E>() {
+      private int index;
+      public boolean hasMoreElements() { return index < size(); }
+      public E nextElement() { if (!hasMoreElements()) throw new NoSuchElementException("Vector Enumeration"); return items[index++]; }
+    };
+  }
 }
 
 public class Stack<E> extends Vector<E> {
-  public E push(E item) { add(item); return item; }
+  public E push(E item) { addElement(item); return item; }
   public E peek() { if (items.length == 0) throw new EmptyStackException(); return items[items.length - 1]; }
   public E pop() { peek(); modCount++; return Native.asList(items).pop(); }
   public boolean empty() { return isEmpty(); }
@@ -213,6 +224,7 @@ final class ArrayView<E> extends AbstractList<E> implements RandomAccess {
   public int size() { return items.length; }
   public E get(int index) { return items[index]; }
   public E set(int index, E item) { E old = items[index]; items[index] = item; return old; }
-  public Iterator<E> iterator() { return new SnapshotIterator<E>(items, item -> { throw new UnsupportedOperationException("remove"); }); }
+  public void clear() { removeRange(0, size()); }
+  public Iterator<E> iterator() { return new SnapshotIterator<E>(items, item -> { throw new UnsupportedOperationException("remove"); }, this::size); }
 }
 `;

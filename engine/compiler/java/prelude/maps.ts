@@ -134,7 +134,7 @@ class KeySet<E> extends AbstractSet<E> {
   public boolean isEmpty() { return map.isEmpty(); }
   public boolean contains(Object item) { return map.containsKey(item); }
   public boolean add(E item) { return ownsMap ? map.put(item, true) == null : super.add(item); }
-  public boolean remove(Object item) { int oldSize = size(); map.remove(item); return size() != oldSize; }
+  public boolean remove(Object item) { int oldSize = map.size(); map.remove(item); return map.size() != oldSize; }
   public void clear() { map.clear(); }
   public Iterator<E> iterator() { return new MappedIterator<>(map.entrySet().iterator(), Map.Entry::getKey); }
 }

@@ -17,6 +17,7 @@ final class Native {
   static native boolean isJavaArray(Object value, String storage);
   static native String findTypedArrayName(Object value);
   static native boolean canStoreInJavaArray(Object array, Object value);
+  static native boolean canCopyJavaElements(Object source, int start, int count, Object target);
   static native <T> T copyJavaArrayClass(Object source, T copy);
   static native RuntimeClass getClassOf(Object value);
   static native RuntimeClass getBaseClass(RuntimeClass type);

@@ -103,12 +103,21 @@ function writeSmallInteger(type: string, bitCount: number): string {
 }`;
 }
 
+const FLOAT_MEMBERS = `public Float(double value) { this((float) value); }
+  // The text decides where its nearest double lies halfway between two floats.
+  private static float roundOnce(String text, double nearest) {
+    float rounded = (float) nearest, other = Math.nextAfter(rounded, nearest);
+    if (rounded == other || !isFinite(rounded) || (double) rounded + other != 2 * nearest) return rounded;
+    int side = new BigDecimal(text.trim().replaceFirst("[fFdD]$", "")).compareTo(new BigDecimal(nearest));
+    return side == 0 ? rounded : side > 0 ? Math.max(rounded, other) : Math.min(rounded, other);
+  }`;
+
 function writeFloat(type: string, bitCount: number, limits: string): string {
   const box = getBoxName(type);
   const bits = bitCount === 32 ? 'int' : 'long';
   return `public final class ${box} extends Number implements Comparable<${box}> {
   ${writeBoxMembers(type, false)}
-  ${type === 'float' ? 'public Float(double value) { this((float) value); }' : ''}
+  ${type === 'float' ? FLOAT_MEMBERS : ''}
   ${writeArithmetic(type)}
   public static final ${type} ${limits}, NaN = 0f / 0, POSITIVE_INFINITY = 1f / 0, NEGATIVE_INFINITY = -1f / 0;
   public static final int SIZE = ${bitCount}, BYTES = ${bitCount / 8};
@@ -116,8 +125,10 @@ function writeFloat(type: string, bitCount: number, limits: string): string {
   public static ${type} parse${box}(String text) {
     if (text.isBlank()) throw new NumberFormatException("empty String");
     Object value = Native.parseFloat64(text.trim().replaceAll("(?<=[\\\\d.])[fFdD]$", ""));
+    if (value == null && text.matches("(?i)\\\\s*[-+]?0x.*p.*")) Native.throwFault("unsupported", "parsing a hexadecimal floating-point number");
+    if (value != null && !isFinite((${type}) Native.readDouble(value)) && !text.matches(".*(\\\\d|NaN|Infinity).*\\\\s*")) value = null;
     if (value == null) throw new NumberFormatException(text.matches("[-+]?\\\\d*\\\\.\\\\d*\\\\..*") ? "multiple points" : "For input string: \\"" + text.trim() + '"');
-    return (${type}) Native.readDouble(value);
+    return ${type === 'float' ? 'roundOnce(text, Native.readDouble(value))' : 'Native.readDouble(value)'};
   }
   public static String toHexString(${type} value) {
     if (!isFinite(value)) return "" + value;
@@ -157,6 +168,7 @@ public abstract class Number implements Serializable {
     if (radix < 2 || radix > 36) throw new NumberFormatException("radix " + radix + (radix < 2 ? " less than Character.MIN_RADIX" : " greater than Character.MAX_RADIX"));
     Object parsed = Native.parseInteger(text, radix);
     NativeInteger value = Native.readNativeInteger(parsed);
+    if (parsed == null && text.chars().anyMatch(c -> c >= 128 && Character.isDigit(c))) Native.throwFault("unsupported", "the value of a digit outside ASCII");
     if (minimum == 0 && (text.isEmpty() || text.startsWith("-") || (parsed != null && value > maximum))) throw new NumberFormatException().withUnknownMessage();
     if (parsed == null || value < minimum || value > maximum) throw new NumberFormatException("For input string: \"" + text + '"' + (radix == 10 ? "" : " under radix " + radix));
     return value;

@@ -138,6 +138,7 @@ public final class System {
   public static void arraycopy(Object source, int sourceIndex, Object target, int targetIndex, int length) {
     if (Math.min(Math.min(sourceIndex, targetIndex), length) < 0 || length > Native.getLength(source) - sourceIndex || length > Native.getLength(target) - targetIndex)
       throw new ArrayIndexOutOfBoundsException().withUnknownMessage();
+    if (!Native.canCopyJavaElements(source, sourceIndex, length, target)) throw new ArrayStoreException().withUnknownMessage();
     Native.copyElements(source, sourceIndex, target, targetIndex, length);
   }
 }

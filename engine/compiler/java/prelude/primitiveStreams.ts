@@ -6,7 +6,7 @@ function writeRanges({ type, prefix }: StreamType): string {
   return `public static ${prefix}Stream range(${type} start, ${type} end) { return start >= end ? empty() : rangeClosed(start, end - 1); }
   public static ${prefix}Stream rangeClosed(${type} start, ${type} last) {
     long count = Math.max(0, (long) last - start + 1);
-    return new ${prefix}Stream(iterate(start, value -> value + 1).items.limit(count).withSize(() -> count));
+    return new ${prefix}Stream(iterate(start, value -> value + 1).items.limit(count).withSize(() -> count).withOrder(true));
   }`;
 }
 

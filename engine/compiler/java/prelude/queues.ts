@@ -20,9 +20,13 @@ public class LinkedList<E> extends AbstractList<E> implements Deque<E>, Cloneabl
   public int size() { return count; }
   public E get(int index) { checkPosition(index, count); return slots[findSlot(index)]; }
   public E set(int index, E item) { E old = get(index); slots[findSlot(index)] = item; return old; }
-  public boolean add(E item) { prepareInsertion(); slots[findSlot(count++)] = item; return true; }
+  // As on the JVM, a subclass that overrides add sees only offer call it.
+  private void append(E item) { prepareInsertion(); slots[findSlot(count++)] = item; }
+  public boolean add(E item) { append(item); return true; }
+  public boolean offer(E item) { return add(item); }
+  public boolean addAll(Collection<? extends E> items) { for (Object item : items.toArray()) append((E) item); return !items.isEmpty(); }
   public void addFirst(E item) { prepareInsertion(); slots[head = findSlot(-1)] = item; count++; }
-  public void addLast(E item) { add(item); }
+  public void addLast(E item) { append(item); }
   public E peekFirst() { return count == 0 ? null : slots[head]; }
   public E peekLast() { return count == 0 ? null : slots[findSlot(count - 1)]; }
   public E pollFirst() { if (count == 0) return null; head = findSlot(1); return takeSlot(findSlot(-1)); }
@@ -132,16 +136,22 @@ public class PriorityQueue<E> extends AbstractQueue<E> implements Serializable {
     restoreHeap();
     return size() != oldSize;
   }
-  public Iterator<E> iterator() { return new SnapshotIterator<>(heap.clone(), item -> remove(item)); }
+  public Iterator<E> iterator() { return new SnapshotIterator<>(heap.clone(), item -> remove(item), this::size); }
 }
 
+// It notices a modification by the size of its collection.
 final class SnapshotIterator<E> implements Iterator<E> {
   private final E[] items;
   private final Consumer<E> removeItem;
-  private int cursor;
-  SnapshotIterator(E[] items, Consumer<E> removeItem) { this.items = items; this.removeItem = removeItem; }
-  public boolean hasNext() { return cursor < items.length; }
-  public E next() { if (!hasNext()) throw new NoSuchElementException(); return items[cursor++]; }
-  public void remove() { if (cursor == 0) throw new IllegalStateException(); removeItem.accept(items[cursor - 1]); }
+  private final IntSupplier getSize;
+  private int cursor, expectedSize;
+  SnapshotIterator(E[] items, Consumer<E> removeItem, IntSupplier getSize) { this.items = items; this.removeItem = removeItem; this.getSize = getSize; expectedSize = items.length; }
+  public boolean hasNext() { return cursor - items.length < getSize.getAsInt() - expectedSize; }
+  public E next() {
+    if (getSize.getAsInt() != expectedSize) throw new ConcurrentModificationException();
+    if (!hasNext()) throw new NoSuchElementException();
+    return items[cursor++];
+  }
+  public void remove() { if (cursor == 0) throw new IllegalStateException(); removeItem.accept(items[cursor - 1]); expectedSize--; }
 }
 `;

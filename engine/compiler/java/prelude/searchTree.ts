@@ -27,6 +27,8 @@ final class SearchTree<K, V> {
   final Comparator<? super K> order;
   TreeNode<K, V> root;
   int size, modCount;
+  // The key under which the latest node was inserted, before any rotation.
+  K latestParentKey;
   SearchTree(Comparator<? super K> order) { this.order = order; }
 
   TreeNode<K, V> findNode(Object key) {
@@ -62,7 +64,7 @@ final class SearchTree<K, V> {
     }
     TreeNode<K, V> added = new TreeNode<K, V>(key, value, parent);
     if (parent == null) root = added;
-    else parent.setChild(comparison > 0, added);
+    else { parent.setChild(comparison > 0, added); latestParentKey = parent.key; }
     balanceInsertion(added);
     size++;
     modCount++;

@@ -95,7 +95,23 @@ public class TreeMap<K, V> extends AbstractMap<K, V> implements NavigableMap<K, 
   }
   public boolean isEmpty() { return low == null && high == null ? tree.size == 0 : findEnd(false) == null; }
   public Comparator<? super K> comparator() { return isDescending ? Collections.reverseOrder(tree.order) : tree.order; }
-  public V put(K key, V value) { if (!isInRange(key, false)) throw new IllegalArgumentException("key out of range"); return tree.put(key, value); }
+  public V put(K key, V value) { return store(key, value); }
+  private V store(K key, V value) { if (!isInRange(key, false)) throw new IllegalArgumentException("key out of range"); return tree.put(key, value); }
+  // Like the JVM's, these call no method that a subclass overrides.
+  private V findValue(K key) { Entry<K, V> entry = findEntry(key); return entry == null ? null : entry.getValue(); }
+  public V putIfAbsent(K key, V value) { V old = findValue(key); return old != null ? old : store(key, value); }
+  public V computeIfAbsent(K key, Function<? super K, ? extends V> function) {
+    V value = findValue(key);
+    if (value == null && (value = requireUnchanged(tree.modCount, function.apply(key))) != null) store(key, value);
+    return value;
+  }
+  private V requireUnchanged(int expectedModCount, V value) { if (tree.modCount != expectedModCount) throw new ConcurrentModificationException(); return value; }
+  public V compute(K key, BiFunction<? super K, ? super V, ? extends V> function) {
+    V value = requireUnchanged(tree.modCount, function.apply(key, findValue(key)));
+    if (value == null) removeNode((TreeNode<K, V>) findEntry(key));
+    else store(key, value);
+    return value;
+  }
   public V remove(Object key) { Entry<K, V> removed = removeNode((TreeNode<K, V>) findEntry(key)); return removed == null ? null : removed.getValue(); }
   private Entry<K, V> removeNode(TreeNode<K, V> node) { Entry<K, V> entry = copyEntry(node); if (node != null) tree.remove(node); return entry; }
   public void clear() { if (low == null && high == null) tree.clear(); else while (pollFirstEntry() != null) {} }
@@ -164,6 +180,7 @@ public class TreeSet<E> extends KeySet<E> implements NavigableSet<E>, Cloneable,
   public TreeSet(Collection<? extends E> items) { this(); addAll(items); }
   public TreeSet(SortedSet<E> items) { this(items.comparator()); addAll(items); }
   public Comparator<? super E> comparator() { return sorted.comparator(); }
+  public Stream<E> stream() { return super.stream().withOrder(comparator() == null); }
   public E first() { return sorted.firstKey(); }
   public E last() { return sorted.lastKey(); }
   ${writeEach(NEIGHBORS, ([name]) => `public E ${name}(E item) { return sorted.${name}Key(item); }`)}

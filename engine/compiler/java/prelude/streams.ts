@@ -29,6 +29,9 @@ public final class Stream<T> implements AutoCloseable {
   private LongSupplier getSize;
   private Stream(Supplier<Object> source) { this.source = source; }
   Stream<T> withSize(LongSupplier size) { getSize = size; return this; }
+  // Set while the elements are known to be in their natural order. sorted() then buffers nothing, as on the JVM.
+  private boolean isSorted;
+  Stream<T> withOrder(boolean isKnownSorted) { isSorted = isKnownSorted; return this; }
   private Supplier<Object> takeSource() {
     if (source == null) throw new IllegalStateException("stream has already been operated upon or closed");
     Supplier<Object> taken = source;
@@ -54,11 +57,13 @@ public final class Stream<T> implements AutoCloseable {
     return new Stream<T>(() -> latest[0] = latest[0] == END ? seed : next.apply((T) latest[0]));
   }
   public static <T> Stream<T> iterate(T seed, Predicate<? super T> hasNext, UnaryOperator<T> next) { return iterate(seed, next).takeWhile(hasNext); }
-  public static <T> Stream<T> concat(Stream<? extends T> first, Stream<? extends T> second) { return of(first, second).flatMap(part -> part); }
+  public static <T> Stream<T> concat(Stream<? extends T> first, Stream<? extends T> second) {
+    return of(first, second).<T>flatMap(part -> part).withSize(first.getSize == null || second.getSize == null ? null : () -> first.getSize.getAsLong() + second.getSize.getAsLong());
+  }
 
   public Stream<T> filter(Predicate<? super T> test) {
     Supplier<Object> items = takeSource();
-    return new Stream<T>(() -> { Object item; do item = items.get(); while (item != END && !test.test((T) item)); return item; });
+    return new Stream<T>(() -> { Object item; do item = items.get(); while (item != END && !test.test((T) item)); return item; }).withOrder(isSorted);
   }
   public <R> Stream<R> map(Function<? super T, ? extends R> function) {
     Supplier<Object> items = takeSource();
@@ -82,9 +87,9 @@ public final class Stream<T> implements AutoCloseable {
     }) => `public ${prefix}Stream mapTo${prefix}(To${prefix}Function<? super T> function) { return new ${prefix}Stream(map(function::applyAs${prefix})); }
   public ${prefix}Stream flatMapTo${prefix}(Function<? super T, ? extends ${prefix}Stream> function) { return new ${prefix}Stream(flatMap(item -> { ${prefix}Stream part = function.apply(item); return part == null ? null : part.boxed(); })); }`,
   )}
-  public Stream<T> peek(Consumer<? super T> action) { return map(item -> { action.accept(item); return item; }); }
+  public Stream<T> peek(Consumer<? super T> action) { return map(item -> { action.accept(item); return item; }).withOrder(isSorted); }
   public Stream<T> distinct() { return filter(new HashSet<T>()::add); }
-  public Stream<T> sorted() { return sorted(null); }
+  public Stream<T> sorted() { return isSorted ? peek(item -> {}) : sorted(null).withOrder(true); }
   public Stream<T> sorted(Comparator<? super T> order) {
     return Stream.<T>from(() -> { List<T> items = collectList(); items.sort(order); return items.iterator(); }).withSize(getSize);
   }
@@ -92,12 +97,12 @@ public final class Stream<T> implements AutoCloseable {
     if (count < 0) throw new IllegalArgumentException("" + count);
     Supplier<Object> items = takeSource();
     double[] remaining = {count};
-    return new Stream<T>(() -> remaining[0]-- > 0 ? items.get() : END);
+    return new Stream<T>(() -> remaining[0]-- > 0 ? items.get() : END).withSize(getSize == null ? null : () -> Math.min(count, getSize.getAsLong())).withOrder(isSorted);
   }
   public Stream<T> skip(long count) {
     if (count < 0) throw new IllegalArgumentException("" + count);
     double[] remaining = {count};
-    return filter(item -> remaining[0]-- <= 0);
+    return filter(item -> remaining[0]-- <= 0).withSize(getSize == null ? null : () -> Math.max(0, getSize.getAsLong() - count));
   }
   public Stream<T> takeWhile(Predicate<? super T> test) {
     Supplier<Object> items = takeSource();

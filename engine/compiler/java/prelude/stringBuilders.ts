@@ -21,7 +21,10 @@ function writeBuilder(name: string): string {
   public ${name} insert(int index, ${type} value) { return insertText(index, String.valueOf(value)); }`,
   )}
   public ${name} append(CharSequence value) { return append("" + value); }
-  public ${name} append(CharSequence value, int start, int end) { return append(value.subSequence(start, end)); }
+  public ${name} append(CharSequence value, int start, int end) {
+    if (start < 0 || start > end || end > value.length()) throw new IndexOutOfBoundsException("start " + start + ", end " + end + ", length " + value.length());
+    return append(value.subSequence(start, end));
+  }
   public ${name} append(char[] value, int start, int count) {
     if (start < 0 || count < 0 || start + count > value.length) throw new IndexOutOfBoundsException("start " + start + ", end " + (start + count) + ", length " + value.length);
     return append(String.valueOf(value, start, count));
@@ -59,7 +62,7 @@ function writeBuilder(name: string): string {
   }
   public int length() { return text.length(); }
   public int codePointAt(int index) { return text.codePointAt(index); }
-  public void getChars(int start, int end, char[] target, int targetIndex) { text.getChars(start, end, target, targetIndex); }
+  public void getChars(int start, int end, char[] target, int targetIndex) { checkRange(start, end); text.getChars(start, end, target, targetIndex); }
   public int indexOf(String part) { return text.indexOf(part); }
   public int indexOf(String part, int start) { return text.indexOf(part, start); }
   public int lastIndexOf(String part) { return text.lastIndexOf(part); }

@@ -5,6 +5,7 @@ import type {
   StatementSyntax,
   TypeSyntax,
 } from '../../classModel/syntaxTree';
+import { evaluate, requireNonNull } from '../../ir/builders';
 import { parseCommonStatement, parseParenthesized } from '../../syntax/parseCommonStatement';
 import { bindResource } from '../binding/exceptions';
 import { bindLocalClass } from '../binding/localClasses';
@@ -98,6 +99,7 @@ function parseFor(parser: JavaParser, start: number): StatementSyntax {
 
 function parseCatch(parser: JavaParser): CatchClause {
   const { start } = parser.advance();
+  parser.fileIndex.hasCatchClause = true;
   const head = parseParenthesized(parser, () => {
     parseModifiers(parser);
     return {
@@ -165,6 +167,21 @@ function parseAssertion(parser: JavaParser, start: number): StatementSyntax {
   };
 }
 
+/** There is one thread, so the lock is only evaluated. */
+function parseSynchronized(parser: JavaParser, start: number): StatementSyntax {
+  const lock = parseParenthesized(parser, () => parser.parseExpression());
+  const evaluation: StatementSyntax = {
+    kind: 'custom',
+    bind: (binder) => [evaluate(requireNonNull(binder.bindValue(lock).code))],
+    ...parser.getSpanFrom(start),
+  };
+  return {
+    kind: 'block',
+    statements: [evaluation, parser.parseBlock()],
+    ...parser.getSpanFrom(start),
+  };
+}
+
 function parseKeywordStatement(parser: JavaParser): StatementSyntax | null {
   const { start } = parser.current;
   if (parser.accept('for')) return parseFor(parser, start);
@@ -183,11 +200,7 @@ function parseKeywordStatement(parser: JavaParser): StatementSyntax | null {
     parser.expect(';');
     return toStatement({ kind: 'throw', operand, ...parser.getSpanFrom(start) });
   }
-  // There is one thread, so a lock has no effect.
-  if (parser.accept('synchronized')) {
-    parseParenthesized(parser, () => parser.parseExpression());
-    return parser.parseBlock();
-  }
+  if (parser.accept('synchronized')) return parseSynchronized(parser, start);
   const isYield =
     parser.isAt('yield') && !['=', '.', '[', '++', '--'].some((text) => parser.isAt(text, 1));
   return isYield && parser.accept('yield') ? parseYieldedValue(parser) : null;

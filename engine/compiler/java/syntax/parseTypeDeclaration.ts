@@ -1,7 +1,7 @@
 import type { FieldSyntax, MemberSyntax, TypeSyntax } from '../../classModel/syntaxTree';
 import type { Span } from '../../diagnostics/SourceFile';
 import { DEFERRED_BODY, parseDeferredBody } from '../../syntax/deferredBodies';
-import { bindBaseInitialization } from '../binding/creation';
+import { bindSupertypeInitialization } from '../binding/staticInitialization';
 import type { JavaClass, JavaCreation } from './javaNodes';
 import { createNamedType, ENCLOSING_FIELD_NAME } from './javaNodes';
 import type { JavaParser } from './JavaParser';
@@ -93,7 +93,7 @@ function parseTypeList(parser: JavaParser, keyword: string): TypeSyntax[] {
     : [];
 }
 
-/** A class with static initializers initializes its base class before them. */
+/** A class with static initializers initializes its supertypes before them. */
 function createBaseInitializers(members: readonly MemberSyntax[], { start }: Span): FieldSyntax[] {
   const hasInitializer = members.some(
     (member) => member.kind === 'field' && member.initializer && member.modifiers.has('static'),
@@ -101,7 +101,7 @@ function createBaseInitializers(members: readonly MemberSyntax[], { start }: Spa
   return hasInitializer
     ? [
         createInitializerBlock(
-          { kind: 'custom', start, end: start, bind: bindBaseInitialization },
+          { kind: 'custom', start, end: start, bind: bindSupertypeInitialization },
           true,
         ),
       ]
@@ -198,10 +198,9 @@ function parseTypeDeclaration(
   if (parser.isAt(DEFERRED_BODY)) return deferMembers(parser, header, owner);
   const members = [...header.members, ...parseBody(parser, owner, binaryName as string, isEnum)];
   const [base] = baseTypes;
-  if (isClass && base?.kind === 'name' && !interfaceTypes?.includes(base)) {
+  if (isClass && base?.kind === 'name' && !interfaceTypes?.includes(base))
     recordSubclass(parser, base.name.text, name.text, members);
-    members.unshift(...createBaseInitializers(members, name));
-  }
+  if (isClass && base) members.unshift(...createBaseInitializers(members, name));
   return {
     ...header,
     modifiers: new Set([...header.modifiers, ...(isEnum ? listEnumModifiers(members) : [])]),

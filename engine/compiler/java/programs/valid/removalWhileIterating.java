@@ -23,6 +23,10 @@ public class Main {
         for (int item : (Iterable<Integer>) () -> shared) shared.remove();
         System.out.println(shared.hasNext());
         attempt(() -> Arrays.asList(1, 2).removeIf(item -> item > 1));
+        Queue<Integer> heap = new PriorityQueue<>(List.of(1, 2));
+        attempt(() -> { for (int item : heap) heap.add(item); });
+        Map<Integer, Integer> table = new Hashtable<>(new TreeMap<>(Map.of(1, 1, 2, 2)));
+        attempt(() -> { for (int key : table.keySet()) table.put(key + 10, 0); });
         attempt(() -> List.of(1).contains(null));
     }
 }
