@@ -19,6 +19,10 @@ describe('an unsupported construct is an error that names it', () => {
   test.each([
     ['union Value { int whole; bool flag; };', 'union { bool flag; }'],
     ['volatile int* address;', 'volatile T*'],
+    [
+      'struct Lock { ~Lock() {} }; int main() { Lock&& lock = static_cast<Lock&&>(Lock()); }',
+      'A reference to a part or a cast of a temporary with a destructor',
+    ],
     ['auto text = L"wide";', 'L"…"'],
     ['int main() { std::ifstream file("a"); }', 'std::ifstream'],
     ['int main() { std::thread worker; }', 'std::thread'],

@@ -72,7 +72,7 @@ function dispatchAsOwner(
   isSubobject: Expression,
 ): Statement[] {
   const { self, owner } = getSelf(context);
-  if (!context.frame.exposesThis || owner.overriders.size === 0) return body;
+  if (body.length === 0 || owner.overriders.size === 0) return body;
   context.compilation.allocatedClasses.add(owner);
   const previous = createLocal();
   const replaceClass = (value: Expression) =>
@@ -232,7 +232,10 @@ export function bindConstructorBody(
         .map(bindStep);
   const body = nestSteps(fieldSteps, bindStatements(context, node.body ?? []));
   return [
-    ...nestSteps(baseSteps, dispatchAsOwner(context, body, isSubobject)),
+    ...nestSteps(
+      baseSteps,
+      context.frame.exposesThis ? dispatchAsOwner(context, body, isSubobject) : body,
+    ),
     { kind: 'return', value: self.code },
   ];
 }
@@ -243,13 +246,20 @@ export function bindDestructorBody(
   isSubobject: Expression,
 ): Statement[] {
   const { owner } = getSelf(context);
-  const body = dispatchAsOwner(context, bindStatements(context, node.body ?? []), isSubobject);
-  const finalizer = [...listBases(owner), ...owner.fields]
-    .reverse()
-    .flatMap((part) => destroyPart(context, part, isSubobject));
-  return body.length > 0 && finalizer.length > 0
-    ? [{ kind: 'try', body, finalizer }]
-    : [...body, ...finalizer];
+  const appendDestruction = (
+    body: Statement[],
+    parts: (ClassSymbol | FieldSymbol)[],
+  ): Statement[] => {
+    const finalizer = [...parts]
+      .reverse()
+      .flatMap((part) => destroyPart(context, part, isSubobject));
+    return body.length > 0 && finalizer.length > 0
+      ? [{ kind: 'try', body, finalizer }]
+      : [...body, ...finalizer];
+  };
+  // Any of this code can reach the object through a pointer that was stored earlier.
+  const body = appendDestruction(bindStatements(context, node.body ?? []), owner.fields);
+  return appendDestruction(dispatchAsOwner(context, body, isSubobject), listBases(owner));
 }
 
 export function bindDefaultedAssignment(

@@ -215,6 +215,8 @@ export function declareFunction(
       : listDeclaredFunctions(homeScope, symbol.name).find(
           (candidate) => isOwn(candidate) && hasSameParameters(context, candidate, symbol),
         );
+  symbol.isHiddenFriend = isFriend;
+  if (existing && !isFriend) existing.isHiddenFriend = false;
   if (existing) redeclareFunction(context, existing, symbol);
   else if (qualifiedScope) fail(context, 'cppNoMatchingDeclaration', { name: node.token.text });
   else addFunction({ ...context, scope: homeScope }, symbol);

@@ -79,8 +79,9 @@ function checkInheritance(
 export function listVisibleFunctions(functions: FunctionSymbol[], use: CppToken): FunctionSymbol[] {
   if (isPreludeToken(use)) return functions;
   const earlier = functions.filter(
-    ({ membership, node }) =>
-      membership || node.token.file !== use.file || node.token.start <= use.start,
+    ({ membership, node, isHiddenFriend }) =>
+      !isHiddenFriend &&
+      (membership || node.token.file !== use.file || node.token.start <= use.start),
   );
   return earlier.length > 0 ? earlier : functions;
 }

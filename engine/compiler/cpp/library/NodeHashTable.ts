@@ -32,20 +32,23 @@ const BUCKET_COUNTS =
     .split(/\s+/)
     .map(Number);
 
+const MAX_DIRECT_KEY = 0x7fffffff;
+
 function getHash(key: LookupKey): number | bigint {
   if (typeof key === 'string') return hashText(key);
-  return Number(key) >= 0 && Number(key) <= 0x7fffffff
+  return Number(key) >= 0 && Number(key) <= MAX_DIRECT_KEY
     ? Number(key)
     : BigInt.asUintN(64, BigInt(key));
 }
 
 /**
- * The storage of the unordered containers. Lookup uses a `Map`. The buckets only decide where a node
- * goes in the list, so that iteration has the order of libstdc++, which programs print.
+ * The storage of the unordered containers. Lookup uses a `Map`. The buckets decide where a node goes
+ * in the list, so that iteration has the order of libstdc++, which programs print.
  */
 export class NodeHashTable extends NodeList {
   bucketCount = 1;
   private countLimit = 0;
+  private hasAlikeNodes = false;
   /** The first node of each bucket. */
   private buckets: (HashNode | undefined)[] = [undefined];
   private readonly nodesByKey = new Map<LookupKey, HashNode>();
@@ -55,6 +58,12 @@ export class NodeHashTable extends NodeList {
   }
 
   find(lookupKey: LookupKey): HashNode | null {
+    // Such a key is its own hash, and its bucket usually decides the lookup faster than the `Map`.
+    if (typeof lookupKey === 'number' && lookupKey >= 0 && lookupKey <= MAX_DIRECT_KEY) {
+      const first = this.buckets[lookupKey % this.bucketCount];
+      if (first === undefined) return null;
+      if (first.lookupKey === lookupKey && !this.hasAlikeNodes) return first;
+    }
     return this.nodesByKey.get(lookupKey) ?? null;
   }
 
@@ -83,6 +92,7 @@ export class NodeHashTable extends NodeList {
   appendCopy({ lookupKey, hash }: HashNode, value: unknown): void {
     const node = this.link(Object.assign(new HashNode(value), { lookupKey, hash }), this.header);
     const first = this.find(lookupKey);
+    this.hasAlikeNodes ||= first !== null;
     if (first) [node.alike, first.alike] = [first.alike, node];
     else this.nodesByKey.set(lookupKey, node);
     this.buckets[this.getBucket(node)] ??= node;
@@ -99,7 +109,7 @@ export class NodeHashTable extends NodeList {
     if (this.buckets[bucket] === node)
       this.buckets[bucket] =
         next instanceof HashNode && this.getBucket(next) === bucket ? next : undefined;
-    let previous = this.find(lookupKey);
+    let previous = this.nodesByKey.get(lookupKey) ?? null;
     if (previous !== node) {
       while (previous && previous.alike !== node) previous = previous.alike;
       if (previous) previous.alike = alike;
@@ -127,6 +137,7 @@ export class NodeHashTable extends NodeList {
     const node = new HashNode(value);
     node.lookupKey = lookupKey;
     node.alike = this.find(lookupKey);
+    this.hasAlikeNodes ||= node.alike !== null;
     node.hash = node.alike?.hash ?? getHash(lookupKey);
     this.nodesByKey.set(lookupKey, node);
     return node;

@@ -33,3 +33,31 @@ export function forwardElements(previous: unknown[], items: unknown[], shift: nu
   Object.setPrototypeOf(previous, new Proxy([], handler));
   return items;
 }
+
+/**
+ * Moves the elements after `start + count` down to `start`, and keeps the length of `items`.
+ * V8 runs `splice` on a plain array as one memory move, but `copyWithin` element by element.
+ */
+export function shiftElementsDown(
+  items: unknown[] | Int32Array,
+  start: number,
+  count: number,
+): void {
+  if (Array.isArray(items)) for (const item of items.splice(start, count)) items.push(item);
+  else items.copyWithin(start, start + count);
+}
+
+/** Moves the last `count` elements of `items` to `start`, and the elements in between up. */
+export function rotateElementsUp(
+  items: unknown[] | Int32Array,
+  start: number,
+  count: number,
+): void {
+  if (Array.isArray(items) && count === 1) {
+    items.splice(start, 0, items.pop());
+    return;
+  }
+  const moved = items.slice(items.length - count);
+  items.copyWithin(start + count, start);
+  for (let index = 0; index < count; index++) items[start + index] = moved[index];
+}

@@ -171,6 +171,8 @@ export interface FunctionSymbol {
   selector?: Member;
   /** The base constructor that a `using` declaration made this one inherit. */
   inherited?: FunctionSymbol;
+  /** Declared only as a friend, so only argument-dependent lookup finds it. */
+  isHiddenFriend?: boolean;
   ir: IrFunction;
   state: 'declared' | 'requested' | 'bound';
 }

@@ -47,7 +47,7 @@ function writeIndexedMembers(rangeMessage: string): string {
   T* erase(const T* first, const T* last) {
     int start = first - begin(), count = last - first;
     if (count > 0) __at<T>(items, __offset() + start + count - 1);
-    if constexpr (__is_scalar<T>()) __call(items, "copyWithin", __offset() + start, __offset() + start + count);
+    if constexpr (__is_scalar<T>()) __shiftElementsDown(items, __offset() + start, count);
   else if (count > 0) for (int i = start; i + count < __count(); i++) (*this)[i] = std::move((*this)[i + count]);
   __truncate(__count() - count);
     return begin() + start;
@@ -65,11 +65,10 @@ function writeIndexedMembers(rangeMessage: string): string {
 int __find_index(const T* position) const { int index = position - begin(); if (index != __count()) (*this)[index]; return index; }
 void __shift_up(int start) { push_back(std::move(back())); for (int i = __count() - 2; i > start; i--) (*this)[i] = std::move((*this)[i - 1]); }
 T* __insert(int start, __native added) {
-  int count = __count(), added_count = __length(added);
-  __prepare(count + added_count);
+    int added_count = __length(added);
+  __prepare(__count() + added_count);
   for (int i = 0; i < added_count; i++) __append(__at<__native>(added, i));
-  __call(items, "copyWithin", __offset() + start + added_count, __offset() + start, __offset() + count);
-  for (int i = 0; i < added_count; i++) __at<__native>(items, __offset() + start + i) = __at<__native>(added, i);
+    __rotateElementsUp(items, __offset() + start, added_count);
   return begin() + start;
 }
 T* insert(const T* position, const T& value) { return emplace(position, value); }
@@ -98,6 +97,8 @@ namespace std {
 bool __isTypedArray(__native items);
 __native __resizeTypedView(__native items, int length);
 __native __copyToPlainArray(__native items);
+void __shiftElementsDown(__native items, int start, int count);
+void __rotateElementsUp(__native items, int start, int count);
 // library/typedStorage.ts describes when "items" is a typed array.
 template <class T, class Allocator = allocator<T>> class vector {
   __native items = __array();

@@ -201,6 +201,18 @@ export function declareLocal(context: Context, node: VariableNode): LocalDeclara
   }
 }
 
+/** Returns `make()` for `make().a.b`, and null if `node` is not such a chain of members. */
+function findTemporaryOwner(node: ExpressionNode): ExpressionNode | null {
+  if (node.kind !== 'member' || node.isArrow) return null;
+  return /^(call|construct)$/.test(node.object.kind)
+    ? node.object
+    : findTemporaryOwner(node.object);
+}
+
+function replaceOwner(node: ExpressionNode, owner: ExpressionNode): ExpressionNode {
+  return node.kind === 'member' ? { ...node, object: replaceOwner(node.object, owner) } : owner;
+}
+
 /** A reference to a member of a temporary keeps the whole temporary alive, so that gets a variable of its own. */
 export function splitMemberBinding(node: DeclarationNode): DeclarationNode[] {
   if (
@@ -211,13 +223,9 @@ export function splitMemberBinding(node: DeclarationNode): DeclarationNode[] {
   )
     return [node];
   const [value, other] = node.initializer.arguments;
-  if (
-    other ||
-    value?.kind !== 'member' ||
-    value.isArrow ||
-    !/^(call|construct)$/.test(value.object.kind)
-  )
-    return [node];
+  if (other || value?.kind !== 'member') return [node];
+  const temporary = findTemporaryOwner(value);
+  if (!temporary) return [node];
   const { token } = node;
   const ownerName = `(owner of ${node.name.last.text})`;
   const ownerType: TypeNode = { kind: 'rvalueReferenceType', target: { kind: 'autoType' } };
@@ -230,8 +238,8 @@ export function splitMemberBinding(node: DeclarationNode): DeclarationNode[] {
     operand: owner,
   };
   return [
-    createHiddenVariable(token, ownerName, ownerType, value.object),
-    { ...node, initializer: { ...node.initializer, arguments: [{ ...value, object }] } },
+    createHiddenVariable(token, ownerName, ownerType, temporary),
+    { ...node, initializer: { ...node.initializer, arguments: [replaceOwner(value, object)] } },
   ];
 }
 

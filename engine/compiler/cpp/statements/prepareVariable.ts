@@ -8,7 +8,7 @@ import { initialize, isCharacterLiteralFor } from '../expressions/initialization
 import { bindFullExpression, needsDestruction } from '../expressions/lifetimes';
 import { countElements } from '../expressions/listInitialization';
 import type { Context } from '../model/Compilation';
-import { fail } from '../model/Compilation';
+import { fail, failUnsupported } from '../model/Compilation';
 import type { Operand } from '../model/operands';
 import type { Type } from '../model/types';
 import {
@@ -62,6 +62,11 @@ function deduceArrayLength(context: Context, type: Type, [first]: Operand[]): Ty
         createConstant(countElements(context, type.target, first.type.items)),
       )
     : type;
+}
+
+function isPartOfTemporary(code: Expression): boolean {
+  if (code.kind === 'field') return isPartOfTemporary(code.object);
+  return code.kind === 'callLibrary' && code.name === 'registerObject';
 }
 
 function findExtendedType(context: Context, type: Type, operands: Operand[]): Type | null {
@@ -141,6 +146,11 @@ export function prepareVariable(
         operands,
       ),
     );
+    if (
+      variable.type.kind === 'reference' &&
+      operands.some(({ category, code }) => category === 'xvalue' && isPartOfTemporary(code))
+    )
+      failUnsupported(context, 'A reference to a part or a cast of a temporary with a destructor');
     variable.ownedType = findExtendedType(context, variable.type, operands) ?? variable.type;
     variable.ownedElements = findOwnedElements(context, variable.type, operands);
     const ownedListKey = variable.ownedElements && removeReference(variable.type).key;
