@@ -75,13 +75,6 @@ export class ProjectSession {
     );
   }
 
-  /** Like `addAssetContent`, and copies a file without reading it into memory. */
-  addAssetFile(contentHash: string, sourcePath: string): Promise<void> {
-    return this.writer.assetContents.addBlob(contentHash, (path) =>
-      this.fileSystem.copyFile(sourcePath, path),
-    );
-  }
-
   /** Rejects with `project.fileMissing`. A blob's path has no file extension. */
   async getAssetContentPath(asset: FileAsset): Promise<string> {
     const path = await this.writer.assetContents.findContentPath(asset.contentHash);

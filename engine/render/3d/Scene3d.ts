@@ -82,10 +82,6 @@ export class Scene3d {
     this.pendingElements.delete(key);
   }
 
-  findVisual(key: ElementKey): AnyVisual | undefined {
-    return this.visuals.get(key);
-  }
-
   /** Call it before each render, with the camera's world matrix up to date. */
   prepareFrame(camera: Camera): void {
     if (this.assetRevision !== this.assets.revision) {

@@ -492,14 +492,6 @@ export const sceneMessages = defineMessages({
     ar: 'ملف مجسّم',
   },
   picture: { en: 'Picture', es: 'Imagen', fr: 'Image', pt: 'Imagem', ru: 'Картинка', ar: 'صورة' },
-  importFile: {
-    en: 'Import a file',
-    es: 'Importar un archivo',
-    fr: 'Importer un fichier',
-    pt: 'Importar um arquivo',
-    ru: 'Импорт файла',
-    ar: 'استيراد ملف',
-  },
   floor: { en: 'Floor', es: 'Suelo', fr: 'Sol', pt: 'Chão', ru: 'Пол', ar: 'أرضية' },
   searchByName: {
     en: 'Search by name',

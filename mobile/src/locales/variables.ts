@@ -65,14 +65,6 @@ export const variableMessages = defineMessages({
     ru: 'Добавить переменную',
     ar: 'إضافة متغير',
   },
-  addVariableTo: {
-    en: 'Add variable: %{scope}',
-    es: 'Añadir variable: %{scope}',
-    fr: 'Ajouter une variable : %{scope}',
-    pt: 'Adicionar variável: %{scope}',
-    ru: 'Добавить переменную: %{scope}',
-    ar: 'إضافة متغير: %{scope}',
-  },
   newVariable: {
     en: 'New variable',
     es: 'Nueva variable',
