@@ -23,7 +23,7 @@ import { isInRange } from '../../ir/numericTypes';
 import { convertNumber } from '../../ir/operations';
 import { attachArrayClass, castArray } from './arrayTypes';
 import { boxCode, getBoxedType, getUnboxedType, unboxValue } from './boxing';
-import { relaxCast } from './uncheckedValues';
+import { relaxCast, removeCast } from './uncheckedValues';
 import { hasContainedArguments } from './wildcards';
 
 type Conversion = (code: Expression) => Expression;
@@ -101,13 +101,10 @@ export function canCast(binder: Binder, from: Type, to: Type): boolean {
 }
 
 function emitCast(binder: Binder, code: Expression, from: Type, to: Type): Expression {
-  if (to.kind === 'array') return castArray(binder, code, from, to);
-  return castValue(
-    binder.generator,
-    code,
-    binder.getConcreteType(from),
-    binder.getConcreteType(to),
-  );
+  const operand = removeCast(binder, createValue(from, code));
+  if (to.kind === 'array') return castArray(binder, operand.code, operand.type, to);
+  const [source, target] = [operand.type, to].map((type) => binder.getConcreteType(type));
+  return castValue(binder.generator, operand.code, source, target);
 }
 
 export function findConversion(

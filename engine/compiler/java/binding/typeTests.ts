@@ -21,6 +21,7 @@ import type { Expression } from '../../ir/nodes';
 import { testArrayType } from './arrayTypes';
 import { getBoxedType, getLanguageType } from './boxing';
 import { canCast } from './conversions';
+import { removeCast } from './uncheckedValues';
 
 export function bindInstanceOf(
   binder: Binder,
@@ -29,7 +30,7 @@ export function bindInstanceOf(
   name: Identifier | null,
 ): Value {
   const effects: Expression[] = [];
-  const input = captureOperand(binder.bindValue(operand), effects);
+  const input = captureOperand(removeCast(binder, binder.bindValue(operand)), effects);
   const type = binder.resolveType(typeSyntax);
   const variable = name && createLocal();
   if (name && variable) {

@@ -85,6 +85,12 @@ export function relaxCast({ generator }: Binder, code: Expression, supertype: Ty
   return unchecked ? castFromObject(generator, unchecked, supertype) : code;
 }
 
+/** Returns a generic value as the `Object` that it was before its cast, and any other as it is. */
+export function removeCast(binder: Binder, value: Value): Value {
+  const code = uncheckedCodes.get(value.code);
+  return code ? { ...value, type: binder.getRole('object'), code } : value;
+}
+
 /**
  * Casts the arguments of an override whose parameters are narrower than the erased ones. Sorting
  * can compare objects of different classes without any unchecked code.

@@ -19,6 +19,7 @@ public class Main {
         raw.add("two");
         Object second = numbers.get(1);
         System.out.println(second + " " + numbers.get(1) + " " + numbers);
+        System.out.println((numbers.get(1) instanceof Integer) + " " + (CharSequence) ((List<Runnable>) raw).get(1));
         attempt(() -> System.out.println(numbers.get(1) + 1));
         attempt(() -> { for (int number : numbers) System.out.println(number); });
         attempt(() -> { for (Object item : numbers) System.out.println(item); });
