@@ -19,7 +19,7 @@ export const POLL_INTERVAL = 1024;
 const QUICK_LOOP_POLL_INTERVAL = 2 ** 19;
 
 /** A counter whose bounds and step are smaller than this cannot wrap around. */
-const MAX_UNPOLLED_BOUND = 2 ** 30;
+const MAX_UNPOLLED_BOUND = 2 ** 29;
 
 /** What a loop needs from the emitter of its function. */
 export interface LoopHost {
@@ -110,11 +110,12 @@ export class LoopEmitter {
     const counted = findCountedLoop(node, test, assignmentCounts, isInvariant);
     if (counted) {
       const [low, high, step] = [counted.low, counted.high, counted.step].map(emit);
-      const count = step === '1' ? `${high}-${low}` : `(${high}-${low})/${step}`;
+      // A shift overestimates by at most a factor of 2, and needs no floating-point division.
+      const count = `(${high}-${low}${step === '1' ? '' : `>>31-Math.clz32(${step})`})`;
       guards.add(`${low}<=${high}&&${low}>-${MAX_UNPOLLED_BOUND}&&${high}<${MAX_UNPOLLED_BOUND}`);
       if (step !== '1') guards.add(`${step}>0&&${step}<${MAX_UNPOLLED_BOUND}`);
       guards.add(`${count}<${QUICK_LOOP_POLL_INTERVAL}`);
-      setup += `iterations+=${count}|0;`;
+      setup += `iterations+=${count};`;
     }
 
     const general = this.joinParts(node, parts, QUICK_LOOP_POLL_INTERVAL);

@@ -7,6 +7,7 @@ import {
   createIf,
   createLocal,
   evaluate,
+  NULL,
   readField,
   readVariable,
 } from '../../ir/builders';
@@ -148,17 +149,31 @@ function checkRequiredArguments(
   });
 }
 
-/** Passes an exception of a creator's static initializer to the prelude, if that has a helper for it. */
-function wrapInitializerFailure(binder: Binder, type: NamedType, body: Statement[]): Statement[] {
+/**
+ * Passes an exception of a creator's static initializer to the prelude, if that has a helper for it.
+ * Clearing `holder` brings each later use of the type here, to fail in the same way.
+ */
+function wrapInitializerFailure(
+  binder: Binder,
+  type: NamedType,
+  holder: Variable,
+  body: Statement[],
+): Statement[] {
   const [helper] = listDeclaredMethods(binder.getRole('helpers'), 'FailTypeInitializer');
   if (!helper || type.definition.isLibrary) return body;
   const variable = createLocal();
+  const cause = readVariable({ storage: 'global' });
   const failure = callFunction(
     binder.generator.getFunction({ ...helper, typeArguments: [] }),
     createConstant(binder.dialect.getRuntimeTypeName(type)),
-    readVariable(variable),
+    cause,
   );
-  return [{ kind: 'try', body, handler: { variable, body: [evaluate(failure)] } }];
+  const handler = { variable, body: [evaluate(createAssignment(cause, readVariable(variable)))] };
+  const clearHolder = createAssignment(readVariable(holder), NULL);
+  return [
+    createIf(compareWithNull('==', cause), [{ kind: 'try', body, handler }]),
+    createIf(compareWithNull('!=', cause), [clearHolder, failure].map(evaluate)),
+  ];
 }
 
 /** Binds the methods of one compilation, for the real generator or as a dry run. */
@@ -268,7 +283,7 @@ export class BodyBinder {
     ];
     initializer.body = [
       evaluate(createAssignment(object, { kind: 'newObject', class: storageClass })),
-      ...wrapInitializerFailure(binder, type, statements),
+      ...wrapInitializerFailure(binder, type, holder, statements),
       { kind: 'return', value: object },
     ];
   }

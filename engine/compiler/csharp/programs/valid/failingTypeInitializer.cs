@@ -1,5 +1,8 @@
-try { Console.WriteLine(Settings.Limit); }
-catch (TypeInitializationException error) { Console.WriteLine($"{error.Message} {error.InnerException.GetType().Name}"); }
+for (int attempt = 0; attempt < 2; attempt++)
+{
+    try { Console.WriteLine(Settings.Limit); }
+    catch (TypeInitializationException error) { Console.WriteLine($"{error.Message} {error.InnerException.GetType().Name}"); }
+}
 
 static class Settings
 {
