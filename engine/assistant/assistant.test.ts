@@ -7,6 +7,7 @@ import { answerPrompt } from './answerPrompt';
 import { Conversation } from './Conversation';
 import { MAX_TEXT_LENGTH } from './tools/projectText';
 import { listToolDefinitions, runTool } from './tools/projectTools';
+import { loadCodeReference } from './tools/loadCodeReference';
 
 const ADD_CONTROLLER = {
   action: 'set_behavior',
@@ -27,7 +28,13 @@ async function openAssistant() {
     }),
   );
   await session.close();
-  const context = { store, containerId: sceneId, language: 'en', compileProject };
+  const context = {
+    store,
+    containerId: sceneId,
+    language: 'en',
+    compileProject,
+    loadCodeReference,
+  };
   const conversation = await Conversation.open(fileSystem, session);
   const propose = (...changes) =>
     runTool(context, 'propose_changes', { summary: 'Summary', changes });

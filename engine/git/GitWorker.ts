@@ -1,4 +1,6 @@
 import type { FileDiff } from './diff/createFileDiff';
+import type { UnpackedResponse } from './pack/packfiles';
+import type { LooseObject } from './repository/looseObjects';
 
 /** The steps of Git that are too slow in JavaScript on Hermes. */
 export interface GitWorker {
@@ -7,6 +9,8 @@ export interface GitWorker {
   /** Returns a zlib stream. */
   compress(bytes: Uint8Array): Promise<Uint8Array>;
   decompress(bytes: Uint8Array): Promise<Uint8Array>;
+  createPack(objects: LooseObject[]): Promise<Uint8Array>;
+  unpackResponse(response: Uint8Array): Promise<UnpackedResponse>;
   createFileDiff(
     path: string,
     before: Uint8Array | null,

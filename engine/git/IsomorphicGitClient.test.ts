@@ -1,4 +1,4 @@
-import { symlinkSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 
 import { removeElement } from '../project/edits/elementEdits';
 import { addSoundAsset } from '../project/testing/openTestSession';
@@ -146,6 +146,59 @@ describe('a transfer', () => {
     await teammate.commitAndPush();
     creator.addSprite('Door');
     await expect(creator.commitAndPush()).rejects.toMatchObject({ code: 'git.pullFirst' });
+  });
+
+  test('reports why the remote refused a push, and keeps the commit unpushed', async () => {
+    const { repository, creator } = await shareProject(server);
+    writeFileSync(`${repository.directory}/hooks/pre-receive`, '#!/bin/sh\nexit 1', {
+      mode: 0o755,
+    });
+    creator.addSprite('Door');
+    await expect(creator.commitAndPush()).rejects.toMatchObject({
+      code: 'git.pushRefused',
+      parameters: { detail: 'pre-receive hook declined' },
+    });
+    expect((await creator.client.getStatus()).unpushedCommitCount).toBe(1);
+  });
+
+  test('sends only the objects that the remote lacks', async () => {
+    const { repository, creator } = await shareProject(server);
+    runGit(repository.directory, 'config', 'receive.unpackLimit', '1');
+    creator.writeScript('changed');
+    await creator.commitAndPush();
+    const objectLines = runGit(repository.directory, 'rev-list', '--objects', 'main~..main');
+    expect(runGit(repository.directory, 'count-objects', '-v')).toContain(
+      `in-pack: ${objectLines.split('\n').length}\n`,
+    );
+  });
+
+  test('pushes objects that are stored in a packfile', async () => {
+    const { repository, creator } = await shareProject(server);
+    runGit(repository.directory, 'repack', '-a');
+    const { fileSystem, session } = creator;
+    const objectsDirectory = `${session.filesDirectory}/.git/objects`;
+    await fileSystem.remove(objectsDirectory);
+    await fileSystem.makeDirectory(`${objectsDirectory}/pack`);
+    for (const name of readdirSync(`${repository.directory}/objects/pack`)) {
+      const bytes = readFileSync(`${repository.directory}/objects/pack/${name}`);
+      await fileSystem.writeBytes(`${objectsDirectory}/pack/${name}`, bytes);
+    }
+    const emptyRepository = server.createRepository();
+    await creator.client.setRemoteUrl(emptyRepository.url);
+    await creator.client.push();
+    expect(runGit(emptyRepository.directory, 'rev-list', '--objects', 'main')).toBe(
+      runGit(repository.directory, 'rev-list', '--objects', 'main'),
+    );
+  });
+
+  test.each([1, 2, 4])('can be repeated after write %i of a pull fails', async (index) => {
+    const { repository, creator } = await shareProject(server);
+    pushFromDesktop(repository, (directory) => writeFileSync(`${directory}/README.md`, 'Hello'));
+    creator.fileSystem.remainingWriteCount = index;
+    await expect(creator.client.pull(AUTHOR)).rejects.toThrow('ENOSPC');
+    creator.fileSystem.remainingWriteCount = Infinity;
+    await creator.pull();
+    expect(await creator.readText('README.md')).toBe('Hello');
   });
 
   test.each([

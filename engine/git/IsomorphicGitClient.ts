@@ -150,9 +150,10 @@ export class IsomorphicGitClient implements GitClient {
 
   async push(options: TransferOptions = {}): Promise<void> {
     await this.requireNoMerge();
-    if (!(await this.repository.findCommit('HEAD'))) throw new AppError('git.noCommits');
+    const headOid = await this.repository.findCommit('HEAD');
+    if (!headOid) throw new AppError('git.noCommits');
     const { url, branch } = await this.repository.getRemote();
-    await this.connect(url, options).pushBranch(branch);
+    await this.connect(url, options).pushBranch(branch, headOid);
   }
 
   async pull(author: GitAuthor, options: TransferOptions = {}): Promise<PullResult> {
@@ -177,7 +178,7 @@ export class IsomorphicGitClient implements GitClient {
   }
 
   private connect(url: string, options: TransferOptions): RemoteConnection {
-    return new RemoteConnection(this.repository, this.transport, url, options);
+    return new RemoteConnection(this.repository, this.transport, this.worker, url, options);
   }
 
   private async fetchBranchIfPresent(

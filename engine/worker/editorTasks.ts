@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
+import type { CodeReference } from '../assistant/tools/referenceText';
 import { bytesSchema } from '../channel/messages';
 import type { ProjectCompilation } from '../compiler/compileProject';
 import type { ApiReferenceSection, ScriptField } from '../compiler/languageFrontEnd';
 import type { FileDiff } from '../git/diff/createFileDiff';
+import type { UnpackedResponse } from '../git/pack/packfiles';
+import type { LooseObject } from '../git/repository/looseObjects';
 import { SCRIPT_LANGUAGES } from '../project/primitives';
 import type { ToolOutput } from '../tools/assetTool';
 import type { ModelDocument, Part } from '../tools/model/modelDocument';
@@ -36,6 +39,10 @@ export const editorTasks = {
     parameters: z.enum(SCRIPT_LANGUAGES),
     result: declareObject<ApiReferenceSection[]>(),
   },
+  loadCodeReference: {
+    parameters: z.enum(SCRIPT_LANGUAGES),
+    result: declareObject<CodeReference>(),
+  },
   createStarterSource: {
     parameters: z.object({ language: z.enum(SCRIPT_LANGUAGES), path: z.string() }),
     result: z.string(),
@@ -57,6 +64,14 @@ export const editorTasks = {
   },
   compressGitObject: { parameters: z.object({ content: bytesSchema }), result: bytesSchema },
   decompressGitObject: { parameters: z.object({ content: bytesSchema }), result: bytesSchema },
+  createGitPack: {
+    parameters: z.object({ objects: declareObject<LooseObject[]>() }),
+    result: bytesSchema,
+  },
+  unpackGitResponse: {
+    parameters: z.object({ response: bytesSchema }),
+    result: declareObject<UnpackedResponse>(),
+  },
   createFileDiff: {
     parameters: z.object({
       path: z.string(),

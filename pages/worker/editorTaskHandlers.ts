@@ -1,6 +1,8 @@
+import { loadCodeReference } from '@glowsmith/engine/assistant/tools/loadCodeReference';
 import { compileProject } from '@glowsmith/engine/compiler/compileProject';
 import { loadFrontEnd } from '@glowsmith/engine/compiler/loadFrontEnd';
 import { createFileDiff } from '@glowsmith/engine/git/diff/createFileDiff';
+import { createPack, unpackResponse } from '@glowsmith/engine/git/pack/packfiles';
 import { createStarterSource } from '@glowsmith/engine/project/edits/scriptEdits';
 import { RecordTable } from '@glowsmith/engine/project/RecordTable';
 import { localToolEncoder } from '@glowsmith/engine/tools/localToolEncoder';
@@ -15,6 +17,7 @@ export const editorTaskHandlers: WorkerTaskHandlers<keyof typeof editorTasks> = 
   listScriptFields: async ({ language, files, path }) =>
     (await loadFrontEnd(language)).listScriptFields({ files, target: 'game' }, path),
   listApiReference: async (language) => (await loadFrontEnd(language)).listApiReference(),
+  loadCodeReference,
   createStarterSource: async ({ language, path }) =>
     createStarterSource(await loadFrontEnd(language), path),
   uniteParts: ({ parts }) => [uniteParts(parts)],
@@ -22,5 +25,7 @@ export const editorTaskHandlers: WorkerTaskHandlers<keyof typeof editorTasks> = 
   ...localToolEncoder,
   compressGitObject: ({ content }) => zlibSync(content),
   decompressGitObject: ({ content }) => unzlibSync(content),
+  createGitPack: ({ objects }) => createPack(objects),
+  unpackGitResponse: ({ response }) => unpackResponse(response),
   createFileDiff: ({ path, before, after }) => createFileDiff(path, before, after),
 };

@@ -3,11 +3,15 @@ import type {
   BackgroundTaskName,
   WorkerTaskHandlers,
 } from '@glowsmith/engine/worker/workerProtocol';
+import { Buffer } from 'buffer';
 
 import { assetTaskHandlers } from './assetTaskHandlers';
 import { editorTaskHandlers } from './editorTaskHandlers';
 import { exportTaskHandlers } from './exportTaskHandlers';
 import type { TaskReply, TaskRequest } from './taskMessages';
+
+// isomorphic-git expects Node's global Buffer.
+Object.assign(globalThis, { Buffer });
 
 const handlers: WorkerTaskHandlers<BackgroundTaskName> = {
   ...assetTaskHandlers,

@@ -19,7 +19,7 @@ import {
   listProjectLines,
   listSceneLines,
 } from './projectText';
-import { listReferenceLines, REFERENCE_TOPICS } from './referenceText';
+import { listReferenceLines, type LoadCodeReference, REFERENCE_TOPICS } from './referenceText';
 
 export interface ToolContext {
   store: ProjectStore;
@@ -28,6 +28,7 @@ export interface ToolContext {
   /** The language of a proposal's diff card. */
   language: Language;
   compileProject(reader: ProjectReader): Promise<ProjectCompilation>;
+  loadCodeReference: LoadCodeReference;
 }
 
 export interface ToolResult {
@@ -115,8 +116,10 @@ const TOOLS = new Map<string, Tool>(
         topic: z.enum(REFERENCE_TOPICS),
         query: z.string().optional().describe('Keeps only the lines that contain these words.'),
       },
-      async ({ store }, { topic, query = '' }) =>
-        (await listReferenceLines(store, topic)).filter((line) => matchesQuery(query, line)),
+      async ({ store, loadCodeReference }, { topic, query = '' }) =>
+        (await listReferenceLines(store, topic, loadCodeReference)).filter((line) =>
+          matchesQuery(query, line),
+        ),
     ),
     [PROPOSE_TOOL_NAME]: {
       description:

@@ -7,13 +7,21 @@ import { environmentProperties } from '../../catalog/elements/environment';
 import { transformProperties } from '../../catalog/elements/transform';
 import type { ParameterDeclaration } from '../../catalog/gameplayDeclarations';
 import type { PropertyDeclaration, PropertySet } from '../../catalog/propertyDeclarations';
-import { loadFrontEnd } from '../../compiler/loadFrontEnd';
+import type { ApiReferenceSection } from '../../compiler/languageFrontEnd';
 import { createCatalogLabels } from '../../locales/catalog/catalogLabels';
 import type { Dimension, ScriptLanguage } from '../../project/primitives';
 import type { ProjectReader } from '../../project/ProjectReader';
 
 export const REFERENCE_TOPICS = ['properties', 'behaviors', 'blocks', 'code'] as const;
 export type ReferenceTopic = (typeof REFERENCE_TOPICS)[number];
+
+/** What only a language's compiler can produce. */
+export interface CodeReference {
+  exampleSource: string;
+  sections: ApiReferenceSection[];
+}
+
+export type LoadCodeReference = (language: ScriptLanguage) => Promise<CodeReference>;
 
 function isInDimension(declaration: { dimension?: Dimension }, dimension: Dimension): boolean {
   return (declaration.dimension ?? dimension) === dimension;
@@ -52,15 +60,16 @@ function listBlockLines(dimension: Dimension): string[] {
   );
 }
 
-async function listCodeLines(language: ScriptLanguage): Promise<string[]> {
-  const frontEnd = await loadFrontEnd(language);
+async function listCodeLines(
+  language: ScriptLanguage,
+  loadCodeReference: LoadCodeReference,
+): Promise<string[]> {
+  const { exampleSource, sections } = await loadCodeReference(language);
   return [
-    `Example script (${language}):\n${frontEnd.createStarterScript('Example')}`,
-    ...frontEnd
-      .listApiReference()
-      .flatMap(({ typeName, members }) =>
-        members.map(({ signature }) => `${typeName}: ${signature}`),
-      ),
+    `Example script (${language}):\n${exampleSource}`,
+    ...sections.flatMap(({ typeName, members }) =>
+      members.map(({ signature }) => `${typeName}: ${signature}`),
+    ),
   ];
 }
 
@@ -68,6 +77,7 @@ async function listCodeLines(language: ScriptLanguage): Promise<string[]> {
 export async function listReferenceLines(
   reader: ProjectReader,
   topic: ReferenceTopic,
+  loadCodeReference: LoadCodeReference,
 ): Promise<string[]> {
   const { dimension, scriptMode } = reader.getProject();
   const { getSetLabel } = createCatalogLabels('en');
@@ -93,6 +103,7 @@ export async function listReferenceLines(
         scriptMode === 'blocks'
           ? (reader.listRecords('script')[0]?.language ?? 'csharp')
           : scriptMode,
+        loadCodeReference,
       );
   }
 }

@@ -1,15 +1,22 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { fromByteArray } from 'base64-js';
+import { strToU8 } from 'fflate';
 import {
   Errors,
   fetch,
   getRemoteInfo2,
   type GitAuth,
-  type GitProgressEvent,
-  push,
+  type GitHttpRequest,
+  type GitHttpResponse,
+  isDescendent,
+  writeRef,
 } from 'isomorphic-git';
 
 import { AppError } from '../../errors/AppError';
 import { throwIfCancelled } from '../../errors/cancellation';
 import type { TransferOptions } from '../GitClient';
+import type { GitWorker } from '../GitWorker';
+import type { LooseObject } from '../repository/looseObjects';
 import {
   getBranchRef,
   getTrackingRef,
@@ -17,15 +24,24 @@ import {
   type Repository,
 } from '../repository/Repository';
 import type { GitTransport } from './GitTransport';
+import { listMissingObjects } from './listMissingObjects';
+import { checkPushReport, encodePushRequest } from './receivePack';
 import { getHost, getOrigin } from './remoteAddress';
 
 /** Bitbucket requires this name with an access token. Other hosts accept any. */
 const DEFAULT_USERNAME = 'x-token-auth';
 const BRANCH_REF_PREFIX = 'refs/heads/';
+const HTTP_OK = 200;
 
 export interface RemoteBranches {
   names: string[];
   defaultName: string | undefined;
+}
+
+async function readBody({ body }: GitHttpResponse): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  for await (const chunk of body ?? []) chunks.push(chunk);
+  return concatBytes(...chunks);
 }
 
 /** The network operations on one remote. Failures become AppErrors. */
@@ -33,6 +49,7 @@ export class RemoteConnection {
   constructor(
     private readonly repository: Repository,
     private readonly transport: GitTransport,
+    private readonly worker: GitWorker,
     private readonly url: string,
     private readonly options: TransferOptions,
   ) {
@@ -67,7 +84,7 @@ export class RemoteConnection {
         remoteRef: getBranchRef(branch),
         singleBranch: true,
         depth,
-        onProgress: (event) => this.reportUnpacking(event),
+        http: { request: (request) => this.requestAndUnpack(request) },
       }),
     );
     if (!fetchHead) throw new AppError('git.branchMissing', { branch });
@@ -75,17 +92,77 @@ export class RemoteConnection {
     return fetchHead;
   }
 
-  async pushBranch(branch: string): Promise<void> {
+  /** isomorphic-git's `push` would build the packfile on the calling thread. */
+  async pushBranch(branch: string, newOid: string): Promise<void> {
     const ref = getBranchRef(branch);
-    await this.runRequest(() =>
-      push({
-        ...this.repository.gitOptions,
+    const { gitOptions } = this.repository;
+    let auth: GitAuth | undefined;
+    const { refs = [] } = await this.runRequest(() =>
+      getRemoteInfo2({
         ...this.getRequestOptions(),
-        remote: REMOTE_NAME,
-        ref,
-        remoteRef: ref,
+        forPush: true,
+        protocolVersion: 1,
+        onAuthSuccess: (_url, acceptedAuth) => void (auth = acceptedAuth),
       }),
     );
+    const oldOid = refs.find((remoteRef) => remoteRef.ref === ref)?.oid;
+    if (oldOid !== newOid) {
+      if (oldOid && !(await isDescendent({ ...gitOptions, oid: newOid, ancestor: oldOid })))
+        throw new AppError('git.pullFirst');
+      const branchRefs = refs.filter((remoteRef) => remoteRef.ref.startsWith(BRANCH_REF_PREFIX));
+      const pack = await this.createPack(
+        newOid,
+        branchRefs.map(({ oid }) => oid),
+      );
+      const body = encodePushRequest({ ref, oldOid, newOid }, pack);
+      checkPushReport(await this.runRequest(() => this.postPushRequest(body, auth)), ref);
+    }
+    await writeRef({ ...gitOptions, ref: getTrackingRef(branch), value: newOid, force: true });
+  }
+
+  private async createPack(headOid: string, remoteOids: string[]): Promise<Uint8Array> {
+    const objects: LooseObject[] = [];
+    for (const oid of await listMissingObjects(this.repository, headOid, remoteOids)) {
+      throwIfCancelled(this.options.signal);
+      objects.push(await this.repository.readLooseObject(oid));
+    }
+    return this.worker.createPack(objects);
+  }
+
+  private async postPushRequest(body: Uint8Array[], auth?: GitAuth): Promise<Uint8Array> {
+    const headers: Record<string, string> = {
+      'content-type': 'application/x-git-receive-pack-request',
+      accept: 'application/x-git-receive-pack-result',
+    };
+    if (auth)
+      headers.Authorization = `Basic ${fromByteArray(strToU8(`${auth.username}:${auth.password}`))}`;
+    const response = await this.transport.createHttpClient(this.options).request({
+      url: `${this.url}/git-receive-pack`,
+      method: 'POST',
+      headers,
+      body: body as never,
+    });
+    if (response.statusCode !== HTTP_OK)
+      throw new Errors.HttpError(response.statusCode, response.statusMessage, '');
+    return readBody(response);
+  }
+
+  /**
+   * Stores the objects of a downloaded packfile, and returns the response without it. `fetch` would
+   * index it on the calling thread, and only after it has moved the tracking ref.
+   */
+  private async requestAndUnpack(request: GitHttpRequest): Promise<GitHttpResponse> {
+    const { signal, onProgress } = this.options;
+    const response = await this.transport.createHttpClient(this.options).request(request);
+    if (request.method !== 'POST' || response.statusCode !== HTTP_OK) return response;
+    onProgress?.({ phase: 'unpacking', fraction: null });
+    const { objects, remainder } = await this.worker.unpackResponse(await readBody(response));
+    for (const [index, object] of objects.entries()) {
+      throwIfCancelled(signal);
+      await this.repository.writeLooseObject(object);
+      onProgress?.({ phase: 'unpacking', fraction: (index + 1) / objects.length });
+    }
+    return { ...response, body: [remainder] as never };
   }
 
   private getRequestOptions() {
@@ -102,11 +179,6 @@ export class RemoteConnection {
     return { username: credentials.username || DEFAULT_USERNAME, password: credentials.token };
   }
 
-  private reportUnpacking({ phase, loaded, total }: GitProgressEvent): void {
-    if (phase === 'Resolving deltas')
-      this.options.onProgress?.({ phase: 'unpacking', fraction: loaded / total });
-  }
-
   private async runRequest<Result>(request: () => Promise<Result>): Promise<Result> {
     throwIfCancelled(this.options.signal);
     try {
@@ -117,13 +189,6 @@ export class RemoteConnection {
   }
 
   private convertError(error: unknown): unknown {
-    if (error instanceof Errors.PushRejectedError) return new AppError('git.pullFirst');
-    if (error instanceof Errors.GitPushError) {
-      const { refs, error: unpackError } = error.data.result;
-      return new AppError('git.pushRefused', {
-        detail: unpackError ?? Object.values(refs)[0].error,
-      });
-    }
     if (error instanceof Errors.SmartHttpError) return new AppError('git.repositoryNotFound');
     if (!(error instanceof Errors.HttpError)) return error;
     const { statusCode } = error.data;

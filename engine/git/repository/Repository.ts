@@ -3,12 +3,12 @@ import * as git from 'isomorphic-git';
 
 import { AppError } from '../../errors/AppError';
 import type { FileSystem } from '../../files/FileSystem';
-import { isSafeRelativePath, joinPath } from '../../files/paths';
+import { getParentPath, isSafeRelativePath, joinPath } from '../../files/paths';
 import type { GitAuthor, GitRemote } from '../GitClient';
 import { createGitFileSystem } from './createGitFileSystem';
 import { type FileTree, REGULAR_FILE_MODE, type TreeFile } from './FileTree';
 import type { GitWorker } from '../GitWorker';
-import { addBlobHeader } from './addBlobHeader';
+import { addObjectHeader, getLooseObjectPath, type LooseObject } from './looseObjects';
 
 export const REMOTE_NAME = 'origin';
 const REMOTE_URL_KEY = `remote.${REMOTE_NAME}.url`;
@@ -93,15 +93,9 @@ export class Repository {
 
   async readBytes(file: TreeFile): Promise<Uint8Array> {
     const { oid } = file;
-    // `git.readBlob` would inflate and hash on the calling thread. A packed object comes back inflated.
-    const { format, object } = await git.readObject({
-      ...this.gitOptions,
-      oid,
-      format: 'deflated',
-    });
-    const { buffer, byteOffset, length } = object as Uint8Array;
-    const bytes = new Uint8Array(buffer, byteOffset, length);
-    if (format !== 'deflated') return bytes;
+    // `git.readBlob` would inflate and hash on the calling thread.
+    const { isCompressed, bytes } = await this.readStoredObject(oid);
+    if (!isCompressed) return bytes;
     const blob = await this.worker.decompress(bytes);
     if ((await this.worker.computeSha1(blob)) !== oid)
       throw new Error(`The content of Git object ${oid} does not match its id`);
@@ -113,12 +107,29 @@ export class Repository {
   }
 
   async writeFile(content: Uint8Array | string, mode = REGULAR_FILE_MODE): Promise<TreeFile> {
-    const blob = addBlobHeader(typeof content === 'string' ? strToU8(content) : content);
+    const blob = addObjectHeader('blob', typeof content === 'string' ? strToU8(content) : content);
     const oid = await this.worker.computeSha1(blob);
     // `git.writeBlob` would hash and compress on the calling thread.
-    const object = await this.worker.compress(blob);
-    await git.writeObject({ ...this.gitOptions, format: 'deflated', oid, object });
+    await this.writeLooseObject({ oid, bytes: await this.worker.compress(blob) });
     return { oid, mode };
+  }
+
+  async readLooseObject(oid: string): Promise<LooseObject> {
+    const { type, isCompressed, bytes } = await this.readStoredObject(oid);
+    return {
+      oid,
+      bytes: isCompressed ? bytes : await this.worker.compress(addObjectHeader(type, bytes)),
+    };
+  }
+
+  /** An object is never written twice, so an interrupted write must leave no file under its id. */
+  async writeLooseObject({ oid, bytes }: LooseObject): Promise<void> {
+    const path = joinPath(this.gitDirectory, getLooseObjectPath(oid));
+    if (await this.fileSystem.getStatus(path)) return;
+    const temporaryPath = joinPath(this.gitDirectory, `objects/tmp_obj_${oid}`);
+    await this.fileSystem.makeDirectory(getParentPath(path));
+    await this.fileSystem.writeBytes(temporaryPath, bytes);
+    await this.fileSystem.move(temporaryPath, path);
   }
 
   /** Returns the new commit's id, and moves no ref. */
@@ -143,7 +154,7 @@ export class Repository {
     return git.writeCommit({ ...this.gitOptions, commit });
   }
 
-  private async readTreeEntries(oid: string): Promise<git.TreeObject> {
+  async readTreeEntries(oid: string): Promise<git.TreeObject> {
     try {
       return (await git.readTree({ ...this.gitOptions, oid })).tree;
     } catch (error) {
@@ -151,6 +162,20 @@ export class Repository {
         throw new AppError('git.unsafePath', { path: error.data.filepath });
       throw error;
     }
+  }
+
+  /** An object in a packfile comes back inflated and without its header. Only such an object has a `type`. */
+  private async readStoredObject(
+    oid: string,
+  ): Promise<{ type: string; isCompressed: boolean; bytes: Uint8Array }> {
+    const { type, format, object } = await git.readObject({
+      ...this.gitOptions,
+      oid,
+      format: 'deflated',
+    });
+    const { buffer, byteOffset, length } = object as Uint8Array;
+    const bytes = new Uint8Array(buffer, byteOffset, length);
+    return { type, isCompressed: format === 'deflated', bytes };
   }
 
   private async writeFileTree(files: FileTree): Promise<string> {

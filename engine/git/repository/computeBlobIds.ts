@@ -9,7 +9,7 @@ import { readStateFile, writeStateFile } from '../../files/stateFile';
 import { runInSlices } from '../../tasks/steps';
 import type { RepositoryLocation } from '../GitClient';
 import type { GitWorker } from '../GitWorker';
-import { addBlobHeader } from './addBlobHeader';
+import { addObjectHeader } from './looseObjects';
 
 const CACHE_FILE_NAME = 'git-blob-ids.json';
 /** Android's file times have whole seconds, so a younger file can change again unnoticed. */
@@ -38,7 +38,7 @@ export async function computeBlobIds(
     const key = [path, sizeBytes, modifiedAt, contentHashes.get(path)].join(':');
     const blobId =
       previousCache[key] ??
-      (await worker.computeSha1(addBlobHeader(await fileSystem.readBytes(absolutePath))));
+      (await worker.computeSha1(addObjectHeader('blob', await fileSystem.readBytes(absolutePath))));
     if (isCacheable) nextCache[key] = blobId;
     blobIds.push(blobId);
   }

@@ -3,11 +3,14 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { unzlibSync, zlibSync } from 'fflate';
 
 import { createFileDiff } from '../diff/createFileDiff';
+import { createPack, unpackResponse } from '../pack/packfiles';
 
 /** Runs the steps on the calling thread, with the libraries of the worker page. */
 export const localGitWorker = {
   computeSha1: async (bytes) => bytesToHex(sha1(bytes)),
   compress: async (bytes) => zlibSync(bytes),
   decompress: async (bytes) => unzlibSync(bytes),
+  createPack,
+  unpackResponse,
   createFileDiff: async (path, before, after) => createFileDiff(path, before, after),
 };

@@ -68,6 +68,7 @@ export function ConnectorProvider({ children }: { children: ReactNode }): ReactE
           containerId: project.editorStore.getState().containerId,
           language,
           compileProject: (reader) => compileInWorker(runWorkerTask, reader),
+          loadCodeReference: (scriptLanguage) => runWorkerTask('loadCodeReference', scriptLanguage),
           conversation,
           onProposal: announceProposal,
         };

@@ -45,6 +45,8 @@ export function useAssistantReply(conversation: Conversation): AssistantReply {
         selectedElementIds,
         language,
         compileProject: (reader) => compileInWorker(runWorkerTask, reader, controller.signal),
+        loadCodeReference: (scriptLanguage) =>
+          runWorkerTask('loadCodeReference', scriptLanguage, controller.signal),
         entries: conversation.entries.getState(),
         sendChat: (request) =>
           sendChat(client, { ...request, provider: connection }, controller.signal),

@@ -13,6 +13,8 @@ export function createGitWorker(
     computeSha1,
     compress: (content) => runTask('compressGitObject', { content }),
     decompress: (content) => runTask('decompressGitObject', { content }),
+    createPack: (objects) => runTask('createGitPack', { objects }),
+    unpackResponse: (response) => runTask('unpackGitResponse', { response }),
     createFileDiff: (path, before, after) => runTask('createFileDiff', { path, before, after }),
   };
 }
