@@ -6,10 +6,10 @@ import { commonMessages } from '../../../mobile/src/locales/common';
 import { editorShellMessages } from '../../../mobile/src/locales/editorShell';
 import { inspectorMessages } from '../../../mobile/src/locales/inspector';
 import { projectSettingsMessages } from '../../../mobile/src/locales/projectSettings';
+import { sceneMessages } from '../../../mobile/src/locales/scene';
 import { variableMessages } from '../../../mobile/src/locales/variables';
 import { getButton, openTab, tapButton } from '../../support/app';
 import { createGameProject, createVector } from '../../support/createGameProject';
-import { getOpeningView } from '../../support/sceneCanvas';
 import type { Scenario } from '../Scenario';
 
 function createInspectedProject() {
@@ -57,10 +57,9 @@ export const captureInspector: Scenario = async ({ page, openApp, capture, getTr
     getButton(page, translate(key))
       .first()
       .evaluate((button) => button.scrollIntoView());
-  const project = createInspectedProject();
-  await openApp({ project });
-  const { x, y } = (await getOpeningView(page, project)).toPage(0, 0);
-  await page.touchscreen.tap(x, y);
+  await openApp({ project: createInspectedProject() });
+  const hierarchyLabel = getTranslator(sceneMessages)('hierarchy');
+  for (const label of [hierarchyLabel, 'Hero', hierarchyLabel]) await tapButton(page, label);
   await tapButton(page, translate('addBehavior'));
   await capture('behavior-picker');
   await page.keyboard.press('Escape');
