@@ -24,9 +24,10 @@ import { createValue } from './model/operands';
 import { createTypeSymbol, listOverloads } from './model/symbols';
 import { INT, NATIVE } from './model/types';
 import { listStandardLibraries, joinLibraries } from './prelude/getPrelude';
-import { createFailureFunctions } from './statements/exceptions';
+import { createFailureFunctions, guardNonThrowingFunctions } from './statements/exceptions';
 import { parseFiles } from './syntax/parseFiles';
 import { addSerialNumbers } from './expressions/pointers';
+import { resolveCrossCasts } from './expressions/casts';
 
 export interface Analysis {
   /** Its scope is the global one. */
@@ -104,6 +105,8 @@ export function completeProgram(
   const failureFunctions = createFailureFunctions(context);
   fillVirtualTables(context);
   addSerialNumbers(context);
+  resolveCrossCasts(context);
+  guardNonThrowingFunctions(context);
   const createObjectList = evaluate(
     createAssignment(readVariable(STATIC_OBJECTS), {
       kind: 'arrayLiteral',

@@ -23,6 +23,30 @@ describe('an unsupported construct is an error that names it', () => {
       'struct Lock { ~Lock() {} }; int main() { Lock&& lock = static_cast<Lock&&>(Lock()); }',
       'A reference to a part or a cast of a temporary with a destructor',
     ],
+    [
+      'struct Row { int cells[2]; ~Row() {} }; int main() { const int& cell = Row().cells[0]; }',
+      'A reference to a part or a cast of a temporary with a destructor',
+    ],
+    [
+      'struct Lock { ~Lock() {} }; struct View { const Lock& lock; }; View view{Lock()};',
+      'A reference member bound to a temporary with a destructor',
+    ],
+    [
+      'struct Lock { ~Lock() {} }; struct View { const Lock& lock; View() : lock(Lock()) {} };',
+      'A reference member bound to a temporary with a destructor',
+    ],
+    ['int main() { volatile int count = 0; std::cout << &count; }', 'volatile T*'],
+    ['bool isSame = std::is_same<int, volatile int>::value;', '<volatile T>'],
+    ['bool isSame = std::is_same_v<void(), void() noexcept>;', '<T() noexcept>'],
+    ['int main() { try {} catch (void (*)() noexcept) {} }', 'catch (T (*)() noexcept)'],
+    [
+      'struct Any { operator int(); template <class T> operator T(); }; long value = Any().operator long();',
+      'object.operator T()',
+    ],
+    [
+      'struct A { void run() {} }; struct B : A {}; struct C : A {}; struct D : B, C {}; void (B::*b)() = &A::run; void (D::*d)() = b;',
+      'A pointer to a member of a class that inherits a base twice',
+    ],
     ['auto text = L"wide";', 'L"…"'],
     ['int main() { std::ifstream file("a"); }', 'std::ifstream'],
     ['int main() { std::thread worker; }', 'std::thread'],
@@ -59,6 +83,32 @@ describe('undefined behaviour is a runtime error on its line', () => {
       location: { line: 3 },
     });
   });
+});
+
+describe('no handler catches an exception that leaves a non-throwing function', () => {
+  test.each([
+    [
+      'struct File { ~File() { throw 1; } }; try { File file; } catch (...) {}',
+      "An exception left the destructor '~File'",
+    ],
+    [
+      'struct File { ~File() noexcept(false) { throw 1; } }; try { File file; } catch (...) {}',
+      "An exception left the destructor '~File'",
+    ],
+    [
+      'struct File { void close() noexcept { throw 1; } }; try { File().close(); } catch (...) {}',
+      "An exception left the noexcept function 'close'",
+    ],
+  ])('%s', (statements, message) => {
+    expect(runMain(statements).failure).toMatchObject({ message, location: { line: 3 } });
+  });
+});
+
+test('an exception can leave a function that is noexcept(false)', () => {
+  const { exitCode } = runMain(
+    'struct File { void close() noexcept(false) { throw 7; } }; try { File().close(); } catch (int code) { return code; }',
+  );
+  expect(exitCode).toBe(7);
 });
 
 describe('a program past a limit gets a diagnostic', () => {

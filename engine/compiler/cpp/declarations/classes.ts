@@ -21,6 +21,7 @@ import { requireConstant } from '../expressions/constants';
 import { bindExpression } from '../expressions/bindExpression';
 import { exposeUnionMembers, overlayUnionMembers } from './unions';
 import { listOutOfLineDefinitions } from '../templates/declareTemplate';
+import { isRepeatedBase } from '../model/inheritance';
 
 export function createClassSymbol(name: string, key: string, parent: Scope): ClassSymbol {
   const scope = new Scope(parent);
@@ -99,15 +100,6 @@ export function requireCompleteType(context: Context, type: Type): void {
     fail(context, 'cppIncompleteType', { type: formatType(type) });
 }
 
-function countSubobjects(symbol: ClassSymbol, ancestor: ClassSymbol): number {
-  return symbol === ancestor
-    ? 1
-    : symbol.bases.reduce(
-        (count, base) => count + (base.isVirtual ? 0 : countSubobjects(base.symbol, ancestor)),
-        0,
-      );
-}
-
 function declareBases(context: Context, symbol: ClassSymbol, node: ClassNode): void {
   const bases = node.bases.flatMap((base) =>
     (base.isPack ? expandPack(context, base.names) : [context]).map((inner) => ({
@@ -135,11 +127,7 @@ function declareBases(context: Context, symbol: ClassSymbol, node: ClassNode): v
   }
   // An object holds each base's fields and virtual functions once.
   for (const ancestor of symbol.ancestors.keys()) {
-    const count = [symbol, ...symbol.virtualBases].reduce(
-      (sum, root) => sum + countSubobjects(root, ancestor),
-      0,
-    );
-    if (count > 1 && ancestor.fields.length + ancestor.overriders.size > 0)
+    if (isRepeatedBase(symbol, ancestor) && ancestor.fields.length + ancestor.overriders.size > 0)
       fail(context, 'cppRepeatedBase', { type: ancestor.name });
   }
 }

@@ -11,13 +11,19 @@ import {
 import type { Expression, Statement } from '../../ir/nodes';
 import { createNot } from '../../ir/operations';
 import { bindArguments } from '../expressions/bindExpression';
-import { constructInPlace, initialize } from '../expressions/initialization';
+import {
+  constructInPlace,
+  initialize,
+  callInheritedConstructor,
+} from '../expressions/initialization';
 import {
   bindFullExpression,
   destroyObject,
   getDestructor,
   needsDestruction,
   guardTemporaries,
+  isPartOfTemporary,
+  failTemporaryMember,
 } from '../expressions/lifetimes';
 import { getFieldOperand } from '../expressions/names';
 import { assignMemberwise } from '../expressions/operators';
@@ -29,7 +35,6 @@ import { setConst } from '../model/types';
 import { bindStatements, getLocation } from '../statements/bindStatement';
 import type { FunctionNode, Initializer } from '../syntax/syntaxTree';
 import { requestFunction } from './functionBodies';
-import { getSignature } from './functions';
 import { resolveType } from './resolveType';
 import { classifyTransfer } from './specialMembers';
 import { storeMember, isStoredIn } from './unions';
@@ -171,25 +176,16 @@ export function bindConstructorBody(
     const values = initializer ? bindArguments(context, initializer.arguments) : [];
     if ('member' in part) {
       if (source) values.push(getFieldOperand(source, part));
-      return storeMember(
-        self.code,
-        part,
+      const value =
         initializer || source
           ? initialize(context, part.type, values, style)
-          : initializeFieldByDefault(context, part),
-      );
+          : initializeFieldByDefault(context, part);
+      if (part.type.kind === 'reference' && isPartOfTemporary(value)) failTemporaryMember(context);
+      return storeMember(self.code, part, value);
     }
     if (source) values.push(viewAsBase(source, part));
-    if (symbol.inherited?.membership?.owner === part) {
-      const { parameters } = getSignature(context, symbol);
-      values.push(
-        ...operands.map((operand, index): Operand =>
-          parameters[index].key.endsWith('&') && !parameters[index].key.endsWith('&&')
-            ? operand
-            : { ...operand, category: 'xvalue' },
-        ),
-      );
-    }
+    if (symbol.inherited?.membership?.owner === part)
+      return callInheritedConstructor(context, symbol.inherited, operands, self.code);
     return constructInPlace(
       context,
       part,

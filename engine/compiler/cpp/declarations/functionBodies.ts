@@ -28,6 +28,7 @@ import { isQualified } from '../syntax/syntaxTree';
 import { listOutOfLineDefinitions } from '../templates/declareTemplate';
 import { bindConstructorBody, bindDefaultedAssignment, bindDestructorBody } from './constructors';
 import { declareParameters, getSignature, hasSameParameters, isPassedByValue } from './functions';
+import { isPreludeToken } from '../syntax/tokens';
 
 function findOutOfLineDefinition(
   context: Context,
@@ -130,6 +131,15 @@ function bindOrdinaryBody(
   return [...body, { ...evaluate(failure), location: getLocation(node.token) }];
 }
 
+/**
+ * A destructor counts even if it is `noexcept(false)`, because unwinding from one is not supported.
+ * The condition of `noexcept(condition)` is not evaluated, so any but `false` counts.
+ */
+function isNonThrowing({ name, node }: FunctionSymbol): boolean {
+  const { qualifiers } = node.type;
+  return name === '~' || qualifiers.has('throw') || qualifiers.has('noexcept');
+}
+
 export function bindFunctionBody({ compilation }: Context, symbol: FunctionSymbol): void {
   if (symbol.state === 'bound') return;
   const { site } = compilation;
@@ -165,6 +175,8 @@ export function bindFunctionBody({ compilation }: Context, symbol: FunctionSymbo
     ir.body = isDefaulted
       ? bindDefaultedAssignment(context, symbol, operands)
       : bindOrdinaryBody(context, symbol, node);
+  if (!isDefaulted && !isPreludeToken(node.token) && isNonThrowing(symbol))
+    compilation.nonThrowingFunctions.push(symbol);
   compilation.site = site;
 }
 

@@ -162,6 +162,7 @@ export function declareGlobalVariable(
     kind: 'value',
     token: node.token,
     membership,
+    isVolatile: node.specifiers.has('volatile'),
     getOperand: () => fail(context, null),
   };
   addSymbol(context, name, symbol);

@@ -41,7 +41,7 @@ import { bindLambda } from './lambdas';
 import { createList } from './listInitialization';
 import { bindLiteral, bindStringLiteral } from './literals';
 import { findMemberPointer } from './memberPointers';
-import { bindMember, bindName, getSelf } from './names';
+import { bindMember, bindName, getSelf, rejectVolatileAddress } from './names';
 import { applyBinary, applyPostfix, applyUnary } from './operators';
 import { decayOperand, unifyPointers } from './pointers';
 
@@ -210,6 +210,7 @@ function bindNode(context: Context, node: ExpressionNode): Operand {
     case 'designated':
       return { ...bindExpression(context, node.operand), designator: node.token.text };
     case 'unary':
+      if (node.operator === '&') rejectVolatileAddress(context, node.operand);
       return (
         (node.operator === '&' ? findMemberPointer(context, node.operand) : null) ??
         applyUnary(context, node.operator, bindExpression(context, node.operand))

@@ -22,13 +22,19 @@ import {
   isStandardInstance,
 } from '../model/lookup';
 import type { Operand } from '../model/operands';
-import { createLvalue, createResult, hasSideEffects, createValue } from '../model/operands';
+import {
+  createLvalue,
+  createResult,
+  hasSideEffects,
+  createValue,
+  captureOperand,
+} from '../model/operands';
 import type { FunctionSymbol } from '../model/symbols';
 import { hasReceiver, isConstructor, listOverloads } from '../model/symbols';
 import type { Type } from '../model/types';
-import { formatType, removeReference, INT, BOOL } from '../model/types';
+import { formatType, removeReference, INT, BOOL, setConst } from '../model/types';
 import type { ExpressionNode, ExpressionOf } from '../syntax/syntaxTree';
-import { isQualified } from '../syntax/syntaxTree';
+import { isQualified, isMemberPointerAccess } from '../syntax/syntaxTree';
 import { isPreludeToken } from '../syntax/tokens';
 import { resolveTemplateArguments } from '../templates/instantiation';
 import { bindArguments, bindExpression } from './bindExpression';
@@ -229,9 +235,11 @@ export function callOperand(context: Context, callee: Operand, operands: Operand
       ),
     ),
   );
+  // C++17 evaluates the callee before the arguments.
+  const calleeCode = values.some(hasSideEffects) ? captureValue(callee.code, effects) : callee.code;
   const call: Expression = {
     kind: 'callClosure',
-    callee: callee.code,
+    callee: calleeCode,
     arguments: reverseEvaluation(values, effects),
   };
   return createResult(target.returns, createSequence(effects, call));
@@ -254,8 +262,24 @@ function foldStringComparison(
     : null;
 }
 
+/** Binds `object.*member` and `(object.*member)(arguments)`, whose object is evaluated first. */
+function bindMemberPointerAccess(context: Context, node: ExpressionOf<'call'>): Operand {
+  const [objectOperand, ...operands] = bindArguments(context, node.arguments);
+  const member = bindExpression(context, node.callee);
+  const effects: Expression[] = [];
+  const object = captureOperand(materialize(context, objectOperand), effects);
+  const { type, category, code } = callOperand(context, member, [object, ...operands]);
+  const isField = member.type.kind === 'pointer' && !member.type.isToMethod;
+  return {
+    type: isField && object.type.isConst && operands.length === 0 ? setConst(type, true) : type,
+    category,
+    code: createSequence(effects, code),
+  };
+}
+
 export function bindCall(context: Context, node: ExpressionOf<'call'>): Operand {
   const { callee } = node;
+  if (isMemberPointerAccess(node)) return bindMemberPointerAccess(context, node);
   if (callee.kind === 'member' && callee.token.text === 'flip' && node.arguments.length === 0) {
     const bit = bindExpression(context, callee.object);
     if (bit.isProxy) return applyBinary(context, '^=', bit, createValue(BOOL, TRUE));

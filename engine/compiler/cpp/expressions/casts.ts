@@ -19,7 +19,7 @@ import { getLayout } from '../model/layout';
 import { findName } from '../model/lookup';
 import type { Operand } from '../model/operands';
 import { createResult, createValue, getArrayStorage, getZero } from '../model/operands';
-import type { TemplateSymbol } from '../model/symbols';
+import type { TemplateSymbol, ClassSymbol } from '../model/symbols';
 import type { Type, TypeOf } from '../model/types';
 import {
   formatType,
@@ -44,6 +44,7 @@ import { initialize } from './initialization';
 import { materialize } from './lifetimes';
 import { convertArithmetic } from './numbers';
 import { decayOperand } from './pointers';
+import { isPublicBase } from '../model/inheritance';
 
 /** The memory of `malloc`, on which no constructor runs. */
 function createBlankValue(context: Context, type: Type): Expression {
@@ -116,6 +117,31 @@ function castPointer(
   failUnsupported(context, `reinterpret_cast<${formatType(type)}>(${formatType(source)})`);
 }
 
+function createCastCondition(
+  { compilation }: Context,
+  object: Expression,
+  source: ClassSymbol,
+  target: ClassSymbol,
+): Expression {
+  if (source.ancestors.has(target) || isPublicBase(target, source))
+    return { kind: 'isInstance', class: target.irClass, operand: object };
+  const classKeys: Expression[] = [];
+  compilation.crossCasts.push({ source, target, classKeys });
+  return callLibrary('isOfListedClass', object, {
+    kind: 'arrayLiteral',
+    storage: 'any',
+    elements: classKeys,
+  });
+}
+
+/** Lists the classes for which each cross cast succeeds. Call it after all functions are bound. */
+export function resolveCrossCasts({ compilation }: Context): void {
+  for (const { source, target, classKeys } of compilation.crossCasts)
+    for (const symbol of compilation.allocatedClasses)
+      if (isPublicBase(symbol, source) && isPublicBase(symbol, target))
+        classKeys.push(createConstant(symbol.type.key));
+}
+
 function castDynamically(context: Context, operand: Operand, type: Type): Operand {
   const source =
     type.kind === 'pointer' && operand.type.kind === 'pointer' ? operand.type.target : operand.type;
@@ -138,7 +164,7 @@ function castDynamically(context: Context, operand: Operand, type: Type): Operan
     createSequence(
       effects,
       createConditional(
-        { kind: 'isInstance', class: target.symbol.irClass, operand: object },
+        createCastCondition(context, object, source.symbol, target.symbol),
         object,
         failure,
       ),

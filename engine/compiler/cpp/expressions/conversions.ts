@@ -4,7 +4,7 @@ import { compareWithNull } from '../../ir/operations';
 import { completeClass } from '../declarations/classes';
 import { getReturnType } from '../declarations/functions';
 import type { Context } from '../model/Compilation';
-import { fail, isLibraryCode } from '../model/Compilation';
+import { fail, isLibraryCode, failUnsupported } from '../model/Compilation';
 import type { Operand } from '../model/operands';
 import { createCell, createValue, getReference, getArrayStorage } from '../model/operands';
 import type { Type, TypeOf } from '../model/types';
@@ -33,6 +33,7 @@ import {
   findUserConversion,
   listConversionFunctions,
 } from './userConversions';
+import { isRepeatedBase } from '../model/inheritance';
 
 export const RANKS = {
   exact: 0,
@@ -83,6 +84,14 @@ export function isInheritedMember(context: Context, from: Type, to: Type): boole
   );
 }
 
+/** A pointer to a member does not record which subobject of a repeated base it selects. */
+function rejectRepeatedBases(context: Context, accessor: Type): void {
+  const owner = accessor.kind === 'function' ? removeReference(accessor.parameters[0]) : null;
+  if (owner?.kind !== 'class') return;
+  if ([...owner.symbol.ancestors.keys()].some((base) => isRepeatedBase(owner.symbol, base)))
+    failUnsupported(context, 'A pointer to a member of a class that inherits a base twice');
+}
+
 function findPointerConversion(
   context: Context,
   operand: Operand,
@@ -109,7 +118,10 @@ function findPointerConversion(
   const qualification = !from.isConst && to.isConst ? 0.5 : 0;
   if (from.key.replace(/ const/g, '') === to.key.replace(/ const/g, '') && from.kind !== 'class')
     return convertTo(RANKS.exact, qualification);
-  if (isInheritedMember(context, from, to)) return convertTo(RANKS.conversion, 0);
+  if (isInheritedMember(context, from, to)) {
+    rejectRepeatedBases(context, to);
+    return convertTo(RANKS.conversion, 0);
+  }
   if (to.kind === 'void')
     return from.kind === 'function'
       ? null

@@ -1,4 +1,4 @@
-import { NULL } from '../../ir/builders';
+import { NULL, createSequence } from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import { createHelperFunction, requestFunction } from '../declarations/functionBodies';
 import { getReturnType, getSignature } from '../declarations/functions';
@@ -6,8 +6,8 @@ import { allocateObject } from '../declarations/virtualFunctions';
 import type { Context } from '../model/Compilation';
 import { fail, failUnsupported } from '../model/Compilation';
 import type { Operand } from '../model/operands';
-import { createLvalue, createResult, createValue } from '../model/operands';
-import type { FunctionSymbol } from '../model/symbols';
+import { createLvalue, createResult, createValue, hasSideEffects } from '../model/operands';
+import type { FunctionSymbol, ClassSymbol } from '../model/symbols';
 import { hasReceiver, listOverloads } from '../model/symbols';
 import type { Type, TypeOf } from '../model/types';
 import { BOOL, createFunctionType } from '../model/types';
@@ -19,6 +19,7 @@ import { findConversion, getStoredValue, RANKS, convertOperand } from './convers
 import { findUserConversion } from './userConversions';
 import { measureTemplate } from '../templates/specificity';
 import { createMethodPointer } from './memberPointers';
+import { materialize } from './lifetimes';
 
 export function getFunctionType(context: Context, symbol: FunctionSymbol): TypeOf<'function'> {
   return createFunctionType(
@@ -52,6 +53,17 @@ function createFunctionValue(context: Context, symbol: FunctionSymbol): Expressi
   return { kind: 'functionValue', target: requestFunction(context, symbol) };
 }
 
+/** The object before the name of a static method is evaluated, although its value is not used. */
+function evaluateReceiver(
+  context: Context,
+  { receiver }: TypeOf<'overloads'>,
+  functionValue: Expression,
+): Expression {
+  return receiver && hasSideEffects(receiver.code)
+    ? createSequence([materialize(context, receiver).code], functionValue)
+    : functionValue;
+}
+
 function findOnlyFunction(
   context: Context,
   { functions, templateArguments }: TypeOf<'overloads'>,
@@ -78,7 +90,10 @@ export function resolveFunctionOperand(context: Context, operand: Operand): Oper
   const symbol =
     findOnlyFunction(context, operand.type) ??
     fail(context, 'ambiguousName', { name: operand.type.name });
-  return createLvalue(getFunctionType(context, symbol), createFunctionValue(context, symbol));
+  return createLvalue(
+    getFunctionType(context, symbol),
+    evaluateReceiver(context, operand.type, createFunctionValue(context, symbol)),
+  );
 }
 
 /** Converts a function's name, or a lambda without captures, to a function pointer or a class. */
@@ -132,10 +147,14 @@ export function findFunctionConversion(
         )
       : candidate;
     if (!symbol || getFunctionType(context, symbol).key !== expected.key) continue;
-    if (source.kind !== 'class')
+    if (source.kind === 'overloads')
       return {
         rank: RANKS.exact,
-        apply: () => createValue(type, createFunctionValue(context, symbol)),
+        apply: () =>
+          createValue(
+            type,
+            evaluateReceiver(context, source, createFunctionValue(context, symbol)),
+          ),
       };
     return {
       rank: RANKS.userDefined,
@@ -143,7 +162,7 @@ export function findFunctionConversion(
         createValue(
           type,
           createAdapter(context, symbol, expected, (inner) =>
-            createLvalue(source, allocateObject(inner, source.symbol)),
+            createLvalue(source, allocateObject(inner, symbol.membership?.owner as ClassSymbol)),
           ),
         ),
     };

@@ -4,6 +4,7 @@ import {
   createSequence,
   FALSE,
   createExpressionFunction,
+  TRUE,
 } from '../../ir/builders';
 import type { Expression } from '../../ir/nodes';
 import { completeClass, requireCompleteType } from '../declarations/classes';
@@ -13,7 +14,7 @@ import type { Context } from '../model/Compilation';
 import { fail, failUnsupported } from '../model/Compilation';
 import type { Operand } from '../model/operands';
 import { createValue, getArrayStorage, getZero } from '../model/operands';
-import type { ClassSymbol } from '../model/symbols';
+import type { ClassSymbol, FunctionSymbol } from '../model/symbols';
 import type { Type, TypeOf } from '../model/types';
 import { BOOL, findArrayLength, formatType, hasIdentity } from '../model/types';
 import type { Initializer } from '../syntax/syntaxTree';
@@ -24,6 +25,7 @@ import {
   failConversion,
   findBaseDistance,
   getStoredValue,
+  RANKS,
 } from './conversions';
 import { materialize, bindClosureValue, findDestructorValue } from './lifetimes';
 import {
@@ -48,6 +50,18 @@ function callConstructor(
     target: requestFunction(context, match.symbol),
     arguments: [object, ...values, isSubobject],
   });
+}
+
+/** Passes the parameters of an inheriting constructor to `symbol`, without a copy or a move. */
+export function callInheritedConstructor(
+  context: Context,
+  symbol: FunctionSymbol,
+  operands: Operand[],
+  object: Expression,
+): Expression {
+  const conversions = operands.map((operand) => ({ rank: RANKS.exact, apply: () => operand }));
+  const match = { symbol, call: { operands }, receiver: null, conversions, ranking: [] };
+  return callConstructor(context, match, object, TRUE);
 }
 
 export function emitConstruction(context: Context, symbol: ClassSymbol, match: Match): Operand {

@@ -7,7 +7,7 @@ import { allocateObject } from '../declarations/virtualFunctions';
 import type { Context } from '../model/Compilation';
 import { findUnqualified } from '../model/lookup';
 import type { Operand } from '../model/operands';
-import { createValue } from '../model/operands';
+import { createValue, createNamedConstant } from '../model/operands';
 import { createFunctionSymbol, hasReceiver, listOverloads } from '../model/symbols';
 import { createReferenceType, decayType, setConst } from '../model/types';
 import type { ExpressionOf, LambdaCapture } from '../syntax/syntaxTree';
@@ -16,6 +16,9 @@ import { expandPack, findPack } from '../templates/packs';
 import { bindExpression } from './bindExpression';
 import { initialize } from './initialization';
 import { bindName, getSelf } from './names';
+import type { NameSymbol } from '../model/symbols';
+import { enterScope } from '../model/Compilation';
+import { buildFromParts } from './lifetimes';
 
 /** Adds the local variables that the body names, and `this` if it names a member. */
 function listCaptures(
@@ -50,12 +53,24 @@ function bindCaptured(context: Context, { name, value }: LambdaCapture): Operand
   return getSelf(context);
 }
 
+/** A local constant is not a field of the closure, but its copy under `[=]` has an address of its own. */
+function copyConstants(context: Context, node: ExpressionOf<'lambda'>): [string, NameSymbol][] {
+  return (node.defaultCapture === '=' ? node.names : []).flatMap((name): [string, NameSymbol][] => {
+    const symbol = findUnqualified(context, name);
+    if (symbol?.kind !== 'value' || symbol.frame !== context.frame) return [];
+    const { type, code } = symbol.getOperand();
+    if (code.kind !== 'constant') return [];
+    const copy = createNamedConstant(type, code.value);
+    return [[name, { ...symbol, getOperand: () => copy }]];
+  });
+}
+
 export function bindLambda(context: Context, node: ExpressionOf<'lambda'>): Operand {
   const { compilation } = context;
   const closure = createClassSymbol(
     '(lambda)',
     `(lambda)#${compilation.createId()}`,
-    context.scope,
+    enterScope(context, copyConstants(context, node)).scope,
   );
   const membership = { owner: closure, access: 'public' } as const;
   const values = listCaptures(context, node).flatMap((capture) => {
@@ -99,16 +114,11 @@ export function bindLambda(context: Context, node: ExpressionOf<'lambda'>): Oper
 
   const effects: Expression[] = [];
   const object = captureValue(allocateObject(context, closure), effects);
-  return createValue(
-    closure.type,
-    createSequence(
-      [
-        ...effects,
-        ...values.map((value, index) =>
-          createAssignment(readField(object, closure.fields[index].member), value),
-        ),
-      ],
-      object,
-    ),
-  );
+  const code = buildFromParts(context, (guardPart) => {
+    const assignments = closure.fields.map(({ type, member }, index) =>
+      createAssignment(readField(object, member), guardPart(type, values[index])),
+    );
+    return createSequence([...effects, ...assignments], object);
+  });
+  return createValue(closure.type, code);
 }

@@ -20,6 +20,7 @@ import type { ClassSymbol, FunctionSymbol } from '../model/symbols';
 import { listOverloads } from '../model/symbols';
 import type { Type } from '../model/types';
 import { hoistDeclarations } from '../statements/switches';
+import { failUnsupported } from '../model/Compilation';
 
 export function getDestructor(symbol: ClassSymbol): FunctionSymbol {
   return listOverloads(symbol.scope.symbols.get('~'))[0];
@@ -87,6 +88,17 @@ export function materialize(context: Context, operand: Operand): Operand {
         )
       : code,
   };
+}
+
+/** Tests whether `code` designates a temporary that has a destructor, or a subobject of one. */
+export function isPartOfTemporary(code: Expression): boolean {
+  if (code.kind === 'field') return isPartOfTemporary(code.object);
+  if (code.kind === 'element') return isPartOfTemporary(code.array);
+  return code.kind === 'callLibrary' && code.name === 'registerObject';
+}
+
+export function failTemporaryMember(context: Context): never {
+  failUnsupported(context, 'A reference member bound to a temporary with a destructor');
 }
 
 export type PartGuard = (type: Type, code: Expression) => Expression;

@@ -1,6 +1,6 @@
 import { NULL, createSequence } from '../../ir/builders';
 import type { Context } from '../model/Compilation';
-import { fail } from '../model/Compilation';
+import { fail, failUnsupported } from '../model/Compilation';
 import {
   applyTemplateArguments,
   checkAccess,
@@ -20,7 +20,7 @@ import {
 import type { ClassSymbol, FieldSymbol, NameSymbol, FunctionSymbol } from '../model/symbols';
 import type { Type } from '../model/types';
 import { formatType, setConst } from '../model/types';
-import type { ExpressionOf, Name } from '../syntax/syntaxTree';
+import type { ExpressionOf, Name, ExpressionNode } from '../syntax/syntaxTree';
 import { isQualified } from '../syntax/syntaxTree';
 import { isPreludeToken } from '../syntax/tokens';
 import { resolveTemplateArguments } from '../templates/instantiation';
@@ -97,6 +97,9 @@ export function bindSymbol(
   const symbol = applyTemplateArguments(context, found, name.last);
   if (symbol.kind === 'overloads') {
     const functions = listVisibleFunctions(symbol.functions, name.last.token);
+    // All conversion functions share one name, so the type after `operator` selects none of them.
+    if (name.last.conversionType && functions.some(({ template }) => template))
+      failUnsupported(context, 'object.operator T()');
     const receiver = object ?? findImplicitObject(context, functions[0].membership?.owner);
     return createValue(
       {
@@ -186,4 +189,10 @@ export function bindMemberOf(context: Context, object: Operand, name: Name): Ope
 
 export function bindMember(context: Context, node: ExpressionOf<'member'>): Operand {
   return bindMemberOf(context, bindObject(context, node), node.name);
+}
+
+/** Types do not record `volatile`, on which the choice of an overload for a pointer depends. */
+export function rejectVolatileAddress(context: Context, operand: ExpressionNode): void {
+  const symbol = operand.kind === 'name' ? findName(context, operand.name) : undefined;
+  if (symbol?.kind === 'value' && symbol.isVolatile) failUnsupported(context, 'volatile T*');
 }

@@ -190,10 +190,11 @@ function applySubscript(context: Context, left: Operand, right: Operand): Operan
   )
     return applySubscript(context, right, left);
   if (left.type.kind === 'array')
-    return createLvalue(
-      left.type.target,
-      readElement(materialize(context, left).code, convertToIndex(context, right)),
-    );
+    return {
+      type: left.type.target,
+      category: left.category === 'lvalue' ? 'lvalue' : 'xvalue',
+      code: readElement(materialize(context, left).code, convertToIndex(context, right)),
+    };
   const { type, code } = convertToScalar(context, left);
   return type.kind === 'pointer'
     ? dereferencePointer(context, type, code, convertToIndex(context, right))

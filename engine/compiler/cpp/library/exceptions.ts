@@ -4,8 +4,10 @@ import { throwFault } from '../../library/faults';
 /** What a `throw` expression throws. It is also the cell of a scalar that is caught by reference. */
 interface CppException {
   value: unknown;
-  /** `class`, `class*`, the name of another type, or `fault`, which no handler catches. */
+  /** The key of the thrown type, or `fault`, which no handler catches. */
   typeKey: string;
+  /** The keys of the types whose handlers match. */
+  handlerKeys: string[];
   destroy: ((value: unknown) => void) | null;
   isRethrown: boolean;
   /** The running handlers and the `exception_ptr` objects that refer to it. */
@@ -47,13 +49,28 @@ const MANGLED_NAMES = new Map(
 export function createException(
   value: unknown,
   typeKey: string,
+  handlerKeys: string[],
   destroy: CppException['destroy'],
 ): CppException {
-  return { value, typeKey, destroy, isRethrown: false, handlerCount: 0 };
+  return { value, typeKey, handlerKeys, destroy, isRethrown: false, handlerCount: 0 };
+}
+
+export function matchesHandler(
+  { typeKey, handlerKeys }: CppException,
+  handlerKey: string,
+): boolean {
+  return (
+    handlerKeys.includes(handlerKey) || (typeKey === 'std::nullptr_t' && handlerKey.endsWith('*'))
+  );
+}
+
+/** Replaces an exception that must not propagate with a fault. A fault keeps its own message. */
+export function convertExceptionToFault(exception: CppException, message: string): CppException {
+  return exception.typeKey === 'fault' ? exception : createFaultException('unsupported', message);
 }
 
 export function createFaultException(kind: FaultKind, detail: string): CppException {
-  return createException(FAULT_TEXTS[kind] ?? detail, 'fault', null);
+  return createException(FAULT_TEXTS[kind] ?? detail, 'fault', [], null);
 }
 
 export function prepareRethrow(exception: CppException | null): CppException {
@@ -85,9 +102,7 @@ export function describeCppException(
   message: string | null,
 ): string {
   if (typeKey === 'fault') return String(value);
-  const typeName = removeIds(
-    typeKey === 'class' ? (value as { typeName: string }).typeName : typeKey,
-  );
+  const typeName = removeIds(typeKey);
   return message === null
     ? `Uncaught exception of type '${typeName}'`
     : `Uncaught ${typeName}: ${message}`;

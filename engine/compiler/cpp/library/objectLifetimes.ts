@@ -92,3 +92,8 @@ export function replaceClass(
   if (isSubobject) Object.setPrototypeOf(object, runtimeClass);
   return previous;
 }
+
+/** Implements a `dynamic_cast` that depends on the class of the complete object. */
+export function isOfListedClass(object: RuntimeClass | null, classKeys: string[]): boolean {
+  return !!object && classKeys.includes(object.typeName);
+}

@@ -32,6 +32,13 @@ export interface Frame {
   exposesThis?: boolean;
 }
 
+export interface CrossCast {
+  source: ClassSymbol;
+  target: ClassSymbol;
+  /** Receives the keys of the classes for which the cast succeeds, once all classes are known. */
+  classKeys: Expression[];
+}
+
 export interface Context {
   compilation: Compilation;
   scope: Scope;
@@ -74,6 +81,12 @@ export class Compilation {
   /** The classes whose pointers are compared with `<` or its like. */
   readonly orderedClasses = new Set<ClassSymbol>();
   readonly calledSelectors = new Set<Member>();
+  /** The casts that are valid only if the complete object's class derives publicly from both classes. */
+  readonly crossCasts: CrossCast[] = [];
+  /** The program's destructors and `noexcept` functions whose bodies are bound. */
+  readonly nonThrowingFunctions: FunctionSymbol[] = [];
+  /** Set if the program, rather than the library, has a `try` block. */
+  hasTryBlock = false;
   readonly userClasses: ClassSymbol[] = [];
   readonly userFunctions: FunctionSymbol[] = [];
   /** Called when `PROBE_NAME` is looked up. `memberScope` is null for an unqualified name. */

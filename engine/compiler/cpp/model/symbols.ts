@@ -58,6 +58,7 @@ export interface ValueSymbol extends SymbolBase {
   frame?: Frame;
   /** Set on an `extern` variable or static member until its definition. */
   isDeclaredOnly?: boolean;
+  isVolatile?: boolean;
 }
 
 export interface FieldSymbol extends SymbolBase {

@@ -1,6 +1,7 @@
 export const MACROS = String.raw`
 #define __cplusplus 201703L
 #define __GLOWSMITH__ 1
+#define __SIZE_TYPE__ unsigned long
 #define NULL 0L
 #define EOF (-1)
 #define EXIT_SUCCESS 0

@@ -13,7 +13,7 @@ import {
   readVariable,
 } from '../../ir/builders';
 import type { Expression, IrProgram, Member, Statement, Variable } from '../../ir/nodes';
-import { createComparison, createConditional, createLogical } from '../../ir/operations';
+import { createComparison, createConditional } from '../../ir/operations';
 import { completeClass } from '../declarations/classes';
 import { createHelperFunction } from '../declarations/functionBodies';
 import { resolveType } from '../declarations/resolveType';
@@ -22,7 +22,7 @@ import { convert } from '../expressions/conversions';
 import { resolveFunctionOperand } from '../expressions/functionValues';
 import { findDestructorValue } from '../expressions/lifetimes';
 import type { Context } from '../model/Compilation';
-import { enterScope, failUnsupported } from '../model/Compilation';
+import { enterScope, failUnsupported, isLibraryCode } from '../model/Compilation';
 import { getStandardScope } from '../model/lookup';
 import type { Operand } from '../model/operands';
 import { createLvalue, createValue } from '../model/operands';
@@ -38,8 +38,13 @@ import {
   setConst,
 } from '../model/types';
 import type { StatementNode, StatementOf } from '../syntax/syntaxTree';
-import { createNameExpression, createHiddenVariable } from '../syntax/syntaxTree';
+import {
+  createNameExpression,
+  createHiddenVariable,
+  hasNoexceptSpecifier,
+} from '../syntax/syntaxTree';
 import { bindBlock } from './bindStatement';
+import { isPublicBase } from '../model/inheritance';
 
 // library/exceptions.ts describes the record that is thrown.
 
@@ -47,9 +52,21 @@ const TYPE_KEY: Member = { externalName: 'typeKey' };
 /** The exception that the innermost running handler has caught. */
 export const CURRENT_EXCEPTION: Variable = { storage: 'global' };
 
-function getExceptionKey(type: Type): string {
-  if (type.kind === 'class') return 'class';
-  return type.kind === 'pointer' && type.target.kind === 'class' ? 'class*' : type.key;
+/** Lists the types whose handlers catch an exception of `type`. */
+function listHandlerTypes(context: Context, type: Type): Type[] {
+  if (type.kind === 'class') {
+    const { symbol } = type;
+    // A thrown pointer can point to a class that is only declared.
+    if (symbol.node ?? symbol.instanceOf) completeClass(context, symbol);
+    return [symbol, ...symbol.ancestors.keys()]
+      .filter((base) => isPublicBase(symbol, base))
+      .map((base) => setConst(base.type, type.isConst));
+  }
+  if (type.kind !== 'pointer') return [type];
+  const { target } = type;
+  return (target.kind === 'class' ? listHandlerTypes(context, target) : [target])
+    .flatMap((pointee) => [pointee, setConst(pointee, true)])
+    .map(createPointerType);
 }
 
 export function bindThrow(context: Context, thrown: Operand | null): Operand {
@@ -63,33 +80,48 @@ export function bindThrow(context: Context, thrown: Operand | null): Operand {
   const exception = callLibrary(
     'createException',
     convert(context, operand, type),
-    createConstant(getExceptionKey(type)),
+    createConstant(type.key),
+    {
+      kind: 'arrayLiteral',
+      storage: 'any',
+      elements: listHandlerTypes(context, type).map(({ key }) => createConstant(key)),
+    },
     findDestructorValue(context, type) ?? NULL,
   );
   return createValue(VOID, { kind: 'throw', operand: exception });
 }
 
 /** A null `type` matches every exception, but not a fault such as a null dereference. */
-function matchException(context: Context, exception: Expression, type: Type | null): Expression {
-  const typeKey = readField(exception, TYPE_KEY);
-  if (!type) return createComparison('!=', typeKey, createConstant('fault'));
-  // A handler for a pointer to a constant also catches a pointer to a variable.
-  const mutableType =
-    type.kind === 'pointer' ? createPointerType(setConst(type.target, false)) : type;
-  const hasKey = [...new Set([type, mutableType].map(getExceptionKey))]
-    .map((key) => createComparison('==', typeKey, createConstant(key)))
-    .reduce((first, second) => createLogical('||', first, second));
-  const target = type.kind === 'pointer' ? type.target : type;
-  if (target.kind !== 'class') return hasKey;
-  completeClass(context, target.symbol);
-  return createLogical('&&', hasKey, {
-    kind: 'isInstance',
-    class: target.symbol.irClass,
-    operand: dereference(exception),
-  });
+function matchException(exception: Expression, type: Type | null): Expression {
+  return type
+    ? callLibrary('matchesHandler', exception, createConstant(type.key))
+    : createComparison('!=', readField(exception, TYPE_KEY), createConstant('fault'));
+}
+
+/**
+ * Stops the program when an exception leaves a destructor or a `noexcept` function. Without a `try`
+ * block, every exception does that anyway. Call it after all functions are bound.
+ */
+export function guardNonThrowingFunctions({ compilation }: Context): void {
+  if (!compilation.hasTryBlock) return;
+  for (const { name, node, membership, ir } of compilation.nonThrowingFunctions) {
+    const message =
+      name === '~'
+        ? `An exception left the destructor '~${membership?.owner.name}'`
+        : `An exception left the noexcept function '${node.token.text}'`;
+    const variable = createLocal();
+    const fault = callLibrary(
+      'convertExceptionToFault',
+      readVariable(variable),
+      createConstant(message),
+    );
+    const handler = { variable, body: [evaluate({ kind: 'throw', operand: fault })] };
+    ir.body = [{ kind: 'try', body: ir.body, handler }];
+  }
 }
 
 export function bindTry(context: Context, node: StatementOf<'try'>): Statement {
+  if (!isLibraryCode(context)) context.compilation.hasTryBlock = true;
   const [variable, outerException] = [createLocal(), createLocal()];
   const exception = readVariable(variable);
   const current = readVariable(CURRENT_EXCEPTION);
@@ -98,6 +130,8 @@ export function bindTry(context: Context, node: StatementOf<'try'>): Statement {
     const type = parameter && decayType(removeReference(resolveType(context, parameter.type)));
     if (type?.kind === 'pointer' && type.target.kind === 'void')
       failUnsupported(context, 'catch (void*)');
+    if (parameter && hasNoexceptSpecifier(parameter.type))
+      failUnsupported(context, 'catch (T (*)() noexcept)');
     const inner = enterScope(
       context,
       type ? [['(exception)', createValueSymbol(createLvalue(type, dereference(exception)))]] : [],
@@ -128,7 +162,7 @@ export function bindTry(context: Context, node: StatementOf<'try'>): Statement {
       evaluate(createAssignment(current, callLibrary('retainException', exception))),
       { kind: 'try', body: bindBlock(inner, [...declarations, handlerBody]), finalizer },
     ];
-    return { condition: matchException(context, exception, type), statements };
+    return { condition: matchException(exception, type), statements };
   });
   const rethrow = [evaluate({ kind: 'throw', operand: exception })];
   return {
@@ -159,7 +193,7 @@ export function createFailureFunctions(
       const standard = createValue(
         createPointerType(standardException),
         createConditional(
-          matchException(inner, exception, standardException),
+          matchException(exception, standardException),
           dereference(exception),
           NULL,
         ),

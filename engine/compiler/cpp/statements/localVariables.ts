@@ -188,6 +188,7 @@ export function declareLocal(context: Context, node: VariableNode): LocalDeclara
   const symbol: ValueSymbol = {
     kind: 'value',
     token: node.token,
+    isVolatile: node.specifiers.has('volatile'),
     getOperand: () => fail(context, null),
   };
   context.compilation.moveSite(node.token);

@@ -5,8 +5,13 @@ import { bindArguments } from '../expressions/bindExpression';
 import { isDeduced, resolveInitializedType } from '../expressions/casts';
 import { findBaseDistance } from '../expressions/conversions';
 import { initialize, isCharacterLiteralFor } from '../expressions/initialization';
-import { bindFullExpression, needsDestruction } from '../expressions/lifetimes';
-import { countElements } from '../expressions/listInitialization';
+import {
+  bindFullExpression,
+  needsDestruction,
+  isPartOfTemporary,
+  failTemporaryMember,
+} from '../expressions/lifetimes';
+import { countElements, isAggregate } from '../expressions/listInitialization';
 import type { Context } from '../model/Compilation';
 import { fail, failUnsupported } from '../model/Compilation';
 import type { Operand } from '../model/operands';
@@ -18,9 +23,10 @@ import {
   setConst,
   removeReference,
 } from '../model/types';
-import type { VariableNode } from '../syntax/syntaxTree';
+import type { VariableNode, Initializer } from '../syntax/syntaxTree';
 import { isStandardInstance } from '../model/lookup';
 import { completeClass } from '../declarations/classes';
+import { listChildExpressions } from '../../ir/traversal';
 
 export interface PreparedVariable {
   type: Type;
@@ -64,9 +70,38 @@ function deduceArrayLength(context: Context, type: Type, [first]: Operand[]): Ty
     : type;
 }
 
-function isPartOfTemporary(code: Expression): boolean {
-  if (code.kind === 'field') return isPartOfTemporary(code.object);
-  return code.kind === 'callLibrary' && code.name === 'registerObject';
+/** Lists the reference members of `type` and its subobjects that aggregate initialization binds. */
+function listReferenceMembers(type: Type): Member[] {
+  if (type.kind === 'array') return listReferenceMembers(type.target);
+  if (type.kind !== 'class' || !isAggregate(type.symbol)) return [];
+  return [type.symbol, ...type.symbol.ancestors.keys()]
+    .flatMap(({ fields }) => fields)
+    .flatMap((field) =>
+      field.type.kind === 'reference' ? [field.member] : listReferenceMembers(field.type),
+    );
+}
+
+function assignsTemporary(code: Expression, members: Member[]): boolean {
+  return (
+    (code.kind === 'assign' &&
+      code.target.kind === 'field' &&
+      members.includes(code.target.member) &&
+      isPartOfTemporary(code.value)) ||
+    listChildExpressions(code).some((child) => assignsTemporary(child, members))
+  );
+}
+
+/** Fails if a reference member would have to extend the lifetime of a temporary with a destructor. */
+function initializeVariable(
+  context: Context,
+  type: Type,
+  operands: Operand[],
+  style: Initializer['style'],
+): Expression {
+  const value = initialize(context, type, operands, style);
+  const members = listReferenceMembers(type);
+  if (members.length > 0 && assignsTemporary(value, members)) failTemporaryMember(context);
+  return value;
 }
 
 function findExtendedType(context: Context, type: Type, operands: Operand[]): Type | null {
@@ -133,7 +168,7 @@ export function prepareVariable(
       ownedType: type,
       lengths,
       bindValue: () =>
-        bindFullExpression(context, () => initialize(context, type, bindOperands(), style)),
+        bindFullExpression(context, () => initializeVariable(context, type, bindOperands(), style)),
     };
   }
   const variable = { lengths } as PreparedVariable;
@@ -154,7 +189,7 @@ export function prepareVariable(
     variable.ownedType = findExtendedType(context, variable.type, operands) ?? variable.type;
     variable.ownedElements = findOwnedElements(context, variable.type, operands);
     const ownedListKey = variable.ownedElements && removeReference(variable.type).key;
-    return initialize({ ...context, ownedListKey }, variable.ownedType, operands, style);
+    return initializeVariable({ ...context, ownedListKey }, variable.ownedType, operands, style);
   });
   return { ...variable, bindValue: () => value };
 }

@@ -49,6 +49,11 @@ export class Parser extends TokenCursor {
     return this.current as CppToken;
   }
 
+  /** Unlike `failUnsupported`, this reports during a speculative parse too, and parsing continues. */
+  reportUnsupported(construct: string, token: CppToken): void {
+    this.diagnostics.reportError(token.file, token, 'unsupportedConstruct', { construct });
+  }
+
   takeToken(): CppToken {
     return this.advance() as CppToken;
   }

@@ -16,6 +16,7 @@ import {
 import type { ArgumentNode, Expansion, ExpressionNode, Initializer, TypeNode } from './syntaxTree';
 import type { CppToken } from './tokens';
 import { parseLiteral, parsePrefixedLiteral } from './parseLiteral';
+import { isMemberPointerAccess } from './syntaxTree';
 
 const TEMPLATE_PRECEDENCES = new Map(
   [...C_PRECEDENCES].filter(([operator]) => operator !== '>' && operator !== '>>'),
@@ -183,12 +184,7 @@ function parsePrimary(parser: Parser): ExpressionNode {
 /** `object.*member` is parsed as `member(object)`, and `(object.*member)(value)` as `member(object, value)`. */
 function createCall(callee: ExpressionNode, values: ArgumentNode[]): ExpressionNode {
   const inner = callee.kind === 'parenthesized' ? callee.operand : callee;
-  const isMemberAccess =
-    inner !== callee &&
-    inner.kind === 'call' &&
-    inner.token.kind === 'punctuator' &&
-    inner.token.text.endsWith('*');
-  return isMemberAccess
+  return inner !== callee && inner.kind === 'call' && isMemberPointerAccess(inner)
     ? { ...inner, arguments: [...inner.arguments, ...values] }
     : { kind: 'call', token: callee.token, callee, arguments: values };
 }

@@ -10,18 +10,24 @@ import {
 import type { ExpressionNode, Name, NamePart, TemplateArgumentNode, TypeNode } from './syntaxTree';
 import type { CppToken } from './tokens';
 import { isPreludeToken } from './tokens';
+import { hasNoexceptSpecifier } from './syntaxTree';
 
 /** Parses a type or a constant that ends at `,` or `>`. */
 export function parseTemplateArgument(
   parser: Parser,
   allowsLogical = true,
 ): TypeNode | ExpressionNode {
+  const { index, token } = parser;
   const type = isAtType(parser)
     ? parser.attempt(() => {
         const candidate = parseTypeId(parser);
         return parser.isAtAny(', > ...') ? candidate : null;
       })
     : null;
+  // Types record neither `volatile` nor `noexcept`, so a template could not tell such types apart.
+  if (type && /\bvolatile\b/.test(parser.spellFrom(index)))
+    parser.reportUnsupported('<volatile T>', token);
+  if (type && hasNoexceptSpecifier(type)) parser.reportUnsupported('<T() noexcept>', token);
   return type ?? parseTemplateValue(parser, allowsLogical);
 }
 

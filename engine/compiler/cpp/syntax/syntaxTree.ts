@@ -31,7 +31,7 @@ export interface FunctionTypeNode {
   kind: 'functionType';
   target: TypeNode;
   parameters: ParameterNode[];
-  /** `const`, `noexcept`, `override`, `final`, `&` and `&&`. */
+  /** `const`, `noexcept`, `throw`, `override`, `final`, `&` and `&&`. */
   qualifiers: Set<string>;
 }
 
@@ -268,4 +268,14 @@ export function createHiddenVariable(
     specifiers: new Set(),
     initializer: { style: 'copy', arguments: [value] },
   };
+}
+
+/** The parser represents `.*` and `->*` as calls. */
+export function isMemberPointerAccess({ token }: ExpressionOf<'call'>): boolean {
+  return token.kind === 'punctuator' && (token.text === '.*' || token.text === '->*');
+}
+
+export function hasNoexceptSpecifier(node: TypeNode): boolean {
+  if (node.kind === 'functionType' && node.qualifiers.has('noexcept')) return true;
+  return 'target' in node && hasNoexceptSpecifier(node.target);
 }
