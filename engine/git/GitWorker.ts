@@ -1,4 +1,5 @@
 import type { FileDiff } from './diff/createFileDiff';
+import type { ContentMerge, ContentMergeRequest } from './merge/mergeContents';
 import type { UnpackedResponse } from './pack/packfiles';
 import type { LooseObject } from './repository/looseObjects';
 
@@ -11,6 +12,7 @@ export interface GitWorker {
   decompress(bytes: Uint8Array): Promise<Uint8Array>;
   createPack(objects: LooseObject[]): Promise<Uint8Array>;
   unpackResponse(response: Uint8Array): Promise<UnpackedResponse>;
+  mergeContents(request: ContentMergeRequest): Promise<ContentMerge | null>;
   createFileDiff(
     path: string,
     before: Uint8Array | null,

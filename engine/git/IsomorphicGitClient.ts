@@ -45,7 +45,7 @@ export class IsomorphicGitClient implements GitClient {
   ) {
     this.repository = new Repository(fileSystem, location.filesDirectory, worker);
     this.workingTree = new WorkingTree(fileSystem, location, this.repository, worker);
-    this.merger = new BranchMerger(fileSystem, this.repository, this.workingTree);
+    this.merger = new BranchMerger(fileSystem, this.repository, this.workingTree, worker);
   }
 
   async clone(

@@ -5,6 +5,7 @@ import { bytesSchema } from '../channel/messages';
 import type { ProjectCompilation } from '../compiler/compileProject';
 import type { ApiReferenceSection, ScriptField } from '../compiler/languageFrontEnd';
 import type { FileDiff } from '../git/diff/createFileDiff';
+import type { ContentMerge, ContentMergeRequest } from '../git/merge/mergeContents';
 import type { UnpackedResponse } from '../git/pack/packfiles';
 import type { LooseObject } from '../git/repository/looseObjects';
 import { SCRIPT_LANGUAGES } from '../project/primitives';
@@ -71,6 +72,10 @@ export const editorTasks = {
   unpackGitResponse: {
     parameters: z.object({ response: bytesSchema }),
     result: declareObject<UnpackedResponse>(),
+  },
+  mergeFileContents: {
+    parameters: declareObject<ContentMergeRequest>(),
+    result: declareObject<ContentMerge>().nullable(),
   },
   createFileDiff: {
     parameters: z.object({

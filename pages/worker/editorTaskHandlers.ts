@@ -2,6 +2,7 @@ import { loadCodeReference } from '@glowsmith/engine/assistant/tools/loadCodeRef
 import { compileProject } from '@glowsmith/engine/compiler/compileProject';
 import { loadFrontEnd } from '@glowsmith/engine/compiler/loadFrontEnd';
 import { createFileDiff } from '@glowsmith/engine/git/diff/createFileDiff';
+import { mergeContents } from '@glowsmith/engine/git/merge/mergeContents';
 import { createPack, unpackResponse } from '@glowsmith/engine/git/pack/packfiles';
 import { createStarterSource } from '@glowsmith/engine/project/edits/scriptEdits';
 import { RecordTable } from '@glowsmith/engine/project/RecordTable';
@@ -27,5 +28,6 @@ export const editorTaskHandlers: WorkerTaskHandlers<keyof typeof editorTasks> = 
   decompressGitObject: ({ content }) => unzlibSync(content),
   createGitPack: ({ objects }) => createPack(objects),
   unpackGitResponse: ({ response }) => unpackResponse(response),
+  mergeFileContents: mergeContents,
   createFileDiff: ({ path, before, after }) => createFileDiff(path, before, after),
 };

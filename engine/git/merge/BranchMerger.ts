@@ -5,6 +5,7 @@ import type { FileSystem } from '../../files/FileSystem';
 import { joinPath } from '../../files/paths';
 import { readStateFile, writeStateFile } from '../../files/stateFile';
 import type { GitAuthor, PullResult } from '../GitClient';
+import type { GitWorker } from '../GitWorker';
 import type { Repository } from '../repository/Repository';
 import type { WorkingTree } from '../repository/WorkingTree';
 import {
@@ -36,6 +37,7 @@ export class BranchMerger {
     private readonly fileSystem: FileSystem,
     private readonly repository: Repository,
     private readonly workingTree: WorkingTree,
+    private readonly worker: GitWorker,
   ) {
     this.statePath = joinPath(repository.gitDirectory, STATE_FILE_NAME);
   }
@@ -123,6 +125,7 @@ export class BranchMerger {
     const trees = await loadVersions(oids, (oid) => this.repository.readFileTree(oid));
     return mergeTrees(
       this.repository,
+      this.worker,
       trees,
       new Map(conflicts.map(({ path, resolution }) => [path, resolution])),
     );

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
-import { formatJson } from '../../project/format/formatJson';
-import { decodeText, findRecordName, parseRecordFile } from '../fileContent';
+import { findRecordName } from '../fileContent';
+import type { GitWorker } from '../GitWorker';
 import { type FileTree, isRegularFile, listAllPaths, type TreeFile } from '../repository/FileTree';
 import type { Repository } from '../repository/Repository';
 import {
@@ -16,8 +16,6 @@ import {
   type Versions,
 } from './conflicts';
 import { mergeAssets } from './mergeAssets';
-import { mergeRecords } from './mergeRecords';
-import { mergeText } from './mergeText';
 
 export interface TreeMerge {
   files: FileTree;
@@ -32,6 +30,7 @@ interface FileMerge {
 /** Merges three whole trees, so that a conflict in one file never drops a change in another. */
 export async function mergeTrees(
   repository: Repository,
+  worker: GitWorker,
   trees: Versions<FileTree>,
   resolutions: ReadonlyMap<string, Resolution | null>,
 ): Promise<TreeMerge> {
@@ -48,7 +47,13 @@ export async function mergeTrees(
   for (const path of listAllPaths(trees.mine, trees.theirs)) {
     if (assets.decidedPaths.has(path)) continue;
     const versions = mapVersions(trees, (tree) => tree.get(path));
-    const { file, conflict } = await mergeFile(repository, path, versions, resolutions.get(path));
+    const { file, conflict } = await mergeFile(
+      repository,
+      worker,
+      path,
+      versions,
+      resolutions.get(path),
+    );
     if (file) files.set(path, file);
     if (conflict) {
       const existingFile = (versions.mine ?? versions.theirs) as TreeFile;
@@ -64,6 +69,7 @@ export async function mergeTrees(
 
 async function mergeFile(
   repository: Repository,
+  worker: GitWorker,
   path: string,
   versions: Versions<TreeFile | undefined>,
   resolution: Resolution | null | undefined,
@@ -71,31 +77,17 @@ async function mergeFile(
   const uncontestedSide = findUncontestedSide(versions, isEqual);
   if (uncontestedSide) return { file: versions[uncontestedSide] };
 
-  const side = getResolvedSide(resolution);
-  const { base, mine, theirs } = await loadVersions(versions, async (file) => {
-    if (!file) return '';
-    return isRegularFile(file) ? decodeText(await repository.readBytes(file)) : null;
-  });
-  if (!versions.mine || !versions.theirs || base === null || mine === null || theirs === null) {
-    return { file: versions[side], conflict: describeFileConflict(versions) };
+  const { base, mine, theirs } = versions;
+  if (mine && theirs && [base ?? mine, mine, theirs].every(isRegularFile)) {
+    const contents = await loadVersions(versions, async (file) =>
+      file ? repository.readBytes(file) : new Uint8Array(),
+    );
+    const merge = await worker.mergeContents({ path, contents, resolution });
+    if (merge)
+      return {
+        file: await repository.writeFile(merge.content, mine.mode),
+        conflict: merge.conflict,
+      };
   }
-
-  const records = mapVersions(
-    { base, mine, theirs },
-    (text) => parseRecordFile(path, text) ?? undefined,
-  );
-  if (records.mine && records.theirs) {
-    const { value, conflicts } = mergeRecords(records, side);
-    return {
-      file: await repository.writeFile(formatJson(value as object)),
-      conflict: conflicts.length > 0 ? { type: 'records', differences: conflicts } : undefined,
-    };
-  }
-
-  const { textBySide, markedText, hunks } = mergeText({ base, mine, theirs });
-  const text = resolution && 'text' in resolution ? resolution.text : textBySide[side];
-  return {
-    file: await repository.writeFile(text, versions.mine.mode),
-    conflict: hunks.length > 0 ? { type: 'text', markedText, hunks } : undefined,
-  };
+  return { file: versions[getResolvedSide(resolution)], conflict: describeFileConflict(versions) };
 }

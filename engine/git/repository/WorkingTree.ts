@@ -25,6 +25,12 @@ export interface BranchHead {
   oid: string;
 }
 
+/** The new content of a project file, written outside the project. Null removes the file. */
+interface StagedFile {
+  path: string;
+  content: { sourcePath: string } | null;
+}
+
 /** The project's files. Every change to them and to the branch is one journal commit. */
 export class WorkingTree {
   private readonly journal: Journal;
@@ -95,25 +101,26 @@ export class WorkingTree {
 
   /** Makes `paths` match `files`. Throws `git.resultInvalid` if the project would no longer open. */
   async restoreFiles(files: FileTree, paths: string[], head?: BranchHead): Promise<void> {
-    await this.requireValidProject(files, paths);
     const checkoutDirectory = joinPath(this.location.localDirectory, CHECKOUT_DIRECTORY_NAME);
     await this.fileSystem.makeDirectory(checkoutDirectory);
     try {
-      const operations = head ? listRefOperations(head) : [];
+      const stagedFiles: StagedFile[] = [];
       for (const [index, path] of paths.entries()) {
         const file = files.get(path);
-        const content =
-          file && isRegularFile(file)
-            ? { sourcePath: joinPath(checkoutDirectory, String(index)) }
-            : null;
-        if (file && content)
-          await this.fileSystem.writeBytes(
-            content.sourcePath,
-            await this.repository.readBytes(file),
-          );
-        operations.push({ path: joinPath(LOCAL_LAYOUT.files, path), content });
+        const sourcePath = joinPath(checkoutDirectory, String(index));
+        const isPresent = file !== undefined && isRegularFile(file);
+        if (isPresent)
+          await this.fileSystem.writeBytes(sourcePath, await this.repository.readBytes(file));
+        stagedFiles.push({ path, content: isPresent ? { sourcePath } : null });
       }
-      await this.journal.commit(operations);
+      await this.requireValidProject(stagedFiles);
+      await this.journal.commit([
+        ...(head ? listRefOperations(head) : []),
+        ...stagedFiles.map(({ path, content }) => ({
+          path: joinPath(LOCAL_LAYOUT.files, path),
+          content,
+        })),
+      ]);
     } finally {
       await this.fileSystem.remove(checkoutDirectory);
     }
@@ -132,11 +139,11 @@ export class WorkingTree {
     return listFiles(this.fileSystem, this.location.filesDirectory, ['.git']);
   }
 
-  private async requireValidProject(files: FileTree, paths: string[]): Promise<void> {
+  private async requireValidProject(stagedFiles: StagedFile[]): Promise<void> {
     const textByPath = await readProjectTexts(this.fileSystem, this.location.filesDirectory);
-    for (const path of paths.filter(isProjectTextPath)) {
-      const file = files.get(path);
-      if (file && isRegularFile(file)) textByPath.set(path, await this.repository.readText(file));
+    for (const { path, content } of stagedFiles) {
+      if (!isProjectTextPath(path)) continue;
+      if (content) textByPath.set(path, await this.fileSystem.readText(content.sourcePath));
       else textByPath.delete(path);
     }
     try {

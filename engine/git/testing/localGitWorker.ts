@@ -3,6 +3,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { unzlibSync, zlibSync } from 'fflate';
 
 import { createFileDiff } from '../diff/createFileDiff';
+import { mergeContents } from '../merge/mergeContents';
 import { createPack, unpackResponse } from '../pack/packfiles';
 
 /** Runs the steps on the calling thread, with the libraries of the worker page. */
@@ -12,5 +13,6 @@ export const localGitWorker = {
   decompress: async (bytes) => unzlibSync(bytes),
   createPack,
   unpackResponse,
+  mergeContents: async (request) => mergeContents(request),
   createFileDiff: async (path, before, after) => createFileDiff(path, before, after),
 };

@@ -144,6 +144,19 @@ describe('boolean operations', () => {
     expect(await measureVolume(editor)).toBeCloseTo(2 - 0.125);
   });
 
+  test('a union joins a chain of overlapping parts and keeps a separate one', async () => {
+    const editor = createEditor();
+    for (const x of [0, 1.5, 5, 0.75]) {
+      addPrimitive(editor, 'box');
+      updateSelectedParts(editor, ({ transform }) => ({
+        transform: { ...transform, pos: { x, y: 0, z: 0 } },
+      }));
+    }
+    editor.selectParts(editor.parts);
+    await uniteSelectedParts(editor, localOperator);
+    expect(await measureVolume(editor)).toBeCloseTo(2.5 + 1);
+  });
+
   test('a subtraction removes the overlap and the last part', async () => {
     const editor = createOverlappingBoxes();
     await subtractSelectedParts(editor, localOperator);

@@ -65,10 +65,44 @@ function applySolid(part: Part, solid: Solid): Part {
   return { ...part, shape: { type: 'mesh', mesh }, transform: { ...DEFAULT_TRANSFORM, pos } };
 }
 
+function doBoundsTouch(first: Solid, second: Solid): boolean {
+  const [firstMin, firstMax] = jscad.measurements.measureBoundingBox(first);
+  const [secondMin, secondMax] = jscad.measurements.measureBoundingBox(second);
+  return [0, 1, 2].every(
+    (axis) =>
+      firstMin[axis] - secondMax[axis] <= jscad.maths.constants.EPS &&
+      secondMin[axis] - firstMax[axis] <= jscad.maths.constants.EPS,
+  );
+}
+
+/** Returns the connected components of `solids`, where two are adjacent if their bounds touch. */
+function groupTouchingSolids(solids: readonly Solid[]): Solid[][] {
+  const ungroupedSolids = new Set(solids);
+  const groups: Solid[][] = [];
+  for (const firstSolid of ungroupedSolids) {
+    ungroupedSolids.delete(firstSolid);
+    const group = [firstSolid];
+    for (const member of group) {
+      for (const solid of ungroupedSolids) {
+        if (!doBoundsTouch(member, solid)) continue;
+        ungroupedSolids.delete(solid);
+        group.push(solid);
+      }
+    }
+    groups.push(group);
+  }
+  return groups;
+}
+
 /** Returns one part, with the id and appearance of the first of `parts`. */
 export function uniteParts(parts: readonly Part[]): Part {
   checkTriangleCount(parts);
-  return applySolid({ ...parts[0], groupId: null }, jscad.booleans.union(parts.map(createSolid)));
+  const { geom3 } = jscad.geometries;
+  // One union of all would also clip separate solids, wherever the bounds of two partial results overlap.
+  const polygons = groupTouchingSolids(parts.map(createSolid)).flatMap((group) =>
+    geom3.toPolygons(jscad.booleans.union(group)),
+  );
+  return applySolid({ ...parts[0], groupId: null }, geom3.create(polygons));
 }
 
 /** Returns what `cutters` leave of each of `targets`. Throws if they remove no volume, or all of it. */

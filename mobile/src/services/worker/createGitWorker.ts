@@ -15,6 +15,7 @@ export function createGitWorker(
     decompress: (content) => runTask('decompressGitObject', { content }),
     createPack: (objects) => runTask('createGitPack', { objects }),
     unpackResponse: (response) => runTask('unpackGitResponse', { response }),
+    mergeContents: (request) => runTask('mergeFileContents', request),
     createFileDiff: (path, before, after) => runTask('createFileDiff', { path, before, after }),
   };
 }

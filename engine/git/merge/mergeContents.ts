@@ -1,0 +1,54 @@
+import { strToU8 } from 'fflate';
+
+import { formatJson } from '../../project/format/formatJson';
+import { decodeText, parseRecordFile } from '../fileContent';
+import {
+  type ConflictDetail,
+  getResolvedSide,
+  mapVersions,
+  type Resolution,
+  type Versions,
+} from './conflicts';
+import { mergeRecords } from './mergeRecords';
+import { mergeText } from './mergeText';
+
+export interface ContentMergeRequest {
+  path: string;
+  /** The base is empty if both sides added the file. */
+  contents: Versions<Uint8Array>;
+  resolution?: Resolution | null;
+}
+
+export interface ContentMerge {
+  content: Uint8Array;
+  conflict?: ConflictDetail;
+}
+
+/** Merges a file by record or by line. Returns null if a version is binary. */
+export function mergeContents({
+  path,
+  contents,
+  resolution,
+}: ContentMergeRequest): ContentMerge | null {
+  const { base, mine, theirs } = mapVersions(contents, decodeText);
+  if (base === null || mine === null || theirs === null) return null;
+
+  const side = getResolvedSide(resolution);
+  const records = mapVersions(
+    { base, mine, theirs },
+    (text) => parseRecordFile(path, text) ?? undefined,
+  );
+  if (records.mine && records.theirs) {
+    const { value, conflicts } = mergeRecords(records, side);
+    return {
+      content: strToU8(formatJson(value as object)),
+      conflict: conflicts.length > 0 ? { type: 'records', differences: conflicts } : undefined,
+    };
+  }
+
+  const { textBySide, markedText, hunks } = mergeText({ base, mine, theirs });
+  return {
+    content: strToU8(resolution && 'text' in resolution ? resolution.text : textBySide[side]),
+    conflict: hunks.length > 0 ? { type: 'text', markedText, hunks } : undefined,
+  };
+}
