@@ -66,14 +66,14 @@ export class ContactDamage extends Behavior<typeof declaration> {
   }
 
   override lateUpdate(): void {
-    const contactCounts = this.entity.body?.contactCounts;
-    if (!contactCounts?.size) return;
-    for (const body of contactCounts.keys()) {
-      const isDue =
-        this.world.elapsedSeconds >= (this.nextDamageTimes.get(body.entity) ?? 0) - TIME_TOLERANCE;
-      if (isDue && body.entity.isActive && body.entity.matchesTag(this.params.targetTag))
-        this.damage(body);
-    }
+    this.entity.body?.contactCounts?.forEach(this.damageIfDue, this);
+  }
+
+  private damageIfDue(_contactCount: number, body: Body): void {
+    const isDue =
+      this.world.elapsedSeconds >= (this.nextDamageTimes.get(body.entity) ?? 0) - TIME_TOLERANCE;
+    if (isDue && body.entity.isActive && body.entity.matchesTag(this.params.targetTag))
+      this.damage(body);
   }
 
   private isStomp(body: Body, normal: Vector3): boolean {

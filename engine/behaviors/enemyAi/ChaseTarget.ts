@@ -69,7 +69,8 @@ export class ChaseTarget
         : clamp((distance - params.stopDistance) / (params.speed * deltaSeconds || 1), 0, 1);
     setLength(steering, throttle);
     if (params.faceMovement) faceMovement(entity, steering, deltaSeconds);
-    if (params.separation > 0) this.addSeparation();
+    if (params.separation > 0)
+      this.world.behaviors.getPeers(this).forEach(this.addSeparation, this);
     walk(entity, steering, params.speed * Math.min(1, getLength(steering)), deltaSeconds);
   }
 
@@ -77,16 +78,14 @@ export class ChaseTarget
     return this.target !== null;
   }
 
-  private addSeparation(): void {
+  private addSeparation(peer: ChaseTarget): void {
     const { entity } = this;
     const { separation } = this.params;
-    for (const peer of this.world.behaviors.getPeers(this)) {
-      if (peer === this || !peer.isRunning()) continue;
-      const distance = getLength(getOffsetTo(peer.entity, entity, offset));
-      if (distance >= separation) continue;
-      if (distance === 0)
-        setToHeading(offset, this.world.dimension, this.world.game.random.getBetween(0, 360));
-      addVector(steering, setLength(offset, SEPARATION_WEIGHT * (1 - distance / separation)));
-    }
+    if (peer === this || !peer.isRunning()) return;
+    const distance = getLength(getOffsetTo(peer.entity, entity, offset));
+    if (distance >= separation) return;
+    if (distance === 0)
+      setToHeading(offset, this.world.dimension, this.world.game.random.getBetween(0, 360));
+    addVector(steering, setLength(offset, SEPARATION_WEIGHT * (1 - distance / separation)));
   }
 }

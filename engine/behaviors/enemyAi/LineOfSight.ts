@@ -49,7 +49,8 @@ export class LineOfSight
     if (seenTarget && this.canSee(seenTarget)) return;
     this.seenTarget = null;
     if (seenTarget) this.raiseEvent('lost', seenTarget);
-    for (const candidate of this.world.tags.getTagged(this.params.targetTag)) {
+    for (let node = this.world.tags.getFirstNode(this.params.targetTag); node; node = node.next) {
+      const candidate = node.item;
       if (!this.canSee(candidate)) continue;
       this.seenTarget = candidate;
       return this.raiseEvent('seen', candidate);

@@ -1,5 +1,6 @@
 import { FRACTION } from '../../catalog/elements/sharedProperties';
 import type { Vector3 } from '../../project/primitives';
+import { STEP_SECONDS } from '../../runtime/limits';
 import type { Body } from '../../runtime/physics/Body';
 import {
   addVector,
@@ -58,20 +59,20 @@ export class ForceField extends Behavior<typeof declaration> {
     else makeTrigger(this.entity);
   }
 
-  override update(deltaSeconds: number): void {
-    const { entity, params } = this;
-    const contactCounts = entity.body?.contactCounts;
-    if (!contactCounts?.size) return;
-    for (const body of contactCounts.keys()) {
-      if (!body.isDynamic() || !body.entity.matchesTag(params.targetTag)) continue;
-      if (params.forceMode === 'conveyor')
-        body.entity.translate(this.getDirection(), params.strength * deltaSeconds);
-      else
-        body.applyImpulse(
-          params.forceMode === 'buoyancy' ? this.computeBuoyancy(body) : this.computePull(body),
-          body.settings.mass * deltaSeconds,
-        );
-    }
+  override update(): void {
+    this.entity.body?.contactCounts?.forEach(this.applyForce, this);
+  }
+
+  private applyForce(_contactCount: number, body: Body): void {
+    const { params } = this;
+    if (!body.isDynamic() || !body.entity.matchesTag(params.targetTag)) return;
+    if (params.forceMode === 'conveyor')
+      body.entity.translate(this.getDirection(), params.strength * STEP_SECONDS);
+    else
+      body.applyImpulse(
+        params.forceMode === 'buoyancy' ? this.computeBuoyancy(body) : this.computePull(body),
+        body.settings.mass * STEP_SECONDS,
+      );
   }
 
   private getDirection(): Vector3 {

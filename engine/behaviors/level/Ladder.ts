@@ -1,3 +1,4 @@
+import type { Body } from '../../runtime/physics/Body';
 import { Behavior } from '../Behavior';
 import { declareBehavior } from '../behaviorDeclarations';
 import { CharacterController } from '../shared/CharacterController';
@@ -23,11 +24,11 @@ export class Ladder extends Behavior<typeof declaration> {
   }
 
   override lateUpdate(): void {
-    const contactCounts = this.entity.body?.contactCounts;
-    if (!contactCounts?.size) return;
-    for (const { entity } of contactCounts.keys()) {
-      const controller = entity.findBehavior(CharacterController);
-      if (controller) controller.motor.ladder = this;
-    }
+    this.entity.body?.contactCounts?.forEach(this.offerToClimber, this);
+  }
+
+  private offerToClimber(_contactCount: number, { entity }: Body): void {
+    const controller = entity.findBehavior(CharacterController);
+    if (controller) controller.motor.ladder = this;
   }
 }

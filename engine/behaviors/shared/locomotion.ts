@@ -128,7 +128,8 @@ export function containsPoint(entity: Entity, point: Vector3): boolean {
 }
 
 export function findTaggedAt(source: Entity, tag: string, point: Vector3): Entity | null {
-  for (const entity of source.world.tags.getTagged(tag)) {
+  for (let node = source.world.tags.getFirstNode(tag); node; node = node.next) {
+    const entity = node.item;
     if (
       entity !== source &&
       entity.isActive &&

@@ -22,9 +22,9 @@ function bakeGeometry(mesh: Mesh): BufferGeometry {
     const attribute = geometry.getAttribute(name);
     if (!attribute) continue;
     const { count, itemSize } = attribute;
-    const values = Float32Array.from({ length: count * itemSize }, (_, index) =>
-      attribute.getComponent(Math.floor(index / itemSize), index % itemSize),
-    );
+    const values = new Float32Array(count * itemSize);
+    for (let index = 0; index < values.length; index += 1)
+      values[index] = attribute.getComponent(Math.floor(index / itemSize), index % itemSize);
     geometry.setAttribute(name, new Float32BufferAttribute(values, itemSize));
   }
   return geometry.applyMatrix4(mesh.matrixWorld);

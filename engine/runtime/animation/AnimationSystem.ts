@@ -9,10 +9,13 @@ function isAlive({ entity }: Animator): boolean {
   return !entity.isDestroyed;
 }
 
+function hasClip(entity: Entity, clipName: string): boolean {
+  return findClip(entity, clipName) !== undefined;
+}
+
 /** Returns the entity or the first descendant that has the clip, since a character's visual is often a child. */
 export function findClipOwner(entity: Entity, clipName: string): Entity | null {
-  const hasClip = (candidate: Entity): boolean => findClip(candidate, clipName) !== undefined;
-  return hasClip(entity) ? entity : findDescendant(entity, hasClip);
+  return hasClip(entity, clipName) ? entity : findDescendant(entity, hasClip, clipName);
 }
 
 export class AnimationSystem {

@@ -1,5 +1,6 @@
 import type { KeyframeClip } from '../../catalog/elements/animation';
-import type { SheetClip } from '../../project/records/asset';
+import type { AssetRecord, SheetClip } from '../../project/records/asset';
+import type { ElementAnimation } from '../../project/records/element';
 import { TIME_TOLERANCE } from '../limits';
 import type { Entity } from '../world/Entity';
 
@@ -9,41 +10,64 @@ export type Clip = { name: string; duration: number } & (
   | { source: 'model' }
 );
 
-function listClips(entity: Entity): Clip[] {
-  const clips = (entity.record.animation?.keyframeClips ?? []).map((keyframes): Clip => ({
-    source: 'keyframes',
-    name: keyframes.name,
-    duration: keyframes.duration,
-    keyframes,
-  }));
+/** The clips of an element's animation or of an asset. Both are immutable. */
+const clipsBySource = new WeakMap<ElementAnimation | AssetRecord, readonly Clip[]>();
+const NO_CLIPS: readonly Clip[] = [];
+
+function createClips(source: ElementAnimation | AssetRecord): readonly Clip[] {
+  if ('keyframeClips' in source)
+    return source.keyframeClips.map((keyframes) => ({
+      source: 'keyframes',
+      name: keyframes.name,
+      duration: keyframes.duration,
+      keyframes,
+    }));
+  if (source.type === 'animation')
+    return source.clips.map(({ name, frames }) => ({
+      source: 'sheet',
+      name,
+      frames,
+      duration: frames.reduce((sum, frame) => sum + frame.durationSeconds, 0),
+    }));
+  if (source.type === 'glb')
+    return source.clips.map(({ name, durationSeconds }) => ({
+      source: 'model',
+      name,
+      duration: durationSeconds,
+    }));
+  return NO_CLIPS;
+}
+
+function findClipOf(
+  source: ElementAnimation | AssetRecord | null | undefined,
+  name: string,
+  ignoresCase: boolean,
+): Clip | undefined {
+  if (!source) return undefined;
+  if (!clipsBySource.has(source)) clipsBySource.set(source, createClips(source));
+  const clips = clipsBySource.get(source)!;
+  for (let index = 0; index < clips.length; index += 1) {
+    const clip = clips[index];
+    if (ignoresCase ? clip.name.toLowerCase() === name.toLowerCase() : clip.name === name)
+      return clip;
+  }
+  return undefined;
+}
+
+/** Finds a keyframe clip, or a clip of the entity's sheet or model. An exact name wins over another casing. */
+export function findClip(entity: Entity, name: string): Clip | undefined {
+  const { animation } = entity.record;
   const assetId = entity.is('sprite')
     ? entity.props.sheet
     : entity.is('mesh')
       ? entity.props.model
       : null;
   const asset = entity.world.game.project.findRecord('asset', assetId);
-  if (asset?.type === 'animation') {
-    for (const { name, frames } of asset.clips) {
-      clips.push({
-        source: 'sheet',
-        name,
-        frames,
-        duration: frames.reduce((sum, frame) => sum + frame.durationSeconds, 0),
-      });
-    }
-  } else if (asset?.type === 'glb') {
-    for (const { name, durationSeconds } of asset.clips)
-      clips.push({ source: 'model', name, duration: durationSeconds });
-  }
-  return clips;
-}
-
-/** Finds a keyframe clip, or a clip of the entity's sheet or model. An exact name wins over another casing. */
-export function findClip(entity: Entity, name: string): Clip | undefined {
-  const clips = listClips(entity);
   return (
-    clips.find((clip) => clip.name === name) ??
-    clips.find((clip) => clip.name.toLowerCase() === name.toLowerCase())
+    findClipOf(animation, name, false) ??
+    findClipOf(asset, name, false) ??
+    findClipOf(animation, name, true) ??
+    findClipOf(asset, name, true)
   );
 }
 

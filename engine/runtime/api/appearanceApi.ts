@@ -6,7 +6,7 @@ import type { Entity } from '../world/Entity';
 import { findDescendant, getSubtreeProp, setSubtreeProp } from '../world/EntityTree';
 import { checkNumber } from './argumentChecks';
 import type { GroupImplementation } from './implementationTypes';
-import { getPropertyAccessor } from './propertyAccess';
+import { entityProperties } from './propertyAccess';
 
 function findAnimatedEntity(entity: Entity): Entity | null {
   return entity.animator ? entity : findDescendant(entity, ({ animator }) => animator !== null);
@@ -39,7 +39,7 @@ export function createAppearanceApi(game: Game): GroupImplementation<typeof appe
       (entity.emitter ?? findDescendant(entity, ({ emitter }) => emitter !== null)?.emitter)?.burst(
         count,
       ),
-    setProperty: (entity, path, value) => getPropertyAccessor(entity, path).setValue(value),
+    setProperty: (entity, path, value) => entityProperties.setValue(entity, path, value),
     isVisible: (entity) => entity.isShown,
     getTint: (entity) =>
       parseColor((getSubtreeProp(entity, 'tint') as string | undefined) ?? '#FFFFFF'),
@@ -48,6 +48,6 @@ export function createAppearanceApi(game: Game): GroupImplementation<typeof appe
     getFlipY: (entity) => entity.getProp('flipY') === true,
     getLayer: (entity) => entity.layer,
     getClipName: (entity) => findAnimatedEntity(entity)?.animator?.getClipName() ?? '',
-    getProperty: (entity, path) => getPropertyAccessor(entity, path).getValue(),
+    getProperty: (entity, path) => entityProperties.getValue(entity, path),
   };
 }

@@ -2,13 +2,13 @@ import type { cameraFunctions } from '../../catalog/gameplay/cameraFunctions';
 import type { Game } from '../Game';
 import { checkNumber } from './argumentChecks';
 import type { GroupImplementation } from './implementationTypes';
-import { getPropertyAccessor } from './propertyAccess';
+import { entityProperties } from './propertyAccess';
 
 export function createCameraApi(game: Game): GroupImplementation<typeof cameraFunctions> {
   return {
     followWithCamera: (entity, smoothing) => game.world.camera.follow(entity ?? null, smoothing),
     setCameraZoom: (zoom) =>
-      getPropertyAccessor(game.world.camera.requireEntity(), 'zoom').setValue(zoom),
+      entityProperties.setValue(game.world.camera.requireEntity(), 'zoom', zoom),
     shakeCamera: (amplitude, seconds) => game.world.camera.shake(checkNumber(amplitude), seconds),
     setActiveCamera(entity) {
       if (entity.is('camera')) game.world.camera.activate(entity);

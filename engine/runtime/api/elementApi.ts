@@ -7,7 +7,7 @@ import type { Entity, EntityOfKind } from '../world/Entity';
 import { findDescendant } from '../world/EntityTree';
 import { checkNumber, checkVector } from './argumentChecks';
 import type { GroupImplementation } from './implementationTypes';
-import { getParameterAccessor } from './propertyAccess';
+import { behaviorParameters } from './propertyAccess';
 
 function getCell(
   tilemap: EntityOfKind<'tilemap'>,
@@ -77,11 +77,11 @@ export function createElementApi(game: Game): GroupImplementation<typeof element
       findBehavior(entity, behaviorKey)?.isEnabled ?? false,
     setBehaviorParameter(entity, behaviorKey, path, value) {
       const behavior = findBehavior(entity, behaviorKey);
-      if (behavior) getParameterAccessor(behavior, path).setValue(value);
+      if (behavior) behaviorParameters.setValue(behavior, path, value);
     },
     getBehaviorParameter(entity, behaviorKey, path) {
       const behavior = findBehavior(entity, behaviorKey);
-      return behavior ? getParameterAccessor(behavior, path).getValue() : 0;
+      return behavior ? behaviorParameters.getValue(behavior, path) : 0;
     },
   };
 }

@@ -18,7 +18,7 @@ import type { Entity } from '../world/Entity';
 import { facePoint, getForward, getOffsetTo } from '../world/orientation';
 import { checkNumber, checkVector } from './argumentChecks';
 import type { GroupImplementation } from './implementationTypes';
-import { getPropertyAccessor } from './propertyAccess';
+import { entityProperties } from './propertyAccess';
 
 /** A script that moves an element farther than this in one call means a jump, which is not interpolated. */
 const MAX_INTERPOLATED_DISTANCE = 2;
@@ -91,17 +91,23 @@ export function createMotionApi(): GroupImplementation<typeof motionFunctions> {
       });
     },
     tweenProperty(entity, property, value, duration, easing) {
-      const accessor = getPropertyAccessor(entity, property);
-      const start = Number(accessor.getValue());
+      const declaration = entityProperties.requireDeclaration(entity, property);
+      const start = Number(entityProperties.getValue(entity, property));
       // A property that takes no number fails here, in the script, and not later in the tween.
-      accessor.setValue(start);
+      entityProperties.setValue(entity, property, start);
       checkNumber(value);
       entity.world.tweens.startTween({
         entity,
         property,
         duration,
         easing,
-        apply: (fraction) => accessor.setValue(interpolate(start, value, fraction)),
+        apply: (fraction) =>
+          entityProperties.setValue(
+            entity,
+            property,
+            interpolate(start, value, fraction),
+            declaration,
+          ),
       });
     },
     stopTweens: (entity) => entity.world.tweens.stopTweens(entity),

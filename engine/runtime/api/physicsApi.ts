@@ -3,6 +3,7 @@ import type { Vector3 } from '../../project/primitives';
 import type { Game } from '../Game';
 import { STEP_SECONDS } from '../limits';
 import type { Body } from '../physics/Body';
+import type { CastFilter } from '../physics/PhysicsQueries';
 import type { Axis } from '../vectorMath';
 import { addVector, copyVector, createVector, ORIGIN, setLength } from '../vectorMath';
 import type { Entity } from '../world/Entity';
@@ -14,6 +15,11 @@ const MAX_GROUND_GAP = 0.05;
 const MIN_GROUND_NORMAL_Y = 0.5;
 
 const result = createVector();
+const touchSearch = { tag: '', isFound: false };
+
+function matchContact(_contactCount: number, { entity }: Body): void {
+  touchSearch.isFound ||= entity.isActive && entity.matchesTag(touchSearch.tag);
+}
 
 function findBody(entity: Entity): Body | null {
   if (!entity.body && !entity.isDestroyed)
@@ -32,6 +38,7 @@ function setVelocityComponent(entity: Entity, axis: Axis, value: number): void {
 
 export function createPhysicsApi(game: Game): GroupImplementation<typeof physicsFunctions> {
   const lastRaycast = { point: createVector(), normal: createVector(), distance: 0 };
+  const raycastFilter: CastFilter = { source: null };
   return {
     setVelocity: (entity, velocity) => findBody(entity)?.setVelocity(checkVector(velocity)),
     setVelocityX: (entity, value) => setVelocityComponent(entity, 'x', value),
@@ -62,15 +69,15 @@ export function createPhysicsApi(game: Game): GroupImplementation<typeof physics
     },
     isTouching(entity, tag) {
       findBody(entity)?.reportContacts();
-      for (const other of entity.body?.contactCounts?.keys() ?? [])
-        if (other.entity.isActive && other.entity.matchesTag(tag)) return true;
-      return false;
+      touchSearch.tag = tag;
+      touchSearch.isFound = false;
+      entity.body?.contactCounts?.forEach(matchContact);
+      return touchSearch.isFound;
     },
     raycast(origin, direction, distance) {
       const { physics, scripts } = game.world;
-      const hit = physics.queries.cast(origin, direction, distance, 0, {
-        source: scripts.currentEntity,
-      });
+      raycastFilter.source = scripts.currentEntity;
+      const hit = physics.queries.cast(origin, direction, distance, 0, raycastFilter);
       lastRaycast.distance = hit?.distance ?? distance;
       copyVector(lastRaycast.normal, hit?.normal ?? ORIGIN);
       addVector(setLength(copyVector(lastRaycast.point, direction), lastRaycast.distance), origin);

@@ -1,38 +1,24 @@
 import type { Behavior } from '../../behaviors/Behavior';
-import { animationProperties } from '../../catalog/elements/animation';
-import { bodyProperties } from '../../catalog/elements/body';
-import { propertiesByKind } from '../../catalog/elements/elementKinds';
-import { transformProperties } from '../../catalog/elements/transform';
-import type {
-  NumberLimits,
-  PropertyDeclaration,
-  PropertySet,
-} from '../../catalog/propertyDeclarations';
+import type { NumberLimits, PropertyDeclaration } from '../../catalog/propertyDeclarations';
 import { AppError } from '../../errors/AppError';
-import type { Vector3 } from '../../project/primitives';
-import type { ElementAnimation } from '../../project/records/element';
 import { convertToBoolean, convertToText } from '../Variable';
-import { clamp, createVector } from '../vectorMath';
+import { clamp } from '../vectorMath';
 import type { Entity } from '../world/Entity';
-import { findDescendant, getSubtreeProp, setSubtreeProp } from '../world/EntityTree';
 import type { Scalar } from './implementationTypes';
+import type { PropertySection } from './propertySections';
+import { ENTITY_SECTIONS, parameterSection, propsSection } from './propertySections';
 
 /** What an exclusive minimum is raised by. */
 const MIN_STEP = 1e-3;
 const COLOR_PATTERN = /^#[0-9a-f]{6}([0-9a-f]{2})?$/i;
-const INHERITED_PROPS = ['tint', 'opacity'];
+/** Scripts can compute paths, so the cache of parsed ones needs a bound. */
+const MAX_CACHED_PATH_COUNT = 1000;
 
-/** The values of one property set on one entity. */
-interface PropertySection {
-  propertySet: PropertySet;
-  getValue(name: string): unknown;
-  setValue(name: string, value: unknown): void;
-}
-
-export interface PropertyAccessor {
-  getValue(): Scalar;
-  /** Clamps a number to its limits. Throws `runtime.valueInvalid` for a value of another kind. */
-  setValue(value: Scalar): void;
+interface ParsedPath<Owner> {
+  section: PropertySection<Owner>;
+  name: string;
+  /** The key within a vector or a range. */
+  component?: string;
 }
 
 function limitNumber(
@@ -48,7 +34,6 @@ function convertValue(
   declaration: PropertyDeclaration,
   value: Scalar,
 ): unknown {
-  const text = convertToText(value);
   switch (declaration.type) {
     case 'number':
     case 'vector2':
@@ -57,6 +42,9 @@ function convertValue(
       return Number.isFinite(Number(value)) ? limitNumber(Number(value), declaration) : undefined;
     case 'boolean':
       return convertToBoolean(value);
+  }
+  const text = convertToText(value);
+  switch (declaration.type) {
     case 'text':
     case 'tag':
     case 'inputAction':
@@ -79,120 +67,87 @@ function convertValue(
   }
 }
 
-function createAccessor(
-  entity: Entity,
-  section: PropertySection | null,
-  path: string,
-  [name, component]: readonly string[],
-): PropertyAccessor {
-  const value =
-    section && Object.hasOwn(section.propertySet.properties, name)
-      ? section.getValue(name)
-      : undefined;
-  const isCompound = typeof value === 'object' && value !== null;
-  const isScalar = isCompound
-    ? typeof (value as Record<string, unknown>)[component] === 'number'
-    : value !== undefined && component === undefined;
-  if (!section || !isScalar)
-    throw new AppError('runtime.propertyMissing', { name: path, element: entity.name });
-  return {
-    getValue: () =>
-      ((isCompound
-        ? (section.getValue(name) as Record<string, unknown>)[component]
-        : section.getValue(name)) as Scalar | null) ?? '',
-    setValue(newValue) {
-      const converted = convertValue(entity, section.propertySet.properties[name], newValue);
-      if (converted === undefined)
-        throw new AppError('runtime.valueInvalid', { name: path, value: convertToText(newValue) });
-      section.setValue(
-        name,
-        isCompound ? { ...(section.getValue(name) as object), [component]: converted } : converted,
-      );
-    },
-  };
-}
+/** Reads and writes the properties of an entity or a behavior by path. It parses each path once. */
+class PathAccessor<Owner> {
+  private readonly parsedPaths = new Map<string, ParsedPath<Owner>>();
 
-function createPropsSection(entity: Entity, name: string): PropertySection {
-  if (!INHERITED_PROPS.includes(name)) {
-    return {
-      propertySet: propertiesByKind[entity.kind],
-      getValue: (key) => entity.getProp(key),
-      setValue: (key, value) => entity.setProp(key, value),
-    };
+  constructor(
+    private readonly parseSegments: (segments: string[]) => ParsedPath<Owner>,
+    private readonly getEntity: (owner: Owner) => Entity,
+  ) {}
+
+  /** Throws `runtime.propertyMissing`. */
+  getValue(owner: Owner, path: string): Scalar {
+    this.requireDeclaration(owner, path);
+    const { section, name, component } = this.parsePath(path);
+    const value = section.getValue(owner, name);
+    if (component === undefined) return (value as Scalar | null) ?? '';
+    return (value as Record<string, number>)[component];
   }
-  const owner =
-    entity.getProp(name) === undefined
-      ? findDescendant(entity, (child) => child.getProp(name) !== undefined)
-      : entity;
-  return {
-    propertySet: propertiesByKind[(owner ?? entity).kind],
-    getValue: (key) => getSubtreeProp(entity, key),
-    setValue: (key, value) => setSubtreeProp(entity, key, value),
-  };
-}
 
-function createTransformSection(entity: Entity): PropertySection {
-  const methodNames = { pos: 'LocalPosition', rot: 'Rotation', scale: 'Scale' } as const;
-  return {
-    propertySet: transformProperties,
-    getValue: (name) =>
-      entity[`get${methodNames[name as keyof typeof methodNames]}`](createVector()),
-    setValue: (name, value) =>
-      entity[`set${methodNames[name as keyof typeof methodNames]}`](value as Vector3),
-  };
-}
+  /**
+   * Clamps a number to its limits. Throws `runtime.propertyMissing`, or `runtime.valueInvalid` for a
+   * value of another kind. A tween passes the `declaration` that it found when it started.
+   */
+  setValue(
+    owner: Owner,
+    path: string,
+    value: Scalar,
+    declaration = this.requireDeclaration(owner, path),
+  ): void {
+    const converted = convertValue(this.getEntity(owner), declaration, value);
+    if (converted === undefined)
+      throw new AppError('runtime.valueInvalid', { name: path, value: convertToText(value) });
+    const { section, name, component } = this.parsePath(path);
+    section.setValue(
+      owner,
+      name,
+      component === undefined
+        ? converted
+        : { ...(section.getValue(owner, name) as object), [component]: converted },
+    );
+  }
 
-function createBodySection({ body }: Entity): PropertySection | null {
-  return (
-    body && {
-      propertySet: bodyProperties,
-      getValue: (name) => body.settings[name as keyof typeof body.settings],
-      setValue: (name, value) => body.updateSettings({ [name]: value }),
+  /** Throws `runtime.propertyMissing` unless `path` leads to a scalar. */
+  requireDeclaration(owner: Owner, path: string): PropertyDeclaration {
+    const { section, name, component } = this.parsePath(path);
+    const properties = section.findPropertySet(owner, name)?.properties;
+    const value =
+      properties && Object.hasOwn(properties, name) ? section.getValue(owner, name) : undefined;
+    const isScalar =
+      typeof value === 'object' && value !== null
+        ? component !== undefined &&
+          typeof (value as Record<string, unknown>)[component] === 'number'
+        : value !== undefined && component === undefined;
+    if (properties && isScalar) return properties[name];
+    throw new AppError('runtime.propertyMissing', {
+      name: path,
+      element: this.getEntity(owner).name,
+    });
+  }
+
+  private parsePath(path: string): ParsedPath<Owner> {
+    const { parsedPaths } = this;
+    if (!parsedPaths.has(path)) {
+      if (parsedPaths.size >= MAX_CACHED_PATH_COUNT) parsedPaths.clear();
+      parsedPaths.set(path, this.parseSegments(path.split('.')));
     }
-  );
+    return parsedPaths.get(path)!;
+  }
 }
 
-function createAnimationSection(entity: Entity): PropertySection {
-  const animator = entity.world.animations.requireAnimator(entity);
-  return {
-    propertySet: animationProperties,
-    getValue: (name) =>
-      name === 'clip' ? animator.getClipName() : animator.settings[name as keyof ElementAnimation],
-    setValue(name, value) {
-      animator.settings = { ...animator.settings, [name]: value };
-      if (name === 'clip') entity.world.animations.playInitialClip(entity);
-      if (name === 'loopMode') animator.setLoopMode(animator.settings.loopMode);
-    },
-  };
-}
-
-const SECTION_FACTORIES = new Map<string, (entity: Entity, name: string) => PropertySection | null>(
-  [
-    ['props', createPropsSection],
-    ['transform', createTransformSection],
-    ['body', createBodySection],
-    ['animation', createAnimationSection],
-  ],
+/** Takes paths such as `opacity`, `size.x`, `body.mass` or `transform.pos.y`. */
+export const entityProperties = new PathAccessor<Entity>(
+  (segments) => {
+    const section = ENTITY_SECTIONS.get(segments[0]);
+    const [name, component] = section ? segments.slice(1) : segments;
+    return { section: section ?? propsSection, name, component };
+  },
+  (entity) => entity,
 );
 
-/** Resolves a path such as `opacity`, `size.x`, `body.mass` or `transform.pos.y`. Throws `runtime.propertyMissing`. */
-export function getPropertyAccessor(entity: Entity, path: string): PropertyAccessor {
-  const segments = path.split('.');
-  const sectionName = SECTION_FACTORIES.has(segments[0]) ? segments.shift() : 'props';
-  return createAccessor(
-    entity,
-    SECTION_FACTORIES.get(sectionName ?? '')?.(entity, segments[0]) ?? null,
-    path,
-    segments,
-  );
-}
-
-/** Resolves a path such as `speed` or `velocity.x`. Throws `runtime.propertyMissing`. */
-export function getParameterAccessor(behavior: Behavior, path: string): PropertyAccessor {
-  const section: PropertySection = {
-    propertySet: behavior.declaration,
-    getValue: (name) => (behavior.params as Record<string, unknown>)[name],
-    setValue: (name, value) => behavior.setParameter(name, value),
-  };
-  return createAccessor(behavior.entity, section, path, path.split('.'));
-}
+/** Takes paths such as `speed` or `velocity.x`. */
+export const behaviorParameters = new PathAccessor<Behavior>(
+  ([name, component]) => ({ section: parameterSection, name, component }),
+  ({ entity }) => entity,
+);

@@ -41,7 +41,8 @@ function paintTiles(
   const { chunks, cellSize } = tilemap.props;
   const rectangles = rectanglesByChunks.get(chunks) ?? mergeSolidTiles(tilemap.props);
   rectanglesByChunks.set(chunks, rectangles);
-  for (const { startColumn, endColumn, startRow, endRow } of rectangles) {
+  for (let index = 0; index < rectangles.length; index += 1) {
+    const { startColumn, endColumn, startRow, endRow } = rectangles[index];
     setVector(firstCorner, startColumn * cellSize.x, startRow * cellSize.y, 0);
     setVector(secondCorner, endColumn * cellSize.x, endRow * cellSize.y, 0);
     paintCorners('terrain', tilemap, range, paintMarker);
@@ -54,7 +55,8 @@ function paintTagged(
   kind: MarkerKind,
   paintMarker: MarkerPainter,
 ): void {
-  for (const entity of world.tags.getTagged(tag)) {
+  for (let node = world.tags.getFirstNode(tag); node; node = node.next) {
+    const entity = node.item;
     if (!entity.isShown) continue;
     if (kind === 'terrain' && entity.is('tilemap')) {
       paintTiles(entity, props.mapRange, paintMarker);

@@ -108,7 +108,8 @@ export class BehaviorSystem {
   }
 
   broadcastEvent(eventKey: string, subject: unknown): void {
-    for (const { behaviorClass, members } of this.groups) {
+    for (let index = 0; index < this.groups.length; index += 1) {
+      const { behaviorClass, members } = this.groups[index];
       if (!(behaviorClass.prototype as Behavior).onEvent) continue;
       for (const behavior of members)
         if (behavior.isRunning()) behavior.onEvent?.(eventKey, subject);

@@ -106,14 +106,19 @@ export class EntityTree {
   }
 }
 
-export function findDescendant(root: Entity, isMatch: (entity: Entity) => boolean): Entity | null {
+/** Passes `name` on to `isMatch`, which then needs no closure. */
+export function findDescendant(
+  root: Entity,
+  isMatch: (entity: Entity, name: string) => boolean,
+  name = '',
+): Entity | null {
   for (let index = 0; index < root.children.length; index += 1) {
     const child = root.children[index];
     const match = child.isDestroyed
       ? null
-      : isMatch(child)
+      : isMatch(child, name)
         ? child
-        : findDescendant(child, isMatch);
+        : findDescendant(child, isMatch, name);
     if (match) return match;
   }
   return null;
@@ -126,10 +131,11 @@ export function setSubtreeProp(root: Entity, name: string, value: unknown): void
     setSubtreeProp(root.children[index], name, value);
 }
 
+export function hasProp(entity: Entity, name: string): boolean {
+  return entity.getProp(name) !== undefined;
+}
+
 /** Returns the prop of the entity, or else of the first descendant that has it. */
 export function getSubtreeProp(root: Entity, name: string): unknown {
-  return (
-    root.getProp(name) ??
-    findDescendant(root, (entity) => entity.getProp(name) !== undefined)?.getProp(name)
-  );
+  return root.getProp(name) ?? findDescendant(root, hasProp, name)?.getProp(name);
 }

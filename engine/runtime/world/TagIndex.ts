@@ -1,18 +1,20 @@
+import type { LinkedNode } from '../LinkedSet';
+import { LinkedSet } from '../LinkedSet';
 import { createVector, getDistance } from '../vectorMath';
 import type { Entity } from './Entity';
 
-const NO_ENTITIES: ReadonlySet<Entity> = new Set();
 const origin = createVector();
 const position = createVector();
 
 /** Finds entities by tag. Disabled and destroyed entities are never found. */
 export class TagIndex {
-  private readonly entitiesByTag = new Map<string, Set<Entity>>();
+  private readonly entitiesByTag = new Map<string, LinkedSet<Entity>>();
 
   addEntity(entity: Entity): void {
     for (let index = 0; index < entity.tags.length; index += 1) {
       const tag = entity.tags[index];
-      this.entitiesByTag.set(tag, (this.entitiesByTag.get(tag) ?? new Set<Entity>()).add(entity));
+      if (!this.entitiesByTag.has(tag)) this.entitiesByTag.set(tag, new LinkedSet());
+      this.entitiesByTag.get(tag)!.add(entity);
     }
   }
 
@@ -30,23 +32,28 @@ export class TagIndex {
     this.addEntity(entity);
   }
 
-  /** Includes disabled entities. */
-  getTagged(tag: string): ReadonlySet<Entity> {
-    return this.entitiesByTag.get(tag) ?? NO_ENTITIES;
+  /** Returns the head of the list of tagged entities, which includes disabled ones. */
+  getFirstNode(tag: string): LinkedNode<Entity> | null {
+    return this.entitiesByTag.get(tag)?.first ?? null;
   }
 
   findFirst(tag: string): Entity | null {
-    for (const entity of this.getTagged(tag)) if (entity.isActive) return entity;
+    for (let node = this.getFirstNode(tag); node; node = node.next)
+      if (node.item.isActive) return node.item;
     return null;
   }
 
   listActive(tag: string): Entity[] {
-    return [...this.getTagged(tag)].filter(({ isActive }) => isActive);
+    const entities: Entity[] = [];
+    for (let node = this.getFirstNode(tag); node; node = node.next)
+      if (node.item.isActive) entities.push(node.item);
+    return entities;
   }
 
   countActive(tag: string): number {
     let count = 0;
-    for (const entity of this.getTagged(tag)) if (entity.isActive) count += 1;
+    for (let node = this.getFirstNode(tag); node; node = node.next)
+      if (node.item.isActive) count += 1;
     return count;
   }
 
@@ -55,7 +62,8 @@ export class TagIndex {
     source.getPosition(origin);
     let nearest: Entity | null = null;
     let nearestDistance = maxDistance;
-    for (const entity of this.getTagged(tag)) {
+    for (let node = this.getFirstNode(tag); node; node = node.next) {
+      const entity = node.item;
       if (entity === source || !entity.isActive) continue;
       const distance = getDistance(origin, entity.getPosition(position));
       if (distance > nearestDistance) continue;

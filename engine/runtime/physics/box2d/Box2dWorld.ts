@@ -213,9 +213,9 @@ export class Box2dWorld implements PhysicsWorld {
     const contacts = this.box2d.b2World_GetContactEvents(this.id);
     const overlaps = this.box2d.b2World_GetSensorEvents(this.id);
     for (let index = 0, count = contacts.beginCount; index < count; index += 1) {
-      useAndDelete(contacts.GetBeginEvent(index), ({ shapeIdA, shapeIdB }) =>
-        this.reportCollision(shapeIdA, shapeIdB),
-      );
+      const event = contacts.GetBeginEvent(index);
+      this.reportCollision(event.shapeIdA, event.shapeIdB);
+      event.delete();
     }
     for (let index = 0, count = overlaps.beginCount; index < count; index += 1) {
       const { sensorShapeId, visitorShapeId } = overlaps.GetBeginEvent(index);
