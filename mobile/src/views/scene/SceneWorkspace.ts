@@ -65,8 +65,8 @@ export class SceneWorkspace {
       collapsedIds: new Set(),
       hierarchyQuery: '',
     }));
-    project.editorStore.subscribe(({ containerId }) => {
-      if (containerId !== this.editor.containerId) this.replaceEditor();
+    project.editorStore.subscribe(({ containerId }, previous) => {
+      if (containerId !== previous.containerId) void this.switchContainer(containerId);
     });
   }
 
@@ -113,11 +113,26 @@ export class SceneWorkspace {
     });
   }
 
-  private replaceEditor(): void {
+  /** The previous scene or prefab stays on the canvas while the index loads, unless it was deleted. */
+  private async switchContainer(containerId: string): Promise<void> {
+    const { store, containerId: previousId } = this.editor;
+    if (containerId === previousId) return;
+    if (!store.findRecord('scene', previousId) && !store.findRecord('prefab', previousId))
+      return this.replaceEditor();
+    const index = await loadSceneIndex(
+      store,
+      containerId,
+      this.textures.textRasterizer.measureLine,
+    );
+    const isRequested = this.project.editorStore.getState().containerId === containerId;
+    if (isRequested && this.editor.containerId !== containerId) this.replaceEditor(index);
+  }
+
+  private replaceEditor(index?: SceneIndex): void {
     if (!this.needsOpeningCamera)
       this.camerasByContainerId.set(this.editor.containerId, this.editorState.getState().camera);
     this.editor.dispose();
-    const editor = this.createEditor();
+    const editor = this.createEditor(index);
     const camera = this.camerasByContainerId.get(editor.containerId);
     this.needsOpeningCamera = !camera;
     this.editorState.setState({
@@ -125,8 +140,13 @@ export class SceneWorkspace {
       isMultiSelecting: false,
     });
     this.state.setState({ editor, hierarchyQuery: '' });
-    if (editor.store.findRecord('prefab', editor.containerId))
-      editor.selection.setIds(editor.store.listChildIds(editor.containerId));
+    const { store, selection, containerId } = editor;
+    // An element of the previous scene may have been tapped while the index loaded.
+    const selectedIds = selection
+      .getIds()
+      .filter((id) => store.findRecord('element', id)?.containerId === containerId);
+    const selectsRoots = selectedIds.length === 0 && store.findRecord('prefab', containerId);
+    selection.setIds(selectsRoots ? store.listChildIds(containerId) : selectedIds);
     this.applyOpeningCamera();
   }
 
