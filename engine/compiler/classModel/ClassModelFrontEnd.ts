@@ -52,15 +52,45 @@ function generateGame(bodies: BodyBinder): GeneratedProgram {
   };
 }
 
+function generateOutput(bodies: BodyBinder): CompilationOutput {
+  const { diagnostics, input } = bodies.compilation;
+  const generated = guardComplexity(bodies, () => {
+    checkUserCode(bodies);
+    if (diagnostics.count > 0) return null;
+    return input.target === 'game'
+      ? generateGame(bodies)
+      : {
+          ...NO_PROGRAM,
+          program: completeProgram(bodies, { scripts: [], main: generateMain(bodies) }),
+        };
+  });
+  return {
+    ...(generated && diagnostics.count === 0 ? generated : NO_PROGRAM),
+    diagnostics: diagnostics.listDiagnostics(),
+  };
+}
+
+/** Appends each of `strictErrors` as a warning, unless one of `errors` has its position. */
+function addWarnings(errors: Diagnostic[], strictErrors: Diagnostic[]): Diagnostic[] {
+  const hasErrorAt = ({ path, start }: SourceRange) =>
+    errors.some(({ location }) => location.path === path && location.start === start);
+  const warnings = strictErrors
+    .filter(({ location }) => !hasErrorAt(location))
+    .map((diagnostic): Diagnostic => ({ ...diagnostic, severity: 'warning' }));
+  return [...errors, ...warnings];
+}
+
 /** The whole front end of a language that `dialect` describes. */
 export class ClassModelFrontEnd implements LanguageFrontEnd {
   private readonly trees: SyntaxTreeCache;
+  private readonly lenientDialect: Dialect;
   private readonly service = new LanguageService((input, observer) =>
     this.createBodyBinder(input, observer),
   );
 
   constructor(private readonly dialect: Dialect) {
     this.trees = new SyntaxTreeCache(dialect.parseFile);
+    this.lenientDialect = { ...dialect, isStrict: false };
   }
 
   check(input: CompilationInput): Diagnostic[] {
@@ -68,25 +98,14 @@ export class ClassModelFrontEnd implements LanguageFrontEnd {
   }
 
   compile(input: CompilationInput): CompilationOutput {
-    const bodies = this.createBodyBinder(input);
-    const { diagnostics, userTrees } = bodies.compilation;
     // The gaps that a syntax error leaves in a tree would cause false errors.
-    const syntaxErrors = userTrees.flatMap((tree) => tree.diagnostics);
+    const syntaxErrors = this.trees.getTrees(input.files).flatMap((tree) => tree.diagnostics);
     if (syntaxErrors.length > 0) return { ...NO_PROGRAM, diagnostics: syntaxErrors };
-    const generated = guardComplexity(bodies, () => {
-      checkUserCode(bodies);
-      if (diagnostics.count > 0) return null;
-      return input.target === 'game'
-        ? generateGame(bodies)
-        : {
-            ...NO_PROGRAM,
-            program: completeProgram(bodies, { scripts: [], main: generateMain(bodies) }),
-          };
-    });
-    return {
-      ...(generated && diagnostics.count === 0 ? generated : NO_PROGRAM),
-      diagnostics: diagnostics.listDiagnostics(),
-    };
+    const output = generateOutput(this.createBodyBinder(input));
+    if (output.program || input.target === 'console' || !this.dialect.isStrict) return output;
+    // Strict rules take part in overload resolution, so they cannot be relaxed where they apply.
+    const lenient = generateOutput(this.createBodyBinder(input, {}, this.lenientDialect));
+    return { ...lenient, diagnostics: addWarnings(lenient.diagnostics, output.diagnostics) };
   }
 
   listCompletions(input: CompilationInput, position: SourcePosition): CompletionList {
@@ -102,7 +121,7 @@ export class ClassModelFrontEnd implements LanguageFrontEnd {
   }
 
   listScriptFields(input: CompilationInput, path: string): ScriptField[] | null {
-    const bodies = this.createBodyBinder({ ...input, target: 'game' });
+    const bodies = this.createBodyBinder({ ...input, target: 'game' }, {}, this.lenientDialect);
     return guardComplexity(bodies, () => {
       const script = findScriptClasses(bodies.compilation).get(path);
       if (!script) return null;
@@ -132,9 +151,13 @@ export class ClassModelFrontEnd implements LanguageFrontEnd {
     return this.dialect.createStarterScript(className);
   }
 
-  private createBodyBinder(input: CompilationInput, observer?: BindingObserver): BodyBinder {
+  private createBodyBinder(
+    input: CompilationInput,
+    observer?: BindingObserver,
+    dialect: Dialect = this.dialect,
+  ): BodyBinder {
     return new BodyBinder(
-      new Compilation(this.dialect, input, this.trees.getTrees(input.files), observer),
+      new Compilation(dialect, input, this.trees.getTrees(input.files), observer),
     );
   }
 }

@@ -110,8 +110,11 @@ export interface Dialect {
   hasErasedGenerics: boolean;
   /** Whether a private member is accessible in the whole of its outermost type. */
   sharesPrivateMembers?: boolean;
-  /** Whether `internal` access ends at the namespace, as Java's ends at the package. */
-  hasPackageAccess?: boolean;
+  /**
+   * Enables the rules of Java that generated code does not depend on: package access, invariant and
+   * wildcard type arguments, `permits` and reachability. In a game, violations are only warnings.
+   */
+  isStrict?: boolean;
   /** Whether a field and a method can have one name. */
   separatesMethodNames?: boolean;
   /** What precedes the name of a variadic parameter in place of `[]`, if not `params`. */

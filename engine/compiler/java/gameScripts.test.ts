@@ -32,6 +32,19 @@ const playMembers = (members, params?, scene?) =>
   playSources({ Hero: writeScript(members) }, params, scene);
 const listMessages = ({ host }) => host.logEntries.map(({ message }) => message);
 
+test('a script with a warning plays', async () => {
+  const scene = new TestScene();
+  const members =
+    'public void start() { List<Integer> counts = List.of(7); List<Number> numbers = counts; Game.log(numbers.get(0)); }';
+  scene.put(createScriptRecord(HERO_PATH, writeScript(members)));
+  scene.add('Hero', { scripts: [{ id: createId(), path: HERO_PATH, enabled: true, params: {} }] });
+  const { code } = await compileProject(scene.store);
+  const game = await startGame(scene.store, {
+    program: (host) => instantiateProgram(code, host, BUDGET_MILLISECONDS),
+  });
+  expect(listMessages(game)).toEqual(['7']);
+});
+
 describe('the gameplay API', () => {
   test('the starter script turns its element by 90 degrees a second', async () => {
     const { run, api, find } = await playSources({

@@ -88,7 +88,7 @@ export const javaDialect: Dialect = {
   iteration: { getIterator: 'iterator', advance: 'hasNext', current: 'next', dispose: 'close' },
   hasErasedGenerics: true,
   sharesPrivateMembers: true,
-  hasPackageAccess: true,
+  isStrict: true,
   separatesMethodNames: true,
   variadicSuffix: '...',
   allowsSwitchFallThrough: true,

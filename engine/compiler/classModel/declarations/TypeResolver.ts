@@ -278,7 +278,8 @@ export class TypeResolver {
       observer.visitQualifiedName?.(this.context, name, { kind: 'type', type: container });
       found = this.findNestedType(container, name, typeArguments);
     } else if (container.kind === 'error') return container;
-    const keepsKinds = !this.context.isLibrary && argumentKinds;
+    const keepsKinds =
+      this.compilation.dialect.isStrict && !this.context.isLibrary && argumentKinds;
     if (
       keepsKinds &&
       found?.kind === 'named' &&

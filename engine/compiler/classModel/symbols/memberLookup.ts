@@ -38,7 +38,7 @@ function isHiddenByPackage(
   modifiers: ReadonlySet<string>,
   owner: TypeDefinition,
 ): boolean {
-  if (!owner.dialect.hasPackageAccess || owner.isLibrary || !enclosingType) return false;
+  if (!owner.dialect.isStrict || owner.isLibrary || !enclosingType) return false;
   const isPackagePrivate = modifiers.has('internal') && !modifiers.has('protected');
   return isPackagePrivate && enclosingType.namespace !== owner.namespace;
 }

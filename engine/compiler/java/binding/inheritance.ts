@@ -17,6 +17,7 @@ import {
   isSameType,
 } from '../../classModel/symbols/types';
 import type { JavaClass } from '../syntax/javaNodes';
+import { getFileIndex } from '../syntax/javaNodes';
 
 /** Lists the methods of `definition` and its supertypes with the signature of `target`, nearest first. */
 function listNamesakes(
@@ -105,10 +106,11 @@ function validateOverride(compilation: Compilation, method: MethodSymbol): void 
   const isAccessor = (owner.syntax as JavaClass).components?.some(
     (component) => component.name.text === name,
   );
-  // Nothing here would ever call it.
-  if (name === 'finalize' && overridden.length > 0)
-    compilation.reportError(file, head.name, 'unsupportedConstruct', { construct: 'finalize' });
-  else if (overridden.some((other) => !canOverride(compilation, method, other)))
+  if (name === 'finalize' && overridden.length > 0) {
+    // Nothing calls it, which Java allows, but a program that expects a call would differ.
+    if (compilation.dialect.isStrict)
+      compilation.reportError(file, head.name, 'unsupportedConstruct', { construct: 'finalize' });
+  } else if (overridden.some((other) => !canOverride(compilation, method, other)))
     compilation.reportError(file, head.name, 'incompatibleOverride', { name });
   else if (
     overridden.length === 0 &&
@@ -135,17 +137,22 @@ function canExtend(definition: TypeDefinition, base: TypeDefinition): boolean {
 
 export function validateJavaClass(compilation: Compilation, definition: TypeDefinition): void {
   const { baseTypes, interfaceTypes } = definition.syntax as JavaClass;
+  const { isStrict } = compilation.dialect;
+  const { file } = definition.context;
   for (const syntax of interfaceTypes ? baseTypes : []) {
     const type = new TypeResolver(compilation, definition.context).resolveType(syntax);
     if (
       type.kind === 'named' &&
       (hasCategory(type, 'interface') !== interfaceTypes?.includes(syntax) ||
-        !canExtend(definition, type.definition))
+        (isStrict && !canExtend(definition, type.definition)))
     )
-      compilation.reportError(definition.context.file, syntax, 'invalidBaseType', {
+      compilation.reportError(file, syntax, 'invalidBaseType', {
         type: compilation.formatType(type),
       });
   }
   for (const member of definition.members.all)
     if (member.kind === 'method' && member.name[0] !== '.') validateOverride(compilation, member);
+  if (isStrict)
+    for (const statement of getFileIndex(file).unreachableStatements)
+      compilation.reportError(file, statement, 'unreachableStatement');
 }

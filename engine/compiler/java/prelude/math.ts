@@ -102,7 +102,8 @@ function createLibraryNames(prefix: string, methods: string): Record<string, str
 
 /**
  * The JVM's `Math` rounds its common functions correctly nearly always, and has fdlibm's others. A
- * game keeps the engine's faster functions, which blocks use too. The library lacks fdlibm's `pow`.
+ * game keeps the engine's faster functions, which blocks use too. The library lacks fdlibm's `pow`,
+ * so only a game, whose last digits can differ, has `StrictMath.pow`.
  */
 export function writeMath(isPrecise: boolean): string {
   const strictNames = createLibraryNames('fdlibm', 'cbrt cosh exp hypot');
@@ -112,5 +113,5 @@ export function writeMath(isPrecise: boolean): string {
   };
   return `package java.lang;
 ${writeMathClass('Math', isPrecise ? preciseNames : {}, ['atan2', 'hypot', 'pow'])}
-${writeMathClass('StrictMath', strictNames, ['atan2', 'hypot'])}`;
+${writeMathClass('StrictMath', strictNames, ['atan2', 'hypot', ...(isPrecise ? [] : ['pow'])])}`;
 }

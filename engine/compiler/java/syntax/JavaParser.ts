@@ -5,7 +5,7 @@ import { TokenCursor } from '../../syntax/TokenCursor';
 import { getFileIndex } from './javaNodes';
 import { parseExpression } from './parseExpression';
 import { parseEmbeddedStatement, parseStatement } from './parseStatement';
-import { checkReachability } from './reachability';
+import { recordUnreachableStatement } from './reachability';
 
 /** The rules are free functions in this directory, which recurse through this class. */
 export class JavaParser extends TokenCursor {
@@ -33,7 +33,7 @@ export class JavaParser extends TokenCursor {
   parseBlock(): StatementSyntax & { kind: 'block' } {
     const { start } = this.current;
     const statements = this.parseBraced(() => this.parseStatement());
-    checkReachability(this, statements);
+    recordUnreachableStatement(this, statements);
     return { kind: 'block', statements, ...this.getSpanFrom(start) };
   }
 

@@ -66,6 +66,7 @@ export class FileIndex {
   readonly bareTypeNames = new Set<string>();
   readonly typeParameterNames = new Set<string>();
   readonly castTypes: TypeSyntax[] = [];
+  readonly unreachableStatements: Span[] = [];
   /** Each `a == b` of `a == b || a.equals(b)`, whose result decides nothing. */
   readonly equalityShortcuts = new Set<ExpressionSyntax>();
   callsIntern = false;

@@ -4,7 +4,7 @@ import { bindYield } from '../binding/switches';
 import type { SwitchSyntax } from './javaNodes';
 import type { JavaParser } from './JavaParser';
 import { parseConditional } from './parseExpression';
-import { checkReachability } from './reachability';
+import { recordUnreachableStatement } from './reachability';
 
 /** Parses `value;` as the result of a switch expression. */
 export function parseYieldedValue(parser: JavaParser): StatementSyntax {
@@ -47,7 +47,7 @@ function parseSection(parser: JavaParser, isExpression: boolean): SwitchSyntax['
     const statement = parser.parseWithRecovery(() => parser.parseStatement());
     if (statement) statements.push(statement);
   }
-  checkReachability(parser, statements);
+  recordUnreachableStatement(parser, statements);
   return { labels, isDefault, isArrow, statements, ...parser.getSpanFrom(start) };
 }
 

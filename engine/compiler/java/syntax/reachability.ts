@@ -37,15 +37,13 @@ function mayComplete(parser: JavaParser, statement: StatementSyntax): boolean {
   }
 }
 
-/** Reports the first of `statements` that follows one that cannot complete. */
-export function checkReachability(
+/** Records the first of `statements` that follows one that cannot complete. */
+export function recordUnreachableStatement(
   parser: JavaParser,
   statements: readonly StatementSyntax[],
 ): void {
-  // A statement that error recovery dropped can be what made the next one reachable.
-  if (parser.diagnostics.count > 0) return;
   const unreachable = statements.find(
     (_statement, index) => index > 0 && !mayComplete(parser, statements[index - 1]),
   );
-  if (unreachable) parser.reportError(unreachable, 'unreachableStatement');
+  if (unreachable) parser.fileIndex.unreachableStatements.push(unreachable);
 }
