@@ -35,7 +35,14 @@ ${writeEach(Object.entries({ real: 'z.real()', imag: 'z.imag()', abs: 'std::hypo
 template <class T> complex<T> conj(const complex<T>& z) { return complex<T>(z.real(), -z.imag()); }
 template <class T> complex<T> polar(const T& radius, const T& angle = 0) { return complex<T>(radius * std::cos(angle), radius * std::sin(angle)); }
 template <class T> complex<T> exp(const complex<T>& z) { return polar<T>(std::exp(z.real()), z.imag()); }
-template <class T> complex<T> log(const complex<T>& z) { return complex<T>(std::log(std::hypot(1.0L * z.real(), 1.0L * z.imag())), std::arg(z)); }
+template <class T> complex<T> log(const complex<T>& z) {
+  long double magnitude = std::hypot(1.0L * z.real(), 1.0L * z.imag());
+  if (sizeof(T) > sizeof(double) || !(magnitude > 0.5 && magnitude < 2)) return complex<T>(std::log(magnitude), std::arg(z));
+  // Near the unit circle, x * x + y * y - 1 cancels, so the rounding errors of the squares are added back.
+  double x = z.real(), y = z.imag(), x_squared = x * x, y_squared = y * y;
+  long double excess = (x_squared - 1.0L + y_squared) + std::fma(x, x, -x_squared) + std::fma(y, y, -y_squared);
+  return complex<T>(std::log1p(double(excess)) / 2, std::arg(z));
+}
 template <class T> complex<T> sqrt(const complex<T>& z) {
   if (z == T(0)) return complex<T>(0, z.imag());
   T larger = std::sqrt((std::abs(z) + std::abs(z.real())) / 2), smaller = z.real() == 0 ? larger : std::abs(z.imag()) / larger / 2;
