@@ -50,6 +50,9 @@ describe('the gameplay API', () => {
     ['flipX', 'false', false],
     ['body.mass', 4, 4],
     ['animation.speed', 2, 2],
+    ['transform.pos.y', 3, 3],
+    ['transform.rot.z', 30, 30],
+    ['transform.scale.x', 2, 2],
   ])('setting %s to %j reads back as %j', async (path, value, expected) => {
     const { api, find } = await startScene((scene) => scene.add('Box', { body: {} }));
     api.setProperty(find('Box'), path, value);
@@ -59,6 +62,7 @@ describe('the gameplay API', () => {
   test.each([
     ['constructor', 1, 'runtime.propertyMissing'],
     ['size', 1, 'runtime.propertyMissing'],
+    ['body.mass', 1, 'runtime.propertyMissing'],
     ['tint', 'red', 'runtime.valueInvalid'],
   ])('setting %s to %j fails with %s', async (path, value, code) => {
     const { api, find } = await startScene((scene) => scene.add('Box'));

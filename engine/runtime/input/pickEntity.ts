@@ -1,3 +1,5 @@
+import type { Behavior } from '../../behaviors/Behavior';
+import type { Subscription } from '../scripts/Subscription';
 import type { Vector3 } from '../../project/primitives';
 import { addVector, AXES, copyVector, createVector, subtractVector } from '../vectorMath';
 import type { Entity } from '../world/Entity';
@@ -5,11 +7,16 @@ import type { World } from '../world/World';
 
 const POINTER_EVENTS = new Set(['tap', 'press', 'release', 'drag']);
 
-function isListening(entity: Entity): boolean {
-  return (
-    entity.subscriptions.some(({ handler }) => POINTER_EVENTS.has(handler.eventKey)) ||
-    entity.behaviors.some((behavior) => behavior.isEnabled && behavior.acceptsPointers())
-  );
+function isPointerSubscription({ handler }: Subscription): boolean {
+  return POINTER_EVENTS.has(handler.eventKey);
+}
+
+function acceptsPointers(behavior: Behavior): boolean {
+  return behavior.isEnabled && behavior.acceptsPointers();
+}
+
+function isListening({ subscriptions, behaviors }: Entity): boolean {
+  return subscriptions.some(isPointerSubscription) || behaviors.some(acceptsPointers);
 }
 
 function findListener(entity: Entity | null): Entity | null {

@@ -3,7 +3,7 @@ import { setToAngle } from '../../math/unitCircle';
 import type { Dimension, Vector3 } from '../../project/primitives';
 import { growArray } from '../arrays';
 import { STEP_SECONDS } from '../limits';
-import { createVector, getLength, wrapDegrees } from '../vectorMath';
+import { createVector, getLength } from '../vectorMath';
 import { applyParentAt, PLANAR_MATRIX_LENGTH } from './packedMatrices';
 
 /** The slot of every removed entity, so that a stale reference cannot reach another entity's data. */
@@ -154,7 +154,8 @@ export class TransformStore {
       const offset = index * PLANAR_MATRIX_LENGTH;
       const angle = orientations[index];
       const turn = angle - previousOrientations[index];
-      const shortestTurn = Math.abs(turn) < 180 ? turn : wrapDegrees(turn);
+      // A rarely taken call of `wrapDegrees` is not inlined, and V8 then boxes the result of both branches.
+      const shortestTurn = Math.abs(turn) < 180 ? turn : turn - 360 * Math.round(turn / 360);
       const { x: cosine, y: sine } = setToAngle(direction, angle - shortestTurn * lag);
       const x = positions[source];
       const y = positions[source + 1];
