@@ -60,6 +60,18 @@ describe('what would differ from the JVM', () => {
       'unsupportedConstruct',
       { construct: 'finalize' },
     ],
+    [
+      'a lambda of an intersection type',
+      'Object task = (Runnable & Cloneable) () -> {};',
+      'unsupportedConstruct',
+      { construct: '(Runnable & Cloneable) () -> …' },
+    ],
+    [
+      'an Object array that a generic method returns as an array of a class',
+      'class Factory { <T> T[] create(T item) { return (T[]) new Object[1]; } } String[] names = new Factory().create("");',
+      'unsupportedConstruct',
+      { construct: '(String[]) new Object[]' },
+    ],
   ])('%s is a compile error', (_description, statements, code, parameters) => {
     expect(findFirstProblem(statements)).toMatchObject({ code, parameters });
   });
@@ -85,6 +97,10 @@ describe('what would differ from the JVM', () => {
     [
       'a cast of an array whose class is unknown',
       'Object names = (String[]) List.of("a").toArray();',
+    ],
+    [
+      'the text of a MatchResult',
+      'java.util.regex.Pattern.compile("a").matcher("a").toMatchResult().toString();',
     ],
     ['a Unicode block in a pattern', '"a".matches("\\\\p{InGreek}");'],
     [

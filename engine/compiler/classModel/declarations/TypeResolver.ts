@@ -98,6 +98,7 @@ export class TypeResolver {
       parameter.name === name.text && typeArguments.length === 0;
     const methodParameter = context.methodTypeParameters.find(isNamed);
     if (methodParameter) return methodParameter;
+    const declaredType = context.isBaseList ? context.enclosingType : null;
     for (let type = context.enclosingType; type; type = type.outer) {
       const outer = type;
       const localType = context.localTypes?.find(
@@ -106,7 +107,9 @@ export class TypeResolver {
       const found = localType
         ? this.selectType([localType], name, localType.typeParameters, typeArguments)
         : (type.ownTypeParameters.find(isNamed) ??
-          this.findNestedType(type.selfType, name, typeArguments));
+          (type === declaredType
+            ? undefined
+            : this.findNestedType(type.selfType, name, typeArguments)));
       if (found) return found;
     }
     for (let scope: ImportScope | null = context.importScope; scope; scope = scope.parent) {
@@ -115,7 +118,9 @@ export class TypeResolver {
         this.findImported(scope, name, typeArguments);
       if (found) return found;
     }
-    return undefined;
+    return declaredType
+      ? this.findNestedType(declaredType.selfType, name, typeArguments)
+      : undefined;
   }
 
   findInNamespace(

@@ -66,7 +66,7 @@ export function declareSupertypes(
   supertypes: Supertypes,
 ): void {
   for (const { syntax, context } of definition.declarations) {
-    const resolver = new TypeResolver(compilation, context);
+    const resolver = new TypeResolver(compilation, { ...context, isBaseList: !context.isLibrary });
     syntax.baseTypes.forEach((baseSyntax, index) => {
       const type = resolver.resolveType(baseSyntax);
       const reportInvalid = () =>

@@ -53,6 +53,8 @@ export interface DeclarationContext {
   methodTypeParameters: readonly TypeParameter[];
   /** The classes that enclosing blocks declare, the innermost first. */
   localTypes?: readonly TypeDefinition[];
+  /** In the base list of `enclosingType`, whose own nested types hide no other name there. */
+  isBaseList?: boolean;
 }
 
 export interface Supertypes {

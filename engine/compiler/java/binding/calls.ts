@@ -17,12 +17,13 @@ import { getFileIndex, hasConstantForm } from '../syntax/javaNodes';
 import { attachArrayClass } from './arrayTypes';
 import { listEnclosingLevels } from './enclosingInstances';
 import { observesCheckOrder } from './exceptions';
+import { castToBound } from './intersectionTypes';
 import { bindInvocation } from './invocation';
 import { bindQualifier, isInherited, reportMissingMember } from './names';
 import { addNullMessage, describeCall } from './nullMessages';
 import type { Overload } from './overloads';
 import { selectOrReport } from './overloads';
-import { castGenericValue, needsCast } from './uncheckedValues';
+import { castGenericValue, checkArrayResult, needsCast } from './uncheckedValues';
 import { checkWildcardArguments } from './wildcards';
 
 export function findMethods(
@@ -82,7 +83,7 @@ export function invokeMethod(
     return binder.fail(name, 'missingBody', { name: name.text });
   const self = receiver && {
     ...receiver,
-    code: attachArrayClass(binder, receiver.code, receiver.type),
+    code: attachArrayClass(binder, castToBound(binder, receiver, overload.owner), receiver.type),
     isBase: receiver.isBase || !canBeOverridden(binder.compilation, member),
   };
   if (receiver) checkWildcardArguments(binder, receiver.type, overload, callArguments);
@@ -99,6 +100,7 @@ export function invokeMethod(
         self && !self.isThis && values.length > 0 && observesCheckOrder(binder)
           ? emitCallAfterArguments(binder, instance, self, values)
           : emitCall(binder, instance, self, values);
+      checkArrayResult(binder, member, type, name);
       const result = createValue(type, createSequence(effects, call));
       return needsCast(binder, member.returnType, type) ? castGenericValue(binder, result) : result;
     },

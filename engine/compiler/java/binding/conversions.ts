@@ -23,6 +23,7 @@ import { isInRange } from '../../ir/numericTypes';
 import { convertNumber } from '../../ir/operations';
 import { attachArrayClass, castArray } from './arrayTypes';
 import { boxCode, getBoxedType, getUnboxedType, unboxValue } from './boxing';
+import { castToBound } from './intersectionTypes';
 import { relaxCast, removeCast } from './uncheckedValues';
 import { hasContainedArguments } from './wildcards';
 
@@ -129,7 +130,11 @@ export function findConversion(
     return (code) =>
       code.kind === 'constant'
         ? createSequence([NULL], code)
-        : attachArrayClass(binder, relaxCast(binder, code, to), from);
+        : attachArrayClass(
+            binder,
+            relaxCast(binder, castToBound(binder, createValue(from, code), to), to),
+            from,
+          );
   return isExplicit && canCast(binder, from, to)
     ? (code) => emitCast(binder, code, from, to)
     : null;

@@ -14,6 +14,7 @@ import {
   substituteType,
 } from '../../classModel/symbols/types';
 import type { Identifier } from '../../classModel/syntaxTree';
+import { hasConflictingBounds } from './conflictingBounds';
 import { isMethodReferenceOperand } from './methodReferences';
 import { completeType, isPolyExpression, UNKNOWN_TYPE } from './partialTypes';
 
@@ -92,6 +93,24 @@ function acceptsOperand(
     : operand.lambda.parameterCount === parameterCount;
 }
 
+function isApplicable(
+  binder: Binder,
+  overload: Overload,
+  operands: readonly Operand[],
+  allowsBoxing: boolean,
+): boolean {
+  const { inferredParameters, member } = overload;
+  if (
+    !operands.every((operand, index) =>
+      acceptsOperand(binder, operand, overload, index, allowsBoxing),
+    )
+  )
+    return false;
+  if (inferredParameters.length === 0 || member.context.isLibrary) return true;
+  const formalTypes = operands.map((_operand, index) => getFormalType(overload, index));
+  return !hasConflictingBounds(binder, inferredParameters, formalTypes, operands);
+}
+
 /** Of two functional interfaces, the better one fits the lambda's body, and its kind of result. */
 function rateFunctionalType(binder: Binder, operand: TargetTyped, type: Type): number {
   const signature = findFunctionalSignature(binder, type);
@@ -154,10 +173,7 @@ export function selectOverload(
 ): Overload | 'ambiguous' | null {
   for (const { allowsBoxing, isExpanded } of PHASES) {
     const applicable = listOverloads(methods, operands.length, isExpanded, classParameters).filter(
-      (overload) =>
-        operands.every((operand, index) =>
-          acceptsOperand(binder, operand, overload, index, allowsBoxing),
-        ),
+      (overload) => isApplicable(binder, overload, operands, allowsBoxing),
     );
     if (applicable.length === 0) continue;
     const best = applicable.find((first) =>

@@ -8,6 +8,7 @@ import type { Namespace, TypeDefinition } from '../../classModel/symbols/TypeDef
 import type { Type } from '../../classModel/symbols/types';
 import { hasRole } from '../../classModel/symbols/types';
 import type { TypeSyntax } from '../../classModel/syntaxTree';
+import type { Span } from '../../diagnostics/SourceFile';
 import { callFunction, createExpressionFunction } from '../../ir/builders';
 import type { Expression, IrFunction } from '../../ir/nodes';
 import type { FileIndex } from '../syntax/javaNodes';
@@ -70,6 +71,25 @@ export function needsCast(binder: Binder, declaredType: Type, type: Type): boole
     !binder.context.isLibrary &&
     hasUncheckedCode(binder.compilation)
   );
+}
+
+/**
+ * Reports a call of a `method` that returns `(T[]) new Object[n]` as an array `type` of a class. The
+ * JVM's cast of that result fails, but an array's class is not always known here.
+ */
+export function checkArrayResult(
+  binder: Binder,
+  method: MethodSymbol,
+  type: Type,
+  span: Span,
+): void {
+  const { returnType, context, head } = method;
+  if (!binder.dialect.isStrict || context.isLibrary) return;
+  if (returnType.kind !== 'array' || returnType.element.kind !== 'parameter') return;
+  if (type.kind !== 'array' || !isCheckable(type.element)) return;
+  const isInMethod = ({ start }: Span) => start > head.start && start < head.end;
+  if (getFileIndex(context.file).objectArrayCasts.some(isInMethod))
+    binder.failUnsupported(span, `(${binder.formatType(type)}) new Object[]`);
 }
 
 /** Casts `value`, which generic code gave, to its own type. */

@@ -2,7 +2,7 @@ import type { Binder } from '../../classModel/binding/Binder';
 import type { Argument } from '../../classModel/binding/operands';
 import { describeOperand } from '../../classModel/binding/conversions';
 import { findSupertype, isSubtype } from '../../classModel/symbols/typeRelations';
-import type { Type } from '../../classModel/symbols/types';
+import type { NamedType, Type } from '../../classModel/symbols/types';
 import {
   constructType,
   getSubstitution,
@@ -15,14 +15,24 @@ import { getFormalType } from './overloads';
 // A wildcard is represented by its bound, and `isSubtype` accepts related type arguments, because
 // inferred types are approximate. These rules apply Java's own where the types are written out.
 
+/** Returns which type argument of `from` is argument `index` of its supertype `to`, or -1. */
+export function findSourceArgumentIndex(
+  { compilation }: Binder,
+  from: NamedType,
+  to: NamedType,
+  index: number,
+): number {
+  const inherited = findSupertype(compilation, from.definition.selfType, to.definition);
+  return from.definition.typeParameters.findIndex((own) => own === inherited?.typeArguments[index]);
+}
+
 /** Whether the arguments of `from`, which `isSubtype` relates to `to`, are ones that `to` admits. */
-export function hasContainedArguments({ compilation }: Binder, from: Type, to: Type): boolean {
+export function hasContainedArguments(binder: Binder, from: Type, to: Type): boolean {
+  const { compilation } = binder;
   if (from.kind !== 'named' || to.kind !== 'named' || from.isOpen || to.isOpen) return true;
   if (!from.argumentKinds || !to.argumentKinds) return true;
-  const inherited = findSupertype(compilation, from.definition.selfType, to.definition);
   return to.argumentKinds.every((kind, index) => {
-    const parameter = inherited?.typeArguments[index];
-    const sourceIndex = from.definition.typeParameters.findIndex((own) => own === parameter);
+    const sourceIndex = findSourceArgumentIndex(binder, from, to, index);
     if (sourceIndex < 0) return true;
     const [source, target] = [from.typeArguments[sourceIndex], to.typeArguments[index]];
     const sourceKind = from.argumentKinds?.[sourceIndex];

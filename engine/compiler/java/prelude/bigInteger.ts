@@ -22,6 +22,7 @@ public class BigInteger extends Number implements Comparable<BigInteger> {
     if (Math.abs(signum) > 1 || (signum == 0 && joinBytes(0, magnitude) != 0)) throw new NumberFormatException().withUnknownMessage();
   }
   public BigInteger(int bitCount, Random random) {
+    if (bitCount < 0) throw new IllegalArgumentException("numBits must be non-negative");
     byte[] bytes = new byte[(bitCount + 7) / 8];
     random.nextBytes(bytes);
     value = joinBytes(0, bytes) % (ONE.value << bitCount);

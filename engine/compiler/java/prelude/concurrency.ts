@@ -53,6 +53,7 @@ public class CopyOnWriteArrayList<E> extends ArrayList<E> {
   public CopyOnWriteArrayList(E[] items) { this(Arrays.asList(items)); }
   public boolean addIfAbsent(E item) { return !contains(item) && add(item); }
   public void forEach(Consumer<? super E> action) { iterator().forEachRemaining(action); }
+  public List<E> subList(int start, int end) { if (start < 0 || start > end || end > size()) throw new IndexOutOfBoundsException(); return super.subList(start, end); }
   void checkIndex(int index) { E item = items[index]; }
   public Iterator<E> iterator() { return Arrays.asList(items.clone()).iterator(); }
 }

@@ -18,6 +18,7 @@ public class ConcurrentHashMap<K, V> extends AbstractMap<K, V> implements Concur
     while (node != null && !key.equals(node.key)) node = node.next;
     return node;
   }
+  public void replaceAll(BiFunction<? super K, ? super V, ? extends V> function) { forEach((key, value) -> put(key, function.apply(key, value))); }
   public int size() { return size; }
   public boolean containsValue(Object value) { return super.containsValue(Objects.requireNonNull(value)); }
   public V put(K key, V value) {

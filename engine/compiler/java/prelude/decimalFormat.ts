@@ -106,7 +106,7 @@ public class DecimalFormat extends NumberFormat {
   public DecimalFormat(String pattern, DecimalFormatSymbols symbols) { this(pattern); setDecimalFormatSymbols(symbols); }
   public void setDecimalFormatSymbols(DecimalFormatSymbols changed) { symbols = (DecimalFormatSymbols) Native.cloneObject(changed); }
   public DecimalFormatSymbols getDecimalFormatSymbols() { return (DecimalFormatSymbols) Native.cloneObject(symbols); }
-  public void setGroupingSize(int size) { groupingSize = size; }
+  public void setGroupingSize(int size) { if (size < 0 || size > Byte.MAX_VALUE) throw new IllegalArgumentException("newValue is out of valid range. value: " + size); groupingSize = size; }
   public void setDecimalSeparatorAlwaysShown(boolean isShown) { showsPoint = isShown; }
   public void setPositivePrefix(String text) { prefix = text; }
   public void setPositiveSuffix(String text) { suffix = text; }

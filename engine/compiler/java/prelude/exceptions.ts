@@ -80,6 +80,10 @@ public class Throwable implements Serializable {
   }
 }
 
+public class NoClassDefFoundError extends Error {
+  static final Set<String> failedClassNames = new HashSet<>();
+  public NoClassDefFoundError(String message) { super(message); }
+}
 public class ExceptionInInitializerError extends Error {
   public ExceptionInInitializerError(String message) { super(message); }
   public ExceptionInInitializerError(Throwable cause) { super(null, cause); }

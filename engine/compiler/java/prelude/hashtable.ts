@@ -16,7 +16,7 @@ public class Hashtable<K, V> extends AbstractMap<K, V> implements Dictionary<K, 
   private final Map<K, V> entries = new HashMap<>();
   private List<K>[] buckets;
   private float loadFactor = 0.75f;
-  public Hashtable(int capacity, float loadFactor) { this(capacity); this.loadFactor = loadFactor; }
+  public Hashtable(int capacity, float loadFactor) { this(capacity); if (!(loadFactor > 0)) throw new IllegalArgumentException("Illegal Load: " + loadFactor); this.loadFactor = loadFactor; }
   public Hashtable() { this(11); }
   public Hashtable(int capacity) { if (capacity < 0) throw new IllegalArgumentException("Illegal Capacity: " + capacity); buckets = new List[Math.max(capacity, 1)]; }
   public Hashtable(Map<? extends K, ? extends V> other) { this(Math.max(2 * other.size(), 11)); putAll(other); }
@@ -33,6 +33,7 @@ public class Hashtable<K, V> extends AbstractMap<K, V> implements Dictionary<K, 
   public boolean containsValue(Object value) { return entries.containsValue(Objects.requireNonNull(value)); }
   // Unlike the iterators, this starts at the first bucket.
   public void forEach(BiConsumer<? super K, ? super V> action) { for (List<K> bucket : buckets) if (bucket != null) for (K key : bucket) action.accept(key, get(key)); }
+  public void replaceAll(BiFunction<? super K, ? super V, ? extends V> function) { forEach((key, value) -> put(key, function.apply(key, value))); }
   public int size() { return entries.size(); }
   public V put(K key, V value) {
     Objects.requireNonNull(value);

@@ -36,7 +36,10 @@ final class Helpers {
   // Fails as a use of null does, whose message is unknown.
   static <T> T dereference(T value) { if (value == null) throw new NullPointerException().withUnknownMessage(); return value; }
   public static Object throwNullPointer(String message) { throw new NullPointerException(message); }
-  public static void FailTypeInitializer(String className, Throwable failure) { throw failure instanceof Error ? failure : new ExceptionInInitializerError(failure); }
+  public static void FailTypeInitializer(String className, Throwable failure) {
+    if (!NoClassDefFoundError.failedClassNames.add(className)) throw new NoClassDefFoundError("Could not initialize class " + className);
+    throw failure instanceof Error ? failure : new ExceptionInInitializerError(failure);
+  }
   static void checkIndex(int index, int length) {
     if (index < 0 || index >= length) throw new IndexOutOfBoundsException("Index " + index + " out of bounds for length " + length);
   }

@@ -213,6 +213,10 @@ final class ImmutableList<E> extends UnmodifiableList<E> {
     if ((index < 0 || index >= size()) && (size() == 1 || size() == 2)) throw new IndexOutOfBoundsException("Index: " + index + " Size: " + size());
     return (E) items[index];
   }
+  public ListIterator<E> listIterator(int index) {
+    if (index < 0 || index > size()) throw new IndexOutOfBoundsException("Index: " + index + " Size: " + size());
+    return super.listIterator(index);
+  }
   public int indexOf(Object item) { return super.indexOf(Objects.requireNonNull(item)); }
   public int lastIndexOf(Object item) { return super.lastIndexOf(Objects.requireNonNull(item)); }
   public boolean contains(Object item) { return indexOf(item) >= 0; }

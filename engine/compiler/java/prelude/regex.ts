@@ -83,7 +83,8 @@ public final class Matcher implements MatchResult {
   }
   public int start() { return getAvailableMatch().start; }
   public int end() { return getAvailableMatch().end; }
-  public String toString() { return "java.util.regex.Matcher[pattern=" + pattern + " region=0," + text.length() + " lastmatch=" + (latest == null ? "" : group()) + "]"; }
+  private boolean isSnapshot;
+  public String toString() { if (isSnapshot) throw Helpers.failUnsupported("the text of a MatchResult"); return "java.util.regex.Matcher[pattern=" + pattern + " region=0," + text.length() + " lastmatch=" + (latest == null ? "" : group()) + "]"; }
   ${writeEach(
     [...['start', 'end'].entries()],
     ([
@@ -107,7 +108,7 @@ public final class Matcher implements MatchResult {
     return index;
   }
   public int groupCount() { return pattern.compiled.groupCount; }
-  public MatchResult toMatchResult() { return (Matcher) Native.cloneObject(this); }
+  public MatchResult toMatchResult() { Matcher result = (Matcher) Native.cloneObject(this); result.isSnapshot = true; return result; }
   public Stream<MatchResult> results() { return Stream.generate(() -> find() ? toMatchResult() : null).takeWhile(Objects::nonNull); }
   public static String quoteReplacement(String text) { return text.replace("\\", "\\\\").replace("$", "\\$"); }
 

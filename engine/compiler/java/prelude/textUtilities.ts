@@ -21,8 +21,13 @@ public final class Scanner implements Iterator<String>, Closeable {
   public Scanner reset() { delimiter = WHITESPACE; return this; }
   public Stream<String> tokens() { return Stream.generate(() -> hasNext() ? next() : null).takeWhile(Objects::nonNull); }
   public String next(String pattern) { return takeValue(hasNext(pattern) ? peekToken() : null); }
-  public boolean hasNextInt(int radix) { return peekValue("[-+]?\\w+", token -> Integer.valueOf(token, radix)) != null; }
-  public int nextInt(int radix) { return takeValue(peekValue("[-+]?\\w+", token -> Integer.valueOf(token, radix))); }
+  public boolean hasNextInt(int radix) { return peekInteger(radix) != null; }
+  public int nextInt(int radix) { return takeValue(peekInteger(radix)); }
+  private Integer peekInteger(int radix) {
+    if (radix < Character.MIN_RADIX || radix > Character.MAX_RADIX) throw new IllegalArgumentException("radix:" + radix);
+    return peekValue("[-+]?\\w+", token -> Integer.valueOf(token, radix));
+  }
+  public void remove() { throw new UnsupportedOperationException(); }
   public String findInLine(String pattern) {
     NativeMatch lineEnd = LINE_END.compiled.match(getText(), index, "find");
     NativeMatch match = Pattern.compile(pattern).compiled.match(lineEnd == null ? text : text.substring(0, lineEnd.start), index, "find");

@@ -66,6 +66,8 @@ export class FileIndex {
   readonly bareTypeNames = new Set<string>();
   readonly typeParameterNames = new Set<string>();
   readonly castTypes: TypeSyntax[] = [];
+  /** Each cast of `new Object[n]`. */
+  readonly objectArrayCasts: Span[] = [];
   readonly unreachableStatements: Span[] = [];
   /** Each `a == b` of `a == b || a.equals(b)`, whose result decides nothing. */
   readonly equalityShortcuts = new Set<ExpressionSyntax>();

@@ -4,6 +4,7 @@ import {
   C_PRECEDENCES,
   parseBinaryExpression,
 } from '../../syntax/parseBinaryExpression';
+import { bindIntersectionCast } from '../binding/intersectionTypes';
 import { bindInstanceOf } from '../binding/typeTests';
 import type { JavaParser } from './JavaParser';
 import { parseParameter } from './parseMember';
@@ -48,24 +49,30 @@ function parseLambda(parser: JavaParser): ExpressionSyntax {
 
 function parseCast(parser: JavaParser): ExpressionSyntax | null {
   const { start } = parser.current;
-  const type = parser.attempt(() => {
+  const types = parser.attempt(() => {
     parser.require('(');
-    const [target] = parser.parseSeparated('&', () => parseType(parser));
+    const targets = parser.parseSeparated('&', () => parseType(parser));
     parser.require(')');
     const { kind, text } = parser.current;
     const startsOperand =
       kind === 'punctuator' ? '(!~'.includes(text) : !parser.isAt('instanceof') && kind !== 'end';
-    return isPrimitiveSyntax(target) || startsOperand ? target : null;
+    return isPrimitiveSyntax(targets[0]) || startsOperand ? targets : null;
   });
-  if (type) parser.fileIndex.castTypes.push(checkTypeArguments(parser, type));
-  return (
-    type && {
-      kind: 'cast',
-      type,
-      operand: isAtLambda(parser) ? parseLambda(parser) : parseUnary(parser),
-      ...parser.getSpanFrom(start),
-    }
+  if (!types) return null;
+  for (const type of types) parser.fileIndex.castTypes.push(checkTypeArguments(parser, type));
+  const createsObjectArray = ['new', 'Object', '['].every((text, offset) =>
+    parser.isAt(text, offset),
   );
+  const operand = isAtLambda(parser) ? parseLambda(parser) : parseUnary(parser);
+  const span = parser.getSpanFrom(start);
+  if (createsObjectArray) parser.fileIndex.objectArrayCasts.push(span);
+  return types.length === 1
+    ? { kind: 'cast', type: types[0], operand, ...span }
+    : {
+        kind: 'custom',
+        bind: (binder) => bindIntersectionCast(binder, types, operand, span),
+        ...span,
+      };
 }
 
 function parseUnary(parser: JavaParser): ExpressionSyntax {
