@@ -83,3 +83,8 @@ export function getTextStyle(
   const styles = TEXT_STYLES[language];
   return (isNonLatin && styles === LATIN_STYLES ? TEXT_STYLES.ar : styles)[variant];
 }
+
+/** French sets a space inside guillemets and before `? ! : ;`, where a line must not break. */
+export function protectFrenchSpaces(text: string): string {
+  return text.replace(/« /g, '«\u00A0').replace(/ ([?!:;»])/g, '\u00A0$1');
+}
