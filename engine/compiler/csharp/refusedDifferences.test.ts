@@ -22,6 +22,22 @@ test.each([
     'Console.WriteLine(new int[1].Select(item => item).GetType().Name);',
   ],
   ['a search by culture meets a combining mark', 'Console.WriteLine("e\\u0301".StartsWith("e"));'],
+  [
+    'an ArrayList is tested for a generic list',
+    'object items = new ArrayList(); Console.Write(items is List<object>);',
+  ],
+  [
+    'a Stack is converted with as to a generic sequence',
+    'object items = new Stack(); var sequence = items as IEnumerable<object>;',
+  ],
+  [
+    'a Queue is cast to a generic queue',
+    'object items = new Queue(); var queue = (Queue<object>)items;',
+  ],
+  [
+    'a SortedList is filtered by a generic dictionary type',
+    'new object[] { new SortedList() }.OfType<IDictionary<object, object>>().Count();',
+  ],
   ['an async void method throws', 'async void Fail() => throw new Exception(); Fail();'],
   [
     'two tasks block at the same time',

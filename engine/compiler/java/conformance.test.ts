@@ -72,6 +72,12 @@ describe('what would differ from the JVM', () => {
       'unsupportedConstruct',
       { construct: '(String[]) new Object[]' },
     ],
+    [
+      'an overload that conflicts only through inferred type arguments',
+      'class Lists { <T> void copy(List<T> from, List<T> to) {} void copy(Object from, Object to) {} } var numbers = List.of(1); var names = List.of("a"); new Lists().copy(numbers, names);',
+      'unsupportedConstruct',
+      { construct: 'An overload of copy chosen by inferred type arguments' },
+    ],
   ])('%s is a compile error', (_description, statements, code, parameters) => {
     expect(findFirstProblem(statements)).toMatchObject({ code, parameters });
   });
@@ -102,6 +108,18 @@ describe('what would differ from the JVM', () => {
       'the text of a MatchResult',
       'java.util.regex.Pattern.compile("a").matcher("a").toMatchResult().toString();',
     ],
+    [
+      'an Object array that a generic field exposes as an array of a class',
+      'class Box<T> { T[] items = (T[]) new Object[1]; } String[] names = new Box<String>().items;',
+    ],
+    [
+      'an Object array that a second method exposes as an array of a class',
+      'class Box<T> { T[] items = (T[]) new Object[1]; T[] copyItems() { return Arrays.copyOf(items, 1); } } String[] names = new Box<String>().copyItems();',
+    ],
+    [
+      'the class name of the consumer of mapMulti',
+      'List.of(1).stream().mapMulti((item, consumer) -> consumer.accept(consumer.getClass().getName())).toList();',
+    ],
     ['a Unicode block in a pattern', '"a".matches("\\\\p{InGreek}");'],
     [
       '== with a string that may have been interned',
@@ -112,6 +130,14 @@ describe('what would differ from the JVM', () => {
       /^Not supported/,
     );
   });
+});
+
+test('an assert that fails during the static initializer of a superclass stops the program', () => {
+  const source = `class Base { static { Main.check(); } }
+    class Main extends Base { static void check() { assert false; } public static void main(String[] args) {} }`;
+  expect(runSource(javaFrontEnd, [{ path: 'Main.java', source }]).failure?.message).toMatch(
+    /^Not supported.*assert/,
+  );
 });
 
 test('a pattern that backtracks without end exceeds the time budget', () => {

@@ -32,6 +32,7 @@ import {
 import { CONSTRUCTOR_NAME } from '../syntaxTree';
 import type { Binder } from './Binder';
 import { emitCall, emitDirectCall, getConcreteInstance, readProperty } from './emitCall';
+import { isHiddenSupertype, rejectNonGenericCollection } from './nonGenericCollections';
 import { isFittingConstant, isImplicitNumericConversion } from './numericRules';
 import type { Operand, Value } from './operands';
 import { createValue, ERROR_VALUE, findOperandType } from './operands';
@@ -166,14 +167,18 @@ function findStandardConversion(
       : null;
   }
 
-  if (isSubtype(compilation, fromValue, to))
+  if (isSubtype(compilation, fromValue, to) && !isHiddenSupertype(binder, from, to))
     return (code) =>
       widenValue(generator, code, binder.getConcreteType(from), binder.getConcreteType(to));
   if (isExplicit && canCastReference(binder, fromValue, toValue)) {
     return (code) =>
       copyValue(
         generator,
-        castValue(generator, code, binder.getConcreteType(from), binder.getConcreteType(to)),
+        rejectNonGenericCollection(
+          binder,
+          castValue(generator, code, binder.getConcreteType(from), binder.getConcreteType(to)),
+          to,
+        ),
         binder.getConcreteType(to),
       );
   }

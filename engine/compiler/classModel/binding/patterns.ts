@@ -25,6 +25,7 @@ import { splitValue } from './assignments';
 import type { Binder } from './Binder';
 import { canConvert } from './conversions';
 import { bindMemberOf, bindNamedMember } from './memberAccess';
+import { rejectNonGenericCollection } from './nonGenericCollections';
 import type { Operand, Value } from './operands';
 import { createValue, isError } from './operands';
 import { applyBinary, captureOperand } from './operators';
@@ -54,8 +55,11 @@ export function matchType(binder: Binder, input: Value, type: Type, span: Span):
     });
   if (from.kind === 'error' || to.kind === 'error')
     return { test: FALSE, narrowed: createValue(type, input.code) };
+  const test = testType(binder.generator, input.code, from, to);
+  const checked = rejectNonGenericCollection(binder, input.code, type);
   return {
-    test: testType(binder.generator, input.code, from, to),
+    test:
+      checked === input.code ? test : createLogical('&&', test, createSequence([checked], TRUE)),
     narrowed: createValue(type, narrowValue(binder.generator, input.code, from, to), 'readOnly'),
   };
 }

@@ -98,6 +98,8 @@ export function isSubtype(
   if (isSameType(source, target) || source.kind === 'error' || target.kind === 'error') return true;
   if (source.kind === 'void' || source.kind === 'null') return false;
   if (hasRole(target, 'object')) return true;
+  if (target.kind === 'parameter' && target.isIntersection)
+    return target.bounds.every((bound) => isSubtype(compilation, source, bound, depth + 1));
   if (source.kind === 'parameter')
     return source.bounds.some((bound) => isSubtype(compilation, bound, target, depth + 1));
   if (target.kind === 'array')

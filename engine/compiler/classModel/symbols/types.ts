@@ -38,6 +38,8 @@ export interface TypeParameter extends TypeIdentity {
   readonly variance: 'in' | 'out' | null;
   readonly bounds: Type[];
   readonly constraints: Set<'class' | 'struct' | 'new'>;
+  /** Set on Java's `A & B`, which is a supertype of every type that has all of its `bounds`. */
+  isIntersection?: boolean;
 }
 
 /** `error` is the type of whatever was already reported, and is compatible with every type. */

@@ -84,12 +84,12 @@ function enterReceiver(context: Context, symbol: FunctionSymbol, receiver: Expre
   if (!owner.captures || symbol.name !== 'operator()')
     return { ...context, self: createLvalue(setConst(owner.type, isConst), receiver) };
   const inner = enterScope(context);
-  for (const { name, type, member, token, isPackElement } of owner.captures) {
+  for (const { name, type, member, token, isPackElement, isVolatile } of owner.captures) {
     const operand = createVariableOperand(
       isConst ? setConst(type, true) : type,
       readField(receiver, member),
     );
-    const variable = { ...createValueSymbol(operand, token), frame: context.frame };
+    const variable = { ...createValueSymbol(operand, token), frame: context.frame, isVolatile };
     const pack = inner.scope.symbols.get(name);
     if (name === 'this') inner.self = operand;
     else if (pack?.kind === 'pack') pack.items.push(variable);

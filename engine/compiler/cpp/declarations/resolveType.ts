@@ -5,6 +5,7 @@ import { findConstant } from '../expressions/constants';
 import { resolveFunctionOperand } from '../expressions/functionValues';
 import { convertToIndex } from '../expressions/numbers';
 import { findDeclaredType } from '../expressions/names';
+import { rejectVolatile } from '../expressions/volatileOperands';
 import type { Context } from '../model/Compilation';
 import { fail } from '../model/Compilation';
 import { applyTemplateArguments, checkAccess, failUnknownName, findName } from '../model/lookup';
@@ -89,6 +90,7 @@ export function resolveType(context: Context, node: TypeNode): Type {
         unevaluated,
         bindExpression(unevaluated, node.operand),
       );
+      rejectVolatile(context, operand, 'decltype(volatile T)');
       if (node.operand.kind === 'name')
         return findDeclaredType(context, node.operand.name) ?? operand.type;
       return node.operand.kind === 'member'

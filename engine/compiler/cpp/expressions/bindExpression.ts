@@ -41,7 +41,7 @@ import { bindLambda } from './lambdas';
 import { createList } from './listInitialization';
 import { bindLiteral, bindStringLiteral } from './literals';
 import { findMemberPointer } from './memberPointers';
-import { bindMember, bindName, getSelf, rejectVolatileAddress } from './names';
+import { bindMember, bindName, getSelf } from './names';
 import { applyBinary, applyPostfix, applyUnary } from './operators';
 import { decayOperand, unifyPointers } from './pointers';
 
@@ -100,6 +100,7 @@ function bindConditional(context: Context, node: ExpressionOf<'conditional'>): O
       category: first.category,
       type: setConst(first.type, first.type.isConst || second.type.isConst),
       code: createConditional(condition, first.code, second.code),
+      isVolatile: first.isVolatile || second.isVolatile,
     };
   }
   const type = setConst(
@@ -210,7 +211,6 @@ function bindNode(context: Context, node: ExpressionNode): Operand {
     case 'designated':
       return { ...bindExpression(context, node.operand), designator: node.token.text };
     case 'unary':
-      if (node.operator === '&') rejectVolatileAddress(context, node.operand);
       return (
         (node.operator === '&' ? findMemberPointer(context, node.operand) : null) ??
         applyUnary(context, node.operator, bindExpression(context, node.operand))

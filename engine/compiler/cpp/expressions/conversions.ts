@@ -34,6 +34,7 @@ import {
   listConversionFunctions,
 } from './userConversions';
 import { isRepeatedBase } from '../model/inheritance';
+import { rejectVolatile } from './volatileOperands';
 
 export const RANKS = {
   exact: 0,
@@ -200,7 +201,7 @@ function findReferenceBinding(
           rank: distance === 0 ? RANKS.exact : RANKS.conversion,
           distance,
           binding,
-          apply: () => materialize(context, operand),
+          apply: () => materialize(context, rejectVolatile(context, operand, 'volatile T&')),
         }
       : null;
   }

@@ -94,8 +94,9 @@ export function bindLambda(context: Context, node: ExpressionOf<'lambda'>): Oper
         member: {},
         membership,
         isPackElement: !!pack,
+        isVolatile: operand.isVolatile && (isByReference || !value),
       });
-      return initialize(context, type, [operand], 'direct');
+      return initialize(context, type, [{ ...operand, isVolatile: false }], 'direct');
     });
   });
   closure.captures = closure.fields;

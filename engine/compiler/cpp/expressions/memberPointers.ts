@@ -1,6 +1,7 @@
 import { createHelperFunction } from '../declarations/functionBodies';
 import { getReturnType, getSignature } from '../declarations/functions';
 import type { Context } from '../model/Compilation';
+import { failUnsupported } from '../model/Compilation';
 import { checkAccess, findName } from '../model/lookup';
 import type { Operand } from '../model/operands';
 import { createResult, createValue } from '../model/operands';
@@ -65,6 +66,7 @@ export function findMemberPointer(context: Context, node: ExpressionNode): Opera
       : undefined;
   if (symbol?.kind === 'field') {
     checkAccess(context, symbol.name, symbol.membership);
+    if (symbol.node?.specifiers.has('volatile')) failUnsupported(context, 'volatile T*');
     return createAccessor(
       context,
       symbol,

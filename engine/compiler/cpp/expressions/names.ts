@@ -20,7 +20,7 @@ import {
 import type { ClassSymbol, FieldSymbol, NameSymbol, FunctionSymbol } from '../model/symbols';
 import type { Type } from '../model/types';
 import { formatType, setConst } from '../model/types';
-import type { ExpressionOf, Name, ExpressionNode } from '../syntax/syntaxTree';
+import type { ExpressionOf, Name } from '../syntax/syntaxTree';
 import { isQualified } from '../syntax/syntaxTree';
 import { isPreludeToken } from '../syntax/tokens';
 import { resolveTemplateArguments } from '../templates/instantiation';
@@ -29,6 +29,7 @@ import { findBaseDistance } from './conversions';
 import { materialize } from './lifetimes';
 import { findOperatorCall } from './operators';
 import { decayOperand, dereferencePointer } from './pointers';
+import { rejectVolatileObject } from './volatileOperands';
 import { readMember } from '../declarations/unions';
 import type { CppToken } from '../syntax/tokens';
 
@@ -40,6 +41,7 @@ export function getFieldOperand(object: Operand, field: FieldSymbol): Operand {
   const operand = {
     ...createVariableOperand(setConst(type, isConst), readMember(object.code, field)),
     bitWidth,
+    isVolatile: field.isVolatile || node?.specifiers.has('volatile'),
     declaredType: type,
   };
   return type.kind === 'reference' || object.category === 'lvalue'
@@ -124,10 +126,12 @@ export function bindSymbol(
       (context.isUnevaluated
         ? createLvalue(owner.type, NULL)
         : fail(context, 'instanceRequired', { name: text }));
-    return getFieldOperand(materialize(context, holder), symbol);
+    return rejectVolatileObject(context, getFieldOperand(materialize(context, holder), symbol));
   }
   if (symbol.kind !== 'value') fail(context, 'notAValue', { name: text });
-  const operand = symbol.getOperand();
+  const operand = symbol.isVolatile
+    ? rejectVolatileObject(context, { ...symbol.getOperand(), isVolatile: true })
+    : symbol.getOperand();
   if (
     symbol.frame &&
     symbol.frame !== context.frame &&
@@ -189,10 +193,4 @@ export function bindMemberOf(context: Context, object: Operand, name: Name): Ope
 
 export function bindMember(context: Context, node: ExpressionOf<'member'>): Operand {
   return bindMemberOf(context, bindObject(context, node), node.name);
-}
-
-/** Types do not record `volatile`, on which the choice of an overload for a pointer depends. */
-export function rejectVolatileAddress(context: Context, operand: ExpressionNode): void {
-  const symbol = operand.kind === 'name' ? findName(context, operand.name) : undefined;
-  if (symbol?.kind === 'value' && symbol.isVolatile) failUnsupported(context, 'volatile T*');
 }

@@ -48,6 +48,7 @@ import {
 } from './numbers';
 import { findBestOverload } from './overloadResolution';
 import { applyPointerOperator, dereferencePointer, takeAddress } from './pointers';
+import { rejectVolatile } from './volatileOperands';
 
 const ONE = createValue(INT, createConstant(1));
 const MEMBER_ONLY_OPERATORS = new Set(['=', '[]', '()', '->']);
@@ -174,13 +175,14 @@ function assignScalar(
         target.type,
       )
     : value;
-  return createLvalue(
+  const assigned = createLvalue(
     target.type,
     createSequence(
       effects,
       createAssignment(place, wrapBitField(result, target.type, target.bitWidth)),
     ),
   );
+  return { ...assigned, isVolatile: target.isVolatile };
 }
 
 function applySubscript(context: Context, left: Operand, right: Operand): Operand {
@@ -294,6 +296,7 @@ export function applyUnary(context: Context, operator: string, operand: Operand)
     requireModifiable(context, operator, operand);
     return assignScalar(context, `${operator[0]}=`, operand, ONE);
   }
+  if (operator === '&') rejectVolatile(context, operand, 'volatile T*');
   if (operator === '&')
     return operand.type.kind === 'overloads' && operand.type.functions.length > 1
       ? operand

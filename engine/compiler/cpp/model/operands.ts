@@ -33,6 +33,8 @@ export interface Operand {
   isProxy?: boolean;
   /** Set on a bit-field. */
   bitWidth?: number;
+  /** Set on a `volatile` variable or field. Types do not record `volatile`. */
+  isVolatile?: boolean;
 }
 
 export function createValue(type: Type, code: Expression): Operand {

@@ -70,6 +70,8 @@ export interface FieldSymbol extends SymbolBase {
   node?: VariableNode;
   /** Set on each of the captures that a pack became. */
   isPackElement?: boolean;
+  /** Set on the capture of a `volatile` variable. */
+  isVolatile?: boolean;
   bitWidth?: number;
   /** Set on a member of a union, which has no storage of its own. */
   readFrom?(object: Expression): Expression;

@@ -24,7 +24,7 @@ import type {
   VariableNode,
   TypeNode,
 } from './syntaxTree';
-import { createName, isQualified } from './syntaxTree';
+import { createName, hasNoexceptSpecifier, isQualified } from './syntaxTree';
 import { isPreludeToken } from './tokens';
 import type { CppToken } from './tokens';
 import { extractTemplateParameters } from './parseLambda';
@@ -85,6 +85,18 @@ function parseTemplate(parser: Parser, position: Position): DeclarationNode[] {
   });
 }
 
+/** Types record neither `volatile` nor `noexcept`, so an alias would lose them. */
+function createAlias(
+  parser: Parser,
+  token: CppToken,
+  type: TypeNode,
+  isVolatile: boolean,
+): DeclarationNode {
+  if (isVolatile) parser.reportUnsupported('using U = volatile T', token);
+  if (hasNoexceptSpecifier(type)) parser.reportUnsupported('using U = T() noexcept', token);
+  return { kind: 'alias', token, type };
+}
+
 function parseUsing(parser: Parser): DeclarationNode {
   const token = parser.takeToken();
   if (parser.accept('namespace'))
@@ -93,9 +105,10 @@ function parseUsing(parser: Parser): DeclarationNode {
   const name = parseName(parser, 'type');
   if (!parser.accept('='))
     return { kind: 'usingDeclaration', token, name, isPack: parser.accept('...') };
+  const { index } = parser;
   const type = parseTypeId(parser);
   parser.declareType(name.last.text);
-  return { kind: 'alias', token: name.last.token, type };
+  return createAlias(parser, name.last.token, type, /\bvolatile\b/.test(parser.spellFrom(index)));
 }
 
 function parseNamespace(parser: Parser): DeclarationNode[] {
@@ -256,7 +269,8 @@ function parseSimpleDeclaration(
       position === 'member' || specifiers.has('typedef'),
     );
     const { token, name, type } = variable;
-    if (specifiers.has('typedef')) declarations.push({ kind: 'alias', token, type });
+    if (specifiers.has('typedef'))
+      declarations.push(createAlias(parser, token, type, specifiers.has('volatile')));
     else if (type.kind === 'functionType') {
       if (isTemplate && !specifiers.has('untyped')) parser.templates.add(name.last.text);
       const parameters = extractTemplateParameters(parser, type);

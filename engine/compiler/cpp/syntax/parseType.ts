@@ -126,7 +126,8 @@ export function parseTypeSpecifiers(parser: Parser, allowsSpecialFunction = fals
     else namedType = parseNamedType(parser, result);
   }
   // Types do not record `volatile`, on which the choice of an overload for a pointer depends.
-  if (result.specifiers.has('volatile') && parser.isAt('*')) parser.failUnsupported('volatile T*');
+  if (result.specifiers.has('volatile') && parser.isAtAny('* & &&'))
+    parser.reportUnsupported(`volatile T${parser.current.text}`, parser.token);
   const type = namedType ?? { kind: 'builtinType', name: getBuiltinName(words) };
   return {
     ...result,
@@ -166,8 +167,19 @@ export function parsePointerOperators(parser: Parser, target: TypeNode): TypeNod
     else if (parser.accept('&')) type = { kind: 'lvalueReferenceType', target: type };
     else if (parser.accept('&&')) type = { kind: 'rvalueReferenceType', target: type };
     else if (parser.accept('const')) type = { kind: 'constType', target: type };
-    else if (!parser.accept('volatile')) return type;
+    else if (parser.isAt('volatile')) parser.reportUnsupported('T* volatile', parser.takeToken());
+    else return type;
   }
+}
+
+/** Unlike a variable, a parameter does not record `volatile`. */
+function parseParameterType(parser: Parser): TypeNode {
+  const { token } = parser;
+  const { type, specifiers } = parseTypeSpecifiers(parser);
+  // `parseTypeSpecifiers` has reported a pointer or a reference.
+  if (specifiers.has('volatile') && !parser.isAtAny('* & &&'))
+    parser.reportUnsupported('f(volatile T)', token);
+  return type;
 }
 
 export function parseParameter(parser: Parser): ParameterNode {
@@ -182,11 +194,7 @@ export function parseParameter(parser: Parser): ParameterNode {
     };
   }
   const { index } = parser;
-  const { name, type, isPack } = parseDeclarator(
-    parser,
-    parseTypeSpecifiers(parser).type,
-    'parameter',
-  );
+  const { name, type, isPack } = parseDeclarator(parser, parseParameterType(parser), 'parameter');
   const packNames = isPack
     ? parser.listNamesFrom(index).filter((text) => text !== name?.last.text)
     : undefined;

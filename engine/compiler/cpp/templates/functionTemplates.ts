@@ -20,6 +20,7 @@ import {
   instantiateTemplate,
 } from './instantiation';
 import { findConversion } from '../expressions/conversions';
+import { rejectVolatile } from '../expressions/volatileOperands';
 
 /** Returns the instance whose arguments `match` deduces, or null on a deduction or substitution failure. */
 export function deduceFunction(
@@ -71,7 +72,8 @@ export function instantiateStandardClass(
 
 /** Resolves a type that contains `auto` for the initializer `operand`. */
 export function deduceAuto(context: Context, pattern: TypeNode, operand: Operand): Type {
-  if (pattern.kind === 'autoType' && pattern.isDecltype) return getExpressionType(operand);
+  if (pattern.kind === 'autoType' && pattern.isDecltype)
+    return getExpressionType(rejectVolatile(context, operand, 'decltype(volatile T)'));
   const deduction = new Deduction(context, [{ name: AUTO_NAME, valueType: null, isPack: false }]);
   const { type } = operand;
   if (type.kind === 'list' && type.items.length > 0)

@@ -21,6 +21,9 @@ static partial class Helpers {
     return default(T);
   }
   public static string RefuseSequenceText() => Refuse<string>("ToString() of a sequence; use string.Join");
+  /// These derive from generic collections here, but not in .NET.
+  public static object RejectNonGenericCollection(object value) =>
+    value is ArrayList or Stack or Queue or SortedList ? Refuse<object>("a test or cast of a non-generic collection for a generic collection type") : value;
   /// .NET runs a filter before the finally blocks that the exception leaves.
   public static bool CheckFilterOrder() => !Native.HasRunFinalizer() || Refuse<bool>("an exception filter with effects, around a finally block");
 

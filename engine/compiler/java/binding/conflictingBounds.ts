@@ -12,14 +12,15 @@ interface Bounds {
 
 /**
  * Whether no choice of `parameters` lets `formalTypes` accept `operands`, as for `List<T>` twice with
- * lists of two types. Only type arguments that the program writes out count, since inferred ones are
- * approximate.
+ * lists of two types. Inferred type arguments are approximate, so they count only with
+ * `includesInferred`.
  */
 export function hasConflictingBounds(
   binder: Binder,
   parameters: readonly TypeParameter[],
   formalTypes: readonly Type[],
   operands: readonly Operand[],
+  includesInferred = false,
 ): boolean {
   const boundsByParameter = new Map<Type, Bounds>(
     parameters.map((parameter) => [parameter, { lower: [], upper: [] }]),
@@ -30,11 +31,13 @@ export function hasConflictingBounds(
     boundsByParameter.get(formalType)?.lower.push(getBoxedType(binder, actualType));
     if (formalType.kind !== 'named' || actualType.kind !== 'named') return;
     formalType.argumentKinds?.forEach((kind, index) => {
-      const bounds = boundsByParameter.get(formalType.typeArguments[index]);
+      const formalArgument = formalType.typeArguments[index];
       const sourceIndex = findSourceArgumentIndex(binder, actualType, formalType, index);
-      if (!bounds || actualType.argumentKinds?.[sourceIndex] !== 'exact') return;
-      if (kind !== 'super') bounds.lower.push(actualType.typeArguments[sourceIndex]);
-      if (kind !== 'extends') bounds.upper.push(actualType.typeArguments[sourceIndex]);
+      const actualArgument: Type | undefined = actualType.typeArguments[sourceIndex];
+      const actualKind = actualType.argumentKinds?.[sourceIndex];
+      if (!actualArgument || (actualKind ? actualKind !== 'exact' : !includesInferred)) return;
+      if (kind !== 'super') addBounds(formalArgument, actualArgument);
+      if (kind !== 'extends') boundsByParameter.get(formalArgument)?.upper.push(actualArgument);
     });
   }
 

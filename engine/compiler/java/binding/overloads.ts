@@ -93,22 +93,29 @@ function acceptsOperand(
     : operand.lambda.parameterCount === parameterCount;
 }
 
+function hasTypeArgumentConflict(
+  binder: Binder,
+  overload: Overload,
+  operands: readonly Operand[],
+  includesInferred: boolean,
+): boolean {
+  const { inferredParameters, member } = overload;
+  if (inferredParameters.length === 0 || member.context.isLibrary) return false;
+  const formalTypes = operands.map((_operand, index) => getFormalType(overload, index));
+  return hasConflictingBounds(binder, inferredParameters, formalTypes, operands, includesInferred);
+}
+
 function isApplicable(
   binder: Binder,
   overload: Overload,
   operands: readonly Operand[],
   allowsBoxing: boolean,
 ): boolean {
-  const { inferredParameters, member } = overload;
-  if (
-    !operands.every((operand, index) =>
+  return (
+    operands.every((operand, index) =>
       acceptsOperand(binder, operand, overload, index, allowsBoxing),
-    )
-  )
-    return false;
-  if (inferredParameters.length === 0 || member.context.isLibrary) return true;
-  const formalTypes = operands.map((_operand, index) => getFormalType(overload, index));
-  return !hasConflictingBounds(binder, inferredParameters, formalTypes, operands);
+    ) && !hasTypeArgumentConflict(binder, overload, operands, false)
+  );
 }
 
 /** Of two functional interfaces, the better one fits the lambda's body, and its kind of result. */
@@ -195,7 +202,19 @@ export function selectOrReport(
 ): Overload | null {
   const operands = callArguments.map(({ operand }) => operand);
   const overload = selectOverload(binder, methods, operands, classParameters);
-  if (overload && overload !== 'ambiguous') return overload;
+  if (overload && overload !== 'ambiguous') {
+    const isUncertain =
+      hasTypeArgumentConflict(binder, overload, operands, true) &&
+      selectOverload(
+        binder,
+        methods.filter(({ member }) => member !== overload.member),
+        operands,
+        classParameters,
+      ) !== null;
+    if (isUncertain)
+      binder.failUnsupported(name, `An overload of ${name.text} chosen by inferred type arguments`);
+    return overload;
+  }
   if (overload) binder.fail(name, 'ambiguousName', { name: name.text });
   else if (!operands.some(isError))
     binder.fail(name, 'noMatchingOverload', {

@@ -1,9 +1,11 @@
 import type { Binder } from '../../classModel/binding/Binder';
 import type { TypeDefinition } from '../../classModel/symbols/TypeDefinition';
 import { listNamedSupertypes } from '../../classModel/symbols/typeRelations';
-import { evaluate } from '../../ir/builders';
-import type { Statement } from '../../ir/nodes';
-import { hasConstantForm } from '../syntax/javaNodes';
+import { createAssignment, evaluate, FALSE, readVariable, TRUE } from '../../ir/builders';
+import type { Statement, Variable } from '../../ir/nodes';
+import { getFileIndex, hasConstantForm } from '../syntax/javaNodes';
+
+const initializationFlags = new WeakMap<TypeDefinition, Variable>();
 
 /** Whether it matters when the static initializers of `definition` run. */
 export function hasStaticEffects({ syntax }: TypeDefinition): boolean {
@@ -29,9 +31,25 @@ export function listInitializedSupertypes(definition: TypeDefinition): TypeDefin
     .filter((other) => !other.isLibrary && (other.category === 'class' || hasDefaultMethod(other)));
 }
 
+/** The variable that is true while `definition` initializes its supertypes, if an `assert` can observe that. */
+export function findSupertypeInitializationFlag(definition: TypeDefinition): Variable | null {
+  const { hasAssertion } = getFileIndex(definition.declarations[0].context.file);
+  if (!hasAssertion || !listInitializedSupertypes(definition).some(hasStaticEffects)) return null;
+  const flag = initializationFlags.get(definition) ?? { storage: 'global', initialValue: false };
+  initializationFlags.set(definition, flag);
+  return flag;
+}
+
 export function bindSupertypeInitialization({ enclosingType, generator }: Binder): Statement[] {
-  return listInitializedSupertypes(enclosingType).flatMap(({ selfType }) => {
+  const statements = listInitializedSupertypes(enclosingType).flatMap(({ selfType }) => {
     const holder = generator.findStaticHolder(selfType);
     return holder ? [evaluate(holder)] : [];
   });
+  const flag = findSupertypeInitializationFlag(enclosingType);
+  if (!flag) return statements;
+  return [
+    evaluate(createAssignment(readVariable(flag), TRUE)),
+    ...statements,
+    evaluate(createAssignment(readVariable(flag), FALSE)),
+  ];
 }

@@ -7,9 +7,9 @@ import type { MethodSymbol } from '../../classModel/symbols/members';
 import type { Namespace, TypeDefinition } from '../../classModel/symbols/TypeDefinition';
 import type { Type } from '../../classModel/symbols/types';
 import { hasRole } from '../../classModel/symbols/types';
-import type { TypeSyntax } from '../../classModel/syntaxTree';
+import type { ExpressionSyntax, TypeSyntax } from '../../classModel/syntaxTree';
 import type { Span } from '../../diagnostics/SourceFile';
-import { callFunction, createExpressionFunction } from '../../ir/builders';
+import { callFunction, callLibrary, createExpressionFunction } from '../../ir/builders';
 import type { Expression, IrFunction } from '../../ir/nodes';
 import type { FileIndex } from '../syntax/javaNodes';
 import { getFileIndex } from '../syntax/javaNodes';
@@ -63,8 +63,25 @@ function castFromObject(generator: Generator, code: Expression, type: Type): Exp
     : code;
 }
 
+function isGenericArray(declaredType: Type, type: Type): boolean {
+  return (
+    declaredType.kind === 'array' &&
+    declaredType.element.kind === 'parameter' &&
+    type.kind === 'array' &&
+    isCheckable(type.element)
+  );
+}
+
 /** Whether a value of `type` that generic code declares as `declaredType` needs a cast. */
 export function needsCast(binder: Binder, declaredType: Type, type: Type): boolean {
+  if (isGenericArray(declaredType, type))
+    return (
+      !!binder.dialect.isStrict &&
+      !binder.context.isLibrary &&
+      binder.compilation.userTrees.some(
+        ({ file }) => getFileIndex(file).objectArrayCasts.length > 0,
+      )
+    );
   return (
     declaredType.kind === 'parameter' &&
     isCheckable(type) &&
@@ -85,16 +102,26 @@ export function checkArrayResult(
 ): void {
   const { returnType, context, head } = method;
   if (!binder.dialect.isStrict || context.isLibrary) return;
-  if (returnType.kind !== 'array' || returnType.element.kind !== 'parameter') return;
-  if (type.kind !== 'array' || !isCheckable(type.element)) return;
+  if (!isGenericArray(returnType, type)) return;
   const isInMethod = ({ start }: Span) => start > head.start && start < head.end;
   if (getFileIndex(context.file).objectArrayCasts.some(isInMethod))
     binder.failUnsupported(span, `(${binder.formatType(type)}) new Object[]`);
 }
 
+/** Binds the `new Object[n]` of a cast, so that `castGenericValue` recognizes the array later. */
+export function bindObjectArray(binder: Binder, syntax: ExpressionSyntax): Value {
+  const value = binder.bindValue(syntax);
+  return binder.dialect.isStrict && !binder.context.isLibrary && value.type.kind === 'array'
+    ? { ...value, code: callLibrary('markJavaObjectArray', value.code) }
+    : value;
+}
+
 /** Casts `value`, which generic code gave, to its own type. */
 export function castGenericValue(binder: Binder, value: Value): Value {
-  const code = castFromObject(binder.generator, value.code, value.type);
+  const code =
+    value.type.kind === 'array'
+      ? callLibrary('rejectJavaObjectArray', value.code)
+      : castFromObject(binder.generator, value.code, value.type);
   if (code !== value.code) uncheckedCodes.set(code, value.code);
   return { ...value, code };
 }

@@ -59,8 +59,23 @@ export function tagJavaArray(
   return tagArray(array, runtimeClass);
 }
 
+/** The arrays that `(T[]) new Object[n]` created, and their copies. */
+const objectArrays = new WeakSet<object>();
+
+export function markJavaObjectArray(array: object): object {
+  objectArrays.add(array);
+  return array;
+}
+
+export function rejectJavaObjectArray(array: object | null): object | null {
+  return array !== null && objectArrays.has(array)
+    ? throwFault('unsupported', '(T[]) new Object[] used as an array of a class')
+    : array;
+}
+
 /** Gives `copy` the class of `source`, if that has one. */
 export function copyJavaArrayClass(source: TaggedArray, copy: TaggedArray): TaggedArray | null {
+  if (objectArrays.has(source)) objectArrays.add(copy);
   return source.runtimeClass ? tagJavaArray(copy, source.runtimeClass, source.testElement) : copy;
 }
 

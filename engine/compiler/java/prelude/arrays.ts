@@ -9,10 +9,11 @@ function writeArrayMethods(type: string): string {
     isGeneric
       ? `Helpers.compareWith(null, ${first}, ${second})`
       : `${getBoxName(type)}.compare(${first}, ${second})`;
-  return `${head} String toString(${type}[] items) {
+  const erasedType = isGeneric ? 'Object' : type;
+  return `public static String toString(${erasedType}[] items) {
     if (items == null) return "null";
     StringJoiner joiner = new StringJoiner(", ", "[", "]");
-    for (${type} item : items) joiner.add("" + item);
+    for (${erasedType} item : items) joiner.add("" + item);
     return joiner.toString();
   }
   ${head} void fill(${type}[] items, ${type} value) { fill(items, 0, items.length, value); }

@@ -72,6 +72,7 @@ export class FileIndex {
   /** Each `a == b` of `a == b || a.equals(b)`, whose result decides nothing. */
   readonly equalityShortcuts = new Set<ExpressionSyntax>();
   callsIntern = false;
+  hasAssertion = false;
   hasCatchClause = false;
   /** By the name in the declaration of a local variable. Null if it has no initializer. */
   readonly initializers = new Map<Identifier, ExpressionSyntax | null>();

@@ -6,6 +6,7 @@ import {
 } from '../../syntax/parseBinaryExpression';
 import { bindIntersectionCast } from '../binding/intersectionTypes';
 import { bindInstanceOf } from '../binding/typeTests';
+import { bindObjectArray } from '../binding/uncheckedValues';
 import type { JavaParser } from './JavaParser';
 import { parseParameter } from './parseMember';
 import { parsePostfix } from './parsePrimary';
@@ -63,8 +64,11 @@ function parseCast(parser: JavaParser): ExpressionSyntax | null {
   const createsObjectArray = ['new', 'Object', '['].every((text, offset) =>
     parser.isAt(text, offset),
   );
-  const operand = isAtLambda(parser) ? parseLambda(parser) : parseUnary(parser);
+  const parsed = isAtLambda(parser) ? parseLambda(parser) : parseUnary(parser);
   const span = parser.getSpanFrom(start);
+  const operand: ExpressionSyntax = createsObjectArray
+    ? { kind: 'custom', bind: (binder) => bindObjectArray(binder, parsed), ...span }
+    : parsed;
   if (createsObjectArray) parser.fileIndex.objectArrayCasts.push(span);
   return types.length === 1
     ? { kind: 'cast', type: types[0], operand, ...span }

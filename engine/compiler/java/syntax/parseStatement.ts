@@ -7,6 +7,7 @@ import type {
 } from '../../classModel/syntaxTree';
 import { evaluate, requireNonNull } from '../../ir/builders';
 import { parseCommonStatement, parseParenthesized } from '../../syntax/parseCommonStatement';
+import { bindAssertion } from '../binding/assertions';
 import { bindResource } from '../binding/exceptions';
 import { bindLocalClass } from '../binding/localClasses';
 import { bindSwitchStatement } from '../binding/switches';
@@ -152,17 +153,14 @@ function parseTry(parser: JavaParser, start: number): StatementSyntax {
   return body;
 }
 
-/** Assertions are disabled, as they are by default on the JVM, but their condition is checked. */
 function parseAssertion(parser: JavaParser, start: number): StatementSyntax {
   const condition = parser.parseExpression();
   if (parser.accept(':')) parser.parseExpression();
   parser.expect(';');
+  parser.fileIndex.hasAssertion = true;
   return {
     kind: 'custom',
-    bind(binder) {
-      binder.bindCondition(condition);
-      return [];
-    },
+    bind: (binder) => bindAssertion(binder, condition),
     ...parser.getSpanFrom(start),
   };
 }
