@@ -3,7 +3,12 @@ import { containsPoint } from '../geometry/screenPoints';
 import { createTestEditor } from '../testing/createTestEditor';
 import { addPreset } from './addCommands';
 import { dropSelectionToSurface, duplicateSelection, nudgeSelection } from './selectionCommands';
-import { getFocusCamera, getOpeningCamera, getRevealCamera } from './viewCommands';
+import {
+  getFocusCamera,
+  getOpeningCamera,
+  getRevealCamera,
+  isSelectionInView,
+} from './viewCommands';
 import { listBoundsCorners } from '../geometry/boxes';
 
 const at = (x, y, z = 0) => ({ transform: { pos: { x, y, z } } });
@@ -92,5 +97,23 @@ describe('a 3D scene with a camera', () => {
 
   test('opens 20 m ahead of a camera that looks at the horizon', () => {
     expectVector(openScene(0).target, [-12, 5, 2]);
+  });
+});
+
+describe('a selection whose centre is beyond the edge of the view', () => {
+  function isSpriteInView(widthInPixels) {
+    const { editor, add } = createTestEditor();
+    const { x, y } = editor.projection.unprojectPoint({ x: editor.visibleArea.right + 10, y: 300 });
+    const width = widthInPixels / editor.projection.camera.pixelsPerMeter;
+    editor.selection.setIds([add({ props: { size: { x: width, y: 1 } }, ...at(x, y) }).id]);
+    return isSelectionInView(editor);
+  }
+
+  test('is out of view if it would fit', () => {
+    expect(isSpriteInView(100)).toBe(false);
+  });
+
+  test('is in view if it is wider than the viewport', () => {
+    expect(isSpriteInView(2000)).toBe(true);
   });
 });

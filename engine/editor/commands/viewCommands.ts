@@ -141,10 +141,22 @@ export function getRevealCamera(editor: SceneEditor): ViewportCamera {
     : editor.projection.camera;
 }
 
-/** Whether some part of the selection, if there is one, shows clear of the edges and the floating tools. */
+/**
+ * Whether the centre of the selection, if there is one, shows clear of the edges and the floating
+ * tools. For a selection that is larger than the viewport, such as a floor, any part is enough.
+ */
 export function isSelectionInView(editor: SceneEditor): boolean {
   const bounds = findSelectionBounds(editor);
-  return !bounds || createFrustumTest(editor.projection, editor.visibleArea)(bounds);
+  if (!bounds) return true;
+  const { projection, visibleArea } = editor;
+  const { left, top, right, bottom } = projection.projectBounds(bounds);
+  const fitsViewport =
+    right - left <= projection.size.width && bottom - top <= projection.size.height;
+  const center = getBoundsCenter(bounds);
+  return createFrustumTest(
+    projection,
+    visibleArea,
+  )(fitsViewport ? { min: center, max: center } : bounds);
 }
 
 /** Pans so that the world point that shows at `point` is at the centre of the visible area. */

@@ -93,12 +93,11 @@ export function frameBounds(
   });
 }
 
-/** Returns the least shift that puts one interval inside another or, if it is longer, over its middle. */
+/** Returns the least shift that puts one interval inside another or, if it is longer, centres it there. */
 function getRevealShift(start: number, end: number, areaStart: number, areaEnd: number): number {
   if (end - start <= areaEnd - areaStart)
     return Math.max(0, areaStart - start) + Math.min(0, areaEnd - end);
-  const areaMiddle = (areaStart + areaEnd) / 2;
-  return Math.max(0, areaMiddle - end) + Math.min(0, areaMiddle - start);
+  return (areaStart + areaEnd - start - end) / 2;
 }
 
 /** Pans, without zooming, by the least distance that shows `bounds` in `area`. */
