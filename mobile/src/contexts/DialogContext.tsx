@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Fragment, useMemo, useState } from 'react';
+import { Fragment, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Portal } from 'react-native-paper';
 
 import type { ColorPickerOptions } from '~/components/color/ColorPickerSheet';
@@ -14,6 +14,7 @@ import type { PromptOptions } from '~/components/overlays/PromptDialog';
 import { PromptDialog } from '~/components/overlays/PromptDialog';
 
 import { createRequiredContext } from './createRequiredContext';
+import { useToast } from './ToastContext';
 
 /** Prompts resolve to null when the user cancels. */
 export interface Dialogs {
@@ -35,6 +36,13 @@ let nextDialogId = 0;
 /** Holds dialogs above every layout, so that a rotation keeps them and their drafts. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
   const [openDialogs, setOpenDialogs] = useState<{ id: number; element: ReactElement }[]>([]);
+  const { hideConfirmation } = useToast();
+  const hideEarlierToast = useEffectEvent(hideConfirmation);
+  const hasDialog = openDialogs.length > 0;
+  // A toast floats above dialogs, where it could cover their buttons.
+  useEffect(() => {
+    if (hasDialog) hideEarlierToast();
+  }, [hasDialog]);
   const dialogs = useMemo<Dialogs>(() => {
     const showDialog: Dialogs['showDialog'] = (renderDialog) =>
       new Promise((resolve) => {

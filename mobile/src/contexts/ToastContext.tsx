@@ -2,7 +2,7 @@ import { hasErrorCode } from '@glowsmith/engine/errors/AppError';
 import { OverlayProvider } from '@gluestack-ui/overlay';
 import { createToastHook, ToastProvider as ToastQueueProvider } from '@gluestack-ui/toast';
 import type { ReactElement, ReactNode } from 'react';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { BannerProps } from '~/components/Banner';
@@ -19,6 +19,8 @@ export interface Toasts {
   showToast(options: ToastOptions): void;
   /** Shows the translated text of a thrown value. A cancellation shows nothing. */
   showError(error: unknown): void;
+  /** Hides the toast unless it reports a problem or offers an action. */
+  hideConfirmation(): void;
 }
 
 export const [ToastContext, useToast] = createRequiredContext<Toasts>('ToastContext');
@@ -47,10 +49,12 @@ function ToastsProvider({ children }: { children: ReactNode }): ReactElement {
   const { show, close, closeAll } = useToastQueue();
   const { haptics } = useServices();
   const getErrorText = useErrorText();
+  const isConfirmationRef = useRef(false);
   const toasts = useMemo<Toasts>(() => {
     function showToast(options: ToastOptions): void {
       const needsAttention =
         !!options.action || options.tone === 'error' || options.tone === 'warning';
+      isConfirmationRef.current = !needsAttention;
       closeAll();
       show({
         placement: 'bottom',
@@ -62,6 +66,9 @@ function ToastsProvider({ children }: { children: ReactNode }): ReactElement {
     }
     return {
       showToast,
+      hideConfirmation() {
+        if (isConfirmationRef.current) closeAll();
+      },
       showError(error) {
         if (!hasErrorCode(error, 'cancelled'))
           showToast({ tone: 'error', message: getErrorText(error) });
