@@ -21,6 +21,6 @@ export async function run() {
     mine: await commitScript('é\nb\nc\n'),
     theirs: await commitScript('a\nb\nя\n'),
   };
-  const [[path, file]] = (await mergeTrees(repository, trees, new Map())).files;
+  const [[path, file]] = (await mergeTrees(repository, localGitWorker, trees, new Map())).files;
   return { path, oid: file.oid, text: await repository.readText(file) };
 }
