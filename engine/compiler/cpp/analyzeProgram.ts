@@ -28,6 +28,7 @@ import { createFailureFunctions, guardNonThrowingFunctions } from './statements/
 import { parseFiles } from './syntax/parseFiles';
 import { addSerialNumbers } from './expressions/pointers';
 import { resolveCrossCasts } from './expressions/casts';
+import { checkTypeComparisons } from './model/noexceptTypes';
 
 export interface Analysis {
   /** Its scope is the global one. */
@@ -107,6 +108,7 @@ export function completeProgram(
   addSerialNumbers(context);
   resolveCrossCasts(context);
   guardNonThrowingFunctions(context);
+  checkTypeComparisons(context);
   const createObjectList = evaluate(
     createAssignment(readVariable(STATIC_OBJECTS), {
       kind: 'arrayLiteral',

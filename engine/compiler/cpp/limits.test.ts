@@ -129,6 +129,100 @@ test('an exception can leave a function that is noexcept(false)', () => {
   expect(exitCode).toBe(7);
 });
 
+describe('noexcept function types', () => {
+  const declarations = `void safe() noexcept {} void plain() {}
+    struct Door { void open() noexcept {} void close() {} };`;
+
+  test.each([
+    ['is_same', 'bool isSame = std::is_same_v<decltype(safe), void()>;'],
+    [
+      'is_same of a declared pointer',
+      'void (*pointer)() noexcept; bool isSame = std::is_same<decltype(pointer), void (*)()>::value;',
+    ],
+    [
+      'is_same of methods',
+      'bool isSame = std::is_same_v<decltype(&Door::open), decltype(&Door::close)>;',
+    ],
+    [
+      'is_same in a shared instance',
+      'template <class T> bool isPlain(T) { return std::is_same_v<T, void (*)()>; } bool first = isPlain(plain), second = isPlain(safe);',
+    ],
+    ['typeid', 'bool isSame = typeid(safe) == typeid(plain);'],
+    ['any', 'std::any value = &safe; auto pointer = std::any_cast<void (*)()>(&value);'],
+    [
+      'a specialization',
+      'template <class T> struct Tag { enum { id = 0 }; }; template <> struct Tag<void()> { enum { id = 1 }; }; int id = Tag<decltype(safe)>::id;',
+    ],
+    [
+      'an overload',
+      'int pick(void (*)()) { return 1; } template <class T> int pick(T) { return 2; } int id = pick(&safe);',
+    ],
+    [
+      'a specialization for the noexcept type',
+      'template <class T> struct Tag { enum { id = 0 }; }; template <> struct Tag<decltype(safe)> { enum { id = 1 }; }; int id = Tag<void()>::id;',
+    ],
+    [
+      'a function specialization',
+      'template <class T> int getId() { return 0; } template <> int getId<void()>() { return 1; } int id = getId<decltype(safe)>();',
+    ],
+    ['a handler', 'void run() { try { throw &plain; } catch (decltype(&safe)) {} }'],
+    [
+      'a static local variable',
+      'template <class T> int count(T) { static int total; return ++total; } int sum = count(plain) + count(safe);',
+    ],
+    [
+      'a static member',
+      'template <class T> struct Count { static inline int total; }; int sum = ++Count<decltype(safe)>::total + Count<void()>::total;',
+    ],
+    [
+      'a variable template',
+      'template <class T> int total = 0; int first = ++total<decltype(&safe)>; int second = total<decltype(&plain)>;',
+    ],
+    [
+      'a member specialization',
+      'template <class T> struct Tag { static int getId() { return 0; } }; template <> int Tag<void()>::getId() { return 1; } int id = Tag<decltype(safe)>::getId();',
+    ],
+  ])('a comparison through %s is an error', (_title, source) => {
+    expect(findFirstError(`${declarations} ${source} int main() {}`)?.parameters).toEqual({
+      construct: 'A comparison of types that can differ by noexcept',
+    });
+  });
+
+  test('a pointer to a noexcept function can be stored and called', () => {
+    const source = `int twice(int value) noexcept { return 2 * value; }
+      template <class F> int apply(F function) { return function(4); }
+      int main() {
+        auto deduced = &twice;
+        std::vector<int (*)(int)> pointers{twice};
+        std::function<int(int)> wrapped = twice;
+        return deduced(1) + pointers[0](2) + wrapped(3) + apply(twice);
+      }`;
+    expect(runSource(cppFrontEnd, [{ path: 'main.cpp', source }]).exitCode).toBe(20);
+  });
+
+  test.each([
+    [
+      'a specialization for a written signature',
+      'template <class T> struct Slot; template <class R> struct Slot<R()> { R (*target)(); }; Slot<void()> slot{safe};',
+    ],
+    [
+      'overloads that differ by the kind of reference',
+      'template <class T> struct Stack { int push(const T&) { return 1; } int push(T&&) { return 2; } }; int id = Stack<void (*)()>().push(&safe);',
+    ],
+    [
+      'a template with a static variable',
+      'template <class T> int count(T) { static int total; return ++total; } int sum = count(safe);',
+    ],
+  ])('%s accepts a noexcept function', (_title, source) => {
+    expect(findFirstError(`${declarations} ${source} int main() {}`)).toBeUndefined();
+  });
+
+  test('function types with another signature can be compared', () => {
+    const source = `${declarations} auto pointer = safe; int get(); static_assert(std::is_same_v<decltype(get), int()>); int main() {}`;
+    expect(findFirstError(source)).toBeUndefined();
+  });
+});
+
 describe('a program past a limit gets a diagnostic', () => {
   test.each([
     ['parentheses', `int a = ${'('.repeat(2000)}1${')'.repeat(2000)};`, 'nestingTooDeep'],

@@ -20,6 +20,7 @@ import { addSymbol } from './declare';
 import { resolveType } from './resolveType';
 import { listChildExpressions } from '../../ir/traversal';
 import { declareStructuredBindings } from '../statements/localVariables';
+import { recordStaticVariable } from '../model/noexceptTypes';
 
 /** The objects with static storage that are destroyed when the program ends. */
 export const STATIC_OBJECTS: Variable = { storage: 'global' };
@@ -95,6 +96,7 @@ export function defineGlobal(
   const { compilation } = outer;
   const context = compilation.createContext(outer.scope);
 
+  recordStaticVariable(context, node);
   const variable = prepareVariable(context, node, false);
   const storage = existingStorage ?? createGlobalStorage(variable.type);
   const operand = createVariableOperand(variable.type, storage);

@@ -25,6 +25,7 @@ import type { ExpressionNode, ParameterNode, TypeNode } from '../syntax/syntaxTr
 import { isQualified } from '../syntax/syntaxTree';
 import { expandPack } from '../templates/packs';
 import { declareClassName } from './classes';
+import { recordFunctionType } from '../model/noexceptTypes';
 
 /** The name under which a deduced `auto` is bound, like a template parameter. */
 export const AUTO_NAME = 'auto';
@@ -97,11 +98,14 @@ export function resolveType(context: Context, node: TypeNode): Type {
         ? (operand.declaredType ?? operand.type)
         : getExpressionType(operand);
     }
-    case 'functionType':
-      return createFunctionType(
+    case 'functionType': {
+      const type = createFunctionType(
         resolveType(context, node.target),
         node.parameters.flatMap((parameter) => resolveParameterTypes(context, parameter)),
       );
+      recordFunctionType(context, node, type);
+      return type;
+    }
     case 'constType':
       return setConst(resolveType(context, node.target), true);
   }

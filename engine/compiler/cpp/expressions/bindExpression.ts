@@ -44,6 +44,7 @@ import { findMemberPointer } from './memberPointers';
 import { bindMember, bindName, getSelf } from './names';
 import { applyBinary, applyPostfix, applyUnary } from './operators';
 import { decayOperand, unifyPointers } from './pointers';
+import { recordTypeComparison } from '../model/noexceptTypes';
 
 export function bindArguments(context: Context, nodes: readonly ArgumentNode[]): Operand[] {
   return nodes.flatMap((node) =>
@@ -164,7 +165,8 @@ function bindTypeid(
   const namedType = findNamedType(context, node.operand);
   const { type, code } = namedType
     ? createValue(namedType, NULL)
-    : bindExpression(context, node.operand as ExpressionNode);
+    : resolveFunctionOperand(context, bindExpression(context, node.operand as ExpressionNode));
+  recordTypeComparison(context, type.key);
   const isDynamic = !namedType && type.kind === 'class' && type.symbol.overriders.size > 0;
   const key = isDynamic
     ? callLibrary(

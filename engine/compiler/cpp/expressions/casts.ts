@@ -45,6 +45,7 @@ import { materialize } from './lifetimes';
 import { convertArithmetic } from './numbers';
 import { decayOperand } from './pointers';
 import { isPublicBase } from '../model/inheritance';
+import { recordTypeComparison } from '../model/noexceptTypes';
 
 /** The memory of `malloc`, on which no constructor runs. */
 function createBlankValue(context: Context, type: Type): Expression {
@@ -143,6 +144,7 @@ export function resolveCrossCasts({ compilation }: Context): void {
 }
 
 function castDynamically(context: Context, operand: Operand, type: Type): Operand {
+  recordTypeComparison(context, type.key);
   const source =
     type.kind === 'pointer' && operand.type.kind === 'pointer' ? operand.type.target : operand.type;
   const target = 'target' in type ? type.target : VOID;

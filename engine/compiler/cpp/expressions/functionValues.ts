@@ -20,12 +20,15 @@ import { findUserConversion } from './userConversions';
 import { measureTemplate } from '../templates/specificity';
 import { createMethodPointer } from './memberPointers';
 import { materialize } from './lifetimes';
+import { recordFunctionType } from '../model/noexceptTypes';
 
 export function getFunctionType(context: Context, symbol: FunctionSymbol): TypeOf<'function'> {
-  return createFunctionType(
+  const type = createFunctionType(
     getReturnType(context, symbol),
     getSignature(context, symbol).parameters,
   );
+  recordFunctionType(context, symbol.node.type, type);
+  return type;
 }
 
 function createAdapter(

@@ -18,6 +18,7 @@ import { callOverloads } from './calls';
 import { getStoredValue } from './conversions';
 import { getFieldOperand } from './names';
 import type { FieldSymbol, FunctionSymbol, Membership } from '../model/symbols';
+import { recordFunctionType } from '../model/noexceptTypes';
 
 // A pointer to a member is a pointer to a function whose first parameter is the object. For a
 // field, that function returns a reference. The parser rewrites the types and `.*` to match.
@@ -44,9 +45,11 @@ function createAccessor(
         ),
       ),
   );
+  const type = createFunctionType(returns, parameters);
+  if (!('member' in member)) recordFunctionType(context, member.node.type, type);
   const accessor = createValue(
     {
-      ...createPointerType(createFunctionType(returns, parameters)),
+      ...createPointerType(type),
       isToMethod: !('member' in member),
     },
     {

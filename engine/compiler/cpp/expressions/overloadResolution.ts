@@ -9,6 +9,8 @@ import { measureTemplate } from '../templates/specificity';
 import type { Conversion } from './conversions';
 import { findConversion, RANKS } from './conversions';
 import { callPreludeFunction } from './bindExpression';
+import { recordTypeComparison } from '../model/noexceptTypes';
+import { decayType, removeReference } from '../model/types';
 
 export interface Call {
   operands: Operand[];
@@ -153,6 +155,21 @@ function isBetter(first: Match, second: Match): boolean {
   );
 }
 
+/** `noexcept` can decide between the program's `matches` that take a function, unless they take it alike. */
+function recordComparedParameters(context: Context, matches: readonly Match[]): void {
+  const symbols = matches
+    .map(({ symbol }) => symbol)
+    .filter(({ node }) => !isPreludeToken(node.token));
+  const signatures = symbols.map((symbol) =>
+    getSignature(context, symbol).parameters.map((type) => decayType(removeReference(type))),
+  );
+  const keys = new Set(signatures.map((types) => types.map(({ key }) => key).join()));
+  if (keys.size <= 1 && !symbols.some(({ instanceOf }) => instanceOf)) return;
+  for (const type of signatures.flat())
+    if (type.kind === 'pointer' && type.target.kind === 'function')
+      recordTypeComparison(context, type.key);
+}
+
 export function findBestOverload(
   context: Context,
   candidates: readonly FunctionSymbol[],
@@ -160,6 +177,7 @@ export function findBestOverload(
 ): Match | null {
   const matches = candidates.flatMap((candidate) => matchCandidate(context, candidate, call) ?? []);
   if (matches.length <= 1) return matches[0] ?? null;
+  recordComparedParameters(context, matches);
   const best = matches.reduce((leader, match) => (isBetter(match, leader) ? match : leader));
   return {
     ...best,

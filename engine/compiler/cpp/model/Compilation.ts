@@ -85,6 +85,12 @@ export class Compilation {
   readonly crossCasts: CrossCast[] = [];
   /** The program's destructors and `noexcept` functions whose bodies are bound. */
   readonly nonThrowingFunctions: FunctionSymbol[] = [];
+  /** The keys of the `noexcept` function types that the program writes or uses as values. */
+  readonly noexceptKeys = new Set<string>();
+  /** The same for the function types without `noexcept`. */
+  readonly throwingKeys = new Set<string>();
+  /** The keys of compared types that mention a function type, each with its first site. */
+  readonly comparedKeys = new Map<string, CppToken>();
   /** Set if the program, rather than the library, has a `try` block. */
   hasTryBlock = false;
   readonly userClasses: ClassSymbol[] = [];

@@ -2,7 +2,11 @@ import { completeClass } from '../declarations/classes';
 import type { Name, NamePart } from '../syntax/syntaxTree';
 import { isQualified } from '../syntax/syntaxTree';
 import { isPreludeToken } from '../syntax/tokens';
-import { instantiateTemplate, resolveTemplateArguments } from '../templates/instantiation';
+import {
+  instantiateTemplate,
+  resolveComparedArguments,
+  resolveTemplateArguments,
+} from '../templates/instantiation';
 import type { Context } from './Compilation';
 import { fail, failUnsupported, PROBE_NAME } from './Compilation';
 import type {
@@ -18,6 +22,7 @@ import type { Type } from './types';
 import { formatType, removeReference, setConst } from './types';
 import { resolveType } from '../declarations/resolveType';
 import { instantiateStandardClass } from '../templates/functionTemplates';
+import { isComparingTemplate } from './noexceptTypes';
 
 function isTypeLike(symbol: NameSymbol): boolean {
   return symbol.kind !== 'value' && symbol.kind !== 'field' && symbol.kind !== 'overloads';
@@ -142,11 +147,11 @@ export function applyTemplateArguments(
   if (!part.templateArguments || symbol.kind === 'overloads') return symbol;
   const template =
     findTemplate(symbol) ?? fail(context, 'wrongTypeArgumentCount', { name: part.text });
-  return instantiateTemplate(
-    context,
-    template,
-    resolveTemplateArguments(context, part.templateArguments),
-  );
+  const resolveArguments =
+    !isPreludeToken(part.token) && isComparingTemplate(template)
+      ? resolveComparedArguments
+      : resolveTemplateArguments;
+  return instantiateTemplate(context, template, resolveArguments(context, part.templateArguments));
 }
 
 /** Returns the scope that the qualifiers of `name` denote, or null if it has none. */

@@ -45,6 +45,7 @@ import {
 } from '../syntax/syntaxTree';
 import { bindBlock } from './bindStatement';
 import { isPublicBase } from '../model/inheritance';
+import { recordTypeComparison } from '../model/noexceptTypes';
 
 // library/exceptions.ts describes the record that is thrown.
 
@@ -132,6 +133,7 @@ export function bindTry(context: Context, node: StatementOf<'try'>): Statement {
       failUnsupported(context, 'catch (void*)');
     if (parameter && hasNoexceptSpecifier(parameter.type))
       failUnsupported(context, 'catch (T (*)() noexcept)');
+    if (type) recordTypeComparison(context, type.key);
     const inner = enterScope(
       context,
       type ? [['(exception)', createValueSymbol(createLvalue(type, dereference(exception)))]] : [],

@@ -38,6 +38,7 @@ import { prepareVariable } from './prepareVariable';
 import { createNameExpression, createHiddenVariable, isTypeNode } from '../syntax/syntaxTree';
 import { isPreludeToken } from '../syntax/tokens';
 import { mentionsName } from '../declarations/specialMembers';
+import { recordStaticVariable } from '../model/noexceptTypes';
 
 export interface LocalDeclaration {
   statements: Statement[];
@@ -113,6 +114,7 @@ function declareStaticLocal(
   node: VariableNode,
   symbol: ValueSymbol,
 ): Statement[] {
+  recordStaticVariable(context, node);
   const variable = prepareVariable(context, node, false);
   const [storage, isInitialized] = [createGlobalStorage(variable.type), createGlobalStorage(BOOL)];
   symbol.getOperand = () => createVariableOperand(variable.type, storage);

@@ -3,6 +3,7 @@ import { declareFunction, getSignature, hasSameParameters } from '../declaration
 import type { Context } from '../model/Compilation';
 import { enterScope, fail } from '../model/Compilation';
 import { failUnknownName, findName, findTemplate } from '../model/lookup';
+import { recordArgumentComparison } from '../model/noexceptTypes';
 import type {
   ClassSymbol,
   Membership,
@@ -87,6 +88,7 @@ function specializeFunction(context: Context, node: FunctionNode): void {
       ),
     );
     if (!instance || !hasSameParameters(context, instance, specialization)) continue;
+    recordArgumentComparison(context, instance.instanceOf?.bindings.values() ?? []);
     if (node.body)
       instance.definition = {
         node,
@@ -163,7 +165,11 @@ export function declareTemplate(
 
   const { name } = node;
   const ownerIndex = name.qualifiers.findIndex(({ templateArguments }) => templateArguments);
-  if (ownerIndex >= 0 && parameters.length === 0) return declare(context, node);
+  if (ownerIndex >= 0 && parameters.length === 0) {
+    const ownerArguments = name.qualifiers[ownerIndex].templateArguments ?? [];
+    recordArgumentComparison(context, resolveTemplateArguments(context, ownerArguments));
+    return declare(context, node);
+  }
   if (ownerIndex >= 0 && !node.specifiers.has('friend')) {
     const ownerName = {
       ...name,

@@ -32,6 +32,12 @@ import type { Type } from '../model/types';
 import { getIdentityHash } from '../../library/objects';
 import { decayOperand } from '../expressions/pointers';
 import { resolveFunctionOperand } from '../expressions/functionValues';
+import {
+  hasInstanceState,
+  recordArgumentComparison,
+  recordTypeComparison,
+} from '../model/noexceptTypes';
+import { isPreludeToken } from '../syntax/tokens';
 
 /** Bounds the instantiation of a template with ever longer arguments. */
 const MAX_KEY_LENGTH = 20_000;
@@ -85,6 +91,26 @@ export function resolveTemplateArguments(
       ? expandPack(context, node.names).map((inner) => resolveTemplateArgument(inner, node.pattern))
       : [resolveTemplateArgument(context, node)],
   );
+}
+
+/** Like `resolveTemplateArguments`, and records a comparison of each argument that can be `noexcept`. */
+export function resolveComparedArguments(
+  context: Context,
+  nodes: readonly TemplateArgumentNode[],
+): TemplateArgument[] {
+  return nodes.flatMap((node) => {
+    const values = resolveTemplateArguments(context, [node]);
+    // The parser rejects `noexcept` on a written function type, so only its parts can have it.
+    for (const value of values) {
+      const type = value.kind === 'type' ? value.getType() : null;
+      const parts =
+        node.kind === 'functionType' && type?.kind === 'function'
+          ? [type.returns, ...type.parameters]
+          : [type];
+      for (const part of parts) if (part) recordTypeComparison(context, part.key);
+    }
+    return values;
+  });
 }
 
 /** Assigns `values` to `parameters` by position. A pack takes all that remain, if any do. */
@@ -170,7 +196,9 @@ function selectDefinition(
       const deduction = new Deduction({ ...outer, scope }, parameters);
       if (!deduction.matchArguments(patterns, values)) return null;
       const bound = completeBindings(outer, scope, node.token.text, parameters, deduction.bindings);
-      return completeArguments(outer, template, resolveTemplateArguments(bound, patterns)).key ===
+      const isOwnExplicit = parameters.length === 0 && !isPreludeToken(node.token);
+      const resolveArguments = isOwnExplicit ? resolveComparedArguments : resolveTemplateArguments;
+      return completeArguments(outer, template, resolveArguments(bound, patterns)).key ===
         primary.key
         ? bound
         : null;
@@ -211,6 +239,7 @@ export function instantiateTemplate(
     instance = createTypeSymbol(symbol.type);
   } else {
     const definition = selectDefinition(outer, template, values);
+    if (hasInstanceState(node)) recordArgumentComparison(outer, values);
     instance = {
       kind: 'value',
       getOperand: createLazy(outer, node.token.text, () =>
