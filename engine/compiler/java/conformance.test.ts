@@ -55,6 +55,12 @@ describe('what would differ from the JVM', () => {
     ['a missing class', 'WeakHashMap map = null;', 'unknownType', { name: 'WeakHashMap' }],
     ['a missing method', 'Thread.currentThread().join();', 'unknownMember', { name: 'join' }],
     [
+      'mapMulti',
+      'List.of(1).stream().mapMulti((item, consumer) -> consumer.accept(item));',
+      'unknownMember',
+      { name: 'mapMulti' },
+    ],
+    [
       'a finalizer',
       'new Object() { protected void finalize() {} };',
       'unsupportedConstruct',
@@ -117,8 +123,16 @@ describe('what would differ from the JVM', () => {
       'class Box<T> { T[] items = (T[]) new Object[1]; T[] copyItems() { return Arrays.copyOf(items, 1); } } String[] names = new Box<String>().copyItems();',
     ],
     [
-      'the class name of the consumer of mapMulti',
-      'List.of(1).stream().mapMulti((item, consumer) -> consumer.accept(consumer.getClass().getName())).toList();',
+      'an Object array field that is cast to a generic array later',
+      'class Box<T> { Object[] items = {"a"}; T[] getItems() { return (T[]) items; } } String[] names = new Box<String>().getItems();',
+    ],
+    [
+      'the result of toArray that is cast to a generic array',
+      'class Box<T> { T[] toArray(List<T> items) { return (T[]) items.toArray(); } } String[] names = new Box<String>().toArray(List.of("a"));',
+    ],
+    [
+      'a Comparable array that is exposed as an array of a class',
+      'class Box<T extends Comparable<T>> { T[] items = (T[]) new Comparable[1]; } String[] names = new Box<String>().items;',
     ],
     ['a Unicode block in a pattern', '"a".matches("\\\\p{InGreek}");'],
     [

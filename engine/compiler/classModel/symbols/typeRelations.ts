@@ -108,6 +108,11 @@ export function isSubtype(
       isReferenceSubtype(compilation, source.element, target.element, depth)
     );
   if (target.kind !== 'named') return false;
+  if (
+    source.kind === 'named' &&
+    source.additionalBounds?.some((bound) => isSubtype(compilation, bound, target, depth + 1))
+  )
+    return true;
   return listSupertypes(compilation, source).some(
     (supertype) =>
       supertype.definition === target.definition &&

@@ -23,6 +23,8 @@ export interface NamedType extends TypeIdentity {
   readonly tupleNames: readonly (string | null)[] | null;
   /** Null unless the type is as a creator writes it, neither raw, inferred nor substituted. */
   readonly argumentKinds: readonly ArgumentKind[] | null;
+  /** The other supertypes in an intersection that Java infers. They are not part of `canonical`. */
+  readonly additionalBounds?: readonly Type[];
   substitution?: Substitution;
   supertypes?: readonly NamedType[];
 }
@@ -124,6 +126,37 @@ export function constructType(
     definition.constructedTypes.set(key, type);
   }
   return type;
+}
+
+/** Returns a type that equals `type` and is also a subtype of each of `additionalBounds`. */
+export function constructIntersection(
+  type: NamedType,
+  additionalBounds: readonly Type[],
+): NamedType {
+  if (additionalBounds.length === 0) return type;
+  const { definition, typeArguments, isOpen, size } = type;
+  const key = `${type.id} & ${getTypeListKey(additionalBounds)}`;
+  const intersection =
+    definition.constructedTypes.get(key) ??
+    createType<NamedType>(
+      {
+        kind: 'named',
+        definition,
+        typeArguments,
+        tupleNames: null,
+        argumentKinds: null,
+        additionalBounds,
+        isOpen,
+        size,
+      },
+      type.canonical,
+    );
+  definition.constructedTypes.set(key, intersection);
+  return intersection;
+}
+
+export function getAdditionalBounds(type: Type): readonly Type[] {
+  return (type.kind === 'named' && type.additionalBounds) || [];
 }
 
 export function getArrayType(element: Type): Type {

@@ -2,10 +2,9 @@ import type { Binder } from '../../classModel/binding/Binder';
 import type { Operand, TargetTyped } from '../../classModel/binding/operands';
 import { findOperandType } from '../../classModel/binding/operands';
 import { findFunctionalSignature, mentionsType } from '../../classModel/binding/typeInference';
-import { isSubtype } from '../../classModel/symbols/typeRelations';
 import type { Substitution, Type, TypeParameter } from '../../classModel/symbols/types';
 import { hasRole, substituteType } from '../../classModel/symbols/types';
-import { findCommonSupertype } from './conversions';
+import { findCommonSupertype, satisfiesAllBounds } from './conversions';
 import {
   completeType,
   forgetObjectArguments,
@@ -153,7 +152,7 @@ export class Inference {
     const { binder } = this;
     const { exact, expected, lower, upper } = this.bounds.get(parameter) as Bounds;
     const isBelow = (type: Type, other: Type) =>
-      isSubtype(binder.compilation, completeType(binder, type), completeType(binder, other));
+      satisfiesAllBounds(binder, completeType(binder, type), completeType(binder, other));
     const fits = (candidate: Type) =>
       lower.every((type) => isBelow(type, candidate)) &&
       exact.every((type) => isBelow(type, candidate) || isBelow(candidate, type));

@@ -26,10 +26,22 @@ function isDecidedByStorage({ element }: ArrayType): boolean {
   return getArrayStorage(element) !== 'any' || hasRole(element, 'object');
 }
 
+/** Only a console program with a cast to `T[]` pays for tracking the arrays that generic code exposes. */
+export function checksGenericArrays({ dialect, context, compilation }: Binder): boolean {
+  return (
+    !!dialect.isStrict &&
+    !context.isLibrary &&
+    compilation.userTrees.some(({ file }) => getFileIndex(file).hasGenericArrayCast)
+  );
+}
+
 /** Returns `code`, a value of `type`, for use as a supertype. */
 export function attachArrayClass(binder: Binder, code: Expression, type: Type): Expression {
   if (type.kind !== 'array' || binder.context.isLibrary || isDecidedByStorage(type)) return code;
-  if (getInnermostElement(type).kind === 'parameter') return code;
+  if (getInnermostElement(type).kind === 'parameter')
+    return checksGenericArrays(binder)
+      ? callLibrary('markJavaArray', code, createConstant(false))
+      : code;
   const { generator } = binder;
   const element = binder.getConcreteType(type.element);
   const testElement = createExpressionFunction(1, (value) =>

@@ -7,10 +7,13 @@ import type { Operand, Value } from '../../classModel/binding/operands';
 import { createValue, findOperandType } from '../../classModel/binding/operands';
 import { castValue } from '../../classModel/generation/representation';
 import { isSubtype, listSupertypes } from '../../classModel/symbols/typeRelations';
-import type { Type } from '../../classModel/symbols/types';
+import type { NamedType, Type } from '../../classModel/symbols/types';
 import {
+  constructIntersection,
   containsError,
   findNumericType,
+  getAdditionalBounds,
+  getArrayType,
   hasCategory,
   hasRole,
   isPrimitive,
@@ -142,20 +145,50 @@ export function findConversion(
 
 const MARKER_INTERFACES = new Set(['Serializable', 'Cloneable']);
 
-/** Returns the nearest common supertype of reference types, preferring a class to an interface. */
-export function findCommonSupertype({ compilation }: Binder, types: readonly Type[]): Type {
-  const isCommon = (candidate: Type) =>
-    types.every((type) => isSubtype(compilation, type, candidate));
-  const supertypes = listSupertypes(compilation, types[0]).filter(
-    ({ definition }) =>
-      definition.role !== 'object' &&
-      definition.role !== 'arrayObject' &&
-      !MARKER_INTERFACES.has(definition.name),
+/** Like `isSubtype`, but `source` must also have the additional bounds of an inferred `target`. */
+export function satisfiesAllBounds({ compilation }: Binder, source: Type, target: Type): boolean {
+  return [target, ...getAdditionalBounds(target)].every((bound) =>
+    isSubtype(compilation, source, bound),
   );
+}
+
+function containsIntersection(type: Type): boolean {
+  if (type.kind === 'array') return containsIntersection(type.element);
   return (
-    types.find(isCommon)?.canonical ??
-    supertypes.flatMap((type) => [type.canonical, compilation.eraseType(type)]).find(isCommon) ??
-    compilation.getRole('object')
+    type.kind === 'named' &&
+    (!!type.additionalBounds || type.typeArguments.some(containsIntersection))
+  );
+}
+
+/**
+ * Returns the nearest common supertype of reference types, preferring a class to an interface.
+ * The other common supertypes are its additional bounds.
+ */
+export function findCommonSupertype(binder: Binder, types: readonly Type[]): Type {
+  const { compilation } = binder;
+  const isCommon = (candidate: Type) =>
+    types.every((type) => satisfiesAllBounds(binder, type, candidate));
+  const widest = types.find(isCommon);
+  if (widest)
+    return types.every(containsIntersection) || getAdditionalBounds(widest).length > 0
+      ? widest
+      : widest.canonical;
+  const elements = types.flatMap((type) =>
+    type.kind === 'array' && !isPrimitive(type.element) ? [type.element] : [],
+  );
+  if (elements.length === types.length) return getArrayType(findCommonSupertype(binder, elements));
+  const common = [types[0], ...getAdditionalBounds(types[0])]
+    .flatMap((type) => listSupertypes(compilation, type))
+    .filter(({ definition }) => definition.role !== 'object' && definition.role !== 'arrayObject')
+    .flatMap(
+      (type) => [type.canonical, compilation.eraseType(type)].find(isCommon) ?? [],
+    ) as NamedType[];
+  const nearest =
+    common.find(({ definition }) => !MARKER_INTERFACES.has(definition.name)) ??
+    compilation.getRole('object');
+  return constructIntersection(
+    nearest,
+    common.filter((type) => !isSubtype(compilation, nearest, type)),
   );
 }
 
@@ -168,7 +201,8 @@ export function findCommonType(binder: Binder, operands: readonly Operand[]): Ty
   const types = values.map(({ type }) => type).filter(({ kind }) => kind !== 'null');
   if (types.length === 0 || types.some(({ kind }) => kind === 'void')) return null;
   const hasNull = types.length < values.length;
-  if (!hasNull && types.every((type) => isSameType(type, types[0]))) return types[0].canonical;
+  if (!hasNull && types.every((type) => isSameType(type, types[0])))
+    return findCommonSupertype(binder, types);
   const unboxed = values.map((value) => ({ ...value, type: getUnboxedType(binder, value.type) }));
   if (unboxed.every(({ type }) => hasRole(type, 'boolean'))) return unboxed[0].type;
   const promoted = promoteOperands(...unboxed);

@@ -8,6 +8,7 @@ import type { MemberReference, MethodSymbol } from '../../classModel/symbols/mem
 import type { Type, TypeParameter } from '../../classModel/symbols/types';
 import {
   extendSubstitution,
+  getAdditionalBounds,
   getSubstitution,
   hasRole,
   isPrimitive,
@@ -80,6 +81,7 @@ function acceptsOperand(
           binder.getConcreteType(type),
           allowsBoxing,
         ) ||
+          getAdditionalBounds(natural).some((bound) => isAssignable(binder, bound, type, false)) ||
           (allowsBoxing && operand.canConvertTo(type));
   }
   if (operand.kind !== 'targetTyped')

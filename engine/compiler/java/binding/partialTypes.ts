@@ -3,7 +3,9 @@ import type { Operand, TargetTyped } from '../../classModel/binding/operands';
 import { findSupertype } from '../../classModel/symbols/typeRelations';
 import type { NamedType, Type, TypeParameter } from '../../classModel/symbols/types';
 import {
+  constructIntersection,
   constructType,
+  getAdditionalBounds,
   getArrayType,
   hasRole,
   isPrimitive,
@@ -19,9 +21,12 @@ function mapTypeParts(type: Type, replace: (part: Type) => Type | null): Type {
   if (replacement) return replacement;
   if (type.kind === 'array') return getArrayType(mapTypeParts(type.element, replace));
   return type.kind === 'named' && type.typeArguments.length > 0
-    ? constructType(
-        type.definition,
-        type.typeArguments.map((argument) => mapTypeParts(argument, replace)),
+    ? constructIntersection(
+        constructType(
+          type.definition,
+          type.typeArguments.map((argument) => mapTypeParts(argument, replace)),
+        ),
+        getAdditionalBounds(type),
       )
     : type;
 }
@@ -62,7 +67,9 @@ export function matchTypes(
   else if (pattern.kind === 'array' && actual.kind === 'array' && !isPrimitive(actual.element))
     matchTypes(binder, pattern.element, actual.element, visit, isArgument);
   else if (pattern.kind === 'named') {
-    const actualSupertype = findSupertype(binder.compilation, actual, pattern.definition);
+    const [actualSupertype] = [actual, ...getAdditionalBounds(actual)].flatMap(
+      (type) => findSupertype(binder.compilation, type, pattern.definition) ?? [],
+    );
     const expected = actualSupertype
       ? pattern
       : actual.kind === 'named'

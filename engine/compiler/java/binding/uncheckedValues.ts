@@ -2,17 +2,18 @@ import type { Binder } from '../../classModel/binding/Binder';
 import type { Value } from '../../classModel/binding/operands';
 import type { Compilation } from '../../classModel/Compilation';
 import type { Generator } from '../../classModel/generation/Generator';
-import { castValue } from '../../classModel/generation/representation';
+import { castValue, testType } from '../../classModel/generation/representation';
 import type { MethodSymbol } from '../../classModel/symbols/members';
 import type { Namespace, TypeDefinition } from '../../classModel/symbols/TypeDefinition';
 import type { Type } from '../../classModel/symbols/types';
 import { hasRole } from '../../classModel/symbols/types';
 import type { ExpressionSyntax, TypeSyntax } from '../../classModel/syntaxTree';
 import type { Span } from '../../diagnostics/SourceFile';
-import { callFunction, callLibrary, createExpressionFunction } from '../../ir/builders';
+import { callFunction, callLibrary, createExpressionFunction, TRUE } from '../../ir/builders';
 import type { Expression, IrFunction } from '../../ir/nodes';
 import type { FileIndex } from '../syntax/javaNodes';
 import { getFileIndex } from '../syntax/javaNodes';
+import { checksGenericArrays } from './arrayTypes';
 
 // A raw type or an unchecked cast can give generic code a value of the wrong class. The JVM casts
 // each value that leaves generic code. Here only a program with such a construct pays for that.
@@ -74,14 +75,7 @@ function isGenericArray(declaredType: Type, type: Type): boolean {
 
 /** Whether a value of `type` that generic code declares as `declaredType` needs a cast. */
 export function needsCast(binder: Binder, declaredType: Type, type: Type): boolean {
-  if (isGenericArray(declaredType, type))
-    return (
-      !!binder.dialect.isStrict &&
-      !binder.context.isLibrary &&
-      binder.compilation.userTrees.some(
-        ({ file }) => getFileIndex(file).objectArrayCasts.length > 0,
-      )
-    );
+  if (isGenericArray(declaredType, type)) return checksGenericArrays(binder);
   return (
     declaredType.kind === 'parameter' &&
     isCheckable(type) &&
@@ -108,19 +102,27 @@ export function checkArrayResult(
     binder.failUnsupported(span, `(${binder.formatType(type)}) new Object[]`);
 }
 
-/** Binds the `new Object[n]` of a cast, so that `castGenericValue` recognizes the array later. */
-export function bindObjectArray(binder: Binder, syntax: ExpressionSyntax): Value {
+/** Binds the operand of a cast to `T[]`, so that `castGenericValue` recognizes an `Object[]` later. */
+export function bindGenericArraySource(binder: Binder, syntax: ExpressionSyntax): Value {
   const value = binder.bindValue(syntax);
-  return binder.dialect.isStrict && !binder.context.isLibrary && value.type.kind === 'array'
-    ? { ...value, code: callLibrary('markJavaObjectArray', value.code) }
+  const { type, code } = value;
+  return checksGenericArrays(binder) && type.kind === 'array' && hasRole(type.element, 'object')
+    ? { ...value, code: callLibrary('markJavaArray', code, TRUE) }
     : value;
+}
+
+function checkGenericArray(binder: Binder, { type, code }: Value): Expression {
+  const target = createExpressionFunction(1, (array) =>
+    testType(binder.generator, array, binder.getRole('object'), binder.getConcreteType(type)),
+  );
+  return callLibrary('checkJavaGenericArray', code, { kind: 'functionValue', target });
 }
 
 /** Casts `value`, which generic code gave, to its own type. */
 export function castGenericValue(binder: Binder, value: Value): Value {
   const code =
     value.type.kind === 'array'
-      ? callLibrary('rejectJavaObjectArray', value.code)
+      ? checkGenericArray(binder, value)
       : castFromObject(binder.generator, value.code, value.type);
   if (code !== value.code) uncheckedCodes.set(code, value.code);
   return { ...value, code };

@@ -59,23 +59,29 @@ export function tagJavaArray(
   return tagArray(array, runtimeClass);
 }
 
-/** The arrays that `(T[]) new Object[n]` created, and their copies. */
-const objectArrays = new WeakSet<object>();
+/** Whether an array without a class is an `Object[]`, rather than a `T[]` of the caller's class. */
+const objectArrayFlags = new WeakMap<object, boolean>();
 
-export function markJavaObjectArray(array: object): object {
-  objectArrays.add(array);
+/** The first flag that an array gets stays. */
+export function markJavaArray(array: object | null, isObjectArray: boolean): object | null {
+  if (array !== null && !objectArrayFlags.has(array)) objectArrayFlags.set(array, isObjectArray);
   return array;
 }
 
-export function rejectJavaObjectArray(array: object | null): object | null {
-  return array !== null && objectArrays.has(array)
-    ? throwFault('unsupported', '(T[]) new Object[] used as an array of a class')
-    : array;
+/** Stops the program if `array`, which generic code gave, is known not to have the caller's class. */
+export function checkJavaGenericArray(
+  array: TaggedArray | null,
+  testClass: (array: unknown) => boolean,
+): TaggedArray | null {
+  if (array !== null && (array.runtimeClass ? !testClass(array) : objectArrayFlags.get(array)))
+    throwFault('unsupported', '(T[]) of an Object[] used as an array of a class');
+  return array;
 }
 
 /** Gives `copy` the class of `source`, if that has one. */
 export function copyJavaArrayClass(source: TaggedArray, copy: TaggedArray): TaggedArray | null {
-  if (objectArrays.has(source)) objectArrays.add(copy);
+  const isObjectArray = objectArrayFlags.get(source);
+  if (isObjectArray !== undefined) markJavaArray(copy, isObjectArray);
   return source.runtimeClass ? tagJavaArray(copy, source.runtimeClass, source.testElement) : copy;
 }
 

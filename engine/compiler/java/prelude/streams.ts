@@ -5,13 +5,6 @@ import { STREAM_TYPES } from './primitives';
 export const STREAMS = String.raw`
 package java.util.stream;
 
-// Not public, so that its class name is refused: the JVM passes an object of an internal class.
-final class MapMultiConsumer<T> implements Consumer<T> {
-  private final Consumer<T> target;
-  MapMultiConsumer(Consumer<T> target) { this.target = target; }
-  public void accept(T item) { target.accept(item); }
-}
-
 public final class StreamSupport {
   private StreamSupport() {}
   public static <T> Stream<T> stream(Spliterator<T> source, boolean isParallel) {
@@ -124,7 +117,6 @@ public final class Stream<T> implements AutoCloseable {
   public Stream<T> sequential() { return this; }
   public Stream<T> unordered() { return this; }
   public Spliterator<T> spliterator() { return Spliterators.spliteratorUnknownSize(iterator(), 0); }
-  public <R> Stream<R> mapMulti(BiConsumer<? super T, ? super Consumer<R>> expand) { return flatMap(item -> { Builder<R> parts = builder(); expand.accept(item, new MapMultiConsumer<R>(parts)); return parts.build(); }); }
   public void close() { source = null; }
 
   public void forEach(Consumer<? super T> action) {

@@ -68,6 +68,8 @@ export class FileIndex {
   readonly castTypes: TypeSyntax[] = [];
   /** Each cast of `new Object[n]`. */
   readonly objectArrayCasts: Span[] = [];
+  /** Whether any cast is to `T[]`, for a type parameter `T`. */
+  hasGenericArrayCast = false;
   readonly unreachableStatements: Span[] = [];
   /** Each `a == b` of `a == b || a.equals(b)`, whose result decides nothing. */
   readonly equalityShortcuts = new Set<ExpressionSyntax>();

@@ -6,7 +6,7 @@ import {
 } from '../../syntax/parseBinaryExpression';
 import { bindIntersectionCast } from '../binding/intersectionTypes';
 import { bindInstanceOf } from '../binding/typeTests';
-import { bindObjectArray } from '../binding/uncheckedValues';
+import { bindGenericArraySource } from '../binding/uncheckedValues';
 import type { JavaParser } from './JavaParser';
 import { parseParameter } from './parseMember';
 import { parsePostfix } from './parsePrimary';
@@ -66,8 +66,14 @@ function parseCast(parser: JavaParser): ExpressionSyntax | null {
   );
   const parsed = isAtLambda(parser) ? parseLambda(parser) : parseUnary(parser);
   const span = parser.getSpanFrom(start);
-  const operand: ExpressionSyntax = createsObjectArray
-    ? { kind: 'custom', bind: (binder) => bindObjectArray(binder, parsed), ...span }
+  const [target] = types;
+  const isGenericArrayCast =
+    target.kind === 'array' &&
+    target.element.kind === 'name' &&
+    parser.fileIndex.typeParameterNames.has(target.element.name.text);
+  parser.fileIndex.hasGenericArrayCast ||= isGenericArrayCast;
+  const operand: ExpressionSyntax = isGenericArrayCast
+    ? { kind: 'custom', bind: (binder) => bindGenericArraySource(binder, parsed), ...span }
     : parsed;
   if (createsObjectArray) parser.fileIndex.objectArrayCasts.push(span);
   return types.length === 1

@@ -12,7 +12,7 @@ public class Main {
     }
 
     public static void main(String[] args) throws Exception {
-        System.out.println(Stream.of("a", "b").<String>mapMulti((item, sink) -> { sink.accept(item); sink.accept("-"); }).collect(new Reversal()));
+        System.out.println(Stream.of("a", "b").flatMap(item -> Stream.of(item, "-")).collect(new Reversal()));
         System.out.println(StreamSupport.stream(Arrays.spliterator(new Integer[] {1, null, 3}), false).toList() + " " + IntStream.builder().add(4).add(5).build().sum());
     }
 }
