@@ -176,6 +176,10 @@ describe('noexcept function types', () => {
     ],
     [
       'a variable template',
+      'template <class T> int total = 0; int sum = ++total<decltype(safe)> + total<void()>;',
+    ],
+    [
+      'a variable template of pointers',
       'template <class T> int total = 0; int first = ++total<decltype(&safe)>; int second = total<decltype(&plain)>;',
     ],
     [

@@ -100,7 +100,11 @@ function parseNamePart(parser: Parser, isType: boolean, isMember: boolean): Name
   part.templateArguments =
     parser.attempt(() => {
       const templateArguments = parseTemplateArguments(parser, isCertain);
-      return isCertain || parser.isAtAny('( ) , ; << ::') ? templateArguments : null;
+      // `f(count < a, b > -1)` is two comparisons, so a unary operator may follow only one argument.
+      const precedesOperator =
+        parser.isAtAny('( ) ] } , ; << :: . -> ? : / % == != && || = += -=') ||
+        (templateArguments.length === 1 && parser.isAtAny('+ - * & ++ -- ['));
+      return isCertain || precedesOperator ? templateArguments : null;
     }) ?? undefined;
   if (!part.templateArguments) parser.comparisonIndexes.add(index);
   return part;
