@@ -27,6 +27,7 @@ export const CREDITS: Record<'engineCredits' | 'appCredits' | 'artCredits', Cred
     ['JSCAD', 'MIT'],
     ['jsfxr', 'Unlicense'],
     ['fflate', 'MIT'],
+    ['slugify', 'MIT'],
     ['Zod', 'MIT'],
   ],
   artCredits: [
