@@ -31,11 +31,16 @@ export interface ProjectReader {
   ): RecordOfType<Type>[];
   /**
    * Lists an element's children, or the roots of a scene or prefab, in tree order. The array keeps
-   * its identity until a child is added, removed or reordered.
+   * its identity until a child is added, removed or reordered, and is then built again, so an edit
+   * that needs only a neighbour uses the queries below.
    */
   listChildIds(parentOrContainerId: string): readonly string[];
-  /** Returns the last of `listChildIds`. Adding many siblings through it copies no array. */
+  hasChildren(parentOrContainerId: string): boolean;
+  /** Ignores case. The first call for a parent reads all of its children. */
+  hasChildNamed(parentOrContainerId: string, name: string): boolean;
   findLastChild(parentOrContainerId: string): ElementRecord | undefined;
+  /** Returns the previous (`direction` -1) or the next (1) sibling in tree order. */
+  findSibling(elementId: string, direction: -1 | 1): ElementRecord | undefined;
   listInstancesOf(templateElementId: string): ElementRecord[];
   listJointsOf(elementId: string): JointRecord[];
 }

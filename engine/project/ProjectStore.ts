@@ -19,6 +19,8 @@ export class ProjectStore extends RecordTable implements Transaction {
   /** Increases with every change set that is applied. */
   revision = 0;
   private pendingChanges: RecordChange[] | null = null;
+  /** The pending changes of elements outside any scene that have yet to reach their instances. */
+  private readonly templateChanges: RecordChange[] = [];
   private isPropagating = false;
   private readonly listeners = new Set<(changes: ChangeSet) => void>();
 
@@ -75,22 +77,26 @@ export class ProjectStore extends RecordTable implements Transaction {
 
   private recordChange(id: string, after: AnyRecord | null): void {
     if (!this.pendingChanges) throw new Error(`Record ${id} was written outside an edit`);
-    this.pendingChanges.push({ id, before: this.findAnyRecord(id) ?? null, after });
+    const change = { id, before: this.findAnyRecord(id) ?? null, after };
+    this.pendingChanges.push(change);
+    const record = after ?? change.before;
+    if (record?.recordType === 'element' && !this.findRecord('scene', record.containerId))
+      this.templateChanges.push(change);
     this.writeRecord(id, after ?? undefined);
   }
 
   private runTransaction<Result>(edit: Edit<Result>): EditOutcome<Result> {
     if (this.pendingChanges) throw new Error('An edit was started inside another edit');
     const changes: RecordChange[] = [];
+    const { templateChanges } = this;
     this.pendingChanges = changes;
     try {
       const result = edit(this);
       this.isPropagating = true;
       // An instance inside another prefab's template causes a further round of changes.
-      for (let start = 0; start < changes.length;) {
-        const round = squashChanges(changes.slice(start));
-        start = changes.length;
-        for (const change of round) propagateTemplateChange(this, change);
+      while (templateChanges.length > 0) {
+        for (const change of squashChanges(templateChanges.splice(0)))
+          propagateTemplateChange(this, change);
       }
       return { result, changes: squashChanges(changes) };
     } catch (error) {
@@ -99,6 +105,7 @@ export class ProjectStore extends RecordTable implements Transaction {
     } finally {
       this.pendingChanges = null;
       this.isPropagating = false;
+      templateChanges.length = 0;
     }
   }
 

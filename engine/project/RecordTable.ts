@@ -1,4 +1,5 @@
-import { compareOrder } from './primitives';
+import { ChildIndex, getParentKey } from './indexes/ChildIndex';
+import { IdIndex } from './indexes/IdIndex';
 import type { ProjectReader } from './ProjectReader';
 import type { ElementRecord } from './records/element';
 import type { JointRecord } from './records/joint';
@@ -10,42 +11,24 @@ import type {
   RecordType,
 } from './records/recordTypes';
 
-function listIndexKeys(record: AnyRecord | undefined): string[] {
-  if (!record) return [];
-  const type = record.recordType;
-  const keys: string[] = [type];
-  if ('containerId' in record) keys.push(`${type} in ${record.containerId}`);
-  if ('ownerId' in record) keys.push(`${type} of ${record.ownerId}`);
-  if (type === 'joint') keys.push(`joint of ${record.aId}`, `joint of ${record.bId}`);
-  if (type === 'element') {
-    keys.push(`child of ${getParentKey(record)}`);
-    if (record.templateElementId) keys.push(`instance of ${record.templateElementId}`);
-  }
-  return keys;
-}
+type OwnedRecord = RecordOfType<'variable' | 'eventBlock'>;
 
-function getParentKey(element: ElementRecord): string {
-  return element.parentId ?? element.containerId;
-}
-
-function hasSameTreePosition(first: AnyRecord | undefined, second: AnyRecord | undefined): boolean {
-  return (
-    first?.recordType === 'element' &&
-    second?.recordType === 'element' &&
-    first.order === second.order &&
-    first.parentId === second.parentId &&
-    first.containerId === second.containerId &&
-    first.templateElementId === second.templateElementId
-  );
-}
+const NO_IDS: readonly string[] = [];
 
 /** The records of one project, with the indexes behind `ProjectReader`. */
 export class RecordTable implements ProjectReader {
   private readonly recordsById = new Map<string, AnyRecord>();
-  private readonly idsByIndexKey = new Map<string, Set<string>>();
-  private readonly sortedChildIds = new Map<string, string[]>();
-  /** The parents whose array in `sortedChildIds` a caller may hold, so that a write must copy it. */
-  private readonly sharedParentKeys = new Set<string>();
+  private readonly typeIndex = new IdIndex();
+  private readonly containerIndexes: Record<ContainedRecordType, IdIndex> = {
+    element: new IdIndex(),
+    joint: new IdIndex(),
+    variable: new IdIndex(),
+    eventBlock: new IdIndex(),
+  };
+  private readonly ownerIndexes = { variable: new IdIndex(), eventBlock: new IdIndex() };
+  private readonly jointIndex = new IdIndex();
+  private readonly instanceIndex = new IdIndex();
+  private readonly childIndex = new ChildIndex((id) => this.getRecord('element', id));
 
   constructor(records: Iterable<AnyRecord>) {
     for (const record of records) this.writeRecord(record.id, record);
@@ -74,7 +57,7 @@ export class RecordTable implements ProjectReader {
   }
 
   listRecords<Type extends RecordType>(type: Type): RecordOfType<Type>[] {
-    return this.listIndexed(type);
+    return this.listIndexed(this.typeIndex, type);
   }
 
   listAllRecords(): AnyRecord[] {
@@ -85,31 +68,45 @@ export class RecordTable implements ProjectReader {
     type: Type,
     containerId: string,
   ): RecordOfType<Type>[] {
-    return this.listIndexed(`${type} in ${containerId}`);
+    return this.listIndexed(this.containerIndexes[type], containerId);
   }
 
   listOwnedBy<Type extends 'variable' | 'eventBlock'>(
     type: Type,
     ownerId: string | null,
   ): RecordOfType<Type>[] {
-    return this.listIndexed(`${type} of ${ownerId}`);
+    return this.listIndexed(this.ownerIndexes[type], ownerId);
   }
 
   listChildIds(parentOrContainerId: string): readonly string[] {
-    this.sharedParentKeys.add(parentOrContainerId);
-    return this.getSortedChildIds(parentOrContainerId);
+    return this.childIndex.findChildren(parentOrContainerId)?.listIds() ?? NO_IDS;
+  }
+
+  hasChildren(parentOrContainerId: string): boolean {
+    return this.childIndex.findChildren(parentOrContainerId) !== undefined;
+  }
+
+  hasChildNamed(parentOrContainerId: string, name: string): boolean {
+    return this.childIndex.hasChildNamed(parentOrContainerId, name);
   }
 
   findLastChild(parentOrContainerId: string): ElementRecord | undefined {
-    return this.findRecord('element', this.getSortedChildIds(parentOrContainerId).at(-1) ?? null);
+    const children = this.childIndex.findChildren(parentOrContainerId);
+    return children && this.findRecord('element', children.findLastId());
+  }
+
+  findSibling(elementId: string, direction: -1 | 1): ElementRecord | undefined {
+    const element = this.getRecord('element', elementId);
+    const siblings = this.childIndex.findChildren(getParentKey(element));
+    return siblings && this.findRecord('element', siblings.findAdjacentId(element, direction));
   }
 
   listInstancesOf(templateElementId: string): ElementRecord[] {
-    return this.listIndexed(`instance of ${templateElementId}`);
+    return this.listIndexed(this.instanceIndex, templateElementId);
   }
 
   listJointsOf(elementId: string): JointRecord[] {
-    return this.listIndexed(`joint of ${elementId}`);
+    return this.listIndexed(this.jointIndex, elementId);
   }
 
   /** Sets the record with `id`, or removes it if `record` is undefined. */
@@ -117,61 +114,57 @@ export class RecordTable implements ProjectReader {
     const previous = this.recordsById.get(id);
     if (record) this.recordsById.set(id, record);
     else this.recordsById.delete(id);
-    if (hasSameTreePosition(previous, record)) return;
-
-    const keys = listIndexKeys(record);
-    for (const key of listIndexKeys(previous)) {
-      if (!keys.includes(key)) this.idsByIndexKey.get(key)?.delete(id);
+    if (previous && record && previous.recordType !== record.recordType) {
+      this.updateIndexes(id, previous, undefined);
+      this.updateIndexes(id, undefined, record);
+    } else {
+      this.updateIndexes(id, previous, record);
     }
-    for (const key of keys) {
-      const ids = this.idsByIndexKey.get(key);
-      if (ids) ids.add(id);
-      else this.idsByIndexKey.set(key, new Set([id]));
+  }
+
+  /** If both records are given, they have the same type. */
+  private updateIndexes(id: string, previous?: AnyRecord, record?: AnyRecord): void {
+    this.typeIndex.moveId(id, previous?.recordType, record?.recordType);
+    const type = (record ?? previous)?.recordType;
+    if (type === 'element')
+      this.indexElement(id, previous as ElementRecord, record as ElementRecord);
+    else if (type === 'joint') this.indexJoint(id, previous as JointRecord, record as JointRecord);
+    else if (type === 'variable' || type === 'eventBlock')
+      this.indexOwnedRecord(type, id, previous as OwnedRecord, record as OwnedRecord);
+  }
+
+  private indexElement(id: string, previous?: ElementRecord, element?: ElementRecord): void {
+    this.containerIndexes.element.moveId(id, previous?.containerId, element?.containerId);
+    this.instanceIndex.moveId(
+      id,
+      previous?.templateElementId ?? undefined,
+      element?.templateElementId ?? undefined,
+    );
+    this.childIndex.updateElement(previous, element);
+  }
+
+  private indexJoint(id: string, previous?: JointRecord, joint?: JointRecord): void {
+    this.containerIndexes.joint.moveId(id, previous?.containerId, joint?.containerId);
+    const elementIds = joint ? [joint.aId, joint.bId] : [];
+    for (const elementId of previous ? [previous.aId, previous.bId] : []) {
+      if (!elementIds.includes(elementId)) this.jointIndex.removeId(id, elementId);
     }
-    if (previous?.recordType === 'element') this.removeSortedChild(previous);
-    if (record?.recordType === 'element') this.insertSortedChild(record);
+    for (const elementId of elementIds) this.jointIndex.addId(id, elementId);
   }
 
-  private getSortedChildIds(parentKey: string): string[] {
-    let childIds = this.sortedChildIds.get(parentKey);
-    if (!childIds) {
-      const children = this.listIndexed<ElementRecord>(`child of ${parentKey}`);
-      childIds = children.sort(compareOrder).map((child) => child.id);
-      this.sortedChildIds.set(parentKey, childIds);
-    }
-    return childIds;
+  private indexOwnedRecord(
+    type: OwnedRecord['recordType'],
+    id: string,
+    previous?: OwnedRecord,
+    record?: OwnedRecord,
+  ): void {
+    this.containerIndexes[type].moveId(id, previous?.containerId, record?.containerId);
+    this.ownerIndexes[type].moveId(id, previous?.ownerId, record?.ownerId);
   }
 
-  /** Returns undefined if the element's siblings have never been sorted. */
-  private findWritableSiblingIds(element: ElementRecord): string[] | undefined {
-    const parentKey = getParentKey(element);
-    const childIds = this.sortedChildIds.get(parentKey);
-    if (childIds && this.sharedParentKeys.delete(parentKey))
-      this.sortedChildIds.set(parentKey, childIds.slice());
-    return this.sortedChildIds.get(parentKey);
-  }
-
-  private removeSortedChild(element: ElementRecord): void {
-    const childIds = this.findWritableSiblingIds(element);
-    childIds?.splice(childIds.lastIndexOf(element.id), 1);
-  }
-
-  private insertSortedChild(element: ElementRecord): void {
-    const childIds = this.findWritableSiblingIds(element);
-    if (!childIds) return;
-    let low = 0;
-    let high = childIds.length;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (compareOrder(this.getRecord('element', childIds[middle]), element) < 0) low = middle + 1;
-      else high = middle;
-    }
-    childIds.splice(low, 0, element.id);
-  }
-
-  private listIndexed<Result extends AnyRecord>(key: string): Result[] {
+  private listIndexed<Result extends AnyRecord>(index: IdIndex, key: string | null): Result[] {
     const records: Result[] = [];
-    this.idsByIndexKey.get(key)?.forEach((id) => records.push(this.recordsById.get(id) as Result));
+    index.findIds(key)?.forEach((id) => records.push(this.recordsById.get(id) as Result));
     return records;
   }
 }

@@ -28,6 +28,17 @@ export function listAncestors(reader: ProjectReader, element: ElementRecord): El
   return parent ? [parent, ...listAncestors(reader, parent)] : [];
 }
 
+/** Whether `element` is the element with `rootId`, or one of its descendants. */
+export function isInSubtree(
+  reader: ProjectReader,
+  element: ElementRecord,
+  rootId: string,
+): boolean {
+  if (element.id === rootId) return true;
+  const parent = reader.findRecord('element', element.parentId);
+  return parent !== undefined && isInSubtree(reader, parent, rootId);
+}
+
 /** Returns the order that puts an element after all current children. */
 export function createLastChildOrder(reader: ProjectReader, parentOrContainerId: string): string {
   return createOrderBetween(reader.findLastChild(parentOrContainerId)?.order, undefined);

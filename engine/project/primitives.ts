@@ -34,12 +34,19 @@ export interface JsonObject {
 }
 export const jsonValueSchema = z.json() as z.ZodType<JsonValue>;
 
+const HEX_BY_BYTE = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
+
+/** Returns four hexadecimal digits: `fixedBits` combined with `randomBitCount` random low bits. */
+function createHexGroup(randomBitCount = 16, fixedBits = 0): string {
+  const value = fixedBits | (Math.random() * (1 << randomBitCount));
+  return HEX_BY_BYTE[value >> 8] + HEX_BY_BYTE[value & 0xff];
+}
+
 /** Returns a version 4 UUID. Ids are not secrets, and Hermes has no `crypto` global. */
 export function createId(): string {
-  return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, (placeholder) => {
-    const digit = Math.floor(Math.random() * 16);
-    return (placeholder === 'x' ? digit : 8 + (digit % 4)).toString(16);
-  });
+  const prefix = `${createHexGroup()}${createHexGroup()}-${createHexGroup()}`;
+  const versionAndVariant = `${createHexGroup(12, 0x4000)}-${createHexGroup(14, 0x8000)}`;
+  return `${prefix}-${versionAndVariant}-${createHexGroup()}${createHexGroup()}${createHexGroup()}`;
 }
 
 /** Returns the same UUID for the same text. It identifies records that are stored as plain files. */

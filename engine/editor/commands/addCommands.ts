@@ -4,7 +4,7 @@ import { getLocalBounds, transformBounds } from '../../math/elementBounds';
 import { composeTransform } from '../../math/matrix4';
 import type { NewElement } from '../../project/edits/elementEdits';
 import { addElement, updateElement } from '../../project/edits/elementEdits';
-import { createUniqueName } from '../../project/edits/recordNames';
+import { findUnusedName } from '../../project/edits/recordNames';
 import { placePrefab } from '../../project/prefabs/prefabEdits';
 import { getDefaultParentId } from '../../project/prefabs/prefabRules';
 import type { Transaction } from '../../project/ProjectReader';
@@ -85,12 +85,11 @@ export function addPreset(editor: SceneEditor, preset: ElementPreset): string {
   const { history, containerId, selection } = editor;
   const elementId = history.applyEdit((transaction) => {
     const parentId = getDefaultParentId(transaction, containerId);
-    const siblingNames = transaction
-      .listChildIds(parentId ?? containerId)
-      .map((id) => transaction.getRecord('element', id).name);
     const newElement = {
       ...preset,
-      name: createUniqueName(preset.name, siblingNames),
+      name: findUnusedName(preset.name, (name) =>
+        transaction.hasChildNamed(parentId ?? containerId, name),
+      ),
       containerId,
       parentId,
     };

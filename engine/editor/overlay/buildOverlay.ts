@@ -27,7 +27,7 @@ const HANDLE_FORMS = {
 const MIN_CELL_SIZE = 6;
 
 function listSelectionOutlines(editor: SceneEditor, entry: SceneEntry): Vector3[][] {
-  if (!entry.hasSurface && editor.store.listChildIds(entry.id).length === 0) return [];
+  if (!entry.hasSurface && !editor.store.hasChildren(entry.id)) return [];
   const frame = createGizmoFrame(editor, [entry]);
   return listBoundsOutlines(frame.extents).map((outline) =>
     outline.map((offset) => getFramePoint(frame, offset)),

@@ -134,7 +134,7 @@ export class SceneIndex {
   /** Like `querySurfaces`, for the other kinds. A group has no icon, because its children show it. */
   queryIcons(intersects: (bounds: Bounds) => boolean): SceneEntry[] {
     return this.listEntries(this.iconTree.queryItems(intersects)).filter(
-      ({ id, element }) => element.kind !== 'empty' || this.reader.listChildIds(id).length === 0,
+      ({ id, element }) => element.kind !== 'empty' || !this.reader.hasChildren(id),
     );
   }
 

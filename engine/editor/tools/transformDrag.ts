@@ -26,8 +26,7 @@ function findStretchedSize(
   const isResizable = appearance === 'shape' || (appearance === 'image' && drawMode !== 'stretch');
   const hasOwnCollider =
     element.body !== null && (!element.body.fitsElement || element.body.shape === 'polygon');
-  if (!isResizable || hasOwnCollider || transaction.listChildIds(element.id).length > 0)
-    return null;
+  if (!isResizable || hasOwnCollider || transaction.hasChildren(element.id)) return null;
   const { x, y } = roundVector({ x: size.x * delta.factors.x, y: size.y * delta.factors.y, z: 0 });
   return x > 0 && y > 0 ? { x, y } : null;
 }

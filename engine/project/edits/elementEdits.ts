@@ -1,5 +1,5 @@
 import type { ElementKind, ElementProps } from '../../catalog/elements/elementKinds';
-import { createLastChildOrder, listSubtree } from '../elementTree';
+import { createLastChildOrder } from '../elementTree';
 import { createId } from '../primitives';
 import type { Transaction } from '../ProjectReader';
 import type { ElementOfKind, ElementRecord } from '../records/element';
@@ -52,13 +52,14 @@ export function updateElement(
  * Properties and blocks that refer to it keep its id.
  */
 export function removeElement(transaction: Transaction, elementId: string): void {
-  for (const { id } of listSubtree(transaction, elementId).reverse()) {
-    const dependents = [
-      ...transaction.listJointsOf(id),
-      ...transaction.listOwnedBy('variable', id),
-      ...transaction.listOwnedBy('eventBlock', id),
-    ];
-    for (const dependent of dependents) transaction.removeRecord(dependent.id);
-    transaction.removeRecord(id);
-  }
+  for (let child; (child = transaction.findLastChild(elementId));)
+    removeElement(transaction, child.id);
+  removeRecords(transaction, transaction.listJointsOf(elementId));
+  removeRecords(transaction, transaction.listOwnedBy('variable', elementId));
+  removeRecords(transaction, transaction.listOwnedBy('eventBlock', elementId));
+  transaction.removeRecord(elementId);
+}
+
+function removeRecords(transaction: Transaction, records: readonly { id: string }[]): void {
+  for (const { id } of records) transaction.removeRecord(id);
 }

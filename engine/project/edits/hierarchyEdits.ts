@@ -42,8 +42,7 @@ export function listTopmostElements(
 }
 
 export function findNextSiblingId(reader: ProjectReader, element: ElementRecord): string | null {
-  const siblingIds = reader.listChildIds(element.parentId ?? element.containerId);
-  return siblingIds[siblingIds.lastIndexOf(element.id) + 1] ?? null;
+  return reader.findSibling(element.id, 1)?.id ?? null;
 }
 
 /** Returns the order that puts an element at `position`. */
@@ -52,12 +51,11 @@ export function createOrderAt(
   containerId: string,
   { parentId, nextSiblingId }: TreePosition,
 ): string {
-  const siblingIds = reader.listChildIds(parentId ?? containerId);
-  const index = nextSiblingId ? siblingIds.lastIndexOf(nextSiblingId) : siblingIds.length;
-  return createOrderBetween(
-    reader.findRecord('element', siblingIds[index - 1] ?? null)?.order,
-    reader.findRecord('element', nextSiblingId)?.order,
-  );
+  const next = reader.findRecord('element', nextSiblingId);
+  const previous = next
+    ? reader.findSibling(next.id, -1)
+    : reader.findLastChild(parentId ?? containerId);
+  return createOrderBetween(previous?.order, next?.order);
 }
 
 function assertCanReparent(
@@ -88,7 +86,8 @@ export function moveElements(
 ): void {
   const elements = listTopmostElements(transaction, elementIds);
   let { nextSiblingId } = position;
-  while (nextSiblingId && elementIds.includes(nextSiblingId)) {
+  const movedIds = new Set(elementIds);
+  while (nextSiblingId && movedIds.has(nextSiblingId)) {
     nextSiblingId = findNextSiblingId(transaction, transaction.getRecord('element', nextSiblingId));
   }
   for (const element of elements) {
@@ -163,15 +162,14 @@ export function removeElements(transaction: Transaction, elementIds: readonly st
   }
 }
 
-/** Swaps an element with its previous (`direction` -1) or next (1) sibling, which must exist. */
+/** Swaps an element with its previous (`direction` -1) or next (1) sibling, if it has one. */
 export function moveAmongSiblings(
   transaction: Transaction,
   elementId: string,
   direction: -1 | 1,
 ): void {
-  const { parentId, containerId } = transaction.getRecord('element', elementId);
-  const siblingIds = transaction.listChildIds(parentId ?? containerId);
-  const nextSiblingId =
-    siblingIds[siblingIds.indexOf(elementId) + (direction < 0 ? -1 : 2)] ?? null;
-  moveElements(transaction, [elementId], { parentId, nextSiblingId });
+  const sibling = transaction.findSibling(elementId, direction);
+  if (!sibling) return;
+  const nextSiblingId = direction < 0 ? sibling.id : findNextSiblingId(transaction, sibling);
+  moveElements(transaction, [elementId], { parentId: sibling.parentId, nextSiblingId });
 }

@@ -17,9 +17,14 @@ export function parseName(name: string, otherNames: readonly string[] = []): str
 /** Returns `name` if it is unused. Otherwise counts up from its trailing number: "Level 1" gives "Level 2". */
 export function createUniqueName(name: string, otherNames: readonly string[]): string {
   const usedNames = new Set(otherNames.map((otherName) => otherName.toLowerCase()));
+  return findUnusedName(name, (candidate) => usedNames.has(candidate.toLowerCase()));
+}
+
+/** Like `createUniqueName`, for names that an index holds. */
+export function findUnusedName(name: string, isUsed: (name: string) => boolean): string {
   const [, stem = name, suffix = '1'] = /^(.*) (\d{1,9})$/.exec(name) ?? [];
   let uniqueName = name;
-  for (let number = Number(suffix) + 1; usedNames.has(uniqueName.toLowerCase()); number += 1) {
+  for (let number = Number(suffix) + 1; isUsed(uniqueName); number += 1) {
     uniqueName = `${stem} ${number}`;
   }
   return uniqueName;

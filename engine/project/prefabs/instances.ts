@@ -1,4 +1,4 @@
-import { createLastChildOrder, listAncestors, listSubtree } from '../elementTree';
+import { createLastChildOrder, listSubtree } from '../elementTree';
 import type { Vector3 } from '../primitives';
 import { createId } from '../primitives';
 import type { ProjectReader, Transaction } from '../ProjectReader';
@@ -23,9 +23,10 @@ export function findInstanceRoot(
   element: ElementRecord,
 ): ElementRecord | undefined {
   const prefabId = reader.findRecord('element', element.templateElementId)?.containerId;
-  return [element, ...listAncestors(reader, element)].find(
-    (candidate) => candidate.prefabId === prefabId,
-  );
+  let candidate: ElementRecord | undefined = element;
+  while (candidate && candidate.prefabId !== prefabId)
+    candidate = reader.findRecord('element', candidate.parentId);
+  return candidate;
 }
 
 /** Returns the element that corresponds to a template element, within one instance. */

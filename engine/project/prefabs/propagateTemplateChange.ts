@@ -1,40 +1,43 @@
 import type { RecordChange } from '../changeSet';
 import { removeElement } from '../edits/elementEdits';
-import { listAncestors } from '../elementTree';
-import type { Transaction } from '../ProjectReader';
+import { isInSubtree } from '../elementTree';
+import type { ProjectReader, Transaction } from '../ProjectReader';
 import type { ElementRecord } from '../records/element';
-import { applyOverrides, diffElement } from '../records/elementOverrides';
-import {
-  addInstanceElement,
-  findInstanceElement,
-  findInstanceRoot,
-  getTemplateRoot,
-} from './instances';
+import { listChangedFields, rebaseField } from '../records/elementOverrides';
+import { addInstanceElement, findInstanceRoot } from './instances';
+
+/** The instances of one template element, by the root of the prefab instance that each is a part of. */
+type InstancesByRoot = Map<ElementRecord | undefined, ElementRecord>;
+
+function mapInstancesByRoot(reader: ProjectReader, templateElementId: string): InstancesByRoot {
+  const instancesByRoot: InstancesByRoot = new Map();
+  for (const instance of reader.listInstancesOf(templateElementId))
+    instancesByRoot.set(findInstanceRoot(reader, instance), instance);
+  return instancesByRoot;
+}
 
 /** Adds the element to each instance that has its parent and lacks the element. */
 function propagateAddition(transaction: Transaction, template: ElementRecord): void {
-  const templateRoot = getTemplateRoot(transaction, template.containerId);
-  for (const root of transaction.listInstancesOf(templateRoot.id)) {
-    if (!template.parentId || findInstanceElement(transaction, root.id, template.id)) continue;
-    const parent = findInstanceElement(transaction, root.id, template.parentId);
-    if (parent)
-      addInstanceElement(transaction, template, {
-        containerId: root.containerId,
-        parentId: parent.id,
-      });
+  if (!template.parentId) return;
+  const existing = mapInstancesByRoot(transaction, template.id);
+  for (const parent of transaction.listInstancesOf(template.parentId)) {
+    if (existing.size > 0 && existing.has(findInstanceRoot(transaction, parent))) continue;
+    addInstanceElement(transaction, template, {
+      containerId: parent.containerId,
+      parentId: parent.id,
+    });
   }
 }
 
-function findNewParentId(
-  transaction: Transaction,
+/** An instance element stays where it is if its instance lacks the new parent, or has it below the element. */
+function getNewParentId(
+  reader: ProjectReader,
   instance: ElementRecord,
-  templateParentId: string,
+  parentsByRoot: InstancesByRoot,
 ): string | null {
-  const root = findInstanceRoot(transaction, instance);
-  const parent = root && findInstanceElement(transaction, root.id, templateParentId);
-  if (!parent) return instance.parentId;
-  const createsCycle = listAncestors(transaction, parent).some(({ id }) => id === instance.id);
-  return createsCycle ? instance.parentId : parent.id;
+  const root = findInstanceRoot(reader, instance);
+  const parent = root && parentsByRoot.get(root);
+  return parent && !isInSubtree(reader, parent, instance.id) ? parent.id : instance.parentId;
 }
 
 function propagateUpdate(
@@ -42,21 +45,25 @@ function propagateUpdate(
   before: ElementRecord,
   after: ElementRecord,
 ): void {
+  // Each instance has its own position, so moving a template's root changes none.
+  const isRoot = after.parentId === null;
+  const template = isRoot
+    ? { ...after, transform: { ...after.transform, pos: before.transform.pos } }
+    : after;
+  const changedFields = listChangedFields(before, template);
+  const isReordered = !isRoot && after.order !== before.order;
+  const parentsByRoot =
+    after.parentId !== null && after.parentId !== before.parentId
+      ? mapInstancesByRoot(transaction, after.parentId)
+      : null;
+  if (changedFields.length === 0 && !isReordered && !parentsByRoot) return;
+
   for (const instance of transaction.listInstancesOf(after.id)) {
-    const overrides = diffElement(before, instance);
-    const isRoot = instance.prefabId !== null;
-    // Each instance has its own position, even where it equals the template's.
-    if (isRoot) overrides.transform = { ...overrides.transform, pos: instance.transform.pos };
-    const isReparented = !isRoot && after.parentId !== before.parentId;
-    transaction.putRecord({
-      ...instance,
-      ...applyOverrides(after, overrides),
-      order: !isRoot && instance.order === before.order ? after.order : instance.order,
-      parentId:
-        isReparented && after.parentId
-          ? findNewParentId(transaction, instance, after.parentId)
-          : instance.parentId,
-    } as ElementRecord);
+    const updated = { ...instance };
+    for (const field of changedFields) rebaseField(updated, field, before, template);
+    if (isReordered && instance.order === before.order) updated.order = after.order;
+    if (parentsByRoot) updated.parentId = getNewParentId(transaction, instance, parentsByRoot);
+    transaction.putRecord(updated);
   }
 }
 

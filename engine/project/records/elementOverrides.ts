@@ -160,3 +160,51 @@ export function applyOverrides(base: ElementContent, overrides: ElementOverrides
     scripts: mergeAttachments(base.scripts, overrides.scripts, 'path'),
   };
 }
+
+type ContentField = keyof ElementContent;
+type Rebase<Value> = (value: Value, oldBase: Value, newBase: Value) => Value;
+
+function rebaseWhole<Value>(value: Value, oldBase: Value, newBase: Value): Value {
+  return isDeepEqual(value, oldBase) ? newBase : value;
+}
+
+function rebaseFields<Value extends object>(value: Value, oldBase: Value, newBase: Value): Value {
+  return mergeFields(newBase, diffFields(oldBase, value));
+}
+
+const REBASE_BY_FIELD: { [Field in ContentField]: Rebase<ElementContent[Field]> } = {
+  kind: rebaseWhole,
+  name: rebaseWhole,
+  layer: rebaseWhole,
+  visible: rebaseWhole,
+  locked: rebaseWhole,
+  tags: rebaseWhole,
+  transform: rebaseFields,
+  props: rebaseFields,
+  body: (value, oldBase, newBase) =>
+    mergeSection(newBase, diffSection(oldBase, value, DEFAULT_BODY), DEFAULT_BODY),
+  animation: (value, oldBase, newBase) =>
+    mergeSection(newBase, diffSection(oldBase, value, DEFAULT_ANIMATION), DEFAULT_ANIMATION),
+  behaviors: (value, oldBase, newBase) =>
+    mergeAttachments(newBase, diffAttachments(oldBase, value), 'behaviorKey'),
+  scripts: (value, oldBase, newBase) =>
+    mergeAttachments(newBase, diffAttachments(oldBase, value), 'path'),
+};
+
+export function listChangedFields(before: ElementContent, after: ElementContent): ContentField[] {
+  const fields = Object.keys(REBASE_BY_FIELD) as ContentField[];
+  return fields.filter((field) => !isDeepEqual(before[field], after[field]));
+}
+
+/** Sets one field of `element` to the value of `newBase`, with the overrides that it had over `oldBase`. */
+export function rebaseField<Field extends ContentField>(
+  element: ElementContent,
+  field: Field,
+  oldBase: ElementContent,
+  newBase: ElementContent,
+): void {
+  element[field] =
+    element[field] === oldBase[field]
+      ? newBase[field]
+      : REBASE_BY_FIELD[field](element[field], oldBase[field], newBase[field]);
+}
