@@ -1,3 +1,4 @@
+import { AppError } from '../errors/AppError';
 import type { ChangeSet } from './changeSet';
 import { invertChangeSet, squashChanges } from './changeSet';
 import type { Edit } from './ProjectReader';
@@ -12,6 +13,7 @@ export class ProjectHistory {
   private gestureChanges: ChangeSet | null = null;
   /** The entry that the latest edit added. An undo clears it. */
   private amendableEntry: ChangeSet | null = null;
+  private isLocked = false;
   private readonly listeners = new Set<() => void>();
 
   constructor(private readonly store: ProjectStore) {}
@@ -36,6 +38,7 @@ export class ProjectHistory {
 
   /** If `edit` throws, nothing changes. An edit that changes nothing adds no entry. */
   applyEdit<Result>(edit: Edit<Result>): Result {
+    this.requireUnlocked();
     const { result, changes } = this.store.runEdit(edit);
     this.recordChanges(changes);
     return result;
@@ -43,6 +46,7 @@ export class ProjectHistory {
 
   /** Adds `edit` to the entry of the latest edit, or to a new entry if that one has been undone. */
   amendLastEdit(edit: Edit): void {
+    this.requireUnlocked();
     const { changes } = this.store.runEdit(edit);
     const entry = this.amendableEntry;
     if (!entry || this.gestureChanges) return this.recordChanges(changes);
@@ -52,6 +56,7 @@ export class ProjectHistory {
 
   /** Applies a previewed change set. Check `store.canApplyChanges` first. */
   applyChanges(changes: ChangeSet): void {
+    this.requireUnlocked();
     this.store.applyChanges(changes);
     this.recordChanges(changes);
   }
@@ -78,6 +83,7 @@ export class ProjectHistory {
   }
 
   undo(): void {
+    this.requireUnlocked();
     this.commitGesture();
     const changes = this.undoEntries.pop();
     if (!changes) return;
@@ -88,6 +94,7 @@ export class ProjectHistory {
   }
 
   redo(): void {
+    this.requireUnlocked();
     this.commitGesture();
     const changes = this.redoEntries.pop();
     if (!changes) return;
@@ -102,6 +109,20 @@ export class ProjectHistory {
     this.gestureChanges = null;
     this.amendableEntry = null;
     this.notifyListeners();
+  }
+
+  /** Until `task` ends, every edit, undo and redo throws `project.updating`. */
+  async runLocked(task: () => Promise<void>): Promise<void> {
+    this.isLocked = true;
+    try {
+      await task();
+    } finally {
+      this.isLocked = false;
+    }
+  }
+
+  private requireUnlocked(): void {
+    if (this.isLocked) throw new AppError('project.updating');
   }
 
   private recordChanges(changes: ChangeSet): void {

@@ -105,6 +105,14 @@ export const projectErrorMessages = defineMessages({
     ru: 'Не удалось сохранить изменения. Освободите место и повторите.',
     ar: 'تعذّر حفظ تغييراتك. حرّر مساحة تخزين وحاول مرة أخرى.',
   },
+  'project.updating': {
+    en: 'The project is being updated. Try again in a moment.',
+    es: 'El proyecto se está actualizando. Inténtalo de nuevo en un momento.',
+    fr: 'Le projet est en cours de mise à jour. Réessayez dans un instant.',
+    pt: 'O projeto está sendo atualizado. Tente novamente em instantes.',
+    ru: 'Проект обновляется. Повторите через несколько секунд.',
+    ar: 'يجري تحديث المشروع. حاول مرة أخرى بعد لحظات.',
+  },
   'project.saveInterrupted': {
     en: 'The last save was interrupted. The last good version was opened.',
     es: 'El último guardado se interrumpió. Se abrió la última versión correcta.',

@@ -31,7 +31,7 @@ const containerContentSchema = z.object({
 });
 export type ContainerContent = z.infer<typeof containerContentSchema>;
 
-export const formatVersionSchema = z.object({ formatVersion: z.int().min(1) });
+export const formatVersionSchema = z.looseObject({ formatVersion: z.int().min(1) });
 
 export const projectFileSchema = projectSchema.omit({ recordType: true }).extend({
   formatVersion: z.literal(FORMAT_VERSION),

@@ -1,5 +1,9 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { strToU8 } from 'fflate';
+
 const LEADING_KEYS = ['formatVersion', 'id', 'name'];
-const ITEM_SEPARATOR = ',\n    ';
+export const ITEM_SEPARATOR = ',\n    ';
+export const ARRAY_END = '\n  ]';
 
 function getKeyRank(key: string): number {
   const index = LEADING_KEYS.indexOf(key);
@@ -27,28 +31,47 @@ export function formatArrayItem(item: object): string {
   return formatIndented(item, '    ');
 }
 
-export function joinArrayItems(itemTexts: readonly string[]): string {
-  return itemTexts.join(ITEM_SEPARATOR);
+/** Returns consecutive items of `formatArrayItem` as UTF-8. */
+export function encodeArrayItems(itemTexts: readonly string[]): Uint8Array {
+  return strToU8(itemTexts.join(ITEM_SEPARATOR));
 }
 
-/** The key of a top-level array, and its items as `formatArrayItem` or `joinArrayItems` returned them. */
-type FormattedArray = [key: string, itemTexts: readonly string[]];
+/** The key of a top-level array, and its content: texts of `formatArrayItem`, or runs of `encodeArrayItems`. */
+type FormattedArray<Item> = [key: string, items: readonly Item[]];
 
-function listArrayParts(itemTexts: readonly string[]): string[] {
-  if (itemTexts.length === 0) return ['[]'];
-  return ['[\n    ', ...itemTexts.flatMap((text) => [ITEM_SEPARATOR, text]).slice(1), '\n  ]'];
+function listArrayParts<Item>(items: readonly Item[]): (string | Item)[] {
+  if (items.length === 0) return ['[]'];
+  return ['[\n    ', ...items.flatMap((item) => [ITEM_SEPARATOR, item]).slice(1), ARRAY_END];
 }
 
-/** Formats `value`, with `arrays` as further fields, in a stable key order, so that one edit is a small diff. */
-export function formatJson(value: object, arrays: readonly FormattedArray[] = []): string {
+function listFileParts<Item>(
+  value: object,
+  arrays: readonly FormattedArray<Item>[],
+): (string | Item)[] {
   const fields = [
     ...Object.entries(value)
       .filter(([, field]) => field !== undefined)
       .map(([key, field]) => ({ key, parts: [formatIndented(field, '  ')] })),
-    ...arrays.map(([key, itemTexts]) => ({ key, parts: listArrayParts(itemTexts) })),
+    ...arrays.map(([key, items]) => ({ key, parts: listArrayParts(items) })),
   ].sort((first, second) => compareKeys(first.key, second.key));
-  if (Array.isArray(value) || fields.length === 0) return `${formatIndented(value, '')}\n`;
-  // One join copies the text of a large scene once.
+  if (Array.isArray(value) || fields.length === 0) return [`${formatIndented(value, '')}\n`];
   const parts = fields.flatMap(({ key, parts }) => [',\n', `  ${JSON.stringify(key)}: `, ...parts]);
-  return ['{\n', ...parts.slice(1), '\n}\n'].join('');
+  return ['{\n', ...parts.slice(1), '\n}\n'];
+}
+
+/** Formats `value`, with `arrays` as further fields, in a stable key order, so that one edit is a small diff. */
+export function formatJson(value: object, arrays: readonly FormattedArray<string>[] = []): string {
+  return listFileParts(value, arrays).join('');
+}
+
+/** Like `formatJson`, as UTF-8. The runs in `arrays` are copied, and not encoded again. */
+export function encodeJson(
+  value: object,
+  arrays: readonly FormattedArray<Uint8Array>[],
+): Uint8Array {
+  return concatBytes(
+    ...listFileParts(value, arrays).map((part) =>
+      typeof part === 'string' ? strToU8(part) : part,
+    ),
+  );
 }

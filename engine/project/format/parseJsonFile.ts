@@ -4,15 +4,14 @@ import { AppError } from '../../errors/AppError';
 import type { Steps } from '../../tasks/steps';
 import { mapInSteps } from '../../tasks/steps';
 import { formatSchemaError } from '../records/validateRecord';
-
-const BYTE_ORDER_MARK = '\uFEFF';
+import { parseJsonInSteps, removeByteOrderMark } from './parseJsonInSteps';
 
 export function createDamagedFileError(path: string, detail: string): AppError {
   return new AppError('project.fileDamaged', { path, detail });
 }
 
-/** `readValue` throws for invalid JSON, and `schema` for a value that is nested too deeply. */
-function parseValue<Value>(
+/** Throws `project.fileDamaged`, also if `readValue` throws for invalid JSON, or `schema` for a value that is nested too deeply. */
+export function parseValue<Value>(
   path: string,
   readValue: () => unknown,
   schema: z.ZodType<Value>,
@@ -30,8 +29,23 @@ function parseValue<Value>(
 
 /** Throws `project.fileDamaged` if `text` is not JSON that `schema` accepts. */
 export function parseJsonFile<Value>(path: string, text: string, schema: z.ZodType<Value>): Value {
-  const json = text.startsWith(BYTE_ORDER_MARK) ? text.slice(1) : text;
-  return parseValue(path, () => JSON.parse(json), schema);
+  return parseValue(path, () => JSON.parse(removeByteOrderMark(text)), schema);
+}
+
+/** Like `parseJsonFile`, in steps. The top-level array at `arrayKey` can be long. */
+export function* parseLongJsonFile<Value>(
+  path: string,
+  text: string,
+  arrayKey: string,
+  schema: z.ZodType<Value>,
+): Steps<Value> {
+  let value: unknown;
+  try {
+    value = yield* parseJsonInSteps(text, arrayKey);
+  } catch (error) {
+    throw createDamagedFileError(path, (error as Error).message);
+  }
+  return parseValue(path, () => value, schema);
 }
 
 /** Validates the array `file[key]` with one step for each item. Throws `project.fileDamaged`. */

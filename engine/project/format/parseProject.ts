@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 import { AppError } from '../../errors/AppError';
 import type { Steps } from '../../tasks/steps';
 import { runAllSteps } from '../../tasks/steps';
@@ -25,7 +27,13 @@ import {
   storedJointSchema,
   storedVariableSchema,
 } from './fileSchemas';
-import { createDamagedFileError, parseArrayItems, parseJsonFile } from './parseJsonFile';
+import {
+  createDamagedFileError,
+  parseArrayItems,
+  parseJsonFile,
+  parseLongJsonFile,
+  parseValue,
+} from './parseJsonFile';
 import type { ContainedElement } from './resolveElements';
 import { resolveElements } from './resolveElements';
 
@@ -34,11 +42,12 @@ interface FileContent {
   elements?: ContainedElement[];
 }
 
-/** Throws `project.formatTooNew` or `project.fileDamaged`. */
-export function parseProjectFile(text: string): ProjectFile {
-  const { formatVersion } = parseJsonFile(PROJECT_FILE_PATH, text, formatVersionSchema);
+/** Returns the fields of `project.json` that `schema` has. Throws `project.formatTooNew` or `project.fileDamaged`. */
+export function parseProjectFile<Fields>(text: string, schema: z.ZodType<Fields>): Fields {
+  const file = parseJsonFile(PROJECT_FILE_PATH, text, formatVersionSchema);
+  const { formatVersion } = file;
   if (formatVersion > FORMAT_VERSION) throw new AppError('project.formatTooNew', { formatVersion });
-  return parseJsonFile(PROJECT_FILE_PATH, text, projectFileSchema);
+  return parseValue(PROJECT_FILE_PATH, () => file, schema);
 }
 
 function listProjectRecords({
@@ -59,9 +68,9 @@ function listProjectRecords({
 }
 
 /** Throws `project.fileDamaged`. */
-export function parseAssetIndex(text: string): Steps<AssetRecord[]> {
-  const file = parseJsonFile(ASSET_INDEX_PATH, text, assetIndexSchema);
-  return parseArrayItems(ASSET_INDEX_PATH, file, 'assets', storedAssetSchema);
+export function* parseAssetIndex(text: string): Steps<AssetRecord[]> {
+  const file = yield* parseLongJsonFile(ASSET_INDEX_PATH, text, 'assets', assetIndexSchema);
+  return yield* parseArrayItems(ASSET_INDEX_PATH, file, 'assets', storedAssetSchema);
 }
 
 /** Leaves out a joint, variable or block whose element a Git merge has removed. */
@@ -103,11 +112,11 @@ function* parseRecordFile(path: string, text: string, directory: string): Steps<
     };
   }
   if (directory === 'scenes') {
-    const file = parseJsonFile(path, text, sceneFileSchema);
+    const file = yield* parseLongJsonFile(path, text, 'elements', sceneFileSchema);
     const { elements, joints, variables, events, ...scene } = file;
     return yield* parseContainerContent(path, { recordType: 'scene', ...scene }, file);
   }
-  const file = parseJsonFile(path, text, prefabFileSchema);
+  const file = yield* parseLongJsonFile(path, text, 'elements', prefabFileSchema);
   const prefab = { recordType: 'prefab' as const, id: file.id, name: file.name };
   const content = yield* parseContainerContent(path, prefab, file);
   const rootCount = content.elements.filter(({ stored }) => !stored.parentId).length;
@@ -142,7 +151,7 @@ export function* parseProjectInSteps(textByPath: ReadonlyMap<string, string>): S
   const projectText = textByPath.get(PROJECT_FILE_PATH);
   if (projectText === undefined)
     throw new AppError('project.fileMissing', { path: PROJECT_FILE_PATH });
-  const projectFile = parseProjectFile(projectText);
+  const projectFile = parseProjectFile(projectText, projectFileSchema);
   for (const path of [`scenes/${projectFile.mainSceneId}.json`, ASSET_INDEX_PATH]) {
     if (!textByPath.has(path)) throw new AppError('project.fileMissing', { path });
   }

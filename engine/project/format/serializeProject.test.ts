@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { strFromU8 } from 'fflate';
 
 import { updateElement } from '../edits/elementEdits';
 import { createTestProject } from '../testing/createTestProject';
@@ -24,6 +25,21 @@ test('after any edits and undos, the cached files equal those of a fresh seriali
       }
     }),
     { seed: 5, numRuns: 30 },
+  );
+});
+
+test('after any edits, the encoded files are the UTF-8 of a fresh serialization', () => {
+  fc.assert(
+    fc.property(editListArbitrary, (edits) => {
+      const { store, history } = createTestProject();
+      const serializer = createSerializer(store);
+      for (const edit of edits) {
+        history.applyEdit(edit);
+        for (const [path, text] of serializeProject(store))
+          expect(strFromU8(serializer.encodeFile(path))).toBe(text);
+      }
+    }),
+    { seed: 7, numRuns: 15 },
   );
 });
 

@@ -1,3 +1,5 @@
+import { strToU8 } from 'fflate';
+
 import type { Steps } from '../../tasks/steps';
 import type { ChangeSet } from '../changeSet';
 import { deriveId } from '../primitives';
@@ -15,7 +17,7 @@ import {
   PROJECT_FILE_PATH,
 } from './filePaths';
 import { FORMAT_VERSION } from './fileSchemas';
-import { formatArrayItem, formatJson } from './formatJson';
+import { encodeJson, formatArrayItem, formatJson } from './formatJson';
 import { RecordArrayText } from './RecordArrayText';
 
 const CONTAINER_FIELDS: Record<string, ContainedRecordType> = {
@@ -62,23 +64,44 @@ export class ProjectSerializer {
       for (const instance of this.reader.listInstancesOf(id)) this.markOutdated(instance);
   }
 
-  /** Does in advance the part of `serializeFile` that takes long. The steps can be abandoned. */
+  /** Does in advance the part of `encodeFile` that takes long. The steps can be abandoned. */
   *prepareFile(path: string): Steps {
-    for (const [, array] of this.listArrays(path)) yield* array.updateTexts();
+    for (const [, array] of this.listArrays(path)) yield* array.prepareRuns();
   }
 
   /** Returns the text of one project file, or null if no record belongs in it. */
   serializeFile(path: string): string | null {
+    const content = this.findContent(path);
+    if (content === null || typeof content === 'string') return content;
+    return formatJson(
+      content,
+      this.listArrays(path).map(([key, array]) => [key, array.listItemTexts()]),
+    );
+  }
+
+  /** Like `serializeFile`, as UTF-8. Records that have not changed cost one copy of their bytes. */
+  encodeFile(path: string): Uint8Array | null {
+    const content = this.findContent(path);
+    if (content === null) return null;
+    if (typeof content === 'string') return strToU8(content);
+    return encodeJson(
+      content,
+      this.listArrays(path).map(([key, array]) => [key, array.listEncodedRuns()]),
+    );
+  }
+
+  /** Returns a source file's text, or a record file's fields without those of `listArrays`. */
+  private findContent(path: string): string | object | null {
     const { reader } = this;
     if (path === PROJECT_FILE_PATH) {
-      return formatJson({
+      return {
         formatVersion: FORMAT_VERSION,
         ...omitImpliedFields(reader.getProject()),
         variables: storeRecords(reader.listOwnedBy('variable', null)),
         uiThemes: storeRecords(reader.listRecords('uiTheme')),
-      });
+      };
     }
-    if (path === ASSET_INDEX_PATH) return this.formatFile(path, {});
+    if (path === ASSET_INDEX_PATH) return {};
 
     const location = parseRecordFilePath(path);
     if (!location) {
@@ -89,14 +112,7 @@ export class ProjectSerializer {
       location.directory
     ];
     const record = reader.findRecord(type, location.id);
-    return record ? this.formatFile(path, omitImpliedFields(record)) : null;
-  }
-
-  private formatFile(path: string, fields: object): string {
-    return formatJson(
-      fields,
-      this.listArrays(path).map(([key, array]) => [key, array.listItemTexts()]),
-    );
+    return record ? omitImpliedFields(record) : null;
   }
 
   private listArrays(path: string): [key: string, array: RecordArrayText][] {

@@ -6,10 +6,15 @@ import { getParentPath, joinPath } from '../../files/paths';
 import { parseJsonFile } from '../format/parseJsonFile';
 import { LOCAL_LAYOUT } from './localLayout';
 
-/** `path` is relative to the journal's directory. A `content` of null removes the file. */
+type FileContent = { text: string } | { bytes: Uint8Array } | { sourcePath: string };
+
+/**
+ * `path` is relative to the journal's directory. A `content` of null removes the file. Operations
+ * that share one `content` object write it once, and the file system copies it for the others.
+ */
 export interface FileOperation {
   path: string;
-  content: { text: string } | { sourcePath: string } | null;
+  content: FileContent | null;
 }
 
 const manifestSchema = z.object({
@@ -38,12 +43,14 @@ export class Journal {
     await this.recover();
     await this.fileSystem.makeDirectory(this.stagingDirectory);
     const manifest: Manifest = { removedPaths: [], writtenPaths: [] };
+    const stagedPathsByContent = new Map<FileContent, string>();
     for (const { path, content } of operations) {
       const stagedPath = this.getStagedPath(manifest.writtenPaths.length);
       (content ? manifest.writtenPaths : manifest.removedPaths).push(path);
       if (!content) continue;
-      if ('text' in content) await this.fileSystem.writeText(stagedPath, content.text);
-      else await this.fileSystem.copyFile(content.sourcePath, stagedPath);
+      const sourcePath = stagedPathsByContent.get(content);
+      await this.writeContent(stagedPath, sourcePath ? { sourcePath } : content);
+      stagedPathsByContent.set(content, stagedPath);
     }
     await this.fileSystem.writeText(this.manifestPath, JSON.stringify(manifest));
     await this.applyManifest(manifest);
@@ -56,6 +63,12 @@ export class Journal {
     if (manifest) await this.applyManifest(manifest);
     else await this.fileSystem.remove(this.stagingDirectory);
     return true;
+  }
+
+  private writeContent(path: string, content: FileContent): Promise<void> {
+    if ('text' in content) return this.fileSystem.writeText(path, content.text);
+    if ('bytes' in content) return this.fileSystem.writeBytes(path, content.bytes);
+    return this.fileSystem.copyFile(content.sourcePath, path);
   }
 
   private getStagedPath(index: number): string {

@@ -1,6 +1,7 @@
 import { AppError } from '../../errors/AppError';
 import type { FileSystem } from '../../files/FileSystem';
 import { listFiles } from '../../files/listFiles';
+import { mapInBatches } from '../../files/mapInBatches';
 import { getParentPath, joinPath } from '../../files/paths';
 import { runInSlices } from '../../tasks/steps';
 import { findProjectNameError } from '../createProject';
@@ -58,10 +59,9 @@ export class ProjectLibrary {
   async listProjects(): Promise<ProjectSummary[]> {
     if (!(await this.fileSystem.getStatus(this.projectsDirectory))) return [];
     const entries = await this.fileSystem.listDirectory(this.projectsDirectory);
-    const summaries = await Promise.all(
-      entries
-        .filter((entry) => entry.isDirectory)
-        .map(({ name }) => readProjectSummary(this.fileSystem, this.getDirectory(name), name)),
+    const summaries = await mapInBatches(
+      entries.filter((entry) => entry.isDirectory),
+      ({ name }) => readProjectSummary(this.fileSystem, this.getDirectory(name), name),
     );
     return summaries.sort((first, second) => second.updatedAt - first.updatedAt);
   }

@@ -2,15 +2,17 @@ import { AppError } from '../../errors/AppError';
 import type { FileSystem } from '../../files/FileSystem';
 import { joinPath } from '../../files/paths';
 import { runInSlices, runSlice } from '../../tasks/steps';
-import { squashChanges } from '../changeSet';
 import { parseProjectInSteps } from '../format/parseProject';
 import { ProjectHistory } from '../ProjectHistory';
 import type { ProjectStore } from '../ProjectStore';
 import type { FileAsset } from '../records/asset';
+import { isFileAsset } from '../records/asset';
+import type { AnyRecord } from '../records/recordTypes';
 import { updateLastGoodCopy } from './lastGoodCopy';
 import { LOCAL_LAYOUT } from './localLayout';
 import { readProjectTexts } from './projectDirectory';
 import { ProjectWriter } from './ProjectWriter';
+import { replaceRecords } from './replaceRecords';
 
 export const AUTOSAVE_DELAY_MILLISECONDS = 600;
 
@@ -51,11 +53,17 @@ export class ProjectSession {
     return () => this.saveStateListeners.delete(listener);
   };
 
+  /** Formats all changes in slices, and writes them. Rejects with `project.saveFailed`, and keeps them for a retry. */
+  async save(): Promise<void> {
+    await runInSlices(this.writer.prepareChanges());
+    await this.saveImmediately();
+  }
+
   /**
-   * Writes all changes now. Rejects with `project.saveFailed`, and keeps them for a retry. It waits
-   * for no timer, because timers stop while the app is in the background.
+   * Like `save`, for an app that goes to the background, where timers stop. It waits for no timer
+   * and for no pending `save`, and blocks the thread while it formats.
    */
-  save(): Promise<void> {
+  saveImmediately(): Promise<void> {
     clearTimeout(this.autosaveTimer);
     return this.enqueueTask(async () => {
       try {
@@ -93,26 +101,17 @@ export class ProjectSession {
 
   /**
    * Rereads the files after Git changed them, and clears the history. Call `save` before Git
-   * runs. Throws as `parseProject` does, and then leaves the open project as it is.
+   * runs. It works in slices, during which an edit throws `project.updating`. Throws as
+   * `parseProject` does, and then leaves the open project as it is.
    */
   reload(): Promise<void> {
-    return this.enqueueTask(async () => {
-      const textByPath = await readProjectTexts(this.fileSystem, this.filesDirectory);
-      const records = await runInSlices(parseProjectInSteps(textByPath));
-      const additions = records.map((after) => ({
-        id: after.id,
-        before: null,
-        after,
-      }));
-      const removals = this.store
-        .listAllRecords()
-        .map((before) => ({ id: before.id, before, after: null }));
-      this.store.applyChanges(squashChanges([...removals, ...additions]));
-      this.writer.markAllSaved();
-      this.history.clear();
-      this.setSaveState('saved');
-      await updateLastGoodCopy(this.fileSystem, this.directory, textByPath);
-    });
+    return this.enqueueTask(() =>
+      this.history.runLocked(async () => {
+        const textByPath = await readProjectTexts(this.fileSystem, this.filesDirectory);
+        await this.loadRecords(await runInSlices(parseProjectInSteps(textByPath)));
+        await updateLastGoodCopy(this.fileSystem, this.directory, textByPath);
+      }),
+    );
   }
 
   /** Saves and clears the history. If the save fails, it rejects and the session stays usable. */
@@ -122,6 +121,20 @@ export class ProjectSession {
     while (this.writer.hasChanges);
     this.history.clear();
     await this.writer.assetContents.removeBlobs();
+  }
+
+  private async loadRecords(records: readonly AnyRecord[]): Promise<void> {
+    this.history.clear();
+    // The store's subscribers load the new assets, whose files are already in place.
+    this.writer.assetContents.setSavedAssets(
+      records.filter((record) => record.recordType === 'asset').filter(isFileAsset),
+    );
+    try {
+      await runInSlices(replaceRecords(this.store, records));
+    } finally {
+      this.writer.markAllSaved();
+      this.setSaveState('saved');
+    }
   }
 
   private scheduleAutosave(): void {
@@ -137,7 +150,7 @@ export class ProjectSession {
     // Touches are handled between slices. `saveState` reports a failure.
     if (!runSlice(this.writer.prepareChanges()).done)
       this.autosaveTimer = setTimeout(() => this.runAutosave(), 0);
-    else this.save().catch(() => undefined);
+    else this.saveImmediately().catch(() => undefined);
   }
 
   private enqueueTask(task: () => Promise<void>): Promise<void> {

@@ -1,4 +1,5 @@
 import type { FileSystem } from '../../files/FileSystem';
+import { joinPath } from '../../files/paths';
 import type { Steps } from '../../tasks/steps';
 import type { ChangeSet } from '../changeSet';
 import { findRecordFilePath, listChangedRecords } from '../format/filePaths';
@@ -8,8 +9,8 @@ import type { FileAsset } from '../records/asset';
 import { isFileAsset } from '../records/asset';
 import type { AnyRecord } from '../records/recordTypes';
 import { AssetContentStore } from './AssetContentStore';
+import type { FileOperation } from './Journal';
 import { Journal } from './Journal';
-import { createTextOperation } from './lastGoodCopy';
 import { LOCAL_LAYOUT } from './localLayout';
 
 function asFileAsset(record: AnyRecord | null): FileAsset | undefined {
@@ -32,7 +33,7 @@ export class ProjectWriter {
     this.journal = new Journal(fileSystem, directory);
     this.assetContents = new AssetContentStore(fileSystem, directory);
     this.serializer = new ProjectSerializer(reader);
-    this.markAllSaved();
+    this.assetContents.setSavedAssets(this.listFileAssets());
   }
 
   get hasChanges(): boolean {
@@ -42,7 +43,6 @@ export class ProjectWriter {
   markAllSaved(): void {
     this.changedTextPaths.clear();
     this.changedAssetPaths.clear();
-    this.assetContents.setSavedAssets(this.listFileAssets());
   }
 
   markChanged(changes: ChangeSet): void {
@@ -73,25 +73,29 @@ export class ProjectWriter {
     this.changedAssetPaths = new Set();
     try {
       // Everything is read from the project before the first await, so the files agree.
-      const assets = this.listFileAssets();
-      const textOperations = [...textPaths].flatMap((path) => {
-        const text = this.serializer.serializeFile(path);
-        return [LOCAL_LAYOUT.files, LOCAL_LAYOUT.lastGood].map((directory) =>
-          createTextOperation(directory, path, text),
-        );
-      });
+      const assets = assetPaths.size > 0 ? this.listFileAssets() : null;
+      const textOperations = [...textPaths].flatMap((path) => this.listTextOperations(path));
       await this.journal.recover();
       await this.journal.commit([
-        ...(await this.assetContents.prepareOperations(assets, assetPaths)),
+        ...(assets ? await this.assetContents.prepareOperations(assets, assetPaths) : []),
         ...textOperations,
         { path: LOCAL_LAYOUT.lastEdit, content: { text: String(Date.now()) } },
       ]);
-      this.assetContents.setSavedAssets(assets);
+      if (assets) this.assetContents.setSavedAssets(assets);
     } catch (error) {
       for (const path of textPaths) this.changedTextPaths.add(path);
       for (const path of assetPaths) this.changedAssetPaths.add(path);
       throw error;
     }
+  }
+
+  private listTextOperations(path: string): FileOperation[] {
+    const bytes = this.serializer.encodeFile(path);
+    const content = bytes && { bytes };
+    return [LOCAL_LAYOUT.files, LOCAL_LAYOUT.lastGood].map((directory) => ({
+      path: joinPath(directory, path),
+      content,
+    }));
   }
 
   private listFileAssets(): FileAsset[] {

@@ -9,7 +9,7 @@ import { Journal } from './Journal';
 import { LOCAL_LAYOUT } from './localLayout';
 import { readProjectTexts } from './projectDirectory';
 
-export function createTextOperation(
+function createTextOperation(
   directory: string,
   path: string,
   text: string | null | undefined,

@@ -1,5 +1,6 @@
 import type { FileSystem } from '../../files/FileSystem';
 import { listFiles } from '../../files/listFiles';
+import { mapInBatches } from '../../files/mapInBatches';
 import { getParentPath, joinPath } from '../../files/paths';
 import { runInSlices } from '../../tasks/steps';
 import { isProjectTextPath } from '../format/filePaths';
@@ -17,9 +18,7 @@ export async function readProjectTexts(
   directory: string,
 ): Promise<Map<string, string>> {
   const paths = (await listFiles(fileSystem, directory, ['.git'])).filter(isProjectTextPath);
-  const texts = await Promise.all(
-    paths.map((path) => fileSystem.readText(joinPath(directory, path))),
-  );
+  const texts = await mapInBatches(paths, (path) => fileSystem.readText(joinPath(directory, path)));
   return new Map(paths.map((path, index) => [path, texts[index]]));
 }
 

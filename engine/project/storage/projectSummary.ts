@@ -1,15 +1,18 @@
+import type { z } from 'zod';
+
 import { AppError, hasErrorCode } from '../../errors/AppError';
 import type { FileSystem } from '../../files/FileSystem';
 import { joinPath } from '../../files/paths';
 import { PROJECT_FILE_PATH } from '../format/filePaths';
 import { parseProjectFile } from '../format/parseProject';
-import type { ProjectRecord } from '../records/project';
+import { projectSchema } from '../records/project';
 import { LOCAL_LAYOUT } from './localLayout';
 
-export type ProjectDescription = Pick<
-  ProjectRecord,
-  'name' | 'dimension' | 'scriptMode' | 'orientation'
->;
+/** The other fields of `project.json` are validated when the project opens. */
+const descriptionSchema = projectSchema
+  .pick({ name: true, dimension: true, scriptMode: true, orientation: true })
+  .strip();
+export type ProjectDescription = z.infer<typeof descriptionSchema>;
 
 export type ProjectSummary = {
   localId: string;
@@ -24,8 +27,7 @@ async function readDescription(
 ): Promise<ProjectDescription> {
   async function readFrom(subdirectory: string): Promise<ProjectDescription> {
     const text = await fileSystem.readText(joinPath(directory, subdirectory, PROJECT_FILE_PATH));
-    const { name, dimension, scriptMode, orientation } = parseProjectFile(text);
-    return { name, dimension, scriptMode, orientation };
+    return parseProjectFile(text, descriptionSchema);
   }
   try {
     return await readFrom(LOCAL_LAYOUT.files);

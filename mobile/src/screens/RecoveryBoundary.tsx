@@ -43,9 +43,10 @@ function RecoveryScreen({ onRetry }: { onRetry(): void }): ReactElement {
 
   useEffect(() => {
     session?.history.cancelGesture();
-    Promise.all([session?.save(), preferences.removeItem(EDITOR_LOCATION_PREFERENCE.key)]).catch(
-      setSaveError,
-    );
+    Promise.all([
+      session?.saveImmediately(),
+      preferences.removeItem(EDITOR_LOCATION_PREFERENCE.key),
+    ]).catch(setSaveError);
   }, [preferences, session]);
 
   function returnToProjects(): void {

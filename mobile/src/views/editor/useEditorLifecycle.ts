@@ -26,7 +26,7 @@ export function useEditorLifecycle(): void {
   useEffect(
     () =>
       lifecycle.subscribe((isActive) => {
-        if (!isActive) session.save().catch(showError);
+        if (!isActive) session.saveImmediately().catch(showError);
       }),
     [lifecycle, session, showError],
   );
