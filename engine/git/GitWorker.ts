@@ -1,4 +1,5 @@
 import type { FileDiff } from './diff/createFileDiff';
+import type { AssetMerge, AssetMergeRequest } from './merge/mergeAssets';
 import type { ContentMerge, ContentMergeRequest } from './merge/mergeContents';
 import type { UnpackedResponse } from './pack/packfiles';
 import type { LooseObject } from './repository/looseObjects';
@@ -11,11 +12,13 @@ export interface GitWorker {
   compress(bytes: Uint8Array): Promise<Uint8Array>;
   decompress(bytes: Uint8Array): Promise<Uint8Array>;
   createPack(objects: LooseObject[]): Promise<Uint8Array>;
+  unpackObjects(pack: Uint8Array): Promise<LooseObject[]>;
   unpackResponse(response: Uint8Array): Promise<UnpackedResponse>;
   mergeContents(request: ContentMergeRequest): Promise<ContentMerge | null>;
+  mergeAssets(request: AssetMergeRequest): Promise<AssetMerge>;
   createFileDiff(
     path: string,
-    before: Uint8Array | null,
+    before: LooseObject | null,
     after: Uint8Array | null,
   ): Promise<FileDiff>;
 }

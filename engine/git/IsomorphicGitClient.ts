@@ -23,6 +23,7 @@ import { RemoteConnection } from './remote/RemoteConnection';
 import { type FileTree, listChangedPaths } from './repository/FileTree';
 import type { GitWorker } from './GitWorker';
 import { getBranchRef, getTrackingRef, Repository } from './repository/Repository';
+import { unpackStoredPacks } from './repository/unpackStoredPacks';
 import { WorkingTree } from './repository/WorkingTree';
 
 /** A clone downloads only this many commits, because its packfile is unpacked in memory. */
@@ -36,9 +37,10 @@ export class IsomorphicGitClient implements GitClient {
   private readonly repository: Repository;
   private readonly workingTree: WorkingTree;
   private readonly merger: BranchMerger;
+  private unpacking: Promise<void> | undefined;
 
   constructor(
-    fileSystem: FileSystem,
+    private readonly fileSystem: FileSystem,
     private readonly transport: GitTransport,
     location: RepositoryLocation,
     private readonly worker: GitWorker,
@@ -70,6 +72,8 @@ export class IsomorphicGitClient implements GitClient {
 
   async getStatus(): Promise<GitStatus | null> {
     if (!(await this.repository.isInitialized())) return null;
+    // The app asks for the status before any other operation on an existing repository.
+    await (this.unpacking ??= unpackStoredPacks(this.fileSystem, this.repository, this.worker));
     return {
       remote: await this.repository.getRemote(),
       changes: await this.listChanges(),
@@ -98,7 +102,7 @@ export class IsomorphicGitClient implements GitClient {
     const headFile = headFiles.get(path);
     return this.worker.createFileDiff(
       path,
-      headFile ? await this.repository.readBytes(headFile) : null,
+      headFile ? await this.repository.readLooseObject(headFile.oid) : null,
       workingFiles.has(path) ? await this.workingTree.readBytes(path) : null,
     );
   }

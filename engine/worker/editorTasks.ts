@@ -5,6 +5,7 @@ import { bytesSchema } from '../channel/messages';
 import type { ProjectCompilation } from '../compiler/compileProject';
 import type { ApiReferenceSection, ScriptField } from '../compiler/languageFrontEnd';
 import type { FileDiff } from '../git/diff/createFileDiff';
+import type { AssetMerge, AssetMergeRequest } from '../git/merge/mergeAssets';
 import type { ContentMerge, ContentMergeRequest } from '../git/merge/mergeContents';
 import type { UnpackedResponse } from '../git/pack/packfiles';
 import type { LooseObject } from '../git/repository/looseObjects';
@@ -69,6 +70,10 @@ export const editorTasks = {
     parameters: z.object({ objects: declareObject<LooseObject[]>() }),
     result: bytesSchema,
   },
+  unpackGitObjects: {
+    parameters: z.object({ pack: bytesSchema }),
+    result: declareObject<LooseObject[]>(),
+  },
   unpackGitResponse: {
     parameters: z.object({ response: bytesSchema }),
     result: declareObject<UnpackedResponse>(),
@@ -77,10 +82,14 @@ export const editorTasks = {
     parameters: declareObject<ContentMergeRequest>(),
     result: declareObject<ContentMerge>().nullable(),
   },
+  mergeGitAssets: {
+    parameters: declareObject<AssetMergeRequest>(),
+    result: declareObject<AssetMerge>(),
+  },
   createFileDiff: {
     parameters: z.object({
       path: z.string(),
-      before: bytesSchema.nullable(),
+      before: declareObject<LooseObject>().nullable(),
       after: bytesSchema.nullable(),
     }),
     result: declareObject<FileDiff>(),

@@ -2,8 +2,10 @@ import { loadCodeReference } from '@glowsmith/engine/assistant/tools/loadCodeRef
 import { compileProject } from '@glowsmith/engine/compiler/compileProject';
 import { loadFrontEnd } from '@glowsmith/engine/compiler/loadFrontEnd';
 import { createFileDiff } from '@glowsmith/engine/git/diff/createFileDiff';
+import { mergeAssets } from '@glowsmith/engine/git/merge/mergeAssets';
 import { mergeContents } from '@glowsmith/engine/git/merge/mergeContents';
-import { createPack, unpackResponse } from '@glowsmith/engine/git/pack/packfiles';
+import { inflateBlob } from '@glowsmith/engine/git/pack/blobs';
+import { createPack, unpackObjects, unpackResponse } from '@glowsmith/engine/git/pack/packfiles';
 import { createStarterSource } from '@glowsmith/engine/project/edits/scriptEdits';
 import { RecordTable } from '@glowsmith/engine/project/RecordTable';
 import { localToolEncoder } from '@glowsmith/engine/tools/localToolEncoder';
@@ -27,7 +29,10 @@ export const editorTaskHandlers: WorkerTaskHandlers<keyof typeof editorTasks> = 
   compressGitObject: ({ content }) => zlibSync(content),
   decompressGitObject: ({ content }) => unzlibSync(content),
   createGitPack: ({ objects }) => createPack(objects),
+  unpackGitObjects: ({ pack }) => unpackObjects(pack),
   unpackGitResponse: ({ response }) => unpackResponse(response),
   mergeFileContents: mergeContents,
-  createFileDiff: ({ path, before, after }) => createFileDiff(path, before, after),
+  mergeGitAssets: mergeAssets,
+  createFileDiff: ({ path, before, after }) =>
+    createFileDiff(path, before && inflateBlob(before), after),
 };

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { strFromU8, strToU8 } from 'fflate';
 
 import { AppError } from '../../errors/AppError';
 import {
@@ -12,14 +13,16 @@ import { ASSET_INDEX_PATH } from '../../project/format/filePaths';
 import { formatJson } from '../../project/format/formatJson';
 import { indexRecords } from '../diff/recordStructure';
 import { type JsonObject, parseRecordFile } from '../fileContent';
-import type { FileTree, TreeFile } from '../repository/FileTree';
-import type { Repository } from '../repository/Repository';
+import { deflateBlob, inflateBlob } from '../pack/blobs';
+import { type FileTree, REGULAR_FILE_MODE, type TreeFile } from '../repository/FileTree';
+import type { LooseObject } from '../repository/looseObjects';
 import {
   type ConflictDetail,
   describeFileConflict,
   findUncontestedSide,
-  loadVersions,
+  getResolvedSide,
   mapVersions,
+  type Resolution,
   type Side,
   type Versions,
 } from './conflicts';
@@ -31,47 +34,62 @@ interface Asset {
   file: TreeFile | undefined;
 }
 
+/** Maps are lists of entries here, because the channel to the worker page carries JSON. */
+type EntriesByPath<Value> = [path: string, value: Value][];
+
+export interface AssetMergeRequest {
+  indexBlobs: Versions<LooseObject | null>;
+  trees: Versions<EntriesByPath<TreeFile>>;
+  resolutions: EntriesByPath<Resolution | null>;
+}
+
 export interface AssetMerge {
+  /** The merged index, which the caller must store. */
+  indexBlob: LooseObject;
   /** The merged index and asset files. */
-  files: FileTree;
+  files: EntriesByPath<TreeFile>;
   /** The paths that this merge has decided, whether or not they remain. */
-  decidedPaths: Set<string>;
-  conflicts: Map<string, ConflictDetail>;
+  decidedPaths: string[];
+  conflicts: EntriesByPath<ConflictDetail>;
 }
 
 /** Merges assets by id, so that a rename on one side and a replacement on the other combine. */
-export async function mergeAssets(
-  repository: Repository,
-  trees: Versions<FileTree>,
-  getSide: (path: string) => Side,
-): Promise<AssetMerge> {
-  const assetLists = await loadVersions(trees, (tree) => readAssets(repository, tree));
-  const allAssets = Object.values(assetLists).flatMap((assets) => [...assets]);
-  const result: AssetMerge = {
-    files: new Map(),
-    decidedPaths: new Set(allAssets.map(([, asset]) => asset.record.path)),
-    conflicts: new Map(),
+export function mergeAssets({ indexBlobs, trees, resolutions }: AssetMergeRequest): AssetMerge {
+  const assetLists = {
+    base: readAssets(indexBlobs.base, new Map(trees.base)),
+    mine: readAssets(indexBlobs.mine, new Map(trees.mine)),
+    theirs: readAssets(indexBlobs.theirs, new Map(trees.theirs)),
   };
-  if (allAssets.length === 0) return result;
-
+  const resolutionsByPath = new Map(resolutions);
   const records: JsonObject[] = [];
+  const files: FileTree = new Map();
+  const conflicts = new Map<string, ConflictDetail>();
   const usedPaths = new Set<string>();
   // Mine come first, so that they keep their paths.
   for (const id of new Set([...assetLists.mine.keys(), ...assetLists.theirs.keys()])) {
     const versions = mapVersions(assetLists, (assets) => assets.get(id));
     const conflictPath = ((versions.mine ?? versions.theirs) as Asset).record.path;
-    const { asset, conflict } = mergeAsset(versions, getSide(conflictPath));
-    if (conflict) result.conflicts.set(conflictPath, conflict);
+    const side = getResolvedSide(resolutionsByPath.get(conflictPath));
+    const { asset, conflict } = mergeAsset(versions, side);
+    if (conflict) conflicts.set(conflictPath, conflict);
     if (!asset) continue;
     const path = findUnusedPath(asset.record.path, usedPaths);
     usedPaths.add(normalizePathCase(path));
     records.push({ ...asset.record, path });
-    if (asset.file) result.files.set(path, asset.file);
+    if (asset.file) files.set(path, asset.file);
   }
   records.sort((first, second) => (String(first.id) < String(second.id) ? -1 : 1));
-  result.files.set(ASSET_INDEX_PATH, await repository.writeFile(formatJson({ assets: records })));
-  result.decidedPaths.add(ASSET_INDEX_PATH);
-  return result;
+  const indexBlob = deflateBlob(strToU8(formatJson({ assets: records })));
+  files.set(ASSET_INDEX_PATH, { oid: indexBlob.oid, mode: REGULAR_FILE_MODE });
+  const assetPaths = Object.values(assetLists).flatMap((assets) =>
+    [...assets.values()].map(({ record }) => record.path),
+  );
+  return {
+    indexBlob,
+    files: [...files],
+    decidedPaths: [...new Set([ASSET_INDEX_PATH, ...assetPaths])],
+    conflicts: [...conflicts],
+  };
 }
 
 function mergeAsset(
@@ -94,11 +112,9 @@ function mergeAsset(
   };
 }
 
-async function readAssets(repository: Repository, tree: FileTree): Promise<Map<string, Asset>> {
-  const indexFile = tree.get(ASSET_INDEX_PATH);
-  const index =
-    indexFile && parseRecordFile(ASSET_INDEX_PATH, await repository.readText(indexFile));
-  if (indexFile && !index) throw new AppError('git.resultInvalid', { path: ASSET_INDEX_PATH });
+function readAssets(indexBlob: LooseObject | null, tree: FileTree): Map<string, Asset> {
+  const index = indexBlob && parseRecordFile(ASSET_INDEX_PATH, strFromU8(inflateBlob(indexBlob)));
+  if (indexBlob && !index) throw new AppError('git.resultInvalid', { path: ASSET_INDEX_PATH });
   const records = [...(indexRecords(index?.assets) ?? [])] as [string, Asset['record']][];
   return new Map(records.map(([id, record]) => [id, { record, file: tree.get(record.path) }]));
 }

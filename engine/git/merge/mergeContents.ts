@@ -2,6 +2,8 @@ import { strToU8 } from 'fflate';
 
 import { formatJson } from '../../project/format/formatJson';
 import { decodeText, parseRecordFile } from '../fileContent';
+import { deflateBlob, inflateBlob } from '../pack/blobs';
+import type { LooseObject } from '../repository/looseObjects';
 import {
   type ConflictDetail,
   getResolvedSide,
@@ -14,23 +16,25 @@ import { mergeText } from './mergeText';
 
 export interface ContentMergeRequest {
   path: string;
-  /** The base is empty if both sides added the file. */
-  contents: Versions<Uint8Array>;
+  /** The base is null if both sides added the file. */
+  blobs: Versions<LooseObject | null>;
   resolution?: Resolution | null;
 }
 
 export interface ContentMerge {
-  content: Uint8Array;
+  blob: LooseObject;
   conflict?: ConflictDetail;
 }
 
 /** Merges a file by record or by line. Returns null if a version is binary. */
 export function mergeContents({
   path,
-  contents,
+  blobs,
   resolution,
 }: ContentMergeRequest): ContentMerge | null {
-  const { base, mine, theirs } = mapVersions(contents, decodeText);
+  const { base, mine, theirs } = mapVersions(blobs, (blob) =>
+    blob ? decodeText(inflateBlob(blob)) : '',
+  );
   if (base === null || mine === null || theirs === null) return null;
 
   const side = getResolvedSide(resolution);
@@ -41,14 +45,15 @@ export function mergeContents({
   if (records.mine && records.theirs) {
     const { value, conflicts } = mergeRecords(records, side);
     return {
-      content: strToU8(formatJson(value as object)),
+      blob: deflateBlob(strToU8(formatJson(value as object))),
       conflict: conflicts.length > 0 ? { type: 'records', differences: conflicts } : undefined,
     };
   }
 
   const { textBySide, markedText, hunks } = mergeText({ base, mine, theirs });
+  const text = resolution && 'text' in resolution ? resolution.text : textBySide[side];
   return {
-    content: strToU8(resolution && 'text' in resolution ? resolution.text : textBySide[side]),
+    blob: deflateBlob(strToU8(text)),
     conflict: hunks.length > 0 ? { type: 'text', markedText, hunks } : undefined,
   };
 }

@@ -1,8 +1,10 @@
 import isEqual from 'fast-deep-equal';
 
+import { ASSET_INDEX_PATH } from '../../project/format/filePaths';
 import { findRecordName } from '../fileContent';
 import type { GitWorker } from '../GitWorker';
 import { type FileTree, isRegularFile, listAllPaths, type TreeFile } from '../repository/FileTree';
+import type { LooseObject } from '../repository/looseObjects';
 import type { Repository } from '../repository/Repository';
 import {
   type Conflict,
@@ -15,7 +17,7 @@ import {
   type Resolution,
   type Versions,
 } from './conflicts';
-import { mergeAssets } from './mergeAssets';
+import type { AssetMerge } from './mergeAssets';
 
 export interface TreeMerge {
   files: FileTree;
@@ -34,18 +36,17 @@ export async function mergeTrees(
   trees: Versions<FileTree>,
   resolutions: ReadonlyMap<string, Resolution | null>,
 ): Promise<TreeMerge> {
-  const assets = await mergeAssets(repository, trees, (path) =>
-    getResolvedSide(resolutions.get(path)),
-  );
-  const { files } = assets;
+  const assets = await mergeAssetsInWorker(repository, worker, trees, resolutions);
+  const files: FileTree = new Map(assets?.files);
+  const decidedPaths = new Set(assets?.decidedPaths);
   const conflicts: Conflict[] = [];
   function addConflict(path: string, detail: ConflictDetail, recordName: string | null): void {
     conflicts.push({ path, recordName, detail, resolution: resolutions.get(path) ?? null });
   }
 
-  for (const [path, detail] of assets.conflicts) addConflict(path, detail, null);
+  for (const [path, detail] of assets?.conflicts ?? []) addConflict(path, detail, null);
   for (const path of listAllPaths(trees.mine, trees.theirs)) {
-    if (assets.decidedPaths.has(path)) continue;
+    if (decidedPaths.has(path)) continue;
     const versions = mapVersions(trees, (tree) => tree.get(path));
     const { file, conflict } = await mergeFile(
       repository,
@@ -67,6 +68,32 @@ export async function mergeTrees(
   return { files, conflicts };
 }
 
+function readBlobs(
+  repository: Repository,
+  files: Versions<TreeFile | undefined>,
+): Promise<Versions<LooseObject | null>> {
+  return loadVersions(files, async (file) => (file ? repository.readLooseObject(file.oid) : null));
+}
+
+/** Returns null if neither side changed the asset index. Each file then merges on its own. */
+async function mergeAssetsInWorker(
+  repository: Repository,
+  worker: GitWorker,
+  trees: Versions<FileTree>,
+  resolutions: ReadonlyMap<string, Resolution | null>,
+): Promise<AssetMerge | null> {
+  const indexFiles = mapVersions(trees, (tree) => tree.get(ASSET_INDEX_PATH));
+  const { base, mine, theirs } = indexFiles;
+  if (isEqual(base, mine) && isEqual(base, theirs)) return null;
+  const merge = await worker.mergeAssets({
+    indexBlobs: await readBlobs(repository, indexFiles),
+    trees: mapVersions(trees, (tree) => [...tree]),
+    resolutions: [...resolutions],
+  });
+  await repository.writeLooseObject(merge.indexBlob);
+  return merge;
+}
+
 async function mergeFile(
   repository: Repository,
   worker: GitWorker,
@@ -79,15 +106,12 @@ async function mergeFile(
 
   const { base, mine, theirs } = versions;
   if (mine && theirs && [base ?? mine, mine, theirs].every(isRegularFile)) {
-    const contents = await loadVersions(versions, async (file) =>
-      file ? repository.readBytes(file) : new Uint8Array(),
-    );
-    const merge = await worker.mergeContents({ path, contents, resolution });
-    if (merge)
-      return {
-        file: await repository.writeFile(merge.content, mine.mode),
-        conflict: merge.conflict,
-      };
+    const blobs = await readBlobs(repository, versions);
+    const merge = await worker.mergeContents({ path, blobs, resolution });
+    if (merge) {
+      await repository.writeLooseObject(merge.blob);
+      return { file: { oid: merge.blob.oid, mode: mine.mode }, conflict: merge.conflict };
+    }
   }
   return { file: versions[getResolvedSide(resolution)], conflict: describeFileConflict(versions) };
 }

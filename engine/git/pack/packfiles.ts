@@ -27,7 +27,8 @@ export async function createPack(objects: readonly LooseObject[]): Promise<Uint8
   return packfile as Uint8Array;
 }
 
-async function unpackObjects(pack: Uint8Array): Promise<LooseObject[]> {
+/** Throws if the packfile is damaged. */
+export async function unpackObjects(pack: Uint8Array): Promise<LooseObject[]> {
   const repository = createScratchRepository(new Map([[`/git/${PACK_PATH}`, pack]]));
   const objectCount = new DataView(pack.buffer, pack.byteOffset).getUint32(OBJECT_COUNT_OFFSET);
   if (objectCount === 0) return [];

@@ -1,4 +1,4 @@
-import { strFromU8, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
 import * as git from 'isomorphic-git';
 
 import { AppError } from '../../errors/AppError';
@@ -8,7 +8,12 @@ import type { GitAuthor, GitRemote } from '../GitClient';
 import { createGitFileSystem } from './createGitFileSystem';
 import { type FileTree, REGULAR_FILE_MODE, type TreeFile } from './FileTree';
 import type { GitWorker } from '../GitWorker';
-import { addObjectHeader, getLooseObjectPath, type LooseObject } from './looseObjects';
+import {
+  addObjectHeader,
+  extractObjectContent,
+  getLooseObjectPath,
+  type LooseObject,
+} from './looseObjects';
 
 export const REMOTE_NAME = 'origin';
 const REMOTE_URL_KEY = `remote.${REMOTE_NAME}.url`;
@@ -97,13 +102,7 @@ export class Repository {
     const { isCompressed, bytes } = await this.readStoredObject(oid);
     if (!isCompressed) return bytes;
     const blob = await this.worker.decompress(bytes);
-    if ((await this.worker.computeSha1(blob)) !== oid)
-      throw new Error(`The content of Git object ${oid} does not match its id`);
-    return blob.subarray(blob.indexOf(0) + 1);
-  }
-
-  async readText(file: TreeFile): Promise<string> {
-    return strFromU8(await this.readBytes(file));
+    return extractObjectContent(blob, await this.worker.computeSha1(blob), oid);
   }
 
   async writeFile(content: Uint8Array | string, mode = REGULAR_FILE_MODE): Promise<TreeFile> {

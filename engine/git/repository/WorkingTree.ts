@@ -89,13 +89,8 @@ export class WorkingTree {
     const incomingPaths = listChangedPaths(currentFiles, targetFiles).filter(
       (path) => workingFiles.get(path)?.oid !== targetFiles.get(path)?.oid,
     );
-    if (
-      uncommittedPaths.some((path) =>
-        incomingPaths.some((incomingPath) => doPathsOverlap(path, incomingPath)),
-      )
-    ) {
+    if (doPathsOverlap(uncommittedPaths, incomingPaths))
       throw new AppError('git.uncommittedChanges');
-    }
     await this.restoreFiles(targetFiles, incomingPaths, head);
   }
 
@@ -156,10 +151,18 @@ export class WorkingTree {
   }
 }
 
-/** Whether the paths name the same file, or one lies inside the other. Phones ignore case. */
-function doPathsOverlap(firstPath: string, secondPath: string): boolean {
-  const [first, second] = [firstPath, secondPath].map((path) => `${path.toLowerCase()}/`);
-  return first.startsWith(second) || second.startsWith(first);
+/** Whether one of `paths` is in `rootPaths` or lies inside one of them. Phones ignore case. */
+function isAnyPathWithin(paths: readonly string[], rootPaths: readonly string[]): boolean {
+  const roots = new Set(rootPaths.map((path) => path.toLowerCase()));
+  return paths.some((path) => {
+    for (let current = path.toLowerCase(); current !== ''; current = getParentPath(current))
+      if (roots.has(current)) return true;
+    return false;
+  });
+}
+
+function doPathsOverlap(firstPaths: readonly string[], secondPaths: readonly string[]): boolean {
+  return isAnyPathWithin(firstPaths, secondPaths) || isAnyPathWithin(secondPaths, firstPaths);
 }
 
 function listRefOperations({ branch, oid }: BranchHead): FileOperation[] {

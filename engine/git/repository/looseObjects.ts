@@ -16,3 +16,9 @@ export function getLooseObjectPath(oid: string): string {
 export function addObjectHeader(type: string, content: Uint8Array): Uint8Array {
   return concatBytes(strToU8(`${type} ${content.length}\0`), content);
 }
+
+/** The inverse of `addObjectHeader`. Throws unless `digest`, the SHA-1 of `object`, equals `oid`. */
+export function extractObjectContent(object: Uint8Array, digest: string, oid: string): Uint8Array {
+  if (digest !== oid) throw new Error(`The content of Git object ${oid} does not match its id`);
+  return object.subarray(object.indexOf(0) + 1);
+}

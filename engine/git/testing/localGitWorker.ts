@@ -3,8 +3,10 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { unzlibSync, zlibSync } from 'fflate';
 
 import { createFileDiff } from '../diff/createFileDiff';
+import { mergeAssets } from '../merge/mergeAssets';
 import { mergeContents } from '../merge/mergeContents';
-import { createPack, unpackResponse } from '../pack/packfiles';
+import { inflateBlob } from '../pack/blobs';
+import { createPack, unpackObjects, unpackResponse } from '../pack/packfiles';
 
 /** Runs the steps on the calling thread, with the libraries of the worker page. */
 export const localGitWorker = {
@@ -12,7 +14,10 @@ export const localGitWorker = {
   compress: async (bytes) => zlibSync(bytes),
   decompress: async (bytes) => unzlibSync(bytes),
   createPack,
+  unpackObjects,
   unpackResponse,
   mergeContents: async (request) => mergeContents(request),
-  createFileDiff: async (path, before, after) => createFileDiff(path, before, after),
+  mergeAssets: async (request) => mergeAssets(request),
+  createFileDiff: async (path, before, after) =>
+    createFileDiff(path, before && inflateBlob(before), after),
 };

@@ -1,6 +1,7 @@
 import { MemoryFileSystem } from '@glowsmith/engine/files/testing/MemoryFileSystem';
 import { localGitWorker } from '@glowsmith/engine/git/testing/localGitWorker';
 import { Buffer } from 'buffer';
+import { strFromU8 } from 'fflate';
 
 const AUTHOR = { name: 'Zoë', email: 'zoe@example.com' };
 
@@ -22,5 +23,5 @@ export async function run() {
     theirs: await commitScript('a\nb\nя\n'),
   };
   const [[path, file]] = (await mergeTrees(repository, localGitWorker, trees, new Map())).files;
-  return { path, oid: file.oid, text: await repository.readText(file) };
+  return { path, oid: file.oid, text: strFromU8(await repository.readBytes(file)) };
 }

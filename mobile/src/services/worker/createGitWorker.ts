@@ -14,8 +14,10 @@ export function createGitWorker(
     compress: (content) => runTask('compressGitObject', { content }),
     decompress: (content) => runTask('decompressGitObject', { content }),
     createPack: (objects) => runTask('createGitPack', { objects }),
+    unpackObjects: (pack) => runTask('unpackGitObjects', { pack }),
     unpackResponse: (response) => runTask('unpackGitResponse', { response }),
     mergeContents: (request) => runTask('mergeFileContents', request),
+    mergeAssets: (request) => runTask('mergeGitAssets', request),
     createFileDiff: (path, before, after) => runTask('createFileDiff', { path, before, after }),
   };
 }
