@@ -4,6 +4,7 @@ import { listDescendants } from '@glowsmith/engine/project/elementTree';
 import { ProjectHistory } from '@glowsmith/engine/project/ProjectHistory';
 import type { Page } from '@playwright/test';
 
+import { sceneMessages } from '../../mobile/src/locales/scene';
 import type { SeededProject } from './app';
 import { getButton } from './app';
 import { expect } from './fixtures';
@@ -18,7 +19,7 @@ const COLLAPSED_SHEET_HEIGHT = 68;
 const HALF_SHEET_TOP = 430;
 
 export function getCanvas(page: Page) {
-  return page.getByRole('img', { name: /Scene canvas|Zone de la scène|لوحة المشهد/ });
+  return page.getByRole('img', { name: new RegExp(Object.values(sceneMessages.canvas).join('|')) });
 }
 
 /** Returns the view that the canvas has when `project` has just opened in portrait. */

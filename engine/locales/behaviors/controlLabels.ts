@@ -214,7 +214,7 @@ export const controlLabelMessages = defineMessages({
     es: 'Etiqueta que bloquea',
     fr: 'Étiquette bloquante',
     pt: 'Etiqueta que bloqueia',
-    ru: 'Метка преград',
+    ru: 'Тег преград',
     ar: 'وسم الحواجز',
   },
   'property.pushableTag': {
@@ -222,7 +222,7 @@ export const controlLabelMessages = defineMessages({
     es: 'Etiqueta empujable',
     fr: 'Étiquette poussable',
     pt: 'Etiqueta empurrável',
-    ru: 'Метка ящиков',
+    ru: 'Тег ящиков',
     ar: 'وسم ما يُدفع',
   },
   'property.laneCount': {
@@ -296,7 +296,7 @@ export const controlLabelMessages = defineMessages({
     es: 'Etiqueta de destino',
     fr: 'Étiquette de dépôt',
     pt: 'Etiqueta de destino',
-    ru: 'Метка цели',
+    ru: 'Тег цели',
     ar: 'وسم الإفلات',
   },
   'property.returnOnMiss': {
@@ -432,7 +432,7 @@ export const controlLabelMessages = defineMessages({
     es: 'Rebota en etiqueta',
     fr: 'Rebondit sur l’étiquette',
     pt: 'Quica na etiqueta',
-    ru: 'Отскок от метки',
+    ru: 'Отскок от тега',
     ar: 'يرتد عن الوسم',
   },
   'property.property': {
@@ -617,7 +617,7 @@ export const controlLabelMessages = defineMessages({
     es: 'Etiqueta objetivo',
     fr: 'Étiquette cible',
     pt: 'Etiqueta do alvo',
-    ru: 'Метка цели',
+    ru: 'Тег цели',
     ar: 'وسم الهدف',
   },
   'property.steeringMode': {
@@ -641,7 +641,7 @@ export const controlLabelMessages = defineMessages({
     es: 'Etiqueta de obstáculo',
     fr: 'Étiquette d’obstacle',
     pt: 'Etiqueta de obstáculo',
-    ru: 'Метка препятствий',
+    ru: 'Тег препятствий',
     ar: 'وسم العوائق',
   },
   'property.repathInterval': {

@@ -271,7 +271,7 @@ export const ruleLabelMessages = defineMessages({
     es: 'Etiqueta que la activa',
     fr: 'Étiquette déclencheuse',
     pt: 'Etiqueta que aciona',
-    ru: 'Срабатывает на метку',
+    ru: 'Срабатывает на тег',
     ar: 'الوسم المشغِّل',
   },
   'property.climbSpeed': {
@@ -392,7 +392,7 @@ export const ruleLabelMessages = defineMessages({
     es: 'Etiqueta del jugador',
     fr: 'Étiquette du joueur',
     pt: 'Etiqueta do jogador',
-    ru: 'Метка игрока',
+    ru: 'Тег игрока',
     ar: 'وسم اللاعب',
   },
   'property.activeAnimation': {

@@ -1,7 +1,7 @@
 import { defineMessages } from '../../i18n/messages';
 
 export const pillMessages = defineMessages({
-  self: { en: 'me', es: 'yo', fr: 'moi', pt: 'eu', ru: 'я', ar: 'أنا' },
+  self: { en: 'me', es: 'este', fr: 'moi', pt: 'este', ru: 'этот', ar: 'أنا' },
   true: { en: 'true', es: 'verdadero', fr: 'vrai', pt: 'verdadeiro', ru: 'истина', ar: 'صحيح' },
   false: { en: 'false', es: 'falso', fr: 'faux', pt: 'falso', ru: 'ложь', ar: 'خطأ' },
   nothing: { en: 'nothing', es: 'nada', fr: 'rien', pt: 'nada', ru: 'ничего', ar: 'لا شيء' },

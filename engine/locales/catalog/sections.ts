@@ -25,7 +25,7 @@ export const sectionMessages = defineMessages({
     en: 'Tile map',
     es: 'Mapa de casillas',
     fr: 'Carte de tuiles',
-    pt: 'Mapa de blocos',
+    pt: 'Mapa de tiles',
     ru: 'Карта тайлов',
     ar: 'خريطة بلاطات',
   },

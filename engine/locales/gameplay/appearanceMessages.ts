@@ -229,7 +229,7 @@ export const appearanceMessages = defineMessages({
     en: 'tint of %{element}',
     es: 'tinte de %{element}',
     fr: 'teinte de %{element}',
-    pt: 'tinta de %{element}',
+    pt: 'tonalidade de %{element}',
     ru: 'цвет %{element}',
     ar: 'لون %{element}',
   },

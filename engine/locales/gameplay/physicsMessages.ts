@@ -286,7 +286,7 @@ export const physicsMessages = defineMessages({
     es: 'Verdadero si toca un cuerpo con la etiqueta.',
     fr: 'Vrai s’il touche un corps portant l’étiquette.',
     pt: 'Verdadeiro se toca um corpo com a etiqueta.',
-    ru: 'Истина, если он касается тела с меткой.',
+    ru: 'Истина, если он касается тела с тегом.',
     ar: 'صحيح إذا لمس جسمًا يحمل الوسم.',
   },
   raycast: {

@@ -232,7 +232,7 @@ export const assetImportMessages = defineMessages({
     es: 'Usar icono',
     fr: 'Utiliser l’icône',
     pt: 'Usar ícone',
-    ru: 'Выбрать значок',
+    ru: 'Выбрать',
     ar: 'استخدام الأيقونة',
   },
   saveToFiles: {

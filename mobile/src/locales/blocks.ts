@@ -427,7 +427,7 @@ export const blockEditorMessages = defineMessages({
     es: 'Añadir sensor',
     fr: 'Ajouter un capteur',
     pt: 'Adicionar sensor',
-    ru: 'Добавить датчик',
+    ru: 'Добавить сенсор',
     ar: 'إضافة مستشعر',
   },
   addBody: {

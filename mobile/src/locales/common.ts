@@ -85,7 +85,7 @@ export const commonMessages = defineMessages({
   },
   open: { en: 'Open', es: 'Abrir', fr: 'Ouvrir', pt: 'Abrir', ru: 'Открыть', ar: 'فتح' },
   paste: { en: 'Paste', es: 'Pegar', fr: 'Coller', pt: 'Colar', ru: 'Вставить', ar: 'لصق' },
-  redo: { en: 'Redo', es: 'Rehacer', fr: 'Rétablir', pt: 'Refazer', ru: 'Повторить', ar: 'إعادة' },
+  redo: { en: 'Redo', es: 'Rehacer', fr: 'Rétablir', pt: 'Refazer', ru: 'Вернуть', ar: 'إعادة' },
   remove: { en: 'Remove', es: 'Quitar', fr: 'Retirer', pt: 'Remover', ru: 'Убрать', ar: 'إزالة' },
   rename: {
     en: 'Rename',

@@ -351,7 +351,7 @@ export const gitMessages = defineMessages({
     ar: 'لم يُحل',
   },
   mine: { en: 'Mine', es: 'Mío', fr: 'Ma version', pt: 'Meu', ru: 'Моё', ar: 'نسختي' },
-  theirs: { en: 'Theirs', es: 'Suyo', fr: 'Leur version', pt: 'Deles', ru: 'Их', ar: 'نسختهم' },
+  theirs: { en: 'Theirs', es: 'Suyo', fr: 'Leur version', pt: 'Deles', ru: 'Чужое', ar: 'نسختهم' },
   edited: {
     en: 'Edited',
     es: 'Editado',
@@ -373,7 +373,7 @@ export const gitMessages = defineMessages({
     es: 'Conservar el suyo',
     fr: 'Garder la leur',
     pt: 'Manter o deles',
-    ru: 'Оставить их',
+    ru: 'Оставить чужое',
     ar: 'إبقاء نسختهم',
   },
   editText: {

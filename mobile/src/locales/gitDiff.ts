@@ -28,7 +28,7 @@ export const gitDiffMessages = defineMessages({
   },
   blocks: {
     en: 'Custom block',
-    es: 'Bloque propio',
+    es: 'Bloque personalizado',
     fr: 'Bloc personnalisé',
     pt: 'Bloco personalizado',
     ru: 'Свой блок',
@@ -75,10 +75,10 @@ export const gitDiffMessages = defineMessages({
   },
   'key.chunks': {
     en: 'Tiles',
-    es: 'Mosaicos',
+    es: 'Casillas',
     fr: 'Tuiles',
     pt: 'Tiles',
-    ru: 'Плитки',
+    ru: 'Тайлы',
     ar: 'البلاطات',
   },
   'key.contentHash': {

@@ -145,7 +145,7 @@ export const inspectorMessages = defineMessages({
     en: 'Paint tiles',
     es: 'Pintar casillas',
     fr: 'Peindre des tuiles',
-    pt: 'Pintar blocos',
+    pt: 'Pintar tiles',
     ru: 'Рисовать тайлами',
     ar: 'رسم البلاطات',
   },

@@ -319,7 +319,14 @@ export const interfaceMessages = defineMessages({
     ru: 'Заполнение шкалы',
     ar: 'الشريط الممتلئ',
   },
-  'surface.knob': { en: 'Knob', es: 'Pomo', fr: 'Poignée', pt: 'Pino', ru: 'Ручка', ar: 'المقبض' },
+  'surface.knob': {
+    en: 'Knob',
+    es: 'Tirador',
+    fr: 'Poignée',
+    pt: 'Pino',
+    ru: 'Ручка',
+    ar: 'المقبض',
+  },
   sampleItems: {
     en: 'Easy\nNormal\nHard',
     es: 'Fácil\nNormal\nDifícil',

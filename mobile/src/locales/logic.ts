@@ -7,7 +7,7 @@ export const logicMessages = defineMessages({
     es: 'Ver en %{language}',
     fr: 'Voir en %{language}',
     pt: 'Ver em %{language}',
-    ru: 'Как %{language}',
+    ru: 'Код %{language}',
     ar: 'عرض %{language}',
   },
   variables: {

@@ -22,7 +22,7 @@ export const newProjectMessages = defineMessages({
     es: 'Dimensión',
     fr: 'Dimension',
     pt: 'Dimensão',
-    ru: 'Измерение',
+    ru: 'Графика',
     ar: 'الأبعاد',
   },
   scriptMode: {

@@ -71,7 +71,7 @@ export const soundMakerMessages = defineMessages({
   },
   p_freq_ramp: {
     en: 'Slide',
-    es: 'Desliz',
+    es: 'Barrido',
     fr: 'Glissé',
     pt: 'Deslize',
     ru: 'Скольжение',
@@ -112,7 +112,7 @@ export const soundMakerMessages = defineMessages({
   },
   p_env_sustain: {
     en: 'Hold',
-    es: 'Sostén',
+    es: 'Sostenido',
     fr: 'Tenue',
     pt: 'Sustentação',
     ru: 'Удержание',
