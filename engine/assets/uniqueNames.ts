@@ -8,8 +8,13 @@ export function findUnusedName(name: string, isTaken: (candidate: string) => boo
 /** Numbers the repeated entries of `names`, and keeps the first of each as it is. */
 export function makeNamesUnique(names: readonly string[]): string[] {
   const usedNames = new Set<string>();
+  // Counting from 2 for each repetition would take quadratic time.
+  const nextNumberByName = new Map<string, number>();
   return names.map((name) => {
-    const uniqueName = findUnusedName(name, (candidate) => usedNames.has(candidate));
+    let uniqueName = name;
+    let number = nextNumberByName.get(name) ?? 2;
+    while (usedNames.has(uniqueName)) uniqueName = `${name} ${number++}`;
+    nextNumberByName.set(name, number);
     usedNames.add(uniqueName);
     return uniqueName;
   });

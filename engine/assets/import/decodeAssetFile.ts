@@ -1,6 +1,7 @@
 import { AppError } from '../../errors/AppError';
 import { getExtension, getFileStem } from '../../files/paths';
 import type { SheetClip, SheetFrame } from '../../project/records/asset';
+import { runInSlices, yieldToEventLoop } from '../../tasks/steps';
 import type { ImportableType } from '../assetFormats';
 import { findImportableType } from '../assetFormats';
 import { checkFileSize, MAX_ASSET_SIZE_BYTES } from '../assetLimits';
@@ -15,7 +16,6 @@ import type {
   ModelSummary,
 } from '../models/modelConversion';
 import { readGlbChunks } from '../models/readGlbContainer';
-import { parseJsonBytes } from '../parseJsonBytes';
 import { readSheetClips } from '../sheets/readSheetClips';
 import { readSheetFrames } from '../sheets/readSheetFrames';
 import type { SheetFile } from '../sheets/sheetFileSchema';
@@ -117,7 +117,8 @@ export async function decodeAssetFile<Image extends ImageSize>(
     case 'glb':
       return { type, extension: 'glb', ...(await decodeModel(bytes, converter, resolver)) };
     case 'animation': {
-      const sheet = parseSheetFile(parseJsonBytes(bytes));
+      const sheet = await runInSlices(parseSheetFile(bytes));
+      await yieldToEventLoop();
       const clips = readSheetClips(sheet);
       const image = await resolver.resolveSheetImage(getSheetImagePath(sheet, file.path));
       return { type, extension: 'json', image, frames: readSheetFrames(sheet, image), clips };

@@ -52,6 +52,7 @@ export async function importFiles(
     throwIfCancelled(options.signal);
     await batch.prepareFile(file).catch((error: unknown) => failures.push({ file, error }));
   }
+  await yieldToEventLoop();
   throwIfCancelled(options.signal);
 
   // A model's `.bin` file is no asset, and no mistake either.

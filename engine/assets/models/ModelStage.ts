@@ -9,6 +9,7 @@ import {
   LineBasicMaterial,
   LineSegments,
   MathUtils,
+  Mesh,
   PerspectiveCamera,
   Scene,
   SphereGeometry,
@@ -17,9 +18,10 @@ import {
 
 import { createSceneRecord } from '../../project/createProject';
 import type { ColliderShape } from '../../project/records/asset';
+import { bakeModel } from '../../render/3d/bakeModel';
 import { Environment3d } from '../../render/3d/Environment3d';
-import type { Model } from '../../render/3d/loadModel';
-import { disposeModel } from '../../render/3d/loadModel';
+import type { ImageDecoder, Model } from '../../render/3d/loadModel';
+import { disposeModel, listMeshes, loadModel } from '../../render/3d/loadModel';
 import { ModelAnimator } from '../../render/3d/ModelAnimator';
 import { readNodeMatrix } from '../../render/3d/ModelCopy';
 import type { ModelBounds } from './modelConversion';
@@ -27,6 +29,8 @@ import type { ModelBounds } from './modelConversion';
 const FIELD_OF_VIEW_DEGREES = 30;
 const GRID_SIZE = 3;
 const GRID_DIVISION_COUNT = 12;
+/** A model without clips that has more meshes is baked, because each mesh takes a draw call in each frame. */
+const MAX_UNBAKED_MESH_COUNT = 64;
 
 /** Angles are in degrees. At zoom 1 the model's bounding sphere fills the view. */
 export interface OrbitView {
@@ -62,6 +66,18 @@ export class ModelStage {
   private readonly size: Vector3;
   private helpers: LineSegments<BufferGeometry, LineBasicMaterial>[] = [];
 
+  /** `bytes` is a plain GLB file. The caller disposes the stage. */
+  static async load(
+    bytes: Uint8Array,
+    bounds: ModelBounds,
+    decodeImage: ImageDecoder,
+  ): Promise<ModelStage> {
+    const model = await loadModel(bytes, decodeImage);
+    const needsBaking =
+      model.clips.length === 0 && listMeshes(model.root).length > MAX_UNBAKED_MESH_COUNT;
+    return new ModelStage(needsBaking ? await bakeModel(model) : model, bounds);
+  }
+
   constructor(
     private readonly model: Model,
     { min, max }: ModelBounds,
@@ -76,7 +92,10 @@ export class ModelStage {
 
     const scale = 2 / (new Vector3().copy(max).distanceTo(min) || 1);
     this.size = new Vector3().subVectors(max, min).multiplyScalar(scale);
-    const holder = new Group().add(model.root);
+    const holder = new Group();
+    if (model.parts)
+      for (const { geometry, material } of model.parts) holder.add(new Mesh(geometry, material));
+    else holder.add(model.root);
     holder.scale.setScalar(scale);
     holder.position.addVectors(min, max).multiplyScalar(-scale / 2);
     this.scene.add(holder);

@@ -1,8 +1,8 @@
+import { runInSlices } from '../../tasks/steps';
 import { findImportableType } from '../assetFormats';
 import { getSheetImagePath, readSourceFile } from '../import/decodeAssetFile';
 import { findDependencies } from '../import/findDependencies';
 import type { SourceFile } from '../import/SourceFile';
-import { parseJsonBytes } from '../parseJsonBytes';
 import { parseSheetFile } from '../sheets/sheetFileSchema';
 import type { ResourcePack } from './readResourcePack';
 
@@ -10,7 +10,7 @@ async function findSheetImage(
   pack: ResourcePack,
   sheetFile: SourceFile,
 ): Promise<SourceFile | undefined> {
-  const sheet = parseSheetFile(parseJsonBytes(await readSourceFile(sheetFile)));
+  const sheet = await runInSlices(parseSheetFile(await readSourceFile(sheetFile)));
   return findDependencies(
     pack.entryFiles,
     sheetFile.path,

@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 import { AppError } from '../../errors/AppError';
 import { sheetClipSchema } from '../../project/records/asset';
+import type { Steps } from '../../tasks/steps';
+import { mapInSteps } from '../../tasks/steps';
 import { MAX_SHEET_FRAME_COUNT } from '../assetLimits';
+import { parseJsonBytesInSteps } from '../parseJsonBytesInSteps';
 
 const lengthSchema = z.number().min(0);
 const sizeSchema = z.object({ w: lengthSchema, h: lengthSchema });
@@ -16,7 +19,7 @@ const frameSchema = z.object({
   duration: lengthSchema.nullish(),
 });
 
-const frameListSchema = z.array(frameSchema.extend({ filename: z.coerce.string().default('') }));
+const namedFrameSchema = frameSchema.extend({ filename: z.coerce.string().default('') });
 
 const tagSchema = z.object({
   name: z.string(),
@@ -41,7 +44,7 @@ const sheetFieldsSchema = z.object({
 });
 
 export type SheetFile = z.infer<typeof sheetFieldsSchema> & {
-  frames: z.infer<typeof frameListSchema>;
+  frames: z.infer<typeof namedFrameSchema>[];
 };
 
 function isObject(value: unknown): value is Record<string, unknown> {
@@ -75,8 +78,9 @@ function listHashEntries(frames: Record<string, unknown>): [string, unknown][] {
 }
 
 /** Validates an Aseprite or TexturePacker export, and returns its frames in the array form. */
-export function parseSheetFile(json: unknown): SheetFile {
-  const sheet = unwrapTextureList(json);
+export function* parseSheetFile(bytes: Uint8Array): Steps<SheetFile> {
+  const sheet = unwrapTextureList(yield* parseJsonBytesInSteps(bytes));
+  yield;
   if (!isObject(sheet) || !isObject(sheet.frames)) throw new AppError('assets.notAnimation');
   const frameCount = Object.keys(sheet.frames).length;
   if (frameCount === 0) throw new AppError('assets.invalidAnimation', { location: 'frames' });
@@ -84,8 +88,10 @@ export function parseSheetFile(json: unknown): SheetFile {
     throw new AppError('assets.tooManyFrames', { limit: MAX_SHEET_FRAME_COUNT });
 
   const frames = Array.isArray(sheet.frames)
-    ? parseAt(frameListSchema, sheet.frames, ['frames'])
-    : listHashEntries(sheet.frames).map(([filename, frame]) => ({
+    ? yield* mapInSteps(sheet.frames, (frame, index) =>
+        parseAt(namedFrameSchema, frame, ['frames', String(index)]),
+      )
+    : yield* mapInSteps(listHashEntries(sheet.frames), ([filename, frame]) => ({
         filename,
         ...parseAt(frameSchema, frame, ['frames', filename]),
       }));

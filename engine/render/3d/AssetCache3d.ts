@@ -18,6 +18,7 @@ import type {
   TextureSource,
 } from '../2d/textureSources';
 import { PLACEHOLDER_TEXTURE } from '../2d/textureSources';
+import { bakeModel } from './bakeModel';
 import type { ImageDecoder, Model } from './loadModel';
 import { createRgbaTexture, disposeModel, loadModel } from './loadModel';
 
@@ -107,7 +108,9 @@ export class AssetCache3d {
   private getModelEntry(asset: FileAsset): Entry<Model> {
     return (
       this.models.get(asset.contentHash) ??
-      this.addEntry(this.models, asset, (bytes) => loadModel(bytes, this.resources.decodeImage))
+      this.addEntry(this.models, asset, (bytes) =>
+        loadModel(bytes, this.resources.decodeImage).then(bakeModel),
+      )
     );
   }
 

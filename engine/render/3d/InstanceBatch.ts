@@ -3,7 +3,7 @@ import { DynamicDrawUsage, InstancedBufferAttribute, InstancedMesh } from 'three
 
 import type { Matrix4 } from '../../math/matrix4';
 import { MATRIX_LENGTH } from '../../math/matrix4';
-import type { ModelPart } from './modelGeometry';
+import type { ModelPart } from './loadModel';
 
 const INITIAL_CAPACITY = 16;
 

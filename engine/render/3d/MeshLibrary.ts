@@ -20,8 +20,6 @@ import { LOADING } from './AssetCache3d';
 import { InstanceBatch } from './InstanceBatch';
 import type { Model } from './loadModel';
 import { disposeModel } from './loadModel';
-import type { ModelPart } from './modelGeometry';
-import { createModelParts, isInstanceable } from './modelGeometry';
 import { setHexColor } from './setHexColor';
 
 type MeshProps = ElementProps<'mesh'>;
@@ -34,7 +32,6 @@ export interface MeshTemplate {
   readonly ownsModel: boolean;
   readonly shadows: { castShadow: boolean; receiveShadow: boolean };
   batch: InstanceBatch | null;
-  parts: ModelPart[];
   userCount: number;
 }
 
@@ -72,7 +69,13 @@ function createPrimitiveModel(props: MeshProps, texture: Texture | null): Model 
     side,
   });
   setHexColor(material.emissive, props.emissive);
-  return { root: new Mesh(geometry, addAmbientReflection(material)), clips: [], lights: [] };
+  addAmbientReflection(material);
+  return {
+    root: new Mesh(geometry, material),
+    clips: [],
+    lights: [],
+    parts: [{ geometry, material }],
+  };
 }
 
 /** Creates and shares the templates of one scene. A missing model or texture gives a chequered placeholder. */
@@ -106,10 +109,7 @@ export class MeshLibrary {
   }
 
   getBatch(template: MeshTemplate): InstanceBatch {
-    if (!template.batch) {
-      template.parts = createModelParts(template.model);
-      template.batch = new InstanceBatch(this.parent, template.parts, template.shadows);
-    }
+    template.batch ??= new InstanceBatch(this.parent, template.model.parts ?? [], template.shadows);
     return template.batch;
   }
 
@@ -137,11 +137,10 @@ export class MeshLibrary {
     return {
       key,
       model,
-      isInstanceable: isInstanceable(model),
+      isInstanceable: model.parts !== null,
       ownsModel: !loadedModel,
       shadows,
       batch: null,
-      parts: [],
       userCount: 0,
     };
   }
@@ -156,7 +155,6 @@ export class MeshLibrary {
 
   private disposeTemplate(template: MeshTemplate): void {
     template.batch?.removeMeshes();
-    for (const { geometry } of template.parts) geometry.dispose();
     if (template.ownsModel) disposeModel(template.model);
     this.templates.delete(template.key);
     this.unusedTemplates.delete(template);

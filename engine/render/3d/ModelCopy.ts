@@ -29,7 +29,7 @@ export function readNodeMatrix(holder: Object3D, nodeName: string, target: Float
 /** A model with its own nodes and materials, for an element that cannot be drawn as an instance. */
 export class ModelCopy {
   readonly object = new Group();
-  private readonly materials: { original: ColoredMaterial; copy: ColoredMaterial }[] = [];
+  private readonly materialCopies = new Map<ColoredMaterial, ColoredMaterial>();
   private readonly animator: ModelAnimator;
 
   constructor({ root, clips }: Model, shadows: { castShadow: boolean; receiveShadow: boolean }) {
@@ -45,7 +45,7 @@ export class ModelCopy {
   }
 
   setTint(tint: Color, opacity: number): void {
-    for (const { original, copy } of this.materials) {
+    for (const [original, copy] of this.materialCopies) {
       const isTransparent = original.transparent || opacity < 1;
       if (copy.transparent !== isTransparent) copy.needsUpdate = true;
       copy.transparent = isTransparent;
@@ -66,15 +66,14 @@ export class ModelCopy {
 
   dispose(): void {
     this.object.removeFromParent();
-    for (const { copy } of this.materials) copy.dispose();
+    for (const copy of this.materialCopies.values()) copy.dispose();
     for (const mesh of listMeshes(this.object)) (mesh as Partial<SkinnedMesh>).skeleton?.dispose();
   }
 
   private copyMaterial(material: Material): Material {
     const original = material as ColoredMaterial;
-    const copy = this.materials.find((entry) => entry.original === original)?.copy;
-    if (copy) return copy;
-    this.materials.push({ original, copy: addAmbientReflection(original.clone()) });
-    return this.materials.at(-1)!.copy;
+    const copy = this.materialCopies.get(original) ?? addAmbientReflection(original.clone());
+    this.materialCopies.set(original, copy);
+    return copy;
   }
 }

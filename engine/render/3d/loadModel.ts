@@ -1,4 +1,12 @@
-import type { AnimationClip, Material, Object3D, Texture, TextureFilter, Wrapping } from 'three';
+import type {
+  AnimationClip,
+  BufferGeometry,
+  Material,
+  Object3D,
+  Texture,
+  TextureFilter,
+  Wrapping,
+} from 'three';
 import {
   ClampToEdgeWrapping,
   DataTexture,
@@ -9,12 +17,22 @@ import {
   MirroredRepeatWrapping,
   NearestFilter,
   RepeatWrapping,
+  SkinnedMesh,
+  Sphere,
+  Vector3,
 } from 'three';
 import type { GLTFLoaderPlugin, GLTFParser } from 'three/addons/loaders/GLTFLoader.js';
 import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
 
+import { parseJsonBytesInSteps } from '../../assets/parseJsonBytesInSteps';
+import { readGlbChunks } from '../../assets/models/readGlbContainer';
+import type { SliceLimiter } from '../../tasks/createSliceLimiter';
+import { createSliceLimiter } from '../../tasks/createSliceLimiter';
+import type { Steps } from '../../tasks/steps';
+import { runInSlices } from '../../tasks/steps';
 import type { RgbaImage } from '../2d/textureSources';
 import { addAmbientReflection } from './ambientReflection';
+import { IncrementalLoadingPlugin } from './IncrementalLoadingPlugin';
 import type { ModelLight } from './modelLights';
 import { extractModelLights } from './modelLights';
 
@@ -24,10 +42,18 @@ import { extractModelLights } from './modelLights';
  */
 export type ImageDecoder = (bytes: Uint8Array, isModelTexture?: boolean) => Promise<Texture>;
 
+/** Triangles of one material, in the model's space and rest pose. */
+export interface ModelPart {
+  geometry: BufferGeometry;
+  material: Material | Material[];
+}
+
 export interface Model {
   root: Object3D;
   clips: AnimationClip[];
   lights: ModelLight[];
+  /** Null before `bakeModel`, and if copies of the model cannot be drawn as instances. */
+  parts: ModelPart[] | null;
 }
 
 const GLTF_NEAREST = 9728;
@@ -40,6 +66,7 @@ const GLASS_OPACITY = 0.35;
 /** The linear grey and the roughness of a primitive that has no material. */
 const DEFAULT_SHADE = 0.6;
 const DEFAULT_ROUGHNESS = 0.8;
+const SKINNED_VERTICES_PER_STEP = 128;
 
 export function createRgbaTexture({ rgba, width, height }: RgbaImage): Texture {
   const texture = new DataTexture(rgba, width, height);
@@ -55,24 +82,44 @@ export function listMeshes(root: Object3D): Mesh[] {
   return root.getObjectsByProperty('isMesh', true).filter((object) => object instanceof Mesh);
 }
 
+/** Copies each buffer view out of the file. GLTFLoader would first copy the whole binary chunk. */
+function createBufferPlugin({ json }: GLTFParser, binaryChunk?: Uint8Array): GLTFLoaderPlugin {
+  function loadBufferView(viewIndex: number): Promise<ArrayBuffer> | null {
+    const { buffer, byteOffset = 0, byteLength } = json.bufferViews[viewIndex];
+    if (!binaryChunk || json.buffers[buffer].uri !== undefined) return null;
+    const copy = new Uint8Array(binaryChunk.subarray(byteOffset, byteOffset + byteLength));
+    return Promise.resolve(copy.buffer);
+  }
+  return { name: 'binary_chunk', loadBufferView };
+}
+
 /** GLTFLoader's own image loading needs Blob URLs, which Hermes lacks. */
-function createTexturePlugin(parser: GLTFParser, decodeImage: ImageDecoder): GLTFLoaderPlugin {
+function createTexturePlugin(
+  parser: GLTFParser,
+  decodeImage: ImageDecoder,
+  limitSlice: SliceLimiter,
+): GLTFLoaderPlugin {
   const images = new Map<number, Promise<Texture>>();
-  async function decodeSource(imageIndex: number): Promise<Texture> {
-    return decodeImage(
-      new Uint8Array(
-        await parser.getDependency('bufferView', parser.json.images[imageIndex].bufferView),
-      ),
-      true,
-    );
+  let decodingStart: Promise<void> | undefined;
+  /** The editor decodes during the call, and the player in parallel after it. */
+  async function startDecoding(): Promise<void> {
+    for (const [imageIndex, { bufferView }] of (parser.json.images ?? []).entries()) {
+      // An image outside the file is never fetched.
+      if (bufferView === undefined) continue;
+      await limitSlice();
+      const bytes = new Uint8Array(await parser.getDependency('bufferView', bufferView));
+      const image = decodeImage(bytes, true);
+      // `loadTexture` reports the failure if a material uses the image.
+      image.catch(() => undefined);
+      images.set(imageIndex, image);
+    }
   }
   async function loadTexture(textureIndex: number): Promise<Texture | null> {
     const definition = parser.json.textures[textureIndex];
     const imageIndex = definition.extensions?.EXT_texture_webp?.source ?? definition.source;
-    // An image outside the file is never fetched.
-    if (parser.json.images?.[imageIndex]?.bufferView === undefined) return null;
-    if (!images.has(imageIndex)) images.set(imageIndex, decodeSource(imageIndex));
-    const texture = (await images.get(imageIndex)!).clone();
+    await (decodingStart ??= startDecoding());
+    const texture = (await images.get(imageIndex))?.clone();
+    if (!texture) return null;
     const sampler = parser.json.samplers?.[definition.sampler] ?? {};
     const minFilter: TextureFilter =
       sampler.minFilter === GLTF_NEAREST ? NearestFilter : LinearMipmapLinearFilter;
@@ -123,28 +170,51 @@ function adaptMaterial(material: Material): void {
   }
 }
 
-/** Parses an imported GLB without a DOM. */
-export async function loadModel(bytes: Uint8Array, decodeImage: ImageDecoder): Promise<Model> {
-  const loader = new GLTFLoader()
-    .register((parser) => createTexturePlugin(parser, decodeImage))
-    .register(createDefaultMaterialPlugin);
-  const { scene: root, animations: clips } = await loader.parseAsync(
-    new Uint8Array(bytes).buffer,
-    '',
-  );
+/** three.js would otherwise skin every vertex for this during the first frame of each copy. */
+function* computeSkinnedBounds(mesh: SkinnedMesh): Steps {
+  const sphere = new Sphere();
+  const vertex = new Vector3();
+  for (let index = 0; index < mesh.geometry.attributes.position.count; index += 1) {
+    sphere.expandByPoint(mesh.getVertexPosition(index, vertex));
+    if (index % SKINNED_VERTICES_PER_STEP === 0) yield;
+  }
+  mesh.boundingSphere = sphere;
+}
+
+function* createModel(root: Object3D, clips: AnimationClip[]): Steps<Model> {
   // A clip addresses an unnamed node by its uuid, which a copy of the model does not keep.
   root.traverse((node) => (node.name ||= node.uuid));
   for (const mesh of listMeshes(root)) {
+    yield;
     listMaterials(mesh).forEach(adaptMaterial);
+    if (!(mesh instanceof SkinnedMesh)) continue;
     // The bounds of a skinned mesh are those of one pose.
-    mesh.frustumCulled = !('isSkinnedMesh' in mesh);
+    mesh.frustumCulled = false;
+    yield* computeSkinnedBounds(mesh);
   }
-  root.updateMatrixWorld(true);
-  return { root, clips, lights: extractModelLights(root) };
+  return { root, clips, lights: extractModelLights(root), parts: null };
+}
+
+/** Parses an imported GLB without a DOM, and lets the event loop handle touches between slices. */
+export async function loadModel(bytes: Uint8Array, decodeImage: ImageDecoder): Promise<Model> {
+  const limitSlice = createSliceLimiter();
+  const { jsonChunk, binaryChunk } = readGlbChunks(bytes);
+  const json = await runInSlices(parseJsonBytesInSteps(jsonChunk));
+  await limitSlice();
+  const loader = new GLTFLoader()
+    .register((parser) => createBufferPlugin(parser, binaryChunk))
+    .register((parser) => createTexturePlugin(parser, decodeImage, limitSlice))
+    .register(createDefaultMaterialPlugin)
+    .register((parser) => new IncrementalLoadingPlugin(parser, limitSlice));
+  // The loader accepts parsed JSON, although its declarations omit that.
+  const { scene, animations } = await loader.parseAsync(json as string, '');
+  await limitSlice();
+  return runInSlices(createModel(scene, animations));
 }
 
 /** Frees the GPU memory of a model and of every copy that shares its geometry. */
-export function disposeModel({ root }: Model): void {
+export function disposeModel({ root, parts }: Model): void {
+  for (const { geometry } of parts ?? []) geometry.dispose();
   for (const mesh of listMeshes(root)) {
     mesh.geometry.dispose();
     for (const material of listMaterials(mesh)) {

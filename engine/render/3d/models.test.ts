@@ -1,4 +1,5 @@
-import { PerspectiveCamera, Vector3 } from 'three';
+import { jest } from '@jest/globals';
+import { PerspectiveCamera, Texture, Vector3 } from 'three';
 
 import { createTriangleGlb } from '../../assets/testing/sampleFiles';
 import { composeTransform } from '../../math/matrix4';
@@ -6,7 +7,9 @@ import { estimateLineWidth } from '../../math/textMetrics';
 import { createId } from '../../project/primitives';
 import { DEFAULT_TRANSFORM } from '../../project/records/element';
 import { createTestProject } from '../../project/testing/createTestProject';
+import { SLICE_MILLISECONDS } from '../../tasks/steps';
 import { AssetCache3d } from './AssetCache3d';
+import { bakeModel } from './bakeModel';
 import { listMeshes, loadModel } from './loadModel';
 import { Scene3d } from './Scene3d';
 
@@ -194,4 +197,71 @@ test.each([
 test('a material that declares no surface is a non-metal', async () => {
   const { root } = await loadModel(createTriangleGlb({ materials: [{ name: 'base' }] }));
   expect(listMeshes(root)[0].material.metalness).toBe(0);
+});
+
+test('a node keeps its name when a mesh that loads earlier has the same one', async () => {
+  const { root } = await loadModel(
+    createTriangleGlb({
+      scenes: [{ nodes: [0, 1] }],
+      nodes: [{ mesh: 0 }, { name: 'hand', translation: [5, 0, 0] }],
+      meshes: [{ name: 'hand', primitives: [{ attributes: { POSITION: 0 } }] }],
+    }),
+  );
+  expect(root.getObjectByName('hand').position.x).toBe(5);
+});
+
+test('a parent keeps a name that its child repeats', async () => {
+  const { root } = await loadModel(
+    createTriangleGlb({ nodes: [{ name: 'arm', children: [1] }, { name: 'arm' }] }),
+  );
+  expect(root.getObjectByName('arm').children[0].name).toBe('arm_1');
+});
+
+test('the event loop gets a turn between two images that each take a slice to decode', async () => {
+  const events = [];
+  let time = 0;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => time);
+  await loadModel(
+    createTriangleGlb({
+      materials: [{ emissiveTexture: { index: 0 }, normalTexture: { index: 1 } }],
+      textures: [{ source: 0 }, { source: 1 }],
+      images: [{ bufferView: 0 }, { bufferView: 0 }],
+    }),
+    async () => {
+      events.push('decode');
+      time += SLICE_MILLISECONDS;
+      setTimeout(() => events.push('timer'), 0);
+      return new Texture();
+    },
+  ).finally(() => clock.mockRestore());
+  expect(events.slice(0, 3)).toEqual(['decode', 'timer', 'decode']);
+});
+
+describe('a baked model', () => {
+  const bakeTwoNodes = async (secondNode, json = {}) =>
+    bakeModel(
+      await loadModel(
+        createTriangleGlb({
+          scenes: [{ nodes: [0, 1] }],
+          nodes: [{ mesh: 0 }, { mesh: 0, ...secondNode }],
+          ...json,
+        }),
+      ),
+    );
+
+  test('has the meshes of one material in one part, in the model’s space', async () => {
+    const { parts } = await bakeTwoNodes({ translation: [5, 0, 0] });
+    expect(parts.map(({ geometry }) => [...geometry.attributes.position.array])).toEqual([
+      [0, 0, 0, 1, 0, 0, 0, 2, 0, 5, 0, 0, 6, 0, 0, 5, 2, 0],
+    ]);
+  });
+
+  test('keeps transparent meshes apart', async () => {
+    const { parts } = await bakeTwoNodes({}, { materials: [{ alphaMode: 'BLEND' }] });
+    expect(parts).toHaveLength(2);
+  });
+
+  test('has no parts if a mesh is mirrored', async () => {
+    expect((await bakeTwoNodes({ scale: [-1, 1, 1] })).parts).toBeNull();
+  });
 });

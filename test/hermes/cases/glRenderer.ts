@@ -3,25 +3,7 @@ import { createTriangleGlb } from '@glowsmith/engine/assets/testing/sampleFiles'
 import { createRgbaTexture, loadModel } from '@glowsmith/engine/render/3d/loadModel';
 
 import { createGlRenderer } from '../../../mobile/src/graphics/gl/createGlRenderer';
-
-const PARAMETERS = { VERSION: 'WebGL 2.0', SCISSOR_BOX: [0, 0, 8, 8], VIEWPORT: [0, 0, 8, 8] };
-
-/** A context in which every call succeeds and draws nothing. A constant's value is its name. */
-function createNullContext() {
-  const members = {
-    drawingBufferWidth: 8,
-    drawingBufferHeight: 8,
-    getParameter: (name) => PARAMETERS[name] ?? 16,
-    getExtension: () => null,
-    getShaderPrecisionFormat: () => ({ precision: 23 }),
-    getProgramParameter: (_program, name) => (name === 'LINK_STATUS' ? true : 0),
-    getProgramInfoLog: () => '',
-    getShaderInfoLog: () => '',
-  };
-  return new Proxy(members, {
-    get: (target, name: string) => target[name] ?? (/^[A-Z]/.test(name) ? name : () => ({})),
-  });
-}
+import { createNullContext } from '../createNullContext';
 
 /** Renders a textured model as the editor does, so that a built-in which three.js needs and Hermes lacks fails here. */
 export async function run() {
