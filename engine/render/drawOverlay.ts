@@ -1,6 +1,8 @@
 import type { CameraView } from '../math/CameraView';
 import { packColor, packHexColor } from '../math/color';
+import type { Vector3 } from '../project/primitives';
 import type { Game } from '../runtime/Game';
+import { createVector, interpolateVectors } from '../runtime/vectorMath';
 import type { DrawList, DrawStyle } from './2d/DrawList';
 import { drawLine } from './2d/drawLine';
 
@@ -12,8 +14,8 @@ const OUTLINE_STYLE: DrawStyle = {
 const OUTLINE_SHADOW_STYLE: DrawStyle = { ...OUTLINE_STYLE, color: packHexColor('#0B121899') };
 const OUTLINE_THICKNESS = 2;
 const fadeStyle: DrawStyle = { ...OUTLINE_STYLE };
-const start = { x: 0, y: 0, z: 0 };
-const end = { x: 0, y: 0, z: 0 };
+const start = createVector();
+const end = createVector();
 
 /**
  * Empties `list` for the pass that is painted over the world in both dimensions. Its units are
@@ -26,53 +28,62 @@ export function beginOverlay(list: DrawList, { viewport }: CameraView, pixelRati
   list.view.pixelsPerUnit = pixelRatio;
 }
 
-function readPoint(target: typeof start, values: readonly number[], offset: number): void {
+function readPoint(target: Vector3, values: readonly number[], offset: number): void {
   target.x = values[offset];
   target.y = values[offset + 1];
   target.z = values[offset + 2];
 }
 
+/** Returns how far a point is beyond the camera's near plane. */
+function getClearance({ viewMatrix, props }: CameraView, { x, y, z }: Vector3): number {
+  return (
+    -(viewMatrix[2] * x + viewMatrix[6] * y + viewMatrix[10] * z + viewMatrix[14]) - props.nearPlane
+  );
+}
+
 /** Returns false if the whole segment from `start` to `end` is behind the camera. Otherwise cuts off what is. */
-function clipSegment({ viewMatrix, props }: CameraView): boolean {
-  const getClearance = ({ x, y, z }: typeof start): number =>
-    -(viewMatrix[2] * x + viewMatrix[6] * y + viewMatrix[10] * z + viewMatrix[14]) -
-    props.nearPlane;
-  const startClearance = getClearance(start);
-  const endClearance = getClearance(end);
+function clipSegment(view: CameraView): boolean {
+  const startClearance = getClearance(view, start);
+  const endClearance = getClearance(view, end);
   if (startClearance * endClearance >= 0) return startClearance + endClearance > 0;
   const fraction = startClearance / (startClearance - endClearance);
-  const hiddenPoint = startClearance < 0 ? start : end;
-  for (const axis of ['x', 'y', 'z'] as const)
-    hiddenPoint[axis] = start[axis] + (end[axis] - start[axis]) * fraction;
+  interpolateVectors(startClearance < 0 ? start : end, start, end, fraction);
   return true;
+}
+
+/** `segments` holds x, y and z of the start and the end of each segment, in world space. */
+function drawSegments(
+  list: DrawList,
+  view: CameraView,
+  segments: readonly number[],
+  style: DrawStyle,
+  thickness: number,
+): void {
+  const left = view.viewport.x;
+  const bottom = view.viewport.y + view.viewport.height;
+  for (let offset = 0; offset < segments.length; offset += 6) {
+    readPoint(start, segments, offset);
+    readPoint(end, segments, offset + 3);
+    if (view.isPerspective && !clipSegment(view)) continue;
+    view.projectPoint(start, start);
+    view.projectPoint(end, end);
+    drawLine(
+      list,
+      style,
+      start.x - left,
+      bottom - start.y,
+      end.x - left,
+      bottom - end.y,
+      thickness,
+    );
+  }
 }
 
 export function drawColliderOutlines(list: DrawList, game: Game, view: CameraView): void {
   const segments = game.world.physics.listColliderOutlines();
-  const left = view.viewport.x;
-  const bottom = view.viewport.y + view.viewport.height;
   // A dark line below the bright one keeps it visible on any colour.
-  for (const [style, thickness] of [
-    [OUTLINE_SHADOW_STYLE, 2 * OUTLINE_THICKNESS],
-    [OUTLINE_STYLE, OUTLINE_THICKNESS],
-  ] as const) {
-    for (let offset = 0; offset < segments.length; offset += 6) {
-      readPoint(start, segments, offset);
-      readPoint(end, segments, offset + 3);
-      if (view.isPerspective && !clipSegment(view)) continue;
-      view.projectPoint(start, start);
-      view.projectPoint(end, end);
-      drawLine(
-        list,
-        style,
-        start.x - left,
-        bottom - start.y,
-        end.x - left,
-        bottom - end.y,
-        thickness,
-      );
-    }
-  }
+  drawSegments(list, view, segments, OUTLINE_SHADOW_STYLE, 2 * OUTLINE_THICKNESS);
+  drawSegments(list, view, segments, OUTLINE_STYLE, OUTLINE_THICKNESS);
 }
 
 /** Darkens the view during a scene change. */

@@ -17,6 +17,13 @@ export type MarkerPainter = (
   height: number,
 ) => void;
 
+function formatLabel(template: string, value: VariableValue): string {
+  const valueText = convertToText(value);
+  return template.includes(VALUE_PLACEHOLDER)
+    ? template.split(VALUE_PLACEHOLDER).join(valueText)
+    : `${template} ${valueText}`.trim();
+}
+
 /** A widget as layout, drawing and hit testing see it. The editor builds it from a record, and a game from an entity. */
 export class WidgetNode {
   parent: WidgetNode | null = null;
@@ -26,7 +33,7 @@ export class WidgetNode {
   stackedChildren: WidgetNode[] = [];
   isVisible = true;
   layer = 0;
-  /** The value of the bound variable, or undefined if there is none. */
+  /** The value of the bound variable, or undefined if there is none. A list must not change in place. */
   boundValue: VariableValue | undefined;
 
   // Layout writes these, in interface units.
@@ -46,7 +53,11 @@ export class WidgetNode {
   /** Set while the page's own input element shows the text. */
   isEditing = false;
 
-  private formatted = { template: '', value: undefined as VariableValue | undefined, text: '' };
+  private readonly formatted = {
+    template: '',
+    value: undefined as VariableValue | undefined,
+    text: '',
+  };
   private parsedItems = { text: '', labels: [] as string[] };
 
   constructor(public props: WidgetProps) {}
@@ -58,18 +69,13 @@ export class WidgetNode {
       props: { text: template },
     } = this;
     if (value === undefined) return template;
-    if (
-      this.formatted.template !== template ||
-      this.formatted.value !== value ||
-      Array.isArray(value)
-    ) {
-      const valueText = convertToText(value);
-      const text = template.includes(VALUE_PLACEHOLDER)
-        ? template.split(VALUE_PLACEHOLDER).join(valueText)
-        : `${template} ${valueText}`.trim();
-      this.formatted = { template, value, text };
+    const { formatted } = this;
+    if (formatted.template !== template || formatted.value !== value) {
+      formatted.template = template;
+      formatted.value = value;
+      formatted.text = formatLabel(template, value);
     }
-    return this.formatted.text;
+    return formatted.text;
   }
 
   listItems(): readonly string[] {

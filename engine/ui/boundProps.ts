@@ -2,18 +2,26 @@ import type { WidgetProps, WidgetType } from '../catalog/elements/widget';
 import type { VariableValue } from '../project/records/variable';
 import { convertToBoolean, convertToNumber, convertToText } from '../runtime/Variable';
 
-/** Returns the props that follow a bound variable. A text and a button have none: they format their label. */
+interface BoundProp {
+  name: keyof WidgetProps;
+  convertValue(value: VariableValue): boolean | number | string;
+}
+
+const NUMBER_PROP: BoundProp = {
+  name: 'value',
+  convertValue: (value) => (Array.isArray(value) ? value.length : convertToNumber(value)),
+};
+
+/** The prop that follows a bound variable. A text and a button have none: they format their label. */
+export const BOUND_PROPS: Partial<Record<WidgetType, BoundProp>> = {
+  toggle: { name: 'isOn', convertValue: convertToBoolean },
+  textInput: { name: 'text', convertValue: convertToText },
+  menu: NUMBER_PROP,
+  slider: NUMBER_PROP,
+  progressBar: NUMBER_PROP,
+};
+
 export function getBoundProps(widget: WidgetType, value: VariableValue): Partial<WidgetProps> {
-  switch (widget) {
-    case 'toggle':
-      return { isOn: convertToBoolean(value) };
-    case 'textInput':
-      return { text: convertToText(value) };
-    case 'menu':
-    case 'slider':
-    case 'progressBar':
-      return { value: Array.isArray(value) ? value.length : convertToNumber(value) };
-    default:
-      return {};
-  }
+  const boundProp = BOUND_PROPS[widget];
+  return boundProp ? { [boundProp.name]: boundProp.convertValue(value) } : {};
 }

@@ -1,7 +1,7 @@
 import type { LineMeasurer } from '../../math/textMetrics';
 import { createPlainFontStyle } from '../../math/textMetrics';
-import type { Vector2 } from '../../project/primitives';
 import type { AssetOfType } from '../../project/records/asset';
+import { isSameVector } from '../isSameVector';
 import type { QuadGeometry } from './quadGeometry';
 import type { SpriteProps } from './spriteGeometry';
 import {
@@ -21,10 +21,6 @@ export interface SpriteAssets {
 
 const GEOMETRY_VECTOR_KEYS = ['size', 'pivot', 'sliceBorder'] as const;
 const MAX_DETAIL_LEVEL = 14;
-
-function isSameVector(first: Vector2, second: Vector2): boolean {
-  return first.x === second.x && first.y === second.y;
-}
 
 /** Compares the properties that shape a sprite's geometry. A loop over their names is much slower. */
 function hasSameGeometry(first: SpriteProps, second: SpriteProps): boolean {

@@ -60,6 +60,22 @@ test('shapes and images keep their order among each other', async () => {
   expect((await startDrawing(scene)).drawFrame()).toEqual([0, 0.5, 1, 1.5, 2, 2.5]);
 });
 
+test('a sprite that is spawned into the slot of a destroyed one has its own look', async () => {
+  const scene = new TestScene();
+  scene.addPrefab('Left', { props: { ...IMAGE_PROPS, pivot: { x: 1, y: 0 } } });
+  scene.addPrefab('Right', { props: IMAGE_PROPS });
+  const { api, step, drawFrame } = await startDrawing(scene);
+  const left = api.spawn('Left', createVector());
+  const slot = left.index;
+  step();
+  drawFrame();
+  api.destroy(left);
+  step();
+  const right = api.spawn('Right', createVector());
+  step();
+  expect([right.index, drawFrame()]).toEqual([slot, [0]]);
+});
+
 test('after any spawns, removals and reorderings, sprites draw by layer, sort key and tree order', async () => {
   const scene = new TestScene();
   scene.addPrefab('Single', { props: IMAGE_PROPS, layer: 1 });

@@ -17,6 +17,7 @@ import { Lighting } from './Lighting';
 import type { QuadGeometry } from './quadGeometry';
 import { createQuad, createQuadGeometry, WHOLE_TEXTURE } from './quadGeometry';
 import { SpriteDrawable } from './SpriteDrawable';
+import type { SpriteProps } from './spriteGeometry';
 import type { SpriteModelCache } from './SpriteModelCache';
 import { TilemapDrawable } from './TilemapDrawable';
 
@@ -42,6 +43,8 @@ export class WorldDrawer2d extends WorldMirror {
   private readonly images = new ImageSpriteTable();
   /** By slot. */
   private readonly drawables: (SpriteDrawable | TilemapDrawable | null)[] = [];
+  /** By slot. A sprite that is spawned or shown again reuses the drawable of its slot. */
+  private readonly sprites: (SpriteDrawable | null)[] = [];
   private readonly background: QuadGeometry;
 
   constructor(
@@ -87,8 +90,7 @@ export class WorldDrawer2d extends WorldMirror {
     const { spriteModels } = this;
     let drawable = this.drawables[entity.index] ?? null;
     if (entity.is('sprite')) {
-      if (drawable instanceof SpriteDrawable) drawable.update(spriteModels, entity.props);
-      else drawable = new SpriteDrawable(spriteModels, entity.props);
+      drawable = this.updateSprite(entity.index, entity.props);
     } else if (entity.is('tilemap')) {
       if (drawable instanceof TilemapDrawable) drawable.update(spriteModels.reader, entity.props);
       else drawable = new TilemapDrawable(spriteModels.reader, entity.props);
@@ -98,6 +100,13 @@ export class WorldDrawer2d extends WorldMirror {
 
   protected removeSlot(index: number): void {
     this.setDrawable(index, null, false);
+  }
+
+  private updateSprite(slot: number, props: SpriteProps): SpriteDrawable {
+    const { sprites, spriteModels } = this;
+    while (sprites.length <= slot) sprites.push(null);
+    sprites[slot]?.update(spriteModels, props);
+    return (sprites[slot] ??= new SpriteDrawable(spriteModels, props));
   }
 
   private updateOrder(): void {

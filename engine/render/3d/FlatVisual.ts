@@ -12,6 +12,7 @@ import {
 
 import type { Matrix4 } from '../../math/matrix4';
 import { createIdentityMatrix } from '../../math/matrix4';
+import { ReusableList } from '../../runtime/ReusableList';
 import { DrawList } from '../2d/DrawList';
 import type { QuadGeometry } from '../2d/quadGeometry';
 import type { SpriteModel } from '../2d/SpriteModel';
@@ -63,6 +64,9 @@ export class FlatVisual implements ElementVisual<FlatElement> {
     alphaTest: 0.004,
   });
   private readonly meshes = new Map<QuadGeometry, Mesh>();
+  private readonly shownMeshes = new ReusableList<Mesh>();
+  /** Holds a sprite's one geometry. */
+  private readonly spriteGeometries: QuadGeometry[] = [];
   private spriteModel: SpriteModel | undefined;
   private tilemap: TilemapDrawable | undefined;
   private textureSource: TextureSource | undefined;
@@ -93,13 +97,12 @@ export class FlatVisual implements ElementVisual<FlatElement> {
       element.kind === 'sprite' && element.props.blendMode === 'additive'
         ? AdditiveBlending
         : NormalBlending;
-    // A sheet keeps the meshes of its other frames.
-    const keepsHiddenMeshes = element.kind === 'sprite' && this.spriteModel === previousModel;
     this.showGeometries(
       geometries,
-      keepsHiddenMeshes,
       element.kind === 'sprite' ? element.layer : element.layer - 0.5,
     );
+    // A sheet keeps the meshes of its other frames.
+    if (element.kind !== 'sprite' || this.spriteModel !== previousModel) this.removeHiddenMeshes();
     this.group.visible = geometries.length === 0 || this.setTexture(geometries[0].texture);
     return this.group.visible;
   }
@@ -109,42 +112,50 @@ export class FlatVisual implements ElementVisual<FlatElement> {
   }
 
   dispose(): void {
-    this.showGeometries([], false, 0);
+    this.showGeometries([], 0);
+    this.removeHiddenMeshes();
     this.replaceMap(null, undefined);
     this.material.dispose();
     this.group.removeFromParent();
   }
 
-  private listGeometries({ kind, props }: FlatElement): QuadGeometry[] {
+  private listGeometries({ kind, props }: FlatElement): readonly QuadGeometry[] {
     if (kind === 'tilemap') {
       this.tilemap ??= new TilemapDrawable(this.spriteModels.reader, props);
       this.tilemap.update(this.spriteModels.reader, props);
       return this.tilemap.listGeometries();
     }
     const model = (this.spriteModel = this.spriteModels.getModel(props, this.spriteModel));
-    return [
-      model.hasDetailLevels
-        ? model.getDetailedGeometry(DETAIL_LEVEL, true)
-        : model.getFrameGeometry(props.frame),
-    ];
+    this.spriteGeometries[0] = model.hasDetailLevels
+      ? model.getDetailedGeometry(DETAIL_LEVEL, true)
+      : model.getFrameGeometry(props.frame);
+    return this.spriteGeometries;
   }
 
-  private showGeometries(
-    geometries: QuadGeometry[],
-    keepsHiddenMeshes: boolean,
-    renderOrder: number,
-  ): void {
-    for (const mesh of this.meshes.values()) mesh.visible = false;
-    for (const geometry of geometries) {
-      const mesh =
-        this.meshes.get(geometry) ?? new Mesh(createBufferGeometry(geometry), this.material);
-      if (!mesh.parent) this.group.add(mesh);
-      this.meshes.set(geometry, mesh);
+  /** Hides the meshes of all other geometries. */
+  private showGeometries(geometries: readonly QuadGeometry[], renderOrder: number): void {
+    const { shownMeshes } = this;
+    for (let index = 0; index < shownMeshes.length; index += 1)
+      shownMeshes.get(index).visible = false;
+    shownMeshes.truncate(0);
+    for (let index = 0; index < geometries.length; index += 1) {
+      const mesh = this.meshes.get(geometries[index]) ?? this.addMesh(geometries[index]);
       mesh.visible = true;
       mesh.renderOrder = renderOrder;
       mesh.matrixWorldNeedsUpdate = true;
+      shownMeshes.push(mesh);
     }
-    if (keepsHiddenMeshes) return;
+  }
+
+  private addMesh(geometry: QuadGeometry): Mesh {
+    const mesh = new Mesh(createBufferGeometry(geometry), this.material);
+    this.group.add(mesh);
+    this.meshes.set(geometry, mesh);
+    return mesh;
+  }
+
+  private removeHiddenMeshes(): void {
+    if (this.meshes.size === this.shownMeshes.length) return;
     for (const [geometry, mesh] of this.meshes) {
       if (mesh.visible) continue;
       mesh.removeFromParent().geometry.dispose();

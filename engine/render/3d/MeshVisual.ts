@@ -74,14 +74,16 @@ export class MeshVisual implements ElementVisual<VisibleElementOfKind<'mesh'>>, 
   private setLights(lights: readonly ModelLight[] | undefined): void {
     if (lights === this.lightSource?.lights) return;
     if (this.lightSource) this.lighting.removeSource(this.lightSource);
-    this.lightSource = null;
-    if (!lights?.length) return;
-    this.lightSource = {
+    this.lightSource = lights?.length ? this.createLightSource(lights) : null;
+    if (this.lightSource) this.lighting.addSource(this.lightSource);
+  }
+
+  private createLightSource(lights: readonly ModelLight[]): ModelLightSource {
+    return {
       lights,
       matrix: new ThreeMatrix4(),
       readPosedMatrix: (nodeName, target) => this.copy?.readNodeMatrix(nodeName, target) ?? false,
     };
-    this.lighting.addSource(this.lightSource);
   }
 
   private getCopy(): ModelCopy | null {

@@ -56,6 +56,8 @@ void main() {
 
 const CORNERS = [-0.5, -0.5, 0, 0.5, -0.5, 0, -0.5, 0.5, 0, 0.5, 0.5, 0];
 
+const scratchColor = parseColor('#000000');
+
 function createGeometry({
   positions,
   rotations,
@@ -72,7 +74,7 @@ function createGeometry({
 }
 
 function setColorUniform(target: Vector4, text: string): void {
-  const { r, g, b, a } = parseColor(text);
+  const { r, g, b, a } = parseColor(text, scratchColor);
   target.set(r, g, b, a);
 }
 

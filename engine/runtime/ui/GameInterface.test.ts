@@ -127,6 +127,16 @@ describe('a bound widget', () => {
     expect(play.getWidget('Score').getLabel()).toBe('Score: 12!');
   });
 
+  test('shows a change that is made inside its list', async () => {
+    const play = await startInterface(({ add, declare }) =>
+      add('Bag', { widget: 'text', text: '{value}', variable: declare('bag', 'list', ['key']) }),
+    );
+    const labelBefore = play.getWidget('Bag').getLabel();
+    play.game.world.variables.getVariable('bag', null).value[0] = 'gem';
+    play.step();
+    expect([labelBefore, play.getWidget('Bag').getLabel()]).toEqual(['key', 'gem']);
+  });
+
   test('fills a progress bar from its variable', async () => {
     const play = await startInterface(({ add, declare }) =>
       add('Bar', { widget: 'progressBar', variable: declare('health', 'number', 100) }),

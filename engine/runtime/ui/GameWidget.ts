@@ -1,10 +1,18 @@
 import type { VariableValue } from '../../project/records/variable';
-import { getBoundProps } from '../../ui/boundProps';
+import { BOUND_PROPS } from '../../ui/boundProps';
 import type { MarkerPainter } from '../../ui/WidgetNode';
 import { WidgetNode } from '../../ui/WidgetNode';
 import type { Variable } from '../Variable';
 import type { Entity, EntityOfKind } from '../world/Entity';
 import { paintMinimapMarkers } from './paintMinimapMarkers';
+
+function isSameValue(first: VariableValue | undefined, second: VariableValue | undefined): boolean {
+  if (!Array.isArray(first) || !Array.isArray(second)) return first === second;
+  if (first.length !== second.length) return false;
+  for (let index = 0; index < first.length; index += 1)
+    if (first[index] !== second[index]) return false;
+  return true;
+}
 
 /** A widget of a running game. It follows its entity and its bound variable. */
 export class GameWidget extends WidgetNode {
@@ -44,8 +52,8 @@ export class GameWidget extends WidgetNode {
   }
 
   private applyValue(value: VariableValue): void {
-    for (const [name, propValue] of Object.entries(getBoundProps(this.entity.props.widget, value)))
-      this.entity.setProp(name, propValue);
+    const boundProp = BOUND_PROPS[this.entity.props.widget];
+    if (boundProp) this.entity.setProp(boundProp.name, boundProp.convertValue(value));
   }
 
   private followVariable(): void {
@@ -55,10 +63,12 @@ export class GameWidget extends WidgetNode {
       this.variable = entity.world.variables.findVariable(this.variableId, entity);
     }
     const value = this.variable?.value;
-    // A list changes in place.
-    if (value !== undefined && (value !== this.boundValue || Array.isArray(value)))
-      this.applyValue(value);
-    this.boundValue = value;
+    const hasChanged = !isSameValue(value, this.boundValue);
+    // A list changes in place, so only a copy shows a later change.
+    if (hasChanged) this.boundValue = Array.isArray(value) ? [...value] : value;
+    // A list's length overrides what a script or a touch has set.
+    const showsListLength = Array.isArray(value) && entity.props.widget !== 'textInput';
+    if (value !== undefined && (hasChanged || showsListLength)) this.applyValue(value);
   }
 
   /** Blocks and scripts read and write a toggle as the number `value`. */

@@ -37,6 +37,15 @@ export function copyRectangle(result: ScreenRectangle, source: ScreenRectangle):
   return insetRectangle(result, source, 0);
 }
 
+export function isSameRectangle(first: ScreenRectangle, second: ScreenRectangle): boolean {
+  return (
+    first.x === second.x &&
+    first.y === second.y &&
+    first.width === second.width &&
+    first.height === second.height
+  );
+}
+
 export function intersectRectangles(
   result: ScreenRectangle,
   first: ScreenRectangle,

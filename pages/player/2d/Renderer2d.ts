@@ -13,12 +13,15 @@ export class Renderer2d implements WorldRenderer {
   private readonly list = new DrawList(TEXTURE_UNIT_COUNT);
   private readonly projection = new Float32Array(6);
   private drawer: WorldDrawer2d | null = null;
+  /** Shared by the scenes of one game. */
+  private spriteModels: SpriteModelCache | null = null;
 
   constructor(private readonly painter: QuadPainter) {}
 
   renderWorld(game: Game, view: CameraView, pixelRatio: number): void {
+    this.spriteModels ??= new SpriteModelCache(game.project, measureLine);
     if (this.drawer?.world !== game.world)
-      this.drawer = new WorldDrawer2d(game.world, new SpriteModelCache(game.project, measureLine));
+      this.drawer = new WorldDrawer2d(game.world, this.spriteModels);
     const { drawer, list, projection } = this;
     drawer.drawWorld(list, game, view, pixelRatio);
     const { viewMatrix, halfWidth, halfHeight } = view;
@@ -36,6 +39,6 @@ export class Renderer2d implements WorldRenderer {
   }
 
   releaseWorld(): void {
-    this.drawer = null;
+    this.drawer = this.spriteModels = null;
   }
 }

@@ -4,6 +4,10 @@ import type { Game } from '@glowsmith/engine/runtime/Game';
 const GAMEPAD_BUTTON_COUNT = 17;
 const SCROLLING_KEYS = new Set(['Space', 'ArrowUp', 'ArrowDown', 'ArrowLeft', 'ArrowRight']);
 
+function isConnected(gamepad: Gamepad | null): boolean {
+  return gamepad?.connected ?? false;
+}
+
 /** Forwards the page's touches, keys, gamepad and tilt to the running game. */
 export class BrowserInput {
   private hasGamepad = false;
@@ -36,7 +40,7 @@ export class BrowserInput {
   pollGamepad(): void {
     const input = this.getGame()?.input;
     if (!input || !this.hasGamepad) return;
-    const gamepad = navigator.getGamepads().find((candidate) => candidate?.connected);
+    const gamepad = navigator.getGamepads().find(isConnected);
     // The poll after a disconnection releases everything.
     this.hasGamepad = !!gamepad;
     for (let index = 0; index < GAMEPAD_BUTTON_COUNT; index += 1)

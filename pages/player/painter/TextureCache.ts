@@ -37,26 +37,21 @@ export class TextureCache {
   }
 
   endFrame(): void {
-    if (++this.frameIndex % UNUSED_LIFETIME_FRAME_COUNT !== 0) return;
-    const oldestFrame = this.frameIndex - UNUSED_LIFETIME_FRAME_COUNT;
-    this.deleteTextures(
-      (source, { lastUsedFrame }) => source.type !== 'image' && lastUsedFrame < oldestFrame,
-    );
+    if (++this.frameIndex % UNUSED_LIFETIME_FRAME_COUNT === 0)
+      this.textures.forEach(this.deleteUnusedTexture);
   }
 
   clear(): void {
-    this.deleteTextures(() => true);
+    for (const { texture } of this.textures.values()) this.gl.deleteTexture(texture);
+    this.textures.clear();
   }
 
-  private deleteTextures(
-    shouldDelete: (source: TextureSource, cached: CachedTexture) => boolean,
-  ): void {
-    this.textures.forEach((cached, source) => {
-      if (!shouldDelete(source, cached)) return;
-      this.gl.deleteTexture(cached.texture);
-      this.textures.delete(source);
-    });
-  }
+  private readonly deleteUnusedTexture = (cached: CachedTexture, source: TextureSource): void => {
+    const unusedFrameCount = this.frameIndex - cached.lastUsedFrame;
+    if (source.type === 'image' || unusedFrameCount <= UNUSED_LIFETIME_FRAME_COUNT) return;
+    this.gl.deleteTexture(cached.texture);
+    this.textures.delete(source);
+  };
 
   private uploadTexture(requestedSource: TextureSource): CachedTexture {
     const { gl } = this;
