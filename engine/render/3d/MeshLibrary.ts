@@ -14,6 +14,7 @@ import type { ProjectReader } from '../../project/ProjectReader';
 import type { TextureSampling } from '../2d/textureSources';
 import { getImageTexture, PLACEHOLDER_TEXTURE } from '../2d/textureSources';
 import { findAsset } from '../findAsset';
+import { isSameVector } from '../isSameVector';
 import { addAmbientReflection } from './ambientReflection';
 import type { AssetCache3d } from './AssetCache3d';
 import { LOADING } from './AssetCache3d';
@@ -23,10 +24,15 @@ import { disposeModel } from './loadModel';
 import { setHexColor } from './setHexColor';
 
 type MeshProps = ElementProps<'mesh'>;
+/** Of the model or the texture. Null without a texture, and undefined if the asset was deleted. */
+type AssetHash = string | null | undefined;
 
 /** What all mesh elements that differ only in tint and opacity share. */
 export interface MeshTemplate {
   readonly key: string;
+  /** A copy of the props that it was created from. */
+  readonly props: MeshProps;
+  readonly assetHash: AssetHash;
   readonly model: Model;
   readonly isInstanceable: boolean;
   readonly ownsModel: boolean;
@@ -78,6 +84,32 @@ function createPrimitiveModel(props: MeshProps, texture: Texture | null): Model 
   };
 }
 
+function createTemplateKey(props: MeshProps, assetHash: AssetHash): string {
+  const { primitive, textureRepeat, metalness, roughness, emissive } = props;
+  const surface =
+    props.source === 'model'
+      ? 'model'
+      : `${primitive} ${textureRepeat.x} ${textureRepeat.y} ${metalness} ${roughness} ${emissive}`;
+  return `${surface} ${assetHash} ${props.castsShadow} ${props.receivesShadow}`;
+}
+
+/** Compares what `createTemplateKey` would write, without building a string. */
+function hasSameKey(template: MeshTemplate, props: MeshProps, assetHash: AssetHash): boolean {
+  const { props: templateProps } = template;
+  return (
+    template.assetHash === assetHash &&
+    templateProps.source === props.source &&
+    templateProps.castsShadow === props.castsShadow &&
+    templateProps.receivesShadow === props.receivesShadow &&
+    (props.source === 'model' ||
+      (templateProps.primitive === props.primitive &&
+        isSameVector(templateProps.textureRepeat, props.textureRepeat) &&
+        templateProps.metalness === props.metalness &&
+        templateProps.roughness === props.roughness &&
+        templateProps.emissive === props.emissive))
+  );
+}
+
 /** Creates and shares the templates of one scene. A missing model or texture gives a chequered placeholder. */
 export class MeshLibrary {
   private readonly templates = new Map<string, MeshTemplate>();
@@ -89,9 +121,13 @@ export class MeshLibrary {
     private readonly assets: AssetCache3d,
   ) {}
 
-  /** Pair each template that this returns with one `releaseTemplate`. */
-  acquireTemplate(props: MeshProps): MeshTemplate | typeof LOADING {
-    const key = this.getKey(props);
+  /** Pair each template that this returns with one `releaseTemplate`. It allocates nothing if `current` still fits. */
+  acquireTemplate(props: MeshProps, current: MeshTemplate | null): MeshTemplate | typeof LOADING {
+    const assetHash = this.findAssetHash(props);
+    const key =
+      current && hasSameKey(current, props, assetHash)
+        ? current.key
+        : createTemplateKey(props, assetHash);
     const template = this.templates.get(key) ?? this.createTemplate(key, props);
     if (template === LOADING) return LOADING;
     this.templates.set(key, template);
@@ -117,13 +153,9 @@ export class MeshLibrary {
     for (const template of this.templates.values()) this.disposeTemplate(template);
   }
 
-  private getKey(props: MeshProps): string {
-    const { primitive, textureRepeat, metalness, roughness, emissive } = props;
-    const surface =
-      props.source === 'model'
-        ? `model ${findAsset(this.reader, 'glb', props.model)?.contentHash}`
-        : `${primitive} ${props.texture && findAsset(this.reader, 'image', props.texture)?.contentHash} ${textureRepeat.x} ${textureRepeat.y} ${metalness} ${roughness} ${emissive}`;
-    return `${surface} ${props.castsShadow} ${props.receivesShadow}`;
+  private findAssetHash({ source, model, texture }: MeshProps): AssetHash {
+    if (source === 'model') return findAsset(this.reader, 'glb', model)?.contentHash;
+    return texture && findAsset(this.reader, 'image', texture)?.contentHash;
   }
 
   private createTemplate(key: string, props: MeshProps): MeshTemplate | typeof LOADING {
@@ -136,6 +168,8 @@ export class MeshLibrary {
     const shadows = { castShadow: props.castsShadow, receiveShadow: props.receivesShadow };
     return {
       key,
+      props: { ...props, textureRepeat: { ...props.textureRepeat } },
+      assetHash: this.findAssetHash(props),
       model,
       isInstanceable: model.parts !== null,
       ownsModel: !loadedModel,

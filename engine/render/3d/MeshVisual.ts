@@ -34,7 +34,7 @@ export class MeshVisual implements ElementVisual<VisibleElementOfKind<'mesh'>>, 
   ) {}
 
   setAppearance({ props }: VisibleElementOfKind<'mesh'>): boolean {
-    const template = this.library.acquireTemplate(props);
+    const template = this.library.acquireTemplate(props, this.template);
     if (template !== this.template) this.detach();
     if (this.template) this.library.releaseTemplate(this.template);
     this.template = template === LOADING ? null : template;

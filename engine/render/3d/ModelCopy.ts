@@ -1,5 +1,5 @@
-import type { Color, Material, Object3D, SkinnedMesh } from 'three';
-import { Group, Matrix4, PropertyBinding } from 'three';
+import type { Material, Object3D, SkinnedMesh } from 'three';
+import { Color, Group, Matrix4, PropertyBinding } from 'three';
 import { clone as cloneWithSkeletons } from 'three/addons/utils/SkeletonUtils.js';
 
 import { addAmbientReflection } from './ambientReflection';
@@ -11,12 +11,22 @@ import { ModelAnimator } from './ModelAnimator';
 type ColoredMaterial = Material & { color: Color };
 
 const scratchMatrix = new Matrix4();
+/** A search walks the model and builds strings, so each name is looked up once. A holder's nodes never change. */
+const nodesByHolder = new WeakMap<Object3D, Map<string, Object3D | undefined>>();
+
+function findNode(holder: Object3D, nodeName: string): Object3D | undefined {
+  return (
+    holder.getObjectByName(nodeName) ??
+    holder.getObjectByName(PropertyBinding.sanitizeNodeName(nodeName))
+  );
+}
 
 /** Writes the matrix of a node in the space of its ancestor `holder`. Returns false if there is no such node. */
 export function readNodeMatrix(holder: Object3D, nodeName: string, target: Float64Array): boolean {
-  let node =
-    holder.getObjectByName(nodeName) ??
-    holder.getObjectByName(PropertyBinding.sanitizeNodeName(nodeName));
+  const nodesByName = nodesByHolder.get(holder) ?? new Map<string, Object3D | undefined>();
+  nodesByHolder.set(holder, nodesByName);
+  if (!nodesByName.has(nodeName)) nodesByName.set(nodeName, findNode(holder, nodeName));
+  let node = nodesByName.get(nodeName);
   if (!node) return false;
   for (scratchMatrix.identity(); node !== holder; node = node.parent!) {
     node.updateMatrix();
@@ -31,6 +41,8 @@ export class ModelCopy {
   readonly object = new Group();
   private readonly materialCopies = new Map<ColoredMaterial, ColoredMaterial>();
   private readonly animator: ModelAnimator;
+  private readonly tint = new Color();
+  private opacity = 1;
 
   constructor({ root, clips }: Model, shadows: { castShadow: boolean; receiveShadow: boolean }) {
     const rootCopy = cloneWithSkeletons(root);
@@ -45,14 +57,9 @@ export class ModelCopy {
   }
 
   setTint(tint: Color, opacity: number): void {
-    for (const [original, copy] of this.materialCopies) {
-      const isTransparent = original.transparent || opacity < 1;
-      if (copy.transparent !== isTransparent) copy.needsUpdate = true;
-      copy.transparent = isTransparent;
-      copy.opacity = original.opacity * opacity;
-      copy.alphaTest = original.alphaTest * opacity;
-      copy.color.copy(original.color).multiply(tint);
-    }
+    this.tint.copy(tint);
+    this.opacity = opacity;
+    this.materialCopies.forEach(this.applyTint);
   }
 
   applyPose(pose: ModelPose): void {
@@ -69,6 +76,16 @@ export class ModelCopy {
     for (const copy of this.materialCopies.values()) copy.dispose();
     for (const mesh of listMeshes(this.object)) (mesh as Partial<SkinnedMesh>).skeleton?.dispose();
   }
+
+  private readonly applyTint = (copy: ColoredMaterial, original: ColoredMaterial): void => {
+    const { tint, opacity } = this;
+    const isTransparent = original.transparent || opacity < 1;
+    if (copy.transparent !== isTransparent) copy.needsUpdate = true;
+    copy.transparent = isTransparent;
+    copy.opacity = original.opacity * opacity;
+    copy.alphaTest = original.alphaTest * opacity;
+    copy.color.copy(original.color).multiply(tint);
+  };
 
   private copyMaterial(material: Material): Material {
     const original = material as ColoredMaterial;

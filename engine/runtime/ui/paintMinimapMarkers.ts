@@ -2,7 +2,7 @@ import type { Vector3 } from '../../project/primitives';
 import type { MarkerKind, MarkerPainter } from '../../ui/WidgetNode';
 import type { TileRectangle } from '../physics/tileRectangles';
 import { mergeSolidTiles } from '../physics/tileRectangles';
-import { createVector, setVector } from '../vectorMath';
+import { copyVector, createVector, setVector } from '../vectorMath';
 import type { Entity, EntityOfKind } from '../world/Entity';
 
 const center = createVector();
@@ -20,16 +20,17 @@ function paintCorners(
   entity.convertPointToWorld(firstCorner);
   entity.convertPointToWorld(secondCorner);
   const is2d = entity.world.dimension === '2d';
-  const axis = is2d ? 'y' : 'z';
+  const firstY = is2d ? firstCorner.y : firstCorner.z;
+  const secondY = is2d ? secondCorner.y : secondCorner.z;
   const x = (firstCorner.x + secondCorner.x) / 2 - center.x;
-  const y = ((firstCorner[axis] + secondCorner[axis]) / 2 - center[axis]) * (is2d ? -1 : 1);
+  const y = ((firstY + secondY) / 2 - (is2d ? center.y : center.z)) * (is2d ? -1 : 1);
   const scale = 1 / (2 * range);
   paintMarker(
     kind,
     x * scale,
     y * scale,
     Math.abs(secondCorner.x - firstCorner.x) * scale,
-    Math.abs(secondCorner[axis] - firstCorner[axis]) * scale,
+    Math.abs(secondY - firstY) * scale,
   );
 }
 
@@ -63,8 +64,8 @@ function paintTagged(
       continue;
     }
     const { min, max } = entity.getBounds();
-    setVector(firstCorner, min.x, min.y, min.z);
-    setVector(secondCorner, max.x, max.y, max.z);
+    copyVector(firstCorner, min);
+    copyVector(secondCorner, max);
     paintCorners(kind, entity, props.mapRange, paintMarker);
   }
 }

@@ -104,23 +104,18 @@ export class WidgetCanvas {
     const padding = getShadowExtent(style, this.textures.density);
     computeSlices(targetXs, sourceXs, x - padding, width + 2 * padding, texture.image.width);
     computeSlices(targetYs, sourceYs, y - padding, height + 2 * padding, texture.image.height);
+    this.setColor(boxColor);
     for (let row = 0; row < 3; row += 1) {
+      target.y = targetYs[row];
+      target.height = targetYs[row + 1] - targetYs[row];
+      source.y = sourceYs[row];
+      source.height = sourceYs[row + 1] - sourceYs[row];
       for (let column = 0; column < 3; column += 1) {
-        setRectangle(
-          target,
-          targetXs[column],
-          targetYs[row],
-          targetXs[column + 1] - targetXs[column],
-          targetYs[row + 1] - targetYs[row],
-        );
-        setRectangle(
-          source,
-          sourceXs[column],
-          sourceYs[row],
-          sourceXs[column + 1] - sourceXs[column],
-          sourceYs[row + 1] - sourceYs[row],
-        );
-        this.addQuad(texture, source, boxColor);
+        target.x = targetXs[column];
+        target.width = targetXs[column + 1] - targetXs[column];
+        source.x = sourceXs[column];
+        source.width = sourceXs[column + 1] - sourceXs[column];
+        this.addClippedQuad(texture, source);
       }
     }
   }
@@ -242,13 +237,22 @@ export class WidgetCanvas {
     );
   }
 
-  /** Adds the part of `target` that is inside the clip. `region` is in texture coordinates. */
+  private setColor(quadColor: string): void {
+    const { tint } = this;
+    const { r, g, b, a } = parseColor(quadColor, color);
+    this.style.color = packColor(r * tint.r, g * tint.g, b * tint.b, a * tint.a);
+  }
+
   private addQuad(texture: TextureSource, region: ScreenRectangle, quadColor: string): void {
+    this.setColor(quadColor);
+    this.addClippedQuad(texture, region);
+  }
+
+  /** Adds the part of `target` that is inside the clip, in the current colour. `region` is in texture coordinates. */
+  private addClippedQuad(texture: TextureSource, region: ScreenRectangle): void {
     const { x, y, width, height } = intersectRectangles(visiblePart, target, this.clipPixels);
     if (width === 0 || height === 0) return;
-    const { list, style, tint } = this;
-    const { r, g, b, a } = parseColor(quadColor, color);
-    style.color = packColor(r * tint.r, g * tint.g, b * tint.b, a * tint.a);
+    const { list, style } = this;
     const offset = list.instanceCount * INSTANCE_LENGTH;
     const flags = list.reserveInstances(1, texture, style);
     const {

@@ -12,7 +12,7 @@ import { createBoxImage, createIconImage, getCornerSize, getShadowExtent } from 
 /** A cache that reaches this many entries starts again, so that a running score or an animated size cannot fill memory. */
 const MAX_ENTRY_COUNT = 256;
 const MAX_ICON_SIZE = 1024;
-/** Three lengths below this bound pack into one number. */
+/** Two lengths below this bound pack into an integer that V8 does not box. */
 const KEY_BASE = 2 ** 15;
 
 interface TextEntry {
@@ -51,7 +51,8 @@ export class WidgetTextures {
     const bitmapWidth = Math.min(width, shortestLength);
     const bitmapHeight =
       style.topColor === style.bottomColor ? Math.min(height, shortestLength) : height;
-    const key = (cornerSize * KEY_BASE + bitmapWidth) * KEY_BASE + bitmapHeight;
+    // A side that limits the corner is never shortened, so the bitmap's size determines `cornerSize`.
+    const key = bitmapWidth * KEY_BASE + bitmapHeight;
     const cache = this.boxes.get(style) ?? new Map<number, PixelTexture>();
     this.boxes.set(style, cache);
     return (
