@@ -2,7 +2,9 @@ import type { FunctionSignatures } from '../catalog/gameplay/functionGroups';
 import type { PropertyValues } from '../catalog/propertyDeclarations';
 import type { Vector3 } from '../project/primitives';
 import type { Implementations } from '../runtime/api/implementationTypes';
-import type { Pointer } from '../runtime/input/PointerTracker';
+import type { Pointer } from '../runtime/input/Pointer';
+import { memoize } from '../runtime/memoize';
+import type { EventKey } from '../runtime/scripts/EventDispatcher';
 import type { Variable } from '../runtime/Variable';
 import type { Entity } from '../runtime/world/Entity';
 import type { SteadyMotion } from '../runtime/world/TransformStore';
@@ -18,19 +20,27 @@ export interface BehaviorClass<Instance extends Behavior = Behavior> {
 export type BehaviorFunctions<Declaration extends { functions: FunctionSignatures }> =
   Implementations<Declaration['functions']>;
 
+const getEventKeysOfBehavior = memoize((behaviorKey: string) =>
+  memoize((eventName: string): EventKey => `${behaviorKey}.${eventName}`),
+);
+
 /**
  * One behavior on one entity. A subclass has a static `declaration` and implements the hooks that
  * it needs. Hooks other than `start` and `stop` run only while the behavior and its entity are enabled.
  */
 export abstract class Behavior<Declaration extends BehaviorDeclaration = BehaviorDeclaration> {
   isStarted = false;
+  /** The object that the copies of a prefab share. It and its vectors never change. */
+  private readonly initialParams: Readonly<Record<string, unknown>>;
 
   /** Read `params` when they are needed: scripts can change them. */
   constructor(
     readonly entity: Entity,
     public params: Readonly<PropertyValues<Declaration>>,
     public isEnabled: boolean,
-  ) {}
+  ) {
+    this.initialParams = params;
+  }
 
   /** Runs once, when the behavior is first enabled and every entity of its scene or prefab exists. */
   start?(): void;
@@ -72,9 +82,20 @@ export abstract class Behavior<Declaration extends BehaviorDeclaration = Behavio
   }
 
   setParameter(name: string, value: unknown): void {
-    this.params = { ...this.params, [name]: value };
+    if (!this.canChangeInPlace(this.params, this.initialParams)) this.params = { ...this.params };
+    (this.params as Record<string, unknown>)[name] = value;
     this.onParameterChange?.(name);
     this.world.behaviors.refreshSteadyMotion(this.entity);
+  }
+
+  /** Sets one number of a vector or range parameter. */
+  setParameterComponent(name: string, component: string, value: number): void {
+    const current = (this.params as Record<string, Record<string, number>>)[name];
+    const changed = this.canChangeInPlace(current, this.initialParams[name])
+      ? current
+      : { ...current };
+    changed[component] = value;
+    this.setParameter(name, changed);
   }
 
   protected raiseEvent(
@@ -82,7 +103,12 @@ export abstract class Behavior<Declaration extends BehaviorDeclaration = Behavio
     first?: unknown,
     second?: unknown,
   ): void {
-    this.world.events.raise(`${this.declaration.key}.${name}`, this.entity, first, second);
+    this.world.events.raise(
+      getEventKeysOfBehavior(this.declaration.key)(name),
+      this.entity,
+      first,
+      second,
+    );
   }
 
   /** Resolves an element parameter. Returns null if the element is absent or disabled. */
@@ -93,5 +119,10 @@ export abstract class Behavior<Declaration extends BehaviorDeclaration = Behavio
 
   protected findVariable(variableId: string | null): Variable | undefined {
     return this.world.variables.findVariable(variableId, this.entity);
+  }
+
+  /** A hook that raises an event goes on with the `params` that it has read, whatever the handlers set. */
+  private canChangeInPlace(current: unknown, initial: unknown): boolean {
+    return current !== initial && this.world.events.depth === 0;
   }
 }

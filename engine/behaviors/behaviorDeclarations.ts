@@ -39,7 +39,7 @@ export interface BehaviorDeclaration extends PropertySet {
   writesPosition?: boolean;
   /** The body that the behavior needs. An element without one gets it in play. */
   body?: Partial<PhysicsBody>;
-  /** Whether it reads `Body.contactCounts`. Implementing `onTouch` implies this. */
+  /** Whether it reads `Body.contacts`. Implementing `onTouch` implies this. */
   readsContacts?: boolean;
   controls?: readonly BehaviorControl[];
   /** In each listed dimension, the `cameraFollow` parameters of the camera that a scene without one is offered. */

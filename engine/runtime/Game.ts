@@ -174,6 +174,7 @@ export class Game {
   notifyAppEvent(eventKey: 'appPause' | 'appResume' | 'back'): boolean {
     const hasListener = this.world.scripts
       .listSubscriptions(eventKey)
+      .toArray()
       .some((subscription) => subscription.isListening);
     if (eventKey === 'appPause') this.input.releaseAll();
     this.events.broadcast(eventKey);

@@ -16,12 +16,14 @@ function createErrorEntry(
 export class GameLog {
   private entryCounts = { info: 0, warning: 0, error: 0 };
   private readonly reportedWarnings = new Set<string>();
+  private readonly reportedParameters = new Set<MessageParameters>();
 
   constructor(private readonly host: GameHost) {}
 
   reset(): void {
     this.entryCounts = { info: 0, warning: 0, error: 0 };
     this.reportedWarnings.clear();
+    this.reportedParameters.clear();
   }
 
   write(entry: LogEntry): void {
@@ -35,11 +37,13 @@ export class GameLog {
     }
   }
 
-  /** Logs each distinct warning once. */
+  /** Logs each distinct warning once. A caller can keep the `parameters` of one code, so that a repeat allocates nothing. */
   warn(code: ErrorCode, parameters: MessageParameters = {}): void {
+    if (this.reportedParameters.has(parameters)) return;
     const key = code + Object.values(parameters).join();
     if (this.reportedWarnings.has(key) || this.entryCounts.warning > MAX_LOG_ENTRY_COUNT) return;
     this.reportedWarnings.add(key);
+    this.reportedParameters.add(parameters);
     this.write(createErrorEntry('warning', new AppError(code, parameters)));
   }
 

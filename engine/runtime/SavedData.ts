@@ -2,9 +2,22 @@ import type { JsonValue } from '../project/primitives';
 import type { GameHost } from './GameHost';
 import type { GameLog } from './GameLog';
 import { MAX_SAVED_DATA_LENGTH } from './limits';
+import { memoize } from './memoize';
 
 /** Separates the creator's names from the keys that behaviors derive from ids. */
 type SavedDataSection = 'value' | 'variable' | 'highScore' | 'collected' | 'checkpoint';
+
+function memoizeKeys(section: SavedDataSection): (name: string) => string {
+  return memoize((name: string) => `${section}:${name}`);
+}
+
+const KEY_GETTERS: Record<SavedDataSection, (name: string) => string> = {
+  value: memoizeKeys('value'),
+  variable: memoizeKeys('variable'),
+  highScore: memoizeKeys('highScore'),
+  collected: memoizeKeys('collected'),
+  checkpoint: memoizeKeys('checkpoint'),
+};
 
 /** Data that outlasts a run. Changes reach the host at most once a frame. */
 export class SavedData {
@@ -19,12 +32,12 @@ export class SavedData {
   }
 
   getValue(section: SavedDataSection, name: string): JsonValue | undefined {
-    return this.values.get(`${section}:${name}`);
+    return this.values.get(KEY_GETTERS[section](name));
   }
 
   setValue(section: SavedDataSection, name: string, value: JsonValue): void {
     if (this.getValue(section, name) === value) return;
-    this.values.set(`${section}:${name}`, value);
+    this.values.set(KEY_GETTERS[section](name), value);
     this.hasChanges = true;
   }
 

@@ -9,7 +9,7 @@ export function retainItems<Item>(items: Item[], isRetained: (item: Item) => boo
 
 export function removeItem<Item>(items: Item[], item: Item): void {
   const index = items.indexOf(item);
-  if (index >= 0) items.splice(index, 1);
+  if (index >= 0) items.copyWithin(index, index + 1).pop();
 }
 
 /** Returns a longer typed array that starts with the content of `source`. */

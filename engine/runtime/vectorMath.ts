@@ -33,6 +33,14 @@ export function setVector(target: Vector3, x: number, y: number, z: number): Vec
   return target;
 }
 
+/** Unlike `target[axis] = value`, it does not box `value`. */
+export function setComponent(target: Vector3, axis: Axis, value: number): Vector3 {
+  if (axis === 'x') target.x = value;
+  else if (axis === 'y') target.y = value;
+  else target.z = value;
+  return target;
+}
+
 export function copyVector(target: Vector3, source: Vector3): Vector3 {
   return setVector(target, source.x, source.y, source.z);
 }
@@ -110,6 +118,10 @@ export function clampVector(target: Vector3, min: Vector3, max: Vector3): Vector
     clamp(target.y, min.y, max.y),
     clamp(target.z, min.z, max.z),
   );
+}
+
+export function isSameVector(first: Vector3, second: Vector3): boolean {
+  return first.x === second.x && first.y === second.y && first.z === second.z;
 }
 
 export function isFiniteVector({ x, y, z }: Vector3): boolean {

@@ -66,10 +66,11 @@ export class ContactDamage extends Behavior<typeof declaration> {
   }
 
   override lateUpdate(): void {
-    this.entity.body?.contactCounts?.forEach(this.damageIfDue, this);
+    for (let contact = this.entity.body?.contacts.first; contact; contact = contact.next)
+      this.damageIfDue(contact.other);
   }
 
-  private damageIfDue(_contactCount: number, body: Body): void {
+  private damageIfDue(body: Body): void {
     const isDue =
       this.world.elapsedSeconds >= (this.nextDamageTimes.get(body.entity) ?? 0) - TIME_TOLERANCE;
     if (isDue && body.entity.isActive && body.entity.matchesTag(this.params.targetTag))

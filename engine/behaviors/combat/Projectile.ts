@@ -46,7 +46,8 @@ export class Projectile extends Behavior<typeof declaration> {
   static readonly declaration = declaration;
   shooter: Entity | null = null;
   private travelledDistance = 0;
-  private readonly piercedEntities: Entity[] = [];
+  /** The targets that it has passed through. Most projectiles end at their first. */
+  private piercedEntities: Entity[] | null = null;
   private readonly filter: CastFilter = {
     source: this.entity,
     accepts: (body) => this.canHit(body),
@@ -95,7 +96,7 @@ export class Projectile extends Behavior<typeof declaration> {
   private canHit({ entity: other, settings, definition }: Body): boolean {
     const { shooter } = this;
     if (
-      this.piercedEntities.includes(other) ||
+      this.piercedEntities?.includes(other) ||
       (shooter && (other.isWithin(shooter) || shooter.isWithin(other)))
     )
       return false;
@@ -107,10 +108,10 @@ export class Projectile extends Behavior<typeof declaration> {
 
   private strike(other: Entity): void {
     const isTarget = this.isTarget(other);
-    this.piercedEntities.push(other);
     this.raiseEvent('hit', other);
     if (isTarget) other.findBehavior(Health)?.applyDamage(this.params.damage);
-    if (!isTarget || this.piercedEntities.length > this.params.pierceCount)
-      this.world.destroyEntity(this.entity);
+    if (isTarget && (this.piercedEntities?.length ?? 0) < this.params.pierceCount)
+      (this.piercedEntities ??= []).push(other);
+    else this.world.destroyEntity(this.entity);
   }
 }

@@ -1,7 +1,7 @@
 import { OTHER } from '../../catalog/gameplay/functionGroups';
-import { retainItems } from '../../runtime/arrays';
 import { TIME_TOLERANCE } from '../../runtime/limits';
-import { addVector, AXES, createVector } from '../../runtime/vectorMath';
+import { ReusableList } from '../../runtime/ReusableList';
+import { addVector, createVector, setVector } from '../../runtime/vectorMath';
 import type { Entity } from '../../runtime/world/Entity';
 import type { BehaviorFunctions } from '../Behavior';
 import { Behavior } from '../Behavior';
@@ -44,7 +44,7 @@ export class Spawner
   implements BehaviorFunctions<typeof declaration>
 {
   static readonly declaration = declaration;
-  private readonly spawnedEntities: Entity[] = [];
+  private readonly spawnedEntities = new ReusableList<Entity>();
   private remainingSeconds = 0;
   private wave = 0;
   private remainingInWave = 0;
@@ -77,7 +77,12 @@ export class Spawner
     const { entity, world } = this;
     const { prefabs, area } = this.params;
     const { random } = world.game;
-    for (const axis of AXES) position[axis] = area[axis] * (random.getFraction() - 0.5);
+    setVector(
+      position,
+      area.x * (random.getFraction() - 0.5),
+      area.y * (random.getFraction() - 0.5),
+      area.z * (random.getFraction() - 0.5),
+    );
     if (world.dimension === '2d') position.z = 0;
     addVector(entity.convertDirectionToWorld(position), entity.getPosition(origin));
     const copy = world.spawnPrefab(
@@ -90,7 +95,7 @@ export class Spawner
   }
 
   getAliveCount(): number {
-    retainItems(this.spawnedEntities, isAlive);
+    this.spawnedEntities.retain(isAlive);
     return this.spawnedEntities.length;
   }
 

@@ -1,5 +1,6 @@
 import type { Vector3 } from '../../project/primitives';
 import type { CastFilter } from '../../runtime/physics/PhysicsQueries';
+import { PooledList } from '../../runtime/PooledList';
 import {
   addVector,
   copyVector,
@@ -7,6 +8,7 @@ import {
   getLength,
   ORIGIN,
   projectOnPlane,
+  setComponent,
   subtractVector,
   UP,
 } from '../../runtime/vectorMath';
@@ -31,7 +33,7 @@ import {
   declareTag,
 } from '../shared/parameters';
 import type { GridCell } from './findGridPath';
-import { findGridPath, getCellKey } from './findGridPath';
+import { findGridPath } from './findGridPath';
 
 const declaration = declareBehavior({
   key: 'pathfinding',
@@ -58,16 +60,23 @@ const PROBE_RADIUS_FRACTION = 0.9;
 const position = createVector();
 const goal = createVector();
 const offset = createVector();
+/** Of the collider of the entity that plans a route. */
+const center = createVector();
+const startCell: GridCell = { column: 0, row: 0 };
+const goalCell: GridCell = { column: 0, row: 0 };
 
 /** Cell (0, 0) spans from the world's origin, so a grid of the same size lines up with a tile map's. */
 export class Pathfinding extends Behavior<typeof declaration> {
   static readonly declaration = declaration;
   /** The next point is last. Empty while the way to the target is straight. */
-  private waypoints: Vector3[] = [];
+  private readonly waypoints = new PooledList<Vector3>(createVector);
   private isWayStraight = false;
   private target: Entity | null = null;
   private secondsToRepath = 0;
   private hasArrived = false;
+  /** The sphere that tests a cell: its radius, and its height above the collider's centre. */
+  private probeRadius = 0;
+  private probeLift = 0;
   private readonly obstacleFilter: CastFilter = {
     source: this.entity,
     accepts: (body) =>
@@ -91,7 +100,7 @@ export class Pathfinding extends Behavior<typeof declaration> {
     this.secondsToRepath -= deltaSeconds;
     if (this.secondsToRepath <= 0) this.planRoute();
     const { target, waypoints } = this;
-    const destination = this.isWayStraight ? target?.getPosition(goal) : waypoints.at(-1);
+    const destination = this.isWayStraight ? target?.getPosition(goal) : waypoints.getLast();
     if (!target?.isActive || !destination) return stopWalking(entity);
     if (params.faceMovement)
       faceMovement(
@@ -115,7 +124,7 @@ export class Pathfinding extends Behavior<typeof declaration> {
       ) <=
       params.speed * deltaSeconds
     ) {
-      waypoints.pop();
+      waypoints.removeLast();
     }
   }
 
@@ -126,7 +135,7 @@ export class Pathfinding extends Behavior<typeof declaration> {
     if (!this.target) return;
     const { queries } = world.physics;
     const radius = getInnerRadius(entity) * PROBE_RADIUS_FRACTION;
-    const center = addVector(entity.getPosition(createVector()), entity.body?.box.center ?? ORIGIN);
+    addVector(entity.getPosition(center), entity.body?.box.center ?? ORIGIN);
     projectOnPlane(getOffsetTo(entity, this.target, offset), world.dimension);
     this.isWayStraight =
       queries.cast(
@@ -138,37 +147,35 @@ export class Pathfinding extends Behavior<typeof declaration> {
       ) === null;
     if (this.isWayStraight) return;
 
-    const rowAxis = world.dimension === '2d' ? 'y' : 'z';
-    const getCell = (point: Vector3): GridCell => ({
-      column: Math.floor(point.x / params.cellSize),
-      row: Math.floor(point[rowAxis] / params.cellSize),
-    });
-    const getCellCenter = (column: number, row: number): Vector3 => ({
-      ...center,
-      x: (column + 0.5) * params.cellSize,
-      [rowAxis]: (row + 0.5) * params.cellSize,
-    });
     // A thin wall between two cell centres must block one of them. In 3D the probe must also clear the floor.
-    const probeRadius = Math.max(radius, params.cellSize * 0.499);
-    const probeLift = world.dimension === '3d' ? probeRadius - radius : 0;
-    const blockedByKey = new Map<number, boolean>();
-    const isBlocked = (column: number, row: number): boolean => {
-      const key = getCellKey(column, row);
-      if (!blockedByKey.has(key))
-        blockedByKey.set(
-          key,
-          queries.listBodiesInSphere(
-            addVector(getCellCenter(column, row), UP, probeLift),
-            probeRadius,
-            obstacleFilter,
-          ).length > 0,
-        );
-      return blockedByKey.get(key) === true;
-    };
-    this.waypoints = findGridPath(
-      getCell(center),
-      getCell(this.target.getPosition(goal)),
-      isBlocked,
-    ).map(({ column, row }) => getCellCenter(column, row));
+    this.probeRadius = Math.max(radius, params.cellSize * 0.499);
+    this.probeLift = world.dimension === '3d' ? this.probeRadius - radius : 0;
+    const lastNode = findGridPath(
+      this.getCell(center, startCell),
+      this.getCell(this.target.getPosition(goal), goalCell),
+      this.isCellBlocked,
+    );
+    this.waypoints.clear();
+    for (let node = lastNode; node.parent; node = node.parent)
+      this.getCellCenter(node.column, node.row, this.waypoints.append());
   }
+
+  private getCell({ x, y, z }: Vector3, result: GridCell): GridCell {
+    result.column = Math.floor(x / this.params.cellSize);
+    result.row = Math.floor((this.world.dimension === '2d' ? y : z) / this.params.cellSize);
+    return result;
+  }
+
+  private getCellCenter(column: number, row: number, result: Vector3): Vector3 {
+    const { cellSize } = this.params;
+    copyVector(result, center).x = (column + 0.5) * cellSize;
+    return setComponent(result, this.world.dimension === '2d' ? 'y' : 'z', (row + 0.5) * cellSize);
+  }
+
+  private readonly isCellBlocked = (column: number, row: number): boolean =>
+    this.world.physics.queries.listBodiesInSphere(
+      addVector(this.getCellCenter(column, row, position), UP, this.probeLift),
+      this.probeRadius,
+      this.obstacleFilter,
+    ).length > 0;
 }

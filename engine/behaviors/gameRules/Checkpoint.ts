@@ -59,9 +59,13 @@ export class Checkpoint
 
   private activate(player: Entity): void {
     const { entity, params, world } = this;
-    for (const peer of world.behaviors.getPeers(this)) peer.isLatest = peer === this;
+    world.behaviors.getPeers(this).forEach(this.updatePeer, this);
     player.findBehavior(Respawn)?.setSpawnPoint(entity.getPosition(position));
     world.animations.playClip(entity, params.activeAnimation, 'loop');
     if (params.persist) world.game.savedData.setValue('checkpoint', world.scene.id, entity.id);
+  }
+
+  private updatePeer(peer: Checkpoint): void {
+    peer.isLatest = peer === this;
   }
 }

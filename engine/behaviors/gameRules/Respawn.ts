@@ -38,6 +38,7 @@ export class Respawn
   static readonly declaration = declaration;
   private readonly spawnPoint = createVector();
   private isDead = false;
+  private readonly boundRevive = this.revive.bind(this);
 
   override start(): void {
     this.entity.getPosition(this.spawnPoint);
@@ -62,13 +63,16 @@ export class Respawn
     if (isGameOver) this.raiseEvent('gameOver');
     entity.body?.setVelocity(ORIGIN);
     entity.setEnabled(false);
-    world.timers.schedule(params.delay, () =>
-      isGameOver ? world.game.requestScene(params.gameOverScene, true) : this.revive(),
-    );
+    if (isGameOver) this.scheduleGameOver(params.delay, params.gameOverScene);
+    else world.timers.schedule(params.delay, this.boundRevive);
   }
 
   setSpawnPoint(point: Vector3): void {
     copyVector(this.spawnPoint, point);
+  }
+
+  private scheduleGameOver(seconds: number, scene: string | null): void {
+    this.world.timers.schedule(seconds, () => this.world.game.requestScene(scene, true));
   }
 
   private revive(): void {

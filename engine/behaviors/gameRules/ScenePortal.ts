@@ -37,13 +37,14 @@ const declaration = declareBehavior({
 /** Arriving on another portal must not send the traveller straight back. */
 const ARRIVAL_IMMUNITY_SECONDS = 0.1;
 const arrivalTimes = new WeakMap<Entity, number>();
+const position = createVector();
 
 function placeTraveller(traveller: Entity, spawnPointName: string): void {
   const { world } = traveller;
   if (spawnPointName === '') return;
   const spawnPoint = world.tree.findByName(spawnPointName);
   if (!spawnPoint) return world.game.log.warn('runtime.elementMissing', { name: spawnPointName });
-  traveller.teleport(spawnPoint.getPosition(createVector()));
+  traveller.teleport(spawnPoint.getPosition(position));
   arrivalTimes.set(traveller, world.elapsedSeconds);
 }
 
@@ -64,9 +65,12 @@ export class ScenePortal extends Behavior<typeof declaration> {
       return this.raiseEvent('refused', other);
     this.raiseEvent('entered', other);
     if (params.scene === null) return placeTraveller(other, params.spawnPoint);
-    world.game.requestScene(params.scene, params.transition === 'fade', (nextWorld) => {
-      for (const player of nextWorld.tags.listActive(params.playerTag))
-        placeTraveller(player, params.spawnPoint);
+    this.requestScene(params);
+  }
+
+  private requestScene({ scene, transition, playerTag, spawnPoint }: ScenePortal['params']): void {
+    this.world.game.requestScene(scene, transition === 'fade', (nextWorld) => {
+      for (const player of nextWorld.tags.listActive(playerTag)) placeTraveller(player, spawnPoint);
     });
   }
 }

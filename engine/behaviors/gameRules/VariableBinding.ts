@@ -1,3 +1,5 @@
+import isDeepEqual from 'fast-deep-equal';
+
 import { convertToNumber, convertToText } from '../../runtime/Variable';
 import { clamp, createVector, getSmoothingFraction, interpolate } from '../../runtime/vectorMath';
 import { Behavior } from '../Behavior';
@@ -33,6 +35,12 @@ function formatTime(seconds: number): string {
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }
 
+function formatText(format: string, value: unknown, maxValue: number, seconds: number): string {
+  return format.replace(/\{(value|max|time)\}/g, (_, name: string) =>
+    name === 'time' ? formatTime(seconds) : convertToText(name === 'max' ? maxValue : value),
+  );
+}
+
 /**
  * What it shows depends on the element: a bar widget fills, a text shows `format`, an element with
  * children shows that many of them, and any other element is scaled along x like a bar.
@@ -41,6 +49,10 @@ export class VariableBinding extends Behavior<typeof declaration> {
   static readonly declaration = declaration;
   private shownValue: unknown;
   private fullScaleX = 1;
+  /** The latest text, and what it was formatted from. Null after a change of parameters. */
+  private text: string | null = null;
+  private formattedValue: unknown;
+  private formattedSeconds = 0;
 
   override start(): void {
     this.fullScaleX = this.entity.getScale(scale).x;
@@ -49,6 +61,7 @@ export class VariableBinding extends Behavior<typeof declaration> {
 
   override onParameterChange(): void {
     this.shownValue = undefined;
+    this.text = null;
   }
 
   override updateForView(deltaSeconds: number): void {
@@ -68,7 +81,7 @@ export class VariableBinding extends Behavior<typeof declaration> {
 
   private show(number: number, textValue: unknown): void {
     const { entity } = this;
-    const { format, maxValue } = this.params;
+    const { maxValue } = this.params;
     const widget = entity.getProp('widget');
     if (widget === 'progressBar' || widget === 'slider') {
       entity.setProp('maxValue', maxValue);
@@ -78,20 +91,24 @@ export class VariableBinding extends Behavior<typeof declaration> {
       widget === 'button' ||
       entity.getProp('appearance') === 'text'
     ) {
-      const fields: Record<string, string> = {
-        value: convertToText(textValue),
-        max: convertToText(maxValue),
-        time: formatTime(number),
-      };
-      entity.setProp(
-        'text',
-        format.replace(/\{(value|max|time)\}/g, (_, name: string) => fields[name]),
-      );
+      entity.setProp('text', this.getText(textValue, Math.floor(number)));
     } else if (entity.children.length > 0) {
-      entity.children.forEach((child, index) => child.setVisible(index < Math.round(number)));
+      for (let index = 0; index < entity.children.length; index += 1)
+        entity.children[index].setVisible(index < Math.round(number));
     } else {
       entity.getScale(scale).x = this.fullScaleX * clamp(number / maxValue, 0, 1);
       entity.setScale(scale);
     }
+  }
+
+  /** A list and a smoothed number are shown in each step, mostly with the same text. */
+  private getText(value: unknown, seconds: number): string {
+    const isCurrent = seconds === this.formattedSeconds && isDeepEqual(value, this.formattedValue);
+    if (this.text === null || !isCurrent) {
+      this.text = formatText(this.params.format, value, this.params.maxValue, seconds);
+      this.formattedValue = Array.isArray(value) ? [...value] : value;
+      this.formattedSeconds = seconds;
+    }
+    return this.text;
   }
 }

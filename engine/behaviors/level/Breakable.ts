@@ -1,4 +1,5 @@
 import type { Vector3 } from '../../project/primitives';
+import type { CastFilter } from '../../runtime/physics/PhysicsQueries';
 import { createVector, getLength, setLength } from '../../runtime/vectorMath';
 import type { Entity } from '../../runtime/world/Entity';
 import { getOffsetTo } from '../../runtime/world/orientation';
@@ -36,6 +37,10 @@ const declaration = declareBehavior({
   functions: { shatter: {} },
 });
 
+const center = createVector();
+const offset = createVector();
+const blastFilter: CastFilter = { source: null };
+
 /** The world time at which each sound last started. */
 const startTimesByWorld = new WeakMap<World, Map<string | null, number>>();
 
@@ -68,22 +73,24 @@ export class Breakable
     const { entity, params, world } = this;
     if (this.isBroken) return;
     this.isBroken = true;
-    const center = entity.getPosition(createVector());
+    entity.getPosition(center);
     if (params.score !== 0)
       this.findVariable(params.scoreVariable ?? DEFAULT_SCORE_NAME)?.add(params.score);
-    if (params.blastRadius > 0) this.blast(center);
+    if (params.blastRadius > 0) this.blast();
     world.spawnPrefab(params.debrisPrefab, center);
     playSoundOnce(world, params.sound);
     this.raiseEvent('broke');
     world.destroyEntity(entity);
   }
 
-  private blast(center: Vector3): void {
+  private blast(): void {
     const { blastRadius, blastImpulse } = this.params;
-    for (const body of this.world.physics.queries.listBodiesInSphere(center, blastRadius, {
-      source: this.entity,
-    })) {
-      const offset = getOffsetTo(this.entity, body.entity, createVector());
+    blastFilter.source = this.entity;
+    const bodies = this.world.physics.queries.listBodiesInSphere(center, blastRadius, blastFilter);
+    blastFilter.source = null;
+    for (let index = 0; index < bodies.length; index += 1) {
+      const body = bodies.get(index);
+      getOffsetTo(this.entity, body.entity, offset);
       const impulse = blastImpulse * Math.max(0, 1 - getLength(offset) / blastRadius);
       body.applyImpulse(setLength(offset, impulse));
       const neighbor = body.entity.findBehavior(Breakable);

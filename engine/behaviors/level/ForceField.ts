@@ -60,10 +60,11 @@ export class ForceField extends Behavior<typeof declaration> {
   }
 
   override update(): void {
-    this.entity.body?.contactCounts?.forEach(this.applyForce, this);
+    for (let contact = this.entity.body?.contacts.first; contact; contact = contact.next)
+      this.applyForce(contact.other);
   }
 
-  private applyForce(_contactCount: number, body: Body): void {
+  private applyForce(body: Body): void {
     const { params } = this;
     if (!body.isDynamic() || !body.entity.matchesTag(params.targetTag)) return;
     if (params.forceMode === 'conveyor')

@@ -1,4 +1,3 @@
-import type { Body } from '../../runtime/physics/Body';
 import { Behavior } from '../Behavior';
 import { declareBehavior } from '../behaviorDeclarations';
 import { CharacterController } from '../shared/CharacterController';
@@ -24,11 +23,9 @@ export class Ladder extends Behavior<typeof declaration> {
   }
 
   override lateUpdate(): void {
-    this.entity.body?.contactCounts?.forEach(this.offerToClimber, this);
-  }
-
-  private offerToClimber(_contactCount: number, { entity }: Body): void {
-    const controller = entity.findBehavior(CharacterController);
-    if (controller) controller.motor.ladder = this;
+    for (let contact = this.entity.body?.contacts.first; contact; contact = contact.next) {
+      const controller = contact.other.entity.findBehavior(CharacterController);
+      if (controller) controller.motor.ladder = this;
+    }
   }
 }

@@ -28,7 +28,9 @@ export class ConstantRotation extends Behavior<typeof declaration> {
     const { entity, params } = this;
     const degrees = params.degreesPerSecond * deltaSeconds;
     if (this.turnsInPlane()) return entity.setAngle(entity.getAngle() + degrees);
-    entity.getRotation(rotation)[params.axis] += degrees;
+    entity.getRotation(rotation);
+    if (params.axis === 'x') rotation.x += degrees;
+    else rotation.z += degrees;
     entity.setRotation(rotation);
   }
 

@@ -57,7 +57,7 @@ export class FollowPath extends Behavior<typeof declaration> {
 
   override update(deltaSeconds: number): void {
     const { params, points } = this;
-    const isAtEnd = points[this.index + this.indexStep] === undefined;
+    const isAtEnd = this.index === (this.indexStep > 0 ? points.length - 1 : 0);
     if (points.length < 2 || (isAtEnd && params.loopMode === 'once')) return;
     this.remainingWaitSeconds -= deltaSeconds;
     if (this.remainingWaitSeconds > -TIME_TOLERANCE) return;

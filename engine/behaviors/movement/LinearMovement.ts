@@ -54,7 +54,7 @@ export class LinearMovement extends Behavior<typeof declaration> {
 
   override onParameterChange(name: string): void {
     if (name === 'velocity') copyVector(this.velocity, this.params.velocity);
-    this.bounceFilter = null;
+    if (name === 'bounceTag') this.bounceFilter = null;
   }
 
   override addSteadyMotion(motion: SteadyMotion): boolean {

@@ -3,6 +3,7 @@ import { SWIPE_DIRECTIONS } from '../../catalog/gameplay/coreEvents';
 import { OTHER } from '../../catalog/gameplay/functionGroups';
 import type { Vector3 } from '../../project/primitives';
 import { TIME_TOLERANCE } from '../../runtime/limits';
+import type { CastFilter } from '../../runtime/physics/PhysicsQueries';
 import { addVector, createVector, scaleVector, setVector } from '../../runtime/vectorMath';
 import type { Entity } from '../../runtime/world/Entity';
 import type { BehaviorFunctions } from '../Behavior';
@@ -61,6 +62,7 @@ export class GridMovement
   static readonly declaration = declaration;
   private readonly directionInput = new DirectionInput();
   private readonly stepOffset = createVector();
+  private readonly obstacleFilter: CastFilter = { source: this.entity, tag: '' };
   private queuedDirection: SwipeDirection | null = null;
   private crate: Entity | null = null;
   private progress = 1;
@@ -123,11 +125,12 @@ export class GridMovement
 
   private findObstacle(cellCenter: Vector3): Entity | null {
     const { entity: source, params } = this;
-    const [body] = this.world.physics.queries.listBodiesInSphere(
+    this.obstacleFilter.tag = params.blockingTag;
+    const bodies = this.world.physics.queries.listBodiesInSphere(
       cellCenter,
       params.cellSize * PROBE_CELL_FRACTION,
-      { source, tag: params.blockingTag },
+      this.obstacleFilter,
     );
-    return body?.entity ?? findTaggedAt(source, params.blockingTag, cellCenter);
+    return bodies.getOptional(0)?.entity ?? findTaggedAt(source, params.blockingTag, cellCenter);
   }
 }

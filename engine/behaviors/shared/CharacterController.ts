@@ -55,7 +55,7 @@ export abstract class CharacterController<
   implements BehaviorFunctions<typeof CHARACTER_DECLARATION>
 {
   readonly motor = new CharacterMotor(this.entity, (name) =>
-    this.world.events.raise(`${this.declaration.key}.${name}`, this.entity),
+    (this as unknown as CharacterController).raiseEvent(name),
   );
   private readonly motorInput: MotorInput = {
     velocity: createVector(),

@@ -32,7 +32,7 @@ export function readLookInput(
     copyVector(result, input.getStick(lookAction, stick)),
     STICK_LOOK_SPEED * deltaSeconds,
   );
-  const pointer = input.pointers.active[0];
+  const pointer = input.pointers.active.getOptional(0);
   return pointer
     ? setVector(
         result,

@@ -35,7 +35,7 @@ export class AimControl
   override update(deltaSeconds: number): void {
     const { entity, params, world } = this;
     const { input } = world.game;
-    const pointer = input.pointers.active[0] ?? input.pointers.pressed;
+    const pointer = input.pointers.active.getOptional(0) ?? input.pointers.pressed;
     const isStickUsed = getLength(input.getStick(params.aimAction, direction)) >= MIN_DEFLECTION;
     if (isStickUsed) world.camera.convertStick(direction, direction);
     else if (pointer)

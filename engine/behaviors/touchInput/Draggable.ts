@@ -1,6 +1,7 @@
 import { OTHER } from '../../catalog/gameplay/functionGroups';
 import type { Vector3 } from '../../project/primitives';
-import type { Pointer } from '../../runtime/input/PointerTracker';
+import type { Pointer } from '../../runtime/input/Pointer';
+import { PointerReference } from '../../runtime/input/Pointer';
 import {
   addVector,
   copyVector,
@@ -41,14 +42,14 @@ export class Draggable
   implements BehaviorFunctions<typeof declaration>
 {
   static readonly declaration = declaration;
-  private pointer: Pointer | null = null;
+  private readonly pointer = new PointerReference();
   private joint: DragJoint | null = null;
   private readonly startPosition = createVector();
   private readonly grabOffset = createVector();
 
   override onPress(pointer: Pointer): void {
-    if (this.pointer) return;
-    this.pointer = pointer;
+    if (this.pointer.current) return;
+    this.pointer.current = pointer;
     this.entity.getPosition(this.startPosition);
     subtractVector(
       copyVector(this.grabOffset, this.startPosition),
@@ -58,7 +59,8 @@ export class Draggable
   }
 
   override update(): void {
-    const { entity, pointer } = this;
+    const { entity } = this;
+    const pointer = this.pointer.current;
     if (!pointer) return;
     if (!pointer.isDown) return this.onRelease(pointer);
     this.computeGoal(pointer);
@@ -69,7 +71,7 @@ export class Draggable
 
   override onRelease(pointer: Pointer): void {
     const { entity, params } = this;
-    if (pointer !== this.pointer) return;
+    if (pointer !== this.pointer.current) return;
     this.stop();
     if (!entity.body?.isDynamic()) entity.setPosition(this.computeGoal(pointer));
     const target = pointer.isCanceled
@@ -83,13 +85,13 @@ export class Draggable
   }
 
   override stop(): void {
-    this.pointer = null;
+    this.pointer.current = null;
     this.joint?.destroy();
     this.joint = null;
   }
 
   isDragged(): boolean {
-    return this.pointer !== null;
+    return this.pointer.current !== null;
   }
 
   /** A body swings about the touched point, unless its own position must snap or keep to an axis. */

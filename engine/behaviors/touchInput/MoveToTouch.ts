@@ -30,7 +30,8 @@ export class MoveToTouch extends Behavior<typeof declaration> {
   override update(deltaSeconds: number): void {
     const { entity, params, destination } = this;
     const { pointers } = this.world.game.input;
-    const pointer = pointers.pressed ?? (params.followWhileHeld ? pointers.active[0] : undefined);
+    const pointer =
+      pointers.pressed ?? (params.followWhileHeld ? pointers.active.getOptional(0) : undefined);
     entity.getPosition(position);
     if (pointer) {
       restrictToAxes(

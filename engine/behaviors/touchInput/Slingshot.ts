@@ -1,6 +1,7 @@
 import type { Vector3 } from '../../project/primitives';
 import { pickEntity } from '../../runtime/input/pickEntity';
-import type { Pointer } from '../../runtime/input/PointerTracker';
+import type { Pointer } from '../../runtime/input/Pointer';
+import { PointerReference } from '../../runtime/input/Pointer';
 import {
   addVector,
   copyVector,
@@ -69,7 +70,7 @@ export class Slingshot
   private readonly pull = createVector();
   private readonly pressPosition = createVector();
   private readonly dots: Entity[] = [];
-  private pointer: Pointer | null = null;
+  private readonly pointer = new PointerReference();
   private firedCount = 0;
   /** Null while the shot is loaded. */
   private flightSeconds: number | null = null;
@@ -81,22 +82,22 @@ export class Slingshot
   }
 
   override stop(): void {
-    this.pointer = null;
+    this.pointer.current = null;
     for (const dot of this.dots.splice(0)) this.world.destroyEntity(dot);
   }
 
   override onPress(pointer: Pointer): void {
-    if (this.flightSeconds !== null || this.pointer) return;
-    this.pointer = pointer;
+    if (this.flightSeconds !== null || this.pointer.current) return;
+    this.pointer.current = pointer;
     this.world.game.input.pointers.getWorldPosition(pointer, this.pressPosition, this.restPosition);
   }
 
   override update(deltaSeconds: number): void {
     const { pressed } = this.world.game.input.pointers;
     if (pressed && this.isNearMiss(pressed)) this.onPress(pressed);
-    if (this.pointer?.isDown === false) this.onRelease(this.pointer);
-    if (this.pointer) {
-      this.followPointer(this.pointer);
+    if (this.pointer.current?.isDown === false) this.onRelease(this.pointer.current);
+    if (this.pointer.current) {
+      this.followPointer(this.pointer.current);
       if (this.params.showTrajectory) this.placeDots();
     } else if (this.flightSeconds !== null && this.flightSeconds < Infinity) {
       this.flightSeconds += deltaSeconds;
@@ -106,7 +107,7 @@ export class Slingshot
 
   override onRelease(pointer: Pointer): void {
     const { entity } = this;
-    if (pointer !== this.pointer) return;
+    if (pointer !== this.pointer.current) return;
     this.followPointer(pointer);
     this.stop();
     if (pointer.isCanceled || getLength(this.pull) < this.params.maxDistance * MIN_PULL_FRACTION)

@@ -1,5 +1,6 @@
 import { pickEntity } from '../../runtime/input/pickEntity';
-import type { Pointer } from '../../runtime/input/PointerTracker';
+import type { Pointer } from '../../runtime/input/Pointer';
+import { PointerReference } from '../../runtime/input/Pointer';
 import { createVector, scaleVector } from '../../runtime/vectorMath';
 import type { BehaviorFunctions } from '../Behavior';
 import { Behavior } from '../Behavior';
@@ -40,19 +41,19 @@ export class TapButton
   implements BehaviorFunctions<typeof declaration>
 {
   static readonly declaration = declaration;
-  private pointer: Pointer | null = null;
+  private readonly pointer = new PointerReference();
   private appliedScale = 1;
 
   override onPress(pointer: Pointer): void {
     const { game } = this.world;
-    if (this.pointer) return;
+    if (this.pointer.current) return;
     this.setPointer(pointer);
     game.playSound(this.params.sound);
     if (this.params.vibrate) game.host.vibrate(VIBRATION_SECONDS);
   }
 
   override onRelease(pointer: Pointer): void {
-    if (pointer !== this.pointer) return;
+    if (pointer !== this.pointer.current) return;
     this.setPointer(null);
     if (pointer.isCanceled || pickEntity(this.world, pointer.x, pointer.y) !== this.entity) return;
     if (this.params.message) this.world.events.sendMessage(null, this.params.message);
@@ -61,7 +62,7 @@ export class TapButton
 
   override update(): void {
     // The finger may have lifted while the entity was disabled.
-    if (this.pointer?.isDown === false) this.setPointer(null);
+    if (this.pointer.current?.isDown === false) this.setPointer(null);
   }
 
   override stop(): void {
@@ -69,12 +70,12 @@ export class TapButton
   }
 
   isPressed(): boolean {
-    return this.pointer !== null;
+    return this.pointer.current !== null;
   }
 
   private setPointer(pointer: Pointer | null): void {
     const factor = pointer ? this.params.pressedScale : 1;
-    this.pointer = pointer;
+    this.pointer.current = pointer;
     this.entity.setScale(scaleVector(this.entity.getScale(scale), factor / this.appliedScale));
     this.appliedScale = factor;
     this.world.game.input.setVirtualButton(this.params.inputAction, this, pointer !== null);

@@ -1,4 +1,5 @@
 import { TIME_TOLERANCE } from '../../runtime/limits';
+import { ReusableList } from '../../runtime/ReusableList';
 import type { Entity } from '../../runtime/world/Entity';
 import type { BehaviorFunctions } from '../Behavior';
 import { declareBehavior } from '../behaviorDeclarations';
@@ -28,7 +29,9 @@ export class Flash
   private elapsedSeconds = Infinity;
   private isFlashing = false;
   private isHiding = false;
-  private readonly originalTints = new Map<Entity, unknown>();
+  private readonly tintedParts = new ReusableList<Entity>();
+  /** By the index in `tintedParts`. */
+  private readonly originalTints = new ReusableList<unknown>();
 
   play(): void {
     this.elapsedSeconds = 0;
@@ -53,8 +56,8 @@ export class Flash
     this.isFlashing = isFlashing;
     if (!isFlashing) {
       if (this.isHiding) entity.setVisible(true);
-      for (const [part, tint] of this.originalTints) part.setProp('tint', tint);
-      this.originalTints.clear();
+      for (let part = this.tintedParts.pop(); part; part = this.tintedParts.pop())
+        part.setProp('tint', this.originalTints.pop());
     }
     this.isHiding = isFlashing && this.params.flashMode === 'blink' && entity.visible;
     if (this.isHiding) entity.setVisible(false);
@@ -62,8 +65,10 @@ export class Flash
   }
 
   private tintSubtree(entity: Entity): void {
-    this.originalTints.set(entity, entity.getProp('tint'));
+    this.tintedParts.push(entity);
+    this.originalTints.push(entity.getProp('tint'));
     entity.setProp('tint', this.params.color);
-    for (const child of entity.children) this.tintSubtree(child);
+    for (let index = 0; index < entity.children.length; index += 1)
+      this.tintSubtree(entity.children[index]);
   }
 }

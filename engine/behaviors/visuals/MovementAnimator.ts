@@ -86,11 +86,14 @@ export class MovementAnimator extends Behavior<typeof declaration> {
 
   private playStateClip(state: ClipParameter): void {
     const { entity, params } = this;
-    const clipName = FALLBACKS[state]
-      .map((parameter) => params[parameter])
-      .find((name) => findClipOwner(entity, name));
-    this.clipOwner = clipName === undefined ? null : findClipOwner(entity, clipName);
-    if (clipName === undefined || !this.clipOwner) return;
+    const candidates = FALLBACKS[state];
+    let clipName = '';
+    this.clipOwner = null;
+    for (let index = 0; !this.clipOwner && index < candidates.length; index += 1) {
+      clipName = params[candidates[index]];
+      this.clipOwner = findClipOwner(entity, clipName);
+    }
+    if (!this.clipOwner) return;
     this.world.animations.playClip(
       this.clipOwner,
       clipName,

@@ -1,6 +1,5 @@
 import { transformPoint } from '../../math/matrix4';
 import type { Vector3 } from '../../project/primitives';
-import type { Axis } from '../../runtime/vectorMath';
 import { createVector, ORIGIN, setVector, subtractVector } from '../../runtime/vectorMath';
 import { Behavior } from '../Behavior';
 import { declareBehavior } from '../behaviorDeclarations';
@@ -63,9 +62,12 @@ export class Parallax extends Behavior<typeof declaration> {
     const { entity } = this;
     const { min, max } = entity.getBounds();
     const scale = entity.getWorldScale(vector);
-    const getSpacing = (axis: Axis): number =>
-      includesAxis(repeatAxes, axis) ? Math.abs((max[axis] - min[axis]) * scale[axis]) : 0;
-    entity.repeat = repeatAxes === 'none' ? null : { x: getSpacing('x'), y: getSpacing('y') };
+    const repeat = (entity.repeat =
+      repeatAxes === 'none' ? null : (entity.repeat ?? { x: 0, y: 0 }));
+    if (repeat) {
+      repeat.x = includesAxis(repeatAxes, 'x') ? Math.abs((max.x - min.x) * scale.x) : 0;
+      repeat.y = includesAxis(repeatAxes, 'y') ? Math.abs((max.y - min.y) * scale.y) : 0;
+    }
     this.world.listener?.onAppearanceChange(entity);
   }
 }

@@ -1,4 +1,4 @@
-import { retainItems } from '../arrays';
+import { ReusableList } from '../ReusableList';
 import type { Entity } from '../world/Entity';
 import { findDescendant } from '../world/EntityTree';
 import { Animator } from './Animator';
@@ -19,7 +19,7 @@ export function findClipOwner(entity: Entity, clipName: string): Entity | null {
 }
 
 export class AnimationSystem {
-  private readonly animators: Animator[] = [];
+  private readonly animators = new ReusableList<Animator>();
 
   requireAnimator(entity: Entity): Animator {
     if (!entity.animator) this.animators.push((entity.animator = new Animator(entity)));
@@ -44,9 +44,10 @@ export class AnimationSystem {
   }
 
   update(deltaSeconds: number): void {
-    retainItems(this.animators, isAlive);
+    this.animators.retain(isAlive);
     for (let index = 0; index < this.animators.length; index += 1) {
-      if (this.animators[index].entity.isActive) this.animators[index].update(deltaSeconds);
+      const animator = this.animators.get(index);
+      if (animator.entity.isActive) animator.update(deltaSeconds);
     }
   }
 }

@@ -1,3 +1,4 @@
+import type { KeyframeClip } from '../../catalog/elements/animation';
 import type { ElementAnimation } from '../../project/records/element';
 import { DEFAULT_ANIMATION } from '../../project/records/element';
 import { TIME_TOLERANCE } from '../limits';
@@ -27,12 +28,25 @@ interface Playback {
   elapsedSeconds: number;
 }
 
+const sampledPose: KeyframePose = {};
+const sampledVectors = { pos: createVector(), rot: createVector(), scale: createVector() };
+
+/** The result is reused by the next call. */
+function samplePose(clip: KeyframeClip, time: number): KeyframePose {
+  // A clip that lacks a track drops the pose's vector for it.
+  sampledPose.pos = sampledVectors.pos;
+  sampledPose.rot = sampledVectors.rot;
+  sampledPose.scale = sampledVectors.scale;
+  return sampleKeyframeClip(clip, time, sampledPose);
+}
+
 function getPlaybackTime({ clip, loopMode, elapsedSeconds }: Playback): number {
   return getLoopTime(loopMode, elapsedSeconds, clip.duration);
 }
 
 /** Plays one clip at a time on an entity. */
 export class Animator {
+  /** The record's own object until the first `setSetting`. */
   settings: ElementAnimation;
   isPlaying = false;
   readonly modelPose: ModelPose = {
@@ -47,11 +61,18 @@ export class Animator {
   private previousPlayback: Playback | null = null;
   private fadeSeconds = 0;
   private fadeElapsedSeconds = 0;
+  /** Created by the first fade to a keyframe clip. */
   private fadeStartPose: Required<KeyframePose> | null = null;
-  private readonly keyframePose: KeyframePose = {};
 
   constructor(readonly entity: Entity) {
     this.settings = entity.record.animation ?? DEFAULT_ANIMATION;
+  }
+
+  /** `value` must fit the declaration. */
+  setSetting(name: string, value: unknown): void {
+    if (this.settings === (this.entity.record.animation ?? DEFAULT_ANIMATION))
+      this.settings = { ...this.settings };
+    (this.settings as Record<string, unknown>)[name] = value;
   }
 
   getClipName(): string {
@@ -61,13 +82,17 @@ export class Animator {
   /** A clip that is already playing continues. Sheet frames cannot fade, and switch at once. */
   play(clip: Clip, loopMode: LoopMode, fadeSeconds: number): void {
     if (this.isPlaying && this.playback?.clip.name === clip.name) return this.setLoopMode(loopMode);
+    const playback = this.previousPlayback ?? { clip, loopMode, elapsedSeconds: NaN };
+    playback.clip = clip;
+    playback.loopMode = loopMode;
+    playback.elapsedSeconds = 0;
     this.previousPlayback = this.playback;
-    this.playback = { clip, loopMode, elapsedSeconds: 0 };
+    this.playback = playback;
     this.isPlaying = true;
     this.fadeSeconds = fadeSeconds;
     this.fadeElapsedSeconds = 0;
-    this.fadeStartPose = clip.source === 'keyframes' && fadeSeconds > 0 ? this.capturePose() : null;
-    this.applyPlayback(this.playback);
+    if (clip.source === 'keyframes' && fadeSeconds > 0) this.captureFadeStartPose();
+    this.applyPlayback(playback);
   }
 
   setLoopMode(loopMode: LoopMode): void {
@@ -100,7 +125,7 @@ export class Animator {
     if (clip.source === 'sheet') {
       this.entity.setProp('frame', getSheetFrame(clip.frames, time));
     } else if (clip.source === 'keyframes') {
-      const pose = sampleKeyframeClip(clip.keyframes, time, this.keyframePose);
+      const pose = samplePose(clip.keyframes, time);
       if (this.fadeStartPose && weight < 1) blendPoses(this.fadeStartPose, pose, weight);
       this.applyPose(pose);
     } else {
@@ -115,15 +140,20 @@ export class Animator {
     }
   }
 
-  private capturePose(): Required<KeyframePose> {
+  private captureFadeStartPose(): void {
     const { entity } = this;
-    return {
-      pos: entity.getLocalPosition(createVector()),
-      rot: entity.getRotation(createVector()),
-      scale: entity.getScale(createVector()),
-      opacity: (getSubtreeProp(entity, 'opacity') as number | undefined) ?? 1,
-      tint: (getSubtreeProp(entity, 'tint') as string | undefined) ?? '#FFFFFF',
-    };
+    const pose = (this.fadeStartPose ??= {
+      pos: createVector(),
+      rot: createVector(),
+      scale: createVector(),
+      opacity: NaN,
+      tint: '',
+    });
+    entity.getLocalPosition(pose.pos);
+    entity.getRotation(pose.rot);
+    entity.getScale(pose.scale);
+    pose.opacity = (getSubtreeProp(entity, 'opacity') as number | undefined) ?? 1;
+    pose.tint = (getSubtreeProp(entity, 'tint') as string | undefined) ?? '#FFFFFF';
   }
 
   private applyPose({ pos, rot, scale, opacity, tint }: KeyframePose): void {

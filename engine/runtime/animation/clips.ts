@@ -2,6 +2,7 @@ import type { KeyframeClip } from '../../catalog/elements/animation';
 import type { AssetRecord, SheetClip } from '../../project/records/asset';
 import type { ElementAnimation } from '../../project/records/element';
 import { TIME_TOLERANCE } from '../limits';
+import { getLowerCase } from '../memoize';
 import type { Entity } from '../world/Entity';
 
 export type Clip = { name: string; duration: number } & (
@@ -48,7 +49,7 @@ function findClipOf(
   const clips = clipsBySource.get(source)!;
   for (let index = 0; index < clips.length; index += 1) {
     const clip = clips[index];
-    if (ignoresCase ? clip.name.toLowerCase() === name.toLowerCase() : clip.name === name)
+    if (ignoresCase ? getLowerCase(clip.name) === getLowerCase(name) : clip.name === name)
       return clip;
   }
   return undefined;

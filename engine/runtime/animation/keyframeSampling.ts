@@ -1,7 +1,8 @@
 import type { KeyframeClip } from '../../catalog/elements/animation';
 import type { Easing } from '../../catalog/elements/sharedProperties';
-import { formatColor, parseColor } from '../../math/color';
+import { parseColor } from '../../math/color';
 import type { Vector3 } from '../../project/primitives';
+import { getColorText } from '../colorTexts';
 import { clamp, createVector, interpolate, interpolateVectors } from '../vectorMath';
 import { applyEasing } from './easing';
 
@@ -32,7 +33,7 @@ export function interpolateColors(start: string, end: string, fraction: number):
   startColor.g = interpolate(startColor.g, endColor.g, fraction);
   startColor.b = interpolate(startColor.b, endColor.b, fraction);
   startColor.a = interpolate(startColor.a, endColor.a, fraction);
-  return formatColor(startColor);
+  return getColorText(startColor);
 }
 
 const mixVectors: Mixer<Vector3> = (start, end, fraction, reused) =>

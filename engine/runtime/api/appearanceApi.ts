@@ -1,5 +1,5 @@
 import type { appearanceFunctions } from '../../catalog/gameplay/appearanceFunctions';
-import { formatColor, parseColor } from '../../math/color';
+import { getColorText, getSharedColor } from '../colorTexts';
 import type { Game } from '../Game';
 import { clamp } from '../vectorMath';
 import type { Entity } from '../world/Entity';
@@ -8,15 +8,23 @@ import { checkNumber } from './argumentChecks';
 import type { GroupImplementation } from './implementationTypes';
 import { entityProperties } from './propertyAccess';
 
+function hasAnimator({ animator }: Entity): boolean {
+  return animator !== null;
+}
+
+function hasEmitter({ emitter }: Entity): boolean {
+  return emitter !== null;
+}
+
 function findAnimatedEntity(entity: Entity): Entity | null {
-  return entity.animator ? entity : findDescendant(entity, ({ animator }) => animator !== null);
+  return entity.animator ? entity : findDescendant(entity, hasAnimator);
 }
 
 export function createAppearanceApi(game: Game): GroupImplementation<typeof appearanceFunctions> {
   return {
     show: (entity) => entity.setVisible(true),
     hide: (entity) => entity.setVisible(false),
-    setTint: (entity, color) => setSubtreeProp(entity, 'tint', formatColor(color)),
+    setTint: (entity, color) => setSubtreeProp(entity, 'tint', getColorText(color)),
     setOpacity: (entity, value) =>
       setSubtreeProp(entity, 'opacity', clamp(checkNumber(value), 0, 1)),
     setFlipX: (entity, isFlipped) => entity.setProp('flipX', isFlipped),
@@ -36,13 +44,11 @@ export function createAppearanceApi(game: Game): GroupImplementation<typeof appe
       if (animator) animator.isPlaying = false;
     },
     emitParticles: (entity, count) =>
-      (entity.emitter ?? findDescendant(entity, ({ emitter }) => emitter !== null)?.emitter)?.burst(
-        count,
-      ),
+      (entity.emitter ?? findDescendant(entity, hasEmitter)?.emitter)?.burst(count),
     setProperty: (entity, path, value) => entityProperties.setValue(entity, path, value),
     isVisible: (entity) => entity.isShown,
     getTint: (entity) =>
-      parseColor((getSubtreeProp(entity, 'tint') as string | undefined) ?? '#FFFFFF'),
+      getSharedColor((getSubtreeProp(entity, 'tint') as string | undefined) ?? '#FFFFFF'),
     getOpacity: (entity) => (getSubtreeProp(entity, 'opacity') as number | undefined) ?? 1,
     getFlipX: (entity) => entity.getProp('flipX') === true,
     getFlipY: (entity) => entity.getProp('flipY') === true,

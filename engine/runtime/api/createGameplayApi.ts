@@ -4,9 +4,9 @@ import { BEHAVIOR_CLASSES } from '../../behaviors/behaviorRegistry';
 import { GAMEPLAY_FUNCTIONS } from '../../catalog/gameplay/gameplayCatalog';
 import type { FunctionDeclaration, ValueType } from '../../catalog/gameplayDeclarations';
 import type { GameplayFunction } from '../../compiler/programInterface';
-import { parseColor } from '../../math/color';
+import { getSharedColor } from '../colorTexts';
 import type { Game } from '../Game';
-import { createVector } from '../vectorMath';
+import { ORIGIN } from '../vectorMath';
 import type { Entity } from '../world/Entity';
 import { createAppearanceApi } from './appearanceApi';
 import { createCameraApi } from './cameraApi';
@@ -34,9 +34,9 @@ function createDefaultResult(type: ValueType | undefined): unknown {
     case 'any':
       return 0;
     case 'vector':
-      return createVector();
+      return ORIGIN;
     case 'color':
-      return parseColor('#FFFFFF');
+      return getSharedColor('#FFFFFF');
     case 'list':
     case 'elementList':
       return [];
@@ -59,9 +59,10 @@ function guardElements(
   );
   if (!needsFirst) return implementation;
   const isAction = returns === undefined;
+  const warningParameters = { name: key };
   return (first, second, third, fourth, fifth) => {
     if (!first || (needsSecond && !second)) {
-      game.log.warn('runtime.elementMissing', { name: key });
+      game.log.warn('runtime.elementMissing', warningParameters);
       return createDefaultResult(returns);
     }
     return isAction && (first as Entity).isDestroyed

@@ -21,7 +21,7 @@ export function createInputApi({ input, host }: Game): GroupImplementation<typeo
     isScreenTouched: () => pointers.active.length > 0 || pointers.pressed !== null,
     getTouchCount: () => pointers.active.length,
     getTouchPosition(index) {
-      const pointer = pointers.active[index] ?? pointers.latest;
+      const pointer = pointers.active.getOptional(index) ?? pointers.latest;
       return pointer ? pointers.getWorldPosition(pointer, result) : ORIGIN;
     },
     getTilt: () => input.tilt,

@@ -1,6 +1,6 @@
-import type { Easing } from '../../catalog/elements/sharedProperties';
 import type { motionFunctions } from '../../catalog/gameplay/motionFunctions';
 import type { Vector3 } from '../../project/primitives';
+import type { Tween } from '../animation/TweenSystem';
 import type { Axis } from '../vectorMath';
 import {
   addVector,
@@ -12,6 +12,7 @@ import {
   interpolate,
   interpolateVectors,
   moveVectorTowards,
+  setComponent,
   setLength,
 } from '../vectorMath';
 import type { Entity } from '../world/Entity';
@@ -36,26 +37,26 @@ function placeEntity(entity: Entity, position: Vector3): void {
 }
 
 function setCoordinate(entity: Entity, axis: Axis, value: number): void {
-  entity.getPosition(result)[axis] = value;
-  placeEntity(entity, result);
+  placeEntity(entity, setComponent(entity.getPosition(result), axis, value));
 }
 
-function tweenVector(
-  entity: Entity,
-  property: 'position' | 'scale',
-  end: Vector3,
-  duration: number,
-  easing: Easing,
+function applyPosition({ entity, start, end }: Tween, fraction: number): void {
+  placeEntity(entity, interpolateVectors(result, start, end, fraction));
+}
+
+function applyScale({ entity, start, end }: Tween, fraction: number): void {
+  entity.setScale(interpolateVectors(result, start, end, fraction));
+}
+
+function applyAngle({ entity, start, end }: Tween, fraction: number): void {
+  entity.setAngle(interpolate(start.x, end.x, fraction));
+}
+
+function applyProperty(
+  { entity, property, start, end, declaration }: Tween,
+  fraction: number,
 ): void {
-  const start =
-    property === 'position' ? entity.getPosition(createVector()) : entity.getScale(createVector());
-  const goal = { ...checkVector(end) };
-  const apply = (fraction: number): void => {
-    interpolateVectors(result, start, goal, fraction);
-    if (property === 'position') placeEntity(entity, result);
-    else entity.setScale(result);
-  };
-  entity.world.tweens.startTween({ entity, property, duration, easing, apply });
+  entityProperties.setValue(entity, property, interpolate(start.x, end.x, fraction), declaration);
 }
 
 export function createMotionApi(): GroupImplementation<typeof motionFunctions> {
@@ -75,40 +76,46 @@ export function createMotionApi(): GroupImplementation<typeof motionFunctions> {
     setRotation: (entity, rotation) => entity.setRotation(checkVector(rotation)),
     lookAt: (entity, position) => facePoint(entity, checkVector(position)),
     setScale: (entity, scale) => entity.setScale(checkVector(scale)),
-    tweenPosition: (entity, position, seconds, easing) =>
-      tweenVector(entity, 'position', position, seconds, easing),
-    tweenScale: (entity, scale, seconds, easing) =>
-      tweenVector(entity, 'scale', scale, seconds, easing),
-    tweenAngle(entity, degrees, duration, easing) {
-      const start = entity.getAngle();
-      checkNumber(degrees);
-      entity.world.tweens.startTween({
+    tweenPosition(entity, position, seconds, easing) {
+      checkVector(position);
+      const tween = entity.world.tweens.startTween(
         entity,
-        property: 'angle',
-        duration,
+        'position',
+        seconds,
         easing,
-        apply: (fraction) => entity.setAngle(interpolate(start, degrees, fraction)),
-      });
+        applyPosition,
+      );
+      entity.getPosition(tween.start);
+      copyVector(tween.end, position);
     },
-    tweenProperty(entity, property, value, duration, easing) {
+    tweenScale(entity, scale, seconds, easing) {
+      checkVector(scale);
+      const tween = entity.world.tweens.startTween(entity, 'scale', seconds, easing, applyScale);
+      entity.getScale(tween.start);
+      copyVector(tween.end, scale);
+    },
+    tweenAngle(entity, degrees, seconds, easing) {
+      checkNumber(degrees);
+      const tween = entity.world.tweens.startTween(entity, 'angle', seconds, easing, applyAngle);
+      tween.start.x = entity.getAngle();
+      tween.end.x = degrees;
+    },
+    tweenProperty(entity, property, value, seconds, easing) {
       const declaration = entityProperties.requireDeclaration(entity, property);
       const start = Number(entityProperties.getValue(entity, property));
       // A property that takes no number fails here, in the script, and not later in the tween.
       entityProperties.setValue(entity, property, start);
       checkNumber(value);
-      entity.world.tweens.startTween({
+      const tween = entity.world.tweens.startTween(
         entity,
         property,
-        duration,
+        seconds,
         easing,
-        apply: (fraction) =>
-          entityProperties.setValue(
-            entity,
-            property,
-            interpolate(start, value, fraction),
-            declaration,
-          ),
-      });
+        applyProperty,
+      );
+      tween.start.x = start;
+      tween.end.x = value;
+      tween.declaration = declaration;
     },
     stopTweens: (entity) => entity.world.tweens.stopTweens(entity),
     getPosition: (entity) => entity.getPosition(result),

@@ -5,7 +5,14 @@ import { STEP_SECONDS } from '../limits';
 import type { Body } from '../physics/Body';
 import type { CastFilter } from '../physics/PhysicsQueries';
 import type { Axis } from '../vectorMath';
-import { addVector, copyVector, createVector, ORIGIN, setLength } from '../vectorMath';
+import {
+  addVector,
+  copyVector,
+  createVector,
+  ORIGIN,
+  setComponent,
+  setLength,
+} from '../vectorMath';
 import type { Entity } from '../world/Entity';
 import { checkNumber, checkVector } from './argumentChecks';
 import type { GroupImplementation } from './implementationTypes';
@@ -15,11 +22,6 @@ const MAX_GROUND_GAP = 0.05;
 const MIN_GROUND_NORMAL_Y = 0.5;
 
 const result = createVector();
-const touchSearch = { tag: '', isFound: false };
-
-function matchContact(_contactCount: number, { entity }: Body): void {
-  touchSearch.isFound ||= entity.isActive && entity.matchesTag(touchSearch.tag);
-}
 
 function findBody(entity: Entity): Body | null {
   if (!entity.body && !entity.isDestroyed)
@@ -32,7 +34,7 @@ function getVelocity(entity: Entity): Vector3 {
 }
 
 function setVelocityComponent(entity: Entity, axis: Axis, value: number): void {
-  getVelocity(entity)[axis] = checkNumber(value);
+  setComponent(getVelocity(entity), axis, checkNumber(value));
   entity.body?.setVelocity(result);
 }
 
@@ -69,10 +71,9 @@ export function createPhysicsApi(game: Game): GroupImplementation<typeof physics
     },
     isTouching(entity, tag) {
       findBody(entity)?.reportContacts();
-      touchSearch.tag = tag;
-      touchSearch.isFound = false;
-      entity.body?.contactCounts?.forEach(matchContact);
-      return touchSearch.isFound;
+      for (let contact = entity.body?.contacts.first; contact; contact = contact.next)
+        if (contact.other.entity.isActive && contact.other.entity.matchesTag(tag)) return true;
+      return false;
     },
     raycast(origin, direction, distance) {
       const { physics, scripts } = game.world;

@@ -1,6 +1,7 @@
 import type { Behavior } from '../../behaviors/Behavior';
 import type { NumberLimits, PropertyDeclaration } from '../../catalog/propertyDeclarations';
 import { AppError } from '../../errors/AppError';
+import { memoize } from '../memoize';
 import { convertToBoolean, convertToText } from '../Variable';
 import { clamp } from '../vectorMath';
 import type { Entity } from '../world/Entity';
@@ -11,8 +12,6 @@ import { ENTITY_SECTIONS, parameterSection, propsSection } from './propertySecti
 /** What an exclusive minimum is raised by. */
 const MIN_STEP = 1e-3;
 const COLOR_PATTERN = /^#[0-9a-f]{6}([0-9a-f]{2})?$/i;
-/** Scripts can compute paths, so the cache of parsed ones needs a bound. */
-const MAX_CACHED_PATH_COUNT = 1000;
 
 interface ParsedPath<Owner> {
   section: PropertySection<Owner>;
@@ -69,12 +68,14 @@ function convertValue(
 
 /** Reads and writes the properties of an entity or a behavior by path. It parses each path once. */
 class PathAccessor<Owner> {
-  private readonly parsedPaths = new Map<string, ParsedPath<Owner>>();
+  private readonly parsePath: (path: string) => ParsedPath<Owner>;
 
   constructor(
-    private readonly parseSegments: (segments: string[]) => ParsedPath<Owner>,
+    parseSegments: (segments: string[]) => ParsedPath<Owner>,
     private readonly getEntity: (owner: Owner) => Entity,
-  ) {}
+  ) {
+    this.parsePath = memoize((path: string) => parseSegments(path.split('.')));
+  }
 
   /** Throws `runtime.propertyMissing`. */
   getValue(owner: Owner, path: string): Scalar {
@@ -99,13 +100,8 @@ class PathAccessor<Owner> {
     if (converted === undefined)
       throw new AppError('runtime.valueInvalid', { name: path, value: convertToText(value) });
     const { section, name, component } = this.parsePath(path);
-    section.setValue(
-      owner,
-      name,
-      component === undefined
-        ? converted
-        : { ...(section.getValue(owner, name) as object), [component]: converted },
-    );
+    if (component === undefined) section.setValue(owner, name, converted);
+    else section.setComponent?.(owner, name, component, converted as number);
   }
 
   /** Throws `runtime.propertyMissing` unless `path` leads to a scalar. */
@@ -124,15 +120,6 @@ class PathAccessor<Owner> {
       name: path,
       element: this.getEntity(owner).name,
     });
-  }
-
-  private parsePath(path: string): ParsedPath<Owner> {
-    const { parsedPaths } = this;
-    if (!parsedPaths.has(path)) {
-      if (parsedPaths.size >= MAX_CACHED_PATH_COUNT) parsedPaths.clear();
-      parsedPaths.set(path, this.parseSegments(path.split('.')));
-    }
-    return parsedPaths.get(path)!;
   }
 }
 

@@ -6,7 +6,8 @@ import { transformProperties } from '../../catalog/elements/transform';
 import type { PropertySet } from '../../catalog/propertyDeclarations';
 import type { Vector3 } from '../../project/primitives';
 import type { ElementAnimation, PhysicsBody } from '../../project/records/element';
-import { createVector } from '../vectorMath';
+import type { Axis } from '../vectorMath';
+import { createVector, setComponent } from '../vectorMath';
 import type { Entity } from '../world/Entity';
 import { findDescendant, getSubtreeProp, hasProp, setSubtreeProp } from '../world/EntityTree';
 
@@ -16,6 +17,8 @@ export interface PropertySection<Owner> {
   findPropertySet(owner: Owner, name: string): PropertySet | null;
   getValue(owner: Owner, name: string): unknown;
   setValue(owner: Owner, name: string, value: unknown): void;
+  /** Sets one number of the vector or range `name`. A section that has neither lacks it. */
+  setComponent?(owner: Owner, name: string, component: string, value: number): void;
 }
 
 const INHERITED_PROPS = ['tint', 'opacity'];
@@ -33,6 +36,7 @@ export const propsSection: PropertySection<Entity> = {
     INHERITED_PROPS.includes(name)
       ? setSubtreeProp(entity, name, value)
       : entity.setProp(name, value),
+  setComponent: (entity, name, component, value) => entity.setPropComponent(name, component, value),
 };
 
 const transformSection: PropertySection<Entity> = {
@@ -46,12 +50,21 @@ const transformSection: PropertySection<Entity> = {
     else if (name === 'rot') entity.setRotation(value as Vector3);
     else entity.setScale(value as Vector3);
   },
+  setComponent(entity, name, component, value) {
+    const current = this.getValue(entity, name) as Vector3;
+    this.setValue(entity, name, setComponent(current, component as Axis, value));
+  },
 };
 
 const bodySection: PropertySection<Entity> = {
   findPropertySet: ({ body }) => body && bodyProperties,
   getValue: ({ body }, name) => body?.settings[name as keyof PhysicsBody],
-  setValue: ({ body }, name, value) => body?.updateSettings({ [name]: value }),
+  setValue: ({ body }, name, value) => body?.setSetting(name as keyof PhysicsBody, value),
+  setComponent(entity, name, component, value) {
+    const current = this.getValue(entity, name) as Vector3;
+    const isChanged = current[component as Axis] !== value;
+    this.setValue(entity, name, isChanged ? { ...current, [component]: value } : current);
+  },
 };
 
 const animationSection: PropertySection<Entity> = {
@@ -64,7 +77,7 @@ const animationSection: PropertySection<Entity> = {
   },
   setValue(entity, name, value) {
     const animator = entity.world.animations.requireAnimator(entity);
-    animator.settings = { ...animator.settings, [name]: value };
+    animator.setSetting(name, value);
     if (name === 'clip') entity.world.animations.playInitialClip(entity);
     if (name === 'loopMode') animator.setLoopMode(animator.settings.loopMode);
   },
@@ -82,4 +95,6 @@ export const parameterSection: PropertySection<Behavior> = {
   findPropertySet: ({ declaration }) => declaration,
   getValue: ({ params }, name) => (params as Record<string, unknown>)[name],
   setValue: (behavior, name, value) => behavior.setParameter(name, value),
+  setComponent: (behavior, name, component, value) =>
+    behavior.setParameterComponent(name, component, value),
 };

@@ -1,6 +1,7 @@
 import type { Vector3 } from '../../project/primitives';
 import type { InputAction } from '../../project/records/project';
 import type { Game } from '../Game';
+import { SmallSet } from '../SmallSet';
 import {
   addVector,
   copyVector,
@@ -11,6 +12,7 @@ import {
   setVector,
 } from '../vectorMath';
 import type { InputEvent, ReplayEvent } from './inputEvents';
+import { InputQueue } from './InputQueue';
 import { PointerTracker } from './PointerTracker';
 
 const GAMEPAD_DEAD_ZONE = 0.15;
@@ -21,7 +23,7 @@ interface ActionState {
   action: InputAction;
   isDown: boolean;
   wasPressed: boolean;
-  virtualSourceIds: Set<unknown>;
+  virtualSourceIds: SmallSet<unknown>;
   virtualStick: Vector3;
   /** What `stick` input events set. Unlike `virtualStick`, it outlasts a scene. */
   directStick: Vector3;
@@ -29,6 +31,11 @@ interface ActionState {
 
 const stickValue = createVector();
 const deflection = createVector();
+
+function hasAny<Item>(set: SmallSet<Item>, items: readonly Item[]): boolean {
+  for (let index = 0; index < items.length; index += 1) if (set.has(items[index])) return true;
+  return false;
+}
 
 /**
  * The state of keys, gamepads, tilt, pointers and named actions. Device input is queued and applied
@@ -38,12 +45,12 @@ export class GameInput {
   readonly pointers: PointerTracker;
   readonly tilt = createVector();
 
-  private readonly queuedEvents: InputEvent[] = [];
+  private readonly queue = new InputQueue();
   private replayEvents: readonly ReplayEvent[] = [];
   private replayIndex = 0;
-  private readonly keysDown = new Set<string>();
-  private readonly keysPressed = new Set<string>();
-  private readonly gamepadButtonsDown = new Set<number>();
+  private readonly keysDown = new SmallSet<string>();
+  private readonly keysPressed = new SmallSet<string>();
+  private readonly gamepadButtonsDown = new SmallSet<number>();
   private readonly gamepadSticks = [createVector(), createVector()];
   private readonly actionStates: readonly ActionState[];
 
@@ -53,69 +60,69 @@ export class GameInput {
       action,
       isDown: false,
       wasPressed: false,
-      virtualSourceIds: new Set(),
+      virtualSourceIds: new SmallSet(),
       virtualStick: createVector(),
       directStick: createVector(),
     }));
   }
 
+  /** Queues a copy of `event`. */
   enqueue(event: InputEvent): void {
-    const lastEvent = this.queuedEvents.at(-1);
-    // Tilt arrives continuously, also while the game is suspended.
-    if (event.type === 'tilt' && lastEvent?.type === 'tilt') this.queuedEvents.pop();
-    this.queuedEvents.push(event);
+    Object.assign(this.queue.append(event.type), event);
   }
 
   pressPointer(id: number, x: number, y: number): void {
-    this.enqueue({ type: 'pointer', phase: 'press', id, x, y });
+    this.queue.appendPointer('press', id, x, y);
   }
 
   movePointer(id: number, x: number, y: number): void {
-    this.enqueue({ type: 'pointer', phase: 'move', id, x, y });
+    this.queue.appendPointer('move', id, x, y);
   }
 
   releasePointer(id: number, x: number, y: number): void {
-    this.enqueue({ type: 'pointer', phase: 'release', id, x, y });
+    this.queue.appendPointer('release', id, x, y);
   }
 
   cancelPointer(id: number): void {
-    this.enqueue({ type: 'pointer', phase: 'cancel', id, x: 0, y: 0 });
+    this.queue.appendPointer('cancel', id, 0, 0);
   }
 
   setKey(code: string, isDown: boolean): void {
-    this.enqueue({ type: 'key', code, isDown });
+    const event = this.queue.append('key');
+    event.code = code;
+    event.isDown = isDown;
   }
 
   /** The gamepad setters ignore an unchanged value, so they can be called on each poll. */
   setGamepadButton(index: number, isDown: boolean): void {
-    if (isDown !== this.gamepadButtonsDown.has(index))
-      this.enqueue({ type: 'gamepadButton', index, isDown });
+    if (isDown === this.gamepadButtonsDown.has(index)) return;
+    const event = this.queue.append('gamepadButton');
+    event.index = index;
+    event.isDown = isDown;
   }
 
   setGamepadStick(index: number, x: number, y: number): void {
     const stick = this.gamepadSticks[index];
     if (stick && (stick.x !== x || stick.y !== y))
-      this.enqueue({ type: 'gamepadStick', index, x, y });
+      this.queue.appendPosition('gamepadStick', x, y).index = index;
   }
 
   setTilt(x: number, y: number): void {
-    this.enqueue({ type: 'tilt', x, y });
+    this.queue.appendPosition('tilt', x, y);
   }
 
   /** Lifts every key, button, stick and pointer, as when the page loses focus. */
   releaseAll(): void {
-    this.queuedEvents.length = 0;
-    for (const code of this.keysDown) this.setKey(code, false);
-    for (const index of this.gamepadButtonsDown) this.setGamepadButton(index, false);
+    this.queue.clear();
+    for (const code of this.keysDown.toArray()) this.setKey(code, false);
+    for (const index of this.gamepadButtonsDown.toArray()) this.setGamepadButton(index, false);
     for (const id of this.pointers.listTrackedIds()) this.cancelPointer(id);
     this.gamepadSticks.forEach((_, index) => this.setGamepadStick(index, 0, 0));
   }
 
   /** Holds a button action down for as long as any source does. It applies at once. */
   setVirtualButton(actionName: string, sourceId: unknown, isDown: boolean): void {
-    const state = this.findState(actionName);
-    if (isDown) state?.virtualSourceIds.add(sourceId);
-    else state?.virtualSourceIds.delete(sourceId);
+    this.findState(actionName)?.virtualSourceIds.setMembership(sourceId, isDown);
     this.updateButtons();
   }
 
@@ -127,8 +134,7 @@ export class GameInput {
   /** Forgets what the ending scene's widgets and behaviors were holding. */
   resetSceneInput(): void {
     for (const state of this.actionStates) {
-      for (const sourceId of state.virtualSourceIds)
-        if (sourceId !== this) state.virtualSourceIds.delete(sourceId);
+      state.virtualSourceIds.retain((sourceId) => sourceId === this);
       state.isDown = this.isButtonHeld(state);
       setVector(state.virtualStick, 0, 0, 0);
     }
@@ -188,16 +194,16 @@ export class GameInput {
 
   /** Applies the queued events and the replay's events up to `frame`, and raises their handlers. */
   dispatchEvents(frame: number): void {
-    while (this.replayEvents[this.replayIndex]?.frame <= frame)
-      this.enqueue(this.replayEvents[this.replayIndex++]);
-    for (let index = 0; index < this.queuedEvents.length; index += 1)
-      this.applyEvent(this.queuedEvents[index]);
-    this.queuedEvents.length = 0;
+    const { queue, replayEvents } = this;
+    while (this.replayIndex < replayEvents.length && replayEvents[this.replayIndex].frame <= frame)
+      this.enqueue(replayEvents[this.replayIndex++]);
+    for (let index = 0; index < queue.length; index += 1) this.applyEvent(queue.get(index));
+    queue.clear();
   }
 
   /** Clears the presses that a step has now seen. */
   finishStep(): void {
-    if (this.keysPressed.size > 0) this.keysPressed.clear();
+    this.keysPressed.truncate(0);
     for (let index = 0; index < this.actionStates.length; index += 1)
       this.actionStates[index].wasPressed = false;
     this.pointers.finishStep();
@@ -210,8 +216,7 @@ export class GameInput {
       case 'key':
         return this.applyKey(event.code, event.isDown);
       case 'gamepadButton':
-        if (event.isDown) this.gamepadButtonsDown.add(event.index);
-        else this.gamepadButtonsDown.delete(event.index);
+        this.gamepadButtonsDown.setMembership(event.index, event.isDown);
         return this.updateButtons();
       case 'gamepadStick':
         if (event.index < this.gamepadSticks.length)
@@ -230,18 +235,15 @@ export class GameInput {
 
   private applyKey(code: string, isDown: boolean): void {
     if (isDown === this.keysDown.has(code)) return;
-    if (isDown) {
-      this.keysDown.add(code);
-      this.keysPressed.add(code);
-    } else {
-      this.keysDown.delete(code);
-    }
+    this.keysDown.setMembership(code, isDown);
+    if (isDown) this.keysPressed.add(code);
     this.game.events.broadcast(isDown ? 'keyDown' : 'keyUp', code);
     this.updateButtons();
   }
 
   private updateButtons(): void {
-    for (const state of this.actionStates) {
+    for (let index = 0; index < this.actionStates.length; index += 1) {
+      const state = this.actionStates[index];
       if (state.isDown === this.isButtonHeld(state)) continue;
       state.isDown = !state.isDown;
       state.wasPressed ||= state.isDown;
@@ -252,16 +254,14 @@ export class GameInput {
   private isButtonHeld({ action, virtualSourceIds }: ActionState): boolean {
     if (action.type !== 'button') return false;
     return (
-      virtualSourceIds.size > 0 ||
-      action.keys.some((code) => this.keysDown.has(code)) ||
-      action.gamepadButtons.some((index) => this.gamepadButtonsDown.has(index))
+      virtualSourceIds.length > 0 ||
+      hasAny(this.keysDown, action.keys) ||
+      hasAny(this.gamepadButtonsDown, action.gamepadButtons)
     );
   }
 
   private readKeys(codes: readonly string[]): number {
-    for (let index = 0; index < codes.length; index += 1)
-      if (this.isKeyDown(codes[index])) return 1;
-    return 0;
+    return hasAny(this.keysDown, codes) || hasAny(this.keysPressed, codes) ? 1 : 0;
   }
 
   /** An empty name means no action. An unknown one logs a warning. */

@@ -1,3 +1,5 @@
+import { getLowerCase } from '../memoize';
+
 const CODES_BY_SHORT_NAME = new Map([
   ...Array.from(
     'abcdefghijklmnopqrstuvwxyz',
@@ -16,5 +18,5 @@ const CODES_BY_SHORT_NAME = new Map([
 
 /** Returns the `KeyboardEvent.code` for a code, or for a short name such as `w`, `1` or `left`. */
 export function normalizeKeyCode(key: string): string {
-  return CODES_BY_SHORT_NAME.get(key.toLowerCase()) ?? key;
+  return CODES_BY_SHORT_NAME.get(getLowerCase(key)) ?? key;
 }

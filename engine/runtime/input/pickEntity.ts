@@ -1,22 +1,24 @@
-import type { Behavior } from '../../behaviors/Behavior';
-import type { Subscription } from '../scripts/Subscription';
 import type { Vector3 } from '../../project/primitives';
-import { addVector, AXES, copyVector, createVector, subtractVector } from '../vectorMath';
+import { addVector, copyVector, createVector, setVector, subtractVector } from '../vectorMath';
 import type { Entity } from '../world/Entity';
 import type { World } from '../world/World';
 
 const POINTER_EVENTS = new Set(['tap', 'press', 'release', 'drag']);
 
-function isPointerSubscription({ handler }: Subscription): boolean {
-  return POINTER_EVENTS.has(handler.eventKey);
-}
+const origin = createVector();
+const direction = createVector();
+const localOrigin = createVector();
+const localDirection = createVector();
+/** The distances along the ray at which it crosses the planes of the bounds' `min` and `max`. */
+const minDistances = createVector();
+const maxDistances = createVector();
 
-function acceptsPointers(behavior: Behavior): boolean {
-  return behavior.isEnabled && behavior.acceptsPointers();
-}
-
-function isListening({ subscriptions, behaviors }: Entity): boolean {
-  return subscriptions.some(isPointerSubscription) || behaviors.some(acceptsPointers);
+function isListening({ firstSubscription, behaviors }: Entity): boolean {
+  for (let subscription = firstSubscription; subscription; subscription = subscription.next)
+    if (POINTER_EVENTS.has(subscription.handler.eventKey)) return true;
+  for (let index = 0; index < behaviors.length; index += 1)
+    if (behaviors[index].isEnabled && behaviors[index].acceptsPointers()) return true;
+  return false;
 }
 
 function findListener(entity: Entity | null): Entity | null {
@@ -33,23 +35,38 @@ function hasSurface({ kind, children }: Entity): boolean {
   );
 }
 
-/** Returns the distance along the ray to the entity's bounds, or Infinity. It is 0 for every hit in 2D. */
-function intersectBounds(entity: Entity, origin: Vector3, direction: Vector3): number {
-  const localOrigin = entity.convertPointToLocal(copyVector(createVector(), origin));
-  const localDirection = subtractVector(
-    entity.convertPointToLocal(addVector(copyVector(createVector(), origin), direction)),
-    localOrigin,
+function getPlaneDistances({ x, y, z }: Vector3, result: Vector3): Vector3 {
+  return setVector(
+    result,
+    (x - localOrigin.x) / localDirection.x,
+    (y - localOrigin.y) / localDirection.y,
+    (z - localOrigin.z) / localDirection.z,
   );
+}
+
+/** Returns the distance along the ray to the entity's bounds, or Infinity. It is 0 for every hit in 2D. */
+function intersectBounds(entity: Entity): number {
+  entity.convertPointToLocal(copyVector(localOrigin, origin));
+  entity.convertPointToLocal(addVector(copyVector(localDirection, origin), direction));
+  subtractVector(localDirection, localOrigin);
   const { min, max } = entity.getBounds();
-  let entryDistance = 0;
-  let exitDistance = Infinity;
-  for (const axis of AXES) {
-    if (axis === 'z' && entity.world.dimension === '2d') break;
-    const minDistance = (min[axis] - localOrigin[axis]) / localDirection[axis];
-    const maxDistance = (max[axis] - localOrigin[axis]) / localDirection[axis];
-    entryDistance = Math.max(entryDistance, Math.min(minDistance, maxDistance));
-    exitDistance = Math.min(exitDistance, Math.max(minDistance, maxDistance));
+  const first = getPlaneDistances(min, minDistances);
+  const second = getPlaneDistances(max, maxDistances);
+  if (entity.world.dimension === '2d') {
+    first.z = -Infinity;
+    second.z = Infinity;
   }
+  const entryDistance = Math.max(
+    0,
+    Math.min(first.x, second.x),
+    Math.min(first.y, second.y),
+    Math.min(first.z, second.z),
+  );
+  const exitDistance = Math.min(
+    Math.max(first.x, second.x),
+    Math.max(first.y, second.y),
+    Math.max(first.z, second.z),
+  );
   return entryDistance <= exitDistance ? entryDistance : Infinity;
 }
 
@@ -58,20 +75,23 @@ function intersectBounds(entity: Entity, origin: Vector3, direction: Vector3): n
  * reaches its nearest listening ancestor, and entities that do not listen block nothing.
  */
 export function pickEntity(world: World, screenX: number, screenY: number): Entity | null {
-  const origin = createVector();
-  const direction = createVector();
   world.camera.view.getRay(screenX, screenY, origin, direction);
-  let best: { entity: Entity; distance: number } | null = null;
-  for (const entity of world.listInTreeOrder()) {
+  const entities = world.listInTreeOrder();
+  let frontmost: Entity | null = null;
+  let frontmostDistance = Infinity;
+  for (let index = 0; index < entities.length; index += 1) {
+    const entity = entities[index];
     if (!entity.isShown || !hasSurface(entity) || !findListener(entity)) continue;
-    const distance = intersectBounds(entity, origin, direction);
+    const distance = intersectBounds(entity);
     if (distance === Infinity) continue;
-    const order = best
-      ? best.distance - distance ||
-        entity.layer - best.entity.layer ||
-        entity.sortKey - best.entity.sortKey
+    const order: number = frontmost
+      ? frontmostDistance - distance ||
+        entity.layer - frontmost.layer ||
+        entity.sortKey - frontmost.sortKey
       : 0;
-    if (order >= 0) best = { entity, distance };
+    if (order < 0) continue;
+    frontmost = entity;
+    frontmostDistance = distance;
   }
-  return findListener(best?.entity ?? null);
+  return findListener(frontmost);
 }

@@ -11,6 +11,7 @@ import {
   createVector,
   getLength,
   isFiniteVector,
+  isSameVector,
   limitLength,
   ORIGIN,
   scaleVector,
@@ -19,7 +20,13 @@ import {
 } from '../vectorMath';
 import type { Entity } from '../world/Entity';
 import type { Box } from './colliderShapes';
-import { createColliderShapes, getColliderBox } from './colliderShapes';
+import {
+  createBox,
+  createColliderShapes,
+  getColliderBox,
+  hasBoxDerivedColliders,
+} from './colliderShapes';
+import { ContactList, findContact } from './ContactList';
 import type { BackendBody, BodyDefinition, PhysicsWorld, Pose } from './physicsBackend';
 import type { PhysicsSystem } from './PhysicsSystem';
 import { copyPose, createPose, readWorldPose } from './poses';
@@ -30,8 +37,11 @@ const MAX_MAGNITUDE = 1e6;
 const PLATFORM_TOLERANCE = 0.05;
 const MIN_PLATFORM_NORMAL_Y = 0.5;
 
+const NO_CHANGES: Partial<PhysicsBody> = {};
+
 const vector = createVector();
 const entityPose = createPose();
+const currentBox = createBox();
 
 function sanitizeVector(source: Vector3, factor = 1): Vector3 {
   return limitLength(
@@ -55,8 +65,8 @@ export class Body {
   definition: BodyDefinition;
   /** The box of a box, circle or capsule collider, in the body's space. */
   box: Box;
-  /** The number of touching collider pairs, by the other body. Filled only if contacts are reported. */
-  contactCounts: Map<Body, number> | null = null;
+  /** Filled only if contacts are reported. */
+  readonly contacts = new ContactList();
   /** The world time until which one-way platforms let this body fall. */
   dropThroughEndTime = 0;
   /** Counts the calls that set the velocity or apply an impulse, so that a controller can tell when it was pushed. */
@@ -64,6 +74,8 @@ export class Body {
   isRemoved = false;
   /** Whether the physics system has the body in its list of bodies to synchronize. */
   isQueued = false;
+  /** Whether the running overlap query has the body in its result. */
+  isListed = false;
 
   /** The pose that the backend has. A dynamic body keeps it current only while it has a parent. */
   private readonly pose = createPose();
@@ -82,8 +94,8 @@ export class Body {
     private readonly system: PhysicsSystem,
     physicsWorld: PhysicsWorld,
   ) {
-    this.definition = this.createDefinition(false);
-    this.box = getColliderBox(entity, settings);
+    this.box = getColliderBox(entity, settings, createBox());
+    this.definition = this.createDefinition(false, this.box);
     this.handle = physicsWorld.createBody(this, readWorldPose(entity, this.pose), this.definition);
     if (!entity.isActive) this.markActivityChanged();
   }
@@ -99,11 +111,14 @@ export class Body {
   updateSettings(changes: Partial<PhysicsBody>, isOneWay = this.definition.isOneWay): void {
     if (this.isRemoved) return;
     const wasDynamic = this.isDynamic();
-    this.settings = { ...this.settings, ...changes };
-    const definition = this.createDefinition(isOneWay);
+    const hasSameSettings = isOneWay === this.definition.isOneWay && this.hasSettings(changes);
+    if (hasSameSettings && this.isDefinitionCurrent()) return;
+    if (!hasSameSettings) this.settings = { ...this.settings, ...changes };
+    const box = getColliderBox(this.entity, this.settings, createBox());
+    const definition = this.createDefinition(isOneWay, box);
     if (isDeepEqual(definition, this.definition)) return;
     this.definition = definition;
-    this.box = getColliderBox(this.entity, this.settings);
+    this.box = box;
     if (wasDynamic && !this.isDynamic()) {
       this.handle.setVelocity(ORIGIN);
       this.handle.setAngularVelocity(ORIGIN);
@@ -112,11 +127,16 @@ export class Body {
     this.handle.configure(definition);
   }
 
+  /** `value` must fit the declaration. */
+  setSetting(name: keyof PhysicsBody, value: unknown): void {
+    this.updateSettings(this.settings[name] === value ? NO_CHANGES : { [name]: value });
+  }
+
   /** Contacts are known from the next step on. */
   reportContacts(): void {
     if (this.options.reportsContacts) return;
     this.options.reportsContacts = true;
-    this.updateSettings({});
+    this.updateSettings(NO_CHANGES);
   }
 
   getVelocity(result: Vector3): Vector3 {
@@ -174,7 +194,7 @@ export class Body {
       other.dropThroughEndTime > this.entity.world.elapsedSeconds
     )
       return false;
-    if (this.contactCounts?.has(other)) return true;
+    if (findContact(this, other)) return true;
     const fallDistance =
       Math.max(0, this.measuredVelocity.y - other.getVelocity(vector).y) * STEP_SECONDS;
     const undersideY =
@@ -204,7 +224,7 @@ export class Body {
     const { entity, handle } = this;
     if (this.isEnabled !== entity.isActive) handle.setEnabled((this.isEnabled = entity.isActive));
     if (!this.isEnabled) return false;
-    if (this.hasDefinitionChanged) this.updateSettings({});
+    if (this.hasDefinitionChanged) this.updateSettings(NO_CHANGES);
     if (!this.isDynamic()) this.applyKinematicVelocity(deltaSeconds);
     const { hasMoved, hasTeleported } = this;
     this.hasMoved = this.hasTeleported = this.hasDefinitionChanged = false;
@@ -261,11 +281,29 @@ export class Body {
       );
   }
 
-  private createDefinition(isOneWay: boolean): BodyDefinition {
+  private hasSettings(changes: Partial<PhysicsBody>): boolean {
+    let name: keyof PhysicsBody;
+    for (name in changes) if (changes[name] !== this.settings[name]) return false;
+    return true;
+  }
+
+  /** Tells without building a definition that it would equal the present one, as after most flips. */
+  private isDefinitionCurrent(): boolean {
+    const { entity, settings, definition, box } = this;
+    if (!hasBoxDerivedColliders(entity, settings)) return false;
+    getColliderBox(entity, settings, currentBox);
+    return (
+      definition.reportsContacts === (this.options.reportsContacts || definition.isOneWay) &&
+      isSameVector(currentBox.center, box.center) &&
+      isSameVector(currentBox.halfSize, box.halfSize)
+    );
+  }
+
+  private createDefinition(isOneWay: boolean, box: Box): BodyDefinition {
     const { entity, settings, options } = this;
     return {
       settings,
-      shapes: options.hasColliders ? createColliderShapes(entity, settings) : [],
+      shapes: options.hasColliders ? createColliderShapes(entity, settings, box) : [],
       collisionMask: this.system.collisionMasks[settings.collisionGroup],
       reportsContacts: options.reportsContacts || isOneWay,
       isOneWay,

@@ -1,9 +1,10 @@
+import { ReusableList } from '../ReusableList';
 import type { Body } from './Body';
 
 /** Maps a backend's collider keys to bodies. A removed collider stays known for the step that reports its last contacts. */
 export class ColliderOwners {
   private readonly bodiesByKey = new Map<number, Body>();
-  private readonly removedKeys: number[] = [];
+  private readonly removedKeys = new ReusableList<number>();
 
   add(key: number, body: Body): void {
     this.bodiesByKey.set(key, body);
@@ -19,7 +20,7 @@ export class ColliderOwners {
 
   finishStep(): void {
     for (let index = 0; index < this.removedKeys.length; index += 1)
-      this.bodiesByKey.delete(this.removedKeys[index]);
-    this.removedKeys.length = 0;
+      this.bodiesByKey.delete(this.removedKeys.get(index));
+    this.removedKeys.truncate(0);
   }
 }

@@ -1,29 +1,33 @@
 import type { Vector3 } from '../../project/primitives';
+import { PooledList } from '../PooledList';
+import { ReusableList } from '../ReusableList';
 import { copyVector, createVector, ORIGIN, scaleVector } from '../vectorMath';
 import type { World } from '../world/World';
 import type { Body } from './Body';
+import { Contact, findContact } from './ContactList';
 import type { ContactListener } from './physicsBackend';
 
-interface ContactEvent {
-  first: Body;
-  second: Body;
-  isBegin: boolean;
-  normal: Vector3;
-  impulse: number;
+class ContactEvent {
+  first!: Body;
+  second!: Body;
+  isBegin = false;
+  readonly normal = createVector();
+  impulse = NaN;
 }
 
 const normal = createVector();
 
-function setContactCount(body: Body, other: Body, count: number): void {
-  if (count > 0) (body.contactCounts ??= new Map()).set(other, count);
-  else body.contactCounts?.delete(other);
+function createContactPair(): Contact {
+  const contact = new Contact();
+  contact.opposite = new Contact();
+  contact.opposite.opposite = contact;
+  return contact;
 }
 
 /** Turns contacts between colliders into one begin and one end for each pair of bodies, raised after the step. */
 export class ContactTracker implements ContactListener {
-  /** A pool: only the first `eventCount` are pending. */
-  private readonly events: ContactEvent[] = [];
-  private eventCount = 0;
+  private readonly events = new PooledList(() => new ContactEvent());
+  private readonly unusedContacts = new ReusableList<Contact>();
 
   constructor(private readonly world: World) {}
 
@@ -32,29 +36,30 @@ export class ContactTracker implements ContactListener {
       (first.settings.sensor || second.settings.sensor) &&
       (first.entity.isWithin(second.entity) || second.entity.isWithin(first.entity));
     if (isOwnSensor || first.isRemoved || second.isRemoved) return;
-    if (this.changeCount(first, second, 1) === 1)
-      return this.addEvent(first, second, true, contactNormal, impulse);
+    const contact = findContact(first, second) ?? this.addContact(first, second);
+    contact.opposite.pairCount = contact.pairCount += 1;
+    if (contact.pairCount === 1) return this.addEvent(first, second, true, contactNormal, impulse);
     // Several colliders of the two bodies met in this step: the impulse is their sum.
-    const latest = this.events[this.eventCount - 1];
+    const latest = this.events.getLast();
     if (latest?.isBegin && latest.first === first && latest.second === second)
       latest.impulse += impulse;
   }
 
   endContact(first: Body, second: Body): void {
-    if (first.contactCounts?.has(second) && this.changeCount(first, second, -1) === 0)
-      this.addEvent(first, second, false, ORIGIN, 0);
+    const contact = findContact(first, second);
+    if (!contact) return;
+    contact.opposite.pairCount = contact.pairCount -= 1;
+    if (contact.pairCount === 0) this.removeContact(first, contact);
   }
 
   endAllContacts(body: Body): void {
-    for (const [other, count] of body.contactCounts ?? []) {
-      this.changeCount(body, other, -count);
-      this.addEvent(body, other, false, ORIGIN, 0);
-    }
+    while (body.contacts.first) this.removeContact(body, body.contacts.first);
   }
 
   dispatchEvents(): void {
-    for (let index = 0; index < this.eventCount; index += 1) this.dispatchEvent(this.events[index]);
-    this.eventCount = 0;
+    for (let index = 0; index < this.events.length; index += 1)
+      this.dispatchEvent(this.events.get(index));
+    this.events.clear();
   }
 
   private dispatchEvent(event: ContactEvent): void {
@@ -88,8 +93,8 @@ export class ContactTracker implements ContactListener {
         copyVector(normal, event.normal),
         impulse,
       );
-    for (let index = 0; index < scripts.sceneSubscriptions.length; index += 1) {
-      const subscription = scripts.sceneSubscriptions[index];
+    const { firstSubscription } = scripts.scene;
+    for (let subscription = firstSubscription; subscription; subscription = subscription.next) {
       if (subscription.handler.eventKey !== eventKey || !subscription.isListening) continue;
       const other = subscription.matchesFilter(second.entity) ? second.entity : first.entity;
       if (subscription.matchesFilter(other))
@@ -102,11 +107,22 @@ export class ContactTracker implements ContactListener {
     }
   }
 
-  private changeCount(first: Body, second: Body, change: number): number {
-    const count = (first.contactCounts?.get(second) ?? 0) + change;
-    setContactCount(first, second, count);
-    setContactCount(second, first, count);
-    return count;
+  /** Returns the side of `first`, with a `pairCount` of 0. */
+  private addContact(first: Body, second: Body): Contact {
+    const contact = this.unusedContacts.pop() ?? createContactPair();
+    contact.other = second;
+    contact.opposite.other = first;
+    contact.pairCount = 0;
+    first.contacts.append(contact);
+    second.contacts.append(contact.opposite);
+    return contact;
+  }
+
+  private removeContact(body: Body, contact: Contact): void {
+    body.contacts.remove(contact);
+    contact.other.contacts.remove(contact.opposite);
+    this.unusedContacts.push(contact);
+    this.addEvent(body, contact.other, false, ORIGIN, 0);
   }
 
   private addEvent(
@@ -116,13 +132,7 @@ export class ContactTracker implements ContactListener {
     contactNormal: Vector3,
     impulse: number,
   ): void {
-    const event = (this.events[this.eventCount++] ??= {
-      first,
-      second,
-      isBegin,
-      impulse,
-      normal: createVector(),
-    });
+    const event = this.events.append();
     event.first = first;
     event.second = second;
     event.isBegin = isBegin;

@@ -18,6 +18,7 @@ import type { PhysicsSystem } from './PhysicsSystem';
 import { createPose, readWorldPose } from './poses';
 
 export const DEFAULT_JOINT_SETTINGS = getDefaultValues(jointProperties);
+const NO_JOINTS: Joint[] = [];
 const MIN_LENGTH = 0.01;
 /** A hinge limit cannot reach half a turn, where the measured angle wraps. */
 const MAX_LIMIT_DEGREES = 178;
@@ -121,6 +122,7 @@ export class JointSystem {
 
   /** Removes the entity's joints to `other`, or all of them for null. */
   removeJoints(entity: Entity, other: Entity | null): void {
+    if (!this.jointsByEntity.has(entity)) return;
     for (const joint of [...this.listJoints(entity)]) {
       const isSelected = other === null || joint.first === other || joint.second === other;
       if (!isSelected || (joint.type === 'filter' && !entity.isDestroyed)) continue;
@@ -135,10 +137,11 @@ export class JointSystem {
 
   /** `speed` is in degrees a second for a hinge, and otherwise in metres a second. */
   driveJoints(entity: Entity, speed: number, maxForce: number): void {
-    for (const joint of this.listJoints(entity)) setMotor(joint, speed, maxForce);
+    const joints = this.listJoints(entity);
+    for (let index = 0; index < joints.length; index += 1) setMotor(joints[index], speed, maxForce);
   }
 
   private listJoints(entity: Entity): Joint[] {
-    return this.jointsByEntity.get(entity) ?? [];
+    return this.jointsByEntity.get(entity) ?? NO_JOINTS;
   }
 }

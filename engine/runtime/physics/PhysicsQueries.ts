@@ -1,4 +1,5 @@
 import type { Vector3 } from '../../project/primitives';
+import { ReusableList } from '../ReusableList';
 import {
   addVector,
   copyVector,
@@ -31,7 +32,7 @@ export interface CastFilter {
 const position = createVector();
 const liftedPosition = createVector();
 
-/** Casts and overlap tests. A returned hit is reused by the next query. */
+/** Casts and overlap tests. A returned hit or list is reused by the next query. */
 export class PhysicsQueries {
   private readonly hit: CastHit = {
     body: null,
@@ -58,6 +59,7 @@ export class PhysicsQueries {
     radius: 0,
     accepts: (body) => this.accepts(body),
   };
+  private readonly overlappingBodies = new ReusableList<Body>();
 
   constructor(private readonly physics: PhysicsSystem) {}
 
@@ -89,14 +91,14 @@ export class PhysicsQueries {
   }
 
   /** Lists each matching body that touches the sphere once. */
-  listBodiesInSphere(center: Vector3, radius: number, filter: CastFilter): Body[] {
-    const bodies = new Set<Body>();
+  listBodiesInSphere(center: Vector3, radius: number, filter: CastFilter): ReusableList<Body> {
+    const bodies = this.overlappingBodies;
+    bodies.truncate(0);
     this.filter = filter;
     if (this.physics.bodyCount > 0)
-      this.physics
-        .getPhysicsWorld()
-        .visitBodiesInSphere(center, radius, (body) => this.accepts(body) && bodies.add(body));
-    return [...bodies];
+      this.physics.getPhysicsWorld().visitBodiesInSphere(center, radius, this.addOverlappingBody);
+    for (let index = 0; index < bodies.length; index += 1) bodies.get(index).isListed = false;
+    return bodies;
   }
 
   /**
@@ -163,6 +165,12 @@ export class PhysicsQueries {
     if (hit && hit.normal.y > 0) hit.distance -= lift + inset / hit.normal.y;
     return hit;
   }
+
+  private readonly addOverlappingBody = (body: Body): void => {
+    if (body.isListed || !this.accepts(body)) return;
+    body.isListed = true;
+    this.overlappingBodies.push(body);
+  };
 
   private accepts(body: Body): boolean {
     const { source, tag } = this.filter;

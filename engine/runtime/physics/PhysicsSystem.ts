@@ -1,5 +1,6 @@
+import type { Behavior } from '../../behaviors/Behavior';
 import type { Vector3 } from '../../project/primitives';
-import type { PhysicsBody } from '../../project/records/element';
+import type { ElementRecord, PhysicsBody } from '../../project/records/element';
 import { DEFAULT_BODY } from '../../project/records/element';
 import type { ProjectRecord } from '../../project/records/project';
 import { MAX_COLLISION_GROUP_COUNT } from '../../project/records/project';
@@ -29,17 +30,17 @@ function createCollisionMasks({ ignoredCollisionPairs }: ProjectRecord): number[
   return masks;
 }
 
-/** Without a body of its own, an entity gets the one that a behavior needs, or that its solid tiles do. */
-function findBodySettings(entity: Entity): PhysicsBody | null {
-  if (entity.record.body) return entity.record.body;
-  if (entity.is('tilemap') && entity.props.solidTiles.length > 0) return STATIC_BODY;
-  if (entity.behaviors.length === 0 || entity.kind === 'ui') return null;
+function findNeededBody(entity: Entity): PhysicsBody | null {
   const neededBodies = entity.behaviors.flatMap(({ declaration }) => declaration.body ?? []);
   const neededBody =
     neededBodies.find(({ type }) => type === 'dynamic') ??
     neededBodies.find(({ sensor }) => !sensor) ??
     neededBodies[0];
   return neededBody ? { ...DEFAULT_BODY, ...neededBody } : null;
+}
+
+function observesContacts({ onTouch, declaration }: Behavior): boolean {
+  return onTouch !== undefined || declaration.readsContacts === true;
 }
 
 function isQueued(body: Body): boolean {
@@ -67,6 +68,8 @@ export class PhysicsSystem {
   private readonly queuedBodies = new ReusableList<Body>();
   /** The bodies whose entity has a parent, parents first. */
   private readonly nestedBodies = new Set<Body>();
+  /** The settings that a record's behaviors need, which the spawned copies of a prefab share. */
+  private readonly neededBodies = new WeakMap<ElementRecord, PhysicsBody | null>();
 
   constructor(private readonly world: World) {
     this.is2d = world.dimension === '2d';
@@ -84,11 +87,9 @@ export class PhysicsSystem {
 
   /** Gives a new entity its body, if it has one. Contacts cost time, so they are reported only if something may listen. */
   attachBody(entity: Entity, hasListeningScripts: boolean): void {
-    const settings = findBodySettings(entity);
+    const settings = this.findBodySettings(entity);
     if (!settings) return;
-    const reportsContacts =
-      hasListeningScripts ||
-      entity.behaviors.some(({ onTouch, declaration }) => onTouch ?? declaration.readsContacts);
+    const reportsContacts = hasListeningScripts || entity.behaviors.some(observesContacts);
     this.createBody(entity, settings, { reportsContacts, hasColliders: true });
     let ancestor = entity.parent;
     while (ancestor && !ancestor.body?.isDynamic()) ancestor = ancestor.parent;
@@ -173,6 +174,16 @@ export class PhysicsSystem {
       entity.isDestroyed = true;
     }
     this.bodyCount = 0;
+  }
+
+  /** Without a body of its own, an entity gets the one that a behavior needs, or that its solid tiles do. */
+  private findBodySettings(entity: Entity): PhysicsBody | null {
+    const { record } = entity;
+    if (record.body) return record.body;
+    if (entity.is('tilemap') && entity.props.solidTiles.length > 0) return STATIC_BODY;
+    if (entity.behaviors.length === 0 || entity.kind === 'ui') return null;
+    if (!this.neededBodies.has(record)) this.neededBodies.set(record, findNeededBody(entity));
+    return this.neededBodies.get(record) ?? null;
   }
 
   private createBody(entity: Entity, settings: PhysicsBody, options: BodyOptions): Body {

@@ -13,6 +13,7 @@ import {
   createVector,
   interpolateVectors,
   multiplyComponents,
+  setVector,
 } from '../vectorMath';
 import type { Entity, EntityOfKind } from '../world/Entity';
 import type { ColliderShape } from './physicsBackend';
@@ -29,29 +30,49 @@ export interface Box {
   halfSize: Vector3;
 }
 
-function scaleBounds({ min, max }: Bounds, scale: Vector3): Box {
-  const center = multiplyComponents(interpolateVectors(createVector(), min, max, 0.5), scale);
-  const halfSize = createVector();
-  for (const axis of AXES) {
-    halfSize[axis] =
-      max[axis] === min[axis]
-        ? FLAT_THICKNESS / 2
-        : Math.max(MIN_HALF_SIZE, Math.abs((max[axis] - min[axis]) * scale[axis]) / 2);
-  }
-  // A plane's collider lies below it, so that bodies rest on the drawn surface.
-  if (max.y === min.y) center.y -= halfSize.y;
-  return { center, halfSize };
+const worldScale = createVector();
+const explicitBounds: Bounds = { min: createVector(), max: createVector() };
+
+export function createBox(): Box {
+  return { center: createVector(), halfSize: createVector() };
 }
 
-/** Returns the box, in the body's space, that a box, circle or capsule collider fills. */
-export function getColliderBox(entity: Entity, { fitsElement, size, offset }: PhysicsBody): Box {
-  const bounds = fitsElement
-    ? entity.getBounds()
-    : {
-        min: addVector(copyVector(createVector(), offset), size, -0.5),
-        max: addVector(copyVector(createVector(), offset), size, 0.5),
-      };
-  return scaleBounds(bounds, entity.getWorldScale(createVector()));
+function getHalfSize(min: number, max: number, scale: number): number {
+  return max === min
+    ? FLAT_THICKNESS / 2
+    : Math.max(MIN_HALF_SIZE, Math.abs((max - min) * scale) / 2);
+}
+
+function scaleBounds({ min, max }: Bounds, scale: Vector3, result: Box): Box {
+  const { center, halfSize } = result;
+  multiplyComponents(interpolateVectors(center, min, max, 0.5), scale);
+  setVector(
+    halfSize,
+    getHalfSize(min.x, max.x, scale.x),
+    getHalfSize(min.y, max.y, scale.y),
+    getHalfSize(min.z, max.z, scale.z),
+  );
+  // A plane's collider lies below it, so that bodies rest on the drawn surface.
+  if (max.y === min.y) center.y -= halfSize.y;
+  return result;
+}
+
+/** Writes the box, in the body's space, that a box, circle or capsule collider fills. */
+export function getColliderBox(
+  entity: Entity,
+  { fitsElement, size, offset }: PhysicsBody,
+  result: Box,
+): Box {
+  entity.getWorldScale(worldScale);
+  if (fitsElement) return scaleBounds(entity.getBounds(), worldScale, result);
+  addVector(copyVector(explicitBounds.min, offset), size, -0.5);
+  addVector(copyVector(explicitBounds.max, offset), size, 0.5);
+  return scaleBounds(explicitBounds, worldScale, result);
+}
+
+/** Whether the entity's colliders depend on nothing but `settings` and the collider box. */
+export function hasBoxDerivedColliders({ kind }: Entity, { shape }: PhysicsBody): boolean {
+  return kind !== 'tilemap' && shape !== 'polygon' && shape !== 'mesh';
 }
 
 function createCapsule({ center, halfSize: { x, y, z } }: Box, is2d: boolean): ColliderShape {
@@ -109,6 +130,7 @@ function createTileBoxes({ props }: EntityOfKind<'tilemap'>, scale: Vector3): Co
         max: createVector(endColumn * width, endRow * height),
       },
       scale,
+      createBox(),
     ),
   }));
 }
@@ -135,16 +157,21 @@ function createMeshShape(
   return { type: 'hull', points };
 }
 
-/** Returns an entity's colliders with its world scale applied. A tile map's always follow its tiles. */
-export function createColliderShapes(entity: Entity, settings: PhysicsBody): ColliderShape[] {
+/**
+ * Returns an entity's colliders with its world scale applied. A tile map's always follow its tiles.
+ * `colliderBox` is from `getColliderBox`, and the result may share its vectors.
+ */
+export function createColliderShapes(
+  entity: Entity,
+  settings: PhysicsBody,
+  colliderBox: Box,
+): ColliderShape[] {
   const is2d = entity.world.dimension === '2d';
-  const scale = entity.getWorldScale(createVector());
+  const scale = entity.getWorldScale(worldScale);
   if (entity.is('tilemap')) return createTileBoxes(entity, scale);
-  const followsGeometry = settings.shape === 'polygon' || settings.shape === 'mesh';
-  const box = getColliderBox(
-    entity,
-    followsGeometry ? { ...settings, fitsElement: true } : settings,
-  );
+  const box = hasBoxDerivedColliders(entity, settings)
+    ? colliderBox
+    : scaleBounds(entity.getBounds(), scale, createBox());
   const { x, y, z } = box.halfSize;
   if (settings.shape === 'circle')
     return [{ type: 'sphere', center: box.center, radius: Math.max(x, y, is2d ? 0 : z) }];
@@ -160,5 +187,9 @@ export function createColliderShapes(entity: Entity, settings: PhysicsBody): Col
   }
   const mesh =
     settings.shape === 'mesh' && !is2d && entity.is('mesh') ? findTriangles(entity) : null;
-  return [mesh?.indices.length ? createMeshShape(mesh, scale, settings) : { type: 'box', ...box }];
+  return [
+    mesh?.indices.length
+      ? createMeshShape(mesh, scale, settings)
+      : { type: 'box', center: box.center, halfSize: box.halfSize },
+  ];
 }

@@ -3,6 +3,7 @@ import isDeepEqual from 'fast-deep-equal';
 import type { CoreEventKey } from '../../catalog/gameplay/coreEvents';
 import type { Vector3 } from '../../project/primitives';
 import { MAX_PENDING_MESSAGE_COUNT } from '../limits';
+import { PooledList } from '../PooledList';
 import type { Variable } from '../Variable';
 import { convertToText } from '../Variable';
 import type { Entity } from '../world/Entity';
@@ -19,13 +20,21 @@ interface Message {
   value: unknown;
 }
 
+function createMessage(): Message {
+  return { recipient: null, name: '', value: undefined };
+}
+
 function copyValue({ value }: Variable): unknown {
   return Array.isArray(value) ? [...value] : value;
 }
 
 /** Routes events to behaviors and scripts. Handlers run at once, except those of messages. */
 export class EventDispatcher {
-  private pendingMessages: Message[] = [];
+  /** The number of `raise` and `broadcast` calls that have not returned. */
+  depth = 0;
+  private pendingMessages = new PooledList(createMessage);
+  /** Changes places with `pendingMessages` for a delivery, so that replies wait for the next one. */
+  private deliveredMessages = new PooledList(createMessage);
 
   constructor(private readonly world: World) {}
 
@@ -37,11 +46,13 @@ export class EventDispatcher {
     second?: unknown,
     third?: unknown,
   ): void {
+    this.depth += 1;
     for (let index = 0; entity && index < entity.behaviors.length; index += 1) {
       const behavior = entity.behaviors[index];
       if (behavior.isRunning()) behavior.onEvent?.(eventKey, first);
     }
     this.world.scripts.raise(eventKey, entity, first, second, third);
+    this.depth -= 1;
   }
 
   /** Raises a collision or overlap event. `normal` points at `entity`. */
@@ -61,22 +72,29 @@ export class EventDispatcher {
   }
 
   broadcast(eventKey: CoreEventKey, first?: unknown, second?: unknown): void {
+    this.depth += 1;
     this.world.behaviors.broadcastEvent(eventKey, first);
     this.world.scripts.broadcast(eventKey, first, second);
+    this.depth -= 1;
   }
 
   /** The message arrives before the step ends. A reply to it arrives in the next step. */
   sendMessage(recipient: Entity | null, name: string, value: unknown = 0): void {
-    if (this.pendingMessages.length < MAX_PENDING_MESSAGE_COUNT)
-      this.pendingMessages.push({ recipient, name, value });
-    else this.world.game.log.warn('runtime.messageLimit', { max: MAX_PENDING_MESSAGE_COUNT });
+    if (this.pendingMessages.length >= MAX_PENDING_MESSAGE_COUNT)
+      return this.world.game.log.warn('runtime.messageLimit', { max: MAX_PENDING_MESSAGE_COUNT });
+    const message = this.pendingMessages.append();
+    message.recipient = recipient;
+    message.name = name;
+    message.value = value;
   }
 
   deliverMessages(): void {
     const messages = this.pendingMessages;
-    if (messages.length === 0) return;
-    this.pendingMessages = [];
-    for (const { recipient, name, value } of messages) {
+    this.pendingMessages = this.deliveredMessages;
+    this.pendingMessages.clear();
+    this.deliveredMessages = messages;
+    for (let index = 0; index < messages.length; index += 1) {
+      const { recipient, name, value } = messages.get(index);
       if (recipient) this.raise('message', recipient, name, value);
       else this.broadcast('message', name, value);
     }
@@ -99,7 +117,7 @@ export class EventDispatcher {
   pollVariables(): void {
     const subscriptions = this.world.scripts.listSubscriptions('variableChange');
     for (let index = 0; index < subscriptions.length; index += 1) {
-      const subscription = subscriptions[index];
+      const subscription = subscriptions.get(index);
       const watches = subscription.watchedVariables;
       for (let watchIndex = 0; watches && watchIndex < watches.length; watchIndex += 1) {
         const watch = watches[watchIndex];
@@ -118,7 +136,7 @@ export class EventDispatcher {
   pollViewExits(): void {
     const subscriptions = this.world.scripts.listSubscriptions('leaveView');
     for (let index = 0; index < subscriptions.length; index += 1) {
-      const subscription = subscriptions[index];
+      const subscription = subscriptions.get(index);
       const { entity } = subscription;
       if (!entity || !subscription.isListening) continue;
       const { wasInView } = subscription;

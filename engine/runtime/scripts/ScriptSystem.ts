@@ -2,20 +2,19 @@ import { DISPOSAL_EVENT_KEY } from '../../compiler/programInterface';
 import type { ScriptDefinition, ScriptInstance, ScriptTask } from '../../compiler/programInterface';
 import { AppError } from '../../errors/AppError';
 import type { JsonObject } from '../../project/primitives';
-import { retainItems } from '../arrays';
 import { MAX_EVENT_DEPTH } from '../limits';
 import { ReusableList } from '../ReusableList';
 import type { Entity } from '../world/Entity';
 import type { World } from '../world/World';
-import type { RunningScript } from './Subscription';
-import { Subscription } from './Subscription';
+import type { RunningScript, ScriptOwner } from './Subscription';
+import { appendNode, Subscription } from './Subscription';
 import type { TaskWait, WaitingTask } from './WaitingTasks';
 import { WaitingTasks } from './WaitingTasks';
 
 /** While a handler of one of these waits, the event does not start it again. */
 const CONTINUOUS_EVENTS = new Set(['update', 'fixedUpdate', 'drag']);
 const CONTACT_EVENTS = new Set(['collisionBegin', 'collisionEnd', 'overlapBegin', 'overlapEnd']);
-const NO_SUBSCRIPTIONS: readonly Subscription[] = [];
+const NO_SUBSCRIPTIONS = new ReusableList<Subscription>();
 const NO_FIELD_VALUES: JsonObject = {};
 /** Stopped scripts stay in the subscription lists until they are this fraction of all scripts. */
 const MAX_STOPPED_FRACTION = 0.1;
@@ -28,14 +27,17 @@ function isSubscribed({ script }: Subscription): boolean {
   return !script.isStopped;
 }
 
+function removeStoppedSubscriptions(subscriptions: ReusableList<Subscription>): void {
+  subscriptions.retain(isSubscribed);
+}
+
 /** Runs the scripts of a world. A failure stops the one script instance that caused it. */
 export class ScriptSystem {
   /** The owner of the running script: null for a scene's blocks, and while none runs. */
   currentEntity: Entity | null = null;
-  readonly sceneSubscriptions: Subscription[] = [];
+  readonly scene: ScriptOwner = { firstScript: null, firstSubscription: null };
 
-  private readonly sceneScripts: RunningScript[] = [];
-  private readonly subscriptionsByEvent = new Map<string, Subscription[]>();
+  private readonly subscriptionsByEvent = new Map<string, ReusableList<Subscription>>();
   private readonly waitingTasks = new WaitingTasks((waitingTask) => this.resumeTask(waitingTask));
   /** Tasks that a constructor started, before its instance was known. */
   private readonly constructorTasks = new ReusableList<ScriptTask>();
@@ -58,45 +60,39 @@ export class ScriptSystem {
   attachScripts(entity: Entity): void {
     const { program, log } = this.world.game;
     if (!program || !hasScripts(entity)) return;
-    const scripts: RunningScript[] = (entity.scripts = []);
-    const subscriptions: Subscription[] = (entity.subscriptions = []);
     const { blockScripts, record } = entity.plan;
     for (let index = 0; index < blockScripts.length; index += 1)
-      this.createScript(blockScripts[index], entity, NO_FIELD_VALUES, scripts, subscriptions);
+      this.createScript(blockScripts[index], entity, NO_FIELD_VALUES);
     for (let index = 0; index < record.scripts.length; index += 1) {
       const { path, enabled, params } = record.scripts[index];
       const definition = program.findCodeScript(path);
       if (!definition) log.warn('runtime.scriptMissing', { path });
-      else if (enabled) this.createScript(definition, entity, params, scripts, subscriptions);
+      else if (enabled) this.createScript(definition, entity, params);
     }
   }
 
   attachSceneScripts(): void {
-    const { sceneScripts, sceneSubscriptions } = this;
     for (const definition of this.world.game.program?.listBlockScripts(this.world.scene.id) ?? [])
-      this.createScript(definition, null, NO_FIELD_VALUES, sceneScripts, sceneSubscriptions);
-    for (const subscription of sceneSubscriptions) this.subscribe(subscription);
+      this.createScript(definition, null, NO_FIELD_VALUES);
+    this.subscribeAll(this.scene);
   }
 
   startScripts(entity: Entity): void {
-    for (let index = 0; index < entity.subscriptions.length; index += 1)
-      this.subscribe(entity.subscriptions[index]);
+    this.subscribeAll(entity);
     this.raise('start', entity);
   }
 
   stopScripts(owner: Entity | null): void {
     this.raise(DISPOSAL_EVENT_KEY, owner);
-    const scripts = this.listScripts(owner);
-    for (let index = 0; index < scripts.length; index += 1) this.stopScript(scripts[index]);
+    for (let script = (owner ?? this.scene).firstScript; script; script = script.next)
+      this.stopScript(script);
   }
 
   /** Call when the owner's `isActive` changes, or one of its scripts stops. */
   refreshListening(owner: Entity | null): void {
-    const subscriptions = owner?.subscriptions ?? this.sceneSubscriptions;
-    for (let index = 0; index < subscriptions.length; index += 1) {
-      const subscription = subscriptions[index];
+    const { firstSubscription } = owner ?? this.scene;
+    for (let subscription = firstSubscription; subscription; subscription = subscription.next)
       subscription.isListening = (owner?.isActive ?? true) && !subscription.script.isStopped;
-    }
   }
 
   stopAll(): void {
@@ -109,12 +105,11 @@ export class ScriptSystem {
     if (this.stoppedScriptCount <= this.scriptCount * MAX_STOPPED_FRACTION) return;
     this.scriptCount -= this.stoppedScriptCount;
     this.stoppedScriptCount = 0;
-    for (const subscriptions of this.subscriptionsByEvent.values())
-      retainItems(subscriptions, isSubscribed);
+    this.subscriptionsByEvent.forEach(removeStoppedSubscriptions);
   }
 
   /** May hold subscriptions of stopped scripts, which do not listen. */
-  listSubscriptions(eventKey: string): readonly Subscription[] {
+  listSubscriptions(eventKey: string): ReusableList<Subscription> {
     return this.subscriptionsByEvent.get(eventKey) ?? NO_SUBSCRIPTIONS;
   }
 
@@ -126,9 +121,8 @@ export class ScriptSystem {
     second?: unknown,
     third?: unknown,
   ): void {
-    const subscriptions = owner?.subscriptions ?? this.sceneSubscriptions;
-    for (let index = 0; index < subscriptions.length; index += 1) {
-      const subscription = subscriptions[index];
+    const { firstSubscription } = owner ?? this.scene;
+    for (let subscription = firstSubscription; subscription; subscription = subscription.next) {
       if (subscription.handler.eventKey !== eventKey || !subscription.matchesFilter(first))
         continue;
       // These reach an entity even while it is disabled or being destroyed.
@@ -145,7 +139,7 @@ export class ScriptSystem {
   broadcast(eventKey: string, first?: unknown, second?: unknown): void {
     const subscriptions = this.listSubscriptions(eventKey);
     for (let index = 0; index < subscriptions.length; index += 1) {
-      const subscription = subscriptions[index];
+      const subscription = subscriptions.get(index);
       if (subscription.isListening && subscription.matchesFilter(first))
         this.invoke(subscription, first, second);
     }
@@ -169,19 +163,14 @@ export class ScriptSystem {
   }
 
   startTask(instance: ScriptInstance, task: ScriptTask): void {
-    const script = this.listScripts(instance.element as Entity | null).find(
-      (candidate) => candidate.instance === instance,
-    );
+    let script = ((instance.element as Entity | null) ?? this.scene).firstScript;
+    while (script && script.instance !== instance) script = script.next;
     if (script) this.waitingTasks.addTask(script, task, null, 0);
     else this.constructorTasks.push(task);
   }
 
   resumeTasks(): void {
     this.waitingTasks.advanceStep();
-  }
-
-  private listScripts(owner: Entity | null): readonly RunningScript[] {
-    return owner?.scripts ?? this.sceneScripts;
   }
 
   private resumeTask({ script, task, subscription }: WaitingTask): TaskWait {
@@ -198,13 +187,10 @@ export class ScriptSystem {
     return null;
   }
 
-  /** Appends the new script to `scripts`, and its handlers to `subscriptions`. */
   private createScript(
     definition: ScriptDefinition,
     entity: Entity | null,
     fieldValues: JsonObject,
-    scripts: RunningScript[],
-    subscriptions: Subscription[],
   ): void {
     const callerEntity = this.enterScript(entity);
     const earlierTaskCount = this.constructorTasks.length;
@@ -212,11 +198,14 @@ export class ScriptSystem {
       if (this.callDepth > MAX_EVENT_DEPTH)
         throw new AppError('runtime.eventDepthLimit', { max: MAX_EVENT_DEPTH });
       const instance = definition.createInstance(entity, fieldValues);
-      const script = { instance, entity, isStopped: false };
+      const script: RunningScript = { instance, entity, isStopped: false, next: null };
+      const owner = entity ?? this.scene;
       this.scriptCount += 1;
-      scripts.push(script);
-      for (let index = 0; index < definition.handlers.length; index += 1)
-        subscriptions.push(new Subscription(script, definition.handlers[index]));
+      owner.firstScript = appendNode(owner.firstScript, script);
+      for (let index = 0; index < definition.handlers.length; index += 1) {
+        const subscription = new Subscription(script, definition.handlers[index]);
+        owner.firstSubscription = appendNode(owner.firstSubscription, subscription);
+      }
       for (let index = earlierTaskCount; index < this.constructorTasks.length; index += 1)
         this.waitingTasks.addTask(script, this.constructorTasks.get(index), null, 0);
     } catch (error) {
@@ -226,13 +215,18 @@ export class ScriptSystem {
     this.leaveScript(callerEntity);
   }
 
+  private subscribeAll({ firstSubscription }: ScriptOwner): void {
+    for (let subscription = firstSubscription; subscription; subscription = subscription.next)
+      this.subscribe(subscription);
+  }
+
   private subscribe(subscription: Subscription): void {
     const { eventKey } = subscription.handler;
     // This event is raised on one owner, and never broadcast or polled.
     if (eventKey === 'start') return;
-    const subscriptions = this.subscriptionsByEvent.get(eventKey);
-    if (subscriptions) subscriptions.push(subscription);
-    else this.subscriptionsByEvent.set(eventKey, [subscription]);
+    if (!this.subscriptionsByEvent.has(eventKey))
+      this.subscriptionsByEvent.set(eventKey, new ReusableList());
+    this.listSubscriptions(eventKey).push(subscription);
     if (eventKey === 'variableChange') this.world.events.watchVariables(subscription);
   }
 

@@ -8,6 +8,25 @@ export interface RunningScript {
   /** Null for a scene's blocks. */
   readonly entity: Entity | null;
   isStopped: boolean;
+  /** The owner's next script. */
+  next: RunningScript | null;
+}
+
+/** An entity, or the scene. Its lists are linked, because two arrays would be a fifth of a spawn's memory. */
+export interface ScriptOwner {
+  firstScript: RunningScript | null;
+  firstSubscription: Subscription | null;
+}
+
+/** Adds `node` at the end of the list that starts with `first`, and returns the list's first node. */
+export function appendNode<Node extends { next: Node | null }>(
+  first: Node | null,
+  node: Node,
+): Node {
+  let last = first;
+  while (last?.next) last = last.next;
+  if (last) last.next = node;
+  return first ?? node;
 }
 
 /** An event has at most one filter. */
@@ -31,6 +50,8 @@ export class Subscription {
   elapsedSeconds = 0;
   wasInView = false;
   watchedVariables: { variable: Variable; lastValue: unknown }[] | null = null;
+  /** The owner's next subscription. */
+  next: Subscription | null = null;
   private readonly isFiltered: boolean;
 
   constructor(

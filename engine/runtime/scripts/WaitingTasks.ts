@@ -1,7 +1,7 @@
 import type { ScriptTask } from '../../compiler/programInterface';
 import { AppError } from '../../errors/AppError';
 import { MAX_WAITING_TASK_COUNT, STEP_SECONDS, TIME_TOLERANCE } from '../limits';
-import { ReusableList } from '../ReusableList';
+import { PooledList } from '../PooledList';
 import type { Entity } from '../world/Entity';
 import type { RunningScript, Subscription } from './Subscription';
 
@@ -29,13 +29,18 @@ function countWaitSteps(seconds: number): number {
   return stepCount > 1 ? Math.min(stepCount, MAX_WAIT_STEP_COUNT) | 0 : 1;
 }
 
+/** `addTask` sets every field. */
+function createWaitingTask(): WaitingTask {
+  return { script: null!, entity: null, task: null!, subscription: null, remainingStepCount: 0 };
+}
+
 function isWaiting({ remainingStepCount }: WaitingTask): boolean {
   return remainingStepCount > 0;
 }
 
 /** The handlers and coroutines that wait, in the order in which they first did. A disabled entity's stand still. */
 export class WaitingTasks {
-  private readonly tasks = new ReusableList<WaitingTask>();
+  private readonly tasks = new PooledList(createWaitingTask);
   private endedCount = 0;
   private hasFailedScript = false;
 
@@ -51,8 +56,12 @@ export class WaitingTasks {
     if (this.tasks.length - this.endedCount >= MAX_WAITING_TASK_COUNT)
       throw new AppError('runtime.taskLimit', { max: MAX_WAITING_TASK_COUNT });
     if (subscription) subscription.waitingCount += 1;
-    const remainingStepCount = countWaitSteps(seconds);
-    this.tasks.push({ script, entity: script.entity, task, subscription, remainingStepCount });
+    const waitingTask = this.tasks.append();
+    waitingTask.script = script;
+    waitingTask.entity = script.entity;
+    waitingTask.task = task;
+    waitingTask.subscription = subscription;
+    waitingTask.remainingStepCount = countWaitSteps(seconds);
   }
 
   /** A failed script's entity stays active, so the next step looks at every task's script. */
@@ -84,6 +93,10 @@ export class WaitingTasks {
 
   private setWait(waitingTask: WaitingTask, wait: TaskWait): void {
     waitingTask.remainingStepCount = wait ? countWaitSteps(wait.value) : 0;
-    if (!wait) this.endedCount += 1;
+    if (wait) return;
+    this.endedCount += 1;
+    // The pool must not keep a removed entity and its scripts alive.
+    waitingTask.script = waitingTask.task = null!;
+    waitingTask.entity = waitingTask.subscription = null;
   }
 }

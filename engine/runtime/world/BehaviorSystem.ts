@@ -1,7 +1,9 @@
 import type { Behavior, BehaviorClass } from '../../behaviors/Behavior';
 import { getBehaviorDefaults, PLAYER_TAG } from '../../behaviors/behaviorDeclarations';
 import { findBehaviorClass } from '../../behaviors/behaviorRegistry';
+import type { ElementRecord } from '../../project/records/element';
 import { STEP_SECONDS } from '../limits';
+import { PooledList } from '../PooledList';
 import { copyVector, createVector, ORIGIN } from '../vectorMath';
 import type { Entity } from './Entity';
 import type { SteadyMotion } from './TransformStore';
@@ -19,33 +21,42 @@ function callHook(this: (deltaSeconds: number) => void, behavior: Behavior): voi
   if (behavior.isEnabled && behavior.entity.isActive) this.call(behavior, STEP_SECONDS);
 }
 
+interface BroadcastEvent {
+  eventKey: string;
+  subject: unknown;
+}
+
+/** For `Set.forEach`. */
+function deliverEvent(this: BroadcastEvent, behavior: Behavior): void {
+  if (behavior.isRunning()) behavior.onEvent?.(this.eventKey, this.subject);
+}
+
+type BehaviorAttachment = ElementRecord['behaviors'][number];
+
 const motion: SteadyMotion = { velocity: createVector(), degreesPerSecond: 0 };
 
 /** Creates and runs the behaviors of a world. */
 export class BehaviorSystem {
   private readonly groups: BehaviorGroup[] = [];
+  /** The parameters with their defaults, which the spawned copies of a prefab share. */
+  private readonly paramsByAttachment = new WeakMap<BehaviorAttachment, object>();
+  /** A stack, because a behavior's response to a broadcast can cause another. */
+  private readonly broadcasts = new PooledList<BroadcastEvent>(() => ({
+    eventKey: '',
+    subject: undefined,
+  }));
 
   attachBehaviors(entity: Entity): void {
-    const { record, world } = entity;
-    if (record.behaviors.length === 0) return;
-    entity.behaviors = record.behaviors.flatMap(({ behaviorKey, params, enabled }) => {
-      const behaviorClass = findBehaviorClass(behaviorKey);
-      if (
-        !behaviorClass ||
-        (behaviorClass.declaration.dimension ?? world.dimension) !== world.dimension
-      ) {
-        world.game.log.warn('runtime.behaviorUnavailable', { name: behaviorKey });
-        return [];
-      }
-      // Pickups, enemies and cameras look for this tag by default, so a new controller works with them at once.
-      if (behaviorClass.declaration.category === 'playerControl' && entity.tags.length === 0)
-        world.tags.setTag(entity, PLAYER_TAG, true);
-      const values = {
-        ...getBehaviorDefaults(behaviorClass.declaration, world.dimension),
-        ...params,
-      };
-      return new behaviorClass(entity, values as never, enabled);
-    });
+    const attachments = entity.record.behaviors;
+    if (attachments.length === 0) return;
+    const behaviors = new Array<Behavior>(attachments.length);
+    let behaviorCount = 0;
+    for (let index = 0; index < attachments.length; index += 1) {
+      const behavior = this.createBehavior(entity, attachments[index]);
+      if (behavior) behaviors[behaviorCount++] = behavior;
+    }
+    behaviors.length = behaviorCount;
+    entity.behaviors = behaviors;
   }
 
   startBehaviors(entity: Entity): void {
@@ -108,12 +119,37 @@ export class BehaviorSystem {
   }
 
   broadcastEvent(eventKey: string, subject: unknown): void {
+    const event = this.broadcasts.append();
+    event.eventKey = eventKey;
+    event.subject = subject;
     for (let index = 0; index < this.groups.length; index += 1) {
       const { behaviorClass, members } = this.groups[index];
-      if (!(behaviorClass.prototype as Behavior).onEvent) continue;
-      for (const behavior of members)
-        if (behavior.isRunning()) behavior.onEvent?.(eventKey, subject);
+      if ((behaviorClass.prototype as Behavior).onEvent) members.forEach(deliverEvent, event);
     }
+    this.broadcasts.removeLast();
+  }
+
+  /** Returns null, with a warning, if the behavior does not exist in the world's dimension. */
+  private createBehavior(entity: Entity, attachment: BehaviorAttachment): Behavior | null {
+    const { world } = entity;
+    const behaviorClass = findBehaviorClass(attachment.behaviorKey);
+    if (
+      !behaviorClass ||
+      (behaviorClass.declaration.dimension ?? world.dimension) !== world.dimension
+    ) {
+      world.game.log.warn('runtime.behaviorUnavailable', { name: attachment.behaviorKey });
+      return null;
+    }
+    // Pickups, enemies and cameras look for this tag by default, so a new controller works with them at once.
+    if (behaviorClass.declaration.category === 'playerControl' && entity.tags.length === 0)
+      world.tags.setTag(entity, PLAYER_TAG, true);
+    if (!this.paramsByAttachment.has(attachment))
+      this.paramsByAttachment.set(attachment, {
+        ...getBehaviorDefaults(behaviorClass.declaration, world.dimension),
+        ...attachment.params,
+      });
+    const params = this.paramsByAttachment.get(attachment);
+    return new behaviorClass(entity, params as never, attachment.enabled);
   }
 
   private startBehavior(behavior: Behavior): void {

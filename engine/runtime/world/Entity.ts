@@ -7,7 +7,7 @@ import type { ElementRecord } from '../../project/records/element';
 import type { Animator } from '../animation/Animator';
 import type { ParticleEmitter } from '../particles/ParticleEmitter';
 import type { Body } from '../physics/Body';
-import type { RunningScript, Subscription } from '../scripts/Subscription';
+import type { RunningScript, ScriptOwner, Subscription } from '../scripts/Subscription';
 import type { Variable } from '../Variable';
 import { createVector, setVector } from '../vectorMath';
 import type { ElementPlan } from './InstantiationCache';
@@ -44,7 +44,7 @@ export type EntityOfKind<Kind extends ElementKind> = Entity & {
 };
 
 /** An element of a running game. */
-export class Entity extends SceneNode {
+export class Entity extends SceneNode implements ScriptOwner {
   // The fields that each step reads come first, and so share a line of the processor's cache.
   parent: Entity | null = null;
   /** Whether the entity and all of its ancestors are enabled, and it is not destroyed. */
@@ -53,8 +53,8 @@ export class Entity extends SceneNode {
   readonly kind: ElementKind;
   /** The record's own object until the first `setProp`. */
   props: ElementRecord['props'];
-  /** May hold destroyed entities until the end of the step. */
-  readonly children: Entity[] = [];
+  /** May hold destroyed entities until the end of the step. Only `EntityTree` changes it. */
+  children: readonly Entity[] = NO_ITEMS;
   /** Whether it is active, and it and all of its ancestors are visible. */
   isShown = true;
   isEnabled = true;
@@ -73,8 +73,8 @@ export class Entity extends SceneNode {
   animator: Animator | null = null;
   emitter: ParticleEmitter | null = null;
   behaviors: readonly Behavior[] = NO_ITEMS;
-  scripts: readonly RunningScript[] = NO_ITEMS;
-  subscriptions: readonly Subscription[] = NO_ITEMS;
+  firstScript: RunningScript | null = null;
+  firstSubscription: Subscription | null = null;
   variables: readonly Variable[] = NO_ITEMS;
   private bounds: Bounds | null = null;
 
@@ -138,17 +138,25 @@ export class Entity extends SceneNode {
     if (currentValue === undefined || currentValue === value || this.isDestroyed) return;
     if (this.props === this.record.props) this.props = { ...this.props };
     (this.props as Record<string, unknown>)[name] = value;
-    if (GEOMETRY_PROPS.has(name)) {
-      this.bounds = null;
-      this.body?.markDefinitionChanged();
-    }
-    if (this.kind === 'camera' && name === 'isActive') this.world.camera.markCamerasChanged();
-    this.world.listener?.onAppearanceChange(this);
+    this.notifyPropChange(name);
   }
 
-  /** Returns the box that the entity itself covers, in its own space. */
+  /** Sets one number of a vector or range prop. The record's object is copied once, and the copy changes in place. */
+  setPropComponent(name: string, component: string, value: number): void {
+    const currentValue = this.getProp(name) as Record<string, number>;
+    if (currentValue === (this.record.props as Record<string, unknown>)[name])
+      return this.setProp(name, { ...currentValue, [component]: value });
+    if (this.isDestroyed) return;
+    currentValue[component] = value;
+    this.notifyPropChange(name);
+  }
+
+  /** Returns the box that the entity itself covers, in its own space. It must not be changed. */
   getBounds(): Bounds {
-    return (this.bounds ??= getLocalBounds(this.world.game.project, this as ElementAppearance));
+    return (this.bounds ??=
+      this.props === this.record.props
+        ? (this.plan.bounds ??= this.computeBounds())
+        : this.computeBounds());
   }
 
   setVisible(visible: boolean): void {
@@ -194,6 +202,26 @@ export class Entity extends SceneNode {
       this.world.behaviors.refreshSteadyMotion(this);
     }
     this.parent?.markCarriesBody();
+  }
+
+  private computeBounds(): Bounds {
+    return getLocalBounds(this.world.game.project, this as ElementAppearance);
+  }
+
+  private notifyPropChange(name: string): void {
+    if (GEOMETRY_PROPS.has(name)) {
+      if (!this.isSymmetricFlip(name)) this.bounds = null;
+      this.body?.markDefinitionChanged();
+    }
+    if (this.kind === 'camera' && name === 'isActive') this.world.camera.markCamerasChanged();
+    this.world.listener?.onAppearanceChange(this);
+  }
+
+  /** Whether the prop `name` mirrors a sprite about its centre, which leaves its bounds as they are. */
+  private isSymmetricFlip(name: string): boolean {
+    if (!this.is('sprite')) return false;
+    const { pivot } = this.props;
+    return (name === 'flipX' && pivot.x === 0.5) || (name === 'flipY' && pivot.y === 0.5);
   }
 
   protected notifyBodies(change: 'move' | 'teleport' | 'scale'): void {

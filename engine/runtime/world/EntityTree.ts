@@ -1,8 +1,13 @@
 import { createQuaternion } from '../../math/quaternion';
 import { removeItem, retainItems } from '../arrays';
-import { createVector, setVector } from '../vectorMath';
+import { createVector, ONES, setVector } from '../vectorMath';
 import type { Entity } from './Entity';
 import { REMOVED_INDEX } from './TransformStore';
+
+const position = createVector();
+const rotation = createQuaternion();
+const scale = createVector();
+const parentScale = createVector();
 
 export function isAlive(entity: Entity): boolean {
   return !entity.isDestroyed;
@@ -12,12 +17,23 @@ function isAttached(entity: Entity): boolean {
   return entity.index !== REMOVED_INDEX;
 }
 
+/** Entities without children share one empty array, which must stay empty. */
+function getOwnChildren(parent: Entity): Entity[] {
+  return parent.children as Entity[];
+}
+
+function removeDetachedChildren(parent: Entity): void {
+  retainItems(getOwnChildren(parent), isAttached);
+}
+
 /** The hierarchy of a world's entities. */
 export class EntityTree {
   /** Counts the changes to the tree order other than an addition at its end or a removal. */
   reorderCount = 0;
   private readonly roots = new Set<Entity>();
   private readonly orderedEntities: Entity[] = [];
+  /** How many of `orderedEntities` the running `listInOrder` has written. */
+  private listedCount = 0;
   private isOrderCurrent = true;
   /** How many of `orderedEntities` have been removed. Dropping them visits all, so it is deferred. */
   private removedCount = 0;
@@ -27,8 +43,9 @@ export class EntityTree {
   /** Adds `entity` after the other children of `parent`. */
   attach(entity: Entity, parent: Entity | null): void {
     entity.parent = parent;
-    if (parent) parent.children.push(entity);
-    else this.roots.add(entity);
+    if (!parent) this.roots.add(entity);
+    else if (parent.children.length === 0) parent.children = [entity];
+    else getOwnChildren(parent).push(entity);
     entity.world.transforms.parentIndices[entity.index] = parent?.index ?? REMOVED_INDEX;
     if (entity.carriesBody) parent?.markCarriesBody();
     const { orderedEntities } = this;
@@ -43,11 +60,11 @@ export class EntityTree {
   /** Keeps the entity's world transform. Does nothing if `parent` is within the entity. */
   reparent(entity: Entity, parent: Entity | null): void {
     if (parent === entity.parent || parent?.isDestroyed || parent?.isWithin(entity)) return;
-    const position = entity.getPosition(createVector());
-    const rotation = entity.getWorldQuaternion(createQuaternion());
-    const scale = entity.getWorldScale(createVector());
-    const { x, y, z } = parent?.getWorldScale(createVector()) ?? createVector(1, 1, 1);
-    if (entity.parent) removeItem(entity.parent.children, entity);
+    entity.getPosition(position);
+    entity.getWorldQuaternion(rotation);
+    entity.getWorldScale(scale);
+    const { x, y, z } = parent?.getWorldScale(parentScale) ?? ONES;
+    if (entity.parent) removeItem(getOwnChildren(entity.parent), entity);
     else this.roots.delete(entity);
     this.isOrderCurrent = false;
     this.attach(entity, parent);
@@ -69,7 +86,7 @@ export class EntityTree {
 
   completeRemovals(): void {
     if (this.parentsOfRemoved.size > 0) {
-      for (const { children } of this.parentsOfRemoved) retainItems(children, isAttached);
+      this.parentsOfRemoved.forEach(removeDetachedChildren);
       this.parentsOfRemoved.clear();
     }
     if (this.removedCount > this.orderedEntities.length / 4) this.listInOrder();
@@ -78,8 +95,10 @@ export class EntityTree {
   /** Lists each parent before its children. The array is reused. */
   listInOrder(): readonly Entity[] {
     if (!this.isOrderCurrent) {
-      this.orderedEntities.length = 0;
-      this.appendSubtrees(this.roots);
+      // Overwriting the array keeps its storage.
+      this.listedCount = 0;
+      this.roots.forEach(this.listSubtree, this);
+      this.orderedEntities.length = this.listedCount;
     } else if (this.removedCount > 0) retainItems(this.orderedEntities, isAttached);
     this.isOrderCurrent = true;
     this.removedCount = 0;
@@ -98,11 +117,10 @@ export class EntityTree {
     return null;
   }
 
-  private appendSubtrees(entities: Iterable<Entity>): void {
-    for (const entity of entities) {
-      this.orderedEntities.push(entity);
-      this.appendSubtrees(entity.children);
-    }
+  private listSubtree(entity: Entity): void {
+    this.orderedEntities[this.listedCount++] = entity;
+    for (let index = 0; index < entity.children.length; index += 1)
+      this.listSubtree(entity.children[index]);
   }
 }
 

@@ -35,6 +35,10 @@ const planeNormal = createVector();
 const point = createVector();
 const extent = createVector();
 
+function isActiveCamera(entity: Entity): entity is EntityOfKind<'camera'> {
+  return entity.is('camera') && entity.props.isActive && entity.isActive;
+}
+
 /** The active camera of a world, and what it sees. */
 export class GameCamera {
   readonly view: CameraView;
@@ -59,8 +63,7 @@ export class GameCamera {
   get entity(): EntityOfKind<'camera'> | null {
     if (this.hasCameraChanges) {
       this.hasCameraChanges = false;
-      this.activeEntity =
-        this.listCameras().find(({ props, isActive }) => props.isActive && isActive) ?? null;
+      this.activeEntity = this.world.listInTreeOrder().find(isActiveCamera) ?? null;
     }
     return this.activeEntity;
   }
@@ -81,7 +84,11 @@ export class GameCamera {
   }
 
   activate(camera: Entity): void {
-    for (const candidate of this.listCameras()) candidate.setProp('isActive', candidate === camera);
+    const entities = this.world.listInTreeOrder();
+    for (let index = 0; index < entities.length; index += 1) {
+      const entity = entities[index];
+      if (entity.kind === 'camera') entity.setProp('isActive', entity === camera);
+    }
   }
 
   /** Null stops following. `smoothing` is a time constant in seconds. */
@@ -201,9 +208,5 @@ export class GameCamera {
       Math.abs(x) + z * halfWidth <= radius * Math.sqrt(1 + halfWidth ** 2) &&
       Math.abs(y) + z * halfHeight <= radius * Math.sqrt(1 + halfHeight ** 2)
     );
-  }
-
-  private listCameras(): EntityOfKind<'camera'>[] {
-    return this.world.listInTreeOrder().filter((entity) => entity.is('camera'));
   }
 }

@@ -1,4 +1,5 @@
 import type { ScriptDefinition } from '../../compiler/programInterface';
+import type { Bounds } from '../../math/elementBounds';
 import { getTemplateRoot, listTemplateElements } from '../../project/prefabs/instances';
 import type { ElementRecord } from '../../project/records/element';
 import type { JointRecord } from '../../project/records/joint';
@@ -13,6 +14,8 @@ export interface ElementPlan {
   variableRecords: readonly VariableRecord[];
   blockScripts: readonly ScriptDefinition[];
   children: readonly ElementPlan[];
+  /** Those of the record's props, once an entity has asked. */
+  bounds: Bounds | null;
 }
 
 /** The game's program must have been instantiated. */
@@ -25,6 +28,7 @@ export function createElementPlan(game: Game, record: ElementRecord): ElementPla
     variableRecords: sources.flatMap(({ id }) => project.listOwnedBy('variable', id)),
     blockScripts: sources.flatMap(({ id }) => program?.listBlockScripts(id) ?? []),
     children: listChildPlans(game, record.id),
+    bounds: null,
   };
 }
 

@@ -3,6 +3,7 @@ import { setToAngle } from '../../math/unitCircle';
 import type { Dimension, Vector3 } from '../../project/primitives';
 import { growArray } from '../arrays';
 import { STEP_SECONDS } from '../limits';
+import { ReusableList } from '../ReusableList';
 import { createVector, getLength } from '../vectorMath';
 import { applyParentAt, PLANAR_MATRIX_LENGTH } from './packedMatrices';
 
@@ -41,7 +42,7 @@ export class TransformStore {
   private hasSteadyMotion = false;
   private passCount = 0;
   private slotCount = REMOVED_INDEX + 1;
-  private readonly freeIndices: number[] = [];
+  private readonly freeIndices = new ReusableList<number>();
   readonly is2d: boolean;
 
   constructor(dimension: Dimension) {

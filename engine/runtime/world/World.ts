@@ -64,7 +64,7 @@ export class World {
 
   private readonly instantiator: Instantiator;
   private entityCount = 0;
-  private readonly emitters: EntityOfKind<'particles'>[] = [];
+  private readonly emitters = new ReusableList<EntityOfKind<'particles'>>();
   private readonly unstartedEntities = new ReusableList<Entity>();
   private readonly destroyedEntities = new ReusableList<Entity>();
 
@@ -216,7 +216,7 @@ export class World {
 
   private updateEmitters(deltaSeconds: number): void {
     for (let index = 0; index < this.emitters.length; index += 1) {
-      const entity = this.emitters[index];
+      const entity = this.emitters.get(index);
       if (entity.isShown)
         entity.emitter?.step(entity.props, entity.getWorldMatrix(emitterMatrix), deltaSeconds);
     }
@@ -244,7 +244,7 @@ export class World {
     this.entityCount -= entities.length;
     entities.truncate(0);
     this.tree.completeRemovals();
-    retainItems(this.emitters, isAlive);
+    this.emitters.retain(isAlive);
     retainItems(this.widgets, isAlive);
     this.scripts.removeStopped();
   }

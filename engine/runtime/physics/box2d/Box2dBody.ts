@@ -8,20 +8,33 @@ import type { Box2dBodyId, Box2dContext, Box2dModule, Box2dShapeId } from './box
 import { getShapeKey, QUERY_CATEGORY, useAndDelete } from './box2dModule';
 import type { Box2dWorld } from './Box2dWorld';
 
+const NOT_READ = -1;
+const BODY_TYPE_NAMES = {
+  static: 'b2_staticBody',
+  kinematic: 'b2_kinematicBody',
+  dynamic: 'b2_dynamicBody',
+} as const;
+
 const displacement = createVector();
 
 function getBodyType(
   box2d: Box2dModule,
   { settings }: BodyDefinition,
 ): Box2dContext['bodyDefinition']['type'] {
-  return box2d.b2BodyType[`b2_${settings.type}Body`];
+  return box2d.b2BodyType[BODY_TYPE_NAMES[settings.type]];
 }
 
 export class Box2dBody implements BackendBody {
   readonly id: Box2dBodyId;
-  private shapeIds: Box2dShapeId[] = [];
+  private readonly shapeIds: Box2dShapeId[] = [];
   private readonly context: Box2dContext;
   private readonly box2d: Box2dModule;
+  /** Each read through the binding allocates, so the velocity is kept until something can change it. */
+  private velocity: Vector3 | null = null;
+  /** The world's `stepCount` when `velocity` was read. */
+  private velocityStepCount = NOT_READ;
+  /** As Box2D has it, in 32 bits. */
+  private gravityScale = NaN;
 
   constructor(
     private readonly world: Box2dWorld,
@@ -41,7 +54,9 @@ export class Box2dBody implements BackendBody {
   configure(definition: BodyDefinition): void {
     const { box2d, id, context } = this;
     const { settings } = definition;
-    for (const shapeId of this.shapeIds) box2d.b2DestroyShape(shapeId, false);
+    this.velocityStepCount = NOT_READ;
+    for (let index = 0; index < this.shapeIds.length; index += 1)
+      box2d.b2DestroyShape(this.shapeIds[index], false);
     this.releaseShapeKeys();
     box2d.b2Body_SetType(id, getBodyType(box2d, definition));
     context.motionLocks.angularZ = settings.locksRotation && settings.type === 'dynamic';
@@ -49,11 +64,10 @@ export class Box2dBody implements BackendBody {
     box2d.b2Body_SetLinearDamping(id, settings.type === 'dynamic' ? settings.linearDamping : 0);
     box2d.b2Body_SetAngularDamping(id, settings.type === 'dynamic' ? settings.angularDamping : 0);
     box2d.b2Body_SetGravityScale(id, settings.gravityScale);
+    this.gravityScale = Math.fround(settings.gravityScale);
     box2d.b2Body_SetBullet(id, settings.isContinuous);
     this.prepareShapeDefinition(definition);
-    this.shapeIds = definition.shapes.flatMap((shape) => this.createShape(shape) ?? []);
-    for (const shapeId of this.shapeIds)
-      this.world.colliderOwners.add(getShapeKey(shapeId), this.owner);
+    this.createShapes(definition.shapes);
     box2d.b2Body_ApplyMassFromShapes(id);
     if (settings.type === 'dynamic') this.scaleMassTo(settings.mass);
     this.wake();
@@ -73,6 +87,7 @@ export class Box2dBody implements BackendBody {
   }
 
   setKinematicMotion(start: Pose, end: Pose, deltaSeconds: number): void {
+    this.velocityStepCount = NOT_READ;
     // Starting from the exact pose keeps integration error from accumulating.
     this.setPose(start);
     subtractVector(copyVector(displacement, end.position), start.position);
@@ -87,13 +102,17 @@ export class Box2dBody implements BackendBody {
   }
 
   getVelocity(result: Vector3): Vector3 {
-    const velocity = this.box2d.b2Body_GetLinearVelocity(this.id);
-    setVector(result, velocity.x, velocity.y, 0);
-    velocity.delete();
-    return result;
+    const { world } = this;
+    const velocity = (this.velocity ??= createVector());
+    if (world.isStepping || this.velocityStepCount !== world.stepCount) {
+      this.context.takeVector(this.box2d.b2Body_GetLinearVelocity(this.id), velocity);
+      this.velocityStepCount = world.stepCount;
+    }
+    return copyVector(result, velocity);
   }
 
   setVelocity(velocity: Vector3): void {
+    this.velocityStepCount = NOT_READ;
     this.box2d.b2Body_SetLinearVelocity(this.id, this.context.convertVector(velocity));
   }
 
@@ -106,6 +125,7 @@ export class Box2dBody implements BackendBody {
   }
 
   applyImpulse(impulse: Vector3): void {
+    this.velocityStepCount = NOT_READ;
     this.box2d.b2Body_ApplyLinearImpulseToCenter(
       this.id,
       this.context.convertVector(impulse),
@@ -118,12 +138,14 @@ export class Box2dBody implements BackendBody {
   }
 
   setGravityScale(scale: number): void {
-    if (Math.fround(scale) === this.box2d.b2Body_GetGravityScale(this.id)) return;
+    if (Math.fround(scale) === this.gravityScale) return;
+    this.gravityScale = Math.fround(scale);
     this.box2d.b2Body_SetGravityScale(this.id, scale);
     this.wake();
   }
 
   setEnabled(isEnabled: boolean): void {
+    this.velocityStepCount = NOT_READ;
     if (isEnabled) this.box2d.b2Body_Enable(this.id);
     else this.box2d.b2Body_Disable(this.id);
   }
@@ -135,7 +157,20 @@ export class Box2dBody implements BackendBody {
   }
 
   private releaseShapeKeys(): void {
-    for (const shapeId of this.shapeIds) this.world.colliderOwners.remove(getShapeKey(shapeId));
+    for (let index = 0; index < this.shapeIds.length; index += 1)
+      this.world.colliderOwners.remove(getShapeKey(this.shapeIds[index]));
+  }
+
+  private createShapes(shapes: readonly ColliderShape[]): void {
+    const { shapeIds } = this;
+    let shapeCount = 0;
+    for (let index = 0; index < shapes.length; index += 1) {
+      const shapeId = this.createShape(shapes[index]);
+      if (!shapeId) continue;
+      shapeIds[shapeCount++] = shapeId;
+      this.world.colliderOwners.add(getShapeKey(shapeId), this.owner);
+    }
+    shapeIds.length = shapeCount;
   }
 
   private prepareShapeDefinition({
@@ -194,11 +229,11 @@ export class Box2dBody implements BackendBody {
 
   /** The shapes have a density of 1, so their inertia scales with the mass. */
   private scaleMassTo(mass: number): void {
-    useAndDelete(this.box2d.b2Body_GetMassData(this.id), (massData) => {
-      massData.rotationalInertia =
-        massData.mass > 0 ? (massData.rotationalInertia * mass) / massData.mass : mass;
-      massData.mass = mass;
-      this.box2d.b2Body_SetMassData(this.id, massData);
-    });
+    const massData = this.box2d.b2Body_GetMassData(this.id);
+    massData.rotationalInertia =
+      massData.mass > 0 ? (massData.rotationalInertia * mass) / massData.mass : mass;
+    massData.mass = mass;
+    this.box2d.b2Body_SetMassData(this.id, massData);
+    massData.delete();
   }
 }

@@ -1,6 +1,6 @@
 import { DEGREES_PER_RADIAN } from '../../../math/angles';
 import type { Vector3 } from '../../../project/primitives';
-import { createVector, ORIGIN, setVector } from '../../vectorMath';
+import { copyVector, createVector, ORIGIN, setVector } from '../../vectorMath';
 import type { Body } from '../Body';
 import { ColliderOwners } from '../ColliderOwners';
 import type {
@@ -14,6 +14,7 @@ import type {
   Pose,
 } from '../physicsBackend';
 import { Box2dBody } from './Box2dBody';
+import { CAST_RESULT_LAYOUT, getWordOffset, MOVE_EVENT_LAYOUT } from './Box2dHeap';
 import type {
   Box2dContext,
   Box2dModule,
@@ -21,20 +22,11 @@ import type {
   Box2dVector,
   Box2dWorldId,
 } from './box2dModule';
-import { getShapeKey, useAndDelete } from './box2dModule';
+import { getShapeKey, packShapeKey, useAndDelete } from './box2dModule';
 import { createBox2dJoint } from './createBox2dJoint';
 
 const SUBSTEP_COUNT = 4;
 const IGNORE_SHAPE = -1;
-
-// The layout of b2BodyMoveEvent in box2d3-wasm 5.2.0, in 32-bit words. Reading the events from the
-// heap is three times faster than the binding's getters; a test compares the two.
-const MOVE_EVENT_WORD_COUNT = 8;
-const X_WORD = 1;
-const Y_WORD = 2;
-const COSINE_WORD = 3;
-const SINE_WORD = 4;
-const BODY_INDEX_WORD = 5;
 
 type ContactData = {
   shapeIdA: Box2dShapeId;
@@ -45,21 +37,40 @@ type ContactData = {
 type CastResult = InstanceType<Box2dModule['b2RayCallbackResult']>;
 
 const normal = createVector();
+const preSolvePoint = createVector();
+const preSolveNormal = createVector();
 
 function getInverseMass(body: Body): number {
   return body.isDynamic() ? 1 / body.settings.mass : 0;
+}
+
+/** Writes the manifold's normal, and returns the mean speed at which its points approach. */
+function readManifold(manifold: ContactData['manifold'], result: Vector3): number {
+  const { normal: manifoldNormal, pointCount } = manifold;
+  setVector(result, manifoldNormal.x, manifoldNormal.y, 0);
+  let approachSpeed = 0;
+  for (let index = 0; index < pointCount; index += 1) {
+    const point = manifold.GetPoint(index);
+    approachSpeed -= point.normalVelocity / pointCount;
+    point.delete();
+  }
+  return approachSpeed;
 }
 
 export class Box2dWorld implements PhysicsWorld {
   readonly id: Box2dWorldId;
   readonly colliderOwners = new ColliderOwners();
   readonly bodiesByIndex: (Box2dBody | undefined)[] = [];
+  stepCount = 0;
+  /** Velocities change throughout a step, during which the pre-solve callback reads them. */
+  isStepping = false;
   private readonly box2d: Box2dModule;
   private readonly preSolveCallbackId: number;
   /** The arguments of the running `cast`. */
   private castQuery!: CastQuery;
   private castHit!: CastHit;
-  private heapFloats: Float32Array = new Float32Array(0);
+  /** The argument of the running `visitBodiesInSphere`. */
+  private visitBody!: (body: Body) => void;
 
   constructor(
     readonly context: Box2dContext,
@@ -86,7 +97,8 @@ export class Box2dWorld implements PhysicsWorld {
 
   setGravity(gravity: Vector3): void {
     this.box2d.b2World_SetGravity(this.id, this.context.convertVector(gravity));
-    for (const body of this.bodiesByIndex) body?.wake();
+    for (let index = 0; index < this.bodiesByIndex.length; index += 1)
+      this.bodiesByIndex[index]?.wake();
   }
 
   prepareQueries(): void {
@@ -94,7 +106,10 @@ export class Box2dWorld implements PhysicsWorld {
   }
 
   step(deltaSeconds: number): void {
+    this.isStepping = true;
     this.box2d.b2World_Step(this.id, deltaSeconds, SUBSTEP_COUNT);
+    this.isStepping = false;
+    this.stepCount += 1;
     this.readMoveEvents();
     this.readContactEvents();
     this.colliderOwners.finishStep();
@@ -121,7 +136,7 @@ export class Box2dWorld implements PhysicsWorld {
     else
       box2d.b2World_CastShape(
         id,
-        this.createCircleProxy(query.origin, query.radius),
+        context.convertCircle(query.origin, query.radius),
         translation,
         context.queryFilter,
         this.recordHit,
@@ -129,15 +144,13 @@ export class Box2dWorld implements PhysicsWorld {
   }
 
   visitBodiesInSphere(center: Vector3, radius: number, visit: (body: Body) => void): void {
+    const { context } = this;
+    this.visitBody = visit;
     this.box2d.b2World_OverlapShape(
       this.id,
-      this.createCircleProxy(center, radius),
-      this.context.queryFilter,
-      ({ shapeId }: { shapeId: Box2dShapeId }) => {
-        const body = this.findBody(shapeId);
-        if (body) visit(body);
-        return true;
-      },
+      context.convertCircle(center, radius),
+      context.queryFilter,
+      this.visitShape,
     );
   }
 
@@ -146,28 +159,34 @@ export class Box2dWorld implements PhysicsWorld {
     this.box2d.b2World_DeleteCallback(this.preSolveCallbackId);
   }
 
-  private createCircleProxy(center: Vector3, radius: number): Box2dContext['proxy'] {
-    const { proxy } = this.context;
-    proxy.setPoint(0, this.context.convertVector(center));
-    proxy.radius = radius;
-    return proxy;
-  }
-
   private findBody(shapeId: Box2dShapeId): Body | undefined {
     return this.colliderOwners.find(getShapeKey(shapeId));
   }
 
+  private readonly visitShape = ({ shapeId }: { shapeId: Box2dShapeId }): boolean => {
+    const body = this.findBody(shapeId);
+    if (body) this.visitBody(body);
+    return true;
+  };
+
   private readonly recordHit = (result: CastResult): number => {
     const { castQuery: query, castHit: hit } = this;
-    const body = this.findBody(result.shapeId);
-    const { fraction } = result;
+    const { words, floats } = this.context.heap;
+    const offset = getWordOffset(result);
+    const layout = CAST_RESULT_LAYOUT;
+    const body = this.colliderOwners.find(
+      packShapeKey(
+        words[offset + layout.shapeIndex],
+        words[offset + layout.shapeGeneration] >>> 16,
+      ),
+    );
+    const fraction = floats[offset + layout.fraction];
     const isAccepted = body !== undefined && query.accepts(body);
     if (isAccepted) {
-      const { point, normal: surfaceNormal } = result;
       hit.body = body;
       hit.distance = fraction * query.maxDistance;
-      setVector(hit.point, point.x, point.y, 0);
-      setVector(hit.normal, surfaceNormal.x, surfaceNormal.y, 0);
+      setVector(hit.point, floats[offset + layout.pointX], floats[offset + layout.pointY], 0);
+      setVector(hit.normal, floats[offset + layout.normalX], floats[offset + layout.normalY], 0);
     }
     result.delete();
     return isAccepted ? fraction : IGNORE_SHAPE;
@@ -179,10 +198,8 @@ export class Box2dWorld implements PhysicsWorld {
     point: Box2dVector,
     contactNormal: Box2dVector,
   ): boolean => {
-    const pointY = point.y;
-    const normalY = contactNormal.y;
-    point.delete();
-    contactNormal.delete();
+    const pointY = this.context.takeVector(point, preSolvePoint).y;
+    const normalY = this.context.takeVector(contactNormal, preSolveNormal).y;
     const first = this.findBody(firstId);
     const second = this.findBody(secondId);
     if (!first || !second) return true;
@@ -193,19 +210,19 @@ export class Box2dWorld implements PhysicsWorld {
 
   private readMoveEvents(): void {
     const events = this.box2d.b2World_GetBodyEvents(this.id);
-    const words: Uint32Array = this.box2d.HEAPU32;
-    if (this.heapFloats.buffer !== words.buffer) this.heapFloats = new Float32Array(words.buffer);
-    const floats = this.heapFloats;
+    const { words, floats } = this.context.heap;
+    const layout = MOVE_EVENT_LAYOUT;
     // The structure starts with the pointer to its array of events.
-    const start = words[(events as unknown as { $$: { ptr: number } }).$$.ptr / 4] / 4;
-    const end = start + events.moveCount * MOVE_EVENT_WORD_COUNT;
+    const start = words[getWordOffset(events)] / 4;
+    const end = start + events.moveCount * layout.wordCount;
     events.delete();
-    for (let offset = start; offset < end; offset += MOVE_EVENT_WORD_COUNT) {
-      const owner = this.bodiesByIndex[words[offset + BODY_INDEX_WORD]]?.owner;
+    for (let offset = start; offset < end; offset += layout.wordCount) {
+      const owner = this.bodiesByIndex[words[offset + layout.bodyIndex]]?.owner;
       if (!owner?.isDynamic()) continue;
       const degrees =
-        Math.atan2(floats[offset + SINE_WORD], floats[offset + COSINE_WORD]) * DEGREES_PER_RADIAN;
-      owner.receivePlanarPose(floats[offset + X_WORD], floats[offset + Y_WORD], degrees);
+        Math.atan2(floats[offset + layout.sine], floats[offset + layout.cosine]) *
+        DEGREES_PER_RADIAN;
+      owner.receivePlanarPose(floats[offset + layout.x], floats[offset + layout.y], degrees);
     }
   }
 
@@ -245,18 +262,14 @@ export class Box2dWorld implements PhysicsWorld {
       shapeId,
       this.box2d.b2Shape_GetContactCapacity(shapeId),
     );
-    const manifold = contacts.find(
-      ({ shapeIdA, shapeIdB }) =>
-        shapeIdA.index1 === firstId.index1 && shapeIdB.index1 === secondId.index1,
-    )?.manifold;
-    setVector(normal, manifold?.normal.x ?? 0, manifold?.normal.y ?? 0, 0);
     let approachSpeed = 0;
-    for (let index = 0; manifold && index < manifold.pointCount; index += 1) {
-      approachSpeed -=
-        useAndDelete(manifold.GetPoint(index), ({ normalVelocity }) => normalVelocity) /
-        manifold.pointCount;
+    copyVector(normal, ORIGIN);
+    for (let index = 0; index < contacts.length; index += 1) {
+      const contact = contacts[index];
+      if (contact.shapeIdA.index1 === firstId.index1 && contact.shapeIdB.index1 === secondId.index1)
+        approachSpeed = readManifold(contact.manifold, normal);
+      contact.delete();
     }
-    for (const contact of contacts) contact.delete();
     // The manifold's own impulses include the push that resolves overlap, so use the analytic value.
     const restitution = Math.max(first.settings.restitution, second.settings.restitution);
     const impulse =

@@ -1,5 +1,14 @@
 import type createBox2dModule from 'box2d3-wasm';
 
+import type { Vector3 } from '../../../project/primitives';
+import {
+  Box2dHeap,
+  getWordOffset,
+  PROXY_LAYOUT,
+  ROTATION_LAYOUT,
+  VECTOR_LAYOUT,
+} from './Box2dHeap';
+
 export type Box2dModule = Awaited<ReturnType<typeof createBox2dModule>>;
 export type Box2dWorldId = ReturnType<Box2dModule['b2CreateWorld']>;
 export type Box2dBodyId = ReturnType<Box2dModule['b2CreateBody']>;
@@ -16,6 +25,7 @@ export const QUERY_CATEGORY = 1 << 16;
  * returns or passes to a callback on the WebAssembly heap, and the receiver must `delete` it.
  */
 export class Box2dContext {
+  readonly heap: Box2dHeap;
   readonly firstVector: Box2dVector;
   readonly secondVector: Box2dVector;
   readonly rotation: InstanceType<Box2dModule['b2Rot']>;
@@ -26,6 +36,7 @@ export class Box2dContext {
   readonly proxy: InstanceType<Box2dModule['b2ShapeProxy']>;
 
   constructor(readonly box2d: Box2dModule) {
+    this.heap = new Box2dHeap(box2d);
     this.firstVector = new box2d.b2Vec2();
     this.secondVector = new box2d.b2Vec2();
     this.rotation = new box2d.b2Rot();
@@ -45,21 +56,49 @@ export class Box2dContext {
     factor = 1,
     target = this.firstVector,
   ): Box2dVector {
-    target.x = x * factor;
-    target.y = y * factor;
+    const { floats } = this.heap;
+    const offset = getWordOffset(target);
+    floats[offset + VECTOR_LAYOUT.x] = x * factor;
+    floats[offset + VECTOR_LAYOUT.y] = y * factor;
     return target;
   }
 
   convertAngle(radians: number): Box2dContext['rotation'] {
-    this.rotation.c = Math.cos(radians);
-    this.rotation.s = Math.sin(radians);
+    const { floats } = this.heap;
+    const offset = getWordOffset(this.rotation);
+    floats[offset + ROTATION_LAYOUT.cosine] = Math.cos(radians);
+    floats[offset + ROTATION_LAYOUT.sine] = Math.sin(radians);
     return this.rotation;
+  }
+
+  convertCircle({ x, y }: Vector3, radius: number): Box2dContext['proxy'] {
+    const { floats } = this.heap;
+    const offset = getWordOffset(this.proxy);
+    floats[offset + PROXY_LAYOUT.x] = x;
+    floats[offset + PROXY_LAYOUT.y] = y;
+    floats[offset + PROXY_LAYOUT.radius] = radius;
+    return this.proxy;
+  }
+
+  /** Writes `result` from a vector that the binding returned, and deletes that. */
+  takeVector(vector: Box2dVector, result: Vector3): Vector3 {
+    const { floats } = this.heap;
+    const offset = getWordOffset(vector);
+    result.x = floats[offset + VECTOR_LAYOUT.x];
+    result.y = floats[offset + VECTOR_LAYOUT.y];
+    result.z = 0;
+    vector.delete();
+    return result;
   }
 }
 
 /** Indices are reused, so the key includes the generation. */
+export function packShapeKey(index: number, generation: number): number {
+  return index * 2 ** 16 + generation;
+}
+
 export function getShapeKey({ index1, generation }: Box2dShapeId): number {
-  return index1 * 2 ** 16 + generation;
+  return packShapeKey(index1, generation);
 }
 
 export function useAndDelete<Structure extends { delete(): void }, Result>(

@@ -108,12 +108,15 @@ export function createBox2dJoint(
         box2d.b2RevoluteJoint_EnableMotor(id, true);
         box2d.b2RevoluteJoint_SetMotorSpeed(id, speed);
         box2d.b2RevoluteJoint_SetMaxMotorTorque(id, maxForce);
+      } else if (definition.type === 'prismatic') {
+        box2d.b2PrismaticJoint_EnableMotor(id, true);
+        box2d.b2PrismaticJoint_SetMotorSpeed(id, speed);
+        box2d.b2PrismaticJoint_SetMaxMotorForce(id, maxForce);
       } else {
-        const prefix = definition.type === 'prismatic' ? 'b2PrismaticJoint' : 'b2DistanceJoint';
-        if (definition.type === 'distance') box2d.b2DistanceJoint_EnableSpring(id, true);
-        box2d[`${prefix}_EnableMotor`](id, true);
-        box2d[`${prefix}_SetMotorSpeed`](id, speed);
-        box2d[`${prefix}_SetMaxMotorForce`](id, maxForce);
+        box2d.b2DistanceJoint_EnableSpring(id, true);
+        box2d.b2DistanceJoint_EnableMotor(id, true);
+        box2d.b2DistanceJoint_SetMotorSpeed(id, speed);
+        box2d.b2DistanceJoint_SetMaxMotorForce(id, maxForce);
       }
       box2d.b2Joint_WakeBodies(id);
     },
