@@ -9,12 +9,15 @@ import { createPack, unpackObjects, unpackResponse } from '@glowsmith/engine/git
 import { createStarterSource } from '@glowsmith/engine/project/edits/scriptEdits';
 import { RecordTable } from '@glowsmith/engine/project/RecordTable';
 import { localToolEncoder } from '@glowsmith/engine/tools/localToolEncoder';
-import { subtractParts, uniteParts } from '@glowsmith/engine/tools/model/booleanOperations';
 import type { editorTasks } from '@glowsmith/engine/worker/editorTasks';
 import type { WorkerTaskHandlers } from '@glowsmith/engine/worker/workerProtocol';
 import { unzlibSync, zlibSync } from 'fflate';
 
-export const editorTaskHandlers: WorkerTaskHandlers<keyof typeof editorTasks> = {
+import type { BooleanTaskName } from './createBooleanTaskHandlers';
+
+export const editorTaskHandlers: WorkerTaskHandlers<
+  Exclude<keyof typeof editorTasks, BooleanTaskName>
+> = {
   compileProject: ({ recordTexts }) =>
     compileProject(new RecordTable(recordTexts.map((text) => JSON.parse(text)))),
   listScriptFields: async ({ language, files, path }) =>
@@ -23,8 +26,6 @@ export const editorTaskHandlers: WorkerTaskHandlers<keyof typeof editorTasks> = 
   loadCodeReference,
   createStarterSource: async ({ language, path }) =>
     createStarterSource(await loadFrontEnd(language), path),
-  uniteParts: ({ parts }) => [uniteParts(parts)],
-  subtractParts: ({ targets, cutters }) => subtractParts(targets, cutters),
   ...localToolEncoder,
   compressGitObject: ({ content }) => zlibSync(content),
   decompressGitObject: ({ content }) => unzlibSync(content),

@@ -4,8 +4,10 @@ import type {
   WorkerTaskHandlers,
 } from '@glowsmith/engine/worker/workerProtocol';
 import { Buffer } from 'buffer';
+import manifoldBinary from 'manifold-3d/manifold.wasm';
 
 import { assetTaskHandlers } from './assetTaskHandlers';
+import { createBooleanTaskHandlers } from './createBooleanTaskHandlers';
 import { editorTaskHandlers } from './editorTaskHandlers';
 import { exportTaskHandlers } from './exportTaskHandlers';
 import type { TaskReply, TaskRequest } from './taskMessages';
@@ -15,6 +17,7 @@ Object.assign(globalThis, { Buffer });
 
 const handlers: WorkerTaskHandlers<BackgroundTaskName> = {
   ...assetTaskHandlers,
+  ...createBooleanTaskHandlers(manifoldBinary),
   ...editorTaskHandlers,
   ...exportTaskHandlers,
 };

@@ -5,8 +5,9 @@ import { openImportSession } from '../../assets/testing/openImportSession';
 import { getCrossProduct } from '../../editor/geometry/vectors';
 import { getDotProduct } from '../../runtime/vectorMath';
 import { DocumentHistory } from '../DocumentHistory';
+import { createLocalOperator } from './createLocalOperator';
 import { extrudeFace, offsetFace } from './faceEdits';
-import { getVertex, splitTriples } from './faceMesh';
+import { flattenVectors, getVertex, listBoundaryEdges, splitTriples } from './faceMesh';
 import {
   addPrimitive,
   duplicateParts,
@@ -23,7 +24,8 @@ import { ModelEditor } from './ModelEditor';
 import { listModelHandles } from './modelGizmo';
 import { encodeModel, modelTool } from './modelTool';
 import { getShapeMesh } from './partGeometry';
-import { localOperator } from './testing/localOperator';
+
+const localOperator = createLocalOperator();
 
 function createEditor(...primitives) {
   const editor = new ModelEditor(new DocumentHistory(modelTool.initialDocument));
@@ -167,6 +169,43 @@ describe('boolean operations', () => {
     const editor = createOverlappingBoxes();
     await subtractSelectedParts(editor, localOperator);
     expect(getShapeMesh(editor.parts[0].shape).faces).toHaveLength(6 + 3);
+  });
+
+  test('a cut that is flush with a slanted face opens that face', async () => {
+    const editor = createEditor('box', 'box');
+    const rot = { x: 30, y: 0, z: 0 };
+    editor.selectParts([editor.parts[0]]);
+    setTransform(editor, { pos: { x: 0, y: 0, z: 0 }, rot });
+    editor.selectParts([editor.parts[1]]);
+    // 0.45 m along the slanted y axis, rounded as a stored position is.
+    setTransform(editor, {
+      pos: { x: 0, y: 0.389711, z: 0.225 },
+      rot,
+      scale: { x: 0.5, y: 0.1, z: 0.5 },
+    });
+    editor.selectParts(editor.parts);
+    await subtractSelectedParts(editor, localOperator);
+    expect(getShapeMesh(editor.parts[0].shape).faces).toHaveLength(6 + 5);
+  });
+
+  test('a union of spheres has no open edge', async () => {
+    const editor = createEditor('sphere', 'sphere');
+    setTransform(editor, { pos: { x: 0.6, y: 0.5, z: 0.02 } });
+    editor.selectParts(editor.parts);
+    await uniteSelectedParts(editor, localOperator);
+    expect(listBoundaryEdges(getShapeMesh(editor.parts[0].shape).faces.flat())).toEqual([]);
+  });
+
+  test('a part whose faces share no vertices can be merged', async () => {
+    const editor = createOverlappingBoxes();
+    const { positions, faces } = getShapeMesh(editor.parts[0].shape);
+    const mesh = {
+      positions: flattenVectors(faces.flat().map((index) => getVertex(positions, index))),
+      faces: splitTriples([...faces.flat().keys()]),
+    };
+    updateSelectedParts(editor, () => ({ shape: { type: 'mesh', mesh } }));
+    await uniteSelectedParts(editor, localOperator);
+    expect(await measureVolume(editor)).toBeCloseTo(2 - 0.125);
   });
 
   test.each([

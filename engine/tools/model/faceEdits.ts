@@ -17,7 +17,7 @@ import {
   transformPositions,
 } from './faceMesh';
 import type { Part } from './modelDocument';
-import { getPointBounds, getShapeMesh } from './partGeometry';
+import { getPositionBounds, getShapeMesh } from './partGeometry';
 
 export interface PartFace {
   part: Part;
@@ -34,7 +34,7 @@ export function listFaceSegments({ part, faceIndex }: PartFace): Vector3[][] {
 }
 
 export function getFaceBounds(face: PartFace): Bounds {
-  return getPointBounds(listFaceSegments(face).flat());
+  return getPositionBounds(flattenVectors(listFaceSegments(face).flat()));
 }
 
 /** Applies a change in world space to the vertices of a face. The adjacent faces stretch. */

@@ -16,7 +16,7 @@ const COPLANAR_COSINE = 0.9999;
 
 export type Edge = [start: number, end: number];
 
-export function getVertex(positions: readonly number[], index: number): Vector3 {
+export function getVertex(positions: ArrayLike<number>, index: number): Vector3 {
   return { x: positions[index * 3], y: positions[index * 3 + 1], z: positions[index * 3 + 2] };
 }
 
@@ -40,19 +40,18 @@ export function countTriangles({ faces }: FaceMesh): number {
 
 /** Returns the area-weighted unit normal of the triangles in `face`. */
 export function getFaceNormal(positions: readonly number[], face: readonly number[]): Vector3 {
-  const areaVectors = splitTriples(face).map((triangle) => {
-    const [first, second, third] = triangle.map((index) => getVertex(positions, index));
-    return getCrossProduct(subtractVectors(second, first), subtractVectors(third, first));
-  });
-  return normalizeVector(areaVectors.reduce((sum, vector) => addVectors(sum, vector), ZERO_VECTOR));
+  let sum = ZERO_VECTOR;
+  for (let start = 0; start < face.length; start += 3) {
+    const first = getVertex(positions, face[start]);
+    const firstEdge = subtractVectors(getVertex(positions, face[start + 1]), first);
+    const secondEdge = subtractVectors(getVertex(positions, face[start + 2]), first);
+    sum = addVectors(sum, getCrossProduct(firstEdge, secondEdge));
+  }
+  return normalizeVector(sum);
 }
 
 function listEdges(face: readonly number[]): Edge[] {
-  return splitTriples(face).flatMap(([first, second, third]): Edge[] => [
-    [first, second],
-    [second, third],
-    [third, first],
-  ]);
+  return face.map((start, index) => [start, face[index % 3 === 2 ? index - 2 : index + 1]]);
 }
 
 /** Lists the edges that only one triangle of `face` has, in counter-clockwise direction. */
@@ -66,11 +65,10 @@ function groupCoplanarTriangles(
   positions: readonly number[],
   triangles: readonly number[][],
 ): number[][] {
-  const trianglesByEdge = new Map(
-    triangles.flatMap((triangle) =>
-      listEdges(triangle).map((edge) => [String(edge), triangle] as const),
-    ),
-  );
+  const getEdgeKey = (start: number, end: number): number => start * positions.length + end;
+  const trianglesByEdge = new Map<number, number[]>();
+  for (const triangle of triangles)
+    for (const edge of listEdges(triangle)) trianglesByEdge.set(getEdgeKey(...edge), triangle);
   const remainingTriangles = new Set(triangles);
   const faces: number[][] = [];
   for (const seed of remainingTriangles) {
@@ -79,7 +77,7 @@ function groupCoplanarTriangles(
     remainingTriangles.delete(seed);
     for (const member of members) {
       for (const [start, end] of listEdges(member)) {
-        const neighbor = trianglesByEdge.get(String([end, start]));
+        const neighbor = trianglesByEdge.get(getEdgeKey(end, start));
         if (!neighbor || !remainingTriangles.has(neighbor)) continue;
         if (getDotProduct(normal, getFaceNormal(positions, neighbor)) < COPLANAR_COSINE) continue;
         remainingTriangles.delete(neighbor);

@@ -145,7 +145,7 @@ export function ungroupParts(editor: ModelEditor): void {
   updateSelectedParts(editor, () => ({ groupId: null }));
 }
 
-/** Computes the functions of booleanOperations.ts. They take seconds, so the app runs them in the worker page. */
+/** Computes the functions of booleanOperations.ts. They need WebAssembly, so the app runs them in the worker page. */
 export interface BooleanOperator {
   uniteParts(parts: readonly Part[]): Promise<readonly Part[]>;
   subtractParts(targets: readonly Part[], cutters: readonly Part[]): Promise<readonly Part[]>;

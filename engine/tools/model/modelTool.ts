@@ -11,7 +11,7 @@ import type { AssetTool, ToolOutput } from '../assetTool';
 import { flattenVectors, listVertices, orientTriangles, transformPositions } from './faceMesh';
 import type { ModelDocument, Part } from './modelDocument';
 import { FINISHES, modelDocumentSchema } from './modelDocument';
-import { getPointBounds, getShapeMesh } from './partGeometry';
+import { getPositionBounds, getShapeMesh } from './partGeometry';
 import type { ShadedMesh } from './shadeMesh';
 import { shadeMesh } from './shadeMesh';
 import type { GlbPrimitive } from './writeGlb';
@@ -79,9 +79,7 @@ function createPrimitives(parts: readonly Part[]): GlbPrimitive[] {
 /** The model must have a part. */
 export function encodeModel({ parts }: ModelDocument): ToolOutput {
   const primitives = createPrimitives(parts);
-  const { min, max } = getPointBounds(
-    primitives.flatMap(({ positions }) => listVertices(positions)),
-  );
+  const { min, max } = getPositionBounds(primitives.flatMap(({ positions }) => positions));
   return {
     extension: 'glb',
     bytes: writeGlb(primitives),

@@ -5,8 +5,9 @@ import type { Bounds } from '../../math/elementBounds';
 import { transformBounds } from '../../math/elementBounds';
 import { composeTransform, invertMatrix } from '../../math/matrix4';
 import { createPrimitiveGeometry } from '../../math/primitiveGeometry';
-import type { Vector3 } from '../../project/primitives';
-import { createFaceMesh, getVertex, listVertices } from './faceMesh';
+import type { Transform } from '../../project/records/element';
+import { AXES } from '../../runtime/vectorMath';
+import { createFaceMesh, getVertex, orientTriangles, transformPositions } from './faceMesh';
 import type { FaceMesh, Part, PartShape } from './modelDocument';
 
 const primitiveMeshes = new Map<string, FaceMesh>();
@@ -25,15 +26,37 @@ export function getShapeMesh(shape: PartShape): FaceMesh {
   return mesh;
 }
 
-/** `points` must not be empty. */
-export function getPointBounds(points: readonly Vector3[]): Bounds {
-  return points.map((point) => ({ min: point, max: point })).reduce(mergeBounds);
+/** Returns counter-clockwise triangles in world space. */
+export function getWorldTriangles(
+  shape: PartShape,
+  transform: Transform,
+): { positions: number[]; indices: number[] } {
+  const { positions, faces } = getShapeMesh(shape);
+  const matrix = composeTransform(transform);
+  return {
+    positions: transformPositions(positions, matrix),
+    indices: orientTriangles(faces.flat(), matrix),
+  };
+}
+
+/** `positions` has three coordinates for each vertex, and must not be empty. */
+export function getPositionBounds(positions: readonly number[]): Bounds {
+  const [min, max] = [getVertex(positions, 0), getVertex(positions, 0)];
+  AXES.forEach((axis, offset) => {
+    let [low, high] = [min[axis], max[axis]];
+    for (let index = offset; index < positions.length; index += 3) {
+      if (positions[index] < low) low = positions[index];
+      if (positions[index] > high) high = positions[index];
+    }
+    [min[axis], max[axis]] = [low, high];
+  });
+  return { min, max };
 }
 
 /** Returns the box of a part before its transform. */
 export function getShapeBounds(shape: PartShape): Bounds {
   const mesh = getShapeMesh(shape);
-  const bounds = boundsByMesh.get(mesh) ?? getPointBounds(listVertices(mesh.positions));
+  const bounds = boundsByMesh.get(mesh) ?? getPositionBounds(mesh.positions);
   boundsByMesh.set(mesh, bounds);
   return bounds;
 }

@@ -1,15 +1,10 @@
-import {
-  addVectors,
-  normalizeVector,
-  subtractVectors,
-  ZERO_VECTOR,
-} from '../../editor/geometry/vectors';
+import { normalizeVector, subtractVectors } from '../../editor/geometry/vectors';
 import { RADIANS_PER_DEGREE } from '../../math/angles';
 import type { Vector3 } from '../../project/primitives';
 import { clamp, getDotProduct } from '../../runtime/vectorMath';
 import type { Steps } from '../../tasks/steps';
 import { mapInSteps } from '../../tasks/steps';
-import { getFaceNormal, getVertex, splitTriples } from './faceMesh';
+import { getFaceNormal, getVertex } from './faceMesh';
 import type { FaceMesh } from './modelDocument';
 
 export interface ShadedMesh {
@@ -27,34 +22,46 @@ interface Corner {
   angle: number;
 }
 
+function getDirection(start: Vector3, end: Vector3): Vector3 {
+  return normalizeVector(subtractVectors(end, start));
+}
+
 function* listCornersByVertex(
   { positions, faces }: FaceMesh,
   faceNormals: readonly Vector3[],
 ): Steps<Corner[][]> {
-  const cornersByVertex = Array.from({ length: positions.length / 3 }, (): Corner[] => []);
+  const cornersByVertex = new Array<Corner[]>(Math.floor(positions.length / 3));
   yield* mapInSteps(faces, (face, faceIndex) => {
-    for (const triangle of splitTriples(face)) {
-      const vertices = triangle.map((index) => getVertex(positions, index));
-      vertices.forEach((vertex, cornerIndex) => {
-        const [first, second] = [1, 2].map((offset) =>
-          normalizeVector(subtractVectors(vertices[(cornerIndex + offset) % 3], vertex)),
-        );
-        cornersByVertex[triangle[cornerIndex]].push({
+    for (let start = 0; start < face.length; start += 3) {
+      const first = getVertex(positions, face[start]);
+      const second = getVertex(positions, face[start + 1]);
+      const third = getVertex(positions, face[start + 2]);
+      const edges = [
+        getDirection(first, second),
+        getDirection(second, third),
+        getDirection(third, first),
+      ];
+      for (let offset = 0; offset < 3; offset += 1) {
+        const cosine = -getDotProduct(edges[offset], edges[(offset + 2) % 3]);
+        (cornersByVertex[face[start + offset]] ??= []).push({
           normal: faceNormals[faceIndex],
-          angle: Math.acos(clamp(getDotProduct(first, second), -1, 1)),
+          angle: Math.acos(clamp(cosine, -1, 1)),
         });
-      });
+      }
     }
   });
   return cornersByVertex;
 }
 
 function blendNormals(faceNormal: Vector3, corners: readonly Corner[]): Vector3 {
-  return normalizeVector(
-    corners
-      .filter(({ normal }) => getDotProduct(normal, faceNormal) > CREASE_COSINE)
-      .reduce((sum, { normal, angle }) => addVectors(sum, normal, angle), ZERO_VECTOR),
-  );
+  const sum = { x: 0, y: 0, z: 0 };
+  for (const { normal, angle } of corners) {
+    if (getDotProduct(normal, faceNormal) <= CREASE_COSINE) continue;
+    sum.x += normal.x * angle;
+    sum.y += normal.y * angle;
+    sum.z += normal.z * angle;
+  }
+  return normalizeVector(sum);
 }
 
 /** Adds normals, and splits each vertex at sharp edges. A face without area gets zero normals. */
@@ -63,22 +70,28 @@ export function* shadeMesh(mesh: FaceMesh, isSmooth: boolean): Steps<ShadedMesh>
   const cornersByVertex = isSmooth ? yield* listCornersByVertex(mesh, faceNormals) : null;
   const positions: number[] = [];
   const normals: number[] = [];
-  const indicesByKey = new Map<string, number>();
   const indices: number[] = [];
-  for (const [faceIndex, face] of mesh.faces.entries()) {
+  const copyIndicesByVertex = new Array<number[]>(Math.floor(mesh.positions.length / 3));
+  /** Returns the index of the vertex's copy that has this normal, which it adds if there is none. */
+  function getCopyIndex(vertexIndex: number, { x, y, z }: Vector3): number {
+    const copyIndices = (copyIndicesByVertex[vertexIndex] ??= []);
+    for (const index of copyIndices)
+      if (normals[index * 3] === x && normals[index * 3 + 1] === y && normals[index * 3 + 2] === z)
+        return index;
+    const vertex = getVertex(mesh.positions, vertexIndex);
+    const copyIndex = positions.length / 3;
+    positions.push(vertex.x, vertex.y, vertex.z);
+    normals.push(x, y, z);
+    copyIndices.push(copyIndex);
+    return copyIndex;
+  }
+  yield* mapInSteps(mesh.faces, (face, faceIndex) => {
     for (const vertexIndex of face) {
-      const { x, y, z } = cornersByVertex
+      const normal = cornersByVertex
         ? blendNormals(faceNormals[faceIndex], cornersByVertex[vertexIndex])
         : faceNormals[faceIndex];
-      const key = `${vertexIndex} ${x} ${y} ${z}`;
-      if (!indicesByKey.has(key)) {
-        positions.push(...mesh.positions.slice(vertexIndex * 3, vertexIndex * 3 + 3));
-        normals.push(x, y, z);
-        indicesByKey.set(key, indicesByKey.size);
-      }
-      indices.push(indicesByKey.get(key) as number);
+      indices.push(getCopyIndex(vertexIndex, normal));
     }
-    yield;
-  }
+  });
   return { positions, normals, indices };
 }

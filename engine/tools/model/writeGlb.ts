@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
-import { listVertices, flattenVectors } from './faceMesh';
-import { getPointBounds } from './partGeometry';
+import { flattenVectors } from './faceMesh';
+import { getPositionBounds } from './partGeometry';
 import type { ShadedMesh } from './shadeMesh';
 
 export interface GlbPrimitive extends ShadedMesh {
@@ -65,7 +65,7 @@ export function writeGlb(glbPrimitives: readonly GlbPrimitive[]): Uint8Array {
 
   const primitives = glbPrimitives.map(({ positions, normals, indices }, material) => {
     // The declared limits must be those of the stored single-precision values.
-    const { min, max } = getPointBounds(listVertices(positions.map(Math.fround)));
+    const { min, max } = getPositionBounds(positions.map(Math.fround));
     const attributes = {
       POSITION: addAccessor(new Float32Array(positions), {
         min: flattenVectors([min]),

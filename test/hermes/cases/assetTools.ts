@@ -1,12 +1,13 @@
 import { DocumentHistory } from '@glowsmith/engine/tools/DocumentHistory';
+import { subtractParts } from '@glowsmith/engine/tools/model/booleanOperations';
+import { jscadKernel } from '@glowsmith/engine/tools/model/jscadKernel';
 import {
   addPrimitive,
-  subtractSelectedParts,
+  replaceSelectedParts,
   updateSelectedParts,
 } from '@glowsmith/engine/tools/model/modelCommands';
 import { ModelEditor } from '@glowsmith/engine/tools/model/ModelEditor';
 import { encodeModel, modelTool } from '@glowsmith/engine/tools/model/modelTool';
-import { localOperator } from '@glowsmith/engine/tools/model/testing/localOperator';
 import { soundTool, synthesizeSound } from '@glowsmith/engine/tools/sound/soundTool';
 import { resizeCanvas } from '@glowsmith/engine/tools/sprite/spriteCommands';
 import { SpriteEditor } from '@glowsmith/engine/tools/sprite/SpriteEditor';
@@ -21,7 +22,8 @@ export async function run(): Promise<unknown> {
     transform: { ...transform, pos: { x: 0.2, y: 1, z: 0.1 } },
   }));
   modelEditor.selectParts(modelEditor.parts);
-  await subtractSelectedParts(modelEditor, localOperator);
+  const [box, sphere] = modelEditor.parts;
+  replaceSelectedParts(modelEditor, subtractParts(jscadKernel, [box], [sphere]));
   const spriteEditor = new SpriteEditor(
     new DocumentHistory({ ...spriteTool.initialDocument, frames: ['01.'.padEnd(256, '2')] }),
   );

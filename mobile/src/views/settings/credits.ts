@@ -25,6 +25,7 @@ export const CREDITS: Record<'engineCredits' | 'appCredits' | 'artCredits', Cred
     ['isomorphic-git', 'MIT'],
     ['Forge', 'BSD-3-Clause'],
     ['JSCAD', 'MIT'],
+    ['Manifold', 'Apache-2.0'],
     ['jsfxr', 'Unlicense'],
     ['fflate', 'MIT'],
     ['slugify', 'MIT'],
