@@ -1,12 +1,9 @@
+import type { ChunkTable, TileChunks } from './chunkTables';
+import { findChunk, parseKey, setChunks } from './chunkTables';
+
 /** Cells along each side of a chunk. */
 export const CHUNK_SIZE = 16;
 export const EMPTY_TILE = -1;
-
-/**
- * The cells of a tile map, by `"chunkX,chunkY"`. A chunk lists its tiles row by row from the
- * bottom left, as runs separated by spaces: `"3*16 -1*239 7"`. An empty chunk is absent.
- */
-export type TileChunks = Record<string, string>;
 
 export interface TileCell {
   column: number;
@@ -20,23 +17,27 @@ export function getChunkKey(column: number, row: number): string {
 
 /** Returns the chunk's bottom left cell. */
 export function getChunkOrigin(chunkKey: string): { column: number; row: number } {
-  const commaIndex = chunkKey.indexOf(',');
-  const chunkX = Number(chunkKey.slice(0, commaIndex));
-  const chunkY = Number(chunkKey.slice(commaIndex + 1));
-  return { column: chunkX * CHUNK_SIZE, row: chunkY * CHUNK_SIZE };
+  const { x, y } = parseKey(chunkKey);
+  return { column: x * CHUNK_SIZE, row: y * CHUNK_SIZE };
 }
 
 export function getIndexInChunk(column: number, row: number): number {
   return (row & (CHUNK_SIZE - 1)) * CHUNK_SIZE + (column & (CHUNK_SIZE - 1));
 }
 
+/** A chunk lists its tiles row by row from the bottom left, as runs separated by spaces: `"3*16 -1*239 7"`. */
 export function decodeChunk(encodedChunk: string | undefined): Int32Array {
   const tiles = new Int32Array(CHUNK_SIZE * CHUNK_SIZE).fill(EMPTY_TILE);
   let index = 0;
   for (const run of encodedChunk?.split(' ') ?? []) {
-    const [tile, length = 1] = run.split('*').map(Number);
-    tiles.fill(tile, index, index + length);
-    index += length;
+    if (run.includes('*')) {
+      const [tile, length] = run.split('*').map(Number);
+      tiles.fill(tile, index, index + length);
+      index += length;
+    } else {
+      tiles[index] = Number(run);
+      index += 1;
+    }
   }
   return tiles;
 }
@@ -52,22 +53,22 @@ export function encodeChunk(tiles: Int32Array): string {
 }
 
 export function getTile(chunks: TileChunks, column: number, row: number): number {
-  return decodeChunk(chunks[getChunkKey(column, row)])[getIndexInChunk(column, row)];
+  return decodeChunk(findChunk(chunks, getChunkKey(column, row)))[getIndexInChunk(column, row)];
 }
 
-/** Returns a copy of `chunks` with `cells` written. */
+/** Returns a copy of `chunks` with `cells` written, or `chunks` itself if they change no tile. */
 export function setTiles(chunks: TileChunks, cells: Iterable<TileCell>): TileChunks {
   const changedChunks = new Map<string, Int32Array>();
   for (const { column, row, tile } of cells) {
     const key = getChunkKey(column, row);
-    const tiles = changedChunks.get(key) ?? decodeChunk(chunks[key]);
+    const tiles = changedChunks.get(key) ?? decodeChunk(findChunk(chunks, key));
     tiles[getIndexInChunk(column, row)] = tile;
     changedChunks.set(key, tiles);
   }
-  const result = { ...chunks };
+  const updates: ChunkTable = {};
   for (const [key, tiles] of changedChunks) {
-    if (tiles.every((tile) => tile === EMPTY_TILE)) delete result[key];
-    else result[key] = encodeChunk(tiles);
+    const encodedChunk = tiles.every((tile) => tile === EMPTY_TILE) ? '' : encodeChunk(tiles);
+    if (encodedChunk !== (findChunk(chunks, key) ?? '')) updates[key] = encodedChunk;
   }
-  return result;
+  return setChunks(chunks, updates);
 }

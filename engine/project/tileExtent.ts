@@ -1,4 +1,5 @@
-import type { TileChunks } from './tileChunks';
+import type { ChunkTable, TileChunks } from './chunkTables';
+import { getChunkRegions, parseKey } from './chunkTables';
 import { CHUNK_SIZE, decodeChunk, EMPTY_TILE, getChunkOrigin } from './tileChunks';
 
 /** The smallest range that holds a set of cells. All limits are inclusive. */
@@ -13,6 +14,7 @@ const MAX_CACHED_CHUNK_COUNT = 2048;
 
 /** By encoded chunk. A brush stroke changes one chunk at a time, so the others are not decoded again. */
 const chunkExtents = new Map<string, TileExtent>();
+const regionExtents = new WeakMap<ChunkTable, TileExtent>();
 
 function createEmptyExtent(): TileExtent {
   return { minColumn: Infinity, minRow: Infinity, maxColumn: -Infinity, maxRow: -Infinity };
@@ -39,25 +41,45 @@ function getChunkExtent(encodedChunk: string): TileExtent {
   return extent;
 }
 
+function includeExtent(extent: TileExtent, other: TileExtent, column = 0, row = 0): void {
+  if (other.minColumn > other.maxColumn) return;
+  includeCell(extent, column + other.minColumn, row + other.minRow);
+  includeCell(extent, column + other.maxColumn, row + other.maxRow);
+}
+
+/** Lists the chunks or regions on the edge of the rectangle around all of them. Only they can hold an outermost cell. */
+function listOutermostKeys(keys: readonly string[]): string[] {
+  const points = keys.map(parseKey);
+  const outer = createEmptyExtent();
+  for (const { x, y } of points) includeCell(outer, x, y);
+  return keys.filter((_, index) => {
+    const { x, y } = points[index];
+    return (
+      x === outer.minColumn || x === outer.maxColumn || y === outer.minRow || y === outer.maxRow
+    );
+  });
+}
+
+function computeRegionExtent(chunks: ChunkTable): TileExtent {
+  const extent = createEmptyExtent();
+  for (const key of listOutermostKeys(Object.keys(chunks))) {
+    const { column, row } = getChunkOrigin(key);
+    includeExtent(extent, getChunkExtent(chunks[key]), column, row);
+  }
+  return extent;
+}
+
+function getRegionExtent(chunks: ChunkTable): TileExtent {
+  const extent = regionExtents.get(chunks) ?? computeRegionExtent(chunks);
+  regionExtents.set(chunks, extent);
+  return extent;
+}
+
 /** Returns null if no cell has a tile. */
 export function findTileExtent(chunks: TileChunks): TileExtent | null {
-  const keys = Object.keys(chunks);
-  const origins = keys.map(getChunkOrigin);
-  const outer = createEmptyExtent();
-  for (const { column, row } of origins) includeCell(outer, column, row);
+  const regions = getChunkRegions(chunks);
   const extent = createEmptyExtent();
-  origins.forEach(({ column, row }, index) => {
-    // Only the outermost chunks can hold an outermost cell.
-    const isOutermost =
-      column === outer.minColumn ||
-      column === outer.maxColumn ||
-      row === outer.minRow ||
-      row === outer.maxRow;
-    if (!isOutermost) return;
-    const { minColumn, minRow, maxColumn, maxRow } = getChunkExtent(chunks[keys[index]]);
-    if (minColumn > maxColumn) return;
-    includeCell(extent, column + minColumn, row + minRow);
-    includeCell(extent, column + maxColumn, row + maxRow);
-  });
+  for (const key of listOutermostKeys(Object.keys(regions)))
+    includeExtent(extent, getRegionExtent(regions[key]));
   return extent.minColumn <= extent.maxColumn ? extent : null;
 }

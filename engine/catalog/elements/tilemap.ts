@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { TileChunks } from '../../project/chunkTables';
 import { definePropertySet } from '../propertyDeclarations';
 import { FRACTION, LENGTH_LIMITS } from './sharedProperties';
 
@@ -24,12 +25,12 @@ export const tilemapProperties = definePropertySet({
       default: [],
       schema: z.array(z.int().min(0)).readonly(),
     },
-    // project/tileChunks.ts reads and writes this value.
+    // project/tileChunks.ts reads and writes this value. The schema is that of its stored form.
     chunks: {
       type: 'custom',
       editor: 'tiles',
       default: {},
-      schema: z.record(z.string().regex(/^-?\d+,-?\d+$/), z.string()),
+      schema: z.record(z.string().regex(/^-?\d+,-?\d+$/), z.string()) as z.ZodType<TileChunks>,
     },
   },
 });

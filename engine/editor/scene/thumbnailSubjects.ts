@@ -1,3 +1,4 @@
+import { getChunkRegions, isSmallTable } from '../../project/chunkTables';
 import type { ProjectReader } from '../../project/ProjectReader';
 import type { AssetRecord } from '../../project/records/asset';
 import type { ElementRecord } from '../../project/records/element';
@@ -43,12 +44,17 @@ function createSubject(reader: ProjectReader, parts: ThumbnailSubject['parts']):
   return { parts, assets: listShownAssets(reader, parts) };
 }
 
+/** A thumbnail of a large tile map shows its first region. */
+function getShownProps({ kind, props }: ElementRecord): ElementRecord['props'] {
+  if (kind !== 'tilemap' || isSmallTable(props.chunks)) return props;
+  return { ...props, chunks: Object.values(getChunkRegions(props.chunks))[0] };
+}
+
 export function createElementSubject(reader: ProjectReader, root: ElementRecord): ThumbnailSubject {
   const parts: ThumbnailSubject['parts'] = [];
-  function addPart(
-    { id, kind, props, transform, layer }: ElementRecord,
-    parentIndex: number | null,
-  ): void {
+  function addPart(element: ElementRecord, parentIndex: number | null): void {
+    const { id, kind, transform, layer } = element;
+    const props = getShownProps(element);
     const index = parts.push({ kind, props, transform, layer, parentIndex }) - 1;
     for (const childId of reader.listChildIds(id)) {
       if (parts.length === MAX_PART_COUNT) return;

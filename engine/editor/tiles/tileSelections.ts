@@ -1,4 +1,5 @@
-import type { TileChunks } from '../../project/tileChunks';
+import type { TileChunks } from '../../project/chunkTables';
+import { findChunk } from '../../project/chunkTables';
 import { decodeChunk, getChunkKey, getIndexInChunk } from '../../project/tileChunks';
 
 export interface Cell {
@@ -64,7 +65,7 @@ export function listConnectedCells(
   const decodedChunks = new Map<string, Int32Array>();
   function readTile(column: number, row: number): number {
     const key = getChunkKey(column, row);
-    const tiles = decodedChunks.get(key) ?? decodeChunk(chunks[key]);
+    const tiles = decodedChunks.get(key) ?? decodeChunk(findChunk(chunks, key));
     decodedChunks.set(key, tiles);
     return tiles[getIndexInChunk(column, row)];
   }

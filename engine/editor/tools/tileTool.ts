@@ -3,7 +3,7 @@ import type { Vector2 } from '../../project/primitives';
 import { updateElement } from '../../project/edits/elementEdits';
 import type { Transaction } from '../../project/ProjectReader';
 import type { ElementOfKind } from '../../project/records/element';
-import type { TileChunks } from '../../project/tileChunks';
+import type { TileChunks } from '../../project/chunkTables';
 import { EMPTY_TILE, getTile, setTiles } from '../../project/tileChunks';
 import { intersectPlane, transformRay } from '../geometry/rays';
 import { listRectangleCorners } from '../geometry/screenPoints';

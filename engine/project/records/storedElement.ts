@@ -6,6 +6,8 @@ import type { ElementKind } from '../../catalog/elements/elementKinds';
 import { ELEMENT_KINDS, propertiesByKind } from '../../catalog/elements/elementKinds';
 import { transformProperties } from '../../catalog/elements/transform';
 import { createPartialValuesSchema } from '../../catalog/propertySchemas';
+import type { TileChunks } from '../chunkTables';
+import { flattenChunks } from '../chunkTables';
 import { idSchema, jsonValueSchema, orderSchema } from '../primitives';
 import type { ElementContent, ElementRecord } from './element';
 import type { ElementOverrides } from './elementOverrides';
@@ -61,6 +63,9 @@ export const storedElementSchema: z.ZodType<StoredElement> = z.discriminatedUnio
 ]);
 
 export function toStoredElement(element: ElementRecord, base: ElementContent): StoredElement {
+  const overrides = diffElement(base, element);
+  if (overrides.props?.chunks)
+    overrides.props.chunks = flattenChunks(overrides.props.chunks as TileChunks);
   return {
     id: element.id,
     kind: element.kind,
@@ -68,6 +73,6 @@ export function toStoredElement(element: ElementRecord, base: ElementContent): S
     parentId: element.parentId ?? undefined,
     prefabId: element.prefabId ?? undefined,
     templateElementId: element.templateElementId ?? undefined,
-    ...diffElement(base, element),
+    ...overrides,
   };
 }

@@ -1,10 +1,11 @@
 import type { z } from 'zod';
 
 import { AppError } from '../../errors/AppError';
+import { diffChunks } from '../chunkTables';
 import { assetSchema } from './asset';
 import { customBlockSchema, eventBlockSchema } from './blocks';
+import type { ElementContent, ElementRecord } from './element';
 import { getDefaultContent } from './element';
-import { diffFields } from './elementOverrides';
 import { uiThemeSchema } from './interfaceStyles';
 import { jointSchema } from './joint';
 import { projectSchema } from './project';
@@ -35,17 +36,23 @@ export function formatSchemaError(error: z.ZodError, keyPath: readonly PropertyK
   return path.length > 0 ? `${path.join('.')}: ${message}` : message;
 }
 
+function omitUnchangedChunks(element: ElementRecord, base: ElementContent): ElementRecord {
+  if (element.kind !== 'tilemap') return element;
+  const { chunks } = element.props;
+  // The schema reports a value of another type.
+  if (typeof chunks !== 'object' || chunks === null) return element;
+  const baseChunks = (base as ElementContent<'tilemap'>).props.chunks;
+  return { ...element, props: { ...element.props, chunks: diffChunks(baseChunks, chunks) } };
+}
+
 function findSchemaError(record: AnyRecord, previous: AnyRecord | null): z.ZodError | undefined {
   if (record.recordType !== 'element')
     return SCHEMA_BY_TYPE[record.recordType].safeParse(record).error;
   // Only the values that changed are parsed.
   const isSameKind = previous?.recordType === 'element' && previous.kind === record.kind;
   const base = isSameKind ? previous : getDefaultContent(record.kind);
-  const stored = toStoredElement(record, base);
-  if (stored.props?.chunks && record.kind === 'tilemap' && base.kind === 'tilemap')
-    stored.props.chunks =
-      diffFields((base.props as typeof record.props).chunks, record.props.chunks) ?? {};
-  return storedElementSchema.safeParse(stored).error;
+  return storedElementSchema.safeParse(toStoredElement(omitUnchangedChunks(record, base), base))
+    .error;
 }
 
 /** Throws `project.invalidValue` if a file that held `record` would not load. */

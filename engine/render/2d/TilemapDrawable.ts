@@ -1,6 +1,8 @@
 import type { ElementProps } from '../../catalog/elements/elementKinds';
 import { packHexColor } from '../../math/color';
 import type { Matrix4 } from '../../math/matrix4';
+import type { ChunkTable } from '../../project/chunkTables';
+import { findChunk, getChunkRegions, parseKey, REGION_SIZE } from '../../project/chunkTables';
 import type { ProjectReader } from '../../project/ProjectReader';
 import type { AssetOfType } from '../../project/records/asset';
 import { CHUNK_SIZE, decodeChunk, EMPTY_TILE, getChunkOrigin } from '../../project/tileChunks';
@@ -8,6 +10,7 @@ import { findAsset } from '../findAsset';
 import type { DrawList, DrawStyle } from './DrawList';
 import type { QuadGeometry, Rectangle } from './quadGeometry';
 import { createQuad, createQuadGeometry, getAtlasRectangle, WHOLE_TEXTURE } from './quadGeometry';
+import type { TextureSource } from './textureSources';
 import { getImageTexture, PLACEHOLDER_TEXTURE } from './textureSources';
 
 type TilemapProps = ElementProps<'tilemap'>;
@@ -43,6 +46,15 @@ export function findTileRectangle(
   };
 }
 
+function getTilesetTexture(
+  { filtering }: TilemapProps,
+  image: AssetOfType<'image'> | undefined,
+): TextureSource {
+  return image
+    ? getImageTexture(image, { filtering, isRepeating: false, usesMipmaps: false })
+    : PLACEHOLDER_TEXTURE;
+}
+
 export function createChunkGeometry(
   props: TilemapProps,
   image: AssetOfType<'image'> | undefined,
@@ -51,7 +63,7 @@ export function createChunkGeometry(
   const { cellSize, filtering } = props;
   const origin = getChunkOrigin(chunkKey);
   const values: number[] = [];
-  decodeChunk(props.chunks[chunkKey]).forEach((tile, index) => {
+  decodeChunk(findChunk(props.chunks, chunkKey)).forEach((tile, index) => {
     const pixels =
       tile === EMPTY_TILE ? null : image ? findTileRectangle(props, image, tile) : WHOLE_TEXTURE;
     if (!pixels) return;
@@ -65,13 +77,10 @@ export function createChunkGeometry(
       ...createQuad(target, image ? getAtlasRectangle(pixels, image, filtering) : pixels),
     );
   });
-  const texture = image
-    ? getImageTexture(image, { filtering, isRepeating: false, usesMipmaps: false })
-    : PLACEHOLDER_TEXTURE;
-  return createQuadGeometry(texture, values);
+  return createQuadGeometry(getTilesetTexture(props, image), values);
 }
 
-interface Chunk {
+export interface DrawnChunk {
   key: string;
   encodedTiles: string;
   centerX: number;
@@ -80,12 +89,49 @@ interface Chunk {
   geometry: QuadGeometry | null;
 }
 
+export interface DrawnRegion {
+  key: string;
+  table: ChunkTable;
+  centerX: number;
+  centerY: number;
+  chunks: DrawnChunk[];
+}
+
+/** Keeps `previous`, or those of its chunks that have the same tiles. */
+function createRegion(
+  key: string,
+  table: ChunkTable,
+  { cellSize }: TilemapProps,
+  previous: DrawnRegion | undefined,
+): DrawnRegion {
+  if (previous?.table === table) return previous;
+  const previousChunks = new Map<string, DrawnChunk>();
+  previous?.chunks.forEach((chunk) => previousChunks.set(chunk.key, chunk));
+  const chunks = Object.keys(table).map((chunkKey) => {
+    const previousChunk = previousChunks.get(chunkKey);
+    if (previousChunk?.encodedTiles === table[chunkKey]) return previousChunk;
+    const { column, row } = getChunkOrigin(chunkKey);
+    return {
+      key: chunkKey,
+      encodedTiles: table[chunkKey],
+      centerX: (column + CHUNK_SIZE / 2) * cellSize.x,
+      centerY: (row + CHUNK_SIZE / 2) * cellSize.y,
+      geometry: null,
+    };
+  });
+  const { x, y } = parseKey(key);
+  const centerX = (x + 0.5) * REGION_SIZE * CHUNK_SIZE * cellSize.x;
+  const centerY = (y + 0.5) * REGION_SIZE * CHUNK_SIZE * cellSize.y;
+  return { key, table, centerX, centerY, chunks };
+}
+
 /** Draws the chunks of a tile map that are in view. An update rebuilds only the chunks that changed. */
 export class TilemapDrawable implements DrawStyle {
   color = 0;
   readonly isAdditive = false;
   readonly isLit = true;
-  private chunks: Chunk[] = [];
+  /** A region and a chunk keep their identity until their tiles or the tile set change. */
+  regions: readonly DrawnRegion[] = [];
   private image: AssetOfType<'image'> | undefined;
   private layoutKey = '';
   private encodedChunks: TilemapProps['chunks'] | null = null;
@@ -106,22 +152,12 @@ export class TilemapDrawable implements DrawStyle {
     this.props = props;
     if (hasSameLayout && props.chunks === this.encodedChunks) return;
 
-    const previousChunks = new Map(
-      hasSameLayout ? this.chunks.map((chunk) => [chunk.key, chunk]) : [],
+    const previousRegions = new Map(
+      hasSameLayout ? this.regions.map((region) => [region.key, region]) : [],
     );
-    this.chunks = Object.entries(props.chunks).map(([key, encodedTiles]) => {
-      const previousChunk = previousChunks.get(key);
-      if (previousChunk?.encodedTiles === encodedTiles) return previousChunk;
-      const { column, row } = getChunkOrigin(key);
-      const centerX = (column + CHUNK_SIZE / 2) * cellSize.x;
-      return {
-        key,
-        encodedTiles,
-        centerX,
-        centerY: (row + CHUNK_SIZE / 2) * cellSize.y,
-        geometry: null,
-      };
-    });
+    this.regions = Object.entries(getChunkRegions(props.chunks)).map(([key, table]) =>
+      createRegion(key, table, props, previousRegions.get(key)),
+    );
     this.image = image;
     this.layoutKey = layoutKey;
     this.encodedChunks = props.chunks;
@@ -129,7 +165,7 @@ export class TilemapDrawable implements DrawStyle {
 
   /** A chunk keeps its geometry object until its tiles or the tile set change. */
   listGeometries(): QuadGeometry[] {
-    return this.chunks.map((chunk) => this.getGeometry(chunk));
+    return this.regions.flatMap(({ chunks }) => chunks.map((chunk) => this.getGeometry(chunk)));
   }
 
   /** The world matrix starts at `offset` in `matrices`. */
@@ -143,17 +179,24 @@ export class TilemapDrawable implements DrawStyle {
     const halfHeight = (this.props.cellSize.y * CHUNK_SIZE) / 2;
     const reachX = view.halfWidth + Math.abs(xx) * halfWidth + Math.abs(yx) * halfHeight;
     const reachY = view.halfHeight + Math.abs(xy) * halfWidth + Math.abs(yy) * halfHeight;
-    for (let index = 0; index < this.chunks.length; index += 1) {
-      const chunk = this.chunks[index];
-      const x = matrices[offset + 12] + xx * chunk.centerX + yx * chunk.centerY;
-      const y = matrices[offset + 13] + xy * chunk.centerX + yy * chunk.centerY;
-      if (Math.abs(x - view.centerX) <= reachX && Math.abs(y - view.centerY) <= reachY) {
-        list.addGeometry(this.getGeometry(chunk), this, matrices, offset);
+    for (let regionIndex = 0; regionIndex < this.regions.length; regionIndex += 1) {
+      const { chunks } = this.regions[regionIndex];
+      for (let index = 0; index < chunks.length; index += 1) {
+        const chunk = chunks[index];
+        const x = matrices[offset + 12] + xx * chunk.centerX + yx * chunk.centerY;
+        const y = matrices[offset + 13] + xy * chunk.centerX + yy * chunk.centerY;
+        if (Math.abs(x - view.centerX) <= reachX && Math.abs(y - view.centerY) <= reachY) {
+          list.addGeometry(this.getGeometry(chunk), this, matrices, offset);
+        }
       }
     }
   }
 
-  private getGeometry(chunk: Chunk): QuadGeometry {
+  getTexture(): TextureSource {
+    return getTilesetTexture(this.props, this.image);
+  }
+
+  getGeometry(chunk: DrawnChunk): QuadGeometry {
     return (chunk.geometry ??= createChunkGeometry(this.props, this.image, chunk.key));
   }
 }

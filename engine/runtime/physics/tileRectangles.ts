@@ -1,4 +1,5 @@
 import type { ElementProps } from '../../catalog/elements/elementKinds';
+import { flattenChunks } from '../../project/chunkTables';
 import { CHUNK_SIZE, decodeChunk, EMPTY_TILE, getChunkOrigin } from '../../project/tileChunks';
 
 /** The end column and the end row are exclusive. */
@@ -14,7 +15,7 @@ type TileData = Pick<ElementProps<'tilemap'>, 'chunks' | 'solidTiles'>;
 function listSolidColumnsByRow({ chunks, solidTiles }: TileData): Map<number, number[]> {
   const solidSet = new Set(solidTiles);
   const columnsByRow = new Map<number, number[]>();
-  for (const [key, encodedChunk] of Object.entries(chunks)) {
+  for (const [key, encodedChunk] of Object.entries(flattenChunks(chunks))) {
     const origin = getChunkOrigin(key);
     decodeChunk(encodedChunk).forEach((tile, index) => {
       if (tile === EMPTY_TILE || (solidSet.size > 0 && !solidSet.has(tile))) return;

@@ -1,27 +1,24 @@
 import type { ParticlePreviews } from '@glowsmith/engine/editor/scene/ParticlePreviews';
 import type { SceneEntry } from '@glowsmith/engine/editor/scene/SceneIndex';
+import type { PictureRecorder } from '@glowsmith/engine/editor/tiles/TilemapPictures';
+import { TilemapPictures } from '@glowsmith/engine/editor/tiles/TilemapPictures';
 import type { ElementProps } from '@glowsmith/engine/catalog/elements/elementKinds';
-import { createIdentityMatrix } from '@glowsmith/engine/math/matrix4';
+import { createIdentityMatrix, invertMatrix, transformPoint } from '@glowsmith/engine/math/matrix4';
+import type { Vector3 } from '@glowsmith/engine/project/primitives';
 import type { ProjectReader } from '@glowsmith/engine/project/ProjectReader';
 import { DrawList } from '@glowsmith/engine/render/2d/DrawList';
 import { drawParticles } from '@glowsmith/engine/render/2d/drawParticles';
-import type { QuadGeometry } from '@glowsmith/engine/render/2d/quadGeometry';
 import { SpriteDrawable } from '@glowsmith/engine/render/2d/SpriteDrawable';
 import { SpriteModelCache } from '@glowsmith/engine/render/2d/SpriteModelCache';
-import { TilemapDrawable } from '@glowsmith/engine/render/2d/TilemapDrawable';
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
 import { paintDrawList } from '~/graphics/skia/paintDrawList';
 import { recordPicture } from '~/graphics/skia/skiaImages';
 import type { TextureCache } from '~/graphics/skia/TextureCache';
 
-interface TilemapPictures {
-  drawable: TilemapDrawable;
-  color: number;
-  picturesByChunk: Map<QuadGeometry, SkPicture>;
-}
-
 const IDENTITY_MATRIX = createIdentityMatrix();
+/** A frame spends about this long on recording tile chunks, so a large map appears over several frames. */
+const CHUNK_RECORDING_MILLISECONDS = 16;
 
 /** Shapes and text are built for their size on screen. Other elements look the same at any zoom. */
 function hasDetailLevels({ element }: SceneEntry): boolean {
@@ -35,10 +32,24 @@ function hasDetailLevels({ element }: SceneEntry): boolean {
 export class ElementPictures {
   /** The elements that were recorded without an image that was still loading. */
   readonly incompleteIds = new Set<string>();
+  /** The tile maps that were recorded without some of their chunks, for lack of time. */
+  readonly unfinishedIds = new Set<string>();
   private readonly picturesById = new Map<string, { picture: SkPicture; pixelsPerUnit: number }>();
-  private readonly tilemapsById = new Map<string, TilemapPictures>();
+  private readonly tilemapsById = new Map<string, TilemapPictures<SkPicture>>();
   private readonly list = new DrawList(1);
   private readonly models: SpriteModelCache;
+  private viewCenter: Vector3 = { x: 0, y: 0, z: 0 };
+  /** Null until the frame records its first chunk. */
+  private chunkDeadline: number | null = null;
+  private readonly chunkRecorder: PictureRecorder<SkPicture> = {
+    recordChunk: (geometry, style) => {
+      this.list.clear();
+      this.list.addGeometry(geometry, style, IDENTITY_MATRIX, 0);
+      return recordPicture((canvas) => paintDrawList(canvas, this.list, this.textures));
+    },
+    recordGroup: (pictures) =>
+      recordPicture((canvas) => pictures.forEach((picture) => canvas.drawPicture(picture))),
+  };
 
   constructor(
     private readonly reader: ProjectReader,
@@ -46,6 +57,12 @@ export class ElementPictures {
     private readonly particles: ParticlePreviews,
   ) {
     this.models = new SpriteModelCache(reader, textures.textRasterizer.measureLine);
+  }
+
+  /** The tile chunks around `viewCenter` are recorded first. */
+  beginFrame(viewCenter: Vector3): void {
+    this.viewCenter = viewCenter;
+    this.chunkDeadline = null;
   }
 
   /** `pixelsPerUnit` is in device pixels. */
@@ -66,12 +83,12 @@ export class ElementPictures {
     this.picturesById.get(id)?.picture.dispose();
     this.picturesById.delete(id);
     this.incompleteIds.delete(id);
+    this.unfinishedIds.delete(id);
   }
 
   dispose(): void {
     for (const id of this.picturesById.keys()) this.removePicture(id);
-    for (const { picturesByChunk } of this.tilemapsById.values())
-      picturesByChunk.forEach((picture) => picture.dispose());
+    for (const tilemap of this.tilemapsById.values()) tilemap.dispose();
     this.tilemapsById.clear();
   }
 
@@ -94,18 +111,20 @@ export class ElementPictures {
     return paintDrawList(canvas, list, this.textures);
   }
 
-  /** Each chunk has a picture in the map's own space, so a stroke or a move records only what it changed. */
   private paintTilemap(
     canvas: SkCanvas,
     { id, worldMatrix }: SceneEntry,
     props: ElementProps<'tilemap'>,
   ): boolean {
-    const previous = this.tilemapsById.get(id);
-    const drawable = previous?.drawable ?? new TilemapDrawable(this.reader, props);
-    drawable.update(this.reader, props);
-    const geometries = drawable.listGeometries();
-    if (geometries.length > 0 && !this.textures.getImage(geometries[0].texture)) return false;
+    const tilemap =
+      this.tilemapsById.get(id) ?? new TilemapPictures(this.reader, props, this.chunkRecorder);
+    this.tilemapsById.set(id, tilemap);
+    tilemap.setProps(props);
+    const { drawable } = tilemap;
+    if (drawable.regions.length > 0 && !this.textures.getImage(drawable.getTexture())) return false;
 
+    const focus = transformPoint(invertMatrix(worldMatrix), this.viewCenter);
+    if (!tilemap.recordChunks(focus, this.hasChunkTime)) this.unfinishedIds.add(id);
     canvas.concat([
       worldMatrix[0],
       worldMatrix[4],
@@ -117,24 +136,12 @@ export class ElementPictures {
       0,
       1,
     ]);
-    const picturesByChunk = new Map<QuadGeometry, SkPicture>();
-    for (const geometry of geometries) {
-      const picture =
-        (previous?.color === drawable.color && previous.picturesByChunk.get(geometry)) ||
-        this.recordChunk(geometry, drawable);
-      picturesByChunk.set(geometry, picture);
-      canvas.drawPicture(picture);
-    }
-    previous?.picturesByChunk.forEach((picture, geometry) => {
-      if (picturesByChunk.get(geometry) !== picture) picture.dispose();
-    });
-    this.tilemapsById.set(id, { drawable, color: drawable.color, picturesByChunk });
+    for (const picture of tilemap.listPictures()) canvas.drawPicture(picture);
     return true;
   }
 
-  private recordChunk(geometry: QuadGeometry, drawable: TilemapDrawable): SkPicture {
-    this.list.clear();
-    this.list.addGeometry(geometry, drawable, IDENTITY_MATRIX, 0);
-    return recordPicture((canvas) => paintDrawList(canvas, this.list, this.textures));
-  }
+  private readonly hasChunkTime = (): boolean => {
+    this.chunkDeadline ??= Date.now() + CHUNK_RECORDING_MILLISECONDS;
+    return Date.now() <= this.chunkDeadline;
+  };
 }

@@ -98,6 +98,8 @@ export class ScenePainter2d implements ScenePainter {
       z: 0,
     });
     const pixelsPerUnit = 2 ** Math.round(Math.log2(pixelsPerMeter * pixelRatio));
+    this.updateEntries([...this.pictures.unfinishedIds]);
+    this.pictures.beginFrame(target);
     const { runs } = this.getPlan(view);
     const deadline = Date.now() + REFINING_MILLISECONDS;
     const runPictures = runs.map((run) => this.getRunPicture(run, pixelsPerUnit, deadline));
@@ -119,7 +121,10 @@ export class ScenePainter2d implements ScenePainter {
       start = end;
     }
     canvas.restore();
-    return runs.some((run) => this.picturesByRun.get(run)?.pixelsPerUnit !== pixelsPerUnit);
+    return (
+      this.pictures.unfinishedIds.size > 0 ||
+      runs.some((run) => this.picturesByRun.get(run)?.pixelsPerUnit !== pixelsPerUnit)
+    );
   }
 
   dispose(): void {

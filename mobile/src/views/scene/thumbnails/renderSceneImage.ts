@@ -1,6 +1,7 @@
 import type { SceneIndex } from '@glowsmith/engine/editor/scene/SceneIndex';
 import type { Projection } from '@glowsmith/engine/editor/viewport/Projection';
 import type { ProjectSession } from '@glowsmith/engine/project/storage/ProjectSession';
+import { yieldToEventLoop } from '@glowsmith/engine/tasks/steps';
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { OffscreenServices } from '~/graphics/gl/renderOffscreen';
@@ -24,10 +25,19 @@ async function renderSceneImage2d(
   textures: TextureCache,
 ): Promise<SkImage> {
   const painter = new ScenePainter2d(index, textures);
+  /** Returns true if a further pass would add to the picture. */
+  function recordPass(): boolean {
+    let isUnfinished = false;
+    recordPicture((canvas) => {
+      isUnfinished = painter.paintElements(canvas, projection, 1);
+    }).dispose();
+    return isUnfinished;
+  }
   // The first pass finds out which images are needed.
-  recordPicture((canvas) => painter.paintElements(canvas, projection, 1)).dispose();
+  recordPass();
   await textures.waitForImages();
   painter.updateIncompleteEntries();
+  while (recordPass()) await yieldToEventLoop();
   return withDisposal(painter, () =>
     renderImage(projection.size, (canvas) => {
       if (hasBackground) painter.paintBackground(canvas, projection);
