@@ -8,9 +8,12 @@ const LOCATION_KEYS = new Set(['id', 'containerId', 'parentId', 'ownerId']);
 function containsId(value: unknown, ids: ReadonlySet<string>): boolean {
   if (typeof value === 'string') return ids.has(value);
   if (typeof value !== 'object' || value === null) return false;
-  return Object.entries(value).some(
-    ([key, child]) => !LOCATION_KEYS.has(key) && containsId(child, ids),
-  );
+  for (const key in value) {
+    const child = (value as Record<string, unknown>)[key];
+    const canHoldId = typeof child === 'string' || typeof child === 'object';
+    if (canHoldId && containsId(child, ids) && !LOCATION_KEYS.has(key)) return true;
+  }
+  return false;
 }
 
 /**

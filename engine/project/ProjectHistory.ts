@@ -1,19 +1,27 @@
 import { AppError } from '../errors/AppError';
-import type { ChangeSet } from './changeSet';
-import { invertChangeSet, squashChanges } from './changeSet';
-import type { Edit } from './ProjectReader';
+import { BackgroundSteps } from '../tasks/BackgroundSteps';
+import type { Steps } from '../tasks/steps';
+import type { ChangeBatches } from './changeBatches';
+import { applyBatches, invertBatches, runEditInBatches } from './changeBatches';
+import type { ChangeSet, RecordChange } from './changeSet';
+import { invertChangeSet, listEffectiveChanges, mergeChanges, squashChanges } from './changeSet';
+import type { Edit, SlicedEdit } from './ProjectReader';
 import type { ProjectStore } from './ProjectStore';
 
 export const MAX_UNDO_ENTRY_COUNT = 200;
 
-/** Edits a project so that each edit, or each whole gesture, is one undo entry. */
+/**
+ * Edits a project so that each edit, or each whole gesture, is one undo entry. A sliced edit, and
+ * its undo and redo, can be pending when its call returns. Any further change finishes it first.
+ */
 export class ProjectHistory {
-  private undoEntries: ChangeSet[] = [];
-  private redoEntries: ChangeSet[] = [];
-  private gestureChanges: ChangeSet | null = null;
-  /** The entry that the latest edit added. An undo clears it. */
+  private undoEntries: ChangeBatches[] = [];
+  private redoEntries: ChangeBatches[] = [];
+  private gestureChanges: Map<string, RecordChange> | null = null;
+  /** The entry that the latest edit added, unless it has several batches. An undo clears it. */
   private amendableEntry: ChangeSet | null = null;
   private isLocked = false;
+  private readonly slicedWork = new BackgroundSteps();
   private readonly listeners = new Set<() => void>();
 
   constructor(private readonly store: ProjectStore) {}
@@ -30,6 +38,10 @@ export class ProjectHistory {
     return this.gestureChanges !== null;
   }
 
+  get hasPendingEdit(): boolean {
+    return this.slicedWork.isPending;
+  }
+
   /** Calls `listener` when an entry is added, undone or redone, and when a gesture ends. */
   subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
@@ -38,15 +50,31 @@ export class ProjectHistory {
 
   /** If `edit` throws, nothing changes. An edit that changes nothing adds no entry. */
   applyEdit<Result>(edit: Edit<Result>): Result {
-    this.requireUnlocked();
+    this.prepareChange();
     const { result, changes } = this.store.runEdit(edit);
     this.recordChanges(changes);
     return result;
   }
 
+  /** Like `applyEdit`, and handles touches meanwhile. A small edit is complete when the call returns. */
+  async applyEditInSlices<Result>(edit: SlicedEdit<Result>): Promise<Result> {
+    this.prepareChange();
+    this.commitGesture();
+    return this.slicedWork.start(this.runSlicedEdit(edit));
+  }
+
+  /** Completes a sliced edit, undo or redo in the current task. */
+  finishPendingEdit(): void {
+    this.slicedWork.finish();
+  }
+
+  waitForPendingEdit(): Promise<void> {
+    return this.slicedWork.waitForCompletion();
+  }
+
   /** Adds `edit` to the entry of the latest edit, or to a new entry if that one has been undone. */
   amendLastEdit(edit: Edit): void {
-    this.requireUnlocked();
+    this.prepareChange();
     const { changes } = this.store.runEdit(edit);
     const entry = this.amendableEntry;
     if (!entry || this.gestureChanges) return this.recordChanges(changes);
@@ -56,54 +84,54 @@ export class ProjectHistory {
 
   /** Applies a previewed change set. Check `store.canApplyChanges` first. */
   applyChanges(changes: ChangeSet): void {
-    this.requireUnlocked();
+    this.prepareChange();
     this.store.applyChanges(changes);
     this.recordChanges(changes);
   }
 
   /** Collects the following edits into one entry, until `commitGesture` or `cancelGesture`. */
   beginGesture(): void {
+    this.finishPendingEdit();
     this.commitGesture();
-    this.gestureChanges = [];
+    this.gestureChanges = new Map();
   }
 
   commitGesture(): void {
     const changes = this.gestureChanges;
     if (!changes) return;
     this.gestureChanges = null;
-    this.recordChanges(changes);
+    this.recordChanges(listEffectiveChanges(changes));
   }
 
   cancelGesture(): void {
     const changes = this.gestureChanges;
     if (!changes) return;
-    this.store.applyChanges(invertChangeSet(changes));
+    this.store.applyChanges(invertChangeSet(listEffectiveChanges(changes)));
     this.gestureChanges = null;
     this.notifyListeners();
   }
 
   undo(): void {
-    this.requireUnlocked();
+    this.prepareChange();
     this.commitGesture();
-    const changes = this.undoEntries.pop();
-    if (!changes) return;
+    const entry = this.undoEntries.pop();
+    if (!entry) return;
     this.amendableEntry = null;
-    this.redoEntries.push(changes);
-    this.store.applyChanges(invertChangeSet(changes));
-    this.notifyListeners();
+    this.redoEntries.push(entry);
+    this.applyEntry(invertBatches(entry));
   }
 
   redo(): void {
-    this.requireUnlocked();
+    this.prepareChange();
     this.commitGesture();
-    const changes = this.redoEntries.pop();
-    if (!changes) return;
-    this.undoEntries.push(changes);
-    this.store.applyChanges(changes);
-    this.notifyListeners();
+    const entry = this.redoEntries.pop();
+    if (!entry) return;
+    this.undoEntries.push(entry);
+    this.applyEntry(entry);
   }
 
   clear(): void {
+    this.finishPendingEdit();
     this.undoEntries = [];
     this.redoEntries = [];
     this.gestureChanges = null;
@@ -113,6 +141,7 @@ export class ProjectHistory {
 
   /** Until `task` ends, every edit, undo and redo throws `project.updating`. */
   async runLocked(task: () => Promise<void>): Promise<void> {
+    this.finishPendingEdit();
     this.isLocked = true;
     try {
       await task();
@@ -121,18 +150,45 @@ export class ProjectHistory {
     }
   }
 
-  private requireUnlocked(): void {
+  private prepareChange(): void {
     if (this.isLocked) throw new AppError('project.updating');
+    this.finishPendingEdit();
+  }
+
+  private *runSlicedEdit<Result>(edit: SlicedEdit<Result>): Steps<Result> {
+    let batches: ChangeBatches = [];
+    try {
+      const outcome = yield* runEditInBatches(this.store, edit);
+      batches = outcome.batches;
+      return outcome.result;
+    } finally {
+      this.addEntry(batches);
+    }
+  }
+
+  private applyEntry(batches: ChangeBatches): void {
+    if (batches.length > 1) return void this.slicedWork.start(this.applyEntryInSteps(batches));
+    this.store.applyChanges(batches[0]);
+    this.notifyListeners();
+  }
+
+  private *applyEntryInSteps(batches: ChangeBatches): Steps {
+    try {
+      yield* applyBatches(this.store, batches);
+    } finally {
+      this.notifyListeners();
+    }
   }
 
   private recordChanges(changes: ChangeSet): void {
-    if (this.gestureChanges) {
-      this.gestureChanges = squashChanges([...this.gestureChanges, ...changes]);
-      return;
-    }
-    this.amendableEntry = changes.length > 0 ? changes : null;
-    if (changes.length > 0) {
-      this.undoEntries = [...this.undoEntries, changes].slice(-MAX_UNDO_ENTRY_COUNT);
+    if (this.gestureChanges) mergeChanges(this.gestureChanges, changes);
+    else this.addEntry(changes.length > 0 ? [changes] : []);
+  }
+
+  private addEntry(batches: ChangeBatches): void {
+    this.amendableEntry = batches.length === 1 ? batches[0] : null;
+    if (batches.length > 0) {
+      this.undoEntries = [...this.undoEntries, batches].slice(-MAX_UNDO_ENTRY_COUNT);
       this.redoEntries = [];
     }
     this.notifyListeners();

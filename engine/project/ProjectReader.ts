@@ -1,3 +1,4 @@
+import type { Steps } from '../tasks/steps';
 import type { ElementRecord } from './records/element';
 import type { JointRecord } from './records/joint';
 import type { ProjectRecord } from './records/project';
@@ -54,3 +55,6 @@ export interface Transaction extends ProjectReader {
 }
 
 export type Edit<Result = void> = (transaction: Transaction) => Result;
+
+/** An edit of many records. The project must be valid at each `yield`, where it can be shown. */
+export type SlicedEdit<Result = void> = Edit<Steps<Result>>;

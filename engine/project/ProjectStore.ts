@@ -40,9 +40,16 @@ export class ProjectStore extends RecordTable implements Transaction {
     return () => this.listeners.delete(listener);
   };
 
-  /** Runs `edit` and updates prefab instances. If it throws, nothing changes. */
-  runEdit<Result>(edit: Edit<Result>): EditOutcome<Result> {
+  /**
+   * Runs `edit` and updates prefab instances. If it throws, nothing changes. `onCommit` is called
+   * before the subscribers, so it has the changes even if one of them throws.
+   */
+  runEdit<Result>(
+    edit: Edit<Result>,
+    onCommit?: (changes: ChangeSet) => void,
+  ): EditOutcome<Result> {
     const outcome = this.runTransaction(edit);
+    onCommit?.(outcome.changes);
     this.notifyListeners(outcome.changes);
     return outcome;
   }

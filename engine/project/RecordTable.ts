@@ -96,8 +96,8 @@ export class RecordTable implements ProjectReader {
   }
 
   findSibling(elementId: string, direction: -1 | 1): ElementRecord | undefined {
-    const element = this.getRecord('element', elementId);
-    const siblings = this.childIndex.findChildren(getParentKey(element));
+    const element = this.findRecord('element', elementId);
+    const siblings = element && this.childIndex.findChildren(getParentKey(element));
     return siblings && this.findRecord('element', siblings.findAdjacentId(element, direction));
   }
 

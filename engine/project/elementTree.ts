@@ -39,6 +39,12 @@ export function isInSubtree(
   return parent !== undefined && isInSubtree(reader, parent, rootId);
 }
 
+/** Returns a key that sorts as a string in tree order, and starts with the keys of the element's ancestors. */
+export function appendTreeKey(parentKey: string, { order, id }: ElementRecord): string {
+  // A space sorts before every character of an order.
+  return `${parentKey}${order} ${id} `;
+}
+
 /** Returns the order that puts an element after all current children. */
 export function createLastChildOrder(reader: ProjectReader, parentOrContainerId: string): string {
   return createOrderBetween(reader.findLastChild(parentOrContainerId)?.order, undefined);

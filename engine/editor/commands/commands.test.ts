@@ -13,11 +13,11 @@ import { listBoundsCorners } from '../geometry/boxes';
 
 const at = (x, y, z = 0) => ({ transform: { pos: { x, y, z } } });
 
-test('repeated duplicates of a tile form a row without gaps', () => {
+test('repeated duplicates of a tile form a row without gaps', async () => {
   const { editor, store, sceneId, add } = createTestEditor();
   editor.selection.setIds([add({ props: { size: { x: 1.5, y: 1 } } }).id]);
-  duplicateSelection(editor);
-  duplicateSelection(editor);
+  await duplicateSelection(editor);
+  await duplicateSelection(editor);
   expect(
     store.listChildIds(sceneId).map((id) => store.getRecord('element', id).transform.pos.x),
   ).toEqual([0, 1.5, 3]);

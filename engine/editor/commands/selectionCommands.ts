@@ -1,14 +1,9 @@
 import type { ElementClipboard } from '../../project/edits/clipboardEdits';
 import { copyElements, duplicateElements, pasteElements } from '../../project/edits/clipboardEdits';
 import { updateElement } from '../../project/edits/elementEdits';
-import {
-  groupElements,
-  listTopmostElements,
-  removeElements,
-  ungroupElement,
-} from '../../project/edits/hierarchyEdits';
+import { groupElements, removeElements, ungroupElement } from '../../project/edits/hierarchyEdits';
 import type { Vector3 } from '../../project/primitives';
-import type { Transaction } from '../../project/ProjectReader';
+import type { SlicedEdit, Transaction } from '../../project/ProjectReader';
 import type { ElementOverrides } from '../../project/records/elementOverrides';
 import { offsetDuplicate } from '../../ui/editor/insertWidget';
 import { getBoundsSize } from '../geometry/boxes';
@@ -22,6 +17,7 @@ import { transformElements } from '../tools/transformDrag';
 import { getSupportHeight } from './surfacePlacement';
 
 // Each command is one undo entry, and throws an AppError without changing anything if it is refused.
+// Those that return a promise work in slices, and reject instead.
 
 /** In metres, while snapping is off. */
 const FINE_NUDGE_STEP = 0.05;
@@ -49,36 +45,44 @@ function getDuplicateOffset(editor: SceneEditor): Vector3 {
   return { ...ZERO_VECTOR, x: isSnapping ? Math.max(gridStep, snapValue(width, gridStep)) : width };
 }
 
-export function duplicateSelection(editor: SceneEditor): void {
-  const clipboard = copyElements(editor.store, editor.selection.getIds());
-  const offset = getDuplicateOffset(editor);
-  const copyIds = editor.history.applyEdit((transaction) => {
-    const ids = duplicateElements(transaction, clipboard);
-    const copies = listTopmostElements(transaction, ids);
-    for (const copy of copies) if (copy.kind === 'ui') offsetDuplicate(transaction, copy);
-    transformElements(
-      transaction,
-      editor.index,
-      copies.filter(({ kind }) => kind !== 'ui'),
-      { type: 'move', offset },
-    );
-    return ids;
-  });
-  editor.selection.setIds(copyIds);
+/** Selects the elements whose ids `edit` returns, unless the user has selected others meanwhile. */
+async function applyEditAndSelect(
+  { history, selection }: SceneEditor,
+  edit: SlicedEdit<readonly string[]>,
+): Promise<void> {
+  const previousIds = selection.getIds();
+  const ids = await history.applyEditInSlices(edit);
+  if (selection.getIds() === previousIds) selection.setIds(ids);
 }
 
-export function pasteClipboard(
-  { history, selection, containerId }: SceneEditor,
-  clipboard: ElementClipboard,
-): void {
-  selection.setIds(
-    history.applyEdit((transaction) => pasteElements(transaction, clipboard, containerId)),
+export async function duplicateSelection(editor: SceneEditor): Promise<void> {
+  editor.history.finishPendingEdit();
+  const clipboard = copyElements(editor.store, editor.selection.getIds());
+  const offset = getDuplicateOffset(editor);
+  await applyEditAndSelect(editor, function* (transaction) {
+    const copyIds = yield* duplicateElements(transaction, clipboard);
+    for (const id of copyIds) {
+      const copy = transaction.getRecord('element', id);
+      if (copy.kind === 'ui') offsetDuplicate(transaction, copy);
+      else transformElements(transaction, editor.index, [copy], { type: 'move', offset });
+      yield;
+    }
+    return copyIds;
+  });
+}
+
+export function pasteClipboard(editor: SceneEditor, clipboard: ElementClipboard): Promise<void> {
+  return applyEditAndSelect(editor, (transaction) =>
+    pasteElements(transaction, clipboard, editor.containerId),
   );
 }
 
-export function removeSelection({ history, selection }: SceneEditor): void {
-  history.applyEdit((transaction) => removeElements(transaction, selection.getIds()));
-  selection.setIds([]);
+export function removeSelection(editor: SceneEditor): Promise<void> {
+  const ids = editor.selection.getIds();
+  return applyEditAndSelect(editor, function* (transaction) {
+    yield* removeElements(transaction, ids);
+    return [];
+  });
 }
 
 export function groupSelection({ history, selection }: SceneEditor, name: string): void {

@@ -1,8 +1,7 @@
 import { matchesQuery } from '../../i18n/matchesQuery';
-import type { ChangeSet } from '../../project/changeSet';
 import type { TreePosition } from '../../project/edits/hierarchyEdits';
 import { findNextSiblingId } from '../../project/edits/hierarchyEdits';
-import { listDescendants } from '../../project/elementTree';
+import { appendTreeKey } from '../../project/elementTree';
 import type { ProjectReader } from '../../project/ProjectReader';
 import type { ElementRecord } from '../../project/records/element';
 
@@ -11,6 +10,8 @@ export interface HierarchyRow {
   depth: number;
   hasChildren: boolean;
   isExpanded: boolean;
+  /** Rows are sorted by this string. */
+  treeKey: string;
 }
 
 export interface HierarchyOptions {
@@ -21,44 +22,56 @@ export interface HierarchyOptions {
   includesRoot(element: ElementRecord): boolean;
 }
 
-/** A search matches names and tags. */
+export function isSearching({ query }: HierarchyOptions): boolean {
+  return query.trim() !== '';
+}
+
+export function createRow(
+  reader: ProjectReader,
+  id: string,
+  depth: number,
+  treeKey: string,
+  options: HierarchyOptions,
+): HierarchyRow {
+  if (isSearching(options)) return { id, depth: 0, hasChildren: false, isExpanded: false, treeKey };
+  const hasChildren = reader.hasChildren(id);
+  const isExpanded = hasChildren && !options.collapsedIds.has(id);
+  return { id, depth, hasChildren, isExpanded, treeKey };
+}
+
+/** Appends the rows of `element` and its descendants to `rows`. A search matches names and tags. */
+export function listSubtreeRows(
+  reader: ProjectReader,
+  element: ElementRecord,
+  depth: number,
+  treeKey: string,
+  options: HierarchyOptions,
+  rows: HierarchyRow[] = [],
+): HierarchyRow[] {
+  const { id, name, tags } = element;
+  const row = createRow(reader, id, depth, treeKey, options);
+  const isSearch = isSearching(options);
+  if (!isSearch || matchesQuery(options.query, [name, ...tags].join(' '))) rows.push(row);
+  if (!isSearch && !row.isExpanded) return rows;
+  for (const childId of reader.listChildIds(id)) {
+    const child = reader.getRecord('element', childId);
+    listSubtreeRows(reader, child, depth + 1, appendTreeKey(treeKey, child), options, rows);
+  }
+  return rows;
+}
+
 export function listHierarchyRows(
   reader: ProjectReader,
   containerId: string,
   options: HierarchyOptions,
 ): HierarchyRow[] {
-  const roots = reader
-    .listChildIds(containerId)
-    .map((id) => reader.getRecord('element', id))
-    .filter(options.includesRoot);
-  if (options.query.trim()) {
-    return roots
-      .flatMap((root) => [root, ...listDescendants(reader, root.id)])
-      .filter(({ name, tags }) => matchesQuery(options.query, [name, ...tags].join(' ')))
-      .map(({ id }) => ({ id, depth: 0, hasChildren: false, isExpanded: false }));
-  }
   const rows: HierarchyRow[] = [];
-  function appendRow(id: string, depth: number): void {
-    const childIds = reader.listChildIds(id);
-    const hasChildren = childIds.length > 0;
-    const isExpanded = hasChildren && !options.collapsedIds.has(id);
-    rows.push({ id, depth, hasChildren, isExpanded });
-    if (isExpanded) for (const childId of childIds) appendRow(childId, depth + 1);
+  for (const id of reader.listChildIds(containerId)) {
+    const root = reader.getRecord('element', id);
+    if (options.includesRoot(root))
+      listSubtreeRows(reader, root, 0, appendTreeKey('', root), options, rows);
   }
-  for (const { id } of roots) appendRow(id, 0);
   return rows;
-}
-
-/** Whether `changes` can alter the result of `listHierarchyRows`. A transform edit cannot. */
-export function changesHierarchy(changes: ChangeSet): boolean {
-  return changes.some(({ before, after }) =>
-    before?.recordType === 'element' && after?.recordType === 'element'
-      ? before.parentId !== after.parentId ||
-        before.order !== after.order ||
-        before.name !== after.name ||
-        before.tags !== after.tags
-      : (before ?? after)?.recordType === 'element',
-  );
 }
 
 export interface DropTarget {

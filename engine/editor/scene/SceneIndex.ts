@@ -1,11 +1,13 @@
+import isDeepEqual from 'fast-deep-equal';
+
 import type { Bounds } from '../../math/elementBounds';
 import { getLocalBounds, transformBounds } from '../../math/elementBounds';
 import type { Matrix4 } from '../../math/matrix4';
 import { composeTransform, multiplyMatrices } from '../../math/matrix4';
 import type { LineMeasurer } from '../../math/textMetrics';
-import type { ChangeSet } from '../../project/changeSet';
+import type { ChangeSet, RecordChange } from '../../project/changeSet';
 import { getChangedRecord } from '../../project/changeSet';
-import { listAncestors } from '../../project/elementTree';
+import { appendTreeKey, listAncestors } from '../../project/elementTree';
 import type { Vector3 } from '../../project/primitives';
 import type { ProjectReader } from '../../project/ProjectReader';
 import type { ElementRecord } from '../../project/records/element';
@@ -14,6 +16,7 @@ import type { Steps } from '../../tasks/steps';
 import type { PreviewPose } from '../canvasRequests';
 import { LooseOctree } from '../geometry/LooseOctree';
 import { ZERO_VECTOR } from '../geometry/vectors';
+import { AssetUserIndex } from './AssetUserIndex';
 import { getRepeatAxes } from './parallaxCopies';
 
 /** An element with what it inherits from its ancestors. An entry is replaced whenever any of it changes. */
@@ -55,6 +58,11 @@ export function applyPose(
   return { ...element, ...applyOverrides(element, { transform, props }) } as ElementRecord;
 }
 
+/** Whether an asset only has another path, which changes no element's look. */
+function isRenaming({ before, after }: RecordChange): boolean {
+  return isDeepEqual(before && { ...before, path: '' }, after && { ...after, path: '' });
+}
+
 function affectsChildren(previous: SceneEntry | undefined, entry: SceneEntry): boolean {
   return (
     previous?.element.transform !== entry.element.transform ||
@@ -74,6 +82,7 @@ export class SceneIndex {
   private readonly iconTree = new LooseOctree<string>();
   private readonly idsByKind = { camera: new Set<string>(), light: new Set<string>() };
   private readonly repeatingIds = new Set<string>();
+  private readonly assetUsers: AssetUserIndex;
   private pose: PreviewPose | null = null;
 
   constructor(
@@ -82,23 +91,28 @@ export class SceneIndex {
     private readonly measureLine?: LineMeasurer,
     rootIds = reader.listChildIds(containerId),
   ) {
+    this.assetUsers = new AssetUserIndex(reader);
     for (const id of rootIds) this.refreshEntry(id, true, new Set());
   }
 
-  /** Like the constructor, with one step for each element. */
-  static *createInSteps(
+  /** Returns an index that `addAllEntries` has yet to fill. */
+  static createEmpty(
     reader: ProjectReader,
     containerId: string,
     measureLine?: LineMeasurer,
-  ): Steps<SceneIndex> {
-    const index = new SceneIndex(reader, containerId, measureLine, []);
-    const pendingIds = [...reader.listChildIds(containerId)].reverse();
+  ): SceneIndex {
+    return new SceneIndex(reader, containerId, measureLine, []);
+  }
+
+  /** Takes one step for each element. `applyChanges` may be called between the steps. */
+  *addAllEntries(): Steps {
+    const pendingIds = [...this.reader.listChildIds(this.containerId)].reverse();
+    const updatedIds = new Set<string>();
     for (let id = pendingIds.pop(); id !== undefined; id = pendingIds.pop()) {
       yield;
-      index.updateEntry(id, new Set());
-      for (const childId of [...reader.listChildIds(id)].reverse()) pendingIds.push(childId);
+      this.updateEntry(id, updatedIds);
+      for (const childId of [...this.reader.listChildIds(id)].reverse()) pendingIds.push(childId);
     }
-    return index;
   }
 
   findEntry(id: string | null): SceneEntry | undefined {
@@ -141,19 +155,23 @@ export class SceneIndex {
   /** Call it after the store has applied `changes`. Returns the ids of the entries that were added, replaced or removed. */
   applyChanges(changes: ChangeSet): Set<string> {
     const updatedIds = new Set<string>();
-    const elements = this.listAssetUsers(changes);
+    const assetIds: string[] = [];
+    const elements: ElementRecord[] = [];
     for (const change of changes) {
       const record = getChangedRecord(change);
+      if (record.recordType === 'asset' && !isRenaming(change)) assetIds.push(record.id);
       if (record.recordType !== 'element' || record.containerId !== this.containerId) continue;
       if (change.after) elements.push(record);
       else this.removeEntry(record.id, updatedIds);
     }
+    for (const id of this.assetUsers.listUserIds(assetIds))
+      elements.push(this.reader.getRecord('element', id));
     // A parent's entry must be current before its child's is computed.
-    const depths = new Map(
-      elements.map((element) => [element.id, listAncestors(this.reader, element).length]),
-    );
-    for (const [id] of [...depths].sort((first, second) => first[1] - second[1])) {
-      if (!updatedIds.has(id)) this.refreshEntry(id, false, updatedIds);
+    const idsByDepth: (string[] | undefined)[] = [];
+    for (const element of elements)
+      (idsByDepth[listAncestors(this.reader, element).length] ??= []).push(element.id);
+    for (const ids of idsByDepth) {
+      for (const id of ids ?? []) if (!updatedIds.has(id)) this.refreshEntry(id, false, updatedIds);
     }
     return updatedIds;
   }
@@ -167,24 +185,11 @@ export class SceneIndex {
     return updatedIds;
   }
 
-  /** Lists the elements that show a changed asset, or a sheet whose image is one. */
-  private listAssetUsers(changes: ChangeSet): ElementRecord[] {
-    const assetIds = new Set<unknown>(
-      changes
-        .filter((change) => getChangedRecord(change).recordType === 'asset')
-        .map(({ id }) => id),
-    );
-    if (assetIds.size === 0) return [];
-    for (const asset of this.reader.listRecords('asset')) {
-      if (asset.type === 'animation' && assetIds.has(asset.imageId)) assetIds.add(asset.id);
-    }
-    return this.reader
-      .listInContainer('element', this.containerId)
-      .filter(({ props }) => Object.values(props).some((value) => assetIds.has(value)));
-  }
-
   private removeEntry(id: string, updatedIds: Set<string>): void {
-    if (!this.entriesById.delete(id)) return;
+    const entry = this.entriesById.get(id);
+    if (!entry) return;
+    this.entriesById.delete(id);
+    this.assetUsers.updateElement(id, entry.element, undefined);
     this.surfaceTree.removeItem(id);
     this.iconTree.removeItem(id);
     this.idsByKind.camera.delete(id);
@@ -217,6 +222,7 @@ export class SceneIndex {
       if (entry.hasSurface && getRepeatAxes(record) !== 'none') this.repeatingIds.add(id);
       else this.repeatingIds.delete(id);
       this.entriesById.set(id, entry);
+      this.assetUsers.updateElement(id, previous?.element, entry.element);
       updatedIds.add(id);
     } else {
       this.removeEntry(id, updatedIds);
@@ -253,8 +259,7 @@ export class SceneIndex {
       worldBounds: transformBounds(worldMatrix, localBounds),
       isVisible: element.visible && (parent?.isVisible ?? true),
       isLocked: element.locked || (parent?.isLocked ?? false),
-      // A space sorts before every character of an order.
-      treeKey: `${parent?.treeKey ?? ''}${element.order} ${element.id} `,
+      treeKey: appendTreeKey(parent?.treeKey ?? '', element),
     };
   }
 }

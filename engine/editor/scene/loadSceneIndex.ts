@@ -3,13 +3,18 @@ import type { ProjectStore } from '../../project/ProjectStore';
 import { runInSlices } from '../../tasks/steps';
 import { SceneIndex } from './SceneIndex';
 
-/** Builds an index in slices. It starts again if the project changes meanwhile. */
+/** Builds an index in slices. It follows the edits that are made meanwhile. */
 export async function loadSceneIndex(
   store: ProjectStore,
   containerId: string,
   measureLine?: LineMeasurer,
 ): Promise<SceneIndex> {
-  const { revision } = store;
-  const index = await runInSlices(SceneIndex.createInSteps(store, containerId, measureLine));
-  return store.revision === revision ? index : loadSceneIndex(store, containerId, measureLine);
+  const index = SceneIndex.createEmpty(store, containerId, measureLine);
+  const unsubscribe = store.subscribe((changes) => index.applyChanges(changes));
+  try {
+    await runInSlices(index.addAllEntries());
+  } finally {
+    unsubscribe();
+  }
+  return index;
 }

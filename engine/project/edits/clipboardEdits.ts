@@ -1,3 +1,5 @@
+import type { Steps } from '../../tasks/steps';
+import { mapInSteps } from '../../tasks/steps';
 import { listSubtree } from '../elementTree';
 import { findInstanceRoot } from '../prefabs/instances';
 import {
@@ -15,7 +17,7 @@ import type { DependentRecord } from './dependentRecords';
 import { listDependentRecords } from './dependentRecords';
 import type { TreePosition } from './hierarchyEdits';
 import { createOrderAt, findNextSiblingId, listTopmostElements } from './hierarchyEdits';
-import { assignNewIds, remapIds } from './remapIds';
+import { assignNewIdsInSteps, remapIds } from './remapIds';
 
 /** Copied subtrees. The value stays valid when the originals change or are removed. */
 export interface ElementClipboard {
@@ -56,13 +58,13 @@ export function copyElements(store: ProjectStore, elementIds: readonly string[])
 
 type RootPlacement = TreePosition & Pick<ElementRecord, 'transform'>;
 
-function insertCopies(
+function* insertCopies(
   transaction: Transaction,
   { roots, descendants, dependents }: ElementClipboard,
   containerId: string,
   getPlacement: (root: ElementClipboard['roots'][number]) => RootPlacement,
-): string[] {
-  const idMap = assignNewIds([
+): Steps<string[]> {
+  const idMap = yield* assignNewIdsInSteps([
     ...roots.map(({ element }) => element),
     ...descendants,
     ...dependents,
@@ -78,7 +80,7 @@ function insertCopies(
       ...(hasTemplate ? {} : { prefabId: null, templateElementId: null }),
     });
   }
-  const rootIds = roots.map((root) => {
+  const rootIds = yield* mapInSteps(roots, (root) => {
     const { transform, ...position } = getPlacement(root);
     const order = createOrderAt(transaction, containerId, position);
     const copy = {
@@ -90,9 +92,14 @@ function insertCopies(
     putElement(copy);
     return copy.id;
   });
-  for (const element of descendants) putElement(remapIds(element, idMap));
-  for (const record of dependents)
+  for (const element of descendants) {
+    putElement(remapIds(element, idMap));
+    yield;
+  }
+  for (const record of dependents) {
     transaction.putRecord({ ...remapIds(record, idMap), containerId });
+    yield;
+  }
   return rootIds;
 }
 
@@ -100,13 +107,13 @@ function insertCopies(
  * Adds copies at the originals' world transforms, and returns the ids of their roots. References
  * among the copied records point to the copies, and references to other records are kept.
  */
-export function pasteElements(
+export function* pasteElements(
   transaction: Transaction,
   clipboard: ElementClipboard,
   containerId: string,
-): string[] {
+): Steps<string[]> {
   const parentId = getDefaultParentId(transaction, containerId);
-  return insertCopies(transaction, clipboard, containerId, ({ worldTransform }) => ({
+  return yield* insertCopies(transaction, clipboard, containerId, ({ worldTransform }) => ({
     parentId,
     nextSiblingId: null,
     transform: convertTransform(transaction, worldTransform, null, parentId),
@@ -114,8 +121,11 @@ export function pasteElements(
 }
 
 /** Like `pasteElements`, but each copy directly follows its original, which must still exist. */
-export function duplicateElements(transaction: Transaction, clipboard: ElementClipboard): string[] {
-  return insertCopies(
+export function* duplicateElements(
+  transaction: Transaction,
+  clipboard: ElementClipboard,
+): Steps<string[]> {
+  return yield* insertCopies(
     transaction,
     clipboard,
     clipboard.roots[0].element.containerId,

@@ -38,6 +38,6 @@ export function renameCodeReferences(
         ? prefix + JSON.stringify(newName)
         : call;
     });
-    transaction.putRecord({ ...script, source });
+    if (source !== script.source) transaction.putRecord({ ...script, source });
   }
 }

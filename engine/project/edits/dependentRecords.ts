@@ -19,12 +19,23 @@ export function listDependentRecords(
   ]);
 }
 
+/** Lists the joints, variables and event blocks of a scene or a prefab. */
+export function listContainedDependents(
+  reader: ProjectReader,
+  containerId: string,
+): DependentRecord[] {
+  return (['joint', 'variable', 'eventBlock'] as const).flatMap((type) =>
+    reader.listInContainer(type, containerId),
+  );
+}
+
 /** Lists the elements, joints, variables and event blocks of a scene or a prefab. */
 export function listContainedRecords(
   reader: ProjectReader,
   containerId: string,
 ): (ElementRecord | DependentRecord)[] {
-  return (['element', 'joint', 'variable', 'eventBlock'] as const).flatMap((type) =>
-    reader.listInContainer(type, containerId),
-  );
+  return [
+    ...reader.listInContainer('element', containerId),
+    ...listContainedDependents(reader, containerId),
+  ];
 }

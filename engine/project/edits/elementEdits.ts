@@ -1,4 +1,5 @@
 import type { ElementKind, ElementProps } from '../../catalog/elements/elementKinds';
+import type { Steps } from '../../tasks/steps';
 import { createLastChildOrder } from '../elementTree';
 import { createId } from '../primitives';
 import type { Transaction } from '../ProjectReader';
@@ -58,6 +59,15 @@ export function removeElement(transaction: Transaction, elementId: string): void
   removeRecords(transaction, transaction.listOwnedBy('variable', elementId));
   removeRecords(transaction, transaction.listOwnedBy('eventBlock', elementId));
   transaction.removeRecord(elementId);
+}
+
+/** Removes the descendants of an element, or all elements of a scene, with one step for each. */
+export function* removeDescendants(transaction: Transaction, parentOrSceneId: string): Steps {
+  for (let child; (child = transaction.findLastChild(parentOrSceneId));) {
+    if (transaction.hasChildren(child.id)) yield* removeDescendants(transaction, child.id);
+    removeElement(transaction, child.id);
+    yield;
+  }
 }
 
 function removeRecords(transaction: Transaction, records: readonly { id: string }[]): void {

@@ -1,4 +1,5 @@
 import { AppError } from '../../errors/AppError';
+import type { Steps } from '../../tasks/steps';
 import { listAncestors } from '../elementTree';
 import { findInstanceRoot } from '../prefabs/instances';
 import {
@@ -11,7 +12,7 @@ import { compareOrder, createOrderBetween } from '../primitives';
 import type { ProjectReader, Transaction } from '../ProjectReader';
 import type { ElementRecord } from '../records/element';
 import { convertTransform } from '../worldTransform';
-import { addElement, removeElement, updateElement } from './elementEdits';
+import { addElement, removeDescendants, removeElement, updateElement } from './elementEdits';
 import { parseName } from './recordNames';
 
 /** A position in the tree: below `parentId`, before the sibling `nextSiblingId` or, if null, last. */
@@ -154,11 +155,16 @@ export function renameElement(transaction: Transaction, elementId: string, name:
   updateElement(transaction, elementId, { name: parseName(name) });
 }
 
-/** Throws if one of the elements is the root of a prefab's template. */
-export function removeElements(transaction: Transaction, elementIds: readonly string[]): void {
-  for (const element of listTopmostElements(transaction, elementIds)) {
+/** Takes one step for each element. Throws if one of them is the root of a prefab's template. */
+export function* removeElements(transaction: Transaction, elementIds: readonly string[]): Steps {
+  for (const id of elementIds) {
+    // An earlier id can have been an ancestor's.
+    const element = transaction.findRecord('element', id);
+    if (!element) continue;
     assertNotTemplateRoot(transaction, element);
-    removeElement(transaction, element.id);
+    yield* removeDescendants(transaction, id);
+    removeElement(transaction, id);
+    yield;
   }
 }
 

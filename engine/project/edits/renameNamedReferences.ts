@@ -5,6 +5,7 @@ import { findConstant, mapBlocks, setArgument } from '../../blocks/blockTree';
 import { findBlockDeclaration } from '../../blocks/declarations/blockCatalog';
 import { findTargetElement } from '../../blocks/slotChoices';
 import { propertiesByKind } from '../../catalog/elements/elementKinds';
+import { listPropertyKeys } from '../../catalog/listPropertyKeys';
 import type { PropertySet } from '../../catalog/propertyDeclarations';
 import type { JsonObject } from '../primitives';
 import type { Transaction } from '../ProjectReader';
@@ -22,16 +23,24 @@ export interface Renaming {
   appliesTo?(element: ElementRecord | undefined): boolean;
 }
 
+function listReferringKeys(
+  propertySet: PropertySet | undefined,
+  values: Record<string, unknown>,
+  { type, oldName }: Renaming,
+): string[] {
+  if (!propertySet) return [];
+  return listPropertyKeys(propertySet, type).filter(
+    (key) => (values[key] ?? propertySet.properties[key].default) === oldName,
+  );
+}
+
 function getRenamedValues(
   propertySet: PropertySet | undefined,
   values: Record<string, unknown>,
-  { type, oldName, newName }: Renaming,
+  renaming: Renaming,
 ): JsonObject {
-  const entries = Object.entries(propertySet?.properties ?? {}).filter(
-    ([key, declaration]) =>
-      declaration.type === type && (values[key] ?? declaration.default) === oldName,
-  );
-  return Object.fromEntries(entries.map(([key]) => [key, newName]));
+  const keys = listReferringKeys(propertySet, values, renaming);
+  return Object.fromEntries(keys.map((key) => [key, renaming.newName]));
 }
 
 function renameInBlock(block: Block, { type, oldName, newName }: Renaming): Block {
@@ -39,6 +48,19 @@ function renameInBlock(block: Block, { type, oldName, newName }: Renaming): Bloc
   return slots
     .filter((slot) => slot.type === type && findConstant(block, slot.name) === oldName)
     .reduce((result, { name }) => setArgument(result, name, { value: newName }), block);
+}
+
+function refersToName(element: ElementRecord, renaming: Renaming): boolean {
+  const { type, oldName } = renaming;
+  return (
+    (type === 'tag' && element.tags.includes(oldName)) ||
+    (type === 'clip' && element.animation?.clip === oldName) ||
+    listReferringKeys(propertiesByKind[element.kind], element.props, renaming).length > 0 ||
+    element.behaviors.some(
+      ({ behaviorKey, params }) =>
+        listReferringKeys(findBehavior(behaviorKey), params, renaming).length > 0,
+    )
+  );
 }
 
 function renameInElement(
@@ -63,7 +85,10 @@ function renameInElement(
 export function renameNamedReferences(transaction: Transaction, renaming: Renaming): void {
   const { type, oldName, newName, appliesTo = () => true } = renaming;
   const elements = transaction.listRecords('element');
-  for (const element of elements.filter(appliesTo)) renameInElement(transaction, element, renaming);
+  for (const element of elements) {
+    if (refersToName(element, renaming) && appliesTo(element))
+      renameInElement(transaction, element, renaming);
+  }
 
   for (const script of listAllScripts(transaction)) {
     const scope = createScriptScope(transaction, script);

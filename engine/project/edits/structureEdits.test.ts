@@ -1,6 +1,7 @@
 import { jointProperties } from '../../catalog/elements/joint';
 import { getDefaultValues } from '../../catalog/propertyDeclarations';
 import { getWorldMatrix } from '../../math/worldMatrix';
+import { runAllSteps } from '../../tasks/steps';
 import { listDescendants } from '../elementTree';
 import { serializeProject } from '../format/serializeProject';
 import { makePrefab, placePrefab, removePrefab } from '../prefabs/prefabEdits';
@@ -20,6 +21,11 @@ import { createUniqueName } from './recordNames';
 import { addScene, duplicateScene, listScenes, removeScene, renameScene } from './sceneEdits';
 
 const vector = (x, y, z = 0) => ({ x, y, z });
+
+const withoutSlices =
+  (editFunction) =>
+  (...parameters) =>
+    runAllSteps(editFunction(...parameters));
 
 /** A cart whose wheel has a joint to it, follows it, and has a variable that one of its blocks sets. */
 function createCartProject() {
@@ -164,7 +170,7 @@ describe('the hierarchy', () => {
     const { store, history, add, edit, cart, wheel } = createCartProject();
     add({ behaviors: [{ id: createId(), behaviorKey: 'follow', params: { target: wheel.id } }] });
     const originalFiles = serializeProject(store);
-    edit(removeElements, [cart.id, wheel.id]);
+    edit(withoutSlices(removeElements), [cart.id, wheel.id]);
     history.undo();
     history.redo();
     history.undo();
@@ -175,29 +181,29 @@ describe('the hierarchy', () => {
 describe('copying', () => {
   test('a duplicate has its own joint, variable and blocks, which refer to the duplicate', () => {
     const { store, edit, cart, expectSelfContainedCart } = createCartProject();
-    const [copyId] = edit(duplicateElements, copyElements(store, [cart.id]));
+    const [copyId] = edit(withoutSlices(duplicateElements), copyElements(store, [cart.id]));
     expectSelfContainedCart(copyId);
     expectSelfContainedCart(cart.id);
   });
 
   test('a nested block of a duplicate has a new id', () => {
     const { store, edit, wheel, action } = createCartProject();
-    const [copyId] = edit(duplicateElements, copyElements(store, [wheel.id]));
+    const [copyId] = edit(withoutSlices(duplicateElements), copyElements(store, [wheel.id]));
     expect(store.listOwnedBy('eventBlock', copyId)[0].children[0].id).not.toBe(action.id);
   });
 
   test('a reference to an element that was not copied is kept', () => {
     const { store, edit, cart, wheel, read } = createCartProject();
-    const [id] = edit(duplicateElements, copyElements(store, [wheel.id]));
+    const [id] = edit(withoutSlices(duplicateElements), copyElements(store, [wheel.id]));
     expect(read({ id }).behaviors[0].params.target).toBe(cart.id);
   });
 
   test('a child pastes into another scene at its world position, after the original is deleted', () => {
     const { store, edit, cart, wheel, read } = createCartProject();
     const clipboard = copyElements(store, [wheel.id]);
-    edit(removeElements, [cart.id]);
+    edit(withoutSlices(removeElements), [cart.id]);
     const scene = edit(addScene, 'Other');
-    const [id] = edit(pasteElements, clipboard, scene.id);
+    const [id] = edit(withoutSlices(pasteElements), clipboard, scene.id);
     expect(read({ id })).toMatchObject({
       containerId: scene.id,
       parentId: null,
@@ -208,7 +214,7 @@ describe('copying', () => {
   test('a copied part of an instance is an ordinary element with the blocks that it shared', () => {
     const { store, sceneId, edit, cart, wheel, read } = createCartProject();
     edit(makePrefab, cart.id);
-    const [id] = edit(pasteElements, copyElements(store, [wheel.id]), sceneId);
+    const [id] = edit(withoutSlices(pasteElements), copyElements(store, [wheel.id]), sceneId);
     expect([read({ id }).templateElementId, store.listOwnedBy('eventBlock', id).length]).toEqual([
       null,
       1,
@@ -263,9 +269,9 @@ describe('prefabs', () => {
   test('an instance cannot be pasted into its own prefab', () => {
     const { store, edit, cart } = createCartProject();
     const prefab = edit(makePrefab, cart.id);
-    expect(() => edit(pasteElements, copyElements(store, [cart.id]), prefab.id)).toThrow(
-      'editor.prefabCycle',
-    );
+    expect(() =>
+      edit(withoutSlices(pasteElements), copyElements(store, [cart.id]), prefab.id),
+    ).toThrow('editor.prefabCycle');
   });
 
   test('a part cannot leave its instance', () => {
@@ -279,33 +285,37 @@ describe('prefabs', () => {
   test('the root of a template cannot be deleted', () => {
     const { edit, cart, read } = createCartProject();
     edit(makePrefab, cart.id);
-    expect(() => edit(removeElements, [read(cart).templateElementId])).toThrow('editor.prefabRoot');
+    expect(() => edit(withoutSlices(removeElements), [read(cart).templateElementId])).toThrow(
+      'editor.prefabRoot',
+    );
   });
 });
 
 describe('scenes', () => {
   test('a duplicated scene refers to its own records', () => {
     const { store, sceneId, edit, expectSelfContainedCart } = createCartProject();
-    expectSelfContainedCart(listDescendants(store, edit(duplicateScene, sceneId).id)[0].id);
+    expectSelfContainedCart(
+      listDescendants(store, edit(withoutSlices(duplicateScene), sceneId).id)[0].id,
+    );
   });
 
   test('a duplicated scene follows its original', () => {
     const { store, sceneId, edit } = createCartProject();
     edit(addScene, 'Last');
-    edit(duplicateScene, sceneId);
+    edit(withoutSlices(duplicateScene), sceneId);
     expect(listScenes(store).map(({ name }) => name)).toEqual(['Main', 'Main 2', 'Last']);
   });
 
   test('deleting the main scene makes the next one main and leaves none of its records', () => {
     const { store, sceneId, edit } = createCartProject();
     const scene = edit(addScene, 'Other');
-    edit(removeScene, sceneId);
+    edit(withoutSlices(removeScene), sceneId);
     expect(store.listAllRecords()).toMatchObject([{ mainSceneId: scene.id }, scene]);
   });
 
   test('the last scene cannot be deleted', () => {
     const { sceneId, edit } = createCartProject();
-    expect(() => edit(removeScene, sceneId)).toThrow('editor.lastScene');
+    expect(() => edit(withoutSlices(removeScene), sceneId)).toThrow('editor.lastScene');
   });
 
   test('a name that differs from another scene only by case and spaces is refused', () => {

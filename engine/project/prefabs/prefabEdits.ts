@@ -1,4 +1,6 @@
 import { AppError } from '../../errors/AppError';
+import type { Steps } from '../../tasks/steps';
+import { runAllSteps } from '../../tasks/steps';
 import { listContainedRecords, listDependentRecords } from '../edits/dependentRecords';
 import { createUniqueName, parseName } from '../edits/recordNames';
 import { assignNewIds, remapIds } from '../edits/remapIds';
@@ -85,8 +87,14 @@ export function renamePrefab(transaction: Transaction, prefabId: string, name: s
 
 /** Removes a prefab. Its instances are unpacked first, so that no scene loses an element. */
 export function removePrefab(transaction: Transaction, prefabId: string): void {
+  runAllSteps(removePrefabInSteps(transaction, prefabId));
+}
+
+/** Like `removePrefab`, with one step for each instance. */
+export function* removePrefabInSteps(transaction: Transaction, prefabId: string): Steps {
   for (const instance of transaction.listInstancesOf(getTemplateRoot(transaction, prefabId).id)) {
     unpackInstance(transaction, instance.id);
+    yield;
   }
   for (const { id } of listContainedRecords(transaction, prefabId)) transaction.removeRecord(id);
   transaction.removeRecord(prefabId);

@@ -1,4 +1,5 @@
 import { removeElement, updateElement } from '../edits/elementEdits';
+import { moveElements } from '../edits/hierarchyEdits';
 import { listDescendants } from '../elementTree';
 import { createId } from '../primitives';
 import { createTestProject } from '../testing/createTestProject';
@@ -74,4 +75,30 @@ test('an edit of a nested prefab reaches instances of the outer prefab', () => {
   instantiate(inner.containerId, { containerId: template.containerId, parentId: template.id });
   update(inner.id, { name: 'Gem' });
   expect(listDescendants(store, id).map(({ name }) => name)).toEqual(['Gem']);
+});
+
+test('a child that is reparented in the template is reparented within each instance', () => {
+  const { store, history, sceneId, template, id, add, instantiate } = createInstance();
+  const { containerId } = template;
+  const [arm, sword] = ['Arm', 'Sword'].map((name) =>
+    add({ name, containerId, parentId: template.id }),
+  );
+  const rootIds = [id, instantiate(containerId, { containerId: sceneId }).id];
+  history.applyEdit((transaction) =>
+    moveElements(transaction, [sword.id], { parentId: arm.id, nextSiblingId: null }),
+  );
+  const listNamesInArm = (rootId) =>
+    listDescendants(store, store.listChildIds(rootId)[0]).map(({ name }) => name);
+  expect(rootIds.map(listNamesInArm)).toEqual([['Sword'], ['Sword']]);
+});
+
+test('rotating the template root rotates an instance where it is', () => {
+  const { template, id, update, getInstance } = createInstance();
+  const [pos, rot] = [
+    { x: 4, y: 0, z: 0 },
+    { x: 0, y: 0, z: 90 },
+  ];
+  update(id, { transform: { pos } });
+  update(template.id, { transform: { rot } });
+  expect(getInstance().transform).toMatchObject({ pos, rot });
 });

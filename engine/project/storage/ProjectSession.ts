@@ -55,6 +55,7 @@ export class ProjectSession {
 
   /** Formats all changes in slices, and writes them. Rejects with `project.saveFailed`, and keeps them for a retry. */
   async save(): Promise<void> {
+    if (this.history.hasPendingEdit) await this.history.waitForPendingEdit();
     await runInSlices(this.writer.prepareChanges());
     await this.saveImmediately();
   }
@@ -66,6 +67,8 @@ export class ProjectSession {
   saveImmediately(): Promise<void> {
     clearTimeout(this.autosaveTimer);
     return this.enqueueTask(async () => {
+      // No file may hold a part of an edit.
+      this.history.finishPendingEdit();
       try {
         if (this.writer.hasChanges) await this.writer.writeChanges();
       } catch (error) {
@@ -145,8 +148,8 @@ export class ProjectSession {
   }
 
   private runAutosave(): void {
-    // The end of the gesture schedules the save again.
-    if (this.history.isGestureActive) return;
+    // The end of the gesture or edit schedules the save again.
+    if (this.history.isGestureActive || this.history.hasPendingEdit) return;
     // Touches are handled between slices. `saveState` reports a failure.
     if (!runSlice(this.writer.prepareChanges()).done)
       this.autosaveTimer = setTimeout(() => this.runAutosave(), 0);

@@ -1,4 +1,4 @@
-import type { Edit } from '@glowsmith/engine/project/ProjectReader';
+import type { Edit, SlicedEdit } from '@glowsmith/engine/project/ProjectReader';
 import { useCallback } from 'react';
 
 import { useProjectSession } from '~/contexts/ProjectContext';
@@ -15,6 +15,24 @@ export function useApplyEdit(): <Result>(edit: Edit<Result>) => Result | undefin
       } catch (error) {
         showError(error);
         return undefined;
+      }
+    },
+    [history, showError],
+  );
+}
+
+/** Like `useApplyEdit`, for an edit of many records. Its function resolves to whether the edit was applied. */
+export function useApplyEditInSlices(): (edit: SlicedEdit<unknown>) => Promise<boolean> {
+  const { history } = useProjectSession();
+  const { showError } = useToast();
+  return useCallback(
+    async (edit) => {
+      try {
+        await history.applyEditInSlices(edit);
+        return true;
+      } catch (error) {
+        showError(error);
+        return false;
       }
     },
     [history, showError],

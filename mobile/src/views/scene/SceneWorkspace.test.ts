@@ -1,8 +1,9 @@
 import { createSceneRecord } from '@glowsmith/engine/project/createProject';
 import { addElement } from '@glowsmith/engine/project/edits/elementEdits';
+import { removeScene } from '@glowsmith/engine/project/edits/sceneEdits';
 import { SceneIndex } from '@glowsmith/engine/editor/scene/SceneIndex';
 import { openTestSession } from '@glowsmith/engine/project/testing/openTestSession';
-import { yieldToEventLoop } from '@glowsmith/engine/tasks/steps';
+import { runAllSteps, yieldToEventLoop } from '@glowsmith/engine/tasks/steps';
 
 import { createEditorStore } from '~/state/editorState';
 
@@ -24,7 +25,7 @@ async function openWorkspace() {
     { textRasterizer: {} },
     new SceneIndex(session.store, sceneId),
   );
-  return { ...editorStore.getState(), workspace, element, otherSceneId: otherScene.id };
+  return { ...editorStore.getState(), session, workspace, element, otherSceneId: otherScene.id };
 }
 
 test('the canvas shows another scene once its index has loaded', async () => {
@@ -48,4 +49,27 @@ test('an element of the previous scene that is selected meanwhile is deselected'
   selectElements([element.id]);
   await yieldToEventLoop();
   expect(workspace.editor.selection.getIds()).toEqual([]);
+});
+
+describe('when the open scene is deleted', () => {
+  async function deleteOpenScene() {
+    const fixture = await openWorkspace();
+    const { session, openContainer, pruneRemovedRecords, otherSceneId } = fixture;
+    openContainer(otherSceneId);
+    await yieldToEventLoop();
+    session.store.runEdit((transaction) => runAllSteps(removeScene(transaction, otherSceneId)));
+    pruneRemovedRecords();
+    return { ...fixture, firstEditor: fixture.workspace.editor };
+  }
+
+  test('the canvas leaves it without building the next index', async () => {
+    const { firstEditor, sceneId } = await deleteOpenScene();
+    expect([firstEditor.containerId, firstEditor.index.listAllIds()]).toEqual([sceneId, []]);
+  });
+
+  test('the canvas shows the next scene once its index has loaded', async () => {
+    const { workspace, element } = await deleteOpenScene();
+    await yieldToEventLoop();
+    expect(workspace.editor.index.listAllIds()).toEqual([element.id]);
+  });
 });

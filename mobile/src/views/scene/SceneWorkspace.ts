@@ -6,12 +6,12 @@ import {
 } from '@glowsmith/engine/editor/commands/viewCommands';
 import { getRectangleCenter } from '@glowsmith/engine/editor/geometry/screenPoints';
 import { loadSceneIndex } from '@glowsmith/engine/editor/scene/loadSceneIndex';
-import type { SceneIndex } from '@glowsmith/engine/editor/scene/SceneIndex';
+import { SceneIndex } from '@glowsmith/engine/editor/scene/SceneIndex';
 import { SceneEditor } from '@glowsmith/engine/editor/SceneEditor';
 import { createDefaultCamera } from '@glowsmith/engine/editor/viewport/cameraMoves';
 import type { ViewportCamera, ViewportSize } from '@glowsmith/engine/editor/viewport/Projection';
 import type { ElementClipboard } from '@glowsmith/engine/project/edits/clipboardEdits';
-import { use } from 'react';
+import { use, useEffect, useState } from 'react';
 import type { StoreApi } from 'zustand';
 import { createStore, useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
@@ -46,6 +46,7 @@ export class SceneWorkspace {
   private readonly editorState: StoreApi<EditorState>;
   private readonly camerasByContainerId = new Map<string, ViewportCamera>();
   private needsOpeningCamera = true;
+  private isIndexLoaded = true;
 
   constructor(
     private readonly project: OpenProject,
@@ -113,24 +114,26 @@ export class SceneWorkspace {
     });
   }
 
-  /** The previous scene or prefab stays on the canvas while the index loads, unless it was deleted. */
+  /** While the index loads, the canvas shows the previous scene or prefab, or nothing if that was deleted. */
   private async switchContainer(containerId: string): Promise<void> {
     const { store, containerId: previousId } = this.editor;
-    if (containerId === previousId) return;
+    if (this.isShowing(containerId)) return;
+    const { measureLine } = this.textures.textRasterizer;
     if (!store.findRecord('scene', previousId) && !store.findRecord('prefab', previousId))
-      return this.replaceEditor();
-    const index = await loadSceneIndex(
-      store,
-      containerId,
-      this.textures.textRasterizer.measureLine,
-    );
+      this.replaceEditor(SceneIndex.createEmpty(store, containerId, measureLine), false);
+    const index = await loadSceneIndex(store, containerId, measureLine);
     const isRequested = this.project.editorStore.getState().containerId === containerId;
-    if (isRequested && this.editor.containerId !== containerId) this.replaceEditor(index);
+    if (isRequested && !this.isShowing(containerId)) this.replaceEditor(index, true);
   }
 
-  private replaceEditor(index?: SceneIndex): void {
+  private isShowing(containerId: string): boolean {
+    return this.isIndexLoaded && this.editor.containerId === containerId;
+  }
+
+  private replaceEditor(index: SceneIndex, isIndexLoaded: boolean): void {
     if (!this.needsOpeningCamera)
       this.camerasByContainerId.set(this.editor.containerId, this.editorState.getState().camera);
+    this.isIndexLoaded = isIndexLoaded;
     this.editor.dispose();
     const editor = this.createEditor(index);
     const camera = this.camerasByContainerId.get(editor.containerId);
@@ -150,13 +153,17 @@ export class SceneWorkspace {
     this.applyOpeningCamera();
   }
 
-  /** Framing needs the viewport's size, which a layout pass gives. */
+  /** Framing needs the viewport's size, which a layout pass gives, and the loaded index. */
   private applyOpeningCamera(): void {
-    if (!this.needsOpeningCamera || this.editorState.getState().viewportSize.width === 0) return;
+    const hasViewport = this.editorState.getState().viewportSize.width > 0;
+    if (!this.needsOpeningCamera || !hasViewport || !this.isIndexLoaded) return;
     this.needsOpeningCamera = false;
     this.editorState.setState({ camera: getOpeningCamera(this.editor) });
   }
 }
+
+const workspacesByProject = new WeakMap<OpenProject, Promise<SceneWorkspace>>();
+const loadedWorkspaces = new WeakMap<OpenProject, SceneWorkspace>();
 
 async function createWorkspace(project: OpenProject): Promise<SceneWorkspace> {
   const textures = await loadProjectTextures(project.session);
@@ -165,10 +172,10 @@ async function createWorkspace(project: OpenProject): Promise<SceneWorkspace> {
     project.editorStore.getState().containerId,
     textures.textRasterizer.measureLine,
   );
-  return new SceneWorkspace(project, textures, index);
+  const workspace = new SceneWorkspace(project, textures, index);
+  loadedWorkspaces.set(project, workspace);
+  return workspace;
 }
-
-const workspacesByProject = new WeakMap<OpenProject, Promise<SceneWorkspace>>();
 
 /** Creates the project's workspace on first use, once the game fonts, which size text elements, have loaded. */
 export function loadSceneWorkspace(project: OpenProject): Promise<SceneWorkspace> {
@@ -177,9 +184,21 @@ export function loadSceneWorkspace(project: OpenProject): Promise<SceneWorkspace
   return workspace;
 }
 
-/** Suspends until the workspace has loaded. */
+/** Starts to load the workspace, and returns whether that has succeeded or failed. */
+export function useIsWorkspaceSettled(): boolean {
+  const project = useCurrentProject();
+  const [isSettled, setIsSettled] = useState(loadedWorkspaces.has(project));
+  useEffect(() => {
+    const markSettled = (): void => setIsSettled(true);
+    loadSceneWorkspace(project).then(markSettled, markSettled);
+  }, [project]);
+  return isSettled;
+}
+
+/** Suspends until the workspace has loaded, and throws if it failed to. */
 export function useSceneWorkspace(): SceneWorkspace {
-  return use(loadSceneWorkspace(useCurrentProject()));
+  const project = useCurrentProject();
+  return loadedWorkspaces.get(project) ?? use(loadSceneWorkspace(project));
 }
 
 export function useWorkspaceState<Selection>(

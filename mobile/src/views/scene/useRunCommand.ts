@@ -8,9 +8,9 @@ import { useSceneWorkspace } from './SceneWorkspace';
 export function useRunCommand(): (command: (editor: SceneEditor) => unknown) => void {
   const workspace = useSceneWorkspace();
   const { showError } = useToast();
-  return (command) => {
+  return async (command) => {
     try {
-      command(workspace.editor);
+      await command(workspace.editor);
     } catch (error) {
       showError(error);
     }

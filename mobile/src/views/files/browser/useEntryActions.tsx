@@ -11,7 +11,7 @@ import { useDialogs } from '~/contexts/DialogContext';
 import { useEditorStore } from '~/contexts/EditorStateContext';
 import { useProjectSession } from '~/contexts/ProjectContext';
 import { useToast } from '~/contexts/ToastContext';
-import { useApplyEdit } from '~/hooks/useApplyEdit';
+import { useApplyEdit, useApplyEditInSlices } from '~/hooks/useApplyEdit';
 import { useTranslator } from '~/hooks/useTranslator';
 import { commonMessages } from '~/locales/common';
 import { filesMessages } from '~/locales/files';
@@ -40,6 +40,7 @@ export function useEntryActions(): EntryActions {
   const { store, history } = useProjectSession();
   const editorStore = useEditorStore();
   const applyEdit = useApplyEdit();
+  const applyEditInSlices = useApplyEditInSlices();
   const { showActionMenu, showDialog, promptText } = useDialogs();
   const { showToast } = useToast();
   const { openDirectory } = useFileBrowserState();
@@ -91,7 +92,7 @@ export function useEntryActions(): EntryActions {
     )
       return;
     const previousRevision = store.revision;
-    applyEdit((transaction) => remove(transaction, entry.key));
+    if (!(await applyEditInSlices((transaction) => remove(transaction, entry.key)))) return;
     const { revision } = store;
     if (revision === previousRevision) return;
     onDelete?.();

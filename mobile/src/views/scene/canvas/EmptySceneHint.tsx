@@ -12,7 +12,7 @@ export function EmptySceneHint({ coveredHeight }: { coveredHeight: number }): Re
   const translate = useTranslator(sceneMessages);
   const showAddSheet = useAddSheet();
   const { containerId, dimension } = useSceneEditor();
-  if (useProjectSelector((reader) => reader.listChildIds(containerId).length > 0)) return null;
+  if (useProjectSelector((reader) => reader.hasChildren(containerId))) return null;
   return (
     <CanvasHint
       coveredHeight={coveredHeight}

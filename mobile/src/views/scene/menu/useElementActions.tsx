@@ -72,13 +72,14 @@ function useTreeActions(elements: readonly ElementRecord[]): ActionCandidates {
   const runCommand = useRunCommand();
   const { store } = useSceneEditor();
   if (elements.some((element) => isTemplateRoot(store, element))) return [];
-  const [{ id, kind, parentId, containerId }] = elements;
-  const siblingIds = elements.length === 1 ? store.listChildIds(parentId ?? containerId) : [id];
+  const [{ id, kind }] = elements;
+  const canMove = (direction: -1 | 1): boolean =>
+    elements.length === 1 && store.findSibling(id, direction) !== undefined;
   const isGroup = elements.every(
     (element) =>
       element.kind === 'empty' &&
       element.templateElementId === null &&
-      store.listChildIds(element.id).length > 0,
+      store.hasChildren(element.id),
   );
   return [
     kind !== 'ui' && {
@@ -99,12 +100,12 @@ function useTreeActions(elements: readonly ElementRecord[]): ActionCandidates {
           <ParentPickerSheet elementIds={elements.map((element) => element.id)} onClose={close} />
         )),
     },
-    siblingIds[0] !== id && {
+    canMove(-1) && {
       label: translate('moveUp'),
       icon: 'arrow-up',
       onPress: () => applyEdit((transaction) => moveAmongSiblings(transaction, id, -1)),
     },
-    siblingIds.at(-1) !== id && {
+    canMove(1) && {
       label: translate('moveDown'),
       icon: 'arrow-down',
       onPress: () => applyEdit((transaction) => moveAmongSiblings(transaction, id, 1)),

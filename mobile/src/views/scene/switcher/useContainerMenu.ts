@@ -4,14 +4,15 @@ import {
   renameScene,
   setMainScene,
 } from '@glowsmith/engine/project/edits/sceneEdits';
-import { removePrefab, renamePrefab } from '@glowsmith/engine/project/prefabs/prefabEdits';
+import { removePrefabInSteps, renamePrefab } from '@glowsmith/engine/project/prefabs/prefabEdits';
 import type { Transaction } from '@glowsmith/engine/project/ProjectReader';
 import type { PrefabRecord, SceneRecord } from '@glowsmith/engine/project/records/scene';
+import type { Steps } from '@glowsmith/engine/tasks/steps';
 
 import type { MenuAction } from '~/components/overlays/ActionMenu';
 import { useDialogs } from '~/contexts/DialogContext';
 import { useProjectSession } from '~/contexts/ProjectContext';
-import { useApplyEdit } from '~/hooks/useApplyEdit';
+import { useApplyEdit, useApplyEditInSlices } from '~/hooks/useApplyEdit';
 import { useTranslator } from '~/hooks/useTranslator';
 import { commonMessages } from '~/locales/common';
 import { sceneMessages } from '~/locales/scene';
@@ -25,6 +26,7 @@ export function useContainerMenu(): (container: Container) => void {
   const { promptText, confirm, showActionMenu } = useDialogs();
   const { store, history } = useProjectSession();
   const applyEdit = useApplyEdit();
+  const applyEditInSlices = useApplyEditInSlices();
 
   function createRenameAction(
     { id, name }: Container,
@@ -47,7 +49,7 @@ export function useContainerMenu(): (container: Container) => void {
   function createDeleteAction(
     { id, name }: Container,
     message: string,
-    remove: (transaction: Transaction, id: string) => void,
+    remove: (transaction: Transaction, id: string) => Steps,
   ): MenuAction {
     const label = translateCommon('delete');
     async function confirmRemoval(): Promise<void> {
@@ -59,7 +61,7 @@ export function useContainerMenu(): (container: Container) => void {
           isDestructive: true,
         })
       )
-        applyEdit((transaction) => remove(transaction, id));
+        await applyEditInSlices((transaction) => remove(transaction, id));
     }
     return { label, icon: 'trash', isDestructive: true, onPress: confirmRemoval };
   }
@@ -75,7 +77,7 @@ export function useContainerMenu(): (container: Container) => void {
       {
         label: translateCommon('duplicate'),
         icon: 'copy',
-        onPress: () => applyEdit((transaction) => duplicateScene(transaction, scene.id)),
+        onPress: () => applyEditInSlices((transaction) => duplicateScene(transaction, scene.id)),
       },
       {
         ...createDeleteAction(scene, translate('deleteSceneMessage'), removeScene),
@@ -91,7 +93,7 @@ export function useContainerMenu(): (container: Container) => void {
           ? listSceneActions(container)
           : [
               createRenameAction(container, renamePrefab),
-              createDeleteAction(container, translate('deletePrefabMessage'), removePrefab),
+              createDeleteAction(container, translate('deletePrefabMessage'), removePrefabInSteps),
             ],
     });
 }
