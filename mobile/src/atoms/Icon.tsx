@@ -1,26 +1,17 @@
-import iconNodes from 'lucide-static/icon-nodes.json';
-import type { ElementType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Ellipse, Line, Path, Polygon, Polyline, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import type { ColorName } from '~/theme/theme';
 import { useTheme } from '~/theme/ThemeContext';
 
 import { useIsRightToLeft } from './DirectionView';
+import type { IconName } from './iconPaths';
+import { getIconPathData } from './iconPaths';
 
-export type IconName = keyof typeof iconNodes;
-type IconNode = [tagName: string, attributes: Record<string, string>];
-
-const SHAPE_COMPONENTS: Record<string, ElementType> = {
-  circle: Circle,
-  ellipse: Ellipse,
-  line: Line,
-  path: Path,
-  polygon: Polygon,
-  polyline: Polyline,
-  rect: Rect,
-};
+export type { IconName } from './iconPaths';
+export { toIconName } from './iconPaths';
 
 const MIRRORED_ICON_NAMES = new Set<IconName>([
   'arrow-left',
@@ -33,11 +24,6 @@ const MIRRORED_ICON_NAMES = new Set<IconName>([
   'log-in',
   'log-out',
 ]);
-
-/** Narrows a name from a catalog declaration or a project file. An unknown name gives a square. */
-export function toIconName(name: string): IconName {
-  return Object.hasOwn(iconNodes, name) ? (name as IconName) : 'square-dashed';
-}
 
 interface IconProps {
   name: IconName;
@@ -65,7 +51,6 @@ export const Icon = memo(function Icon({
       width={size}
       height={size}
       viewBox="0 0 24 24"
-      color={stroke}
       stroke={stroke}
       fill={isFilled ? stroke : 'none'}
       strokeWidth={2}
@@ -73,10 +58,8 @@ export const Icon = memo(function Icon({
       strokeLinejoin="round"
       style={isMirrored ? styles.mirroredIcon : styles.icon}
     >
-      {(iconNodes[name] as unknown as IconNode[]).map(([tagName, attributes], index) => {
-        const Shape = SHAPE_COMPONENTS[tagName];
-        return <Shape key={index} {...attributes} />;
-      })}
+      {/* Each shape is a native view, so the outline is one path. */}
+      <Path d={getIconPathData(name)} />
     </Svg>
   );
 });

@@ -2,14 +2,25 @@ import { getPointTowards } from '@glowsmith/engine/editor/geometry/screenPoints'
 import type {
   HandleRole,
   LineRole,
+  OverlayIcon,
   OverlayShape,
 } from '@glowsmith/engine/editor/overlay/overlayShapes';
 import type { Vector2 } from '@glowsmith/engine/project/primitives';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
 
+import type { IconName } from '~/atoms/iconPaths';
+import { getIconPathData } from '~/atoms/iconPaths';
+
 import { withDisposal } from '../skia/skiaImages';
-import { getIconPathData } from './iconPaths';
+
+const ICON_NAMES: Record<OverlayIcon, IconName> = {
+  light: 'lightbulb',
+  sun: 'sun',
+  camera: 'video',
+  particles: 'sparkles',
+  empty: 'crosshair',
+};
 
 interface PathStyle {
   color: string;
@@ -135,7 +146,7 @@ function paintIcon(
   canvas.save();
   canvas.translate(center.x - 9, center.y - 9);
   canvas.scale(0.75, 0.75);
-  paintPath(canvas, getIconPathData(icon), [{ color, width: 2 }]);
+  paintPath(canvas, getIconPathData(ICON_NAMES[icon]), [{ color, width: 2 }]);
   canvas.restore();
 }
 
