@@ -39,7 +39,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
   const { hideConfirmation } = useToast();
   const hideEarlierToast = useEffectEvent(hideConfirmation);
   const hasDialog = openDialogs.length > 0;
-  // A toast floats above dialogs, where it could cover their buttons.
+  // A toast floats above sheets, where it could cover their rows.
   useEffect(() => {
     if (hasDialog) hideEarlierToast();
   }, [hasDialog]);

@@ -2,10 +2,11 @@ import { hasErrorCode } from '@glowsmith/engine/errors/AppError';
 import { OverlayProvider } from '@gluestack-ui/overlay';
 import { createToastHook, ToastProvider as ToastQueueProvider } from '@gluestack-ui/toast';
 import type { ReactElement, ReactNode } from 'react';
-import { useMemo, useRef } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { BannerProps } from '~/components/Banner';
+import { useHasCenteredModal } from '~/components/overlays/centeredModals';
 import { Toast } from '~/components/overlays/Toast';
 import { useErrorText } from '~/hooks/useErrorText';
 
@@ -45,35 +46,52 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
+function needsAttention({ action, tone }: ToastOptions): boolean {
+  return !!action || tone === 'error' || tone === 'warning';
+}
+
 function ToastsProvider({ children }: { children: ReactNode }): ReactElement {
-  const { show, close, closeAll } = useToastQueue();
+  const { show, close } = useToastQueue();
   const { haptics } = useServices();
   const getErrorText = useErrorText();
-  const isConfirmationRef = useRef(false);
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  // A toast floats above dialogs, whose buttons can reach the bottom of a low window.
+  const placement = useHasCenteredModal() ? 'top' : 'bottom';
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const id = show({
+      placement,
+      duration: null,
+      render: () => <Toast {...toast} placement={placement} onClose={() => setToast(null)} />,
+    });
+    return () => close(id);
+  }, [toast, placement, show, close]);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(
+      () => setToast(null),
+      needsAttention(toast) ? LONG_DURATION_MILLISECONDS : SHORT_DURATION_MILLISECONDS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
   const toasts = useMemo<Toasts>(() => {
     function showToast(options: ToastOptions): void {
-      const needsAttention =
-        !!options.action || options.tone === 'error' || options.tone === 'warning';
-      isConfirmationRef.current = !needsAttention;
-      closeAll();
-      show({
-        placement: 'bottom',
-        duration: needsAttention ? LONG_DURATION_MILLISECONDS : SHORT_DURATION_MILLISECONDS,
-        render: ({ id }) => <Toast {...options} onClose={() => close(id)} />,
-      });
+      setToast(options);
       if (options.tone === 'success' || options.tone === 'error') haptics.play(options.tone);
       AccessibilityInfo.announceForAccessibility(options.message);
     }
     return {
       showToast,
-      hideConfirmation() {
-        if (isConfirmationRef.current) closeAll();
-      },
+      hideConfirmation: () =>
+        setToast((current) => (current && needsAttention(current) ? current : null)),
       showError(error) {
         if (!hasErrorCode(error, 'cancelled'))
           showToast({ tone: 'error', message: getErrorText(error) });
       },
     };
-  }, [show, close, closeAll, getErrorText, haptics]);
+  }, [getErrorText, haptics]);
   return <ToastContext value={toasts}>{children}</ToastContext>;
 }

@@ -9,6 +9,8 @@ import { useModalBackButton } from '~/hooks/useBackButton';
 import { EXIT_ANIMATION, useEntryProgress } from '~/theme/motion';
 import { createThemedStyles } from '~/theme/ThemeContext';
 
+import { useCenteredModalRegistration } from './centeredModals';
+
 const SLIDE_DISTANCE = 160;
 
 interface ModalLayerProps {
@@ -25,6 +27,7 @@ interface ModalLayerProps {
 export function ModalLayer(props: ModalLayerProps): ReactElement {
   const styles = useStyles();
   useModalBackButton(props.onClose);
+  useCenteredModalRegistration(props.placement === 'center');
   // This runs before the portal's content mounts, so a field in it can still take the focus.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (

@@ -14,20 +14,26 @@ const MAX_TOAST_WIDTH = 480;
 /** Clears the tab bar and a screen's primary button. */
 const BOTTOM_OFFSET = 84;
 const COMPACT_BOTTOM_OFFSET = 68;
+const TOP_OFFSET = 8;
 
-export function Toast({
-  action,
-  onClose,
-  ...bannerProps
-}: BannerProps & { onClose(): void }): ReactElement {
+interface ToastProps extends BannerProps {
+  placement: 'top' | 'bottom';
+  onClose(): void;
+}
+
+export function Toast({ placement, action, onClose, ...bannerProps }: ToastProps): ReactElement {
   const styles = useStyles();
   const width = Math.min(useWindowDimensions().width - 24, MAX_TOAST_WIDTH);
-  const marginBottom =
-    useSafeAreaInsets().bottom + (useIsCompactHeight() ? COMPACT_BOTTOM_OFFSET : BOTTOM_OFFSET);
+  const insets = useSafeAreaInsets();
+  const bottomOffset = useIsCompactHeight() ? COMPACT_BOTTOM_OFFSET : BOTTOM_OFFSET;
+  const isAtTop = placement === 'top';
+  const margins = isAtTop
+    ? { marginTop: insets.top + TOP_OFFSET }
+    : { marginBottom: insets.bottom + bottomOffset };
   const progress = useEntryProgress();
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * 16 }],
+    transform: [{ translateY: (1 - progress.get()) * (isAtTop ? -16 : 16) }],
   }));
   const closingAction = action && {
     label: action.label,
@@ -38,7 +44,7 @@ export function Toast({
   };
   return (
     <Animated.View
-      style={[styles.toast, !action && styles.passThrough, { width, marginBottom }, entryStyle]}
+      style={[styles.toast, !action && styles.passThrough, { width }, margins, entryStyle]}
     >
       <Banner {...bannerProps} action={closingAction} />
     </Animated.View>
