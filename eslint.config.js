@@ -99,6 +99,14 @@ export default defineConfig([
       'no-restricted-properties': ['error', ...PROPERTIES_THAT_HERMES_LACKS],
     },
   },
+  {
+    // `deferComponent` takes an inline `require`, which evaluates a module on first use.
+    files: [
+      'mobile/src/navigation/routes/*.ts',
+      'mobile/src/views/logic/{LogicTab,BlocksView}.tsx',
+    ],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   restrictImports('engine', [...NODE_MODULES, ...REACT_MODULES]),
   restrictImports('mobile', NODE_MODULES),
   restrictImports('pages', REACT_MODULES),

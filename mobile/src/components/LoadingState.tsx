@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '~/atoms/AppText';
 import { CircuitTraces } from '~/atoms/CircuitTraces';
 import { useTranslator } from '~/hooks/useTranslator';
 import { commonMessages } from '~/locales/common';
+import { useLoadingOpacity } from '~/theme/motion';
 import { useTheme } from '~/theme/ThemeContext';
 
 interface LoadingStateProps {
@@ -13,27 +15,28 @@ interface LoadingStateProps {
   isInline?: boolean;
 }
 
+/** Takes its space at once, and fades in only if the load lasts, so that a short one shows no flash. */
 export function LoadingState({ message, isInline }: LoadingStateProps): ReactElement {
   const translate = useTranslator(commonMessages);
   const { colors } = useTheme();
-  if (isInline)
-    return (
-      <ActivityIndicator
-        aria-label={translate('loading')}
-        color={colors.accent}
-        style={styles.state}
-      />
-    );
+  const opacity = useLoadingOpacity();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <View aria-busy style={styles.state}>
-      <View style={styles.illustration}>
-        <CircuitTraces pattern="radial" />
-        <ActivityIndicator size="large" color={colors.accent} />
-      </View>
-      <AppText color="mutedText" align="center">
-        {message ?? translate('loading')}
-      </AppText>
-    </View>
+    <Animated.View aria-busy style={[styles.state, fadeStyle]}>
+      {isInline ? (
+        <ActivityIndicator aria-label={translate('loading')} color={colors.accent} />
+      ) : (
+        <>
+          <View style={styles.illustration}>
+            <CircuitTraces pattern="radial" />
+            <ActivityIndicator size="large" color={colors.accent} />
+          </View>
+          <AppText color="mutedText" align="center">
+            {message ?? translate('loading')}
+          </AppText>
+        </>
+      )}
+    </Animated.View>
   );
 }
 

@@ -5,7 +5,7 @@ export interface RouteProps<Params, Name extends keyof Params> {
   route: { params: Params[Name] };
 }
 
-/** One screen for each route of a feature. Every screen but Home is wrapped in `React.lazy`. */
+/** One screen for each route of a feature. Every screen but Home is wrapped in `deferComponent`. */
 export type RouteScreens<Params> = {
   [Name in keyof Params]: ComponentType<RouteProps<Params, Name>>;
 };

@@ -19,6 +19,7 @@ import { InterfaceTab } from '~/views/interface/InterfaceTab';
 import { LogicTab } from '~/views/logic/LogicTab';
 import { PlayerHost } from '~/views/play/PlayerHost';
 import { SceneTab } from '~/views/scene/SceneTab';
+import { WorkspaceGate } from '~/views/scene/WorkspaceGate';
 
 const TAB_COMPONENTS: Record<EditorTab, ComponentType> = {
   scene: SceneTab,
@@ -44,8 +45,9 @@ function EditorShell(): ReactElement {
   const isLandscape = useIsLandscape();
   const tab = useEditorState((state) => state.tab);
   const TabComponent = TAB_COMPONENTS[tab];
+  const hasCanvas = tab === 'scene' || tab === 'interface';
   // A canvas keeps its size under the keyboard, because resizing it recreates its surface.
-  const avoidsKeyboard = tab !== 'scene' && tab !== 'interface';
+  const avoidsKeyboard = !hasCanvas;
   const isTabBarHidden = useIsKeyboardVisible() && avoidsKeyboard && !isLandscape;
   const setLayoutMode = useEditorState((state) => state.setLayoutMode);
   useEditorLifecycle();
@@ -57,7 +59,13 @@ function EditorShell(): ReactElement {
       <SafeAreaView style={[styles.fill, isLandscape && styles.landscape]}>
         <View style={styles.tab}>
           <Suspense fallback={<LoadingState />}>
-            <TabComponent />
+            {hasCanvas ? (
+              <WorkspaceGate>
+                <TabComponent />
+              </WorkspaceGate>
+            ) : (
+              <TabComponent />
+            )}
           </Suspense>
           {!isTabBarHidden && <FirstRunGuide />}
         </View>

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-
+import { deferComponent } from '~/components/deferComponent';
 import { HomeScreen } from '~/screens/HomeScreen';
 
 import type { RouteScreens } from '../RouteScreens';
@@ -14,12 +13,20 @@ export type AppRouteParams = {
 
 export const appRoutes: RouteScreens<AppRouteParams> = {
   Home: HomeScreen,
-  NewProject: lazy(async () => ({
-    default: (await import('~/screens/NewProjectScreen')).NewProjectScreen,
-  })),
-  Editor: lazy(async () => ({ default: (await import('~/screens/EditorScreen')).EditorScreen })),
-  Settings: lazy(async () => ({
-    default: (await import('~/screens/SettingsScreen')).SettingsScreen,
-  })),
-  Credits: lazy(async () => ({ default: (await import('~/screens/CreditsScreen')).CreditsScreen })),
+  NewProject: deferComponent(
+    (): typeof import('~/screens/NewProjectScreen') => require('~/screens/NewProjectScreen'),
+    'NewProjectScreen',
+  ),
+  Editor: deferComponent(
+    (): typeof import('~/screens/EditorScreen') => require('~/screens/EditorScreen'),
+    'EditorScreen',
+  ),
+  Settings: deferComponent(
+    (): typeof import('~/screens/SettingsScreen') => require('~/screens/SettingsScreen'),
+    'SettingsScreen',
+  ),
+  Credits: deferComponent(
+    (): typeof import('~/screens/CreditsScreen') => require('~/screens/CreditsScreen'),
+    'CreditsScreen',
+  ),
 };

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-
+import { deferComponent } from '~/components/deferComponent';
 import type { AiProvider } from '~/services/assistant/providerStorage';
 
 import type { RouteScreens } from '../RouteScreens';
@@ -11,10 +10,12 @@ export type AssistantRouteParams = {
 };
 
 export const assistantRoutes: RouteScreens<AssistantRouteParams> = {
-  Assistant: lazy(async () => ({
-    default: (await import('~/screens/AssistantScreen')).AssistantScreen,
-  })),
-  Provider: lazy(async () => ({
-    default: (await import('~/screens/ProviderScreen')).ProviderScreen,
-  })),
+  Assistant: deferComponent(
+    (): typeof import('~/screens/AssistantScreen') => require('~/screens/AssistantScreen'),
+    'AssistantScreen',
+  ),
+  Provider: deferComponent(
+    (): typeof import('~/screens/ProviderScreen') => require('~/screens/ProviderScreen'),
+    'ProviderScreen',
+  ),
 };

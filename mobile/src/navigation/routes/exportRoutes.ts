@@ -1,6 +1,6 @@
 import type { ExportFormat } from '@glowsmith/engine/export/exportFormats';
-import { lazy } from 'react';
 
+import { deferComponent } from '~/components/deferComponent';
 import type { RouteScreens } from '~/navigation/RouteScreens';
 
 export type ExportRouteParams = {
@@ -10,9 +10,16 @@ export type ExportRouteParams = {
 };
 
 export const exportRoutes: RouteScreens<ExportRouteParams> = {
-  Git: lazy(async () => ({ default: (await import('~/screens/GitScreen')).GitScreen })),
-  Export: lazy(async () => ({ default: (await import('~/screens/ExportScreen')).ExportScreen })),
-  AndroidExport: lazy(async () => ({
-    default: (await import('~/screens/AndroidExportScreen')).AndroidExportScreen,
-  })),
+  Git: deferComponent(
+    (): typeof import('~/screens/GitScreen') => require('~/screens/GitScreen'),
+    'GitScreen',
+  ),
+  Export: deferComponent(
+    (): typeof import('~/screens/ExportScreen') => require('~/screens/ExportScreen'),
+    'ExportScreen',
+  ),
+  AndroidExport: deferComponent(
+    (): typeof import('~/screens/AndroidExportScreen') => require('~/screens/AndroidExportScreen'),
+    'AndroidExportScreen',
+  ),
 };

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { deferComponent } from '~/components/deferComponent';
 
 import type { RouteScreens } from '../RouteScreens';
 
@@ -9,10 +9,14 @@ export type FilesRouteParams = {
 };
 
 export const filesRoutes: RouteScreens<FilesRouteParams> = {
-  Asset: lazy(async () => ({
-    default: (await import('~/views/files/details/AssetScreen')).AssetScreen,
-  })),
-  SheetSlicer: lazy(async () => ({
-    default: (await import('~/views/files/sheets/SheetSlicerScreen')).SheetSlicerScreen,
-  })),
+  Asset: deferComponent(
+    (): typeof import('~/views/files/details/AssetScreen') =>
+      require('~/views/files/details/AssetScreen'),
+    'AssetScreen',
+  ),
+  SheetSlicer: deferComponent(
+    (): typeof import('~/views/files/sheets/SheetSlicerScreen') =>
+      require('~/views/files/sheets/SheetSlicerScreen'),
+    'SheetSlicerScreen',
+  ),
 };

@@ -1,11 +1,12 @@
-import { lazy } from 'react';
+import { deferComponent } from '~/components/deferComponent';
 
 import type { RouteScreens } from '../RouteScreens';
 
 export type InterfaceRouteParams = { ButtonMaker: { prefabId: string } | undefined };
 
 export const interfaceRoutes: RouteScreens<InterfaceRouteParams> = {
-  ButtonMaker: lazy(async () => ({
-    default: (await import('~/screens/ButtonMakerScreen')).ButtonMakerScreen,
-  })),
+  ButtonMaker: deferComponent(
+    (): typeof import('~/screens/ButtonMakerScreen') => require('~/screens/ButtonMakerScreen'),
+    'ButtonMakerScreen',
+  ),
 };

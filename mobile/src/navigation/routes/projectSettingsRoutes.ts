@@ -1,11 +1,13 @@
-import { lazy } from 'react';
+import { deferComponent } from '~/components/deferComponent';
 
 import type { RouteScreens } from '../RouteScreens';
 
 export type ProjectSettingsRouteParams = { ProjectSettings: undefined };
 
 export const projectSettingsRoutes: RouteScreens<ProjectSettingsRouteParams> = {
-  ProjectSettings: lazy(async () => ({
-    default: (await import('~/screens/ProjectSettingsScreen')).ProjectSettingsScreen,
-  })),
+  ProjectSettings: deferComponent(
+    (): typeof import('~/screens/ProjectSettingsScreen') =>
+      require('~/screens/ProjectSettingsScreen'),
+    'ProjectSettingsScreen',
+  ),
 };

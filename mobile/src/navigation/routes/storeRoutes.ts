@@ -1,5 +1,6 @@
 import type { Listing } from '@glowsmith/engine/store/responses';
-import { lazy } from 'react';
+
+import { deferComponent } from '~/components/deferComponent';
 
 import type { RouteScreens } from '../RouteScreens';
 
@@ -13,11 +14,24 @@ export type StoreRouteParams = {
 };
 
 export const storeRoutes: RouteScreens<StoreRouteParams> = {
-  Store: lazy(async () => ({ default: (await import('~/screens/StoreScreen')).StoreScreen })),
-  Listing: lazy(async () => ({ default: (await import('~/screens/ListingScreen')).ListingScreen })),
-  EditListing: lazy(async () => ({
-    default: (await import('~/screens/EditListingScreen')).EditListingScreen,
-  })),
-  Publish: lazy(async () => ({ default: (await import('~/screens/PublishScreen')).PublishScreen })),
-  SignIn: lazy(async () => ({ default: (await import('~/screens/SignInScreen')).SignInScreen })),
+  Store: deferComponent(
+    (): typeof import('~/screens/StoreScreen') => require('~/screens/StoreScreen'),
+    'StoreScreen',
+  ),
+  Listing: deferComponent(
+    (): typeof import('~/screens/ListingScreen') => require('~/screens/ListingScreen'),
+    'ListingScreen',
+  ),
+  EditListing: deferComponent(
+    (): typeof import('~/screens/EditListingScreen') => require('~/screens/EditListingScreen'),
+    'EditListingScreen',
+  ),
+  Publish: deferComponent(
+    (): typeof import('~/screens/PublishScreen') => require('~/screens/PublishScreen'),
+    'PublishScreen',
+  ),
+  SignIn: deferComponent(
+    (): typeof import('~/screens/SignInScreen') => require('~/screens/SignInScreen'),
+    'SignInScreen',
+  ),
 };

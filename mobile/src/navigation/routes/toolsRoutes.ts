@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { deferComponent } from '~/components/deferComponent';
 
 import type { RouteScreens } from '../RouteScreens';
 
@@ -11,16 +11,24 @@ export type ToolsRouteParams = Record<
 >;
 
 export const toolsRoutes: RouteScreens<ToolsRouteParams> = {
-  ModelMaker: lazy(async () => ({
-    default: (await import('~/views/tools/model/ModelMakerScreen')).ModelMakerScreen,
-  })),
-  SpriteEditor: lazy(async () => ({
-    default: (await import('~/views/tools/sprite/SpriteEditorScreen')).SpriteEditorScreen,
-  })),
-  SoundMaker: lazy(async () => ({
-    default: (await import('~/views/tools/sound/SoundMakerScreen')).SoundMakerScreen,
-  })),
-  FontMaker: lazy(async () => ({
-    default: (await import('~/views/tools/font/FontMakerScreen')).FontMakerScreen,
-  })),
+  ModelMaker: deferComponent(
+    (): typeof import('~/views/tools/model/ModelMakerScreen') =>
+      require('~/views/tools/model/ModelMakerScreen'),
+    'ModelMakerScreen',
+  ),
+  SpriteEditor: deferComponent(
+    (): typeof import('~/views/tools/sprite/SpriteEditorScreen') =>
+      require('~/views/tools/sprite/SpriteEditorScreen'),
+    'SpriteEditorScreen',
+  ),
+  SoundMaker: deferComponent(
+    (): typeof import('~/views/tools/sound/SoundMakerScreen') =>
+      require('~/views/tools/sound/SoundMakerScreen'),
+    'SoundMakerScreen',
+  ),
+  FontMaker: deferComponent(
+    (): typeof import('~/views/tools/font/FontMakerScreen') =>
+      require('~/views/tools/font/FontMakerScreen'),
+    'FontMakerScreen',
+  ),
 };

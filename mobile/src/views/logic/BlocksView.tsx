@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { lazy, Suspense } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '~/atoms/SegmentedControl';
-import { LoadingState } from '~/components/LoadingState';
+import { deferComponent } from '~/components/deferComponent';
 import { useProjectSelector } from '~/hooks/useProjectSelector';
 import { useTranslator } from '~/hooks/useTranslator';
 import { blockEditorMessages } from '~/locales/blocks';
@@ -19,31 +19,19 @@ import { LogicLayout } from './LogicLayout';
 import { useBlockOwner } from './useBlockOwner';
 import { useLogicSwitcher } from './useLogicSwitcher';
 
-const SourceView = lazy(async () => ({
-  default: (await import('~/views/blocks/source/SourceView')).SourceView,
-}));
+const SourceView = deferComponent(
+  (): typeof import('~/views/blocks/source/SourceView') =>
+    require('~/views/blocks/source/SourceView'),
+  'SourceView',
+);
 
-/** The blocks of one owner, the same blocks as code, and the variables that they can use. */
-export function BlocksView(): ReactElement {
+const LogicSegments = memo(function LogicSegments(): ReactElement {
   const translate = useTranslator(logicMessages);
-  const translateBlocks = useTranslator(blockEditorMessages);
   const translateOption = useTranslator(projectOptionMessages);
   const logicStore = useLogicStore();
   const segment = useLogicState((state) => state.segment);
-  const owner = useBlockOwner();
-  const openSwitcher = useLogicSwitcher();
   const language = useSourceLanguage();
-  const subtitle = useProjectSelector((reader) => {
-    if (owner.recordType === 'customBlock') return translateBlocks('customBlock');
-    const container =
-      owner.recordType === 'element'
-        ? (reader.findRecord('scene', owner.containerId) ??
-          reader.findRecord('prefab', owner.containerId))
-        : undefined;
-    return `${container?.name ?? translate('scene')} · ${translate('eventCount', { count: reader.listOwnedBy('eventBlock', owner.id).length })}`;
-  });
-
-  const segments = (
+  return (
     <SegmentedControl
       accessibilityLabel={translate('view')}
       options={[
@@ -55,6 +43,27 @@ export function BlocksView(): ReactElement {
       onChange={(value) => logicStore.setState({ segment: value })}
     />
   );
+});
+
+/** The blocks of one owner, the same blocks as code, and the variables that they can use. */
+export function BlocksView(): ReactElement {
+  const translate = useTranslator(logicMessages);
+  const translateBlocks = useTranslator(blockEditorMessages);
+  const logicStore = useLogicStore();
+  const segment = useLogicState((state) => state.segment);
+  const owner = useBlockOwner();
+  const openSwitcher = useLogicSwitcher();
+  const subtitle = useProjectSelector((reader) => {
+    if (owner.recordType === 'customBlock') return translateBlocks('customBlock');
+    const container =
+      owner.recordType === 'element'
+        ? (reader.findRecord('scene', owner.containerId) ??
+          reader.findRecord('prefab', owner.containerId))
+        : undefined;
+    return `${container?.name ?? translate('scene')} · ${translate('eventCount', { count: reader.listOwnedBy('eventBlock', owner.id).length })}`;
+  });
+
+  const segments = <LogicSegments />;
   return (
     <View style={styles.fill}>
       <EditorTopBar
@@ -67,15 +76,13 @@ export function BlocksView(): ReactElement {
             : undefined
         }
       />
-      <Suspense fallback={<LoadingState />}>
-        {segment === 'blocks' && <BlockEditor key={owner.id} owner={owner} segments={segments} />}
-        {segment === 'source' && <SourceView owner={owner} segments={segments} />}
-        {segment === 'variables' && (
-          <LogicLayout segments={segments}>
-            <VariablesPanel elementId={owner.recordType === 'element' ? owner.id : null} />
-          </LogicLayout>
-        )}
-      </Suspense>
+      {segment === 'blocks' && <BlockEditor key={owner.id} owner={owner} segments={segments} />}
+      {segment === 'source' && <SourceView owner={owner} segments={segments} />}
+      {segment === 'variables' && (
+        <LogicLayout segments={segments}>
+          <VariablesPanel elementId={owner.recordType === 'element' ? owner.id : null} />
+        </LogicLayout>
+      )}
     </View>
   );
 }

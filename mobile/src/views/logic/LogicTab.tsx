@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react';
-import { lazy } from 'react';
+
+import { deferComponent } from '~/components/deferComponent';
 
 import { useLogicState } from './logicState';
 import { useLogicNavigation } from './useLogicNavigation';
 
-const BlocksView = lazy(async () => ({ default: (await import('./BlocksView')).BlocksView }));
-const CodeView = lazy(async () => ({ default: (await import('~/views/code/CodeView')).CodeView }));
+const BlocksView = deferComponent(
+  (): typeof import('./BlocksView') => require('./BlocksView'),
+  'BlocksView',
+);
+const CodeView = deferComponent(
+  (): typeof import('~/views/code/CodeView') => require('~/views/code/CodeView'),
+  'CodeView',
+);
 
 export function LogicTab(): ReactElement {
   useLogicNavigation();
