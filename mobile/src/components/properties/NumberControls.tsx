@@ -2,17 +2,20 @@ import type { NumberLimits, NumberRange } from '@glowsmith/engine/catalog/proper
 import { findNumberError } from '@glowsmith/engine/catalog/propertySchemas';
 import { unitMessages } from '@glowsmith/engine/locales/catalog/units';
 import type { Dimension, Vector3 } from '@glowsmith/engine/project/primitives';
+import isDeepEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DirectionView } from '~/atoms/DirectionView';
 import { Slider } from '~/atoms/Slider';
 import type { NumberFieldProps } from '~/components/numbers/NumberField';
 import { NumberField } from '~/components/numbers/NumberField';
+import { useStableCallback } from '~/hooks/useStableCallback';
 import { useTranslator } from '~/hooks/useTranslator';
 import { inspectorMessages } from '~/locales/inspector';
 
-import type { PropertyControlProps } from './propertyControl';
+import type { GestureCallbacks, PropertyControlProps, ValueUpdate } from './propertyControl';
 import { findCommonValue } from './propertyControl';
 
 type Axis = keyof Vector3;
@@ -96,6 +99,40 @@ export function listAxes(
   return unit === 'degrees' ? ['z'] : ['x', 'y'];
 }
 
+interface AxisFieldProps {
+  label: string;
+  axis: Axis;
+  /** Whether the vector shows no other axis. */
+  isSingle: boolean;
+  limits: NumberLimits;
+  values: readonly number[];
+  onChange(update: ValueUpdate<Vector3>): void;
+  gestureCallbacks?: GestureCallbacks;
+}
+
+/** Its props are compared by value, so a drag along another axis skips it. */
+const AxisField = memo(function AxisField({
+  label,
+  axis,
+  isSingle,
+  onChange,
+  gestureCallbacks,
+  ...fieldProps
+}: AxisFieldProps): ReactElement {
+  return (
+    <LimitedField
+      {...fieldProps}
+      {...gestureCallbacks}
+      label={isSingle ? label : `${label} ${axis.toUpperCase()}`}
+      prefix={isSingle ? undefined : axis.toUpperCase()}
+      prefixColor={AXIS_COLORS[axis]}
+      isUnitShown={isSingle}
+      onChange={(value) => onChange((vector) => ({ ...vector, [axis]: value }))}
+      style={styles.fill}
+    />
+  );
+}, isDeepEqual);
+
 export function VectorControl({
   label,
   declaration,
@@ -105,21 +142,19 @@ export function VectorControl({
   gestureCallbacks,
 }: PropertyControlProps<'vector2' | 'vector3', Vector3>): ReactElement {
   const axes = listAxes(declaration, dimension);
-  const isSingle = axes.length === 1;
+  const handleChange = useStableCallback(onChange);
   return (
     <DirectionView direction="ltr" style={styles.row}>
       {axes.map((axis) => (
-        <LimitedField
+        <AxisField
           key={axis}
-          {...gestureCallbacks}
-          label={isSingle ? label : `${label} ${axis.toUpperCase()}`}
-          prefix={isSingle ? undefined : axis.toUpperCase()}
-          prefixColor={AXIS_COLORS[axis]}
-          isUnitShown={isSingle}
+          label={label}
+          axis={axis}
+          isSingle={axes.length === 1}
           limits={declaration}
           values={values.map((vector) => vector[axis])}
-          onChange={(value) => onChange((vector) => ({ ...vector, [axis]: value }))}
-          style={styles.fill}
+          onChange={handleChange}
+          gestureCallbacks={gestureCallbacks}
         />
       ))}
     </DirectionView>

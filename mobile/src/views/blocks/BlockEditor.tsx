@@ -7,6 +7,7 @@ import { AppText } from '~/atoms/AppText';
 import { EmptyState } from '~/components/EmptyState';
 import { useDialogs } from '~/contexts/DialogContext';
 import { useProjectSession } from '~/contexts/ProjectContext';
+import { useStableCallback } from '~/hooks/useStableCallback';
 import { useTranslator } from '~/hooks/useTranslator';
 import { blockEditorMessages } from '~/locales/blocks';
 import { MAX_CONTENT_WIDTH } from '~/theme/theme';
@@ -53,6 +54,9 @@ export function BlockEditor({
     if (address) await fillEmptySlot(address);
   }
   const addEvent = () => openPalette(null, 'event');
+  const addAfterSelection = useStableCallback((start: PaletteStart) =>
+    openPalette(selectedRow ? getPositionAfterSelection(store, selectedRow.address) : null, start),
+  );
 
   const tools = (
     <>
@@ -64,15 +68,7 @@ export function BlockEditor({
           onOpenMenu={() => openMenu(selectedRow)}
         />
       )}
-      <PaletteBar
-        hasEvents={hasEvents}
-        onOpen={(start) =>
-          openPalette(
-            selectedRow ? getPositionAfterSelection(store, selectedRow.address) : null,
-            start,
-          )
-        }
-      />
+      <PaletteBar hasEvents={hasEvents} onOpen={addAfterSelection} />
     </>
   );
   const footer = (

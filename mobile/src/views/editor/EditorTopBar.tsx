@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useSyncExternalStore } from 'react';
+import { memo, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
@@ -29,6 +29,56 @@ interface EditorTopBarProps {
   onBack?(): void;
 }
 
+function SaveStatus(): ReactElement {
+  const styles = useStyles();
+  const translate = useTranslator(editorShellMessages);
+  const session = useProjectSession();
+  const saveState = useSyncExternalStore(session.subscribeToSaveState, () => session.saveState);
+  return (
+    <>
+      <AppText isDense variant="caption" color="mutedText">
+        ·
+      </AppText>
+      <AppText
+        isDense
+        variant="caption"
+        color={saveState === 'failed' ? 'error' : 'mutedText'}
+        numberOfLines={1}
+        style={styles.saveState}
+      >
+        {translate(saveState)}
+      </AppText>
+    </>
+  );
+}
+
+function HistoryButton({ action }: { action: 'undo' | 'redo' }): ReactElement {
+  const translate = useTranslator(commonMessages);
+  const { history } = useProjectSession();
+  const isEnabled = useSyncExternalStore(history.subscribe, () =>
+    action === 'undo' ? history.canUndo : history.canRedo,
+  );
+  return (
+    <IconButton
+      icon={`${action}-2`}
+      accessibilityLabel={translate(action)}
+      isDisabled={!isEnabled}
+      onPress={() => history[action]()}
+    />
+  );
+}
+
+const EditorActions = memo(function EditorActions(): ReactElement {
+  return (
+    <>
+      <HistoryButton action="undo" />
+      <HistoryButton action="redo" />
+      <AssistantButton />
+      <PlayButton />
+    </>
+  );
+});
+
 /** Each tab renders its own top bar, so that a side panel can reach the top of the screen. */
 export function EditorTopBar({
   title,
@@ -42,11 +92,11 @@ export function EditorTopBar({
   const navigation = useNavigation();
   const { showError } = useToast();
   const session = useProjectSession();
-  const { history } = session;
   const projectName = useProjectSelector((reader) => reader.getProject().name);
-  const saveState = useSyncExternalStore(session.subscribeToSaveState, () => session.saveState);
-  const canUndo = useSyncExternalStore(history.subscribe, () => history.canUndo);
-  const canRedo = useSyncExternalStore(history.subscribe, () => history.canRedo);
+  const hasSaveFailed = useSyncExternalStore(
+    session.subscribeToSaveState,
+    () => session.saveState === 'failed',
+  );
 
   const titles = (
     <>
@@ -72,22 +122,7 @@ export function EditorTopBar({
         >
           {subtitle ?? projectName}
         </AppText>
-        {subtitle === undefined && (
-          <>
-            <AppText isDense variant="caption" color="mutedText">
-              ·
-            </AppText>
-            <AppText
-              isDense
-              variant="caption"
-              color={saveState === 'failed' ? 'error' : 'mutedText'}
-              numberOfLines={1}
-              style={styles.saveState}
-            >
-              {translate(saveState)}
-            </AppText>
-          </>
-        )}
+        {subtitle === undefined && <SaveStatus />}
       </View>
     </>
   );
@@ -111,22 +146,9 @@ export function EditorTopBar({
         ) : (
           <View style={styles.titles}>{titles}</View>
         )}
-        <IconButton
-          icon="undo-2"
-          accessibilityLabel={translateCommon('undo')}
-          isDisabled={!canUndo}
-          onPress={() => history.undo()}
-        />
-        <IconButton
-          icon="redo-2"
-          accessibilityLabel={translateCommon('redo')}
-          isDisabled={!canRedo}
-          onPress={() => history.redo()}
-        />
-        <AssistantButton />
-        <PlayButton />
+        <EditorActions />
       </View>
-      {saveState === 'failed' && (
+      {hasSaveFailed && (
         <View style={styles.notice}>
           <Banner
             tone="error"

@@ -21,7 +21,7 @@ export function AnimationCard({ elementIds }: { elementIds: readonly string[] })
         propertySet={animationProperties}
         section={ANIMATION_SECTION}
       />
-      {elementIds.length === 1 && <KeyframeClips elementId={elementIds[0]} />}
+      {elementIds.length === 1 && <KeyframeClips key={elementIds[0]} elementId={elementIds[0]} />}
     </InspectorCard>
   );
 }

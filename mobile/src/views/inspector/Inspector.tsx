@@ -1,6 +1,6 @@
 import { transformProperties } from '@glowsmith/engine/catalog/elements/transform';
 import type { ReactElement } from 'react';
-import { memo } from 'react';
+import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -36,8 +36,14 @@ export const Inspector = memo(function Inspector(): ReactElement {
   const elementIds = useProjectSelector((store) =>
     selectedIds.filter((id) => store.findRecord('element', id)),
   );
+  const firstId = elementIds.at(0);
+  const scrollViewRef = useRef<ScrollView>(null);
+  // The cards stay mounted for the next element, so that only the rows that differ render.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [firstId]);
   return (
-    <ScrollView key={elementIds[0]} contentContainerStyle={styles.content}>
+    <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
       {elementIds.length > 0 ? (
         <SelectionSections elementIds={elementIds} />
       ) : (
@@ -49,6 +55,8 @@ export const Inspector = memo(function Inspector(): ReactElement {
 
 function SelectionSections({ elementIds }: { elementIds: readonly string[] }): ReactElement {
   const translateVariable = useTranslator(variableMessages);
+  // The cards that start below the sheet's edge mount in a later render, which a touch can interrupt.
+  const showsLowerCards = useDeferredValue(true, false);
   const singleId = elementIds.length === 1 ? elementIds[0] : null;
   const joints = useProjectSelector((store) => (singleId ? store.listJointsOf(singleId) : []));
   const behaviors = useProjectSelector((store) => store.findRecord('element', singleId)?.behaviors);
@@ -90,16 +98,24 @@ function SelectionSections({ elementIds }: { elementIds: readonly string[] }): R
         canAddAnimation={!hasAnimation}
         canAddJoint={!!singleId && hasBody}
       />
-      {hasBody && <BodyCard elementIds={elementIds} />}
-      {singleId &&
-        joints.map((joint) => <JointCard key={joint.id} joint={joint} elementId={singleId} />)}
-      {hasAnimation && <AnimationCard elementIds={elementIds} />}
-      {kind && kind !== 'empty' && kind !== 'ui' && (
-        <KindCard elementIds={elementIds} kind={kind} />
-      )}
-      <GeneralCard elementIds={elementIds} />
-      {singleId && (
-        <VariablesCard scope="element" ownerId={singleId} title={translateVariable('variables')} />
+      {showsLowerCards && (
+        <>
+          {hasBody && <BodyCard elementIds={elementIds} />}
+          {singleId &&
+            joints.map((joint) => <JointCard key={joint.id} joint={joint} elementId={singleId} />)}
+          {hasAnimation && <AnimationCard elementIds={elementIds} />}
+          {kind && kind !== 'empty' && kind !== 'ui' && (
+            <KindCard key={kind} elementIds={elementIds} kind={kind} />
+          )}
+          <GeneralCard elementIds={elementIds} />
+          {singleId && (
+            <VariablesCard
+              scope="element"
+              ownerId={singleId}
+              title={translateVariable('variables')}
+            />
+          )}
+        </>
       )}
     </>
   );

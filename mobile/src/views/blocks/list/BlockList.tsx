@@ -9,6 +9,7 @@ import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCompileProblems } from '~/hooks/useCompileProblems';
+import { useStableCallback } from '~/hooks/useStableCallback';
 import { useTranslator } from '~/hooks/useTranslator';
 import { blockEditorMessages } from '~/locales/blocks';
 
@@ -46,7 +47,9 @@ export function BlockList({
   onAdd,
   onDrop,
   onOpenMenu,
-  ...pressHandlers
+  onPress,
+  onSlotPress,
+  onExpand,
 }: BlockListProps): ReactElement {
   const translate = useTranslator(blockEditorMessages);
   const problems = useCompileProblems();
@@ -61,9 +64,11 @@ export function BlockList({
     dragStore,
   } = useBlockDrag({ rows, listRef, frameRef, onDrop, onRelease: onOpenMenu });
   const handlers: StatementHandlers = {
-    ...pressHandlers,
-    onHold: holdItem,
-    onRelease: releaseItem,
+    onPress: useStableCallback(onPress),
+    onSlotPress: useStableCallback(onSlotPress),
+    onExpand: useStableCallback(onExpand),
+    onHold: useStableCallback(holdItem),
+    onRelease: useStableCallback(releaseItem),
   };
 
   const selectedIndex = selectedRow ? rows.indexOf(selectedRow) : -1;
@@ -87,7 +92,7 @@ export function BlockList({
             row={row}
             isSelected={row === selectedRow}
             problemsByBlockId={problemsByBlockId}
-            handlers={handlers}
+            {...handlers}
           />
         )}
         {row.kind === 'add' && (

@@ -5,6 +5,7 @@ import type { ResolvedSlot } from '@glowsmith/engine/blocks/expressions/expressi
 import { describeProblem } from '@glowsmith/engine/compiler/diagnostics/describeProblem';
 import type { Problem } from '@glowsmith/engine/compiler/diagnostics/DiagnosticList';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
@@ -30,18 +31,17 @@ export interface StatementHandlers {
   onRelease(): void;
 }
 
-interface StatementItemProps {
+interface StatementItemProps extends StatementHandlers {
   row: StatementRow;
   isSelected: boolean;
   problemsByBlockId: ReadonlyMap<string, Problem>;
-  handlers: StatementHandlers;
 }
 
-export function StatementItem({
+export const StatementItem = memo(function StatementItem({
   row,
   isSelected,
   problemsByBlockId,
-  handlers,
+  ...handlers
 }: StatementItemProps): ReactElement {
   const styles = useStyles();
   const texts = useBlockTexts();
@@ -122,7 +122,7 @@ export function StatementItem({
       }
     />
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   root: { borderTopStartRadius: 18, paddingTop: 4, paddingBottom: 4 },

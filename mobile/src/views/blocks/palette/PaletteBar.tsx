@@ -1,5 +1,6 @@
 import { PALETTE_SECTIONS } from '@glowsmith/engine/blocks/blockPalette';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '~/atoms/Chip';
@@ -19,7 +20,10 @@ interface PaletteBarProps {
 }
 
 /** Opens the palette at a category or at its search field. It is a row in portrait, and a grid in landscape. */
-export function PaletteBar({ hasEvents, onOpen }: PaletteBarProps): ReactElement {
+export const PaletteBar = memo(function PaletteBar({
+  hasEvents,
+  onOpen,
+}: PaletteBarProps): ReactElement {
   const styles = useStyles();
   const translate = useTranslator(blockEditorMessages);
   const translateCommon = useTranslator(commonMessages);
@@ -66,7 +70,7 @@ export function PaletteBar({ hasEvents, onOpen }: PaletteBarProps): ReactElement
       />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 8, paddingEnd: 8 },

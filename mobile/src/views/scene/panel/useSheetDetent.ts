@@ -11,9 +11,12 @@ export function useSheetDetent(): SheetDetent {
   const chosenDetent = useWorkspaceState((state) => state.chosenDetent);
   const showsHierarchy = useWorkspaceState((state) => state.panelTab === 'hierarchy');
   const hasSelection = useEditorState((state) => state.selectedElementIds.length > 0);
-  // A drag that selects an element must not raise the sheet under the finger.
-  const isDragging = useStore(useSceneEditor().state, (state) => state.dragDelta !== null);
   const [showsSelection, setShowsSelection] = useState(hasSelection);
-  if (!isDragging && showsSelection !== hasSelection) setShowsSelection(hasSelection);
+  // A drag that selects an element must not raise the sheet under the finger.
+  const isChangeDue = useStore(
+    useSceneEditor().state,
+    ({ dragDelta }) => dragDelta === null && showsSelection !== hasSelection,
+  );
+  if (isChangeDue) setShowsSelection(hasSelection);
   return chosenDetent ?? (showsSelection || showsHierarchy ? 'half' : 'collapsed');
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -21,7 +22,11 @@ import { ToolLayer, toolStyles } from './ToolLayer';
 import { TransformTools } from './TransformTools';
 import { ViewTools } from './ViewTools';
 
-function BottomTools({ isVertical }: { isVertical: boolean }): ReactElement {
+const BottomTools = memo(function BottomTools({
+  isVertical,
+}: {
+  isVertical: boolean;
+}): ReactElement {
   const translate = useTranslator(sceneMessages);
   const { state } = useSceneEditor();
   const showAddSheet = useAddSheet();
@@ -51,7 +56,7 @@ function BottomTools({ isVertical }: { isVertical: boolean }): ReactElement {
       />
     </>
   );
-}
+});
 
 /** The controls that float above the scene's canvas. */
 export function CanvasTools({ layout }: { layout: StageLayout }): ReactElement {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 
 import { IconButton } from '~/atoms/IconButton';
 import { useEditorLayout } from '~/hooks/useEditorLayout';
@@ -9,7 +10,11 @@ import { sceneMessages } from '~/locales/scene';
 import { useSceneWorkspace, useWorkspaceState } from '../SceneWorkspace';
 import { ToolGroup } from './ToolGroup';
 
-export function PanelTools({ isVertical }: { isVertical: boolean }): ReactElement {
+export const PanelTools = memo(function PanelTools({
+  isVertical,
+}: {
+  isVertical: boolean;
+}): ReactElement {
   const translate = useTranslator(sceneMessages);
   const { state } = useSceneWorkspace();
   const { layout, toggleLayout } = useEditorLayout();
@@ -46,4 +51,4 @@ export function PanelTools({ isVertical }: { isVertical: boolean }): ReactElemen
       />
     </ToolGroup>
   );
-}
+});

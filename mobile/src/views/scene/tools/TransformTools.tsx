@@ -1,6 +1,7 @@
 import { GIZMO_MODES } from '@glowsmith/engine/editor/gizmos/gizmoHandles';
 import type { SceneEditor } from '@glowsmith/engine/editor/SceneEditor';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useStore } from 'zustand';
 
 import { IconButton } from '~/atoms/IconButton';
@@ -11,7 +12,7 @@ import { ToolGroup } from './ToolGroup';
 
 const MODE_ICONS = { move: 'move', rotate: 'rotate-cw', scale: 'scaling' } as const;
 
-export function TransformTools({
+export const TransformTools = memo(function TransformTools({
   editor: { state },
   isVertical,
 }: {
@@ -40,4 +41,4 @@ export function TransformTools({
       />
     </ToolGroup>
   );
-}
+});
