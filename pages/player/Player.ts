@@ -53,6 +53,7 @@ export class Player {
     showsColliders: false,
   };
   private isAppActive = true;
+  private hasWarmedUpPhysics = false;
   private frameRequest = 0;
   private previousFrameTime: number | null = null;
   /** Increases with each stop, which cancels a start that is still loading. */
@@ -100,6 +101,14 @@ export class Player {
       this.updateSuspension();
       this.drawFrame(null);
     });
+  }
+
+  /** Makes the first game with bodies start sooner and at full speed. Later calls do nothing. */
+  warmUpPhysics(): void {
+    if (this.hasWarmedUpPhysics) return;
+    this.hasWarmedUpPhysics = true;
+    // `startGame` reports a library that does not work.
+    this.devices.then(({ physics }) => physics.warmUp?.()).catch(() => undefined);
   }
 
   stopGame(): void {

@@ -78,6 +78,7 @@ export function startPlayTest(support: DimensionSupport): void {
       for (const record of records) recordsById.set(record.id, record);
       for (const id of removedIds) recordsById.delete(id);
       isProjectCurrent = false;
+      if (records.some((record) => 'body' in record && record.body)) player.warmUpPhysics();
       return records.flatMap((record) =>
         'contentHash' in record && !player.files.hasFile(record.contentHash)
           ? record.contentHash

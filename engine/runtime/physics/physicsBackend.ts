@@ -123,4 +123,6 @@ export interface PhysicsWorld {
 
 export interface PhysicsBackend {
   createWorld(gravity: Vector3, listener: ContactListener): PhysicsWorld;
+  /** Spends the cost of the library's first use now. It affects no world. */
+  warmUp?(): void;
 }

@@ -1,8 +1,12 @@
 import type { PhysicsBackend } from '../physicsBackend';
 import type { RapierModule } from './RapierWorld';
 import { RapierWorld } from './RapierWorld';
+import { warmUpRapier } from './warmUpRapier';
 
 /** `rapier` is the module of @dimforge/rapier3d-simd-compat, after its `init()`. */
 export function createRapierBackend(rapier: RapierModule): PhysicsBackend {
-  return { createWorld: (gravity, listener) => new RapierWorld(rapier, gravity, listener) };
+  return {
+    createWorld: (gravity, listener) => new RapierWorld(rapier, gravity, listener),
+    warmUp: () => warmUpRapier(rapier),
+  };
 }
