@@ -1,3 +1,5 @@
+import { createBlock } from '@glowsmith/engine/blocks/blockBuilder';
+import { addEventBlock } from '@glowsmith/engine/blocks/edits/blockEdits';
 import { setTiles } from '@glowsmith/engine/project/tileChunks';
 
 import { createVector, drawPng } from '../support/createGameProject';
@@ -127,6 +129,20 @@ test.describe('meshes', () => {
     const project = createProject({ ...DARKNESS, ambientIntensity: 2 });
     project.add({ kind: 'mesh', props: { texture: project.addImage(QUADRANTS).id, roughness: 1 } });
     readQuadrants(await drawGame(project)).forEach((color, index) =>
+      expectColorNear(color, [RED, GREEN, BLUE, WHITE][index], 40),
+    );
+  });
+
+  test('a restarted scene keeps the texture that it shared with the previous one', async ({
+    drawGame,
+  }) => {
+    const project = createProject({ ...DARKNESS, ambientIntensity: 2 });
+    project.add({ kind: 'mesh', props: { texture: project.addImage(QUADRANTS).id, roughness: 1 } });
+    const restart = createBlock('interval', { seconds: 0.1 }, [createBlock('restartScene')]);
+    project.history.applyEdit((transaction) =>
+      addEventBlock(transaction, project.sceneId, restart),
+    );
+    readQuadrants(await drawGame(project, 9)).forEach((color, index) =>
       expectColorNear(color, [RED, GREEN, BLUE, WHITE][index], 40),
     );
   });

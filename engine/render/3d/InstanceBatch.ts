@@ -4,6 +4,7 @@ import { DynamicDrawUsage, InstancedBufferAttribute, InstancedMesh } from 'three
 import type { Matrix4 } from '../../math/matrix4';
 import { MATRIX_LENGTH } from '../../math/matrix4';
 import type { ModelPart } from './loadModel';
+import { ShadowMaterials } from './ShadowMaterials';
 
 const INITIAL_CAPACITY = 16;
 
@@ -28,12 +29,15 @@ export class InstanceBatch {
   private matrices = createAttribute(INITIAL_CAPACITY, MATRIX_LENGTH);
   private colors = createAttribute(INITIAL_CAPACITY, 3);
   private meshes: InstancedMesh[] = [];
+  /** By part. They outlive the meshes, so that growing compiles no shader. */
+  private readonly shadowMaterials: ShadowMaterials[];
 
   constructor(
     private readonly parent: Object3D,
     private readonly parts: readonly ModelPart[],
     private readonly shadows: { castShadow: boolean; receiveShadow: boolean },
   ) {
+    this.shadowMaterials = parts.map(() => new ShadowMaterials());
     this.createMeshes();
   }
 
@@ -72,13 +76,19 @@ export class InstanceBatch {
   }
 
   /** The parts stay the caller's. */
-  removeMeshes(): void {
+  dispose(): void {
+    this.removeMeshes();
+    for (const materials of this.shadowMaterials) materials.dispose();
+  }
+
+  private removeMeshes(): void {
     for (const mesh of this.meshes) mesh.removeFromParent().dispose();
   }
 
   private createMeshes(): void {
-    this.meshes = this.parts.map(({ geometry, material }) => {
+    this.meshes = this.parts.map(({ geometry, material }, index) => {
       const mesh = Object.assign(new InstancedMesh(geometry, material, 0), this.shadows);
+      this.shadowMaterials[index].assignTo(mesh);
       mesh.instanceMatrix = this.matrices;
       mesh.instanceColor = this.colors;
       // Bounds around moving instances would cost more each frame than the GPU spends on clipping.

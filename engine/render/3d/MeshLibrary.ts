@@ -188,7 +188,7 @@ export class MeshLibrary {
   }
 
   private disposeTemplate(template: MeshTemplate): void {
-    template.batch?.removeMeshes();
+    template.batch?.dispose();
     if (template.ownsModel) disposeModel(template.model);
     this.templates.delete(template.key);
     this.unusedTemplates.delete(template);

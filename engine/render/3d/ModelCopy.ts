@@ -1,4 +1,4 @@
-import type { Material, Object3D, SkinnedMesh } from 'three';
+import type { Material, Mesh, Object3D, SkinnedMesh } from 'three';
 import { Color, Group, Matrix4, PropertyBinding } from 'three';
 import { clone as cloneWithSkeletons } from 'three/addons/utils/SkeletonUtils.js';
 
@@ -7,6 +7,7 @@ import type { Model } from './loadModel';
 import { listMeshes } from './loadModel';
 import type { ModelPose } from './ModelAnimator';
 import { ModelAnimator } from './ModelAnimator';
+import { ShadowMaterials } from './ShadowMaterials';
 
 type ColoredMaterial = Material & { color: Color };
 
@@ -40,6 +41,7 @@ export function readNodeMatrix(holder: Object3D, nodeName: string, target: Float
 export class ModelCopy {
   readonly object = new Group();
   private readonly materialCopies = new Map<ColoredMaterial, ColoredMaterial>();
+  private readonly shadowMaterials: ShadowMaterials[] = [];
   private readonly animator: ModelAnimator;
   private readonly tint = new Color();
   private opacity = 1;
@@ -48,6 +50,7 @@ export class ModelCopy {
     const rootCopy = cloneWithSkeletons(root);
     for (const mesh of listMeshes(rootCopy)) {
       Object.assign(mesh, shadows);
+      if ('skeleton' in mesh || mesh.morphTargetInfluences) this.addShadowMaterials(mesh);
       mesh.material = Array.isArray(mesh.material)
         ? mesh.material.map((material) => this.copyMaterial(material))
         : this.copyMaterial(mesh.material);
@@ -74,6 +77,7 @@ export class ModelCopy {
   dispose(): void {
     this.object.removeFromParent();
     for (const copy of this.materialCopies.values()) copy.dispose();
+    for (const materials of this.shadowMaterials) materials.dispose();
     for (const mesh of listMeshes(this.object)) (mesh as Partial<SkinnedMesh>).skeleton?.dispose();
   }
 
@@ -86,6 +90,12 @@ export class ModelCopy {
     copy.alphaTest = original.alphaTest * opacity;
     copy.color.copy(original.color).multiply(tint);
   };
+
+  private addShadowMaterials(mesh: Mesh): void {
+    const materials = new ShadowMaterials();
+    materials.assignTo(mesh);
+    this.shadowMaterials.push(materials);
+  }
 
   private copyMaterial(material: Material): Material {
     const original = material as ColoredMaterial;

@@ -54,14 +54,15 @@ export class Renderer3d implements WorldRenderer {
   }
 
   renderWorld(game: Game, view: CameraView): void {
-    if (this.worldScene?.world !== game.world) {
-      this.releaseWorld();
+    const previousScene = this.worldScene;
+    if (this.worldScene?.world !== game.world)
       this.worldScene = new WorldScene3d(game.world, this.assets);
-    }
     const { drawingBufferWidth, drawingBufferHeight } = this.context.gl;
     const camera = this.worldScene.prepareFrame(game, view);
     this.renderer.setViewport(0, 0, drawingBufferWidth, drawingBufferHeight);
     this.renderer.render(this.worldScene.scene3d.scene, camera);
+    // three.js deletes a shader program with its last material, so the new scene takes its programs first.
+    if (previousScene !== this.worldScene) previousScene?.scene3d.dispose();
   }
 
   paintOverlay(list: DrawList, projection: Float32Array): void {
