@@ -83,6 +83,16 @@ describe('2D', () => {
       ).toEqual([false, true]);
     });
 
+    test('a cell size that changes in place rebuilds the chunks', () => {
+      const { store, props } = createTilemap();
+      const liveProps = { ...props, cellSize: { x: 1, y: 1 } };
+      const drawable = new TilemapDrawable(store, liveProps);
+      drawable.listGeometries();
+      liveProps.cellSize.x = 4;
+      drawable.update(store, liveProps);
+      expect(drawable.listGeometries()[0].halfWidth).toBeCloseTo(2, 2);
+    });
+
     test('chunks outside the view are not drawn', () => {
       const list = new DrawList(1);
       list.view.halfWidth = 10;
@@ -142,6 +152,34 @@ describe('3D', () => {
     scene3d.setElement(0, mesh, createMatrix(0));
     scene3d.setElement(0, { ...mesh, props: { ...mesh.props, opacity: 0.5 } }, createMatrix(0));
     expect(listBatches()).toEqual([]);
+  });
+
+  test.each([
+    ['roughness', (props) => (props.roughness = 0.1)],
+    ['texture repeat', (props) => (props.textureRepeat.x = 3)],
+    ['primitive', (props) => (props.primitive = 'sphere')],
+    ['shadow', (props) => (props.castsShadow = false)],
+  ])('a mesh whose %s changes in place moves to another batch', (_name, changeProps) => {
+    const { scene3d, add, listBatches } = createScene();
+    const record = add({ kind: 'mesh' });
+    const mesh = { ...record, props: { ...record.props, textureRepeat: { x: 1, y: 1 } } };
+    scene3d.setElement(0, record, createMatrix(0));
+    scene3d.setElement(1, mesh, createMatrix(1));
+    changeProps(mesh.props);
+    scene3d.setElement(1, mesh, createMatrix(1));
+    expect(listBatches().map(({ count }) => count)).toEqual([1, 1]);
+  });
+
+  test('a sprite whose shape changes keeps the mesh of its new shape alone', () => {
+    const { scene3d, add } = createScene();
+    const sprite = add({ props: { shape: 'star' } });
+    scene3d.setElement(0, sprite, createMatrix(0));
+    scene3d.setElement(
+      0,
+      { ...sprite, props: { ...sprite.props, shape: 'triangle' } },
+      createMatrix(0),
+    );
+    expect(scene3d.scene.getObjectsByProperty('isMesh', true)).toMatchObject([{ visible: true }]);
   });
 
   test('lights beyond the limits are off or cast no shadow', () => {

@@ -170,3 +170,15 @@ test('text typed into an input appears in the widget', async ({ drawGame, page }
   await advanceFrames(page, 1);
   expect(findColorBounds(await capturePixels(page), WHITE).width).toBeLessThan(40);
 });
+
+test('the element of a text input covers its widget', async ({ drawGame, page }) => {
+  const { project, addWidget } = createWidgetProject();
+  addWidget({ widget: 'textInput', placeholder: 'Name', anchor: 'bottomRight', size: HALF_VIEW });
+  await drawGame(project);
+  expect(await page.getByRole('textbox', { name: 'Name' }).boundingBox()).toEqual({
+    x: 100,
+    y: 100,
+    width: 100,
+    height: 100,
+  });
+});

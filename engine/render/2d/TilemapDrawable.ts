@@ -7,6 +7,7 @@ import type { ProjectReader } from '../../project/ProjectReader';
 import type { AssetOfType } from '../../project/records/asset';
 import { CHUNK_SIZE, decodeChunk, EMPTY_TILE, getChunkOrigin } from '../../project/tileChunks';
 import { findAsset } from '../findAsset';
+import { isSameVector } from '../isSameVector';
 import type { DrawList, DrawStyle } from './DrawList';
 import type { QuadGeometry, Rectangle } from './quadGeometry';
 import { createQuad, createQuadGeometry, getAtlasRectangle, WHOLE_TEXTURE } from './quadGeometry';
@@ -125,6 +126,23 @@ function createRegion(
   return { key, table, centerX, centerY, chunks };
 }
 
+function createRegions(props: TilemapProps, previous: readonly DrawnRegion[]): DrawnRegion[] {
+  const previousByKey = new Map(previous.map((region) => [region.key, region]));
+  return Object.entries(getChunkRegions(props.chunks)).map(([key, table]) =>
+    createRegion(key, table, props, previousByKey.get(key)),
+  );
+}
+
+function hasSameLayout(first: TilemapProps, second: TilemapProps): boolean {
+  return (
+    isSameVector(first.tileSize, second.tileSize) &&
+    isSameVector(first.cellSize, second.cellSize) &&
+    first.margin === second.margin &&
+    first.spacing === second.spacing &&
+    first.filtering === second.filtering
+  );
+}
+
 /** Draws the chunks of a tile map that are in view. An update rebuilds only the chunks that changed. */
 export class TilemapDrawable implements DrawStyle {
   color = 0;
@@ -133,8 +151,9 @@ export class TilemapDrawable implements DrawStyle {
   /** A region and a chunk keep their identity until their tiles or the tile set change. */
   regions: readonly DrawnRegion[] = [];
   private image: AssetOfType<'image'> | undefined;
-  private layoutKey = '';
-  private encodedChunks: TilemapProps['chunks'] | null = null;
+  /** A copy of the props that `regions` were built from. A running game changes its own in place. */
+  private builtProps: TilemapProps | null = null;
+  private geometries: readonly QuadGeometry[] | null = null;
 
   constructor(
     reader: ProjectReader,
@@ -144,28 +163,26 @@ export class TilemapDrawable implements DrawStyle {
   }
 
   update(reader: ProjectReader, props: TilemapProps): void {
-    const { tileSize, margin, spacing, cellSize, filtering } = props;
+    const { builtProps } = this;
     const image = findAsset(reader, 'image', props.tileset);
-    const layoutKey = JSON.stringify([tileSize, margin, spacing, cellSize, filtering]);
-    const hasSameLayout = image === this.image && layoutKey === this.layoutKey;
+    const keepsLayout = !!builtProps && image === this.image && hasSameLayout(builtProps, props);
     this.color = packHexColor(props.tint, props.opacity);
     this.props = props;
-    if (hasSameLayout && props.chunks === this.encodedChunks) return;
+    if (keepsLayout && props.chunks === builtProps.chunks) return;
 
-    const previousRegions = new Map(
-      hasSameLayout ? this.regions.map((region) => [region.key, region]) : [],
-    );
-    this.regions = Object.entries(getChunkRegions(props.chunks)).map(([key, table]) =>
-      createRegion(key, table, props, previousRegions.get(key)),
-    );
+    this.regions = createRegions(props, keepsLayout ? this.regions : []);
+    this.geometries = null;
     this.image = image;
-    this.layoutKey = layoutKey;
-    this.encodedChunks = props.chunks;
+    this.builtProps = {
+      ...props,
+      tileSize: { ...props.tileSize },
+      cellSize: { ...props.cellSize },
+    };
   }
 
   /** A chunk keeps its geometry object until its tiles or the tile set change. */
-  listGeometries(): QuadGeometry[] {
-    return this.regions.flatMap(({ chunks }) => chunks.map((chunk) => this.getGeometry(chunk)));
+  listGeometries(): readonly QuadGeometry[] {
+    return (this.geometries ??= this.collectGeometries());
   }
 
   /** The world matrix starts at `offset` in `matrices`. */
@@ -198,5 +215,9 @@ export class TilemapDrawable implements DrawStyle {
 
   getGeometry(chunk: DrawnChunk): QuadGeometry {
     return (chunk.geometry ??= createChunkGeometry(this.props, this.image, chunk.key));
+  }
+
+  private collectGeometries(): QuadGeometry[] {
+    return this.regions.flatMap(({ chunks }) => chunks.map((chunk) => this.getGeometry(chunk)));
   }
 }

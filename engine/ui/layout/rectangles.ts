@@ -6,8 +6,16 @@ export interface ScreenRectangle {
   height: number;
 }
 
+/** A class for the same reason as `Vector` in vectorMath.ts: a store into a literal would allocate. */
+class Rectangle implements ScreenRectangle {
+  x = NaN;
+  y = NaN;
+  width = NaN;
+  height = NaN;
+}
+
 export function createRectangle(x = 0, y = 0, width = 0, height = 0): ScreenRectangle {
-  return { x, y, width, height };
+  return Object.assign(new Rectangle(), { x, y, width, height });
 }
 
 export function setRectangle(
