@@ -1,7 +1,8 @@
 import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '../math/angles';
 import type { Dimension, Vector3 } from '../project/primitives';
 
-// Each function that takes `target` changes and returns it, and allocates nothing.
+// Each function that takes `target` changes and returns it, and allocates nothing. The most used ones
+// do not call `setVector`, since V8 boxes the fractions that it passes to a call that is not inlined.
 
 /**
  * A class, because V8 gives all `{ x, y, z }` literals one shape, and some hold no numbers (the
@@ -42,16 +43,17 @@ export function setComponent(target: Vector3, axis: Axis, value: number): Vector
 }
 
 export function copyVector(target: Vector3, source: Vector3): Vector3 {
-  return setVector(target, source.x, source.y, source.z);
+  target.x = source.x;
+  target.y = source.y;
+  target.z = source.z;
+  return target;
 }
 
 export function addVector(target: Vector3, addend: Vector3, factor = 1): Vector3 {
-  return setVector(
-    target,
-    target.x + addend.x * factor,
-    target.y + addend.y * factor,
-    target.z + addend.z * factor,
-  );
+  target.x += addend.x * factor;
+  target.y += addend.y * factor;
+  target.z += addend.z * factor;
+  return target;
 }
 
 export function subtractVector(target: Vector3, subtrahend: Vector3): Vector3 {
@@ -59,19 +61,25 @@ export function subtractVector(target: Vector3, subtrahend: Vector3): Vector3 {
 }
 
 export function scaleVector(target: Vector3, factor: number): Vector3 {
-  return setVector(target, target.x * factor, target.y * factor, target.z * factor);
+  target.x *= factor;
+  target.y *= factor;
+  target.z *= factor;
+  return target;
 }
 
 export function multiplyComponents(target: Vector3, factors: Vector3): Vector3 {
-  return setVector(target, target.x * factors.x, target.y * factors.y, target.z * factors.z);
+  target.x *= factors.x;
+  target.y *= factors.y;
+  target.z *= factors.z;
+  return target;
 }
 
 export function getDotProduct(first: Vector3, second: Vector3): number {
   return first.x * second.x + first.y * second.y + first.z * second.z;
 }
 
-export function getLength(vector: Vector3): number {
-  return Math.sqrt(getDotProduct(vector, vector));
+export function getLength({ x, y, z }: Vector3): number {
+  return Math.sqrt(x * x + y * y + z * z);
 }
 
 export function getDistance(first: Vector3, second: Vector3): number {
@@ -82,7 +90,12 @@ export function getDistance(first: Vector3, second: Vector3): number {
 
 /** The zero vector stays zero. */
 export function setLength(target: Vector3, length: number): Vector3 {
-  return scaleVector(target, length / (getLength(target) || 1));
+  const { x, y, z } = target;
+  const factor = length / (Math.sqrt(x * x + y * y + z * z) || 1);
+  target.x = x * factor;
+  target.y = y * factor;
+  target.z = z * factor;
+  return target;
 }
 
 export function limitLength(target: Vector3, maxLength: number): Vector3 {
@@ -95,12 +108,10 @@ export function interpolateVectors(
   end: Vector3,
   fraction: number,
 ): Vector3 {
-  return setVector(
-    target,
-    interpolate(start.x, end.x, fraction),
-    interpolate(start.y, end.y, fraction),
-    interpolate(start.z, end.z, fraction),
-  );
+  target.x = start.x + (end.x - start.x) * fraction;
+  target.y = start.y + (end.y - start.y) * fraction;
+  target.z = start.z + (end.z - start.z) * fraction;
+  return target;
 }
 
 export function moveVectorTowards(target: Vector3, goal: Vector3, maxDistance: number): Vector3 {

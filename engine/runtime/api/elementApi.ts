@@ -1,23 +1,17 @@
 import type { Behavior } from '../../behaviors/Behavior';
 import type { elementFunctions } from '../../catalog/gameplay/elementFunctions';
-import type { Vector3 } from '../../project/primitives';
-import { EMPTY_TILE, getTile, setTiles } from '../../project/tileChunks';
+import { EMPTY_TILE } from '../../project/tileChunks';
 import type { Game } from '../Game';
-import type { Entity, EntityOfKind } from '../world/Entity';
+import { getLowerCase } from '../memoize';
+import type { Entity } from '../world/Entity';
 import { findDescendant } from '../world/EntityTree';
 import { checkNumber, checkVector } from './argumentChecks';
 import type { GroupImplementation } from './implementationTypes';
 import { behaviorParameters } from './propertyAccess';
+import { getTileAt, setTileAt } from './tileAccess';
 
-function getCell(
-  tilemap: EntityOfKind<'tilemap'>,
-  position: Vector3,
-): { column: number; row: number } {
-  const { x, y } = tilemap.convertPointToLocal({ ...checkVector(position) });
-  return {
-    column: Math.floor(x / tilemap.props.cellSize.x),
-    row: Math.floor(y / tilemap.props.cellSize.y),
-  };
+function hasName(entity: Entity, name: string): boolean {
+  return entity.name === name;
 }
 
 /** Code may write the key in its own casing, as in `PlatformerController`. */
@@ -25,12 +19,12 @@ function findBehavior(
   { behaviors, name, world }: Entity,
   behaviorKey: string,
 ): Behavior | undefined {
-  const behavior = behaviors.find(
-    ({ declaration }) => declaration.key.toLowerCase() === behaviorKey.toLowerCase(),
-  );
-  if (!behavior)
-    world.game.log.warn('runtime.behaviorMissing', { name: behaviorKey, element: name });
-  return behavior;
+  for (let index = 0; index < behaviors.length; index += 1) {
+    const behavior = behaviors[index];
+    if (getLowerCase(behavior.declaration.key) === getLowerCase(behaviorKey)) return behavior;
+  }
+  world.game.log.warn('runtime.behaviorMissing', { name: behaviorKey, element: name });
+  return undefined;
 }
 
 export function createElementApi(game: Game): GroupImplementation<typeof elementFunctions> {
@@ -43,27 +37,16 @@ export function createElementApi(game: Game): GroupImplementation<typeof element
     removeTag: (entity, tag) => game.world.tags.setTag(entity, tag, false),
     setTile(entity, position, tile) {
       if (!entity.is('tilemap')) return;
-      entity.setProp(
-        'chunks',
-        setTiles(entity.props.chunks, [
-          {
-            ...getCell(entity, position),
-            tile: Math.max(EMPTY_TILE, Math.round(checkNumber(tile))),
-          },
-        ]),
-      );
+      setTileAt(entity, checkVector(position), Math.max(EMPTY_TILE, Math.round(checkNumber(tile))));
     },
-    getTile(entity, position) {
-      if (!entity.is('tilemap')) return EMPTY_TILE;
-      const { column, row } = getCell(entity, position);
-      return getTile(entity.props.chunks, column, row);
-    },
+    getTile: (entity, position) =>
+      entity.is('tilemap') ? getTileAt(entity, checkVector(position)) : EMPTY_TILE,
     exists: (entity) => entity?.isDestroyed === false,
     isEnabled: (entity) => entity.isActive,
     hasTag: (entity, tag) => entity.tags.includes(tag),
     getName: (entity) => entity.name,
     getParent: (entity) => entity.parent,
-    findChild: (entity, name) => findDescendant(entity, (child) => child.name === name),
+    findChild: (entity, name) => findDescendant(entity, hasName, name),
     findByName: (name) => game.world.tree.findByName(name),
     findByTag: (tag) => game.world.tags.findFirst(tag),
     listByTag: (tag) => game.world.tags.listActive(tag),

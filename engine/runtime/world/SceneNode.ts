@@ -34,7 +34,10 @@ const worldRotation = createQuaternion();
 const localMatrix = createIdentityMatrix();
 
 function readVector(values: Float64Array, index: number, result: Vector3): Vector3 {
-  return setVector(result, values[index * 3], values[index * 3 + 1], values[index * 3 + 2]);
+  result.x = values[index * 3];
+  result.y = values[index * 3 + 1];
+  result.z = values[index * 3 + 2];
+  return result;
 }
 
 function writeVector(values: Float64Array, index: number, { x, y, z }: Vector3): void {

@@ -1,6 +1,13 @@
 import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '../../../math/angles';
 import type { Vector3 } from '../../../project/primitives';
-import { copyVector, createVector, setVector, subtractVector, wrapDegrees } from '../../vectorMath';
+import {
+  copyVector,
+  createVector,
+  setComponent,
+  setVector,
+  subtractVector,
+  wrapDegrees,
+} from '../../vectorMath';
 import type { Body } from '../Body';
 import type { BackendBody, BodyDefinition, ColliderShape, Pose } from '../physicsBackend';
 import { getPlanarAngle } from '../poses';
@@ -16,12 +23,22 @@ const BODY_TYPE_NAMES = {
 } as const;
 
 const displacement = createVector();
+const capCenter = createVector();
 
 function getBodyType(
   box2d: Box2dModule,
   { settings }: BodyDefinition,
 ): Box2dContext['bodyDefinition']['type'] {
   return box2d.b2BodyType[BODY_TYPE_NAMES[settings.type]];
+}
+
+function createHullPolygon(
+  box2d: Box2dModule,
+  points: Vector3[],
+): ReturnType<Box2dModule['b2MakePolygon']> | null {
+  return useAndDelete(box2d.b2ComputeHull(points), (hull) =>
+    hull.count > 0 ? box2d.b2MakePolygon(hull, 0) : null,
+  );
 }
 
 export class Box2dBody implements BackendBody {
@@ -179,8 +196,7 @@ export class Box2dBody implements BackendBody {
     reportsContacts,
     isOneWay,
   }: BodyDefinition): void {
-    const { shapeDefinition } = this.context;
-    const { filter, material } = shapeDefinition;
+    const { shapeDefinition, shapeFilter: filter, shapeMaterial: material } = this.context;
     filter.categoryBits = 1 << settings.collisionGroup;
     filter.maskBits = collisionMask | QUERY_CATEGORY;
     material.friction = settings.friction;
@@ -195,20 +211,22 @@ export class Box2dBody implements BackendBody {
   /** Returns null for a hull that is too small or flat to be a polygon. */
   private createShape(shape: ColliderShape): Box2dShapeId | null {
     const { box2d, id, context } = this;
-    const { shapeDefinition } = context;
+    const { shapeDefinition, circle, capsule } = context;
     if (shape.type === 'sphere') {
-      const circle = new box2d.b2Circle();
       circle.center = context.convertVector(shape.center);
       circle.radius = shape.radius;
-      return useAndDelete(circle, () => box2d.b2CreateCircleShape(id, shapeDefinition, circle));
+      return box2d.b2CreateCircleShape(id, shapeDefinition, circle);
     }
     if (shape.type === 'capsule') {
       const { center, axis, halfLength } = shape;
-      const capsule = new box2d.b2Capsule();
-      capsule.center1 = context.convertVector({ ...center, [axis]: center[axis] - halfLength });
-      capsule.center2 = context.convertVector({ ...center, [axis]: center[axis] + halfLength });
+      capsule.center1 = context.convertVector(
+        setComponent(copyVector(capCenter, center), axis, center[axis] - halfLength),
+      );
+      capsule.center2 = context.convertVector(
+        setComponent(capCenter, axis, center[axis] + halfLength),
+      );
       capsule.radius = shape.radius;
-      return useAndDelete(capsule, () => box2d.b2CreateCapsuleShape(id, shapeDefinition, capsule));
+      return box2d.b2CreateCapsuleShape(id, shapeDefinition, capsule);
     }
     const polygon =
       shape.type === 'box'
@@ -218,13 +236,11 @@ export class Box2dBody implements BackendBody {
             context.convertVector(shape.center),
             context.convertAngle(0),
           )
-        : useAndDelete(box2d.b2ComputeHull(shape.type === 'hull' ? shape.points : []), (hull) =>
-            hull.count > 0 ? box2d.b2MakePolygon(hull, 0) : null,
-          );
-    return (
-      polygon &&
-      useAndDelete(polygon, () => box2d.b2CreatePolygonShape(id, shapeDefinition, polygon))
-    );
+        : createHullPolygon(box2d, shape.type === 'hull' ? shape.points : []);
+    if (!polygon) return null;
+    const shapeId = box2d.b2CreatePolygonShape(id, shapeDefinition, polygon);
+    polygon.delete();
+    return shapeId;
   }
 
   /** The shapes have a density of 1, so their inertia scales with the mass. */

@@ -31,9 +31,14 @@ export class Box2dContext {
   readonly rotation: InstanceType<Box2dModule['b2Rot']>;
   readonly bodyDefinition: ReturnType<Box2dModule['b2DefaultBodyDef']>;
   readonly shapeDefinition: ReturnType<Box2dModule['b2DefaultShapeDef']>;
+  /** Parts of `shapeDefinition`. Each read of one through the binding allocates a new handle. */
+  readonly shapeFilter: Box2dContext['shapeDefinition']['filter'];
+  readonly shapeMaterial: Box2dContext['shapeDefinition']['material'];
   readonly motionLocks: InstanceType<Box2dModule['b2MotionLocks']>;
   readonly queryFilter: ReturnType<Box2dModule['b2DefaultQueryFilter']>;
   readonly proxy: InstanceType<Box2dModule['b2ShapeProxy']>;
+  readonly circle: InstanceType<Box2dModule['b2Circle']>;
+  readonly capsule: InstanceType<Box2dModule['b2Capsule']>;
 
   constructor(readonly box2d: Box2dModule) {
     this.heap = new Box2dHeap(box2d);
@@ -42,12 +47,16 @@ export class Box2dContext {
     this.rotation = new box2d.b2Rot();
     this.bodyDefinition = box2d.b2DefaultBodyDef();
     this.shapeDefinition = box2d.b2DefaultShapeDef();
+    this.shapeFilter = this.shapeDefinition.filter;
+    this.shapeMaterial = this.shapeDefinition.material;
     this.motionLocks = new box2d.b2MotionLocks();
     this.motionLocks.linearX = this.motionLocks.linearY = false;
     this.queryFilter = box2d.b2DefaultQueryFilter();
     this.queryFilter.categoryBits = QUERY_CATEGORY;
     this.proxy = new box2d.b2ShapeProxy();
     this.proxy.count = 1;
+    this.circle = new box2d.b2Circle();
+    this.capsule = new box2d.b2Capsule();
   }
 
   /** Writes and returns `target`. */
