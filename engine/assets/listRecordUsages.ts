@@ -1,9 +1,28 @@
+import { ELEMENT_KINDS, propertiesByKind } from '../catalog/elements/elementKinds';
+import { listPropertyKeys } from '../catalog/listPropertyKeys';
 import type { ProjectReader } from '../project/ProjectReader';
+import type { ElementRecord } from '../project/records/element';
 import type { AnyRecord } from '../project/records/recordTypes';
 import { hasScriptReference } from './scriptReferences';
 
 /** These say where a record is, which is not a use of its scene, parent or owner. */
 const LOCATION_KEYS = new Set(['id', 'containerId', 'parentId', 'ownerId']);
+
+const REFERENCE_TYPES = [
+  'asset',
+  'element',
+  'prefab',
+  'prefabList',
+  'scene',
+  'variable',
+  'custom',
+] as const;
+const REFERENCE_KEYS_BY_KIND = Object.fromEntries(
+  ELEMENT_KINDS.map((kind) => [
+    kind,
+    REFERENCE_TYPES.flatMap((type) => listPropertyKeys(propertiesByKind[kind], type)),
+  ]),
+);
 
 function containsId(value: unknown, ids: ReadonlySet<string>): boolean {
   if (typeof value === 'string') return ids.has(value);
@@ -14,6 +33,16 @@ function containsId(value: unknown, ids: ReadonlySet<string>): boolean {
     if (canHoldId && containsId(child, ids) && !LOCATION_KEYS.has(key)) return true;
   }
   return false;
+}
+
+/** Like `containsId`, and skips the values whose type cannot be a reference, which most are. */
+function hasElementReference(element: ElementRecord, ids: ReadonlySet<string>): boolean {
+  const { prefabId, templateElementId, body, animation, behaviors, scripts } = element;
+  const props: Record<string, unknown> = element.props;
+  const values: unknown[] = [prefabId, templateElementId, body, animation];
+  if (behaviors.length + scripts.length > 0) values.push(behaviors, scripts);
+  for (const key of REFERENCE_KEYS_BY_KIND[element.kind]) values.push(props[key]);
+  return values.some((value) => value !== null && containsId(value, ids));
 }
 
 /**
@@ -31,6 +60,7 @@ export function listRecordUsages(
   const references = new Set([...ids, ...scriptPaths]);
   return reader.listAllRecords().filter((record) => {
     if (ids.has(record.id)) return false;
+    if (record.recordType === 'element') return hasElementReference(record, references);
     return record.recordType === 'script'
       ? assets.some((asset) => hasScriptReference(record.source, asset))
       : containsId(record, references);

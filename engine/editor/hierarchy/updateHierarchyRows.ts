@@ -5,7 +5,7 @@ import { findPartitionIndex } from '../../project/indexes/findPartitionIndex';
 import type { ProjectReader } from '../../project/ProjectReader';
 import type { ElementRecord } from '../../project/records/element';
 import type { HierarchyOptions, HierarchyRow } from './hierarchyRows';
-import { createRow, isSearching, listSubtreeRows } from './hierarchyRows';
+import { createRow, isSearching, listHierarchyRows, listSubtreeRows } from './hierarchyRows';
 
 interface ElementChange {
   before: ElementRecord | null;
@@ -21,6 +21,8 @@ interface RowSplice {
 
 /** Sorts after every character of a tree key. */
 const KEY_END = '~';
+/** With more changes, listing all rows takes less time. */
+const MAX_SPLICED_CHANGE_COUNT = 1000;
 
 function changesRows({ before, after }: ElementChange, options: HierarchyOptions): boolean {
   if (!before || !after || before.parentId !== after.parentId || before.order !== after.order)
@@ -42,15 +44,14 @@ function applySplices(rows: readonly HierarchyRow[], splices: RowSplice[]): Hier
   splices.sort(
     (first, second) => first.start - second.start || (getKey(first) < getKey(second) ? -1 : 1),
   );
-  const result: HierarchyRow[] = [];
+  const parts: HierarchyRow[][] = [];
   let index = 0;
   for (const splice of splices) {
-    for (; index < splice.start; index += 1) result.push(rows[index]);
-    for (const row of splice.rows) result.push(row);
+    parts.push(rows.slice(index, splice.start), splice.rows);
     index = Math.max(index, splice.end);
   }
-  for (; index < rows.length; index += 1) result.push(rows[index]);
-  return result;
+  // On Hermes, `slice` and `concat` copy four times as fast as a loop does.
+  return ([] as HierarchyRow[]).concat(...parts, rows.slice(index));
 }
 
 /**
@@ -72,6 +73,8 @@ export function updateHierarchyRows(
     if (changesRows(elementChange, options)) changesById.set(change.id, elementChange);
   }
   if (changesById.size === 0) return rows;
+  if (changesById.size > MAX_SPLICED_CHANGE_COUNT)
+    return listHierarchyRows(reader, containerId, options);
 
   const findCurrent = (id: string): ElementRecord | undefined => reader.findRecord('element', id);
   const findPrevious = (id: string): ElementRecord | undefined =>

@@ -55,8 +55,20 @@ export function findRecordFilePath(reader: ProjectReader, record: AnyRecord): st
   }
 }
 
-export function listChangedRecords(changes: ChangeSet): AnyRecord[] {
-  return changes
-    .flatMap(({ before, after }) => [before, after])
-    .filter((record) => record !== null);
+/** Lists the files that hold a changed record, before or after the change. */
+export function listChangedFilePaths(reader: ProjectReader, changes: ChangeSet): string[] {
+  // The records of one scene or prefab share a file, so one of them stands for all.
+  const recordsByFile = new Map<string | AnyRecord, AnyRecord>();
+  function addRecord(record: AnyRecord | null): void {
+    if (record) recordsByFile.set(findContainerId(record) ?? record, record);
+  }
+  for (const { before, after } of changes) {
+    addRecord(before);
+    addRecord(after);
+  }
+  return [...recordsByFile.values()].flatMap((record) => findRecordFilePath(reader, record) ?? []);
+}
+
+export function findContainerId(record: AnyRecord): string | null {
+  return 'containerId' in record ? record.containerId : null;
 }

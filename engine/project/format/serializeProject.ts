@@ -6,13 +6,13 @@ import { deriveId } from '../primitives';
 import type { ProjectReader } from '../ProjectReader';
 import type { ElementRecord } from '../records/element';
 import { getDefaultContent } from '../records/element';
-import type { AnyRecord, ContainedRecordType } from '../records/recordTypes';
+import type { AnyRecord, ContainedRecordType, RecordType } from '../records/recordTypes';
 import type { StoredElement } from '../records/storedElement';
 import { toStoredElement } from '../records/storedElement';
 import {
   ASSET_INDEX_PATH,
   findRecordFilePath,
-  listChangedRecords,
+  findContainerId,
   parseRecordFilePath,
   PROJECT_FILE_PATH,
 } from './filePaths';
@@ -44,24 +44,23 @@ function storeRecords(records: AnyRecord[]): object[] {
   return records.sort((first, second) => (first.id < second.id ? -1 : 1)).map(omitImpliedFields);
 }
 
-function findContainerId(record: AnyRecord): string | null {
-  return 'containerId' in record ? record.containerId : null;
-}
+type ArraysByType = Partial<Record<RecordType, RecordArrayText>>;
 
 /** Formats the files of a project. After `markChanged`, it formats only the records that changed. */
 export class ProjectSerializer {
-  /** By record type and container id. */
-  private readonly arraysByKey = new Map<string, RecordArrayText>();
+  private readonly arraysByContainerId = new Map<string | null, ArraysByType>();
 
   constructor(private readonly reader: ProjectReader) {}
 
   /** Call it after the project has applied `changes`. */
   markChanged(changes: ChangeSet): void {
-    if (this.arraysByKey.size === 0) return;
-    for (const record of listChangedRecords(changes)) this.markOutdated(record);
-    // An instance is stored as its difference from the template.
-    for (const { id } of changes)
+    if (this.arraysByContainerId.size === 0) return;
+    for (const { id, before, after } of changes) {
+      if (before) this.markOutdated(before);
+      if (after) this.markOutdated(after);
+      // An instance is stored as its difference from the template.
       for (const instance of this.reader.listInstancesOf(id)) this.markOutdated(instance);
+    }
   }
 
   /** Does in advance the part of `encodeFile` that takes long. The steps can be abandoned. */
@@ -129,8 +128,9 @@ export class ProjectSerializer {
     type: ContainedRecordType | 'asset',
     containerId: string | null,
   ): RecordArrayText {
-    const key = `${type} ${containerId}`;
-    let array = this.arraysByKey.get(key);
+    const arraysByType = this.arraysByContainerId.get(containerId) ?? {};
+    this.arraysByContainerId.set(containerId, arraysByType);
+    let array = arraysByType[type];
     if (!array) {
       const records: AnyRecord[] =
         type === 'asset'
@@ -140,7 +140,7 @@ export class ProjectSerializer {
         records.map(({ id }) => id),
         (id) => this.formatRecord(this.reader.findRecord(type, id), containerId),
       );
-      this.arraysByKey.set(key, array);
+      arraysByType[type] = array;
     }
     return array;
   }
@@ -155,9 +155,9 @@ export class ProjectSerializer {
   }
 
   private markOutdated(record: AnyRecord): void {
-    this.arraysByKey
-      .get(`${record.recordType} ${findContainerId(record)}`)
-      ?.markOutdated(record.id);
+    this.arraysByContainerId
+      .get(findContainerId(record))
+      ?.[record.recordType]?.markOutdated(record.id);
   }
 }
 

@@ -2,7 +2,7 @@ import type { FileSystem } from '../../files/FileSystem';
 import { joinPath } from '../../files/paths';
 import type { Steps } from '../../tasks/steps';
 import type { ChangeSet } from '../changeSet';
-import { findRecordFilePath, listChangedRecords } from '../format/filePaths';
+import { listChangedFilePaths } from '../format/filePaths';
 import { ProjectSerializer } from '../format/serializeProject';
 import type { ProjectReader } from '../ProjectReader';
 import type { FileAsset } from '../records/asset';
@@ -47,10 +47,7 @@ export class ProjectWriter {
 
   markChanged(changes: ChangeSet): void {
     this.serializer.markChanged(changes);
-    for (const record of listChangedRecords(changes)) {
-      const path = findRecordFilePath(this.reader, record);
-      if (path) this.changedTextPaths.add(path);
-    }
+    for (const path of listChangedFilePaths(this.reader, changes)) this.changedTextPaths.add(path);
     for (const change of changes) {
       const before = asFileAsset(change.before);
       const after = asFileAsset(change.after);

@@ -22,6 +22,8 @@ export function SceneThumbnail({ scene }: { scene: SceneRecord }): ReactElement 
   const services = useServices();
   const session = useProjectSession();
   async function renderScene(): Promise<string> {
+    // A duplicated scene is listed before all of its elements have been copied.
+    await session.history.waitForPendingEdit();
     const { measureLine } = await loadTextRasterizer();
     const index = await loadSceneIndex(session.store, scene.id, measureLine);
     const projection = createSceneProjection(index, IMAGE_SIZE);
