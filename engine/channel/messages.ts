@@ -1,7 +1,8 @@
-import { fromByteArray, toByteArray } from 'base64-js';
 import { z } from 'zod';
 
-/** A multiple of 3, so that each chunk is base64 without padding. Hermes encodes one in about 5 ms. */
+import { decodeBase64Into, encodeBase64 } from './base64';
+
+/** A multiple of 3, so that each chunk is base64 without padding. Hermes encodes or decodes one in about 1 ms. */
 export const CHUNK_BYTE_COUNT = 3 * 6 * 1024;
 
 /** What a page sends once it can receive messages. */
@@ -56,7 +57,7 @@ export function* encodeMessage(message: ChannelMessage): Generator<string, void>
   for (const bytes of byteArrays) {
     yield LENGTH_PREFIX + bytes.length;
     for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT)
-      yield CHUNK_PREFIX + fromByteArray(bytes.subarray(start, start + CHUNK_BYTE_COUNT));
+      yield CHUNK_PREFIX + encodeBase64(bytes.subarray(start, start + CHUNK_BYTE_COUNT));
   }
   // `this[key]` is the value before `toJSON`, which a Node Buffer has.
   function replaceBytes(this: Record<string, unknown>, key: string, value: unknown): unknown {
@@ -83,7 +84,7 @@ export class MessageDecoder {
       return null;
     }
     if (text.startsWith(CHUNK_PREFIX)) {
-      this.appendChunk(toByteArray(text.slice(CHUNK_PREFIX.length)));
+      this.appendChunk(text.slice(CHUNK_PREFIX.length));
       return null;
     }
     const incomingArrays = this.incomingArrays;
@@ -94,11 +95,10 @@ export class MessageDecoder {
     return messageSchema.parse(hasBytes ? JSON.parse(text, restoreBytes) : JSON.parse(text));
   }
 
-  private appendChunk(chunk: Uint8Array): void {
+  private appendChunk(base64: string): void {
     const incoming = this.incomingArrays.at(-1);
     if (!incoming) throw new Error('Received a chunk before the length of its byte array');
-    incoming.bytes.set(chunk, incoming.receivedCount);
-    incoming.receivedCount += chunk.length;
+    incoming.receivedCount += decodeBase64Into(base64, incoming.bytes, incoming.receivedCount);
   }
 }
 

@@ -23,7 +23,7 @@ export async function writeEntries(
   const writer = new ZipWriter(target.fileSystem, target.worker, target.archivePath);
   for (const [index, file] of files.entries()) {
     throwIfCancelled(target.signal);
-    await writer.addEntry(file.path, await file.readContent(), file.isExecutable);
+    await writer.addEntry(file);
     target.onProgress?.((index + 1) / files.length);
   }
   return writer;

@@ -1,8 +1,9 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import { fromByteArray } from 'base64-js';
 import { strToU8 } from 'fflate';
 
-import { extractPageScript, readPageHtml } from '../channel/pageArchive';
+import { encodeBase64 } from '../channel/base64';
+import { extractPageScript, readDeflatedScript, readPageHtml } from '../channel/pageArchive';
+import type { ArchiveFile } from '../export/ArchiveFile';
 import { playerErrorMessages } from '../locales/errors/player';
 import type { ProjectReader } from '../project/ProjectReader';
 import type { FileAsset } from '../project/records/asset';
@@ -19,12 +20,6 @@ export interface StandaloneSources {
   /** The bytes of the ZIP that `getPlayerPageName` names. */
   playerArchive: Uint8Array;
   readAssetContent(asset: FileAsset): Promise<Uint8Array>;
-}
-
-export interface StandaloneFile {
-  /** Relative, and ASCII. */
-  path: string;
-  readContent(): Promise<Uint8Array>;
 }
 
 const RECORDS_PER_STATEMENT = 100;
@@ -80,7 +75,7 @@ function* encodeGameScript({ reader, code }: StandaloneSources): Steps<Uint8Arra
 }
 
 function* encodeAssetScript({ contentHash }: FileAsset, content: Uint8Array): Steps<Uint8Array> {
-  const base64Chunks = yield* mapByteChunks(content, (chunk) => strToU8(fromByteArray(chunk)));
+  const base64Chunks = yield* mapByteChunks(content, (chunk) => strToU8(encodeBase64(chunk)));
   return concatBytes(
     strToU8(`glowsmithGame.files["${contentHash}"] = "`),
     ...base64Chunks,
@@ -92,9 +87,9 @@ function* encodeAssetScript({ contentHash }: FileAsset, content: Uint8Array): St
  * Lists the files of a playable site. Code and assets are classic scripts, so it also runs from
  * `file://`. Contents are produced on demand, so that a caller holds one at a time.
  */
-export function listStandaloneFiles(sources: StandaloneSources): StandaloneFile[] {
+export function listStandaloneFiles(sources: StandaloneSources): ArchiveFile[] {
   const { reader, playerArchive, readAssetContent } = sources;
-  const scripts: StandaloneFile[] = [
+  const scripts: ArchiveFile[] = [
     { path: 'game.js', readContent: () => runInSlices(encodeGameScript(sources)) },
     ...listGameFiles(reader).map((asset) => ({
       path: `files/${asset.contentHash}.js`,
@@ -103,6 +98,7 @@ export function listStandaloneFiles(sources: StandaloneSources): StandaloneFile[
     {
       path: 'player.js',
       readContent: async () => strToU8(extractPageScript(await readPageHtml(playerArchive))),
+      readDeflatedContent: () => readDeflatedScript(playerArchive),
     },
   ];
   const html = createIndexHtml(

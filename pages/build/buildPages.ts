@@ -7,7 +7,7 @@ import {
   BUNDLED_PACK_KEYS,
   getBundledPackPath,
 } from '@glowsmith/engine/assets/packs/bundledPackKeys';
-import { strToU8, zipSync } from 'fflate';
+import { createPageArchive } from '@glowsmith/engine/channel/pageArchive';
 
 import { bundlePage } from './bundlePage';
 import type { PageConfig } from './pageConfig';
@@ -16,8 +16,6 @@ import type { PageConfig } from './pageConfig';
 
 const PAGES_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const OUTPUT_DIRECTORY = path.join(PAGES_DIRECTORY, '../mobile/assets/generated');
-/** A fixed time makes the same sources give the same archive. */
-const ARCHIVE_TIME = new Date(2020, 0, 1);
 
 async function listPages(): Promise<{ config: PageConfig; directory: string }[]> {
   const pages = [];
@@ -42,12 +40,8 @@ async function writeArchive(relativePath: string, archive: Uint8Array): Promise<
 }
 
 async function writePage(config: PageConfig, directory: string): Promise<void> {
-  const html = strToU8(await bundlePage(config, directory));
-  // Stored, because inflating megabytes would block the app's JavaScript thread for seconds.
-  await writeArchive(
-    `${config.name}.zip`,
-    zipSync({ 'index.html': html }, { level: 0, mtime: ARCHIVE_TIME }),
-  );
+  const html = await bundlePage(config, directory);
+  await writeArchive(`${config.name}.zip`, createPageArchive(html, config.isExported));
 }
 
 async function writePacks(): Promise<void> {

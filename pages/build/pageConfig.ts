@@ -6,6 +6,8 @@ export interface PageConfig {
   name: string;
   /** Relative to the directory of the configuration. CSS that it imports is inlined. */
   entryPoint: string;
+  /** Whether exported games ship the page's script. */
+  isExported?: boolean;
   /** Sources that are added to the content-security policy, which otherwise allows nothing. */
   allowedSources?: Record<string, string[]>;
   /** Added to the esbuild options, for plugins and constants. */

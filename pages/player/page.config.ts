@@ -23,6 +23,7 @@ const box2dBuildPlugin: Plugin = {
 export const pages: PageConfig[] = DIMENSIONS.map((dimension) => ({
   name: getPlayerPageName(dimension),
   entryPoint: `${dimension}/main.ts`,
+  isExported: true,
   // Compiled scripts, WebAssembly and Box2D's bindings all create code at run time.
   allowedSources: { 'script-src': ["'unsafe-eval'"] },
   buildOptions: {

@@ -30,6 +30,8 @@ defineMissing(Object.getPrototypeOf(Uint8Array.prototype), { at: getAt });
 defineMissing(Symbol, { asyncIterator: Symbol.for('Symbol.asyncIterator') });
 defineMissing(globalThis, {
   AbortController,
+  atob: (text) => Buffer.from(text, 'base64').toString('latin1'),
+  btoa: (text) => Buffer.from(text, 'latin1').toString('base64'),
   console: { log: print, info: print, debug: print, warn: print, error: print },
   performance: { now: Date.now },
   queueMicrotask: (callback) => Promise.resolve().then(callback),

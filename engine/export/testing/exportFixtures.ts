@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { strToU8, zipSync } from 'fflate';
-
+import { createPageArchive } from '../../channel/pageArchive';
 import { compileProject } from '../../compiler/compileProject';
 import { openTestSession } from '../../project/testing/openTestSession';
 import { createLocalExportWorker } from '../createLocalExportWorker';
@@ -18,7 +17,7 @@ export async function openExportFixture(projectOptions = {}) {
     worker: localWorker,
     compileProject,
     loadPlayerArchive: async (dimension) =>
-      zipSync({ 'index.html': strToU8(`<script>play${dimension}()</script>`) }),
+      createPageArchive(`<script>play${dimension}()</script>`, true),
   });
   await fileSystem.makeDirectory('/output');
   const request = {

@@ -3,8 +3,10 @@ import { strToU8 } from 'fflate';
 import { AppError } from '../../errors/AppError';
 import type { FileSystem } from '../../files/FileSystem';
 import { getExtension } from '../../files/paths';
+import type { ArchiveFile } from '../ArchiveFile';
 import { ByteWriter, countPaddingBytes, joinBytes } from '../binary/ByteWriter';
 import type { ExportWorker } from '../ExportWorker';
+import type { CodedEntry } from './entryCodec';
 import {
   CENTRAL_HEADER_SIGNATURE,
   END_RECORD_SIGNATURE,
@@ -41,17 +43,16 @@ export class ZipWriter {
     private readonly archivePath: string,
   ) {}
 
-  async addEntry(path: string, content: Uint8Array, isExecutable = false): Promise<void> {
+  async addEntry(file: ArchiveFile): Promise<void> {
+    const { path, isExecutable } = file;
     const isStored = STORED_EXTENSIONS.includes(getExtension(path));
-    const { bytes, crc32 } = isStored
-      ? { bytes: content, crc32: await this.worker.computeCrc32(content) }
-      : await this.worker.deflateEntry(content);
+    const { bytes, crc32, sizeBytes } = await this.encodeContent(file, isStored);
     const name = strToU8(path);
     const headerOffset = this.entriesByteCount;
     const sharedFields = new ByteWriter()
       .writeUint16(ZIP_VERSION, UTF8_NAME_FLAG, isStored ? METHOD_STORED : METHOD_DEFLATED)
       .writeUint16(0, FIXED_DATE)
-      .writeUint32(crc32, bytes.length, content.length)
+      .writeUint32(crc32, bytes.length, sizeBytes)
       .writeUint16(name.length)
       .toBytes();
     const extraField = isStored
@@ -102,6 +103,18 @@ export class ZipWriter {
       this.archivePath,
       joinBytes(signingBlock, this.getCentralDirectory(), endRecord),
     );
+  }
+
+  private async encodeContent(
+    file: ArchiveFile,
+    isStored: boolean,
+  ): Promise<CodedEntry & { sizeBytes: number }> {
+    if (!isStored && file.readDeflatedContent) return file.readDeflatedContent();
+    const content = await file.readContent();
+    const entry = isStored
+      ? { bytes: content, crc32: await this.worker.computeCrc32(content) }
+      : await this.worker.deflateEntry(content);
+    return { ...entry, sizeBytes: content.length };
   }
 }
 
