@@ -2,6 +2,7 @@ import type * as Rapier from '@dimforge/rapier3d-simd-compat';
 
 import { createQuaternion } from '../../../math/quaternion';
 import type { Vector3 } from '../../../project/primitives';
+import { ReusableList } from '../../ReusableList';
 import { addVector, copyVector, createVector, ORIGIN, scaleVector } from '../../vectorMath';
 import type { Body } from '../Body';
 import { ColliderOwners } from '../ColliderOwners';
@@ -53,9 +54,15 @@ export class RapierWorld implements PhysicsWorld {
   private readonly ball: Rapier.Ball;
   /** The argument of the running `cast`. */
   private castQuery!: CastQuery;
+  /** The argument of the running `visitBodiesInSphere`. */
+  private visitBody!: (body: Body) => void;
+  /** The sum over the manifolds of the contact that is being reported. */
+  private contactImpulse = 0;
+  /** The argument of the running `step`. */
+  private stepSeconds = 0;
   private readonly eventQueue: Rapier.EventQueue;
   /** Pairs of collider handles, held back until every beginning has been reported. */
-  private readonly separatedHandles: number[] = [];
+  private readonly separatedHandles = new ReusableList<number>();
 
   constructor(
     readonly rapier: RapierModule,
@@ -78,7 +85,7 @@ export class RapierWorld implements PhysicsWorld {
 
   setGravity(gravity: Vector3): void {
     copyVector(this.native.gravity, gravity);
-    this.native.forEachRigidBody((rigidBody) => rigidBody.wakeUp());
+    this.native.forEachRigidBody(wakeBody);
   }
 
   prepareQueries(): void {
@@ -86,19 +93,19 @@ export class RapierWorld implements PhysicsWorld {
   }
 
   step(deltaSeconds: number): void {
-    if (this.jointsWithMinLength.size > 0)
-      for (const joint of this.jointsWithMinLength) joint.updateMinLengthStop(deltaSeconds);
+    this.stepSeconds = deltaSeconds;
+    this.jointsWithMinLength.forEach(this.updateMinLengthStop);
     this.stepPipeline(deltaSeconds);
     // Rapier's own list of awake bodies allocates about 300 bytes for each that it passes to JavaScript.
     this.simulatedBodies.forEach(passPose);
     this.eventQueue.drainCollisionEvents(this.handleCollisionEvent);
     const { separatedHandles, colliderOwners } = this;
     for (let index = 0; index < separatedHandles.length; index += 2) {
-      const first = colliderOwners.find(separatedHandles[index]);
-      const second = colliderOwners.find(separatedHandles[index + 1]);
+      const first = colliderOwners.find(separatedHandles.get(index));
+      const second = colliderOwners.find(separatedHandles.get(index + 1));
       if (first && second) this.listener.endContact(first, second);
     }
-    separatedHandles.length = 0;
+    separatedHandles.truncate(0);
     colliderOwners.finishStep();
   }
 
@@ -150,16 +157,9 @@ export class RapierWorld implements PhysicsWorld {
   }
 
   visitBodiesInSphere(center: Vector3, radius: number, visit: (body: Body) => void): void {
-    this.native.intersectionsWithShape(
-      center,
-      NO_ROTATION,
-      new this.rapier.Ball(radius),
-      ({ handle }) => {
-        const body = this.colliderOwners.find(handle);
-        if (body) visit(body);
-        return true;
-      },
-    );
+    this.visitBody = visit;
+    this.ball.radius = radius;
+    this.native.intersectionsWithShape(center, NO_ROTATION, this.ball, this.visitCollider);
   }
 
   dispose(): void {
@@ -192,30 +192,51 @@ export class RapierWorld implements PhysicsWorld {
     return body !== undefined && this.castQuery.accepts(body);
   };
 
+  private readonly visitCollider = ({ handle }: Rapier.Collider): boolean => {
+    const body = this.colliderOwners.find(handle);
+    if (body) this.visitBody(body);
+    return true;
+  };
+
+  private readonly updateMinLengthStop = (joint: RapierJoint): void =>
+    joint.updateMinLengthStop(this.stepSeconds);
+
+  private readonly readManifold = (
+    manifold: Rapier.TempContactManifold,
+    isFlipped: boolean,
+  ): void => {
+    if (manifold.numSolverContacts() > 0) scaleVector(manifold.normal(normal), isFlipped ? -1 : 1);
+    for (let index = 0; index < manifold.numContacts(); index += 1)
+      this.contactImpulse += manifold.contactImpulse(index);
+  };
+
   private readonly handleCollisionEvent = (
     firstHandle: number,
     secondHandle: number,
     hasStarted: boolean,
   ): void => {
-    if (!hasStarted) return void this.separatedHandles.push(firstHandle, secondHandle);
+    if (!hasStarted) {
+      this.separatedHandles.push(firstHandle);
+      this.separatedHandles.push(secondHandle);
+      return;
+    }
     const first = this.colliderOwners.find(firstHandle);
     const second = this.colliderOwners.find(secondHandle);
     if (!first || !second) return;
-    let impulse = 0;
+    this.contactImpulse = 0;
     copyVector(normal, ORIGIN);
     this.native.narrowPhase.contactPair(
       firstHandle,
       secondHandle,
       this.native.bodies,
-      (manifold, isFlipped) => {
-        if (manifold.numSolverContacts() > 0)
-          scaleVector(manifold.normal(normal), isFlipped ? -1 : 1);
-        for (let index = 0; index < manifold.numContacts(); index += 1)
-          impulse += manifold.contactImpulse(index);
-      },
+      this.readManifold,
     );
-    this.listener.beginContact(first, second, normal, impulse);
+    this.listener.beginContact(first, second, normal, this.contactImpulse);
   };
+}
+
+function wakeBody(rigidBody: Rapier.RigidBody): void {
+  rigidBody.wakeUp();
 }
 
 function passPose({ rigidBody, owner }: RapierBody): void {
