@@ -3,27 +3,29 @@ import { strToU8 } from 'fflate';
 
 const LEADING_KEYS = ['formatVersion', 'id', 'name'];
 export const ITEM_SEPARATOR = ',\n    ';
+const ENCODED_ITEM_SEPARATOR = strToU8(ITEM_SEPARATOR);
 export const ARRAY_END = '\n  ]';
 
-function getKeyRank(key: string): number {
-  const index = LEADING_KEYS.indexOf(key);
-  return index === -1 ? LEADING_KEYS.length : index;
-}
-
-function compareKeys(first: string, second: string): number {
-  return getKeyRank(first) - getKeyRank(second) || (first < second ? -1 : 1);
+/** Returns a copy with the leading keys first and the others sorted. Hermes sorts much faster without a comparator. */
+function mapSortedFields<Field>(
+  fields: Record<string, Field>,
+  mapField: (field: Field) => Field,
+): Record<string, Field> {
+  const sorted = Object.create(null);
+  // A key keeps the position of its first assignment.
+  for (const key of LEADING_KEYS) if (key in fields) sorted[key] = null;
+  for (const key of Object.keys(fields).sort()) sorted[key] = mapField(fields[key]);
+  return sorted;
 }
 
 function sortKeys(value: unknown): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value)) return value.map(sortKeys);
-  const entries = value as Record<string, unknown>;
-  const keys = Object.keys(entries).sort(compareKeys);
-  return Object.fromEntries(keys.map((key) => [key, sortKeys(entries[key])]));
+  return mapSortedFields(value as Record<string, unknown>, sortKeys);
 }
 
 function formatIndented(value: unknown, indentation: string): string {
-  return JSON.stringify(sortKeys(value), null, 2).replace(/\n/g, `\n${indentation}`);
+  return JSON.stringify(sortKeys(value), null, 2).replaceAll('\n', `\n${indentation}`);
 }
 
 /** Formats an item of a file's top-level array. */
@@ -48,14 +50,15 @@ function listFileParts<Item>(
   value: object,
   arrays: readonly FormattedArray<Item>[],
 ): (string | Item)[] {
-  const fields = [
+  const partsByKey: Record<string, (string | Item)[]> = Object.fromEntries([
     ...Object.entries(value)
       .filter(([, field]) => field !== undefined)
-      .map(([key, field]) => ({ key, parts: [formatIndented(field, '  ')] })),
-    ...arrays.map(([key, items]) => ({ key, parts: listArrayParts(items) })),
-  ].sort((first, second) => compareKeys(first.key, second.key));
+      .map(([key, field]) => [key, [formatIndented(field, '  ')]]),
+    ...arrays.map(([key, items]) => [key, listArrayParts(items)]),
+  ]);
+  const fields = Object.entries(mapSortedFields(partsByKey, (parts) => parts));
   if (Array.isArray(value) || fields.length === 0) return [`${formatIndented(value, '')}\n`];
-  const parts = fields.flatMap(({ key, parts }) => [',\n', `  ${JSON.stringify(key)}: `, ...parts]);
+  const parts = fields.flatMap(([key, parts]) => [',\n', `  ${JSON.stringify(key)}: `, ...parts]);
   return ['{\n', ...parts.slice(1), '\n}\n'];
 }
 
@@ -64,14 +67,15 @@ export function formatJson(value: object, arrays: readonly FormattedArray<string
   return listFileParts(value, arrays).join('');
 }
 
+function encodePart(part: string | Uint8Array): Uint8Array {
+  if (part === ITEM_SEPARATOR) return ENCODED_ITEM_SEPARATOR;
+  return typeof part === 'string' ? strToU8(part) : part;
+}
+
 /** Like `formatJson`, as UTF-8. The runs in `arrays` are copied, and not encoded again. */
 export function encodeJson(
   value: object,
   arrays: readonly FormattedArray<Uint8Array>[],
 ): Uint8Array {
-  return concatBytes(
-    ...listFileParts(value, arrays).map((part) =>
-      typeof part === 'string' ? strToU8(part) : part,
-    ),
-  );
+  return concatBytes(...listFileParts(value, arrays).map(encodePart));
 }
