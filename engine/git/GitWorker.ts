@@ -1,3 +1,5 @@
+import type { TreeObject } from 'isomorphic-git';
+
 import type { FileDiff } from './diff/createFileDiff';
 import type { AssetMerge, AssetMergeRequest } from './merge/mergeAssets';
 import type { ContentMerge, ContentMergeRequest } from './merge/mergeContents';
@@ -11,6 +13,8 @@ export interface GitWorker {
   /** Returns a zlib stream. */
   compress(bytes: Uint8Array): Promise<Uint8Array>;
   decompress(bytes: Uint8Array): Promise<Uint8Array>;
+  decodeTree(tree: LooseObject): Promise<TreeObject>;
+  encodeTree(entries: TreeObject): Promise<LooseObject>;
   createPack(objects: LooseObject[]): Promise<Uint8Array>;
   unpackObjects(pack: Uint8Array): Promise<LooseObject[]>;
   unpackResponse(response: Uint8Array): Promise<UnpackedResponse>;

@@ -1,3 +1,4 @@
+import type { TreeObject } from 'isomorphic-git';
 import { z } from 'zod';
 
 import type { CodeReference } from '../assistant/tools/referenceText';
@@ -66,6 +67,8 @@ export const editorTasks = {
   },
   compressGitObject: { parameters: z.object({ content: bytesSchema }), result: bytesSchema },
   decompressGitObject: { parameters: z.object({ content: bytesSchema }), result: bytesSchema },
+  decodeGitTree: { parameters: declareObject<LooseObject>(), result: declareObject<TreeObject>() },
+  encodeGitTree: { parameters: declareObject<TreeObject>(), result: declareObject<LooseObject>() },
   createGitPack: {
     parameters: z.object({ objects: declareObject<LooseObject[]>() }),
     result: bytesSchema,

@@ -6,6 +6,7 @@ import { mergeAssets } from '@glowsmith/engine/git/merge/mergeAssets';
 import { mergeContents } from '@glowsmith/engine/git/merge/mergeContents';
 import { inflateBlob } from '@glowsmith/engine/git/pack/blobs';
 import { createPack, unpackObjects, unpackResponse } from '@glowsmith/engine/git/pack/packfiles';
+import { decodeTree, encodeTree } from '@glowsmith/engine/git/pack/trees';
 import { createStarterSource } from '@glowsmith/engine/project/edits/scriptEdits';
 import { RecordTable } from '@glowsmith/engine/project/RecordTable';
 import { localToolEncoder } from '@glowsmith/engine/tools/localToolEncoder';
@@ -29,6 +30,8 @@ export const editorTaskHandlers: WorkerTaskHandlers<
   ...localToolEncoder,
   compressGitObject: ({ content }) => zlibSync(content),
   decompressGitObject: ({ content }) => unzlibSync(content),
+  decodeGitTree: decodeTree,
+  encodeGitTree: encodeTree,
   createGitPack: ({ objects }) => createPack(objects),
   unpackGitObjects: ({ pack }) => unpackObjects(pack),
   unpackGitResponse: ({ response }) => unpackResponse(response),

@@ -12,10 +12,11 @@ export function createScratchRepository(bytesByPath: Map<string, Uint8Array>): {
   async function rejectPath(path: string): Promise<never> {
     throw Object.assign(new Error(`ENOENT: ${path}`), { code: 'ENOENT' });
   }
-  const stat = async (path: string) => ({
-    isDirectory: () => !bytesByPath.has(path),
-    isFile: () => bytesByPath.has(path),
-  });
+  async function stat(path: string) {
+    const isFile = bytesByPath.has(path);
+    if (!isFile && path !== '/git') return rejectPath(path);
+    return { isDirectory: () => !isFile, isFile: () => isFile };
+  }
   const promises = {
     readFile: async (path: string) => bytesByPath.get(path) ?? rejectPath(path),
     writeFile: async (path: string, bytes: Uint8Array) => void bytesByPath.set(path, bytes),

@@ -5,6 +5,7 @@ import { AppError } from '../../errors/AppError';
 import type { FileSystem } from '../../files/FileSystem';
 import { getParentPath, isSafeRelativePath, joinPath } from '../../files/paths';
 import type { GitAuthor, GitRemote } from '../GitClient';
+import { decodeTree, encodeTree } from '../pack/trees';
 import { createGitFileSystem } from './createGitFileSystem';
 import { type FileTree, REGULAR_FILE_MODE, type TreeFile } from './FileTree';
 import type { GitWorker } from '../GitWorker';
@@ -20,6 +21,10 @@ const REMOTE_URL_KEY = `remote.${REMOTE_NAME}.url`;
 const DIRECTORY_MODE = '040000';
 const SUBMODULE_MODE = '160000';
 const MAX_LOG_LENGTH = 200;
+/** isomorphic-git takes about 10 ms on Hermes for a directory of this size. A larger one goes to the worker. */
+const MAX_LOCAL_TREE_ENTRY_COUNT = 100;
+/** A compressed entry takes about 30 bytes. */
+const MAX_LOCAL_TREE_BYTES = 30 * MAX_LOCAL_TREE_ENTRY_COUNT;
 
 export const getBranchRef = (branch: string): string => `refs/heads/${branch}`;
 export const getTrackingRef = (branch: string): string => `refs/remotes/${REMOTE_NAME}/${branch}`;
@@ -92,7 +97,9 @@ export class Repository {
         else files.set(path, { oid, mode });
       }
     };
-    if (commitOid) await addDirectory('', commitOid);
+    if (!commitOid) return files;
+    const { commit } = await git.readCommit({ ...this.gitOptions, oid: commitOid });
+    await addDirectory('', commit.tree);
     return files;
   }
 
@@ -154,13 +161,10 @@ export class Repository {
   }
 
   async readTreeEntries(oid: string): Promise<git.TreeObject> {
-    try {
-      return (await git.readTree({ ...this.gitOptions, oid })).tree;
-    } catch (error) {
-      if (error instanceof git.Errors.UnsafeFilepathError)
-        throw new AppError('git.unsafePath', { path: error.data.filepath });
-      throw error;
-    }
+    const tree = await this.readLooseObject(oid);
+    return tree.bytes.length > MAX_LOCAL_TREE_BYTES
+      ? this.worker.decodeTree(tree)
+      : decodeTree(tree);
   }
 
   /** An object in a packfile comes back inflated and without its header. Only such an object has a `type`. */
@@ -198,6 +202,9 @@ export class Repository {
         oid: await this.writeFileTree(subdirectory),
       });
     }
-    return git.writeTree({ ...this.gitOptions, tree: entries });
+    const isLarge = entries.length > MAX_LOCAL_TREE_ENTRY_COUNT;
+    const tree = await (isLarge ? this.worker.encodeTree(entries) : encodeTree(entries));
+    await this.writeLooseObject(tree);
+    return tree.oid;
   }
 }

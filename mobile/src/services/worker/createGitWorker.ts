@@ -13,6 +13,8 @@ export function createGitWorker(
     computeSha1,
     compress: (content) => runTask('compressGitObject', { content }),
     decompress: (content) => runTask('decompressGitObject', { content }),
+    decodeTree: (tree) => runTask('decodeGitTree', tree),
+    encodeTree: (entries) => runTask('encodeGitTree', entries),
     createPack: (objects) => runTask('createGitPack', { objects }),
     unpackObjects: (pack) => runTask('unpackGitObjects', { pack }),
     unpackResponse: (response) => runTask('unpackGitResponse', { response }),
