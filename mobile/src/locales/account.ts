@@ -10,6 +10,14 @@ export const accountMessages = defineMessages({
     ru: 'Войти',
     ar: 'تسجيل الدخول',
   },
+  signInTitle: {
+    en: 'Sign in to continue',
+    es: 'Inicia sesión para continuar',
+    fr: 'Connectez-vous pour continuer',
+    pt: 'Entre para continuar',
+    ru: 'Войдите, чтобы продолжить',
+    ar: 'سجّل الدخول للمتابعة',
+  },
   signInReason: {
     en: 'For the store and the assistant. Editing never needs an account.',
     es: 'Para la tienda y el asistente. Editar nunca requiere una cuenta.',

@@ -420,7 +420,7 @@ export const interfaceMessages = defineMessages({
     es: 'Los cambios se guardan solos',
     fr: 'Enregistré au fur et à mesure',
     pt: 'As mudanças são salvas sozinhas',
-    ru: 'Изменения сохраняются сами',
+    ru: 'Автосохранение',
     ar: 'تُحفظ التغييرات تلقائيًا',
   },
   state: { en: 'State', es: 'Estado', fr: 'État', pt: 'Estado', ru: 'Состояние', ar: 'الحالة' },

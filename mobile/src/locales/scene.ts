@@ -218,10 +218,10 @@ export const sceneMessages = defineMessages({
   },
   prefabInstance: {
     en: 'Prefab instance',
-    es: 'Instancia de prefab',
+    es: 'Prefab',
     fr: 'Instance de préfabriqué',
-    pt: 'Instância de prefab',
-    ru: 'Экземпляр префаба',
+    pt: 'Prefab',
+    ru: 'Префаб',
     ar: 'نسخة من قالب جاهز',
   },
   prefabPart: {

@@ -1,3 +1,5 @@
+import { updateElement } from '@glowsmith/engine/project/edits/elementEdits';
+
 import { blockEditorMessages } from '../../../mobile/src/locales/blocks';
 import { commonMessages } from '../../../mobile/src/locales/common';
 import { logicMessages } from '../../../mobile/src/locales/logic';
@@ -57,4 +59,16 @@ export const captureBlockEditor: Scenario = async ({ page, openApp, capture, get
   await tapButton(page, translate('addParameter'));
   await tapButton(page, translate('create'));
   await capture('blocks-custom');
+};
+
+export const captureMissingBody: Scenario = async ({ page, openApp, capture, getTranslator }) => {
+  const translate = getTranslator(blockEditorMessages);
+  const project = createHeroProject();
+  const hero = project.store.listRecords('element').find(({ name }) => name === 'Hero');
+  project.history.applyEdit((transaction) => updateElement(transaction, hero.id, { body: null }));
+  await openApp({ project, tab: 'logic' });
+  await tapButton(page, 'Level 1');
+  await tapButton(page, 'Hero');
+  await getButton(page, translate('addBody')).waitFor();
+  await capture('blocks-missing-body');
 };

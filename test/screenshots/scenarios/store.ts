@@ -6,6 +6,7 @@ import {
 
 import { accountMessages } from '../../../mobile/src/locales/account';
 import { commonMessages } from '../../../mobile/src/locales/common';
+import { filesMessages } from '../../../mobile/src/locales/files';
 import { storeMessages } from '../../../mobile/src/locales/store';
 import { goOffline, setServerUrl, tapButton } from '../../support/app';
 import { createImportedProject } from '../../support/importedProject';
@@ -69,4 +70,21 @@ export const captureStore: Scenario = async ({ page, openApp, capture, getTransl
   } finally {
     await server.stop();
   }
+};
+
+export const capturePublishSignedOut: Scenario = async ({
+  page,
+  openApp,
+  capture,
+  getTranslator,
+}) => {
+  const translate = getTranslator({ ...filesMessages, ...storeMessages });
+  await openApp({
+    tab: 'files',
+    project: await createImportedProject({ 'sky.png': createPng(64, 64, 160) }),
+  });
+  await tapButton(page, translate('showTree'));
+  await tapButton(page, translate('actionsFor', { name: 'sky' }));
+  await tapButton(page, translate('publishInStore'));
+  await capture('store-publish-signed-out');
 };

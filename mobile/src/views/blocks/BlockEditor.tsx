@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingTop: 14,
   },
-  banners: { gap: 6, paddingHorizontal: 12, paddingTop: 2 },
+  banners: { gap: 6, paddingHorizontal: 12, paddingTop: 6 },
   emptyContent: { flexGrow: 1 },
 });

@@ -5,10 +5,8 @@ import { EmptyState } from '~/components/EmptyState';
 import { LoadingState } from '~/components/LoadingState';
 import { ScrollContent } from '~/components/ScrollContent';
 import { useSession } from '~/hooks/account/useSession';
-import { useErrorText } from '~/hooks/useErrorText';
 import { useTranslator } from '~/hooks/useTranslator';
 import { accountMessages } from '~/locales/account';
-import { AppError } from '@glowsmith/engine/errors/AppError';
 
 /** Shows its child to a signed-in user, and an invitation to sign in to anyone else. */
 export function SignInGate({
@@ -19,7 +17,6 @@ export function SignInGate({
   children: ReactElement;
 }): ReactElement {
   const translate = useTranslator(accountMessages);
-  const getErrorText = useErrorText();
   const navigation = useNavigation();
   const session = useSession();
   if (session === undefined) return <LoadingState />;
@@ -28,7 +25,7 @@ export function SignInGate({
     <ScrollContent>
       <EmptyState
         icon="user-round"
-        title={getErrorText(new AppError('server.signInRequired'))}
+        title={translate('signInTitle')}
         message={message}
         action={{
           label: translate('signIn'),

@@ -18,7 +18,7 @@ import { TileGrid } from '~/views/files/thumbnails/TileGrid';
 import type { AddPage } from '../SceneWorkspace';
 import { useSceneWorkspace, useWorkspaceState } from '../SceneWorkspace';
 import { useRunCommand } from '../useRunCommand';
-import { ChoiceTile, MIN_CHOICE_TILE_WIDTH } from './ChoiceTile';
+import { ChoiceTile, getMinTileWidth } from './ChoiceTile';
 import { useAddChoices } from './useAddChoices';
 
 const PAGES: AddPage[] = ['elements', 'assets', 'prefabs'];
@@ -94,7 +94,7 @@ export function AddSheet({ onClose }: { onClose(): void }): ReactElement {
         <TileGrid
           key={page}
           items={matches}
-          minTileWidth={MIN_CHOICE_TILE_WIDTH}
+          minTileWidth={getMinTileWidth(choices[page])}
           getKey={({ key }) => key}
           renderTile={(choice, width) => (
             <ChoiceTile key={choice.key} choice={choice} width={width} />

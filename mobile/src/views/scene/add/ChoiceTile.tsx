@@ -4,13 +4,24 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '~/atoms/AppText';
 import { Touchable } from '~/atoms/Touchable';
 
-export const MIN_CHOICE_TILE_WIDTH = 84;
+/** In dp. A narrow tile fits a word of up to `MAX_NARROW_WORD_LENGTH` letters. */
+const NARROW_TILE_WIDTH = 84;
+const WIDE_TILE_WIDTH = 104;
+const MAX_NARROW_WORD_LENGTH = 11;
 
 export interface Choice {
   key: string;
   label: string;
   renderPicture(size: number): ReactNode;
   onPress(): void;
+}
+
+/** Returns a width in which no word of the labels breaks, such as the Russian names of shapes. */
+export function getMinTileWidth(choices: readonly Choice[]): number {
+  const hasLongWord = choices.some(({ label }) =>
+    label.split(' ').some((word) => word.length > MAX_NARROW_WORD_LENGTH),
+  );
+  return hasLongWord ? WIDE_TILE_WIDTH : NARROW_TILE_WIDTH;
 }
 
 export function ChoiceTile({ choice, width }: { choice: Choice; width: number }): ReactElement {
