@@ -16,6 +16,8 @@ export const MAX_DECODED_MODEL_SIZE_BYTES = 256 * BYTES_PER_MEGABYTE;
 export const MAX_NODE_DEPTH = 256;
 
 export const MAX_SHEET_FRAME_COUNT = 4096;
+/** Of all of a sheet's tags together. Each tag of a small file can span every frame. */
+export const MAX_TAGGED_FRAME_COUNT = 8 * MAX_SHEET_FRAME_COUNT;
 export const MAX_ASSET_NAME_LENGTH = 60;
 
 export function checkFileSize(sizeBytes: number, limitBytes: number): void {

@@ -46,7 +46,8 @@ export type ChannelMessage = z.infer<typeof messageSchema>;
 function findByteArrays(value: unknown, byteArrays: Uint8Array[]): Uint8Array[] {
   if (value instanceof Uint8Array) byteArrays.push(value);
   else if (typeof value === 'object' && value !== null) {
-    for (const child of Object.values(value)) findByteArrays(child, byteArrays);
+    for (const child of Array.isArray(value) ? value : Object.values(value))
+      if (typeof child === 'object') findByteArrays(child, byteArrays);
   }
   return byteArrays;
 }

@@ -8,7 +8,9 @@ import type { FileSystem } from '../files/FileSystem';
 import { joinPath } from '../files/paths';
 import type { JsonValue } from '../project/primitives';
 import type { AssetRecord } from '../project/records/asset';
+import { prevalidateAsset } from '../project/records/asset';
 import type { ProjectSession } from '../project/storage/ProjectSession';
+import { runInSlices } from '../tasks/steps';
 import type { AssetTool } from './assetTool';
 import { DocumentHistory } from './DocumentHistory';
 import { DraftFile } from './DraftFile';
@@ -109,12 +111,14 @@ export class ToolSession<Document> {
     if (output.bytes && contentHash) await project.addAssetContent(contentHash, output.bytes);
     // A font's record already holds its whole document.
     const settings = output.fields.type === 'font' ? null : (document as JsonValue);
+    const recipe = { tool: this.tool.key, settings };
+    await runInSlices(prevalidateAsset({ recipe }));
     const asset = project.history.applyEdit((transaction) =>
       putToolAsset(transaction, output, {
         assetId,
         path: `${pathStem}.${output.extension}`,
         contentHash,
-        recipe: { tool: this.tool.key, settings },
+        recipe,
       }),
     );
     this.state.setState({ assetId: asset.id });

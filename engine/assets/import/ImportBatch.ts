@@ -9,6 +9,8 @@ import {
 } from '../../files/paths';
 import type { ProjectReader } from '../../project/ProjectReader';
 import type { AssetOfType, FileAsset } from '../../project/records/asset';
+import { prevalidateAsset } from '../../project/records/asset';
+import { runInSlices } from '../../tasks/steps';
 import { findImportableType } from '../assetFormats';
 import { MAX_TEXTURE_SIZE } from '../assetLimits';
 import { ASSET_ROOT, sanitizeName } from '../assetPaths';
@@ -80,6 +82,7 @@ export class ImportBatch {
       storeListingId,
       settings: file.settings,
     });
+    await runInSlices(prevalidateAsset(asset));
     if (bytes) await this.storage.storeContent(asset as FileAsset, bytes);
     notices.push(...listDecodingNotices(decoded));
     if (asset.type === 'glb' && asset.defaultScale !== 1 && !file.settings?.defaultScale)

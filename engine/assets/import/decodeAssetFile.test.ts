@@ -160,6 +160,12 @@ describe('an animation file', () => {
     ],
     ['assets.frameOutsideImage', createSheetJson([...frameNames, 'e'])],
     ['assets.tooManyFrames', { frames: new Array(4097).fill({}) }],
+    [
+      'assets.tooManyFrames',
+      createSheetJson(frameNames, {
+        frameTags: new Array(8193).fill({ name: 'run', from: 0, to: 3 }),
+      }),
+    ],
   ])('is refused with %s', async (code, json) => {
     await expect(decodeSheet(json)).rejects.toMatchObject({ code });
   });

@@ -1,5 +1,6 @@
 import { AppError } from '../../errors/AppError';
 import type { SheetClip } from '../../project/records/asset';
+import { MAX_TAGGED_FRAME_COUNT } from '../assetLimits';
 import { makeNamesUnique } from '../uniqueNames';
 import type { SheetFile, SheetTag } from './sheetFileSchema';
 
@@ -55,7 +56,14 @@ function groupNumberedFrames({ frames }: SheetFile): FrameSequence[] {
 }
 
 function listSequences(sheet: SheetFile): FrameSequence[] {
-  const tags = (sheet.meta?.frameTags ?? []).map((tag) => readTag(tag, sheet.frames.length));
+  let taggedFrameCount = 0;
+  const tags = (sheet.meta?.frameTags ?? []).map((tag) => {
+    const sequence = readTag(tag, sheet.frames.length);
+    taggedFrameCount += sequence.indices.length;
+    if (taggedFrameCount > MAX_TAGGED_FRAME_COUNT)
+      throw new AppError('assets.tooManyFrames', { limit: MAX_TAGGED_FRAME_COUNT });
+    return sequence;
+  });
   const declaredSequences = [...tags, ...readNamedAnimations(sheet)];
   if (declaredSequences.length > 0) return declaredSequences;
   const groups = groupNumberedFrames(sheet);

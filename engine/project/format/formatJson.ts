@@ -1,6 +1,9 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { strToU8 } from 'fflate';
 
+import type { Steps } from '../../tasks/steps';
+import { isLongJson } from '../isLongJson';
+
 const LEADING_KEYS = ['formatVersion', 'id', 'name'];
 export const ITEM_SEPARATOR = ',\n    ';
 const ENCODED_ITEM_SEPARATOR = strToU8(ITEM_SEPARATOR);
@@ -31,6 +34,34 @@ function formatIndented(value: unknown, indentation: string): string {
 /** Formats an item of a file's top-level array. */
 export function formatArrayItem(item: object): string {
   return formatIndented(item, '    ');
+}
+
+function* formatIndentedInSteps(value: unknown, indentation: string): Steps<string> {
+  if (!isLongJson(value)) return formatIndented(value, indentation);
+  const innerIndentation = `${indentation}  `;
+  const lines: string[] = [];
+  if (Array.isArray(value)) {
+    for (const item of value) {
+      lines.push(yield* formatIndentedInSteps(item, innerIndentation));
+      yield;
+    }
+  } else {
+    const fields = mapSortedFields(value as Record<string, unknown>, (field) => field);
+    for (const [key, field] of Object.entries(fields)) {
+      if (field === undefined) continue;
+      lines.push(
+        `${JSON.stringify(key)}: ${yield* formatIndentedInSteps(field, innerIndentation)}`,
+      );
+      yield;
+    }
+  }
+  const content = `\n${innerIndentation}${lines.join(`,\n${innerIndentation}`)}\n${indentation}`;
+  return Array.isArray(value) ? `[${content}]` : `{${content}}`;
+}
+
+/** Like `formatArrayItem`, for an item that can be long. */
+export function formatArrayItemInSteps(item: object): Steps<string> {
+  return formatIndentedInSteps(item, '    ');
 }
 
 /** Returns consecutive items of `formatArrayItem` as UTF-8. */

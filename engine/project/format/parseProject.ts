@@ -4,6 +4,7 @@ import { AppError } from '../../errors/AppError';
 import type { Steps } from '../../tasks/steps';
 import { runAllSteps } from '../../tasks/steps';
 import type { AssetRecord } from '../records/asset';
+import { prevalidateAsset } from '../records/asset';
 import type { AnyRecord } from '../records/recordTypes';
 import { storedElementSchema } from '../records/storedElement';
 import {
@@ -70,6 +71,10 @@ function listProjectRecords({
 /** Throws `project.fileDamaged`. */
 export function* parseAssetIndex(text: string): Steps<AssetRecord[]> {
   const file = yield* parseLongJsonFile(ASSET_INDEX_PATH, text, 'assets', assetIndexSchema);
+  for (const asset of file.assets) {
+    yield* prevalidateAsset(asset);
+    yield;
+  }
   return yield* parseArrayItems(ASSET_INDEX_PATH, file, 'assets', storedAssetSchema);
 }
 

@@ -17,7 +17,7 @@ import {
   PROJECT_FILE_PATH,
 } from './filePaths';
 import { FORMAT_VERSION } from './fileSchemas';
-import { encodeJson, formatArrayItem, formatJson } from './formatJson';
+import { encodeJson, formatArrayItem, formatArrayItemInSteps, formatJson } from './formatJson';
 import { RecordArrayText } from './RecordArrayText';
 
 const CONTAINER_FIELDS: Record<string, ContainedRecordType> = {
@@ -49,6 +49,8 @@ type ArraysByType = Partial<Record<RecordType, RecordArrayText>>;
 /** Formats the files of a project. After `markChanged`, it formats only the records that changed. */
 export class ProjectSerializer {
   private readonly arraysByContainerId = new Map<string | null, ArraysByType>();
+  /** An asset's frames or recipe can be too long to format in one step. */
+  private readonly preparedAssets = new Map<string, { asset: AnyRecord; text: string }>();
 
   constructor(private readonly reader: ProjectReader) {}
 
@@ -65,6 +67,7 @@ export class ProjectSerializer {
 
   /** Does in advance the part of `encodeFile` that takes long. The steps can be abandoned. */
   *prepareFile(path: string): Steps {
+    if (path === ASSET_INDEX_PATH) yield* this.prepareAssets();
     for (const [, array] of this.listArrays(path)) yield* array.prepareRuns();
   }
 
@@ -145,8 +148,21 @@ export class ProjectSerializer {
     return array;
   }
 
+  private *prepareAssets(): Steps {
+    for (const id of this.preparedAssets.keys())
+      if (!this.reader.findRecord('asset', id)) this.preparedAssets.delete(id);
+    for (const asset of this.reader.listRecords('asset')) {
+      if (this.preparedAssets.get(asset.id)?.asset === asset) continue;
+      const text = yield* formatArrayItemInSteps(omitImpliedFields(asset));
+      this.preparedAssets.set(asset.id, { asset, text });
+      yield;
+    }
+  }
+
   private formatRecord(record: AnyRecord | undefined, containerId: string | null): string | null {
     if (!record || findContainerId(record) !== containerId) return null;
+    const prepared = this.preparedAssets.get(record.id);
+    if (prepared?.asset === record) return prepared.text;
     return formatArrayItem(
       record.recordType === 'element'
         ? storeElement(this.reader, record)

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 import { isSafeRelativePath } from '../../files/paths';
-import { idSchema, jsonValueSchema, vector3Schema } from '../primitives';
+import type { Steps } from '../../tasks/steps';
+import { idSchema, vector3Schema } from '../primitives';
 import { fontStyleSchema } from './interfaceStyles';
+import { defineLongArray, defineLongJson } from './prevalidation';
 
 export const COLLIDER_SHAPES = ['box', 'circle', 'capsule', 'mesh'] as const;
 export type ColliderShape = (typeof COLLIDER_SHAPES)[number];
@@ -34,6 +36,10 @@ export const sheetClipSchema = z.strictObject({
 });
 export type SheetClip = z.infer<typeof sheetClipSchema>;
 
+const framesField = defineLongArray(sheetFrameSchema);
+const clipsField = defineLongArray(sheetClipSchema);
+const settingsField = defineLongJson();
+
 const commonShape = {
   recordType: z.literal('asset'),
   id: idSchema,
@@ -46,7 +52,7 @@ const commonShape = {
   sizeBytes: z.int().min(0),
   storeListingId: z.string().nullable(),
   /** Set on an asset that one of the app's tools made, so that the tool can open it again. */
-  recipe: z.strictObject({ tool: z.string(), settings: jsonValueSchema }).optional(),
+  recipe: z.strictObject({ tool: z.string(), settings: settingsField.schema }).optional(),
 };
 
 /** SHA-256 of the file at `path`, in lower-case hexadecimal. */
@@ -79,8 +85,8 @@ export const assetSchema = z.discriminatedUnion('type', [
     ...commonShape,
     type: z.literal('animation'),
     imageId: idSchema,
-    frames: z.array(sheetFrameSchema),
-    clips: z.array(sheetClipSchema),
+    frames: framesField.schema,
+    clips: clipsField.schema,
   }),
   z.strictObject({ ...commonShape, type: z.literal('font'), style: fontStyleSchema }),
 ]);
@@ -88,6 +94,14 @@ export const assetSchema = z.discriminatedUnion('type', [
 export type AssetRecord = z.infer<typeof assetSchema>;
 export type AssetOfType<Type extends AssetRecord['type']> = Extract<AssetRecord, { type: Type }>;
 export type FileAsset = Extract<AssetRecord, { contentHash: string }>;
+
+/** Validates the long fields of what may be an asset record, after which `assetSchema` takes little time. */
+export function* prevalidateAsset(asset: unknown): Steps {
+  const { frames, clips, recipe } = (asset ?? {}) as Partial<AssetOfType<'animation'>>;
+  yield* framesField.prevalidate(frames);
+  yield* clipsField.prevalidate(clips);
+  yield* settingsField.prevalidate(recipe?.settings);
+}
 
 export function isFileAsset(asset: AssetRecord): asset is FileAsset {
   return 'contentHash' in asset;
