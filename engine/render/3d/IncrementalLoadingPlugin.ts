@@ -1,5 +1,5 @@
 import type { Object3D } from 'three';
-import type { GLTFLoaderPlugin, GLTFParser } from 'three/addons/loaders/GLTFLoader.js';
+import type { GLTF, GLTFLoaderPlugin, GLTFParser } from 'three/addons/loaders/GLTFLoader.js';
 
 import type { SliceLimiter } from '../../tasks/createSliceLimiter';
 
@@ -9,7 +9,7 @@ import type { SliceLimiter } from '../../tasks/createSliceLimiter';
  */
 export class IncrementalLoadingPlugin implements GLTFLoaderPlugin {
   readonly name = 'incremental_loading';
-  private readonly nodeNames = new Map<number, string>();
+  private readonly namesByDefinition = new Map<object, string>();
   private readonly loadedMeshIndices = new Set<number>();
 
   constructor(
@@ -19,35 +19,47 @@ export class IncrementalLoadingPlugin implements GLTFLoaderPlugin {
 
   async beforeRoot(): Promise<void> {
     const { scenes = [], animations = [] } = this.parser.json;
-    const rootIndices: number[] = scenes.flatMap(({ nodes = [] }) => nodes);
-    for (const nodeIndex of rootIndices) await this.reserveNames(nodeIndex);
-    for (const nodeIndex of rootIndices) await this.loadSubtree(nodeIndex);
+    for (const scene of scenes) await this.reserveNames(scene, scene.nodes);
+    for (const { nodes = [] } of scenes) for (const index of nodes) await this.loadSubtree(index);
     for (const [animationIndex, { samplers }] of animations.entries()) {
       for (const { output } of samplers) await this.loadDependency('accessor', output);
       await this.loadDependency('animation', animationIndex);
     }
   }
 
+  afterRoot({ scenes }: GLTF): null {
+    scenes.forEach((scene, index) => this.assignName(scene, this.parser.json.scenes[index]));
+    return null;
+  }
+
   /**
    * The loader numbers a repeated name in loading order, and a mesh often has the name of its node.
-   * Elements attach to nodes by name, so nodes take theirs before any mesh, and parents first.
+   * Elements attach to nodes by name, so scenes and nodes take theirs before any mesh, and parents first.
    */
-  private async reserveNames(nodeIndex: number): Promise<void> {
-    const node = this.parser.json.nodes[nodeIndex];
-    if (node.name) {
-      this.nodeNames.set(nodeIndex, this.parser.createUniqueName(node.name));
-      delete node.name;
+  private async reserveNames(
+    definition: { name?: string },
+    childIndices: number[] = [],
+  ): Promise<void> {
+    if (definition.name) {
+      this.namesByDefinition.set(definition, this.parser.createUniqueName(definition.name));
+      delete definition.name;
     }
     await this.limitSlice();
-    for (const childIndex of node.children ?? []) await this.reserveNames(childIndex);
+    for (const childIndex of childIndices) {
+      const child = this.parser.json.nodes[childIndex];
+      await this.reserveNames(child, child.children);
+    }
+  }
+
+  private assignName(object: Object3D, definition: object): void {
+    object.name = this.namesByDefinition.get(definition) ?? object.name;
   }
 
   private async loadSubtree(nodeIndex: number): Promise<void> {
-    const { children = [], mesh: meshIndex } = this.parser.json.nodes[nodeIndex];
-    for (const childIndex of children) await this.loadSubtree(childIndex);
-    if (meshIndex !== undefined) await this.loadPrimitives(meshIndex);
-    const node: Object3D = await this.loadDependency('node', nodeIndex);
-    node.name = this.nodeNames.get(nodeIndex) ?? node.name;
+    const definition = this.parser.json.nodes[nodeIndex];
+    for (const childIndex of definition.children ?? []) await this.loadSubtree(childIndex);
+    if (definition.mesh !== undefined) await this.loadPrimitives(definition.mesh);
+    this.assignName(await this.loadDependency('node', nodeIndex), definition);
   }
 
   private async loadPrimitives(meshIndex: number): Promise<void> {

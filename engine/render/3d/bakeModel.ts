@@ -21,7 +21,7 @@ function isInstanceable(root: Object3D): boolean {
       mesh.type === 'Mesh' &&
       !(mesh instanceof InstancedMesh) &&
       !mesh.morphTargetInfluences &&
-      mesh.matrixWorld.determinant() > 0;
+      mesh.matrixWorld.determinant() !== 0;
   });
   return isRigid;
 }
@@ -43,6 +43,17 @@ function* transformAttribute(
   return new BufferAttribute(values, itemSize);
 }
 
+/** Returns an index with the opposite winding, which keeps mirrored triangles facing outwards. */
+function* reverseTriangles({ index, attributes }: BufferGeometry): Steps<BufferAttribute> {
+  const indices = new Uint32Array((index ?? attributes.position)?.count ?? 0);
+  for (let corner = 0; corner < indices.length; corner += 1) {
+    const oppositeCorner = corner + 2 - 2 * (corner % 3);
+    indices[corner] = index ? index.getX(oppositeCorner) : oppositeCorner;
+    if (corner % VERTICES_PER_STEP === 0) yield;
+  }
+  return new BufferAttribute(indices, 1);
+}
+
 /** Returns the mesh's geometry in the model's space. The two share the attributes that are equal. */
 function* bakeGeometry({ geometry: source, matrixWorld }: Mesh): Steps<BufferGeometry> {
   if (matrixWorld.equals(IDENTITY_MATRIX)) return source;
@@ -52,7 +63,9 @@ function* bakeGeometry({ geometry: source, matrixWorld }: Mesh): Steps<BufferGeo
     normal: (vector) => vector.applyNormalMatrix(normalMatrix),
     tangent: (vector) => vector.transformDirection(matrixWorld),
   };
-  const geometry = new BufferGeometry().setIndex(source.index);
+  const geometry = new BufferGeometry().setIndex(
+    matrixWorld.determinant() < 0 ? yield* reverseTriangles(source) : source.index,
+  );
   for (const [name, attribute] of Object.entries(source.attributes)) {
     const transform = transformsByName[name];
     geometry.setAttribute(

@@ -1,5 +1,5 @@
 import { jest } from '@jest/globals';
-import { PerspectiveCamera, Texture, Vector3 } from 'three';
+import { PerspectiveCamera, Texture, Triangle, Vector3 } from 'three';
 
 import { createTriangleGlb } from '../../assets/testing/sampleFiles';
 import { composeTransform } from '../../math/matrix4';
@@ -217,6 +217,13 @@ test('a parent keeps a name that its child repeats', async () => {
   expect(root.getObjectByName('arm').children[0].name).toBe('arm_1');
 });
 
+test('a scene keeps a name that its node repeats', async () => {
+  const { root } = await loadModel(
+    createTriangleGlb({ scenes: [{ name: 'hero', nodes: [0] }], nodes: [{ name: 'hero' }] }),
+  );
+  expect([root.name, root.children[0].name]).toEqual(['hero', 'hero_1']);
+});
+
 test('the event loop gets a turn between two images that each take a slice to decode', async () => {
   const events = [];
   let time = 0;
@@ -261,7 +268,9 @@ describe('a baked model', () => {
     expect(parts).toHaveLength(2);
   });
 
-  test('has no parts if a mesh is mirrored', async () => {
-    expect((await bakeTwoNodes({ scale: [-1, 1, 1] })).parts).toBeNull();
+  test('keeps a mirrored triangle facing the same way', async () => {
+    const { index, attributes } = (await bakeTwoNodes({ scale: [-1, 1, 1] })).parts[1].geometry;
+    const triangle = new Triangle().setFromAttributeAndIndices(attributes.position, ...index.array);
+    expect(triangle.getNormal(new Vector3()).z).toBe(1);
   });
 });
