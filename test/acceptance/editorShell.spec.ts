@@ -17,6 +17,25 @@ test('the project and its tab come back after the system ends the app', async ({
   await expect(page.getByRole('tab', { name: 'More', selected: true })).toBeVisible();
 });
 
+test('the first opening of the Logic tab and of a screen shows no loading state', async ({
+  page,
+}) => {
+  await openApp(page, { project: createTestProject(), tab: 'more' });
+  const observations = await page.evaluateHandle(() => {
+    const result = { wasBusy: false };
+    new MutationObserver(() => {
+      result.wasBusy ||= document.querySelector('[aria-busy=true]') !== null;
+    }).observe(document.body, { subtree: true, childList: true });
+    return result;
+  });
+  await openTab(page, 'Logic');
+  await getButton(page, 'Add an event').waitFor();
+  await openTab(page, 'More');
+  await tapButton(page, 'Project settings');
+  await getButton(page, 'Width').waitFor();
+  expect(await observations.jsonValue()).toEqual({ wasBusy: false });
+});
+
 test('a truncated scene file opens as its last good version, with a notice', async ({ page }) => {
   await openApp(page, {
     project: createTestProject(),
@@ -50,6 +69,19 @@ test.describe('when a save fails', () => {
     await tapButton(page, 'Back');
     await tapButton(page, 'Keep editing');
     await expect(getButton(page, 'Undo')).toBeEnabled();
+  });
+
+  test('the error toast stays clear of a dialog’s buttons in landscape', async ({ page }) => {
+    await page.setViewportSize({ width: 844, height: 390 });
+    await tapButton(page, 'Try again');
+    const toast = page.getByRole('alert').filter({ hasNot: page.getByRole('button') });
+    await toast.waitFor();
+    await tapButton(page, 'Back');
+    await expect(async () => {
+      const toastBox = await toast.boundingBox({ timeout: 1000 });
+      const buttonBox = await getButton(page, 'Keep editing').boundingBox();
+      expect(toastBox.y + toastBox.height).toBeLessThan(buttonBox.y);
+    }).toPass({ timeout: 5000 });
   });
 });
 

@@ -4,7 +4,7 @@ import { enterNumber, getButton, openApp, tapButton } from '../support/app';
 import { createGameProject, createVector } from '../support/createGameProject';
 import { expect, test } from '../support/fixtures';
 import { readSavedProject } from '../support/previewFiles';
-import { getOpeningView, readSavedElements } from '../support/sceneCanvas';
+import { findArrow, getOpeningView, readSavedElements } from '../support/sceneCanvas';
 
 /** Opens a project with an element named Box at the origin, and taps it. */
 async function inspectBox(page, fields = {}, changeProject = (_project, _box) => undefined) {
@@ -19,6 +19,25 @@ test('a mass of 0 is refused at the field with a reason', async ({ page }) => {
   await inspectBox(page, { body: {} });
   await enterNumber(page, 'Mass', '0');
   await expect(page.getByRole('dialog', { name: 'Mass' })).toContainText('Must be greater than 0.');
+});
+
+test('a row that shows the same value for two elements edits the one selected last', async ({
+  page,
+}) => {
+  const project = createGameProject();
+  project.add({ name: 'First' });
+  project.add({ name: 'Second', transform: { pos: createVector(-2) } });
+  await openApp(page, { project });
+  const view = await getOpeningView(page, project);
+  const origin = view.toPage(0, 0);
+  await page.touchscreen.tap(origin.x, origin.y);
+  await page.touchscreen.tap(view.toPage(-2, 0).x, (await findArrow(page, 'x')).y);
+  await page.getByRole('button', { name: /^Second, / }).waitFor();
+  await enterNumber(page, 'Scale X', '3');
+  const elements = await readSavedElements(page);
+  expect(
+    Object.fromEntries(elements.map(({ name, transform }) => [name, transform.scale.x])),
+  ).toEqual({ First: 1, Second: 3 });
 });
 
 test('a controller is added with its body in one undo entry', async ({ page }) => {
