@@ -60,6 +60,51 @@ describe('2D', () => {
     expect(models.getModel(props, model).getDetailedGeometry(8, true).halfWidth).toBe(2);
   });
 
+  describe('a sprite that is resized', () => {
+    function createSprite(initialProps) {
+      const { store, add } = createTestProject();
+      const models = new SpriteModelCache(store, estimateLineWidth);
+      const { props } = add({ props: initialProps });
+      return { models, props, resize: (x) => ({ ...props, size: { x, y: 1 } }) };
+    }
+
+    function listVertices(drawable) {
+      const list = new DrawList(1);
+      drawable.draw(list, createMatrix(0), 0);
+      return triangulateBatch(list, list.batches[0]);
+    }
+
+    test.each([
+      { shape: 'rectangle' },
+      { shape: 'circle', flipX: true },
+      { shape: 'capsule', pivot: { x: 0, y: 0 } },
+      { appearance: 'image' },
+    ])('draws like a new sprite of that size: %j', (initialProps) => {
+      const { models, props, resize } = createSprite(initialProps);
+      const drawable = new SpriteDrawable(models, props);
+      for (const width of [2, 9, 0.25]) {
+        drawable.update(models, resize(width));
+        expect(listVertices(drawable)).toEqual(
+          listVertices(new SpriteDrawable(models, resize(width))),
+        );
+      }
+    });
+
+    test('keeps its geometry object from the second change on', () => {
+      const { models, props, resize } = createSprite({ shape: 'star' });
+      const model = models.getModel(resize(2), models.getModel(props));
+      const geometry = model.getDetailedGeometry(8, true);
+      expect(models.getModel(resize(3), model).getDetailedGeometry(8, true)).toBe(geometry);
+    });
+
+    test('does not change the sprites that shared its model', () => {
+      const { models, props, resize } = createSprite({});
+      const sharedModel = models.getModel(props);
+      models.getModel(resize(3), models.getModel(resize(2), sharedModel));
+      expect(sharedModel.getDetailedGeometry(8, true).halfWidth).toBe(0.5);
+    });
+  });
+
   describe('tile maps', () => {
     function createTilemap() {
       const { store, add } = createTestProject();
@@ -180,6 +225,19 @@ describe('3D', () => {
       createMatrix(0),
     );
     expect(scene3d.scene.getObjectsByProperty('isMesh', true)).toMatchObject([{ visible: true }]);
+  });
+
+  test.each([9, 0.25])('the mesh of a circle follows it to a diameter of %d', (diameter) => {
+    const { scene3d, add } = createScene();
+    const sprite = add({ props: { shape: 'circle' } });
+    for (const x of [1, 2, diameter])
+      scene3d.setElement(
+        0,
+        { ...sprite, props: { ...sprite.props, size: { x, y: x } } },
+        createMatrix(0),
+      );
+    const [{ geometry }] = scene3d.scene.getObjectsByProperty('isMesh', true);
+    expect(geometry.boundingSphere.radius).toBeCloseTo(diameter / 2, 4);
   });
 
   test('lights beyond the limits are off or cast no shadow', () => {

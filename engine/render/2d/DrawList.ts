@@ -69,7 +69,7 @@ export class DrawList {
 
   /** Adds `geometry` under the world matrix at `offset` in `matrices`, unless it is outside the view. */
   addGeometry(geometry: QuadGeometry, style: DrawStyle, matrices: Matrix4, offset: number): void {
-    const { centerX, centerY, halfWidth, halfHeight, quads, isTriangleFan } = geometry;
+    const { centerX, centerY, halfWidth, halfHeight, quads, quadCount, isTriangleFan } = geometry;
     const { view } = this;
     const xx = matrices[offset];
     const xy = matrices[offset + 1];
@@ -89,14 +89,15 @@ export class DrawList {
 
     let target = this.instanceCount * INSTANCE_LENGTH;
     const flags =
-      this.reserveInstances(quads.length / QUAD_LENGTH, geometry.texture, style) |
+      this.reserveInstances(quadCount, geometry.texture, style) |
       (isTriangleFan ? TRIANGLE_FLAG : 0);
     const { floats, integers } = this;
     const vOffset = isTriangleFan ? EDGE_V : 0;
     const vScale = isTriangleFan
       ? Math.sqrt(Math.abs(xx * yy - xy * yx)) * view.pixelsPerUnit * EDGE_V_PER_PIXEL
       : 1;
-    for (let source = 0; source < quads.length; source += QUAD_LENGTH, target += INSTANCE_LENGTH) {
+    const length = quadCount * QUAD_LENGTH;
+    for (let source = 0; source < length; source += QUAD_LENGTH, target += INSTANCE_LENGTH) {
       floats[target] = x + xx * quads[source] + yx * quads[source + 1];
       floats[target + 1] = y + xy * quads[source] + yy * quads[source + 1];
       floats[target + 2] = xx * quads[source + 2] + yx * quads[source + 3];

@@ -4,7 +4,6 @@ import type { DrawList, DrawStyle } from './DrawList';
 import { INSTANCE_LENGTH } from './DrawList';
 import type { DrawOrder } from './DrawOrder';
 import type { QuadGeometry } from './quadGeometry';
-import { QUAD_LENGTH } from './quadGeometry';
 import type { SpriteDrawable } from './SpriteDrawable';
 
 const ADDITIVE_FLAG = 1;
@@ -28,7 +27,7 @@ export class ImageSpriteTable {
   /** Shapes, text, nine-slice images and null leave the slot empty. */
   setSlot(slot: number, sprite: SpriteDrawable | null): void {
     while (this.geometries.length <= slot) this.geometries.push(null);
-    this.geometries[slot] = sprite?.geometry?.quads.length === QUAD_LENGTH ? sprite.geometry : null;
+    this.geometries[slot] = sprite?.geometry?.quadCount === 1 ? sprite.geometry : null;
     if (!sprite) return;
     if (this.styles.length <= 2 * slot) this.styles = growArray(this.styles, 4 * slot + 2);
     this.styles[2 * slot] = sprite.color;

@@ -18,7 +18,10 @@ export class SpriteModelCache {
     private readonly measureLine: LineMeasurer,
   ) {}
 
-  /** `currentModel` is returned if it still matches, even after it has left the cache. */
+  /**
+   * `currentModel` is returned if it still matches, even after it has left the cache. A sprite that
+   * changes only its dimensions gets a model of its own, which later calls resize in place.
+   */
   getModel(props: SpriteProps, currentModel?: SpriteModel): SpriteModel {
     const { reader, assets } = this;
     const { appearance } = props;
@@ -30,15 +33,21 @@ export class SpriteModelCache {
     );
     assets.font = appearance === 'text' ? findAsset(reader, 'font', props.font) : undefined;
     if (currentModel?.matchesSprite(props, assets)) return currentModel;
+    const isResized = appearance !== 'text' && currentModel?.matchesContent(props, assets);
+    if (isResized && currentModel?.isShared === false) {
+      currentModel.resize(props);
+      return currentModel;
+    }
 
     const group = assets.image?.id ?? (appearance === 'text' ? props.text : props.shape);
     const models = this.modelsByGroup.get(group) ?? [];
     for (let index = 0; index < models.length; index += 1)
       if (models[index].matchesSprite(props, assets)) return models[index];
+    if (isResized) return new SpriteModel(props, assets, this.measureLine, false);
 
     if (this.modelsByGroup.size === MAX_GROUP_COUNT) this.modelsByGroup.clear();
     if (models.length === MAX_MODELS_PER_GROUP) models.pop();
-    models.unshift(new SpriteModel(props, assets, this.measureLine));
+    models.unshift(new SpriteModel(props, assets, this.measureLine, true));
     this.modelsByGroup.set(group, models);
     return models[0];
   }

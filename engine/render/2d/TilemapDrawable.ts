@@ -6,11 +6,12 @@ import { findChunk, getChunkRegions, parseKey, REGION_SIZE } from '../../project
 import type { ProjectReader } from '../../project/ProjectReader';
 import type { AssetOfType } from '../../project/records/asset';
 import { CHUNK_SIZE, decodeChunk, EMPTY_TILE, getChunkOrigin } from '../../project/tileChunks';
+import { createRectangle } from '../../ui/layout/rectangles';
 import { findAsset } from '../findAsset';
 import { isSameVector } from '../isSameVector';
 import type { DrawList, DrawStyle } from './DrawList';
 import type { QuadGeometry, Rectangle } from './quadGeometry';
-import { createQuad, createQuadGeometry, getAtlasRectangle, WHOLE_TEXTURE } from './quadGeometry';
+import { createQuadGeometry, getAtlasRectangle, WHOLE_TEXTURE, writeQuad } from './quadGeometry';
 import type { TextureSource } from './textureSources';
 import { getImageTexture, PLACEHOLDER_TEXTURE } from './textureSources';
 
@@ -64,6 +65,7 @@ export function createChunkGeometry(
   const { cellSize, filtering } = props;
   const origin = getChunkOrigin(chunkKey);
   const values: number[] = [];
+  const source = createRectangle();
   decodeChunk(findChunk(props.chunks, chunkKey)).forEach((tile, index) => {
     const pixels =
       tile === EMPTY_TILE ? null : image ? findTileRectangle(props, image, tile) : WHOLE_TEXTURE;
@@ -74,8 +76,11 @@ export function createChunkGeometry(
       width: cellSize.x * (1 + CELL_OVERLAP),
       height: cellSize.y * (1 + CELL_OVERLAP),
     };
-    values.push(
-      ...createQuad(target, image ? getAtlasRectangle(pixels, image, filtering) : pixels),
+    writeQuad(
+      values,
+      values.length,
+      target,
+      image ? getAtlasRectangle(pixels, image, filtering, source) : pixels,
     );
   });
   return createQuadGeometry(getTilesetTexture(props, image), values);

@@ -1,6 +1,5 @@
-import type { Vector2 } from '../../project/primitives';
+import { createRectangle } from '../../ui/layout/rectangles';
 import type { TextureSource } from './textureSources';
-import { EDGE_TEXTURE } from './textureSources';
 
 /**
  * The numbers of one quad: an origin, two edge vectors, and the texture coordinates u0, v0, u1, v1.
@@ -8,10 +7,14 @@ import { EDGE_TEXTURE } from './textureSources';
  */
 export const QUAD_LENGTH = 10;
 
-/** Textured quads in an element's own space. It is immutable, and elements that look alike share it. */
+/** Textured quads in an element's own space. Elements that look alike share it, and only an unshared one changes. */
 export interface QuadGeometry {
   texture: TextureSource;
+  /** Only the first `quadCount` quads are current. */
   quads: Float32Array;
+  quadCount: number;
+  /** Increases with each `setQuads`. */
+  version: number;
   /**
    * Whether each quad is the triangle between its two edges. The first edge then lies on the
    * outline of a shape, and v1 holds the triangle's height above it.
@@ -31,32 +34,51 @@ export interface Rectangle {
   height: number;
 }
 
-/** Returns the quad that shows `source`, in texture coordinates, upright in `target`. */
-export function createQuad(target: Rectangle, source: Rectangle): number[] {
-  const { x, y, width, height } = target;
-  return [
-    x,
-    y,
-    width,
-    0,
-    0,
-    height,
-    source.x,
-    source.y + source.height,
-    source.x + source.width,
-    source.y,
-  ];
+export const WHOLE_TEXTURE: Rectangle = createRectangle(0, 0, 1, 1);
+const NO_QUADS = new Float32Array(0);
+
+/** Writes, at `offset` in `values`, the quad that shows `source`, in texture coordinates, upright in `target`. */
+export function writeQuad(
+  values: number[],
+  offset: number,
+  target: Rectangle,
+  source: Rectangle,
+): void {
+  values[offset] = target.x;
+  values[offset + 1] = target.y;
+  values[offset + 2] = target.width;
+  values[offset + 3] = 0;
+  values[offset + 4] = 0;
+  values[offset + 5] = target.height;
+  values[offset + 6] = source.x;
+  values[offset + 7] = source.y + source.height;
+  values[offset + 8] = source.x + source.width;
+  values[offset + 9] = source.y;
 }
 
-export const WHOLE_TEXTURE: Rectangle = { x: 0, y: 0, width: 1, height: 1 };
+export function createQuad(target: Rectangle, source: Rectangle): number[] {
+  const values: number[] = [];
+  writeQuad(values, 0, target, source);
+  return values;
+}
 
-export function createQuadGeometry(
-  texture: TextureSource,
+/** Copies the first `quadCount` quads of `values` into `geometry`. It allocates only to grow. */
+export function setQuads(
+  geometry: QuadGeometry,
   values: readonly number[],
-  isTriangleFan = false,
-): QuadGeometry {
-  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (let start = 0; start < values.length; start += QUAD_LENGTH) {
+  quadCount: number,
+): void {
+  const length = quadCount * QUAD_LENGTH;
+  if (geometry.quads.length < length)
+    geometry.quads = new Float32Array(Math.max(length, 2 * geometry.quads.length));
+  const { quads, isTriangleFan } = geometry;
+  for (let index = 0; index < length; index += 1) quads[index] = values[index];
+
+  let minX = Infinity;
+  let minY = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  for (let start = 0; start < length; start += QUAD_LENGTH) {
     for (let corner = 0; corner < (isTriangleFan ? 3 : 4); corner += 1) {
       const x =
         values[start] + (corner & 1) * values[start + 2] + (corner >> 1) * values[start + 4];
@@ -68,42 +90,48 @@ export function createQuadGeometry(
       maxY = Math.max(maxY, y);
     }
   }
-  return {
-    texture,
-    quads: new Float32Array(values),
-    isTriangleFan,
-    centerX: (minX + maxX) / 2,
-    centerY: (minY + maxY) / 2,
-    halfWidth: (maxX - minX) / 2,
-    halfHeight: (maxY - minY) / 2,
-  };
+  geometry.quadCount = quadCount;
+  geometry.version += 1;
+  geometry.centerX = (minX + maxX) / 2;
+  geometry.centerY = (minY + maxY) / 2;
+  geometry.halfWidth = (maxX - minX) / 2;
+  geometry.halfHeight = (maxY - minY) / 2;
 }
 
-/** Fills `outline`, every point of which must be visible from `center`, with antialiased edges. */
-export function createFanGeometry(outline: readonly Vector2[], center: Vector2): QuadGeometry {
-  const values = outline.flatMap(({ x, y }, index) => {
-    const next = outline[(index + 1) % outline.length];
-    const [edgeX, edgeY, inwardX, inwardY] = [next.x - x, next.y - y, center.x - x, center.y - y];
-    const height = Math.abs(edgeX * inwardY - edgeY * inwardX) / Math.hypot(edgeX, edgeY);
-    return [x, y, edgeX, edgeY, inwardX, inwardY, 0, 0, 0, height];
-  });
-  return createQuadGeometry(EDGE_TEXTURE, values, true);
+export function createQuadGeometry(
+  texture: TextureSource,
+  values: readonly number[] = [],
+  isTriangleFan = false,
+): QuadGeometry {
+  const geometry: QuadGeometry = {
+    texture,
+    quads: NO_QUADS,
+    quadCount: 0,
+    version: 0,
+    isTriangleFan,
+    centerX: NaN,
+    centerY: NaN,
+    halfWidth: NaN,
+    halfHeight: NaN,
+  };
+  setQuads(geometry, values, values.length / QUAD_LENGTH);
+  return geometry;
 }
 
 /**
  * Converts a rectangle of an atlas from pixels to texture coordinates. It is inset so that no
- * sample reads a neighbouring frame.
+ * sample reads a neighbouring frame. Writes and returns `result`, which may be `pixels`.
  */
 export function getAtlasRectangle(
   pixels: Rectangle,
   image: { width: number; height: number },
   filtering: TextureSource['filtering'],
+  result: Rectangle,
 ): Rectangle {
   const inset = filtering === 'smooth' ? 0.5 : 0.02;
-  return {
-    x: (pixels.x + inset) / image.width,
-    y: (pixels.y + inset) / image.height,
-    width: (pixels.width - 2 * inset) / image.width,
-    height: (pixels.height - 2 * inset) / image.height,
-  };
+  result.x = (pixels.x + inset) / image.width;
+  result.y = (pixels.y + inset) / image.height;
+  result.width = (pixels.width - 2 * inset) / image.width;
+  result.height = (pixels.height - 2 * inset) / image.height;
+  return result;
 }

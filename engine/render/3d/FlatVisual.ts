@@ -1,58 +1,25 @@
 import type { Object3D, Texture } from 'three';
-import {
-  AdditiveBlending,
-  BufferGeometry,
-  DoubleSide,
-  Float32BufferAttribute,
-  Group,
-  Mesh,
-  MeshBasicMaterial,
-  NormalBlending,
-} from 'three';
+import { AdditiveBlending, DoubleSide, Group, MeshBasicMaterial, NormalBlending } from 'three';
 
 import type { Matrix4 } from '../../math/matrix4';
-import { createIdentityMatrix } from '../../math/matrix4';
 import { ReusableList } from '../../runtime/ReusableList';
-import { DrawList } from '../2d/DrawList';
 import type { QuadGeometry } from '../2d/quadGeometry';
 import type { SpriteModel } from '../2d/SpriteModel';
 import type { SpriteModelCache } from '../2d/SpriteModelCache';
 import type { TextureSource } from '../2d/textureSources';
 import { EDGE_TEXTURE } from '../2d/textureSources';
 import { TilemapDrawable } from '../2d/TilemapDrawable';
-import { triangulateBatch } from '../2d/triangulateBatch';
 import type { AssetCache3d } from './AssetCache3d';
 import { applySampling, LOADING } from './AssetCache3d';
 import type { ElementVisual, VisibleElementOfKind } from './ElementVisual';
 import { setObjectMatrix } from './ElementVisual';
+import { QuadMesh } from './QuadMesh';
 import { setHexColor } from './setHexColor';
 
 type FlatElement = VisibleElementOfKind<'sprite' | 'tilemap'>;
 
 /** Curves and text are built for 2^8 pixels a metre. */
 const DETAIL_LEVEL = 8;
-const scratchList = new DrawList(1);
-
-function createBufferGeometry(geometry: QuadGeometry): BufferGeometry {
-  scratchList.clear();
-  scratchList.addGeometry(
-    geometry,
-    { color: 0, isAdditive: false, isLit: false },
-    createIdentityMatrix(),
-    0,
-  );
-  const { positions, uvs, indices } = triangulateBatch(scratchList, {
-    start: 0,
-    count: scratchList.instanceCount,
-  });
-  const spatialPositions = positions.flatMap((value, index) =>
-    index % 2 === 0 ? value : [value, 0],
-  );
-  return new BufferGeometry()
-    .setAttribute('position', new Float32BufferAttribute(spatialPositions, 3))
-    .setAttribute('uv', new Float32BufferAttribute(uvs, 2))
-    .setIndex(indices);
-}
 
 /** A sprite or a tile map in a 3D scene: unlit, visible from both sides, in its element's xy plane. */
 export class FlatVisual implements ElementVisual<FlatElement> {
@@ -63,8 +30,8 @@ export class FlatVisual implements ElementVisual<FlatElement> {
     transparent: true,
     alphaTest: 0.004,
   });
-  private readonly meshes = new Map<QuadGeometry, Mesh>();
-  private readonly shownMeshes = new ReusableList<Mesh>();
+  private readonly meshes = new Map<QuadGeometry, QuadMesh>();
+  private readonly shownMeshes = new ReusableList<QuadMesh>();
   /** Holds a sprite's one geometry. */
   private readonly spriteGeometries: QuadGeometry[] = [];
   private spriteModel: SpriteModel | undefined;
@@ -140,6 +107,7 @@ export class FlatVisual implements ElementVisual<FlatElement> {
     shownMeshes.truncate(0);
     for (let index = 0; index < geometries.length; index += 1) {
       const mesh = this.meshes.get(geometries[index]) ?? this.addMesh(geometries[index]);
+      mesh.updateBuffers(geometries[index]);
       mesh.visible = true;
       mesh.renderOrder = renderOrder;
       mesh.matrixWorldNeedsUpdate = true;
@@ -147,8 +115,8 @@ export class FlatVisual implements ElementVisual<FlatElement> {
     }
   }
 
-  private addMesh(geometry: QuadGeometry): Mesh {
-    const mesh = new Mesh(createBufferGeometry(geometry), this.material);
+  private addMesh(geometry: QuadGeometry): QuadMesh {
+    const mesh = new QuadMesh(undefined, this.material);
     this.group.add(mesh);
     this.meshes.set(geometry, mesh);
     return mesh;
