@@ -14,6 +14,10 @@ import type { GameWidget } from './GameWidget';
 /** In interface units. A finger may stray this far from a pressed widget. */
 const TOUCH_SLOP = 30;
 const JOYSTICK_DEAD_ZONE = 0.12;
+/** The significant digits of a slider's value. */
+const SLIDER_DIGIT_COUNT = 12;
+/** 10^22 is the largest power of ten that a double holds exactly. */
+const MAX_EXACT_EXPONENT = 22;
 const DISPLAY_WIDGETS: readonly WidgetType[] = ['text', 'image', 'progressBar', 'minimap'];
 
 const scratchFrame = createRectangle();
@@ -99,6 +103,13 @@ function createMenuTouch(widget: GameWidget, x: number, y: number): WidgetTouch 
   );
 }
 
+/** Hides the binary rounding error of a step such as 0.1. Unlike `toPrecision`, it builds no string. */
+function roundSliderValue(value: number): number {
+  const integerDigitCount = Math.floor(Math.log10(Math.abs(value))) + 1;
+  const scale = 10 ** clamp(SLIDER_DIGIT_COUNT - integerDigitCount, 0, MAX_EXACT_EXPONENT);
+  return Math.round(value * scale) / scale;
+}
+
 function createSliderTouch(widget: GameWidget): WidgetTouch {
   return {
     move(x) {
@@ -111,13 +122,12 @@ function createSliderTouch(widget: GameWidget): WidgetTouch {
       const distance = fraction * (maxValue - minValue);
       const steppedDistance =
         valueStep > 0 && fraction < 1 ? Math.round(distance / valueStep) * valueStep : distance;
-      // Twelve digits hide the binary rounding error of a step such as 0.1.
-      const value = Number(
+      const value = roundSliderValue(
         clamp(
           minValue + steppedDistance,
           Math.min(minValue, maxValue),
           Math.max(minValue, maxValue),
-        ).toPrecision(12),
+        ),
       );
       widget.isPressed = true;
       if (value !== widget.props.value) widget.changeValue(value);

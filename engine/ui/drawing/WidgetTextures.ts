@@ -5,7 +5,7 @@ import type { TextAlignment } from '../../render/2d/textLayout';
 import { layOutText } from '../../render/2d/textLayout';
 import type { PixelTexture, TextTexture } from '../../render/2d/textureSources';
 import { createTextTexture } from '../../render/2d/textureSources';
-import { fitText } from './fitText';
+import { fitText, measureTextBox } from './fitText';
 import type { VectorImage, WidgetRasterizer } from './vectorImage';
 import { createBoxImage, createIconImage, getCornerSize, getShadowExtent } from './vectorImage';
 
@@ -18,6 +18,8 @@ const KEY_BASE = 2 ** 15;
 interface TextEntry {
   style: FontStyle;
   fontSize: number;
+  /** Whether the text was neither wrapped nor shrunk. It then serves each box of at least `width` by `height`. */
+  fitsLargerBoxes: boolean;
   width: number;
   height: number;
   alignment: TextAlignment;
@@ -83,17 +85,37 @@ export class WidgetTextures {
     const entries = this.texts.get(text) ?? storeEntry(this.texts, text, []);
     for (let index = 0; index < entries.length; index += 1) {
       const entry = entries[index];
-      const hasSameBox =
-        entry.width === width && entry.height === height && entry.alignment === alignment;
-      if (hasSameBox && entry.style === style && entry.fontSize === fontSize) return entry.texture;
+      const fitsBox = entry.fitsLargerBoxes
+        ? entry.width <= width && entry.height <= height
+        : entry.width === width && entry.height === height;
+      if (
+        fitsBox &&
+        entry.alignment === alignment &&
+        entry.style === style &&
+        entry.fontSize === fontSize
+      )
+        return entry.texture;
     }
     const { measureLine } = this.rasterizer;
     const fitted = fitText(text, style, fontSize, { width, height }, measureLine);
     const texture = createTextTexture(
       layOutText(fitted.text, style, alignment, fitted.fontSize, measureLine),
     );
-    if (entries.unshift({ style, fontSize, width, height, alignment, texture }) > MAX_ENTRY_COUNT)
-      entries.pop();
+    // A font of one pixel or less is kept even if it overflows the box.
+    const fitsLargerBoxes = fitted.text === text && fitted.fontSize === fontSize && fontSize > 1;
+    const box = fitsLargerBoxes
+      ? measureTextBox(text, style, fontSize, measureLine)
+      : { width, height };
+    entries.unshift({
+      style,
+      fontSize,
+      fitsLargerBoxes,
+      width: Math.ceil(box.width),
+      height: Math.ceil(box.height),
+      alignment,
+      texture,
+    });
+    if (entries.length > MAX_ENTRY_COUNT) entries.pop();
     return texture;
   }
 

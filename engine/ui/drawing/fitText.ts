@@ -23,7 +23,18 @@ function wrapParagraph(
   return lines;
 }
 
-/** Wraps `text` at spaces, and shrinks the font until the text fits `box`. One line may be as tall as the box allows its letters. */
+/** Returns the smallest box that holds `text` as it is. One line may be as tall as the box allows its letters. */
+export function measureTextBox(
+  text: string,
+  style: FontStyle,
+  fontSize: number,
+  measureLine: LineMeasurer,
+): { width: number; height: number } {
+  const size = measureText(text, style, measureLine);
+  return { width: size.x * fontSize, height: (size.y - (LINE_HEIGHT - 1)) * fontSize };
+}
+
+/** Wraps `text` at spaces, and shrinks the font until the text fits `box`. */
 export function fitText(
   text: string,
   style: FontStyle,
@@ -36,9 +47,8 @@ export function fitText(
     const wrappedText = paragraphs
       .flatMap((paragraph) => wrapParagraph(paragraph, style, box.width / fontSize, measureLine))
       .join('\n');
-    const size = measureText(wrappedText, style, measureLine);
-    const letterHeight = size.y - (LINE_HEIGHT - 1);
-    if (fontSize <= 1 || (size.x * fontSize <= box.width && letterHeight * fontSize <= box.height))
+    const { width, height } = measureTextBox(wrappedText, style, fontSize, measureLine);
+    if (fontSize <= 1 || (width <= box.width && height <= box.height))
       return { text: wrappedText, fontSize };
   }
 }
