@@ -42,6 +42,7 @@ export interface ProjectReader {
   findLastChild(parentOrContainerId: string): ElementRecord | undefined;
   /** Returns the previous (`direction` -1) or the next (1) sibling in tree order. */
   findSibling(elementId: string, direction: -1 | 1): ElementRecord | undefined;
+  hasInstances(templateElementId: string): boolean;
   listInstancesOf(templateElementId: string): ElementRecord[];
   listJointsOf(elementId: string): JointRecord[];
 }

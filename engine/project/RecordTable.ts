@@ -101,6 +101,10 @@ export class RecordTable implements ProjectReader {
     return siblings && this.findRecord('element', siblings.findAdjacentId(element, direction));
   }
 
+  hasInstances(templateElementId: string): boolean {
+    return this.instanceIndex.findIds(templateElementId) !== undefined;
+  }
+
   listInstancesOf(templateElementId: string): ElementRecord[] {
     return this.listIndexed(this.instanceIndex, templateElementId);
   }

@@ -21,15 +21,32 @@ export function invertChangeSet(changes: ChangeSet): ChangeSet {
   return changes.map(({ id, before, after }) => ({ id, before: after, after: before })).reverse();
 }
 
-/** Whether the record differs in value. */
-function hasEffect({ before, after }: RecordChange): boolean {
-  if (before === null || after === null) return before !== after;
-  // Most fields keep their identity, so this finds a difference sooner than `isDeepEqual` does.
+type RecordKey = keyof AnyRecord;
+
+/** Most fields keep their identity, so this finds a difference sooner than `isDeepEqual` does. */
+function findChangedKey(before: AnyRecord, after: AnyRecord): RecordKey | undefined {
   for (const field in after) {
-    const key = field as keyof AnyRecord;
-    if (before[key] !== after[key] && !isDeepEqual(before[key], after[key])) return true;
+    const key = field as RecordKey;
+    if (before[key] !== after[key] && !isDeepEqual(before[key], after[key])) return key;
   }
-  return !isDeepEqual(before, after);
+  return undefined;
+}
+
+/**
+ * Returns the function that tells whether a record differs in value. It first checks for the
+ * difference that it found last, which the instances of a prefab have in common.
+ */
+function createEffectTest(): (change: RecordChange) => boolean {
+  let known: { key: RecordKey; before: unknown; after: unknown } | undefined;
+  return ({ before, after }) => {
+    if (before === null || after === null) return before !== after;
+    if (known && before[known.key] === known.before && after[known.key] === known.after)
+      return true;
+    const key = findChangedKey(before, after);
+    if (key === undefined) return !isDeepEqual(before, after);
+    known = { key, before: before[key], after: after[key] };
+    return true;
+  };
 }
 
 /** Adds later `changes` to `changesById`, which keeps one change for each record. */
@@ -46,6 +63,7 @@ export function mergeChanges(
 
 export function listEffectiveChanges(changesById: ReadonlyMap<string, RecordChange>): ChangeSet {
   const changes: RecordChange[] = [];
+  const hasEffect = createEffectTest();
   changesById.forEach((change) => {
     if (hasEffect(change)) changes.push(change);
   });

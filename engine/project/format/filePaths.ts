@@ -63,12 +63,19 @@ export function listChangedFilePaths(reader: ProjectReader, changes: ChangeSet):
     if (record) recordsByFile.set(findContainerId(record) ?? record, record);
   }
   for (const { before, after } of changes) {
-    addRecord(before);
+    if (!isInSameContainer(before, after)) addRecord(before);
     addRecord(after);
   }
   return [...recordsByFile.values()].flatMap((record) => findRecordFilePath(reader, record) ?? []);
 }
 
 export function findContainerId(record: AnyRecord): string | null {
-  return 'containerId' in record ? record.containerId : null;
+  return (record as { containerId?: string | null }).containerId ?? null;
+}
+
+/** Whether both versions of a record exist, have one type, and belong to one scene or prefab. */
+export function isInSameContainer(before: AnyRecord | null, after: AnyRecord | null): boolean {
+  if (!before || before.recordType !== after?.recordType) return false;
+  const containerId = findContainerId(before);
+  return containerId !== null && containerId === findContainerId(after);
 }

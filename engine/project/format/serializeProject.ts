@@ -13,6 +13,7 @@ import {
   ASSET_INDEX_PATH,
   findRecordFilePath,
   findContainerId,
+  isInSameContainer,
   parseRecordFilePath,
   PROJECT_FILE_PATH,
 } from './filePaths';
@@ -58,9 +59,10 @@ export class ProjectSerializer {
   markChanged(changes: ChangeSet): void {
     if (this.arraysByContainerId.size === 0) return;
     for (const { id, before, after } of changes) {
-      if (before) this.markOutdated(before);
       if (after) this.markOutdated(after);
+      if (before && !isInSameContainer(before, after)) this.markOutdated(before);
       // An instance is stored as its difference from the template.
+      if (!this.reader.hasInstances(id)) continue;
       for (const instance of this.reader.listInstancesOf(id)) this.markOutdated(instance);
     }
   }
