@@ -1,5 +1,5 @@
 import { transformProperties } from '@glowsmith/engine/catalog/elements/transform';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -53,10 +53,13 @@ export const Inspector = memo(function Inspector(): ReactElement {
   );
 });
 
+/** Mounts the cards that start below the sheet's edge in a later render, which a touch can interrupt. */
+function DeferredCards({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
+
 function SelectionSections({ elementIds }: { elementIds: readonly string[] }): ReactElement {
   const translateVariable = useTranslator(variableMessages);
-  // The cards that start below the sheet's edge mount in a later render, which a touch can interrupt.
-  const showsLowerCards = useDeferredValue(true, false);
   const singleId = elementIds.length === 1 ? elementIds[0] : null;
   const joints = useProjectSelector((store) => (singleId ? store.listJointsOf(singleId) : []));
   const behaviors = useProjectSelector((store) => store.findRecord('element', singleId)?.behaviors);
@@ -98,25 +101,23 @@ function SelectionSections({ elementIds }: { elementIds: readonly string[] }): R
         canAddAnimation={!hasAnimation}
         canAddJoint={!!singleId && hasBody}
       />
-      {showsLowerCards && (
-        <>
-          {hasBody && <BodyCard elementIds={elementIds} />}
-          {singleId &&
-            joints.map((joint) => <JointCard key={joint.id} joint={joint} elementId={singleId} />)}
-          {hasAnimation && <AnimationCard elementIds={elementIds} />}
-          {kind && kind !== 'empty' && kind !== 'ui' && (
-            <KindCard key={kind} elementIds={elementIds} kind={kind} />
-          )}
-          <GeneralCard elementIds={elementIds} />
-          {singleId && (
-            <VariablesCard
-              scope="element"
-              ownerId={singleId}
-              title={translateVariable('variables')}
-            />
-          )}
-        </>
-      )}
+      <DeferredCards>
+        {hasBody && <BodyCard elementIds={elementIds} />}
+        {singleId &&
+          joints.map((joint) => <JointCard key={joint.id} joint={joint} elementId={singleId} />)}
+        {hasAnimation && <AnimationCard elementIds={elementIds} />}
+        {kind && kind !== 'empty' && kind !== 'ui' && (
+          <KindCard key={kind} elementIds={elementIds} kind={kind} />
+        )}
+        <GeneralCard elementIds={elementIds} />
+        {singleId && (
+          <VariablesCard
+            scope="element"
+            ownerId={singleId}
+            title={translateVariable('variables')}
+          />
+        )}
+      </DeferredCards>
     </>
   );
 }
