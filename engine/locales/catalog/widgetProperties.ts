@@ -191,9 +191,9 @@ export const widgetPropertyMessages = defineMessages({
   },
   'widget.padding': {
     en: 'Padding',
-    es: 'Relleno',
+    es: 'Margen interior',
     fr: 'Marge intérieure',
-    pt: 'Preenchimento',
+    pt: 'Margem interna',
     ru: 'Внутренний отступ',
     ar: 'الحشو',
   },

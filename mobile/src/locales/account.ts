@@ -23,7 +23,7 @@ export const accountMessages = defineMessages({
     es: 'Para la tienda y el asistente. Editar nunca requiere una cuenta.',
     fr: 'Pour la boutique et l’assistant. Créer ne demande jamais de compte.',
     pt: 'Para a loja e o assistente. Editar nunca exige uma conta.',
-    ru: 'Нужен для магазина и помощника. Для редактирования аккаунт не нужен.',
+    ru: 'Аккаунт открывает магазин и помощника. Редактор работает и без него.',
     ar: 'للمتجر والمساعد. التحرير لا يحتاج إلى حساب أبدًا.',
   },
   emailTitle: {

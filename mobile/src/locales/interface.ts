@@ -417,9 +417,9 @@ export const interfaceMessages = defineMessages({
   },
   autosaved: {
     en: 'Changes are saved as you go',
-    es: 'Los cambios se guardan solos',
+    es: 'Guardado automático',
     fr: 'Enregistré au fur et à mesure',
-    pt: 'As mudanças são salvas sozinhas',
+    pt: 'Salvo automaticamente',
     ru: 'Автосохранение',
     ar: 'تُحفظ التغييرات تلقائيًا',
   },
