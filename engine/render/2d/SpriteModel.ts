@@ -1,10 +1,9 @@
 import type { LineMeasurer } from '../../math/textMetrics';
 import { createPlainFontStyle } from '../../math/textMetrics';
 import type { AssetOfType } from '../../project/records/asset';
-import { createVector } from '../../runtime/vectorMath';
 import { isSameVector } from '../isSameVector';
 import type { QuadGeometry } from './quadGeometry';
-import { createQuadGeometry, WHOLE_TEXTURE } from './quadGeometry';
+import { createFanGeometry, createQuadGeometry, WHOLE_TEXTURE } from './quadGeometry';
 import type { SpriteProps } from './spriteGeometry';
 import {
   createTextGeometry,
@@ -77,8 +76,7 @@ export class SpriteModel {
   ) {
     // A running game changes its props in place.
     this.props = { ...props };
-    for (const key of GEOMETRY_VECTOR_KEYS)
-      this.props[key] = createVector(props[key].x, props[key].y);
+    for (const key of GEOMETRY_VECTOR_KEYS) this.props[key] = { ...props[key] };
     this.assets = { ...assets };
     this.hasDetailLevels = props.appearance === 'shape' || props.appearance === 'text';
   }
@@ -144,7 +142,7 @@ export class SpriteModel {
       if (solid.quadCount === 0) writeSolidGeometry(solid, props);
       return solid;
     }
-    const fan = (this.detailLevels[index] ??= createQuadGeometry(EDGE_TEXTURE, [], true));
+    const fan = (this.detailLevels[index] ??= createFanGeometry(EDGE_TEXTURE));
     if (fan.quadCount === 0) writeShapeGeometry(fan, props, 1 << index);
     return fan;
   }

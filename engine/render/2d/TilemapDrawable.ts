@@ -11,7 +11,13 @@ import { findAsset } from '../findAsset';
 import { isSameVector } from '../isSameVector';
 import type { DrawList, DrawStyle } from './DrawList';
 import type { QuadGeometry, Rectangle } from './quadGeometry';
-import { createQuadGeometry, getAtlasRectangle, WHOLE_TEXTURE, writeQuad } from './quadGeometry';
+import {
+  createQuadGeometry,
+  getAtlasRectangle,
+  QUAD_LENGTH,
+  WHOLE_TEXTURE,
+  writeQuad,
+} from './quadGeometry';
 import type { TextureSource } from './textureSources';
 import { getImageTexture, PLACEHOLDER_TEXTURE } from './textureSources';
 
@@ -57,6 +63,8 @@ function getTilesetTexture(
     : PLACEHOLDER_TEXTURE;
 }
 
+const chunkValues = new Float64Array(CHUNK_SIZE * CHUNK_SIZE * QUAD_LENGTH);
+
 export function createChunkGeometry(
   props: TilemapProps,
   image: AssetOfType<'image'> | undefined,
@@ -64,7 +72,7 @@ export function createChunkGeometry(
 ): QuadGeometry {
   const { cellSize, filtering } = props;
   const origin = getChunkOrigin(chunkKey);
-  const values: number[] = [];
+  let length = 0;
   const source = createRectangle();
   decodeChunk(findChunk(props.chunks, chunkKey)).forEach((tile, index) => {
     const pixels =
@@ -77,13 +85,14 @@ export function createChunkGeometry(
       height: cellSize.y * (1 + CELL_OVERLAP),
     };
     writeQuad(
-      values,
-      values.length,
+      chunkValues,
+      length,
       target,
       image ? getAtlasRectangle(pixels, image, filtering, source) : pixels,
     );
+    length += QUAD_LENGTH;
   });
-  return createQuadGeometry(getTilesetTexture(props, image), values);
+  return createQuadGeometry(getTilesetTexture(props, image), chunkValues.subarray(0, length));
 }
 
 export interface DrawnChunk {

@@ -39,7 +39,7 @@ const NO_QUADS = new Float32Array(0);
 
 /** Writes, at `offset` in `values`, the quad that shows `source`, in texture coordinates, upright in `target`. */
 export function writeQuad(
-  values: number[],
+  values: Float64Array,
   offset: number,
   target: Rectangle,
   source: Rectangle,
@@ -56,18 +56,14 @@ export function writeQuad(
   values[offset + 9] = source.y;
 }
 
-export function createQuad(target: Rectangle, source: Rectangle): number[] {
-  const values: number[] = [];
+export function createQuad(target: Rectangle, source: Rectangle): Float64Array {
+  const values = new Float64Array(QUAD_LENGTH);
   writeQuad(values, 0, target, source);
   return values;
 }
 
 /** Copies the first `quadCount` quads of `values` into `geometry`. It allocates only to grow. */
-export function setQuads(
-  geometry: QuadGeometry,
-  values: readonly number[],
-  quadCount: number,
-): void {
+export function setQuads(geometry: QuadGeometry, values: Float64Array, quadCount: number): void {
   const length = quadCount * QUAD_LENGTH;
   if (geometry.quads.length < length)
     geometry.quads = new Float32Array(Math.max(length, 2 * geometry.quads.length));
@@ -98,23 +94,26 @@ export function setQuads(
   geometry.halfHeight = (maxY - minY) / 2;
 }
 
-export function createQuadGeometry(
-  texture: TextureSource,
-  values: readonly number[] = [],
-  isTriangleFan = false,
-): QuadGeometry {
+export function createQuadGeometry(texture: TextureSource, values?: Float64Array): QuadGeometry {
   const geometry: QuadGeometry = {
     texture,
     quads: NO_QUADS,
     quadCount: 0,
     version: 0,
-    isTriangleFan,
+    isTriangleFan: false,
     centerX: NaN,
     centerY: NaN,
     halfWidth: NaN,
     halfHeight: NaN,
   };
-  setQuads(geometry, values, values.length / QUAD_LENGTH);
+  if (values) setQuads(geometry, values, values.length / QUAD_LENGTH);
+  return geometry;
+}
+
+/** Returns a triangle fan that is empty until `setQuads`. */
+export function createFanGeometry(texture: TextureSource): QuadGeometry {
+  const geometry = createQuadGeometry(texture);
+  geometry.isTriangleFan = true;
   return geometry;
 }
 

@@ -25,10 +25,12 @@ type ImageAsset = AssetOfType<'image'>;
 /** The largest distance between a curve and its segments, in screen pixels. */
 const CURVE_TOLERANCE = 0.25;
 const MAX_SEGMENT_COUNT = 256;
+/** A rounded rectangle has four straight sides besides its segments. */
+const MAX_QUAD_COUNT = MAX_SEGMENT_COUNT + 4;
 const SOLID_TEXELS = createRectangle(0, SOLID_V, 0, 0);
 
 // The `write` functions replace the quads of `geometry`. They work in these, and allocate nothing.
-const values: number[] = [];
+const values = new Float64Array(MAX_QUAD_COUNT * QUAD_LENGTH);
 const outline = createOutline();
 const target = createRectangle();
 const source = createRectangle();
