@@ -188,7 +188,7 @@ export const optionMessages = defineMessages({
     ru: 'Модель',
     ar: 'نموذج',
   },
-  'option.box': { en: 'Box', es: 'Caja', fr: 'Boîte', pt: 'Caixa', ru: 'Куб', ar: 'صندوق' },
+  'option.box': { en: 'Box', es: 'Caja', fr: 'Boîte', pt: 'Caixa', ru: 'Коробка', ar: 'صندوق' },
   'option.sphere': {
     en: 'Sphere',
     es: 'Esfera',
