@@ -137,6 +137,15 @@ describe('a bound widget', () => {
     expect([labelBefore, play.getWidget('Bag').getLabel()]).toEqual(['key', 'gem']);
   });
 
+  test('shows its list again after a script sets the text of a text input', async () => {
+    const play = await startInterface(({ add, declare }) =>
+      add('Bag', { widget: 'textInput', variable: declare('bag', 'list', ['key', 'gem']) }),
+    );
+    play.api.setText(play.find('Bag'), 'other');
+    play.step();
+    expect(play.getWidget('Bag').props.text).toBe('key, gem');
+  });
+
   test('fills a progress bar from its variable', async () => {
     const play = await startInterface(({ add, declare }) =>
       add('Bar', { widget: 'progressBar', variable: declare('health', 'number', 100) }),

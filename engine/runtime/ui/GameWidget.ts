@@ -3,6 +3,7 @@ import { BOUND_PROPS } from '../../ui/boundProps';
 import type { MarkerPainter } from '../../ui/WidgetNode';
 import { WidgetNode } from '../../ui/WidgetNode';
 import type { Variable } from '../Variable';
+import { convertToText } from '../Variable';
 import type { Entity, EntityOfKind } from '../world/Entity';
 import { paintMinimapMarkers } from './paintMinimapMarkers';
 
@@ -22,6 +23,8 @@ export class GameWidget extends WidgetNode {
   parentEntity: Entity | null = null;
   private variableId: string | null = null;
   private variable: Variable | undefined;
+  /** `boundValue` as text, while it is a list. */
+  private listText = '';
   private mirroredValue: number;
 
   constructor(readonly entity: EntityOfKind<'ui'>) {
@@ -64,11 +67,18 @@ export class GameWidget extends WidgetNode {
     }
     const value = this.variable?.value;
     const hasChanged = !isSameValue(value, this.boundValue);
-    // A list changes in place, so only a copy shows a later change.
-    if (hasChanged) this.boundValue = Array.isArray(value) ? [...value] : value;
-    // A list's length overrides what a script or a touch has set.
-    const showsListLength = Array.isArray(value) && entity.props.widget !== 'textInput';
-    if (value !== undefined && (hasChanged || showsListLength)) this.applyValue(value);
+    if (!Array.isArray(value)) {
+      this.boundValue = value;
+      if (hasChanged && value !== undefined) this.applyValue(value);
+      return;
+    }
+    if (hasChanged) {
+      // A list changes in place, so only a copy shows a later change.
+      this.boundValue = [...value];
+      this.listText = convertToText(value);
+    }
+    // Unlike other values, an unchanged list overrides what a script or a touch has set.
+    this.applyValue(entity.props.widget === 'textInput' ? this.listText : value);
   }
 
   /** Blocks and scripts read and write a toggle as the number `value`. */
