@@ -34,7 +34,10 @@ export class ModelLightPool {
   addCandidate(placed: PlacedLight): void {
     const { selection } = this;
     const maxCount = MAX_LIGHT_COUNTS[this.type];
-    const rank = this.type === 'directional' ? this.rankSun(placed) : this.rankLamp(placed);
+    const rank =
+      this.type === 'directional'
+        ? this.rankDirectionalLight(placed)
+        : this.rankLightByDistance(placed);
     if (rank < 0 || rank >= maxCount) return;
     this.selectedCount = Math.min(this.selectedCount + 1, maxCount);
     for (let index = this.selectedCount - 1; index > rank; index -= 1)
@@ -70,14 +73,14 @@ export class ModelLightPool {
   }
 
   /** Returns -1 for another copy of a selected sun: many copies of a model that has a sun give one. */
-  private rankSun({ light }: PlacedLight): number {
+  private rankDirectionalLight({ light }: PlacedLight): number {
     for (let index = 0; index < this.selectedCount; index += 1)
       if (this.selection[index].light === light) return -1;
     return this.selectedCount;
   }
 
   /** Returns the index in the selection by distance, or -1 for a light without a range. */
-  private rankLamp({ range, cameraDistance }: PlacedLight): number {
+  private rankLightByDistance({ range, cameraDistance }: PlacedLight): number {
     let rank = this.selectedCount;
     while (rank > 0 && cameraDistance < this.selection[rank - 1].cameraDistance) rank -= 1;
     return range > 0 ? rank : -1;

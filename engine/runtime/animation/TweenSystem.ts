@@ -7,7 +7,7 @@ import type { Entity } from '../world/Entity';
 import { applyEasing } from './easing';
 
 /** Takes the eased progress, which is 1 at the end. */
-export type TweenApplier = (tween: Tween, fraction: number) => void;
+type TweenApplier = (tween: Tween, fraction: number) => void;
 
 /** `startTween` sets the fields, other than those that only the applier reads. */
 export class Tween {

@@ -32,7 +32,7 @@ interface ActionState {
 const stickValue = createVector();
 const deflection = createVector();
 
-function hasAny<Item>(set: SmallSet<Item>, items: readonly Item[]): boolean {
+function hasAnyItem<Item>(set: SmallSet<Item>, items: readonly Item[]): boolean {
   for (let index = 0; index < items.length; index += 1) if (set.has(items[index])) return true;
   return false;
 }
@@ -255,13 +255,13 @@ export class GameInput {
     if (action.type !== 'button') return false;
     return (
       virtualSourceIds.length > 0 ||
-      hasAny(this.keysDown, action.keys) ||
-      hasAny(this.gamepadButtonsDown, action.gamepadButtons)
+      hasAnyItem(this.keysDown, action.keys) ||
+      hasAnyItem(this.gamepadButtonsDown, action.gamepadButtons)
     );
   }
 
   private readKeys(codes: readonly string[]): number {
-    return hasAny(this.keysDown, codes) || hasAny(this.keysPressed, codes) ? 1 : 0;
+    return hasAnyItem(this.keysDown, codes) || hasAnyItem(this.keysPressed, codes) ? 1 : 0;
   }
 
   /** An empty name means no action. An unknown one logs a warning. */

@@ -30,13 +30,13 @@ function createCollisionMasks({ ignoredCollisionPairs }: ProjectRecord): number[
   return masks;
 }
 
-function findNeededBody(entity: Entity): PhysicsBody | null {
-  const neededBodies = entity.behaviors.flatMap(({ declaration }) => declaration.body ?? []);
-  const neededBody =
-    neededBodies.find(({ type }) => type === 'dynamic') ??
-    neededBodies.find(({ sensor }) => !sensor) ??
-    neededBodies[0];
-  return neededBody ? { ...DEFAULT_BODY, ...neededBody } : null;
+function findRequiredBodySettings(entity: Entity): PhysicsBody | null {
+  const requiredBodies = entity.behaviors.flatMap(({ declaration }) => declaration.body ?? []);
+  const requiredBody =
+    requiredBodies.find(({ type }) => type === 'dynamic') ??
+    requiredBodies.find(({ sensor }) => !sensor) ??
+    requiredBodies[0];
+  return requiredBody ? { ...DEFAULT_BODY, ...requiredBody } : null;
 }
 
 function observesContacts({ onTouch, declaration }: Behavior): boolean {
@@ -69,7 +69,7 @@ export class PhysicsSystem {
   /** The bodies whose entity has a parent, parents first. */
   private readonly nestedBodies = new Set<Body>();
   /** The settings that a record's behaviors need, which the spawned copies of a prefab share. */
-  private readonly neededBodies = new WeakMap<ElementRecord, PhysicsBody | null>();
+  private readonly requiredSettingsByRecord = new WeakMap<ElementRecord, PhysicsBody | null>();
 
   constructor(private readonly world: World) {
     this.is2d = world.dimension === '2d';
@@ -182,8 +182,9 @@ export class PhysicsSystem {
     if (record.body) return record.body;
     if (entity.is('tilemap') && entity.props.solidTiles.length > 0) return STATIC_BODY;
     if (entity.behaviors.length === 0 || entity.kind === 'ui') return null;
-    if (!this.neededBodies.has(record)) this.neededBodies.set(record, findNeededBody(entity));
-    return this.neededBodies.get(record) ?? null;
+    if (!this.requiredSettingsByRecord.has(record))
+      this.requiredSettingsByRecord.set(record, findRequiredBodySettings(entity));
+    return this.requiredSettingsByRecord.get(record) ?? null;
   }
 
   private createBody(entity: Entity, settings: PhysicsBody, options: BodyOptions): Body {

@@ -33,7 +33,7 @@ export class EventDispatcher {
   /** The number of `raise` and `broadcast` calls that have not returned. */
   depth = 0;
   private pendingMessages = new PooledList(createMessage);
-  /** Changes places with `pendingMessages` for a delivery, so that replies wait for the next one. */
+  /** Swapped with `pendingMessages` for a delivery, so that replies wait for the next one. */
   private deliveredMessages = new PooledList(createMessage);
 
   constructor(private readonly world: World) {}

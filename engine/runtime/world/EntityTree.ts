@@ -18,12 +18,12 @@ function isAttached(entity: Entity): boolean {
 }
 
 /** Entities without children share one empty array, which must stay empty. */
-function getOwnChildren(parent: Entity): Entity[] {
+function getMutableChildren(parent: Entity): Entity[] {
   return parent.children as Entity[];
 }
 
 function removeDetachedChildren(parent: Entity): void {
-  retainItems(getOwnChildren(parent), isAttached);
+  retainItems(getMutableChildren(parent), isAttached);
 }
 
 /** The hierarchy of a world's entities. */
@@ -45,7 +45,7 @@ export class EntityTree {
     entity.parent = parent;
     if (!parent) this.roots.add(entity);
     else if (parent.children.length === 0) parent.children = [entity];
-    else getOwnChildren(parent).push(entity);
+    else getMutableChildren(parent).push(entity);
     entity.world.transforms.parentIndices[entity.index] = parent?.index ?? REMOVED_INDEX;
     if (entity.carriesBody) parent?.markCarriesBody();
     const { orderedEntities } = this;
@@ -64,7 +64,7 @@ export class EntityTree {
     entity.getWorldQuaternion(rotation);
     entity.getWorldScale(scale);
     const { x, y, z } = parent?.getWorldScale(parentScale) ?? ONES;
-    if (entity.parent) removeItem(getOwnChildren(entity.parent), entity);
+    if (entity.parent) removeItem(getMutableChildren(entity.parent), entity);
     else this.roots.delete(entity);
     this.isOrderCurrent = false;
     this.attach(entity, parent);

@@ -122,7 +122,7 @@ export class Box2dBody implements BackendBody {
     const { world } = this;
     const velocity = (this.velocity ??= createVector());
     if (world.isStepping || this.velocityStepCount !== world.stepCount) {
-      this.context.takeVector(this.box2d.b2Body_GetLinearVelocity(this.id), velocity);
+      this.context.readAndDeleteVector(this.box2d.b2Body_GetLinearVelocity(this.id), velocity);
       this.velocityStepCount = world.stepCount;
     }
     return copyVector(result, velocity);

@@ -198,8 +198,8 @@ export class Box2dWorld implements PhysicsWorld {
     point: Box2dVector,
     contactNormal: Box2dVector,
   ): boolean => {
-    const pointY = this.context.takeVector(point, preSolvePoint).y;
-    const normalY = this.context.takeVector(contactNormal, preSolveNormal).y;
+    const pointY = this.context.readAndDeleteVector(point, preSolvePoint).y;
+    const normalY = this.context.readAndDeleteVector(contactNormal, preSolveNormal).y;
     const first = this.findBody(firstId);
     const second = this.findBody(secondId);
     if (!first || !second) return true;

@@ -90,7 +90,7 @@ export class Box2dContext {
   }
 
   /** Writes `result` from a vector that the binding returned, and deletes that. */
-  takeVector(vector: Box2dVector, result: Vector3): Vector3 {
+  readAndDeleteVector(vector: Box2dVector, result: Vector3): Vector3 {
     const { floats } = this.heap;
     const offset = getWordOffset(vector);
     result.x = floats[offset + VECTOR_LAYOUT.x];
