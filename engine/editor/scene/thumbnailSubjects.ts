@@ -1,4 +1,7 @@
-import { getChunkRegions, isSmallTable } from '../../project/chunkTables';
+import type { ElementProps } from '../../catalog/elements/elementKinds';
+import type { TileChunks } from '../../project/chunkTables';
+import { isSmallTable } from '../../project/chunkTables';
+import { createId } from '../../project/primitives';
 import type { ProjectReader } from '../../project/ProjectReader';
 import type { AssetRecord } from '../../project/records/asset';
 import type { ElementRecord } from '../../project/records/element';
@@ -7,11 +10,13 @@ import type { ElementOverrides } from '../../project/records/elementOverrides';
 import { applyOverrides } from '../../project/records/elementOverrides';
 import { RecordTable } from '../../project/RecordTable';
 import type { LineMeasurer } from '../../math/textMetrics';
+import type { Steps } from '../../tasks/steps';
 import type { ElementPreset } from '../commands/addCommands';
 import { ZERO_VECTOR } from '../geometry/vectors';
+import { downsampleTilemap } from '../tiles/downsampleTilemap';
 import { SceneIndex } from './SceneIndex';
 
-/** All that decides how a thumbnail looks, and nothing else, so that its JSON is a cache key. */
+/** All that decides how a thumbnail looks, and nothing else, so that it can be a cache key. */
 export interface ThumbnailSubject {
   /** In tree order, with the root first and at the origin. */
   parts: (Pick<ElementRecord, 'kind' | 'props' | 'transform' | 'layer'> & {
@@ -23,6 +28,8 @@ export interface ThumbnailSubject {
 /** A thumbnail of a larger subtree shows its first elements. */
 const MAX_PART_COUNT = 64;
 const CONTAINER_ID = 'thumbnail';
+
+const idsByChunks = new WeakMap<TileChunks, string>();
 
 /** Lists the assets that `elements` refer to, with the image of each sheet. */
 export function listShownAssets(
@@ -44,17 +51,39 @@ function createSubject(reader: ProjectReader, parts: ThumbnailSubject['parts']):
   return { parts, assets: listShownAssets(reader, parts) };
 }
 
-/** A thumbnail of a large tile map shows its first region. */
-function getShownProps({ kind, props }: ElementRecord): ElementRecord['props'] {
-  if (kind !== 'tilemap' || isSmallTable(props.chunks)) return props;
-  return { ...props, chunks: Object.values(getChunkRegions(props.chunks))[0] };
+function isLargeTilemap(props: ElementRecord['props']): props is ElementProps<'tilemap'> {
+  return 'chunks' in props && !isSmallTable(props.chunks);
+}
+
+function getChunksId(chunks: TileChunks): string {
+  const id = idsByChunks.get(chunks) ?? createId();
+  idsByChunks.set(chunks, id);
+  return id;
+}
+
+/** Returns a JSON value that identifies the thumbnail. An id stands for the cells of a large tile map. */
+export function getSubjectKey({ parts, assets }: ThumbnailSubject): unknown {
+  const partKeys = parts.map(({ props, ...part }) => ({
+    ...part,
+    props: isLargeTilemap(props) ? { ...props, chunks: getChunksId(props.chunks) } : props,
+  }));
+  return { parts: partKeys, assets };
+}
+
+/** Replaces each large tile map by a coarser one, which bounds the time that rendering takes. */
+export function* downsampleSubject({ parts, assets }: ThumbnailSubject): Steps<ThumbnailSubject> {
+  const shownParts: ThumbnailSubject['parts'] = [];
+  for (const part of parts) {
+    const props = isLargeTilemap(part.props) ? yield* downsampleTilemap(part.props) : part.props;
+    shownParts.push({ ...part, props });
+  }
+  return { parts: shownParts, assets };
 }
 
 export function createElementSubject(reader: ProjectReader, root: ElementRecord): ThumbnailSubject {
   const parts: ThumbnailSubject['parts'] = [];
   function addPart(element: ElementRecord, parentIndex: number | null): void {
-    const { id, kind, transform, layer } = element;
-    const props = getShownProps(element);
+    const { id, kind, props, transform, layer } = element;
     const index = parts.push({ kind, props, transform, layer, parentIndex }) - 1;
     for (const childId of reader.listChildIds(id)) {
       if (parts.length === MAX_PART_COUNT) return;

@@ -1,16 +1,15 @@
-import type { ProjectReader } from '@glowsmith/engine/project/ProjectReader';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
 import { Icon } from '~/atoms/Icon';
+import { useProjectSession } from '~/contexts/ProjectContext';
 import { useServices } from '~/contexts/ServicesContext';
 import { useToast } from '~/contexts/ToastContext';
-import { useProjectSelector } from '~/hooks/useProjectSelector';
 import { useTranslator } from '~/hooks/useTranslator';
 import { guideMessages } from '~/locales/guide';
 import type { Preference } from '~/services/storedPreferences';
@@ -18,33 +17,14 @@ import { readPreference, writePreference } from '~/services/storedPreferences';
 import { createThemedStyles } from '~/theme/ThemeContext';
 import { usePlayTestState } from '~/views/play/PlayTestContext';
 
+import { GUIDE_STEPS, GuideProgress } from './GuideProgress';
+
 const FINISHED_PREFERENCE: Preference<boolean> = {
   key: 'isGuideFinished',
   schema: z.boolean(),
   defaultValue: false,
 };
 const QUERY_KEY = [FINISHED_PREFERENCE.key];
-
-const STEPS = [
-  {
-    key: 'addElement',
-    icon: 'plus',
-    isDone: (reader: ProjectReader) => reader.listRecords('element').length > 0,
-  },
-  {
-    key: 'addBehavior',
-    icon: 'wand-sparkles',
-    isDone: (reader: ProjectReader) =>
-      reader.listRecords('element').some(({ behaviors }) => behaviors.length > 0),
-  },
-  {
-    key: 'addLogic',
-    icon: 'puzzle',
-    isDone: (reader: ProjectReader) =>
-      reader.listRecords('eventBlock').length + reader.listRecords('script').length > 0,
-  },
-  { key: 'play', icon: 'play', isDone: () => false },
-] as const;
 
 /** Names the next of four first steps, until the last one is taken or the user skips them. */
 export function FirstRunGuide(): ReactElement | null {
@@ -66,11 +46,11 @@ export function FirstRunGuide(): ReactElement | null {
 function GuideBar({ onFinish }: { onFinish(): void }): ReactElement {
   const styles = useStyles();
   const translate = useTranslator(guideMessages);
-  const stepIndex = useProjectSelector((reader) =>
-    STEPS.findIndex(({ isDone }) => !isDone(reader)),
-  );
+  const { store } = useProjectSession();
+  const progress = useMemo(() => new GuideProgress(store), [store]);
+  const stepIndex = useSyncExternalStore(progress.subscribe, progress.getStepIndex);
   const isPlaying = usePlayTestState((state) => state.phase === 'running');
-  const { key, icon } = STEPS[stepIndex];
+  const { key, icon } = GUIDE_STEPS[stepIndex];
   useEffect(() => {
     if (isPlaying && key === 'play') onFinish();
   }, [isPlaying, key, onFinish]);
@@ -79,7 +59,7 @@ function GuideBar({ onFinish }: { onFinish(): void }): ReactElement {
       <Icon name={icon} color="accent" />
       <View aria-live="polite" style={styles.texts}>
         <AppText variant="captionStrong" color="accent">
-          {translate('progress', { step: stepIndex + 1, total: STEPS.length })}
+          {translate('progress', { step: stepIndex + 1, total: GUIDE_STEPS.length })}
         </AppText>
         <AppText variant="caption">{translate(key)}</AppText>
       </View>

@@ -1,8 +1,14 @@
 import { propertiesByKind } from '@glowsmith/engine/catalog/elements/elementKinds';
 import type { ThumbnailSubject } from '@glowsmith/engine/editor/scene/thumbnailSubjects';
-import { createSubjectIndex, hasPicture } from '@glowsmith/engine/editor/scene/thumbnailSubjects';
+import {
+  createSubjectIndex,
+  downsampleSubject,
+  getSubjectKey,
+  hasPicture,
+} from '@glowsmith/engine/editor/scene/thumbnailSubjects';
 import { createFittedProjection } from '@glowsmith/engine/editor/viewport/thumbnailProjections';
 import type { ProjectSession } from '@glowsmith/engine/project/storage/ProjectSession';
+import { runInSlices } from '@glowsmith/engine/tasks/steps';
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
@@ -30,7 +36,7 @@ async function renderSubject(
 ): Promise<string> {
   const index = createSubjectIndex(
     session.store,
-    subject,
+    await runInSlices(downsampleSubject(subject)),
     (await loadTextRasterizer()).measureLine,
   );
   const projection = createFittedProjection(index, IMAGE_SIZE);
@@ -52,7 +58,11 @@ export function SubjectThumbnail({ subject, size, icon }: SubjectThumbnailProps)
   const session = useProjectSession();
   const pictureSubject = subject && hasPicture(subject) ? subject : null;
   const { data: uri } = useQuery({
-    queryKey: ['elementThumbnail', session.store.getProject().dimension, pictureSubject],
+    queryKey: [
+      'elementThumbnail',
+      session.store.getProject().dimension,
+      pictureSubject && getSubjectKey(pictureSubject),
+    ],
     queryFn: ({ signal }) =>
       pictureSubject &&
       enqueueRender(signal, () => renderSubject(services, session, pictureSubject)),
