@@ -1,7 +1,9 @@
-import type { z } from 'zod';
-
 import type { FileSystem } from '../files/FileSystem';
 import { getParentPath } from '../files/paths';
+import type { Steps } from '../tasks/steps';
+import { runInSlices } from '../tasks/steps';
+import type { AssetTool } from './assetTool';
+import { parseDocument } from './assetTool';
 
 /** A JSON file that stays readable if the app ends during a write. */
 export class DraftFile<Document> {
@@ -10,7 +12,7 @@ export class DraftFile<Document> {
   constructor(
     private readonly fileSystem: FileSystem,
     private readonly path: string,
-    private readonly schema: z.ZodType<Document>,
+    private readonly tool: AssetTool<Document>,
   ) {
     this.temporaryPath = `${path}.tmp`;
   }
@@ -34,9 +36,14 @@ export class DraftFile<Document> {
 
   private async readCandidate(path: string): Promise<Document | null> {
     if (!(await this.fileSystem.getStatus(path))) return null;
-    const text = await this.fileSystem.readText(path);
+    return runInSlices(this.parseText(await this.fileSystem.readText(path)));
+  }
+
+  private *parseText(text: string): Steps<Document | null> {
     try {
-      return this.schema.parse(JSON.parse(text));
+      const value: unknown = JSON.parse(text);
+      yield;
+      return yield* parseDocument(this.tool, value);
     } catch {
       // An interrupted write leaves truncated JSON.
       return null;

@@ -12,6 +12,7 @@ import { prevalidateAsset } from '../project/records/asset';
 import type { ProjectSession } from '../project/storage/ProjectSession';
 import { runInSlices } from '../tasks/steps';
 import type { AssetTool } from './assetTool';
+import { parseDocument } from './assetTool';
 import { DocumentHistory } from './DocumentHistory';
 import { DraftFile } from './DraftFile';
 import { putToolAsset } from './putToolAsset';
@@ -41,19 +42,18 @@ function createDraftFile<Document>(
   return new DraftFile(
     fileSystem,
     joinPath(project.localDirectory, 'tools', `${tool.key}-${assetId ?? 'new'}.json`),
-    tool.schema,
+    tool,
   );
 }
 
-function readAssetDocument<Document>(
+async function readAssetDocument<Document>(
   tool: AssetTool<Document>,
   asset: AssetRecord | undefined,
-): Document {
-  const { data } = tool.schema.safeParse(
-    asset?.type === 'font' ? asset.style : asset?.recipe?.settings,
-  );
-  if (!data) throw new AppError('tools.unreadableRecipe');
-  return data;
+): Promise<Document> {
+  const value = asset?.type === 'font' ? asset.style : asset?.recipe?.settings;
+  const document = await runInSlices(parseDocument(tool, value));
+  if (!document) throw new AppError('tools.unreadableRecipe');
+  return document;
 }
 
 /** One open tool: its history, its draft on the device, and the asset that it saves to. */
@@ -71,7 +71,7 @@ export class ToolSession<Document> {
     assetId: string | null,
   ): Promise<ToolSession<Document>> {
     const savedDocument = assetId
-      ? readAssetDocument(tool, environment.project.store.findRecord('asset', assetId))
+      ? await readAssetDocument(tool, environment.project.store.findRecord('asset', assetId))
       : tool.initialDocument;
     const draft = await createDraftFile(environment, tool, assetId).readDocument();
     return new ToolSession(

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import type { Transaction } from '../project/ProjectReader';
 import type { AssetOfType, AssetRecord } from '../project/records/asset';
+import type { Steps } from '../tasks/steps';
 import type { ToolEncoder } from './ToolEncoder';
 
 export const TOOL_KEYS = ['model', 'sprite', 'sound', 'font'] as const;
@@ -27,10 +28,21 @@ export interface ToolOutput {
 export interface AssetTool<Document> {
   key: ToolKey;
   schema: z.ZodType<Document>;
+  /** Validates the long fields of what may be a document, after which `schema` takes little time. */
+  prevalidate?(value: unknown): Steps;
   initialDocument: Document;
   /** Throws an `AppError` if `document` has nothing to save. */
   requireContent?(document: Document): void;
   createOutput(document: Document, encoder: ToolEncoder): Promise<ToolOutput>;
+}
+
+/** Returns null if `value` is no valid document of `tool`. */
+export function* parseDocument<Document>(
+  tool: AssetTool<Document>,
+  value: unknown,
+): Steps<Document | null> {
+  if (tool.prevalidate) yield* tool.prevalidate(value);
+  return tool.schema.safeParse(value).data ?? null;
 }
 
 /** Returns the tool that can edit `asset`, with the id of the asset that holds the document. */

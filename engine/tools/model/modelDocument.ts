@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { colorSchema, vector3Schema } from '../../project/primitives';
+import { defineLongArray } from '../../project/records/prevalidation';
+import type { Steps } from '../../tasks/steps';
 
 export const MODEL_PRIMITIVES = ['box', 'sphere', 'cylinder', 'cone', 'torus', 'wedge'] as const;
 export type ModelPrimitive = (typeof MODEL_PRIMITIVES)[number];
@@ -16,12 +18,15 @@ export const FINISHES = {
 };
 export const FINISH_KEYS = ['matte', 'glossy', 'metal', 'glow'] as const;
 
+const positionsField = defineLongArray(z.number());
+const facesField = defineLongArray(z.array(z.int().min(0)).min(3));
+
 const faceMeshSchema = z
   .strictObject({
     /** Three coordinates for each vertex. Adjacent faces share vertices. */
-    positions: z.array(z.number()),
+    positions: positionsField.schema,
     /** Each face lists the vertex indices of its counter-clockwise triangles. */
-    faces: z.array(z.array(z.int().min(0)).min(3)).min(1),
+    faces: facesField.schema.refine((faces) => faces.length > 0),
   })
   .refine(({ positions, faces }) =>
     faces.every(
@@ -48,7 +53,20 @@ const partSchema = z.strictObject({
 });
 export type Part = z.infer<typeof partSchema>;
 
+const partsField = defineLongArray(partSchema);
+
 export const modelDocumentSchema = z.strictObject({
-  parts: z.array(partSchema).max(MAX_PART_COUNT),
+  parts: partsField.schema.refine((parts) => parts.length <= MAX_PART_COUNT),
 });
 export type ModelDocument = z.infer<typeof modelDocumentSchema>;
+
+/** Validates the long arrays of what may be a model, after which `modelDocumentSchema` takes little time. */
+export function* prevalidateModelDocument(document: unknown): Steps {
+  const { parts } = (document ?? {}) as { parts?: unknown };
+  if (!Array.isArray(parts)) return;
+  for (const part of parts) {
+    yield* positionsField.prevalidate(part?.shape?.mesh?.positions);
+    yield* facesField.prevalidate(part?.shape?.mesh?.faces);
+  }
+  yield* partsField.prevalidate(parts);
+}

@@ -10,7 +10,7 @@ import { runAllSteps } from '../../tasks/steps';
 import type { AssetTool, ToolOutput } from '../assetTool';
 import { flattenVectors, listVertices, orientTriangles, transformPositions } from './faceMesh';
 import type { ModelDocument, Part } from './modelDocument';
-import { FINISHES, modelDocumentSchema } from './modelDocument';
+import { FINISHES, modelDocumentSchema, prevalidateModelDocument } from './modelDocument';
 import { getPositionBounds, getShapeMesh } from './partGeometry';
 import type { ShadedMesh } from './shadeMesh';
 import { shadeMesh } from './shadeMesh';
@@ -97,6 +97,7 @@ export function encodeModel({ parts }: ModelDocument): ToolOutput {
 export const modelTool: AssetTool<ModelDocument> = {
   key: 'model',
   schema: modelDocumentSchema,
+  prevalidate: prevalidateModelDocument,
   initialDocument: { parts: [] },
   requireContent({ parts }) {
     if (parts.length === 0) throw new AppError('tools.emptyModel');
