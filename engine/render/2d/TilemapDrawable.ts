@@ -73,17 +73,19 @@ export function createChunkGeometry(
   const { cellSize, filtering } = props;
   const origin = getChunkOrigin(chunkKey);
   let length = 0;
+  const target = createRectangle(
+    0,
+    0,
+    cellSize.x * (1 + CELL_OVERLAP),
+    cellSize.y * (1 + CELL_OVERLAP),
+  );
   const source = createRectangle();
   decodeChunk(findChunk(props.chunks, chunkKey)).forEach((tile, index) => {
     const pixels =
       tile === EMPTY_TILE ? null : image ? findTileRectangle(props, image, tile) : WHOLE_TEXTURE;
     if (!pixels) return;
-    const target = {
-      x: (origin.column + (index % CHUNK_SIZE)) * cellSize.x,
-      y: (origin.row + Math.floor(index / CHUNK_SIZE)) * cellSize.y,
-      width: cellSize.x * (1 + CELL_OVERLAP),
-      height: cellSize.y * (1 + CELL_OVERLAP),
-    };
+    target.x = (origin.column + (index % CHUNK_SIZE)) * cellSize.x;
+    target.y = (origin.row + Math.floor(index / CHUNK_SIZE)) * cellSize.y;
     writeQuad(
       chunkValues,
       length,

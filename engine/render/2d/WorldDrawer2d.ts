@@ -7,6 +7,7 @@ import type { Entity } from '../../runtime/world/Entity';
 import { readMatrixAt } from '../../runtime/world/packedMatrices';
 import { REMOVED_INDEX } from '../../runtime/world/TransformStore';
 import type { World } from '../../runtime/world/World';
+import { createRectangle } from '../../ui/layout/rectangles';
 import { createGradientTexture, getBackgroundColors } from '../background';
 import { WorldMirror } from '../WorldMirror';
 import type { DrawList, DrawStyle } from './DrawList';
@@ -55,7 +56,7 @@ export class WorldDrawer2d extends WorldMirror {
     const texture = createGradientTexture(...getBackgroundColors(world.scene));
     this.background = createQuadGeometry(
       texture,
-      createQuad({ x: -1, y: -1, width: 2, height: 2 }, WHOLE_TEXTURE),
+      createQuad(createRectangle(-1, -1, 2, 2), WHOLE_TEXTURE),
     );
   }
 

@@ -37,7 +37,10 @@ export interface Rectangle {
 export const WHOLE_TEXTURE: Rectangle = createRectangle(0, 0, 1, 1);
 const NO_QUADS = new Float32Array(0);
 
-/** Writes, at `offset` in `values`, the quad that shows `source`, in texture coordinates, upright in `target`. */
+/**
+ * Writes, at `offset` in `values`, the quad that shows `source`, in texture coordinates, upright in
+ * `target`. Pass results of `createRectangle`: one literal makes V8 box the numbers of every call.
+ */
 export function writeQuad(
   values: Float64Array,
   offset: number,

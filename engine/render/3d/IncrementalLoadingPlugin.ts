@@ -1,4 +1,5 @@
-import type { Object3D } from 'three';
+import type { BufferGeometry, Object3D } from 'three';
+import { Float32BufferAttribute } from 'three';
 import type { GLTF, GLTFLoaderPlugin, GLTFParser } from 'three/addons/loaders/GLTFLoader.js';
 
 import type { SliceLimiter } from '../../tasks/createSliceLimiter';
@@ -11,6 +12,10 @@ export class IncrementalLoadingPlugin implements GLTFLoaderPlugin {
   readonly name = 'incremental_loading';
   private readonly namesByDefinition = new Map<object, string>();
   private readonly loadedMeshIndices = new Set<number>();
+  private readonly skinWeightsByGeometry = new Map<
+    BufferGeometry,
+    BufferGeometry['attributes'][string]
+  >();
 
   constructor(
     private readonly parser: GLTFParser,
@@ -29,6 +34,8 @@ export class IncrementalLoadingPlugin implements GLTFLoaderPlugin {
 
   afterRoot({ scenes }: GLTF): null {
     scenes.forEach((scene, index) => this.assignName(scene, this.parser.json.scenes[index]));
+    for (const [geometry, weights] of this.skinWeightsByGeometry)
+      geometry.setAttribute('skinWeight', weights);
     return null;
   }
 
@@ -67,8 +74,16 @@ export class IncrementalLoadingPlugin implements GLTFLoaderPlugin {
     this.loadedMeshIndices.add(meshIndex);
     for (const primitive of this.parser.json.meshes[meshIndex].primitives) {
       await this.loadDependency('material', primitive.material);
-      await this.parser.loadGeometries([primitive]);
+      const [geometry] = await this.parser.loadGeometries([primitive]);
+      this.detachSkinWeights(geometry);
     }
+  }
+
+  /** The loader would normalize a mesh's weights in one task. It gets none, and `loadModel` normalizes them in steps. */
+  private detachSkinWeights(geometry: BufferGeometry): void {
+    if (!geometry.hasAttribute('skinWeight') || this.skinWeightsByGeometry.has(geometry)) return;
+    this.skinWeightsByGeometry.set(geometry, geometry.getAttribute('skinWeight'));
+    geometry.setAttribute('skinWeight', new Float32BufferAttribute([], 4));
   }
 
   private async loadDependency<Value>(type: string, index: number): Promise<Value> {

@@ -56,7 +56,7 @@ export class MeshVisual implements ElementVisual<VisibleElementOfKind<'mesh'>>, 
 
   /** Call `setMatrix` afterwards. */
   applyPose(pose: ModelPose): void {
-    if (this.copy || (pose.clipName !== '' && this.template?.model.clips.length))
+    if (this.copy?.hasNodes || (pose.clipName !== '' && this.template?.model.clips.length))
       this.getCopy()?.applyPose(pose);
   }
 
@@ -97,15 +97,17 @@ export class MeshVisual implements ElementVisual<VisibleElementOfKind<'mesh'>>, 
   private attach(): void {
     const { template } = this;
     if (!template) return;
-    const isInstance =
-      template.isInstanceable && this.opacity === 1 && !this.isMirrored && !this.needsNodes;
+    // Translucent meshes are sorted by depth one by one, so merged parts would blend differently.
+    const canUseParts = template.isInstanceable && this.opacity === 1 && !this.needsNodes;
+    const isInstance = canUseParts && !this.isMirrored;
+    const hasUsableCopy = this.copy !== null && (canUseParts || this.copy.hasNodes);
     if (isInstance && !this.batch) {
       this.detach();
       this.batch = this.library.getBatch(template);
       this.batch.addMember(this);
-    } else if (!isInstance && !this.copy) {
+    } else if (!isInstance && !hasUsableCopy) {
       this.detach();
-      this.copy = new ModelCopy(template.model, template.shadows);
+      this.copy = new ModelCopy(template.model, template.shadows, !canUseParts);
       this.parent.add(this.copy.object);
     }
     this.batch?.setColor(this, this.tint);

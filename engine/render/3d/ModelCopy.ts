@@ -1,9 +1,9 @@
-import type { Material, Mesh, Object3D, SkinnedMesh } from 'three';
-import { Color, Group, Matrix4, PropertyBinding } from 'three';
+import type { Material, Object3D, SkinnedMesh } from 'three';
+import { Color, Group, Matrix4, Mesh, PropertyBinding } from 'three';
 import { clone as cloneWithSkeletons } from 'three/addons/utils/SkeletonUtils.js';
 
 import { addAmbientReflection } from './ambientReflection';
-import type { Model } from './loadModel';
+import type { Model, ModelPart } from './loadModel';
 import { listMeshes } from './loadModel';
 import type { ModelPose } from './ModelAnimator';
 import { ModelAnimator } from './ModelAnimator';
@@ -37,7 +37,13 @@ export function readNodeMatrix(holder: Object3D, nodeName: string, target: Float
   return true;
 }
 
-/** A model with its own nodes and materials, for an element that cannot be drawn as an instance. */
+function createPartGroup(parts: readonly ModelPart[]): Group {
+  const group = new Group();
+  for (const { geometry, material } of parts) group.add(new Mesh(geometry, material));
+  return group;
+}
+
+/** A model with its own meshes and materials, for an element that cannot be drawn as an instance. */
 export class ModelCopy {
   readonly object = new Group();
   private readonly materialCopies = new Map<ColoredMaterial, ColoredMaterial>();
@@ -46,8 +52,13 @@ export class ModelCopy {
   private readonly tint = new Color();
   private opacity = 1;
 
-  constructor({ root, clips }: Model, shadows: { castShadow: boolean; receiveShadow: boolean }) {
-    const rootCopy = cloneWithSkeletons(root);
+  /** Without `hasNodes`, the copy draws the model's baked parts, which are fewer and cannot be posed. */
+  constructor(
+    { root, clips, parts }: Model,
+    shadows: { castShadow: boolean; receiveShadow: boolean },
+    readonly hasNodes: boolean,
+  ) {
+    const rootCopy = hasNodes ? cloneWithSkeletons(root) : createPartGroup(parts ?? []);
     for (const mesh of listMeshes(rootCopy)) {
       Object.assign(mesh, shadows);
       if ('skeleton' in mesh || mesh.morphTargetInfluences) this.addShadowMaterials(mesh);

@@ -1,5 +1,6 @@
 import type {
   AnimationClip,
+  BufferAttribute,
   BufferGeometry,
   Material,
   Object3D,
@@ -20,6 +21,7 @@ import {
   SkinnedMesh,
   Sphere,
   Vector3,
+  Vector4,
 } from 'three';
 import type { GLTFLoaderPlugin, GLTFParser } from 'three/addons/loaders/GLTFLoader.js';
 import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
@@ -76,6 +78,10 @@ export function createRgbaTexture({ rgba, width, height }: RgbaImage): Texture {
 
 export function listMaterials(mesh: Mesh): Material[] {
   return Array.isArray(mesh.material) ? mesh.material : [mesh.material];
+}
+
+export function listTextures(material: Material): Texture[] {
+  return Object.values(material).filter((value) => value?.isTexture);
 }
 
 export function listMeshes(root: Object3D): Mesh[] {
@@ -170,6 +176,19 @@ function adaptMaterial(material: Material): void {
   }
 }
 
+/** Makes the weights of each vertex sum to 1. A vertex without weights follows its first bone. */
+function* normalizeSkinWeights({ geometry }: SkinnedMesh): Steps {
+  const { skinWeight } = geometry.attributes;
+  const weights = new Vector4();
+  for (let index = 0; index < skinWeight.count; index += 1) {
+    const sum = weights.fromBufferAttribute(skinWeight as BufferAttribute, index).manhattanLength();
+    if (sum === 0) weights.set(1, 0, 0, 0);
+    else weights.divideScalar(sum);
+    skinWeight.setXYZW(index, weights.x, weights.y, weights.z, weights.w);
+    if (index % SKINNED_VERTICES_PER_STEP === 0) yield;
+  }
+}
+
 /** three.js would otherwise skin every vertex for this during the first frame of each copy. */
 function* computeSkinnedBounds(mesh: SkinnedMesh): Steps {
   const sphere = new Sphere();
@@ -190,6 +209,7 @@ function* createModel(root: Object3D, clips: AnimationClip[]): Steps<Model> {
     if (!(mesh instanceof SkinnedMesh)) continue;
     // The bounds of a skinned mesh are those of one pose.
     mesh.frustumCulled = false;
+    yield* normalizeSkinWeights(mesh);
     yield* computeSkinnedBounds(mesh);
   }
   return { root, clips, lights: extractModelLights(root), parts: null };
@@ -218,7 +238,7 @@ export function disposeModel({ root, parts }: Model): void {
   for (const mesh of listMeshes(root)) {
     mesh.geometry.dispose();
     for (const material of listMaterials(mesh)) {
-      for (const value of Object.values(material)) if (value?.isTexture) value.dispose();
+      for (const texture of listTextures(material)) texture.dispose();
       material.dispose();
     }
   }

@@ -244,6 +244,61 @@ test('the event loop gets a turn between two images that each take a slice to de
   expect(events.slice(0, 3)).toEqual(['decode', 'timer', 'decode']);
 });
 
+test.each([
+  // From byte 16, the triangle's floats are (0, 0, 0, 2). An accessor without a buffer view holds zeros.
+  ['that sum to 2 are halved', { bufferView: 0, byteOffset: 16 }, [0, 0, 0, 1]],
+  ['of zero follow the first bone', {}, [1, 0, 0, 0]],
+])('skin weights %s', async (_name, source, expected) => {
+  const { root } = await loadModel(
+    createTriangleGlb({
+      nodes: [{ children: [1, 2] }, { mesh: 0, skin: 0 }, {}],
+      skins: [{ joints: [2] }],
+      meshes: [{ primitives: [{ attributes: { POSITION: 0, JOINTS_0: 1, WEIGHTS_0: 2 } }] }],
+      accessors: [
+        { ...accessors[0], count: 1 },
+        { componentType: 5121, type: 'VEC4', count: 1 },
+        { ...source, componentType: 5126, type: 'VEC4', count: 1 },
+      ],
+    }),
+  );
+  expect([...listMeshes(root)[0].geometry.attributes.skinWeight.array]).toEqual(expected);
+});
+
+describe('a mirrored element', () => {
+  const openTwoMeshScene = () =>
+    openScene(
+      createTriangleGlb({
+        scenes: [{ nodes: [0, 1] }],
+        nodes: [{ mesh: 0 }, { mesh: 0, name: 'hand' }],
+        accessors,
+        animations: [moveSecondNode],
+      }),
+    );
+  const listVertexCounts = ({ scene }) =>
+    listMeshes(scene)
+      .filter(({ count, material }) => count !== 0 && material.isMeshStandardMaterial)
+      .map(({ geometry }) => geometry.attributes.position.count);
+
+  test('draws the merged parts of its model', async () => {
+    const { scene3d, addCopy } = await openTwoMeshScene();
+    addCopy({ scale: -1 });
+    expect(listVertexCounts(scene3d)).toEqual([6]);
+  });
+
+  test('draws separate meshes once it is translucent', async () => {
+    const { scene3d, addCopy } = await openTwoMeshScene();
+    addCopy({ scale: -1 });
+    addCopy({ scale: -1, opacity: 0.5 });
+    expect(listVertexCounts(scene3d)).toEqual([3, 3]);
+  });
+
+  test('can be posed', async () => {
+    const { scene3d, addCopy } = await openTwoMeshScene();
+    addCopy({ scale: -1 }).applyPose(END_POSE);
+    expect(scene3d.scene.getObjectByName('hand').position).toEqual(new Vector3(0, 2, 0));
+  });
+});
+
 describe('a baked model', () => {
   const bakeTwoNodes = async (secondNode, json = {}) =>
     bakeModel(
