@@ -235,11 +235,10 @@ export async function loadModel(bytes: Uint8Array, decodeImage: ImageDecoder): P
 /** Frees the GPU memory of a model and of every copy that shares its geometry. */
 export function disposeModel({ root, parts }: Model): void {
   for (const { geometry } of parts ?? []) geometry.dispose();
-  for (const mesh of listMeshes(root)) {
-    mesh.geometry.dispose();
-    for (const material of listMaterials(mesh)) {
-      for (const texture of listTextures(material)) texture.dispose();
-      material.dispose();
-    }
+  const meshes = listMeshes(root);
+  for (const { geometry } of meshes) geometry.dispose();
+  for (const material of new Set(meshes.flatMap(listMaterials))) {
+    for (const texture of listTextures(material)) texture.dispose();
+    material.dispose();
   }
 }

@@ -2,7 +2,7 @@ import { jest } from '@jest/globals';
 import { Mesh, MeshStandardMaterial, PerspectiveCamera, Scene, Texture } from 'three';
 
 import { SLICE_MILLISECONDS } from '../../tasks/steps';
-import { renderWhenPrepared } from './renderWhenPrepared';
+import { MAX_IMMEDIATE_MATERIAL_COUNT, renderWhenPrepared } from './renderWhenPrepared';
 
 let time = 0;
 
@@ -41,7 +41,7 @@ function listFrames(renderer, scene) {
 
 test('slow materials are compiled in separate frames before the render', () => {
   const scene = createScene(new MeshStandardMaterial(), new MeshStandardMaterial());
-  expect(listFrames(createRenderer(), scene)).toEqual([['compile'], ['compile'], ['render']]);
+  expect(listFrames(createRenderer(), scene)).toEqual([['compile'], ['compile'], [], ['render']]);
 });
 
 test('slow textures of one material are uploaded in separate frames', () => {
@@ -58,6 +58,18 @@ test('a material that takes less than a slice delays no frame', () => {
   expect(listFrames(createRenderer(1), scene)).toEqual([['compile', 'render']]);
 });
 
+test('many new materials are compiled in neither their first frame nor the rendered one', () => {
+  const materials = Array.from(
+    { length: MAX_IMMEDIATE_MATERIAL_COUNT + 1 },
+    () => new MeshStandardMaterial(),
+  );
+  expect(listFrames(createRenderer(0), createScene(...materials))).toEqual([
+    [],
+    materials.map(() => 'compile'),
+    ['render'],
+  ]);
+});
+
 test('a prepared scene is only rendered', () => {
   const [renderer, scene] = [createRenderer(), createScene(new MeshStandardMaterial())];
   listFrames(renderer, scene);
@@ -67,5 +79,5 @@ test('a prepared scene is only rendered', () => {
 test('another renderer prepares the materials again', () => {
   const scene = createScene(new MeshStandardMaterial());
   listFrames(createRenderer(), scene);
-  expect(listFrames(createRenderer(), scene)).toEqual([['compile'], ['render']]);
+  expect(listFrames(createRenderer(), scene)).toEqual([['compile'], [], ['render']]);
 });

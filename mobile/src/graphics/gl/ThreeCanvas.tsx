@@ -12,7 +12,7 @@ import { useFrameLoop } from '../useFrameLoop';
 import { createGlRenderer } from './createGlRenderer';
 
 interface ThreeCanvasProps {
-  /** Renders one frame; `size` is in dp. Returns true to ask for another. A new function redraws. */
+  /** Renders at most one frame; `size` is in dp. Returns true to ask for another. A new function redraws. */
   drawFrame(renderer: WebGLRenderer, size: PixelSize): boolean | void;
   subscribe?: SubscribeToInvalidation;
 }
@@ -30,8 +30,11 @@ function GlSurface({
   const content = useMemo(() => [surface, drawFrame], [surface, drawFrame]);
   useFrameLoop(content, subscribe, () => {
     if (!surface) return false;
-    const needsFrame = drawFrame(surface.renderer, size) === true;
-    surface.context.endFrameEXP();
+    const { context, renderer } = surface;
+    const previousFrameCount = renderer.info.render.frame;
+    const needsFrame = drawFrame(renderer, size) === true;
+    // Presenting a buffer that was not drawn would replace the previous picture.
+    if (renderer.info.render.frame !== previousFrameCount) context.endFrameEXP();
     return needsFrame;
   });
   return (

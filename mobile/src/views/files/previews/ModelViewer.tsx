@@ -2,6 +2,7 @@ import type { ModelBounds } from '@glowsmith/engine/assets/models/modelConversio
 import type { ModelStage, OrbitView } from '@glowsmith/engine/assets/models/ModelStage';
 import { DEFAULT_ORBIT_VIEW } from '@glowsmith/engine/assets/models/ModelStage';
 import type { ColliderShape } from '@glowsmith/engine/project/records/asset';
+import { renderWhenPrepared } from '@glowsmith/engine/render/3d/renderWhenPrepared';
 import type { ReactElement } from 'react';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -105,8 +106,9 @@ function StageView({
           <ThreeCanvas
             drawFrame={(renderer, { width, height }) => {
               stage.setPose(playback.clipName, (Date.now() - playback.startTime) / 1000);
-              renderer.render(stage.scene, stage.prepareFrame(view, width / height));
-              return playback.clipName !== '';
+              const camera = stage.prepareFrame(view, width / height);
+              const isRendered = renderWhenPrepared(renderer, stage.scene, camera);
+              return playback.clipName !== '' || !isRendered;
             }}
           />
         </View>

@@ -1,4 +1,5 @@
 import { getBackdropScene, getGridColor } from '@glowsmith/engine/editor/scene/backdrop';
+import { renderWhenPrepared } from '@glowsmith/engine/render/3d/renderWhenPrepared';
 import type { ReactElement } from 'react';
 import { useCallback, useEffect, useMemo } from 'react';
 import type { WebGLRenderer } from 'three';
@@ -42,8 +43,9 @@ export function SceneCanvas3d({
     (renderer: WebGLRenderer) => {
       const isAnimating = !isPaused && animateParticles();
       grid.update(editor.state.getState(), getGridColor(getBackdropScene(editor.index)));
-      renderer.render(painter.scene, painter.prepareFrame(editor.projection));
-      return isAnimating;
+      const camera = painter.prepareFrame(editor.projection);
+      const isRendered = renderWhenPrepared(renderer, painter.scene, camera);
+      return isAnimating || !isRendered;
     },
     [editor, grid, painter, animateParticles, isPaused],
   );
