@@ -57,6 +57,8 @@ export class Conversation {
   async applyProposal(entryId: string): Promise<void> {
     const proposal = this.entries.getState().find(({ id }) => id === entryId)?.proposal;
     if (proposal?.state !== 'pending') return;
+    // A pending edit can still change the records that the proposal is compared with.
+    this.session.history.finishPendingEdit();
     const changes = findCurrentChanges(this.session.store, proposal);
     if (!changes) throw new AppError('assistant.outdated');
     this.session.history.applyChanges(changes);

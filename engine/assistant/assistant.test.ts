@@ -3,6 +3,7 @@ import { createSceneRecord } from '../project/createProject';
 import { addElement, removeElement, updateElement } from '../project/edits/elementEdits';
 import { openTestSession } from '../project/testing/openTestSession';
 import { getRecordsById } from '../project/testing/randomEdits';
+import { startPendingEdit } from '../project/testing/startPendingEdit';
 import { answerPrompt } from './answerPrompt';
 import { Conversation } from './Conversation';
 import { MAX_TEXT_LENGTH } from './tools/projectText';
@@ -114,6 +115,13 @@ describe('a proposal', () => {
     const { history, hero, conversation, addProposal } = await openAssistant();
     const entryId = await addProposal(ADD_CONTROLLER);
     history.applyEdit((transaction) => edit(transaction, hero.id));
+    await expect(conversation.applyProposal(entryId)).rejects.toThrow('assistant.outdated');
+  });
+
+  test('is outdated if a pending edit deletes its element', async () => {
+    const { history, hero, conversation, addProposal } = await openAssistant();
+    const entryId = await addProposal(ADD_CONTROLLER);
+    void startPendingEdit(history, (transaction) => removeElement(transaction, hero.id));
     await expect(conversation.applyProposal(entryId)).rejects.toThrow('assistant.outdated');
   });
 

@@ -1,8 +1,15 @@
+import { addElement, removeElement } from '../../project/edits/elementEdits';
+import { startPendingEdit } from '../../project/testing/startPendingEdit';
 import { expectVector } from '../../runtime/testing/matchers';
 import { containsPoint } from '../geometry/screenPoints';
 import { createTestEditor } from '../testing/createTestEditor';
 import { addPreset } from './addCommands';
-import { dropSelectionToSurface, duplicateSelection, nudgeSelection } from './selectionCommands';
+import {
+  copySelection,
+  dropSelectionToSurface,
+  duplicateSelection,
+  nudgeSelection,
+} from './selectionCommands';
 import {
   getFocusCamera,
   getOpeningCamera,
@@ -21,6 +28,34 @@ test('repeated duplicates of a tile form a row without gaps', async () => {
   expect(
     store.listChildIds(sceneId).map((id) => store.getRecord('element', id).transform.pos.x),
   ).toEqual([0, 1.5, 3]);
+});
+
+test('duplicating does nothing if a pending edit deletes the selection', async () => {
+  const { editor, store, add } = createTestEditor();
+  const { id } = add();
+  editor.selection.setIds([id]);
+  void startPendingEdit(editor.history, (transaction) => removeElement(transaction, id));
+  await duplicateSelection(editor);
+  expect(store.listRecords('element')).toEqual([]);
+});
+
+test('a duplicate that an undo has removed meanwhile is not selected', async () => {
+  const { editor, add } = createTestEditor();
+  editor.selection.setIds([add().id]);
+  const duplication = duplicateSelection(editor);
+  editor.history.undo();
+  await duplication;
+  expect(editor.selection.getIds()).toEqual([]);
+});
+
+test('a copy includes the children that a pending edit adds', () => {
+  const { editor, sceneId, add } = createTestEditor();
+  const { id } = add();
+  editor.selection.setIds([id]);
+  void startPendingEdit(editor.history, (transaction) =>
+    addElement(transaction, { kind: 'sprite', name: 'Child', containerId: sceneId, parentId: id }),
+  );
+  expect(copySelection(editor).descendants).toHaveLength(1);
 });
 
 test('a nudge moves by one grid step while snapping', () => {

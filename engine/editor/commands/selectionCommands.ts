@@ -47,17 +47,24 @@ function getDuplicateOffset(editor: SceneEditor): Vector3 {
 
 /** Selects the elements whose ids `edit` returns, unless the user has selected others meanwhile. */
 async function applyEditAndSelect(
-  { history, selection }: SceneEditor,
+  { store, history, selection }: SceneEditor,
   edit: SlicedEdit<readonly string[]>,
 ): Promise<void> {
   const previousIds = selection.getIds();
   const ids = await history.applyEditInSlices(edit);
-  if (selection.getIds() === previousIds) selection.setIds(ids);
+  if (selection.getIds() !== previousIds) return;
+  // An undo that interrupts the edit removes its elements before the promise resolves.
+  selection.setIds(ids.filter((id) => store.findRecord('element', id)));
+}
+
+export function copySelection({ store, history, selection }: SceneEditor): ElementClipboard {
+  history.finishPendingEdit();
+  return copyElements(store, selection.getIds());
 }
 
 export async function duplicateSelection(editor: SceneEditor): Promise<void> {
-  editor.history.finishPendingEdit();
-  const clipboard = copyElements(editor.store, editor.selection.getIds());
+  const clipboard = copySelection(editor);
+  if (clipboard.roots.length === 0) return;
   const offset = getDuplicateOffset(editor);
   await applyEditAndSelect(editor, function* (transaction) {
     const copyIds = yield* duplicateElements(transaction, clipboard);

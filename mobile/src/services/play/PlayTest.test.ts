@@ -1,8 +1,13 @@
 import { Channel } from '@glowsmith/engine/channel/Channel';
 import { READY_MESSAGE } from '@glowsmith/engine/channel/messages';
 import { playerProtocol } from '@glowsmith/engine/player/playerProtocol';
-import { addElement, updateElement } from '@glowsmith/engine/project/edits/elementEdits';
+import {
+  addElement,
+  removeElement,
+  updateElement,
+} from '@glowsmith/engine/project/edits/elementEdits';
 import { addSoundAsset, openTestSession } from '@glowsmith/engine/project/testing/openTestSession';
+import { startPendingEdit } from '@glowsmith/engine/project/testing/startPendingEdit';
 
 import {
   LOAD_TIMEOUT_MILLISECONDS,
@@ -99,6 +104,16 @@ describe('starting', () => {
       records: [{ ...sprite, layer: 2 }],
       removedIds: [],
     });
+  });
+
+  test('Play during a pending edit sends the project as that edit leaves it', async () => {
+    const { session, playTest, sceneId, loadPage, addSprite } = await openPlayTest();
+    const { id } = addSprite();
+    const page = loadPage();
+    void startPendingEdit(session.history, (transaction) => removeElement(transaction, id));
+    void playTest.startGame(sceneId);
+    await jest.advanceTimersByTimeAsync(IDLE_DELAY_MILLISECONDS / 2);
+    expect(page.updateRecords.mock.calls.flatMap(([{ removedIds }]) => removedIds)).toEqual([id]);
   });
 
   test('a file crosses to the page once', async () => {

@@ -117,6 +117,7 @@ export class PlayTest {
   /** Resolves with false, and plays nothing, if the project has compile errors. */
   async startGame(sceneId: string): Promise<boolean> {
     this.store.setState({ isCompiling: true });
+    await this.session.history.waitForPendingEdit();
     const { code } = await this.compiler
       .compileProject()
       .finally(() => this.store.setState({ isCompiling: false }));

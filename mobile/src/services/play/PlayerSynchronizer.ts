@@ -71,8 +71,10 @@ export class PlayerSynchronizer {
   }
 
   private async sendRecords(): Promise<void> {
-    const { store } = this.session;
+    const { store, history } = this.session;
     while (this.changedIds.size > 0) {
+      // A game must not start with a part of an edit.
+      if (history.hasPendingEdit) await history.waitForPendingEdit();
       const ids = [...this.changedIds].slice(0, RECORDS_PER_MESSAGE);
       for (const id of ids) this.changedIds.delete(id);
       const records = ids.flatMap((id) => store.findAnyRecord(id) ?? []);

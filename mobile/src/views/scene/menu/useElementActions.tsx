@@ -1,4 +1,5 @@
 import {
+  copySelection,
   dropSelectionToSurface,
   duplicateSelection,
   groupSelection,
@@ -6,7 +7,6 @@ import {
   ungroupSelection,
   updateSelection,
 } from '@glowsmith/engine/editor/commands/selectionCommands';
-import { copyElements } from '@glowsmith/engine/project/edits/clipboardEdits';
 import { moveAmongSiblings, renameElement } from '@glowsmith/engine/project/edits/hierarchyEdits';
 import { findInstanceRoot } from '@glowsmith/engine/project/prefabs/instances';
 import { makePrefab } from '@glowsmith/engine/project/prefabs/prefabEdits';
@@ -121,7 +121,7 @@ export function useElementActions(elements: readonly ElementRecord[]): GridActio
   const { showToast } = useToast();
   const runCommand = useRunCommand();
   const workspace = useSceneWorkspace();
-  const { store, history, dimension, selection } = useSceneEditor();
+  const { store, history, dimension } = useSceneEditor();
   const { navigateTo } = useEditorStore().getState();
   const [element] = elements;
   const isSingle = elements.length === 1;
@@ -129,8 +129,8 @@ export function useElementActions(elements: readonly ElementRecord[]): GridActio
   const isVisible = elements.every(({ visible }) => visible);
   const isLocked = elements.every(({ locked }) => locked);
 
-  function copySelection(): void {
-    workspace.state.setState({ clipboard: copyElements(store, selection.getIds()) });
+  function copyToClipboard(): void {
+    workspace.state.setState({ clipboard: copySelection(workspace.editor) });
     showToast({ message: translate('copied') });
   }
   function promptName(): void {
@@ -149,7 +149,7 @@ export function useElementActions(elements: readonly ElementRecord[]): GridActio
       icon: 'copy-plus',
       onPress: () => runCommand(duplicateSelection),
     },
-    { label: translateCommon('copy'), icon: 'clipboard-copy', onPress: copySelection },
+    { label: translateCommon('copy'), icon: 'clipboard-copy', onPress: copyToClipboard },
     isSingle && { label: translateCommon('rename'), icon: 'pencil', onPress: promptName },
     isSingle && {
       label: translate('editLogic'),
