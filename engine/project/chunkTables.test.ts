@@ -2,6 +2,7 @@ import { flattenChunks, getChunkRegions } from './chunkTables';
 import { updateElement } from './edits/elementEdits';
 import { parseProject } from './format/parseProject';
 import { serializeProject } from './format/serializeProject';
+import { makePrefab } from './prefabs/prefabEdits';
 import { createLargeTable, FULL_CHUNK } from './testing/createLargeTable';
 import { createTestProject } from './testing/createTestProject';
 import { EMPTY_TILE, getTile, setTiles } from './tileChunks';
@@ -51,6 +52,37 @@ test('a painted large map is saved as one table of chunks', () => {
   const { id } = add({ kind: 'tilemap', props: { chunks } });
   const savedMap = parseProject(serializeProject(store)).find((record) => record.id === id);
   expect(savedMap.props.chunks).toEqual({ ...createLargeTable(), '0,0': PAINTED_CHUNK });
+});
+
+describe('a large prefab instance whose painted cell is restored', () => {
+  function createRestoredInstance() {
+    const { store, history, sceneId, add } = createTestProject();
+    const { id } = add({ kind: 'tilemap', props: { chunks: createLargeTable() } });
+    history.applyEdit((transaction) => makePrefab(transaction, id));
+    function paintCell(elementId, tile) {
+      const chunks = setTiles(store.getRecord('element', elementId).props.chunks, [
+        { ...CELL, tile },
+      ]);
+      history.applyEdit((transaction) =>
+        updateElement(transaction, elementId, { props: { chunks } }),
+      );
+    }
+    paintCell(id, 5);
+    paintCell(id, 0);
+    return { store, sceneId, paintCell, getInstance: () => store.getRecord('element', id) };
+  }
+
+  test('is saved without an override', () => {
+    const { store, sceneId } = createRestoredInstance();
+    const { elements } = JSON.parse(serializeProject(store).get(`scenes/${sceneId}.json`));
+    expect(elements[0].props).toBeUndefined();
+  });
+
+  test('follows its template again', () => {
+    const { paintCell, getInstance } = createRestoredInstance();
+    paintCell(getInstance().templateElementId, 7);
+    expect(getTile(getInstance().props.chunks, 0, 0)).toBe(7);
+  });
 });
 
 test('flattening gives the chunks of all regions', () => {

@@ -1,3 +1,5 @@
+import isDeepEqual from 'fast-deep-equal';
+
 /** Encoded chunks by `"chunkX,chunkY"`, as a file holds them. An empty chunk is absent. */
 export type ChunkTable = Record<string, string>;
 /** The chunks of each square region of a map, by `"regionX,regionY"`. An empty region is absent. */
@@ -54,6 +56,11 @@ export function flattenChunks(chunks: TileChunks): ChunkTable {
 
 export function findChunk(chunks: TileChunks, key: string): string | undefined {
   return isGrouped(chunks) ? chunks.regions[getRegionKey(key)]?.[key] : chunks[key];
+}
+
+/** Compares the cells, so a table equals its grouped form. */
+export function areChunksEqual(first: TileChunks, second: TileChunks): boolean {
+  return isDeepEqual(getChunkRegions(first), getChunkRegions(second));
 }
 
 /** Whether the map is small enough to be kept as one table. */

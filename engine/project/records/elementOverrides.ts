@@ -1,5 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 
+import type { TileChunks } from '../chunkTables';
+import { areChunksEqual } from '../chunkTables';
 import type { JsonObject } from '../primitives';
 import type {
   BehaviorInstance,
@@ -53,6 +55,16 @@ export function diffFields<Fields extends object>(
   return changedFields;
 }
 
+/** Like `diffFields`. A tile map's `chunks` differ only if their cells do, in whichever form they are kept. */
+function diffProps<Props extends object>(base: Props, props: Props): Partial<Props> | undefined {
+  const { chunks: baseChunks } = base as { chunks?: TileChunks };
+  const { chunks } = props as { chunks?: TileChunks };
+  // Validation also calls this, with `chunks` of any type.
+  const isReplaced = baseChunks && chunks && typeof chunks === 'object' && chunks !== baseChunks;
+  const hasSameCells = isReplaced && areChunksEqual(baseChunks, chunks);
+  return diffFields(base, hasSameCells ? { ...props, chunks: baseChunks } : props);
+}
+
 function diffSection<Section extends object>(
   base: Section | null,
   value: Section | null,
@@ -94,7 +106,7 @@ export function diffElement(base: ElementContent, element: ElementContent): Elem
     locked: base.locked === element.locked ? undefined : element.locked,
     tags: isDeepEqual(base.tags, element.tags) ? undefined : element.tags,
     transform: diffFields(base.transform, element.transform),
-    props: diffFields(base.props, element.props),
+    props: diffProps(base.props, element.props),
     body: diffSection(base.body, element.body, DEFAULT_BODY),
     animation: diffSection(base.animation, element.animation, DEFAULT_ANIMATION),
     behaviors: diffAttachments(base.behaviors, element.behaviors),
@@ -168,10 +180,6 @@ function rebaseWhole<Value>(value: Value, oldBase: Value, newBase: Value): Value
   return isDeepEqual(value, oldBase) ? newBase : value;
 }
 
-function rebaseFields<Value extends object>(value: Value, oldBase: Value, newBase: Value): Value {
-  return mergeFields(newBase, diffFields(oldBase, value));
-}
-
 const REBASE_BY_FIELD: { [Field in ContentField]: Rebase<ElementContent[Field]> } = {
   kind: rebaseWhole,
   name: rebaseWhole,
@@ -179,8 +187,8 @@ const REBASE_BY_FIELD: { [Field in ContentField]: Rebase<ElementContent[Field]> 
   visible: rebaseWhole,
   locked: rebaseWhole,
   tags: rebaseWhole,
-  transform: rebaseFields,
-  props: rebaseFields,
+  transform: (value, oldBase, newBase) => mergeFields(newBase, diffFields(oldBase, value)),
+  props: (value, oldBase, newBase) => mergeFields(newBase, diffProps(oldBase, value)),
   body: (value, oldBase, newBase) =>
     mergeSection(newBase, diffSection(oldBase, value, DEFAULT_BODY), DEFAULT_BODY),
   animation: (value, oldBase, newBase) =>
