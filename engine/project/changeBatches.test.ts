@@ -10,7 +10,7 @@ import { getRecordsById } from './testing/randomEdits';
 
 const ELEMENT_COUNT = 3 * MAX_BATCH_STEP_COUNT;
 
-function addFamilies(transaction, containerId) {
+function addParentChildPairs(transaction, containerId) {
   for (let count = 0; count < ELEMENT_COUNT; count += 2) {
     const { id } = addElement(transaction, { kind: 'empty', name: 'Parent', containerId });
     addElement(transaction, { kind: 'sprite', name: 'Child', containerId, parentId: id });
@@ -20,7 +20,7 @@ function addFamilies(transaction, containerId) {
 function createLargeScene() {
   const project = createTestProject();
   project.history.applyEdit((transaction) => {
-    addFamilies(transaction, project.sceneId);
+    addParentChildPairs(transaction, project.sceneId);
     addScene(transaction, 'Other');
   });
   project.history.clear();
@@ -115,7 +115,7 @@ test('a subscriber that throws during a deletion loses no element', async () => 
 
 test('a save during a pending edit writes the whole edit', async () => {
   const { session, sceneId, fileSystem } = await openTestSession();
-  session.history.applyEdit((transaction) => addFamilies(transaction, sceneId));
+  session.history.applyEdit((transaction) => addParentChildPairs(transaction, sceneId));
   void session.history.applyEditInSlices((transaction) => duplicateScene(transaction, sceneId));
   await session.saveImmediately();
   const savedProject = await readProjectDirectory(fileSystem, session.filesDirectory);

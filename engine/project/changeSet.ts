@@ -36,15 +36,19 @@ function findChangedKey(before: AnyRecord, after: AnyRecord): RecordKey | undefi
  * Returns the function that tells whether a record differs in value. It first checks for the
  * difference that it found last, which the instances of a prefab have in common.
  */
-function createEffectTest(): (change: RecordChange) => boolean {
-  let known: { key: RecordKey; before: unknown; after: unknown } | undefined;
+function createEffectPredicate(): (change: RecordChange) => boolean {
+  let lastDifference: { key: RecordKey; before: unknown; after: unknown } | undefined;
   return ({ before, after }) => {
     if (before === null || after === null) return before !== after;
-    if (known && before[known.key] === known.before && after[known.key] === known.after)
+    if (
+      lastDifference &&
+      before[lastDifference.key] === lastDifference.before &&
+      after[lastDifference.key] === lastDifference.after
+    )
       return true;
     const key = findChangedKey(before, after);
     if (key === undefined) return !isDeepEqual(before, after);
-    known = { key, before: before[key], after: after[key] };
+    lastDifference = { key, before: before[key], after: after[key] };
     return true;
   };
 }
@@ -63,7 +67,7 @@ export function mergeChanges(
 
 export function listEffectiveChanges(changesById: ReadonlyMap<string, RecordChange>): ChangeSet {
   const changes: RecordChange[] = [];
-  const hasEffect = createEffectTest();
+  const hasEffect = createEffectPredicate();
   changesById.forEach((change) => {
     if (hasEffect(change)) changes.push(change);
   });
