@@ -18,13 +18,13 @@ const MAX_UNGROUPED_CHUNK_COUNT = REGION_SIZE ** 2;
 const regionsByTable = new WeakMap<ChunkTable, ChunkRegions>();
 
 /** Returns the two numbers of a chunk's or a region's key. */
-export function parseKey(key: string): { x: number; y: number } {
+export function parseGridKey(key: string): { x: number; y: number } {
   const commaIndex = key.indexOf(',');
   return { x: Number(key.slice(0, commaIndex)), y: Number(key.slice(commaIndex + 1)) };
 }
 
 function getRegionKey(chunkKey: string): string {
-  const { x, y } = parseKey(chunkKey);
+  const { x, y } = parseGridKey(chunkKey);
   return `${Math.floor(x / REGION_SIZE)},${Math.floor(y / REGION_SIZE)}`;
 }
 

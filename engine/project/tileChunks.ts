@@ -1,5 +1,5 @@
 import type { ChunkTable, TileChunks } from './chunkTables';
-import { findChunk, parseKey, setChunks } from './chunkTables';
+import { findChunk, parseGridKey, setChunks } from './chunkTables';
 
 /** Cells along each side of a chunk. */
 export const CHUNK_SIZE = 16;
@@ -17,7 +17,7 @@ export function getChunkKey(column: number, row: number): string {
 
 /** Returns the chunk's bottom left cell. */
 export function getChunkOrigin(chunkKey: string): { column: number; row: number } {
-  const { x, y } = parseKey(chunkKey);
+  const { x, y } = parseGridKey(chunkKey);
   return { column: x * CHUNK_SIZE, row: y * CHUNK_SIZE };
 }
 

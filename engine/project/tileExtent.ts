@@ -1,5 +1,5 @@
 import type { ChunkTable, TileChunks } from './chunkTables';
-import { getChunkRegions, parseKey } from './chunkTables';
+import { getChunkRegions, parseGridKey } from './chunkTables';
 import { CHUNK_SIZE, decodeChunk, EMPTY_TILE, getChunkOrigin } from './tileChunks';
 
 /** The smallest range that holds a set of cells. All limits are inclusive. */
@@ -49,7 +49,7 @@ function includeExtent(extent: TileExtent, other: TileExtent, column = 0, row = 
 
 /** Lists the chunks or regions on the edge of the rectangle around all of them. Only they can hold an outermost cell. */
 function listOutermostKeys(keys: readonly string[]): string[] {
-  const points = keys.map(parseKey);
+  const points = keys.map(parseGridKey);
   const outer = createEmptyExtent();
   for (const { x, y } of points) includeCell(outer, x, y);
   return keys.filter((_, index) => {

@@ -2,7 +2,7 @@ import type { ElementProps } from '../../catalog/elements/elementKinds';
 import { packHexColor } from '../../math/color';
 import type { Matrix4 } from '../../math/matrix4';
 import type { ChunkTable } from '../../project/chunkTables';
-import { findChunk, getChunkRegions, parseKey, REGION_SIZE } from '../../project/chunkTables';
+import { findChunk, getChunkRegions, parseGridKey, REGION_SIZE } from '../../project/chunkTables';
 import type { ProjectReader } from '../../project/ProjectReader';
 import type { AssetOfType } from '../../project/records/asset';
 import { CHUNK_SIZE, decodeChunk, EMPTY_TILE, getChunkOrigin } from '../../project/tileChunks';
@@ -136,7 +136,7 @@ function createRegion(
       geometry: null,
     };
   });
-  const { x, y } = parseKey(key);
+  const { x, y } = parseGridKey(key);
   const centerX = (x + 0.5) * REGION_SIZE * CHUNK_SIZE * cellSize.x;
   const centerY = (y + 0.5) * REGION_SIZE * CHUNK_SIZE * cellSize.y;
   return { key, table, centerX, centerY, chunks };
