@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { updateElement } from '../../project/edits/elementEdits';
+import { removeElement, updateElement } from '../../project/edits/elementEdits';
 import { createTestProject } from '../../project/testing/createTestProject';
 import { treeEditListArbitrary } from '../testing/randomTreeEdits';
 import { listHierarchyRows } from './hierarchyRows';
@@ -59,4 +59,46 @@ test('an element that was added before the subscription has a row', () => {
   source.subscribe(() => undefined);
   ids.push(add().id);
   expect(source.getRows().slice(-2)).toMatchObject(ids.map((id) => ({ id })));
+});
+
+/** Starts a search whose first slice has one step, because the clock advances a second for each reading. */
+function startSlowSearch(source, query) {
+  const getTime = Date.now;
+  let time = getTime();
+  Date.now = () => (time += 1000);
+  try {
+    return source.setOptions({ ...DEFAULT_OPTIONS, query });
+  } finally {
+    Date.now = getTime;
+  }
+}
+
+test('new options notify a subscriber of their rows', async () => {
+  const { elements, source } = createSource();
+  const notifiedRows = [];
+  source.subscribe(() => notifiedRows.push(source.getRows()));
+  await source.setOptions({ ...DEFAULT_OPTIONS, query: 'coin' });
+  expect(notifiedRows).toMatchObject([[{ id: elements[1].id }]]);
+});
+
+test('the previous rows stay while a search is pending', async () => {
+  const { source } = createSource();
+  const search = startSlowSearch(source, 'coin');
+  expect(source.getRows()).toHaveLength(4);
+  await search;
+});
+
+test('a later search cancels a pending one', async () => {
+  const { elements, source } = createSource();
+  const search = startSlowSearch(source, 'coin');
+  await Promise.all([search, source.setOptions({ ...DEFAULT_OPTIONS, query: 'tree' })]);
+  expect(source.getRows()).toMatchObject([{ id: elements[2].id }]);
+});
+
+test('a pending search omits an element that is removed meanwhile', async () => {
+  const { history, elements, source } = createSource();
+  const search = startSlowSearch(source, 'hero');
+  history.applyEdit((transaction) => removeElement(transaction, elements[0].id));
+  await search;
+  expect(source.getRows()).toEqual([]);
 });

@@ -4,6 +4,8 @@ import { findNextSiblingId } from '../../project/edits/hierarchyEdits';
 import { appendTreeKey } from '../../project/elementTree';
 import type { ProjectReader } from '../../project/ProjectReader';
 import type { ElementRecord } from '../../project/records/element';
+import type { Steps } from '../../tasks/steps';
+import { runAllSteps } from '../../tasks/steps';
 
 export interface HierarchyRow {
   id: string;
@@ -40,22 +42,39 @@ export function createRow(
 }
 
 /** Appends the rows of `element` and its descendants to `rows`. A search matches names and tags. */
-export function listSubtreeRows(
+export function* listSubtreeRows(
   reader: ProjectReader,
   element: ElementRecord,
   depth: number,
   treeKey: string,
   options: HierarchyOptions,
   rows: HierarchyRow[] = [],
-): HierarchyRow[] {
+): Steps<HierarchyRow[]> {
   const { id, name, tags } = element;
   const row = createRow(reader, id, depth, treeKey, options);
   const isSearch = isSearching(options);
   if (!isSearch || matchesQuery(options.query, [name, ...tags].join(' '))) rows.push(row);
+  yield;
   if (!isSearch && !row.isExpanded) return rows;
   for (const childId of reader.listChildIds(id)) {
     const child = reader.getRecord('element', childId);
-    listSubtreeRows(reader, child, depth + 1, appendTreeKey(treeKey, child), options, rows);
+    yield* listSubtreeRows(reader, child, depth + 1, appendTreeKey(treeKey, child), options, rows);
+  }
+  return rows;
+}
+
+/** Takes one step for each element. The project must not change between the steps. */
+export function* listHierarchyRowsInSteps(
+  reader: ProjectReader,
+  containerId: string,
+  options: HierarchyOptions,
+): Steps<HierarchyRow[]> {
+  const rows: HierarchyRow[] = [];
+  for (const id of reader.listChildIds(containerId)) {
+    const root = reader.getRecord('element', id);
+    if (options.includesRoot(root))
+      yield* listSubtreeRows(reader, root, 0, appendTreeKey('', root), options, rows);
+    else yield;
   }
   return rows;
 }
@@ -65,13 +84,7 @@ export function listHierarchyRows(
   containerId: string,
   options: HierarchyOptions,
 ): HierarchyRow[] {
-  const rows: HierarchyRow[] = [];
-  for (const id of reader.listChildIds(containerId)) {
-    const root = reader.getRecord('element', id);
-    if (options.includesRoot(root))
-      listSubtreeRows(reader, root, 0, appendTreeKey('', root), options, rows);
-  }
-  return rows;
+  return runAllSteps(listHierarchyRowsInSteps(reader, containerId, options));
 }
 
 export interface DropTarget {

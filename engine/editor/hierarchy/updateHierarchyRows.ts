@@ -4,6 +4,7 @@ import { appendTreeKey, listAncestors } from '../../project/elementTree';
 import { findPartitionIndex } from '../../project/indexes/findPartitionIndex';
 import type { ProjectReader } from '../../project/ProjectReader';
 import type { ElementRecord } from '../../project/records/element';
+import { runAllSteps } from '../../tasks/steps';
 import type { HierarchyOptions, HierarchyRow } from './hierarchyRows';
 import { createRow, isSearching, listHierarchyRows, listSubtreeRows } from './hierarchyRows';
 
@@ -96,7 +97,9 @@ export function updateHierarchyRows(
     if (isCollapsed || !options.includesRoot(ancestors.at(-1) ?? element)) return null;
     const treeKey = getTreeKey(element, findCurrent);
     const start = findRowIndex(treeKey);
-    const subtreeRows = listSubtreeRows(reader, element, ancestors.length, treeKey, options);
+    const subtreeRows = runAllSteps(
+      listSubtreeRows(reader, element, ancestors.length, treeKey, options),
+    );
     return { start, end: start, rows: subtreeRows };
   }
 
