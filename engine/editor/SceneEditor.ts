@@ -92,6 +92,7 @@ export class SceneEditor {
         this.emitSceneChange(this.index.applyChanges(changes), changes),
       ),
       this.state.subscribe(() => this.events.emit('invalidate')),
+      this.history.subscribe(() => this.events.emit('invalidate')),
       this.selection.subscribe(() => this.clearRequests()),
       this.requests.subscribe((requests, previous) => {
         if (requests.handleTarget !== previous.handleTarget)

@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { strToU8 } from 'fflate';
-import { generateKeyBetween } from 'fractional-indexing';
+import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
 import { z } from 'zod';
 
 export const DIMENSIONS = ['2d', '3d'] as const;
@@ -71,4 +71,15 @@ export function createOrderBetween(previous: string | undefined, next: string | 
   return previous !== undefined && previous === next
     ? previous
     : generateKeyBetween(previous, next);
+}
+
+/** Returns `count` ascending orders between two neighbours. Their length grows with the logarithm of `count`. */
+export function createOrdersBetween(
+  previous: string | undefined,
+  next: string | undefined,
+  count: number,
+): string[] {
+  return previous !== undefined && previous === next
+    ? new Array<string>(count).fill(previous)
+    : generateNKeysBetween(previous, next, count);
 }

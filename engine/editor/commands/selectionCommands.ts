@@ -5,6 +5,7 @@ import { groupElements, removeElements, ungroupElement } from '../../project/edi
 import type { Vector3 } from '../../project/primitives';
 import type { SlicedEdit, Transaction } from '../../project/ProjectReader';
 import type { ElementOverrides } from '../../project/records/elementOverrides';
+import { mapInSteps } from '../../tasks/steps';
 import { offsetDuplicate } from '../../ui/editor/insertWidget';
 import { getBoundsSize } from '../geometry/boxes';
 import { scaleVector, ZERO_VECTOR } from '../geometry/vectors';
@@ -92,27 +93,30 @@ export function removeSelection(editor: SceneEditor): Promise<void> {
   });
 }
 
-export function groupSelection({ history, selection }: SceneEditor, name: string): void {
-  selection.setIds([
-    history.applyEdit((transaction) => groupElements(transaction, selection.getIds(), name)).id,
-  ]);
+export function groupSelection(editor: SceneEditor, name: string): Promise<void> {
+  const ids = editor.selection.getIds();
+  return applyEditAndSelect(editor, function* (transaction) {
+    const group = yield* groupElements(transaction, ids, name);
+    return group ? [group.id] : [];
+  });
 }
 
-export function ungroupSelection({ history, selection }: SceneEditor): void {
-  selection.setIds(
-    history.applyEdit((transaction) =>
-      selection.getIds().flatMap((id) => ungroupElement(transaction, id)),
-    ),
-  );
+export function ungroupSelection(editor: SceneEditor): Promise<void> {
+  const groupIds = editor.selection.getIds();
+  return applyEditAndSelect(editor, function* (transaction) {
+    const childIdLists: (readonly string[])[] = [];
+    for (const id of groupIds) childIdLists.push(yield* ungroupElement(transaction, id));
+    return childIdLists.flat();
+  });
 }
 
-export function updateSelection(
+export async function updateSelection(
   { history, selection }: SceneEditor,
   overrides: ElementOverrides,
-): void {
-  history.applyEdit((transaction) => {
-    for (const id of selection.getIds()) updateElement(transaction, id, overrides);
-  });
+): Promise<void> {
+  await history.applyEditInSlices((transaction) =>
+    mapInSteps(selection.getIds(), (id) => updateElement(transaction, id, overrides)),
+  );
 }
 
 /** Moves the selection along the unit vector `direction`: by one grid step while snapping, else by a fine step. */

@@ -1,13 +1,10 @@
 import { transformPoint } from '../../math/matrix4';
 import type { Vector3 } from '../../project/primitives';
-import { listBoundsOutlines } from '../geometry/boxes';
 import { getRectangleCenter, listRectangleCorners } from '../geometry/screenPoints';
-import { getFramePoint, listGizmoHandles } from '../gizmos/gizmoHandles';
-import { createGizmoFrame, listMovableRoots } from '../gizmos/selectionFrame';
+import { listGizmoHandles } from '../gizmos/gizmoHandles';
 import { findHandleSet } from '../handles/findHandleSet';
 import type { HandleSet } from '../handles/handleSet';
 import { getGameCameraView, listViewCorners } from '../scene/gameCamera';
-import type { SceneEntry } from '../scene/SceneIndex';
 import type { SceneEditor } from '../SceneEditor';
 import type { TilemapEntry } from '../tools/tileTool';
 import { findPaintedTilemap, findVisibleCells } from '../tools/tileTool';
@@ -16,6 +13,7 @@ import { createGizmoShape } from './gizmoShapes';
 import { listGridShapes } from './gridShapes';
 import type { OverlayShape } from './overlayShapes';
 import { projectLines } from './overlayShapes';
+import { getSelectionGeometry } from './selectionGeometry';
 
 const HANDLE_FORMS = {
   vertex: 'circle',
@@ -26,36 +24,21 @@ const HANDLE_FORMS = {
 /** In dp. Smaller cells get no grid. */
 const MIN_CELL_SIZE = 6;
 
-function listSelectionOutlines(editor: SceneEditor, entry: SceneEntry): Vector3[][] {
-  if (!entry.hasSurface && !editor.store.hasChildren(entry.id)) return [];
-  const frame = createGizmoFrame(editor, [entry]);
-  return listBoundsOutlines(frame.extents).map((outline) =>
-    outline.map((offset) => getFramePoint(frame, offset)),
-  );
-}
-
 function listSelectionShapes(editor: SceneEditor): OverlayShape[] {
-  const { projection, index, selection } = editor;
+  const { projection, index, selection, history } = editor;
+  // Each batch of a sliced edit would compute the geometry of the whole selection again.
+  if (history.hasPendingEdit) return [];
   const { gizmoMode, marquee } = editor.state.getState();
-  const entries = index.listEntries(selection.getIds());
-  const shapes = entries.length === 1 ? listDetailShapes(editor, entries[0]) : [];
-  shapes.push(
-    projectLines(
-      projection,
-      'selection',
-      entries.flatMap((entry) => listSelectionOutlines(editor, entry)),
-    ),
-  );
-  const roots = listMovableRoots(editor);
+  const { outlines, gizmoFrame } = getSelectionGeometry(editor);
+  const selectedIds = selection.getIds();
+  const singleEntry = selectedIds.length === 1 ? index.findEntry(selectedIds[0]) : undefined;
+  const shapes = singleEntry ? listDetailShapes(editor, singleEntry) : [];
+  shapes.push(projectLines(projection, 'selection', outlines));
   if (marquee) {
     const corners = listRectangleCorners(marquee);
     shapes.push({ type: 'lines', role: 'marquee', polylines: [[...corners, corners[0]]] });
-  } else if (roots.length > 0) {
-    shapes.push(
-      ...listGizmoHandles(projection, createGizmoFrame(editor, roots), gizmoMode).map(
-        createGizmoShape,
-      ),
-    );
+  } else if (gizmoFrame) {
+    shapes.push(...listGizmoHandles(projection, gizmoFrame, gizmoMode).map(createGizmoShape));
   }
   return shapes;
 }

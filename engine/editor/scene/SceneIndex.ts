@@ -77,6 +77,8 @@ function affectsChildren(previous: SceneEntry | undefined, entry: SceneEntry): b
  * proportion to the elements that it affects.
  */
 export class SceneIndex {
+  /** Increases with each `applyChanges` and `setPose`. */
+  revision = 0;
   private readonly entriesById = new Map<string, SceneEntry>();
   private readonly surfaceTree = new LooseOctree<string>();
   private readonly iconTree = new LooseOctree<string>();
@@ -154,6 +156,7 @@ export class SceneIndex {
 
   /** Call it after the store has applied `changes`. Returns the ids of the entries that were added, replaced or removed. */
   applyChanges(changes: ChangeSet): Set<string> {
+    this.revision += 1;
     const updatedIds = new Set<string>();
     const assetIds: string[] = [];
     const elements: ElementRecord[] = [];
@@ -181,6 +184,7 @@ export class SceneIndex {
     const updatedIds = new Set<string>();
     const posedIds = [this.pose, pose].flatMap((item) => item?.elementId ?? []);
     this.pose = pose;
+    this.revision += 1;
     for (const { id } of this.listEntries(posedIds)) this.refreshEntry(id, false, updatedIds);
     return updatedIds;
   }

@@ -3,7 +3,7 @@ import type { Vector2 } from '../../project/primitives';
 import { findTouchedHandle, getScreenDistance } from '../geometry/screenPoints';
 import type { GizmoHandle } from '../gizmos/gizmoHandles';
 import { listGizmoHandles } from '../gizmos/gizmoHandles';
-import { createGizmoFrame, listMovableRoots } from '../gizmos/selectionFrame';
+import { getSelectionGeometry } from '../overlay/selectionGeometry';
 import type { Drag, PointerTool } from '../input/pointerTool';
 import type { SceneHit } from '../scene/picking';
 import { getSelectionTargetId, listHits } from '../scene/picking';
@@ -21,11 +21,11 @@ export function toggleId(ids: readonly string[], id: string): string[] {
 }
 
 function findGizmoHandle(editor: SceneEditor, point: Vector2): GizmoHandle | undefined {
-  const roots = listMovableRoots(editor);
-  if (roots.length === 0) return undefined;
+  const { gizmoFrame } = getSelectionGeometry(editor);
+  if (!gizmoFrame) return undefined;
   const handles = listGizmoHandles(
     editor.projection,
-    createGizmoFrame(editor, roots),
+    gizmoFrame,
     editor.state.getState().gizmoMode,
   );
   return findTouchedHandle(handles, point, ({ points }) => points);

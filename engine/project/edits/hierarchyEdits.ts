@@ -1,6 +1,7 @@
 import { AppError } from '../../errors/AppError';
 import type { Steps } from '../../tasks/steps';
-import { listAncestors } from '../elementTree';
+import { mapInSteps, runAllSteps } from '../../tasks/steps';
+import { appendTreeKey, listAncestors } from '../elementTree';
 import { findInstanceRoot } from '../prefabs/instances';
 import {
   assertNotTemplateRoot,
@@ -8,7 +9,7 @@ import {
   listPartsOfOuterInstances,
 } from '../prefabs/prefabRules';
 import type { Vector3 } from '../primitives';
-import { compareOrder, createOrderBetween } from '../primitives';
+import { createOrderBetween, createOrdersBetween } from '../primitives';
 import type { ProjectReader, Transaction } from '../ProjectReader';
 import type { ElementRecord } from '../records/element';
 import { convertTransform } from '../worldTransform';
@@ -21,42 +22,47 @@ export interface TreePosition {
   nextSiblingId: string | null;
 }
 
-function comparePaths(first: ElementRecord[], second: ElementRecord[]): number {
-  const index = first.findIndex((element, depth) => element !== second[depth]);
-  return compareOrder(first[index], second[index]);
-}
-
 /** Lists, in tree order, the existing elements of `elementIds` that have no ancestor among them. */
 export function listTopmostElements(
   reader: ProjectReader,
   elementIds: readonly string[],
 ): ElementRecord[] {
   const idSet = new Set(elementIds);
-  const paths: ElementRecord[][] = [];
+  const elementsByTreeKey = new Map<string, ElementRecord>();
   for (const id of idSet) {
     const element = reader.findRecord('element', id);
-    const ancestors = element ? listAncestors(reader, element) : [];
-    if (element && !ancestors.some((ancestor) => idSet.has(ancestor.id)))
-      paths.push([...ancestors.reverse(), element]);
+    if (!element) continue;
+    const ancestors = listAncestors(reader, element);
+    if (ancestors.some((ancestor) => idSet.has(ancestor.id))) continue;
+    const parentKey = ancestors.reduceRight(appendTreeKey, '');
+    elementsByTreeKey.set(appendTreeKey(parentKey, element), element);
   }
-  return paths.sort(comparePaths).map((path) => path[path.length - 1]);
+  return [...elementsByTreeKey.keys()].sort().map((treeKey) => elementsByTreeKey.get(treeKey)!);
 }
 
 export function findNextSiblingId(reader: ProjectReader, element: ElementRecord): string | null {
   return reader.findSibling(element.id, 1)?.id ?? null;
 }
 
-/** Returns the order that puts an element at `position`. */
-export function createOrderAt(
+function findNeighborOrders(
   reader: ProjectReader,
   containerId: string,
   { parentId, nextSiblingId }: TreePosition,
-): string {
+): [previous: string | undefined, next: string | undefined] {
   const next = reader.findRecord('element', nextSiblingId);
   const previous = next
     ? reader.findSibling(next.id, -1)
     : reader.findLastChild(parentId ?? containerId);
-  return createOrderBetween(previous?.order, next?.order);
+  return [previous?.order, next?.order];
+}
+
+/** Returns the order that puts an element at `position`. */
+export function createOrderAt(
+  reader: ProjectReader,
+  containerId: string,
+  position: TreePosition,
+): string {
+  return createOrderBetween(...findNeighborOrders(reader, containerId, position));
 }
 
 function assertCanReparent(
@@ -77,41 +83,57 @@ function assertCanReparent(
 }
 
 /**
- * Reorders or reparents elements, which keep their world transforms and their relative order.
- * Throws if an element would be its own ancestor or would leave its prefab instance.
+ * Reorders or reparents elements of one scene or prefab, which keep their world transforms and their
+ * relative order. Throws if an element would be its own ancestor or would leave its prefab instance.
  */
-export function moveElements(
+export function* moveElementsInSteps(
   transaction: Transaction,
   elementIds: readonly string[],
   position: TreePosition,
-): void {
+): Steps {
   const elements = listTopmostElements(transaction, elementIds);
-  let { nextSiblingId } = position;
+  if (elements.length === 0) return;
+  yield;
+  const [{ containerId }] = elements;
+  const parentId = position.parentId ?? getDefaultParentId(transaction, containerId);
+  let nextSiblingId = parentId === position.parentId ? position.nextSiblingId : null;
   const movedIds = new Set(elementIds);
   while (nextSiblingId && movedIds.has(nextSiblingId)) {
     nextSiblingId = findNextSiblingId(transaction, transaction.getRecord('element', nextSiblingId));
   }
-  for (const element of elements) {
-    const parentId = position.parentId ?? getDefaultParentId(transaction, element.containerId);
+  // Orders that are created one by one before the same sibling grow linearly in length.
+  const orders = createOrdersBetween(
+    ...findNeighborOrders(transaction, containerId, { parentId, nextSiblingId }),
+    elements.length,
+  );
+  for (const [index, element] of elements.entries()) {
+    yield;
     assertCanReparent(transaction, element, parentId);
     transaction.putRecord({
       ...element,
       parentId,
-      order: createOrderAt(transaction, element.containerId, {
-        parentId,
-        nextSiblingId: parentId === position.parentId ? nextSiblingId : null,
-      }),
+      order: orders[index],
       transform: convertTransform(transaction, element.transform, element.parentId, parentId),
     });
   }
 }
 
-function getAveragePosition(
+/** Like `moveElementsInSteps`, for a few elements. */
+export function moveElements(
+  transaction: Transaction,
+  elementIds: readonly string[],
+  position: TreePosition,
+): void {
+  runAllSteps(moveElementsInSteps(transaction, elementIds, position));
+}
+
+function* getAveragePosition(
   reader: ProjectReader,
   elements: ElementRecord[],
   parentId: string | null,
-): Vector3 {
-  const positions = elements.map(
+): Steps<Vector3> {
+  const positions = yield* mapInSteps(
+    elements,
     (element) => convertTransform(reader, element.transform, element.parentId, parentId).pos,
   );
   const getAverage = (axis: keyof Vector3): number =>
@@ -119,15 +141,19 @@ function getAveragePosition(
   return { x: getAverage('x'), y: getAverage('y'), z: getAverage('z') };
 }
 
-/** Puts elements below a new empty element, at their centre and at the first one's tree position. */
-export function groupElements(
+/**
+ * Puts elements below a new empty element, at their centre and at the first one's tree position.
+ * Returns null if none of `elementIds` exists.
+ */
+export function* groupElements(
   transaction: Transaction,
   elementIds: readonly string[],
   name: string,
-): ElementRecord {
+): Steps<ElementRecord | null> {
   const elements = listTopmostElements(transaction, elementIds);
+  if (elements.length === 0) return null;
   const [{ id: firstId, containerId, parentId }] = elements;
-  const pos = getAveragePosition(transaction, elements, parentId);
+  const pos = yield* getAveragePosition(transaction, elements, parentId);
   const { id } = addElement(transaction, {
     kind: 'empty',
     name,
@@ -137,16 +163,22 @@ export function groupElements(
   });
   const order = createOrderAt(transaction, containerId, { parentId, nextSiblingId: firstId });
   transaction.putRecord({ ...transaction.getRecord('element', id), order });
-  moveElements(transaction, elementIds, { parentId: id, nextSiblingId: null });
+  yield* moveElementsInSteps(transaction, elementIds, { parentId: id, nextSiblingId: null });
   return transaction.getRecord('element', id);
 }
 
 /** Replaces an element by its children, and returns their ids. */
-export function ungroupElement(transaction: Transaction, groupId: string): readonly string[] {
+export function* ungroupElement(
+  transaction: Transaction,
+  groupId: string,
+): Steps<readonly string[]> {
   const group = transaction.getRecord('element', groupId);
   assertNotTemplateRoot(transaction, group);
   const childIds = transaction.listChildIds(groupId);
-  moveElements(transaction, childIds, { parentId: group.parentId, nextSiblingId: groupId });
+  yield* moveElementsInSteps(transaction, childIds, {
+    parentId: group.parentId,
+    nextSiblingId: groupId,
+  });
   removeElement(transaction, groupId);
   return childIds;
 }

@@ -123,6 +123,17 @@ describe('the hierarchy', () => {
     expect(listNames()).toEqual(['A', 'C', 'Cart', 'B']);
   });
 
+  test('300 elements that move between two siblings get orders of at most 5 characters', () => {
+    const { add, edit, read } = createCartProject();
+    const next = add();
+    const elements = Array.from({ length: 300 }, () => add());
+    const ids = elements.map(({ id }) => id);
+    edit(moveElements, ids, { parentId: null, nextSiblingId: next.id });
+    expect(Math.max(...elements.map((element) => read(element).order.length))).toBeLessThanOrEqual(
+      5,
+    );
+  });
+
   test.each([
     [-1, ['A', 'Cart', 'B']],
     [1, ['Cart', 'B', 'A']],
@@ -151,7 +162,7 @@ describe('the hierarchy', () => {
   test('a group sits at the centre of its elements', () => {
     const { add, edit, cart, read } = createCartProject();
     const other = add({ transform: { pos: vector(5, 3) } });
-    const group = edit(groupElements, [cart.id, other.id], 'Group');
+    const group = edit(withoutSlices(groupElements), [cart.id, other.id], 'Group');
     expect([group, read(cart), read(other)].map(({ transform }) => transform.pos)).toEqual([
       vector(4, 2),
       vector(-1, -1),
@@ -162,7 +173,8 @@ describe('the hierarchy', () => {
   test('ungrouping restores the order and the positions', () => {
     const { add, edit, cart, read, listNames } = createCartProject();
     const [other] = ['A', 'B'].map((name) => add({ name }));
-    edit(ungroupElement, edit(groupElements, [cart.id, other.id], 'Group').id);
+    const group = edit(withoutSlices(groupElements), [cart.id, other.id], 'Group');
+    edit(withoutSlices(ungroupElement), group.id);
     expect([listNames(), read(cart).transform]).toEqual([['Cart', 'A', 'B'], cart.transform]);
   });
 

@@ -4,8 +4,10 @@ import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { LoadingState } from '~/components/LoadingState';
 import { findCommonValue } from '~/components/properties/propertyControl';
 import { useEditorState } from '~/contexts/EditorStateContext';
+import { useHasPendingEdit } from '~/hooks/useHasPendingEdit';
 import { useProjectSelector } from '~/hooks/useProjectSelector';
 import { useTranslator } from '~/hooks/useTranslator';
 import { variableMessages } from '~/locales/variables';
@@ -29,8 +31,19 @@ import { ScriptCard } from './scripts/ScriptCard';
 
 const TRANSFORM_SECTION = createFieldSection('transform');
 
+/** From this size on, reading the selection after each batch of a sliced edit takes longer than the batch. */
+const MIN_LARGE_SELECTION_COUNT = 200;
+
 /** The sections that all selected elements have, or the scene's settings if none is selected. */
 export const Inspector = memo(function Inspector(): ReactElement {
+  const hasPendingEdit = useHasPendingEdit();
+  const isSelectionLarge = useEditorState(
+    (state) => state.selectedElementIds.length >= MIN_LARGE_SELECTION_COUNT,
+  );
+  return hasPendingEdit && isSelectionLarge ? <LoadingState /> : <InspectorContent />;
+});
+
+function InspectorContent(): ReactElement {
   const containerId = useEditorState((state) => state.containerId);
   const selectedIds = useEditorState((state) => state.selectedElementIds);
   const elementIds = useProjectSelector((store) =>
@@ -51,7 +64,7 @@ export const Inspector = memo(function Inspector(): ReactElement {
       )}
     </ScrollView>
   );
-});
+}
 
 /** Mounts the cards that start below the sheet's edge in a later render, which a touch can interrupt. */
 function DeferredCards({ children }: { children: ReactNode }): ReactNode {

@@ -1,6 +1,6 @@
 import type { DropTarget, HierarchyRow } from '@glowsmith/engine/editor/hierarchy/hierarchyRows';
 import { findDropTarget } from '@glowsmith/engine/editor/hierarchy/hierarchyRows';
-import { moveElements } from '@glowsmith/engine/project/edits/hierarchyEdits';
+import { moveElementsInSteps } from '@glowsmith/engine/project/edits/hierarchyEdits';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { RefObject } from 'react';
 import { useState } from 'react';
@@ -9,7 +9,7 @@ import type { StoreApi } from 'zustand';
 import { createStore } from 'zustand';
 
 import { useCurrentProject } from '~/contexts/ProjectContext';
-import { useApplyEdit } from '~/hooks/useApplyEdit';
+import { useApplyEditInSlices } from '~/hooks/useApplyEdit';
 import type { DragPoint, ListDrag } from '~/hooks/useListDrag';
 import { useListDrag } from '~/hooks/useListDrag';
 
@@ -40,7 +40,7 @@ export function useRowDrag({
   ...listOptions
 }: RowDragOptions): ListDrag<string> & { dragStore: RowDragStore } {
   const { session, editorStore } = useCurrentProject();
-  const applyEdit = useApplyEdit();
+  const applyEditInSlices = useApplyEditInSlices();
   const [dragStore] = useState(() => createStore<RowDragState | null>(() => null));
 
   function computeDrag(elementId: string, { pointerY, scrollOffset }: DragPoint): RowDragState {
@@ -55,7 +55,9 @@ export function useRowDrag({
       const { selectedElementIds } = editorStore.getState();
       // A drop on a dragged row cancels the drag.
       if (!selectedElementIds.includes(position.parentId ?? ''))
-        applyEdit((transaction) => moveElements(transaction, selectedElementIds, position));
+        void applyEditInSlices((transaction) =>
+          moveElementsInSteps(transaction, selectedElementIds, position),
+        );
     },
   });
   return { ...listDrag, dragStore };

@@ -1,18 +1,19 @@
-import { listHierarchyRows } from '@glowsmith/engine/editor/hierarchy/hierarchyRows';
-import { moveElements } from '@glowsmith/engine/project/edits/hierarchyEdits';
+import { moveElementsInSteps } from '@glowsmith/engine/project/edits/hierarchyEdits';
+import type { ElementRecord } from '@glowsmith/engine/project/records/element';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '~/atoms/SearchField';
 import { ListRow } from '~/components/ListRow';
 import { ModalSheet } from '~/components/overlays/ModalSheet';
-import { useApplyEdit } from '~/hooks/useApplyEdit';
+import { useApplyEditInSlices } from '~/hooks/useApplyEdit';
 import { useTranslator } from '~/hooks/useTranslator';
 import { sceneMessages } from '~/locales/scene';
 
 import { getIndent } from '../hierarchy/rowMetrics';
+import { useHierarchyRows } from '../hierarchy/useHierarchyRows';
 import { useSceneEditor } from '../SceneWorkspace';
 import { ElementThumbnail } from '../thumbnails/ElementThumbnail';
 
@@ -25,20 +26,21 @@ export function ParentPickerSheet({
   onClose(): void;
 }): ReactElement {
   const translate = useTranslator(sceneMessages);
-  const applyEdit = useApplyEdit();
+  const applyEditInSlices = useApplyEditInSlices();
   const { store, containerId } = useSceneEditor();
   const [query, setQuery] = useState('');
   const movesWidgets = store.findRecord('element', elementIds[0])?.kind === 'ui';
-  const rows = listHierarchyRows(store, containerId, {
-    query,
-    collapsedIds: new Set(elementIds),
-    includesRoot: ({ kind }) => (kind === 'ui') === movesWidgets,
-  });
+  const movedIds = useMemo(() => new Set(elementIds), [elementIds]);
+  const includesRoot = useCallback(
+    ({ kind }: ElementRecord) => (kind === 'ui') === movesWidgets,
+    [movesWidgets],
+  );
+  const rows = useHierarchyRows(containerId, { query, collapsedIds: movedIds, includesRoot });
 
   function chooseParent(parentId: string | null): void {
     onClose();
-    applyEdit((transaction) =>
-      moveElements(transaction, elementIds, { parentId, nextSiblingId: null }),
+    void applyEditInSlices((transaction) =>
+      moveElementsInSteps(transaction, elementIds, { parentId, nextSiblingId: null }),
     );
   }
   return (
@@ -47,7 +49,7 @@ export function ParentPickerSheet({
         <SearchField label={translate('searchElements')} value={query} onChangeText={setQuery} />
       </View>
       <FlashList
-        data={rows.filter(({ id }) => !elementIds.includes(id))}
+        data={rows.filter(({ id }) => !movedIds.has(id))}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={

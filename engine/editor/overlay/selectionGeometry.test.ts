@@ -1,0 +1,61 @@
+import { startPendingEdit } from '../../project/testing/startPendingEdit';
+import { nudgeSelection } from '../commands/selectionCommands';
+import { createTestEditor } from '../testing/createTestEditor';
+import { buildOverlay } from './buildOverlay';
+import { getSelectionGeometry, MAX_OUTLINED_ELEMENT_COUNT } from './selectionGeometry';
+
+/** Selects a row of sprites, one metre apart from x = 0. */
+function selectSprites(spriteCount) {
+  const { editor, add } = createTestEditor();
+  editor.selection.setIds(
+    Array.from(
+      { length: spriteCount },
+      (_, x) => add({ transform: { pos: { x, y: 0, z: 0 } } }).id,
+    ),
+  );
+  return editor;
+}
+
+test('each element of a small selection has an outline', () => {
+  expect(getSelectionGeometry(selectSprites(3)).outlines).toHaveLength(3);
+});
+
+test('a large selection has one outline around all of its elements', () => {
+  const { outlines } = getSelectionGeometry(selectSprites(MAX_OUTLINED_ELEMENT_COUNT + 1));
+  const [left, right] = [-0.5, MAX_OUTLINED_ELEMENT_COUNT + 0.5];
+  expect(outlines.map((outline) => outline.map(({ x }) => x))).toEqual([
+    [left, right, right, left, left],
+  ]);
+});
+
+test('a camera move reuses the geometry', () => {
+  const editor = selectSprites(2);
+  const geometry = getSelectionGeometry(editor);
+  editor.state.setState(({ camera }) => ({ camera: { ...camera, pixelsPerMeter: 10 } }));
+  expect(getSelectionGeometry(editor)).toBe(geometry);
+});
+
+test('the gizmo follows an edit of the selection', () => {
+  const editor = selectSprites(1);
+  getSelectionGeometry(editor);
+  editor.state.setState({ isSnapping: true, gridStep: 2 });
+  nudgeSelection(editor, { x: 1, y: 0, z: 0 });
+  expect(getSelectionGeometry(editor).gizmoFrame.origin.x).toBe(2);
+});
+
+test('the overlay has no selection outline while an edit is pending', async () => {
+  const editor = selectSprites(1);
+  const completion = startPendingEdit(editor.history, () => undefined);
+  const roles = buildOverlay(editor).map(({ role }) => role);
+  await completion;
+  expect(roles).not.toContain('selection');
+});
+
+test('the end of a pending edit invalidates the canvas', async () => {
+  const editor = selectSprites(1);
+  const completion = startPendingEdit(editor.history, () => undefined);
+  let invalidationCount = 0;
+  editor.events.on('invalidate', () => (invalidationCount += 1));
+  await completion;
+  expect(invalidationCount).toBe(1);
+});
