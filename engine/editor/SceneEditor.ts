@@ -51,6 +51,8 @@ interface SceneEditorEvents {
   add: () => void;
   /** A long press selected an element, and its menu should open. */
   contextMenu: () => void;
+  /** The edit that a drag applies on release was refused, and changed nothing. */
+  editError: (error: unknown) => void;
 }
 
 /** In dp. Framing keeps clear of the viewport's edges and of the tools that float at its top and bottom. */

@@ -1,12 +1,22 @@
 import { createIdentityMatrix, invertMatrix, transformDirection } from '../../math/matrix4';
+import type { Vector3 } from '../../project/primitives';
 import { AXES, getLength } from '../../runtime/vectorMath';
 import { getBoundsCenter, getLongestSide, createBounds } from '../geometry/boxes';
-import { normalizeVector, UNIT_VECTORS, ZERO_VECTOR } from '../geometry/vectors';
+import {
+  addVectors,
+  mapAxes,
+  normalizeVector,
+  subtractVectors,
+  UNIT_VECTORS,
+  ZERO_VECTOR,
+} from '../geometry/vectors';
 import type { SceneEntry } from '../scene/SceneIndex';
 import { getWorldPosition } from '../scene/SceneIndex';
 import { getSubtreeBounds } from '../scene/subtreeBounds';
 import type { SceneEditor } from '../SceneEditor';
 import type { GizmoFrame } from './gizmoHandles';
+import type { TransformDelta } from './transformDelta';
+import { getWorldOffset } from './transformDelta';
 
 function getEntryAxes({ worldMatrix }: SceneEntry): GizmoFrame['axes'] {
   const [x, y, z] = AXES.map((axis) =>
@@ -35,6 +45,22 @@ export function createGizmoFrame(
       ? bounds
       : createBounds(ZERO_VECTOR, { x: 1, y: 1, z: dimension === '2d' ? 0 : 1 });
   return { dimension, origin, axes, extents, canStretch: isSingle };
+}
+
+/** Returns `frame` with `delta` applied. A scale must be along the axes of `frame`. */
+export function transformGizmoFrame(frame: GizmoFrame, delta: TransformDelta): GizmoFrame {
+  const movePoint = (point: Vector3): Vector3 => addVectors(point, getWorldOffset(point, delta));
+  const origin = movePoint(frame.origin);
+  if (delta.type === 'scale') {
+    const [min, max] = [frame.extents.min, frame.extents.max].map((corner) =>
+      mapAxes((axis) => corner[axis] * delta.factors[axis]),
+    );
+    return { ...frame, origin, extents: { min, max } };
+  }
+  const [x, y, z] = AXES.map((axis) =>
+    subtractVectors(movePoint(addVectors(frame.origin, frame.axes[axis])), origin),
+  );
+  return { ...frame, origin, axes: { x, y, z } };
 }
 
 /** Lists the selected roots that the canvas may transform. */

@@ -52,7 +52,8 @@ function rotateEulerAngles(angles: Vector3, direction: Vector3, degrees: number)
   );
 }
 
-function getWorldOffset(position: Vector3, delta: TransformDelta): Vector3 {
+/** Returns how far `delta` moves the world point `position`. */
+export function getWorldOffset(position: Vector3, delta: TransformDelta): Vector3 {
   if (delta.type === 'move') return delta.offset;
   const arm = subtractVectors(position, delta.pivot);
   const movedArm =

@@ -13,7 +13,7 @@ import { createGizmoShape } from './gizmoShapes';
 import { listGridShapes } from './gridShapes';
 import type { OverlayShape } from './overlayShapes';
 import { projectLines } from './overlayShapes';
-import { getSelectionGeometry } from './selectionGeometry';
+import { getDisplayedSelectionGeometry } from './selectionGeometry';
 
 const HANDLE_FORMS = {
   vertex: 'circle',
@@ -29,7 +29,7 @@ function listSelectionShapes(editor: SceneEditor): OverlayShape[] {
   // Each batch of a sliced edit would compute the geometry of the whole selection again.
   if (history.hasPendingEdit) return [];
   const { gizmoMode, marquee } = editor.state.getState();
-  const { outlines, gizmoFrame } = getSelectionGeometry(editor);
+  const { outlines, gizmoFrame } = getDisplayedSelectionGeometry(editor);
   const selectedIds = selection.getIds();
   const singleEntry = selectedIds.length === 1 ? index.findEntry(selectedIds[0]) : undefined;
   const shapes = singleEntry ? listDetailShapes(editor, singleEntry) : [];

@@ -3,6 +3,7 @@ import type { Vector2 } from '../../project/primitives';
 import { findTouchedHandle, getScreenDistance } from '../geometry/screenPoints';
 import type { GizmoHandle } from '../gizmos/gizmoHandles';
 import { listGizmoHandles } from '../gizmos/gizmoHandles';
+import { isLargeSelection } from '../largeSelection';
 import { getSelectionGeometry } from '../overlay/selectionGeometry';
 import type { Drag, PointerTool } from '../input/pointerTool';
 import type { SceneHit } from '../scene/picking';
@@ -49,6 +50,9 @@ function isBackdrop({ projection }: SceneEditor, { entry }: SceneHit): boolean {
 }
 
 function beginDrag(editor: SceneEditor, startPoint: Vector2): Drag {
+  // A transform would have to complete the pending edit first, which blocks the thread.
+  if (editor.history.hasPendingEdit && isLargeSelection(editor.selection.getIds()))
+    return beginNavigationDrag(editor, startPoint);
   const handle = findGizmoHandle(editor, startPoint);
   if (handle) return beginTransformDrag(editor, handle, startPoint);
   const hits = listHits(editor, startPoint);

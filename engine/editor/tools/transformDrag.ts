@@ -4,15 +4,21 @@ import type { Vector2, Vector3 } from '../../project/primitives';
 import type { Transaction } from '../../project/ProjectReader';
 import type { ElementRecord } from '../../project/records/element';
 import { roundVector } from '../../project/worldTransform';
+import type { Steps } from '../../tasks/steps';
 import type { GizmoHandle } from '../gizmos/gizmoHandles';
-import { createGizmoFrame, listMovableRoots } from '../gizmos/selectionFrame';
+import { createGizmoFrame } from '../gizmos/selectionFrame';
+import type { DeltaTracker } from '../gizmos/trackGizmoDrag';
 import { trackGizmoDrag } from '../gizmos/trackGizmoDrag';
 import type { TransformDelta } from '../gizmos/transformDelta';
 import { applyTransformDelta } from '../gizmos/transformDelta';
+import { createDeferredEditDrag } from '../input/createDeferredEditDrag';
 import { createEditDrag } from '../input/createEditDrag';
 import type { Drag } from '../input/pointerTool';
-import type { SceneIndex } from '../scene/SceneIndex';
+import { isLargeSelection } from '../largeSelection';
+import { getSelectionGeometry } from '../overlay/selectionGeometry';
+import type { SceneEntry, SceneIndex } from '../scene/SceneIndex';
 import type { SceneEditor } from '../SceneEditor';
+import { beginNavigationDrag } from './navigationDrag';
 
 /** Returns the size that a stretch should give instead of a scale, which would distort tiles, borders or corners. */
 function findStretchedSize(
@@ -51,7 +57,55 @@ export function transformElements(
   }
 }
 
-/** Drags the selection, which must have a movable element, by one of its gizmo's handles. */
+/** Applies `delta` to the current state of `roots`, with one step for each. It skips removed elements. */
+export function* transformRootsInSteps(
+  transaction: Transaction,
+  index: SceneIndex,
+  roots: readonly SceneEntry[],
+  delta: TransformDelta,
+): Steps {
+  for (const { id } of roots) {
+    const element = transaction.findRecord('element', id);
+    if (element) transformElements(transaction, index, [element], delta);
+    yield;
+  }
+}
+
+/** Edits `roots` on each move. */
+function createLiveDrag(
+  { history, index, state }: SceneEditor,
+  roots: readonly SceneEntry[],
+  trackDelta: DeltaTracker,
+): Drag {
+  const elements = roots.map(({ element }) => element);
+  return createEditDrag(history, (transaction, point) => {
+    const dragDelta = trackDelta(point);
+    if (!dragDelta) return;
+    transformElements(transaction, index, elements, dragDelta);
+    state.setState({ dragDelta });
+  });
+}
+
+/** Moves only the outline and the gizmo, and edits `roots` on release. */
+function createOutlineDrag(
+  editor: SceneEditor,
+  roots: readonly SceneEntry[],
+  trackDelta: DeltaTracker,
+): Drag {
+  let dragDelta: TransformDelta | null = null;
+  return createDeferredEditDrag(
+    editor,
+    (point) => {
+      dragDelta = trackDelta(point) ?? dragDelta;
+      editor.state.setState({ dragDelta });
+    },
+    function* (transaction) {
+      if (dragDelta) yield* transformRootsInSteps(transaction, editor.index, roots, dragDelta);
+    },
+  );
+}
+
+/** Drags the selection by one of its gizmo's handles, or the view if no selected element can move. */
 export function beginTransformDrag(
   editor: SceneEditor,
   handle: GizmoHandle,
@@ -61,11 +115,10 @@ export function beginTransformDrag(
   // A drag edits the stored transform, so the canvas must show that one.
   editor.requests.setState({ previewPose: null });
   const { state, projection, snapSteps } = editor;
-  const roots = listMovableRoots(editor);
-  const elements = roots.map(({ element }) => element);
+  const { movableRoots: roots, gizmoFrame: frame } = getSelectionGeometry(editor);
+  if (!frame) return beginNavigationDrag(editor, startPoint);
   // A move snaps the first element, which keeps a selection on the grid that its centre may not be on.
   const isMove = handle.type === 'moveFreely' || handle.type === 'moveAlongAxis';
-  const frame = createGizmoFrame(editor, roots);
   const snapOrigin = isMove ? createGizmoFrame(editor, roots.slice(0, 1)).origin : undefined;
   const trackDelta = trackGizmoDrag(handle, {
     projection,
@@ -75,12 +128,10 @@ export function beginTransformDrag(
     grabPosition,
     snapOrigin,
   });
-  const drag = createEditDrag(editor.history, (transaction, point) => {
-    const dragDelta = trackDelta(point);
-    if (!dragDelta) return;
-    transformElements(transaction, editor.index, elements, dragDelta);
-    state.setState({ dragDelta });
-  });
+  const createDrag = isLargeSelection(editor.selection.getIds())
+    ? createOutlineDrag
+    : createLiveDrag;
+  const drag = createDrag(editor, roots, trackDelta);
   const endDrag = (end: () => void) => () => {
     end();
     state.setState({ dragDelta: null, lastTapPoint: null });

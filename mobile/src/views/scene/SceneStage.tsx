@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect } from 'react';
 
 import { useProjectSession } from '~/contexts/ProjectContext';
 import { useServices } from '~/contexts/ServicesContext';
+import { useToast } from '~/contexts/ToastContext';
 import { usePlayTestState } from '~/views/play/PlayTestContext';
 
 import { EmptySceneHint } from './canvas/EmptySceneHint';
@@ -16,6 +17,7 @@ import { useElementMenu } from './useElementMenu';
 /** The scene's canvas with its floating tools. */
 export function SceneStage({ layout }: { layout: StageLayout }): ReactElement {
   const { haptics } = useServices();
+  const { showError } = useToast();
   const session = useProjectSession();
   const workspace = useSceneWorkspace();
   const editor = useSceneEditor();
@@ -38,6 +40,12 @@ export function SceneStage({ layout }: { layout: StageLayout }): ReactElement {
       editor.events.off('contextMenu', handleContextMenu);
     };
   }, [editor, haptics, openMenu]);
+  useEffect(() => {
+    editor.events.on('editError', showError);
+    return () => {
+      editor.events.off('editError', showError);
+    };
+  }, [editor, showError]);
 
   useEffect(
     () =>
