@@ -3,18 +3,17 @@ import { copyElements, duplicateElements, pasteElements } from '../../project/ed
 import { updateElement } from '../../project/edits/elementEdits';
 import { groupElements, removeElements, ungroupElement } from '../../project/edits/hierarchyEdits';
 import type { Vector3 } from '../../project/primitives';
-import type { SlicedEdit, Transaction } from '../../project/ProjectReader';
+import type { SlicedEdit } from '../../project/ProjectReader';
 import type { ElementOverrides } from '../../project/records/elementOverrides';
 import { mapInSteps } from '../../tasks/steps';
 import { offsetDuplicate } from '../../ui/editor/insertWidget';
 import { getBoundsSize } from '../geometry/boxes';
 import { scaleVector, ZERO_VECTOR } from '../geometry/vectors';
-import { listMovableRoots } from '../gizmos/selectionFrame';
 import { snapValue } from '../gizmos/snapping';
-import type { SceneEntry } from '../scene/SceneIndex';
+import { getSelectionGeometry } from '../overlay/selectionGeometry';
 import { getSubtreeBounds, listSubtreeEntries } from '../scene/subtreeBounds';
 import type { SceneEditor } from '../SceneEditor';
-import { transformElements } from '../tools/transformDrag';
+import { transformElements, transformRootsInSteps } from '../tools/transformDrag';
 import { getSupportHeight } from './surfacePlacement';
 
 // Each command is one undo entry, and throws an AppError without changing anything if it is refused.
@@ -24,16 +23,6 @@ import { getSupportHeight } from './surfacePlacement';
 const FINE_NUDGE_STEP = 0.05;
 /** The fraction of the visible width beyond which a duplicate is not placed beside its original. */
 const MAX_ADJACENT_FRACTION = 0.6;
-
-function moveEntries(
-  editor: SceneEditor,
-  transaction: Transaction,
-  entries: readonly SceneEntry[],
-  offset: Vector3,
-): void {
-  const elements = entries.map(({ id }) => transaction.getRecord('element', id));
-  transformElements(transaction, editor.index, elements, { type: 'move', offset });
-}
 
 /** A copy touches its original's right side, so that repeated duplicates build a row. */
 function getDuplicateOffset(editor: SceneEditor): Vector3 {
@@ -120,25 +109,30 @@ export async function updateSelection(
 }
 
 /** Moves the selection along the unit vector `direction`: by one grid step while snapping, else by a fine step. */
-export function nudgeSelection(editor: SceneEditor, direction: Vector3): void {
+export function nudgeSelection(editor: SceneEditor, direction: Vector3): Promise<void> {
   const { isSnapping, gridStep } = editor.state.getState();
   const offset = scaleVector(direction, isSnapping ? gridStep : FINE_NUDGE_STEP);
-  editor.history.applyEdit((transaction) =>
-    moveEntries(editor, transaction, listMovableRoots(editor), offset),
-  );
+  return editor.history.applyEditInSlices((transaction) => {
+    const { movableRoots } = getSelectionGeometry(editor);
+    return transformRootsInSteps(transaction, editor.index, movableRoots, { type: 'move', offset });
+  });
 }
 
 /** Rests each selected element on the surface below it, or on the ground plane if there is none. */
-export function dropSelectionToSurface(editor: SceneEditor): void {
-  const roots = listMovableRoots(editor);
-  const ignoredIds = new Set(listSubtreeEntries(editor.index, roots).map(({ id }) => id));
-  editor.history.applyEdit((transaction) => {
-    for (const root of roots) {
-      const bounds = getSubtreeBounds(editor.index, [root]);
-      moveEntries(editor, transaction, [root], {
-        ...ZERO_VECTOR,
-        y: getSupportHeight(editor, bounds, ignoredIds) - bounds.min.y,
-      });
+export function dropSelectionToSurface(editor: SceneEditor): Promise<void> {
+  const { history, index } = editor;
+  return history.applyEditInSlices(function* (transaction) {
+    const { movableRoots } = getSelectionGeometry(editor);
+    const ignoredIds = new Set<string>();
+    for (const root of movableRoots) {
+      for (const { id } of listSubtreeEntries(index, [root])) ignoredIds.add(id);
+      yield;
+    }
+    for (const root of movableRoots) {
+      const bounds = getSubtreeBounds(index, [root]);
+      const y = getSupportHeight(editor, bounds, ignoredIds) - bounds.min.y;
+      const offset = { ...ZERO_VECTOR, y };
+      yield* transformRootsInSteps(transaction, index, [root], { type: 'move', offset });
     }
   });
 }

@@ -32,6 +32,8 @@ export interface NumberFieldProps extends NumberLimits {
   /** Called around a scrub. A typed value calls `onChange` alone. */
   onGestureBegin?(): void;
   onGestureCommit?(): void;
+  /** If set, a gesture calls `onChange` once, with its last value, after `onGestureCommit`. */
+  isDeferred?: boolean;
   step?: number;
   unit?: string;
   /** A short mark before the value, such as an axis letter. */
@@ -47,6 +49,7 @@ export function NumberField({
   onChange,
   onGestureBegin,
   onGestureCommit,
+  isDeferred,
   min,
   max,
   isInteger,
@@ -61,12 +64,28 @@ export function NumberField({
   const { haptics } = useServices();
   const { showError } = useToast();
   const [scrubStartValue, setScrubStartValue] = useState<number | null>(null);
+  const [deferredValue, setDeferredValue] = useState<number | null>(null);
+  const displayedValue = deferredValue ?? value;
   // An Arabic unit follows its number, on the left.
   const isRightToLeftUnit = ARABIC_LETTER.test(unit ?? '');
   const limits = { min, max, isInteger };
-  const text = value === null ? '—' : formatNumberText(value, Math.abs(value) < 1 ? 4 : 2);
+  const text =
+    displayedValue === null
+      ? '—'
+      : formatNumberText(displayedValue, Math.abs(displayedValue) < 1 ? 4 : 2);
   const openKeypad = (): void =>
     void promptNumber({ ...limits, title: label, value, unit, onSubmit: onChange });
+
+  const getScrubbedValue = (distance: number): number =>
+    offsetNumber(scrubStartValue ?? value ?? 0, distance / SCRUB_DISTANCE_PER_STEP, step, limits);
+  function changeValue(changedValue: number): void {
+    try {
+      onChange(changedValue);
+      haptics.play('selection');
+    } catch (error) {
+      showError(error);
+    }
+  }
 
   const scrubGesture = Gesture.Pan()
     .runOnJS(true)
@@ -77,23 +96,17 @@ export function NumberField({
       onGestureBegin?.();
     })
     .onUpdate(({ translationX }) => {
-      const scrubbedValue = offsetNumber(
-        scrubStartValue ?? value ?? 0,
-        translationX / SCRUB_DISTANCE_PER_STEP,
-        step,
-        limits,
-      );
-      try {
-        if (scrubbedValue === value) return;
-        onChange(scrubbedValue);
-        haptics.play('selection');
-      } catch (error) {
-        showError(error);
-      }
+      const scrubbedValue = getScrubbedValue(translationX);
+      if (scrubbedValue === displayedValue) return;
+      if (isDeferred) setDeferredValue(scrubbedValue);
+      else changeValue(scrubbedValue);
     })
-    .onEnd(() => {
+    .onEnd(({ translationX }, isReleased) => {
+      const scrubbedValue = getScrubbedValue(translationX);
       setScrubStartValue(null);
+      setDeferredValue(null);
       onGestureCommit?.();
+      if (isDeferred && isReleased && scrubbedValue !== value) changeValue(scrubbedValue);
     });
 
   return (

@@ -5,6 +5,8 @@ import isDeepEqual from 'fast-deep-equal';
 export interface GestureCallbacks {
   onGestureBegin?(): void;
   onGestureCommit?(): void;
+  /** If set, a gesture calls `onChange` once, with its last value, after `onGestureCommit`. */
+  isDeferred?: boolean;
 }
 
 /** Computes a target's new value from its current one, so one axis can change on many targets. */

@@ -1,3 +1,4 @@
+import { isLargeSelection } from '@glowsmith/engine/editor/largeSelection';
 import { updateElement } from '@glowsmith/engine/project/edits/elementEdits';
 import { getInheritedContent } from '@glowsmith/engine/project/prefabs/overrideEdits';
 import type { Transaction } from '@glowsmith/engine/project/ProjectReader';
@@ -15,6 +16,7 @@ import { useTranslator } from '~/hooks/useTranslator';
 import { inspectorMessages } from '~/locales/inspector';
 
 import type { ElementSection } from './elementSections';
+import { useEditElements } from './useEditElements';
 import { useOverrideMenu } from './useOverrideMenu';
 
 interface ElementPropertiesProps extends Pick<PropertyListProps, 'propertySet' | 'renderProperty'> {
@@ -31,10 +33,11 @@ export function ElementProperties({
   defaultValues,
   ...listProps
 }: ElementPropertiesProps): ReactElement | null {
-  const { store, history } = useProjectSession();
+  const { store } = useProjectSession();
   const translate = useTranslator(inspectorMessages);
   const labels = useCatalogLabels();
-  const gestureCallbacks = useGestureCallbacks();
+  const gestureCallbacks = useGestureCallbacks({ isDeferred: isLargeSelection(elementIds) });
+  const editElements = useEditElements(elementIds);
   const showOverrideMenu = useOverrideMenu();
   const [firstId] = elementIds;
   const template = useRecord(
@@ -90,9 +93,7 @@ export function ElementProperties({
       gestureCallbacks={gestureCallbacks}
       findOverrideAction={findOverrideAction}
       onChange={(key, update) =>
-        history.applyEdit((transaction) =>
-          elementIds.forEach((id) => writeValue(transaction, id, key, update)),
-        )
+        editElements((transaction, id) => writeValue(transaction, id, key, update))
       }
     />
   );

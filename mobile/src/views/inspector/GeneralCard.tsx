@@ -1,3 +1,4 @@
+import { isLargeSelection } from '@glowsmith/engine/editor/largeSelection';
 import type { ReactElement } from 'react';
 
 import { NumberField } from '~/components/numbers/NumberField';
@@ -18,7 +19,7 @@ const MAX_LAYER = 9999;
 export function GeneralCard({ elementIds }: { elementIds: readonly string[] }): ReactElement {
   const translate = useTranslator(inspectorMessages);
   const layerLabel = useCatalogLabels().getPropertyLabel('element', 'layer');
-  const gestureCallbacks = useGestureCallbacks();
+  const gestureCallbacks = useGestureCallbacks({ isDeferred: isLargeSelection(elementIds) });
   const updateElements = useUpdateElements(elementIds);
   const layer = useProjectSelector((store) =>
     findCommonValue(elementIds.map((id) => store.findRecord('element', id)?.layer)),

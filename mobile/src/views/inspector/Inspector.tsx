@@ -1,7 +1,8 @@
 import { transformProperties } from '@glowsmith/engine/catalog/elements/transform';
+import { isLargeSelection } from '@glowsmith/engine/editor/largeSelection';
 import type { ReactElement, ReactNode } from 'react';
-import { memo, useDeferredValue, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { LoadingState } from '~/components/LoadingState';
@@ -31,38 +32,51 @@ import { ScriptCard } from './scripts/ScriptCard';
 
 const TRANSFORM_SECTION = createFieldSection('transform');
 
-/** From this size on, reading the selection after each batch of a sliced edit takes longer than the batch. */
-const MIN_LARGE_SELECTION_COUNT = 200;
-
 /** The sections that all selected elements have, or the scene's settings if none is selected. */
 export const Inspector = memo(function Inspector(): ReactElement {
-  const hasPendingEdit = useHasPendingEdit();
-  const isSelectionLarge = useEditorState(
-    (state) => state.selectedElementIds.length >= MIN_LARGE_SELECTION_COUNT,
-  );
-  return hasPendingEdit && isSelectionLarge ? <LoadingState /> : <InspectorContent />;
-});
-
-function InspectorContent(): ReactElement {
-  const containerId = useEditorState((state) => state.containerId);
   const selectedIds = useEditorState((state) => state.selectedElementIds);
-  const elementIds = useProjectSelector((store) =>
-    selectedIds.filter((id) => store.findRecord('element', id)),
+  // Reading a large selection after each batch of a sliced edit takes longer than the batch.
+  const isLoading = useHasPendingEdit() && isLargeSelection(selectedIds);
+  const firstId = useProjectSelector((store) =>
+    selectedIds.find((id) => store.findRecord('element', id)),
   );
-  const firstId = elementIds.at(0);
+  // The content of a large selection keeps its height, and so its scroll offset, while it is unmounted.
+  const [contentSize, setContentSize] = useState({ selectedIds, height: 0 });
+  const minHeight = contentSize.selectedIds === selectedIds ? contentSize.height : 0;
   const scrollViewRef = useRef<ScrollView>(null);
   // The cards stay mounted for the next element, so that only the rows that differ render.
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [firstId]);
   return (
-    <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-      {elementIds.length > 0 ? (
-        <SelectionSections elementIds={elementIds} />
-      ) : (
-        <SceneSettings containerId={containerId} />
+    <View style={styles.container}>
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={[styles.content, { minHeight }]}
+        onContentSizeChange={(_, height) => {
+          if (isLargeSelection(selectedIds)) setContentSize({ selectedIds, height });
+        }}
+      >
+        {!isLoading && <InspectorContent selectedIds={selectedIds} />}
+      </ScrollView>
+      {isLoading && (
+        <View style={StyleSheet.absoluteFill}>
+          <LoadingState />
+        </View>
       )}
-    </ScrollView>
+    </View>
+  );
+});
+
+function InspectorContent({ selectedIds }: { selectedIds: readonly string[] }): ReactElement {
+  const containerId = useEditorState((state) => state.containerId);
+  const elementIds = useProjectSelector((store) =>
+    selectedIds.filter((id) => store.findRecord('element', id)),
+  );
+  return elementIds.length > 0 ? (
+    <SelectionSections elementIds={elementIds} />
+  ) : (
+    <SceneSettings containerId={containerId} />
   );
 }
 
@@ -136,5 +150,6 @@ function SelectionSections({ elementIds }: { elementIds: readonly string[] }): R
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: { gap: 8, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 24 },
 });

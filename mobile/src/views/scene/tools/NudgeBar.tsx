@@ -6,11 +6,13 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '~/atoms/AppText';
 import { DirectionView } from '~/atoms/DirectionView';
 import { Touchable } from '~/atoms/Touchable';
+import { useHasPendingEdit } from '~/hooks/useHasPendingEdit';
 import { useTranslator } from '~/hooks/useTranslator';
 import { sceneMessages } from '~/locales/scene';
 import { MIN_TOUCH_SIZE } from '~/theme/theme';
 
 import { useSceneEditor, useSceneWorkspace } from '../SceneWorkspace';
+import { useRunCommand } from '../useRunCommand';
 import { ModeBar } from './ModeBar';
 
 const AXIS_COLORS = { x: 'axisX', y: 'axisY', z: 'axisZ' } as const;
@@ -19,6 +21,9 @@ export function NudgeBar(): ReactElement {
   const translate = useTranslator(sceneMessages);
   const workspace = useSceneWorkspace();
   const editor = useSceneEditor();
+  const runCommand = useRunCommand();
+  // A nudge would have to complete the pending edit first, which blocks the thread.
+  const hasPendingEdit = useHasPendingEdit();
   return (
     <ModeBar onDone={() => workspace.state.setState({ isNudging: false })}>
       <DirectionView direction="ltr" style={styles.buttons}>
@@ -29,7 +34,10 @@ export function NudgeBar(): ReactElement {
               <Touchable
                 key={direction}
                 accessibilityLabel={translate('nudgeAxis', { direction })}
-                onPress={() => nudgeSelection(editor, scaleVector(UNIT_VECTORS[axis], sign))}
+                isDisabled={hasPendingEdit}
+                onPress={() =>
+                  runCommand(() => nudgeSelection(editor, scaleVector(UNIT_VECTORS[axis], sign)))
+                }
                 style={styles.button}
               >
                 <AppText variant="mono" color={AXIS_COLORS[axis]}>
