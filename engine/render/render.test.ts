@@ -106,6 +106,9 @@ describe('2D', () => {
   });
 
   describe('tile maps', () => {
+    const listGeometries = (drawable) =>
+      drawable.regions.flatMap(({ chunks }) => chunks.map((chunk) => drawable.getGeometry(chunk)));
+
     function createTilemap() {
       const { store, add } = createTestProject();
       const chunks = setTiles(
@@ -118,13 +121,13 @@ describe('2D', () => {
 
     test('painting a cell rebuilds its chunk alone', () => {
       const { store, props, drawable } = createTilemap();
-      const geometries = drawable.listGeometries();
+      const geometries = listGeometries(drawable);
       drawable.update(store, {
         ...props,
         chunks: setTiles(props.chunks, [{ column: 1, row: 0, tile: 0 }]),
       });
       expect(
-        drawable.listGeometries().map((geometry, index) => geometry === geometries[index]),
+        listGeometries(drawable).map((geometry, index) => geometry === geometries[index]),
       ).toEqual([false, true]);
     });
 
@@ -132,10 +135,10 @@ describe('2D', () => {
       const { store, props } = createTilemap();
       const liveProps = { ...props, cellSize: { x: 1, y: 1 } };
       const drawable = new TilemapDrawable(store, liveProps);
-      drawable.listGeometries();
+      listGeometries(drawable);
       liveProps.cellSize.x = 4;
       drawable.update(store, liveProps);
-      expect(drawable.listGeometries()[0].halfWidth).toBeCloseTo(2, 2);
+      expect(listGeometries(drawable)[0].halfWidth).toBeCloseTo(2, 2);
     });
 
     test('chunks outside the view are not drawn', () => {

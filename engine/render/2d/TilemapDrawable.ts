@@ -169,7 +169,6 @@ export class TilemapDrawable implements DrawStyle {
   private image: AssetOfType<'image'> | undefined;
   /** A copy of the props that `regions` were built from. A running game changes its own in place. */
   private builtProps: TilemapProps | null = null;
-  private geometries: readonly QuadGeometry[] | null = null;
 
   constructor(
     reader: ProjectReader,
@@ -187,18 +186,12 @@ export class TilemapDrawable implements DrawStyle {
     if (keepsLayout && props.chunks === builtProps.chunks) return;
 
     this.regions = createRegions(props, keepsLayout ? this.regions : []);
-    this.geometries = null;
     this.image = image;
     this.builtProps = {
       ...props,
       tileSize: { ...props.tileSize },
       cellSize: { ...props.cellSize },
     };
-  }
-
-  /** A chunk keeps its geometry object until its tiles or the tile set change. */
-  listGeometries(): readonly QuadGeometry[] {
-    return (this.geometries ??= this.collectGeometries());
   }
 
   /** The world matrix starts at `offset` in `matrices`. */
@@ -229,11 +222,8 @@ export class TilemapDrawable implements DrawStyle {
     return getTilesetTexture(this.props, this.image);
   }
 
+  /** A chunk keeps its geometry object until its tiles or the tile set change. */
   getGeometry(chunk: DrawnChunk): QuadGeometry {
     return (chunk.geometry ??= createChunkGeometry(this.props, this.image, chunk.key));
-  }
-
-  private collectGeometries(): QuadGeometry[] {
-    return this.regions.flatMap(({ chunks }) => chunks.map((chunk) => this.getGeometry(chunk)));
   }
 }

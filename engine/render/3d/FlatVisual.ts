@@ -1,20 +1,26 @@
-import type { Object3D, Texture } from 'three';
-import { AdditiveBlending, DoubleSide, Group, MeshBasicMaterial, NormalBlending } from 'three';
+import type { Camera, Object3D, Texture } from 'three';
+import {
+  AdditiveBlending,
+  DoubleSide,
+  Group,
+  MeshBasicMaterial,
+  NormalBlending,
+  Vector3,
+} from 'three';
 
 import type { Matrix4 } from '../../math/matrix4';
-import { ReusableList } from '../../runtime/ReusableList';
 import type { QuadGeometry } from '../2d/quadGeometry';
 import type { SpriteModel } from '../2d/SpriteModel';
 import type { SpriteModelCache } from '../2d/SpriteModelCache';
 import type { TextureSource } from '../2d/textureSources';
 import { EDGE_TEXTURE } from '../2d/textureSources';
-import { TilemapDrawable } from '../2d/TilemapDrawable';
 import type { AssetCache3d } from './AssetCache3d';
 import { applySampling, LOADING } from './AssetCache3d';
 import type { ElementVisual, VisibleElementOfKind } from './ElementVisual';
 import { setObjectMatrix } from './ElementVisual';
 import { QuadMesh } from './QuadMesh';
 import { setHexColor } from './setHexColor';
+import { TilemapMeshes } from './TilemapMeshes';
 
 type FlatElement = VisibleElementOfKind<'sprite' | 'tilemap'>;
 
@@ -30,12 +36,11 @@ export class FlatVisual implements ElementVisual<FlatElement> {
     transparent: true,
     alphaTest: 0.004,
   });
-  private readonly meshes = new Map<QuadGeometry, QuadMesh>();
-  private readonly shownMeshes = new ReusableList<QuadMesh>();
-  /** Holds a sprite's one geometry. */
-  private readonly spriteGeometries: QuadGeometry[] = [];
+  /** A sheet keeps the hidden meshes of its other frames. */
+  private readonly spriteMeshes = new Map<QuadGeometry, QuadMesh>();
+  private shownSpriteMesh: QuadMesh | undefined;
   private spriteModel: SpriteModel | undefined;
-  private tilemap: TilemapDrawable | undefined;
+  private tilemap: TilemapMeshes | undefined;
   private textureSource: TextureSource | undefined;
 
   constructor(
@@ -55,22 +60,21 @@ export class FlatVisual implements ElementVisual<FlatElement> {
     parent.add(this.group);
   }
 
+  get hasOutdatedChunks(): boolean {
+    return this.tilemap?.hasOutdatedChunks ?? false;
+  }
+
+  /** A tile map shows its new tiles only after `buildChunks`. */
   setAppearance(element: FlatElement): boolean {
     const { material } = this;
-    const previousModel = this.spriteModel;
-    const geometries = this.listGeometries(element);
     material.opacity = setHexColor(material.color, element.props.tint) * element.props.opacity;
     material.blending =
       element.kind === 'sprite' && element.props.blendMode === 'additive'
         ? AdditiveBlending
         : NormalBlending;
-    this.showGeometries(
-      geometries,
-      element.kind === 'sprite' ? element.layer : element.layer - 0.5,
-    );
-    // A sheet keeps the meshes of its other frames.
-    if (element.kind !== 'sprite' || this.spriteModel !== previousModel) this.removeHiddenMeshes();
-    this.group.visible = geometries.length === 0 || this.setTexture(geometries[0].texture);
+    const texture =
+      element.kind === 'sprite' ? this.showSprite(element) : this.updateTilemap(element);
+    this.group.visible = texture === null || this.setTexture(texture);
     return this.group.visible;
   }
 
@@ -78,56 +82,60 @@ export class FlatVisual implements ElementVisual<FlatElement> {
     setObjectMatrix(this.group, matrices, offset);
   }
 
+  /** Builds a tile map's outdated chunks while `hasTime` returns true, those near `camera` first. */
+  buildChunks(camera: Camera, hasTime: () => boolean): void {
+    const focus = new Vector3()
+      .setFromMatrixPosition(camera.matrixWorld)
+      .applyMatrix4(this.group.matrix.clone().invert());
+    this.tilemap?.buildChunks(focus, hasTime);
+  }
+
   dispose(): void {
-    this.showGeometries([], 0);
-    this.removeHiddenMeshes();
+    this.tilemap?.dispose();
+    this.removeSpriteMeshesExcept(undefined);
     this.replaceMap(null, undefined);
     this.material.dispose();
     this.group.removeFromParent();
   }
 
-  private listGeometries({ kind, props }: FlatElement): readonly QuadGeometry[] {
-    if (kind === 'tilemap') {
-      this.tilemap ??= new TilemapDrawable(this.spriteModels.reader, props);
-      this.tilemap.update(this.spriteModels.reader, props);
-      return this.tilemap.listGeometries();
-    }
-    const model = (this.spriteModel = this.spriteModels.getModel(props, this.spriteModel));
-    this.spriteGeometries[0] = model.hasDetailLevels
+  /** Returns the tile set's texture, or null for a map without tiles. */
+  private updateTilemap({ props, layer }: VisibleElementOfKind<'tilemap'>): TextureSource | null {
+    this.tilemap ??= new TilemapMeshes(this.group, this.material, this.spriteModels.reader, props);
+    this.tilemap.update(props, layer - 0.5);
+    return this.tilemap.isEmpty ? null : this.tilemap.texture;
+  }
+
+  /** Returns the sprite's texture. */
+  private showSprite({ props, layer }: VisibleElementOfKind<'sprite'>): TextureSource {
+    const model = this.spriteModels.getModel(props, this.spriteModel);
+    const geometry = model.hasDetailLevels
       ? model.getDetailedGeometry(DETAIL_LEVEL, true)
       : model.getFrameGeometry(props.frame);
-    return this.spriteGeometries;
+    const mesh = this.spriteMeshes.get(geometry) ?? this.addSpriteMesh(geometry);
+    if (this.shownSpriteMesh) this.shownSpriteMesh.visible = false;
+    this.shownSpriteMesh = mesh;
+    mesh.updateBuffers(geometry);
+    mesh.visible = true;
+    mesh.renderOrder = layer;
+    mesh.matrixWorldNeedsUpdate = true;
+    if (model !== this.spriteModel && this.spriteMeshes.size > 1)
+      this.removeSpriteMeshesExcept(mesh);
+    this.spriteModel = model;
+    return geometry.texture;
   }
 
-  /** Hides the meshes of all other geometries. */
-  private showGeometries(geometries: readonly QuadGeometry[], renderOrder: number): void {
-    const { shownMeshes } = this;
-    for (let index = 0; index < shownMeshes.length; index += 1)
-      shownMeshes.get(index).visible = false;
-    shownMeshes.truncate(0);
-    for (let index = 0; index < geometries.length; index += 1) {
-      const mesh = this.meshes.get(geometries[index]) ?? this.addMesh(geometries[index]);
-      mesh.updateBuffers(geometries[index]);
-      mesh.visible = true;
-      mesh.renderOrder = renderOrder;
-      mesh.matrixWorldNeedsUpdate = true;
-      shownMeshes.push(mesh);
-    }
-  }
-
-  private addMesh(geometry: QuadGeometry): QuadMesh {
+  private addSpriteMesh(geometry: QuadGeometry): QuadMesh {
     const mesh = new QuadMesh(undefined, this.material);
     this.group.add(mesh);
-    this.meshes.set(geometry, mesh);
+    this.spriteMeshes.set(geometry, mesh);
     return mesh;
   }
 
-  private removeHiddenMeshes(): void {
-    if (this.meshes.size === this.shownMeshes.length) return;
-    for (const [geometry, mesh] of this.meshes) {
-      if (mesh.visible) continue;
+  private removeSpriteMeshesExcept(keptMesh: QuadMesh | undefined): void {
+    for (const [geometry, mesh] of this.spriteMeshes) {
+      if (mesh === keptMesh) continue;
       mesh.removeFromParent().geometry.dispose();
-      this.meshes.delete(geometry);
+      this.spriteMeshes.delete(geometry);
     }
   }
 

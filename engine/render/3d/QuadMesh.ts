@@ -1,4 +1,4 @@
-import { BufferGeometry, Float32BufferAttribute, Mesh, Uint16BufferAttribute } from 'three';
+import { BufferGeometry, Float32BufferAttribute, Mesh, Sphere, Uint16BufferAttribute } from 'three';
 
 import { createIdentityMatrix } from '../../math/matrix4';
 import type { DrawStyle } from '../2d/DrawList';
@@ -41,19 +41,25 @@ export class QuadMesh extends Mesh {
     const { geometry } = this;
     const { position, uv } = geometry.attributes;
     const indexAttribute = geometry.index!;
-    for (let vertex = 0; vertex < position.count; vertex += 1) {
-      // Spare vertices repeat the last one, because the bounding sphere covers them too.
-      const offset = 2 * Math.min(vertex, vertexCount - 1);
-      position.array[3 * vertex] = positions[offset];
-      position.array[3 * vertex + 1] = positions[offset + 1];
-      uv.array[2 * vertex] = uvs[offset];
-      uv.array[2 * vertex + 1] = uvs[offset + 1];
+    const positionValues = position.array;
+    const uvValues = uv.array;
+    const indexValues = indexAttribute.array;
+    const { centerX, centerY } = quadGeometry;
+    let squaredRadius = 0;
+    for (let vertex = 0; vertex < vertexCount; vertex += 1) {
+      const x = (positionValues[3 * vertex] = positions[2 * vertex]) - centerX;
+      const y = (positionValues[3 * vertex + 1] = positions[2 * vertex + 1]) - centerY;
+      if (x * x + y * y > squaredRadius) squaredRadius = x * x + y * y;
     }
-    for (let index = 0; index < indexCount; index += 1)
-      indexAttribute.array[index] = indices[index];
+    for (let index = 0; index < 2 * vertexCount; index += 1) uvValues[index] = uvs[index];
+    for (let index = 0; index < indexCount; index += 1) indexValues[index] = indices[index];
     position.needsUpdate = uv.needsUpdate = indexAttribute.needsUpdate = true;
     geometry.setDrawRange(0, indexCount);
-    geometry.computeBoundingSphere();
+    // `computeBoundingSphere` would read every vertex twice more, through several calls each.
+    const sphere = (geometry.boundingSphere ??= new Sphere());
+    sphere.center.x = centerX;
+    sphere.center.y = centerY;
+    sphere.radius = Math.sqrt(squaredRadius);
   }
 
   private ensureCapacity(vertexCount: number, indexCount: number): void {

@@ -22,6 +22,8 @@ export const MAX_SHADOW_LIGHT_COUNT = 3;
 export type ElementKey = string | number;
 export type AnyVisual = MeshVisual | FlatVisual | LightVisual | ParticleVisual;
 
+const hasUnlimitedTime = (): boolean => true;
+
 /** Keeps a three.js scene in step with elements. Each call costs in proportion to the one element. */
 export class Scene3d {
   readonly scene = new Scene();
@@ -33,6 +35,9 @@ export class Scene3d {
     ElementKey,
     { element: VisibleElement; matrix: Matrix4 }
   >();
+  /** The pending elements that have not been set again since an asset settled. */
+  private readonly retryKeys = new Set<ElementKey>();
+  private readonly outdatedTilemaps = new Set<FlatVisual>();
   private readonly meshLibrary: MeshLibrary;
   private readonly spriteModels: SpriteModelCache;
   private assetRevision = 0;
@@ -70,6 +75,7 @@ export class Scene3d {
         matrix: matrices.slice(offset, offset + MATRIX_LENGTH),
       });
     visual.setMatrix(matrices, offset);
+    if (visual.kind === 'tilemap' && visual.hasOutdatedChunks) this.outdatedTilemaps.add(visual);
     return visual;
   }
 
@@ -78,17 +84,23 @@ export class Scene3d {
     const visual = this.visuals.get(key);
     visual?.dispose();
     if (visual instanceof LightVisual) this.lights.splice(this.lights.indexOf(visual), 1);
+    if (visual instanceof FlatVisual) this.outdatedTilemaps.delete(visual);
     this.visuals.delete(key);
     this.pendingElements.delete(key);
   }
 
-  /** Call it before each render, with the camera's world matrix up to date. */
-  prepareFrame(camera: Camera): void {
+  /**
+   * Call it before each render, with the camera's world matrix up to date. It applies loaded assets
+   * and builds tile chunks while `hasTime` returns true. Returns false if some are left for a later frame.
+   */
+  prepareFrame(camera: Camera, hasTime: () => boolean = hasUnlimitedTime): boolean {
     if (this.assetRevision !== this.assets.revision) {
       this.assetRevision = this.assets.revision;
-      for (const [key, { element, matrix }] of [...this.pendingElements])
-        this.setElement(key, element, matrix);
+      for (const key of this.pendingElements.keys()) this.retryKeys.add(key);
     }
+    // Iterating an empty set would allocate in a steady frame.
+    if (this.retryKeys.size > 0) this.retryElements(hasTime);
+    if (this.outdatedTilemaps.size > 0) this.buildTilemaps(camera, hasTime);
     this.environment.placeLights(camera);
     let shadowCount = 0;
     for (let index = 0; index < this.lights.length; index += 1) {
@@ -98,13 +110,36 @@ export class Scene3d {
       visual.light!.castShadow =
         visual.castsShadow && this.environment.hasShadows && shadowCount++ < MAX_SHADOW_LIGHT_COUNT;
     }
+    return this.retryKeys.size === 0 && this.outdatedTilemaps.size === 0;
   }
 
   /** Leaves the asset cache as it is. */
   dispose(): void {
-    for (const key of this.visuals.keys()) this.removeElement(key);
+    // In reverse order, a batch loses its last member each time and moves no other.
+    for (const visual of [...this.visuals.values()].reverse()) visual.dispose();
+    this.visuals.clear();
+    this.pendingElements.clear();
+    this.outdatedTilemaps.clear();
+    this.lights.length = 0;
     this.meshLibrary.dispose();
     this.environment.dispose();
+  }
+
+  private retryElements(hasTime: () => boolean): void {
+    for (const key of this.retryKeys) {
+      if (!hasTime()) return;
+      this.retryKeys.delete(key);
+      const pending = this.pendingElements.get(key);
+      if (pending) this.setElement(key, pending.element, pending.matrix);
+    }
+  }
+
+  private buildTilemaps(camera: Camera, hasTime: () => boolean): void {
+    for (const visual of this.outdatedTilemaps) {
+      visual.buildChunks(camera, hasTime);
+      if (visual.hasOutdatedChunks) return;
+      this.outdatedTilemaps.delete(visual);
+    }
   }
 
   private createVisual(kind: VisibleElement['kind']): AnyVisual | undefined {

@@ -45,7 +45,7 @@ function createLitGlb(light, node = {}) {
   });
 }
 
-async function openScene(bytes) {
+async function openScene(bytes, { preloadsModel = true } = {}) {
   const { store, history, add } = createTestProject({ dimension: '3d' });
   const asset = {
     recordType: 'asset',
@@ -67,10 +67,12 @@ async function openScene(bytes) {
     readAssetContent: async () => bytes,
     onAssetSettled() {},
   });
-  await assets.loadAsset(asset);
+  const loadAsset = () => assets.loadAsset(asset);
+  if (preloadsModel) await loadAsset();
   const scene3d = new Scene3d(store, assets);
   return {
     scene3d,
+    loadAsset,
     addCopy: ({ x = 0, scale = 1, ...props } = {}) =>
       scene3d.setElement(
         x,
@@ -90,6 +92,22 @@ async function openScene(bytes) {
     },
   };
 }
+
+test('a loaded model reaches only as many elements in a frame as its time allows', async () => {
+  const { scene3d, addCopy, loadAsset } = await openScene(createTriangleGlb(), {
+    preloadsModel: false,
+  });
+  for (const x of [0, 1, 2]) addCopy({ x });
+  await loadAsset();
+  function prepareFrame(stepCount) {
+    const isComplete = scene3d.prepareFrame(new PerspectiveCamera(), () => stepCount-- > 0);
+    return { isComplete, instanceCount: listMeshes(scene3d.scene)[0].count };
+  }
+  expect([prepareFrame(2), prepareFrame(2)]).toEqual([
+    { isComplete: false, instanceCount: 2 },
+    { isComplete: true, instanceCount: 3 },
+  ]);
+});
 
 describe('a model’s lights', () => {
   test('a point light moves and grows with its element', async () => {

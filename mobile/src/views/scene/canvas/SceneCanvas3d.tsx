@@ -43,9 +43,10 @@ export function SceneCanvas3d({
     (renderer: WebGLRenderer) => {
       const isAnimating = !isPaused && animateParticles();
       grid.update(editor.state.getState(), getGridColor(getBackdropScene(editor.index)));
-      const camera = painter.prepareFrame(editor.projection);
+      const { camera, status } = painter.prepareFrame(editor.projection);
+      if (status === 'addingElements') return true;
       const isRendered = renderWhenPrepared(renderer, painter.scene, camera);
-      return isAnimating || !isRendered;
+      return isAnimating || !isRendered || status === 'partial';
     },
     [editor, grid, painter, animateParticles, isPaused],
   );

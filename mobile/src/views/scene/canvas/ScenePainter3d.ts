@@ -1,14 +1,12 @@
 import { transformRay } from '@glowsmith/engine/editor/geometry/rays';
-import { getBackdropScene } from '@glowsmith/engine/editor/scene/backdrop';
-import { ParticlePreviews } from '@glowsmith/engine/editor/scene/ParticlePreviews';
+import type { BuildStatus } from '@glowsmith/engine/editor/scene/EditorScene3d';
+import { EditorScene3d } from '@glowsmith/engine/editor/scene/EditorScene3d';
 import type { ModelRaycaster } from '@glowsmith/engine/editor/scene/raycastSurface';
 import type { SceneEntry, SceneIndex } from '@glowsmith/engine/editor/scene/SceneIndex';
 import type { Projection } from '@glowsmith/engine/editor/viewport/Projection';
 import { invertMatrix, transformPoint } from '@glowsmith/engine/math/matrix4';
-import type { SceneRecord } from '@glowsmith/engine/project/records/scene';
 import type { AssetCache3d } from '@glowsmith/engine/render/3d/AssetCache3d';
 import { LOADING } from '@glowsmith/engine/render/3d/AssetCache3d';
-import { Scene3d } from '@glowsmith/engine/render/3d/Scene3d';
 import { findAsset } from '@glowsmith/engine/render/findAsset';
 import type { Camera, Scene } from 'three';
 import { Raycaster, Vector3 } from 'three';
@@ -20,49 +18,31 @@ import type { ScenePainter } from './ScenePainter';
 /** A model with more triangles is picked by its box, because testing each would delay a tap. */
 const MAX_RAYCAST_TRIANGLE_COUNT = 20_000;
 
-/** Keeps a three.js scene in step with a `SceneIndex`. */
+/** Paints a 3D scene with three.js, and picks its models. */
 export class ScenePainter3d implements ScenePainter {
   readonly scene: Scene;
-  private readonly scene3d: Scene3d;
-  private readonly particles = new ParticlePreviews('3d');
-  private backdrop: SceneRecord | null = null;
+  private readonly editorScene: EditorScene3d;
 
   constructor(
     private readonly index: SceneIndex,
     private readonly assets: AssetCache3d,
   ) {
-    this.scene3d = new Scene3d(index.reader, assets);
-    this.scene = this.scene3d.scene;
-    this.updateEntries(index.listAllIds());
+    this.editorScene = new EditorScene3d(index, assets);
+    this.scene = this.editorScene.scene;
   }
 
   updateEntries(ids: Iterable<string>): void {
-    for (const id of ids) {
-      const entry = this.index.findEntry(id);
-      if (!entry?.isVisible) {
-        this.scene3d.removeElement(id);
-        continue;
-      }
-      const { element } = entry;
-      const visual = this.scene3d.setElement(id, element, entry.worldMatrix);
-      if (visual?.kind === 'particles' && element.kind === 'particles')
-        visual.setParticles(this.particles.getEmitter(entry, element.props));
-    }
+    this.editorScene.updateEntries(ids);
   }
 
   animateParticles(entries: readonly SceneEntry[], elapsedSeconds: number): boolean {
-    const animatedIds = this.particles.advance(entries, elapsedSeconds);
-    this.updateEntries(animatedIds);
-    return animatedIds.length > 0;
+    return this.editorScene.animateParticles(entries, elapsedSeconds);
   }
 
-  /** Call it before each render. Returns the camera to render `scene` with. */
-  prepareFrame(projection: Projection): Camera {
-    const backdrop = getBackdropScene(this.index);
-    if (backdrop !== this.backdrop) this.scene3d.setEnvironment((this.backdrop = backdrop));
+  /** Call it before each render, and again until `status` is `complete`. Render `scene` with `camera`. */
+  prepareFrame(projection: Projection): { camera: Camera; status: BuildStatus } {
     const camera = createThreeCamera(projection);
-    this.scene3d.prepareFrame(camera);
-    return camera;
+    return { camera, status: this.editorScene.prepareFrame(camera) };
   }
 
   readonly raycastModel: ModelRaycaster = (elementId, ray) => {
@@ -87,6 +67,6 @@ export class ScenePainter3d implements ScenePainter {
   };
 
   dispose(): void {
-    this.scene3d.dispose();
+    this.editorScene.dispose();
   }
 }

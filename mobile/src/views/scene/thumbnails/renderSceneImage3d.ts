@@ -1,4 +1,5 @@
 import { listShownAssets } from '@glowsmith/engine/editor/scene/thumbnailSubjects';
+import { yieldToEventLoop } from '@glowsmith/engine/tasks/steps';
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { getProjectAssets3d } from '~/graphics/gl/getProjectAssets3d';
@@ -28,14 +29,18 @@ export async function renderSceneImage3d(
   );
   const renderer = await getOffscreenRenderer(services);
   const painter = new ScenePainter3d(index, cache);
-  const camera = painter.prepareFrame(projection);
+  let frame = painter.prepareFrame(projection);
+  while (frame.status !== 'complete') {
+    await yieldToEventLoop();
+    frame = painter.prepareFrame(projection);
+  }
   if (!hasBackground) {
     painter.scene.background = null;
     // Shadows add little to a picture of one element, and their map is most of its cost.
     for (const light of painter.scene.getObjectsByProperty('isLight', true))
       light.castShadow = false;
   }
-  const image = renderOffscreen(renderer, painter.scene, camera, projection.size);
+  const image = renderOffscreen(renderer, painter.scene, frame.camera, projection.size);
   recentPainters.push(painter);
   if (recentPainters.length > RECENT_PAINTER_COUNT) recentPainters.shift()?.dispose();
   return image;
