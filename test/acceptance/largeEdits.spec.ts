@@ -1,10 +1,17 @@
+import { MIN_LARGE_SELECTION_COUNT } from '@glowsmith/engine/editor/largeSelection';
 import { createLargeTable } from '@glowsmith/engine/project/testing/createLargeTable';
 
-import { getButton, openApp, tapButton } from '../support/app';
+import { enterNumber, getButton, openApp, tapButton } from '../support/app';
 import { createGameProject, createVector, drawPng } from '../support/createGameProject';
 import { expect, test } from '../support/fixtures';
 import { capturePixels, getPixelColor } from '../support/pixels';
-import { findDrawnColor, getOpeningView, readSavedElements } from '../support/sceneCanvas';
+import {
+  findArrow,
+  findDrawnColor,
+  getOpeningView,
+  readSavedElements,
+} from '../support/sceneCanvas';
+import { dragFinger } from '../support/touch';
 
 const RED = '#C81E1E';
 const ELEMENT_COUNT = 1000;
@@ -55,4 +62,54 @@ test('a tile map of several regions is drawn around the point where they meet', 
       return cellCenters.map((point) => getPixelColor(image, point));
     })
     .toEqual([RED, RED, RED, RED]);
+});
+
+/** Opens a large pile of sprites at the origin, and selects them with a box. */
+async function openWithLargeSelection(page) {
+  const project = createGameProject();
+  project.addAll(
+    Array.from({ length: MIN_LARGE_SELECTION_COUNT }, () => ({
+      name: 'Brick',
+      props: { tint: RED },
+    })),
+  );
+  await openApp(page, { project });
+  const view = await getOpeningView(page, project);
+  await tapButton(page, 'Select several');
+  await dragFinger(page, view.toPage(-2, 2), view.toPage(2, -2));
+  await tapButton(page, 'Done');
+  await page.getByText(`Selected: ${MIN_LARGE_SELECTION_COUNT}`).first().waitFor();
+}
+
+async function readDistinctXValues(page): Promise<number[]> {
+  return [...new Set((await readSavedElements(page)).map(({ transform }) => transform.pos.x))];
+}
+
+test('a large selection moves when its drag is released, as one undo entry', async ({ page }) => {
+  await openWithLargeSelection(page);
+  const arrow = await findArrow(page, 'x');
+  const pile = await findDrawnColor(page, RED);
+  await dragFinger(page, arrow, { x: arrow.x + 60, y: arrow.y }, async () => {
+    expect((await findArrow(page, 'x')).x).toBeGreaterThan(arrow.x + 40);
+    expect((await findDrawnColor(page, RED)).x).toBeLessThan(pile.x + 10);
+  });
+  await expect.poll(async () => (await readDistinctXValues(page)).map(Math.sign)).toEqual([1]);
+  await tapButton(page, 'Undo');
+  await expect.poll(() => readDistinctXValues(page)).toEqual([0]);
+});
+
+test('a typed position is applied to every element of a large selection', async ({ page }) => {
+  await openWithLargeSelection(page);
+  await enterNumber(page, 'Position X', '2');
+  await expect.poll(() => readDistinctXValues(page)).toEqual([2]);
+});
+
+test('a scrubbed position is applied to every element of a large selection', async ({ page }) => {
+  await openWithLargeSelection(page);
+  // The arrow stops when the sheet has opened.
+  await findArrow(page, 'x');
+  const { x, y, height } = await getButton(page, 'Position X').boundingBox();
+  const start = { x: x + 10, y: y + height / 2 };
+  await dragFinger(page, start, { x: start.x + 80, y: start.y });
+  await expect.poll(async () => (await readDistinctXValues(page)).map(Math.sign)).toEqual([1]);
 });

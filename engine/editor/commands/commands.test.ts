@@ -48,14 +48,14 @@ test('a duplicate that an undo has removed meanwhile is not selected', async () 
   expect(editor.selection.getIds()).toEqual([]);
 });
 
-test('a copy includes the children that a pending edit adds', () => {
+test('a copy includes the children that a pending edit adds', async () => {
   const { editor, sceneId, add } = createTestEditor();
   const { id } = add();
   editor.selection.setIds([id]);
   void startPendingEdit(editor.history, (transaction) =>
     addElement(transaction, { kind: 'sprite', name: 'Child', containerId: sceneId, parentId: id }),
   );
-  expect(copySelection(editor).descendants).toHaveLength(1);
+  expect((await copySelection(editor)).descendants).toHaveLength(1);
 });
 
 test('a nudge moves by one grid step while snapping', () => {

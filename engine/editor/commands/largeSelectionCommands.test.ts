@@ -1,8 +1,9 @@
 import { jest } from '@jest/globals';
 
+import { makePrefab } from '../../project/prefabs/prefabEdits';
 import { MIN_LARGE_SELECTION_COUNT } from '../largeSelection';
 import { createTestEditor } from '../testing/createTestEditor';
-import { dropSelectionToSurface, nudgeSelection } from './selectionCommands';
+import { copySelection, dropSelectionToSurface, nudgeSelection } from './selectionCommands';
 
 const UP = { x: 0, y: 1, z: 0 };
 
@@ -47,4 +48,30 @@ test('a nudge during a drop starts from the result of the drop', async () => {
   const { editor, listHeights } = selectBoxes();
   await Promise.all([dropSelectionToSurface(editor), nudgeSelection(editor, UP)]);
   expect(listHeights()).toEqual([1.5]);
+});
+
+test('a copy holds the state from before a nudge that interrupts it', async () => {
+  const { editor } = selectBoxes();
+  const copying = copySelection(editor);
+  expect(editor.history.hasPendingEdit).toBe(true);
+  await nudgeSelection(editor, UP);
+  const heights = (await copying).roots.map(({ worldTransform }) => worldTransform.pos.y);
+  expect(heights).toEqual(Array(MIN_LARGE_SELECTION_COUNT).fill(3));
+});
+
+test('a copy adds no undo entry', async () => {
+  const { editor } = selectBoxes();
+  editor.history.clear();
+  await copySelection(editor);
+  expect(editor.history.canUndo).toBe(false);
+});
+
+test('a part of a prefab instance is copied as an ordinary element', async () => {
+  const { editor, history, add } = createTestEditor();
+  const root = add();
+  const part = add({ parentId: root.id });
+  history.applyEdit((transaction) => makePrefab(transaction, root.id));
+  editor.selection.setIds([part.id]);
+  const { roots } = await copySelection(editor);
+  expect(roots[0].element).toMatchObject({ id: part.id, templateElementId: null });
 });

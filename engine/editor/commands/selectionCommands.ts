@@ -1,5 +1,10 @@
 import type { ElementClipboard } from '../../project/edits/clipboardEdits';
-import { copyElements, duplicateElements, pasteElements } from '../../project/edits/clipboardEdits';
+import {
+  copyElements,
+  copyElementsInSteps,
+  duplicateElements,
+  pasteElements,
+} from '../../project/edits/clipboardEdits';
 import { updateElement } from '../../project/edits/elementEdits';
 import { groupElements, removeElements, ungroupElement } from '../../project/edits/hierarchyEdits';
 import type { Vector3 } from '../../project/primitives';
@@ -10,7 +15,7 @@ import { offsetDuplicate } from '../../ui/editor/insertWidget';
 import { getBoundsSize } from '../geometry/boxes';
 import { scaleVector, ZERO_VECTOR } from '../geometry/vectors';
 import { snapValue } from '../gizmos/snapping';
-import { getSelectionGeometry } from '../overlay/selectionGeometry';
+import { getSelectionGeometryInSteps } from '../overlay/selectionGeometry';
 import { getSubtreeBounds, listSubtreeEntries } from '../scene/subtreeBounds';
 import type { SceneEditor } from '../SceneEditor';
 import { transformElements, transformRootsInSteps } from '../tools/transformDrag';
@@ -47,13 +52,22 @@ async function applyEditAndSelect(
   selection.setIds(ids.filter((id) => store.findRecord('element', id)));
 }
 
-export function copySelection({ store, history, selection }: SceneEditor): ElementClipboard {
+/** It runs as a sliced edit that changes nothing, so that no other edit can interleave with it. */
+export async function copySelection({
+  store,
+  history,
+  selection,
+}: SceneEditor): Promise<ElementClipboard> {
+  const ids = selection.getIds();
+  const clipboard = await history.applyEditInSlices((reader) => copyElementsInSteps(reader, ids));
+  if (clipboard) return clipboard;
   history.finishPendingEdit();
-  return copyElements(store, selection.getIds());
+  return copyElements(store, ids);
 }
 
 export async function duplicateSelection(editor: SceneEditor): Promise<void> {
-  const clipboard = copySelection(editor);
+  editor.history.finishPendingEdit();
+  const clipboard = copyElements(editor.store, editor.selection.getIds());
   if (clipboard.roots.length === 0) return;
   const offset = getDuplicateOffset(editor);
   await applyEditAndSelect(editor, function* (transaction) {
@@ -112,9 +126,9 @@ export async function updateSelection(
 export function nudgeSelection(editor: SceneEditor, direction: Vector3): Promise<void> {
   const { isSnapping, gridStep } = editor.state.getState();
   const offset = scaleVector(direction, isSnapping ? gridStep : FINE_NUDGE_STEP);
-  return editor.history.applyEditInSlices((transaction) => {
-    const { movableRoots } = getSelectionGeometry(editor);
-    return transformRootsInSteps(transaction, editor.index, movableRoots, { type: 'move', offset });
+  return editor.history.applyEditInSlices(function* (transaction) {
+    const { movableRoots } = yield* getSelectionGeometryInSteps(editor);
+    yield* transformRootsInSteps(transaction, editor.index, movableRoots, { type: 'move', offset });
   });
 }
 
@@ -122,7 +136,7 @@ export function nudgeSelection(editor: SceneEditor, direction: Vector3): Promise
 export function dropSelectionToSurface(editor: SceneEditor): Promise<void> {
   const { history, index } = editor;
   return history.applyEditInSlices(function* (transaction) {
-    const { movableRoots } = getSelectionGeometry(editor);
+    const { movableRoots } = yield* getSelectionGeometryInSteps(editor);
     const ignoredIds = new Set<string>();
     for (const root of movableRoots) {
       for (const { id } of listSubtreeEntries(index, [root])) ignoredIds.add(id);

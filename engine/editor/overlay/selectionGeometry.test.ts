@@ -1,8 +1,16 @@
+import { jest } from '@jest/globals';
+
+import { removeElement } from '../../project/edits/elementEdits';
 import { startPendingEdit } from '../../project/testing/startPendingEdit';
 import { nudgeSelection } from '../commands/selectionCommands';
+import { MIN_LARGE_SELECTION_COUNT } from '../largeSelection';
 import { createTestEditor } from '../testing/createTestEditor';
 import { buildOverlay } from './buildOverlay';
-import { getSelectionGeometry, MAX_OUTLINED_ELEMENT_COUNT } from './selectionGeometry';
+import {
+  getDisplayedSelectionGeometry,
+  getSelectionGeometry,
+  MAX_OUTLINED_ELEMENT_COUNT,
+} from './selectionGeometry';
 
 /** Selects a row of sprites, one metre apart from x = 0. */
 function selectSprites(spriteCount) {
@@ -58,4 +66,33 @@ test('the end of a pending edit invalidates the canvas', async () => {
   editor.events.on('invalidate', () => (invalidationCount += 1));
   await completion;
   expect(invalidationCount).toBe(1);
+});
+
+describe('a large selection whose geometry takes several slices', () => {
+  function startLoading() {
+    const editor = selectSprites(MIN_LARGE_SELECTION_COUNT);
+    let time = Date.now();
+    jest.spyOn(Date, 'now').mockImplementation(() => (time += 1));
+    return { editor, initialGeometry: getDisplayedSelectionGeometry(editor) };
+  }
+  const waitForInvalidation = (editor) =>
+    new Promise((resolve) => editor.events.once('invalidate', resolve));
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('has no outline until the canvas is invalidated', async () => {
+    const { editor, initialGeometry } = startLoading();
+    expect(initialGeometry.outlines).toEqual([]);
+    await waitForInvalidation(editor);
+    expect(getDisplayedSelectionGeometry(editor).outlines).toHaveLength(1);
+  });
+
+  test('is outlined without an element that is removed meanwhile', async () => {
+    const { editor } = startLoading();
+    const [firstId] = editor.selection.getIds();
+    editor.history.applyEdit((transaction) => removeElement(transaction, firstId));
+    buildOverlay(editor);
+    await waitForInvalidation(editor);
+    expect(getDisplayedSelectionGeometry(editor).outlines[0][0].x).toBe(0.5);
+  });
 });

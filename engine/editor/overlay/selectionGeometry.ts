@@ -1,8 +1,15 @@
 import type { Vector3 } from '../../project/primitives';
+import type { Steps } from '../../tasks/steps';
+import { runAllSteps, runSlice, yieldToEventLoop } from '../../tasks/steps';
 import { listBoundsOutlines } from '../geometry/boxes';
 import type { GizmoFrame } from '../gizmos/gizmoHandles';
 import { getFramePoint } from '../gizmos/gizmoHandles';
-import { createGizmoFrame, listMovableRoots, transformGizmoFrame } from '../gizmos/selectionFrame';
+import {
+  createGizmoFrame,
+  createGizmoFrameInSteps,
+  listMovableRoots,
+  transformGizmoFrame,
+} from '../gizmos/selectionFrame';
 import { isLargeSelection } from '../largeSelection';
 import type { SceneEntry } from '../scene/SceneIndex';
 import type { SceneEditor } from '../SceneEditor';
@@ -18,10 +25,17 @@ export interface SelectionGeometry {
 /** A larger selection has one outline around all of its elements, which bounds the cost of a frame. */
 export const MAX_OUTLINED_ELEMENT_COUNT = 100;
 
-const cachesByEditor = new WeakMap<
-  SceneEditor,
-  { selectedIds: readonly string[]; revision: number; geometry: SelectionGeometry }
->();
+const EMPTY_GEOMETRY: SelectionGeometry = { outlines: [], movableRoots: [], gizmoFrame: null };
+
+interface GeometryCache {
+  selectedIds: readonly string[];
+  revision: number;
+  /** Null until it has been computed. */
+  geometry: SelectionGeometry | null;
+  hasStartedLoading: boolean;
+}
+
+const cachesByEditor = new WeakMap<SceneEditor, GeometryCache>();
 
 function listFrameOutlines(frame: GizmoFrame): Vector3[][] {
   return listBoundsOutlines(frame.extents).map((outline) =>
@@ -34,10 +48,11 @@ function listEntryOutlines(editor: SceneEditor, entry: SceneEntry): Vector3[][] 
   return listFrameOutlines(createGizmoFrame(editor, [entry]));
 }
 
-function createSelectionGeometry(editor: SceneEditor): SelectionGeometry {
+function* createSelectionGeometry(editor: SceneEditor): Steps<SelectionGeometry> {
   const entries = editor.index.listEntries(editor.selection.getIds());
-  const movableRoots = listMovableRoots(editor);
-  const gizmoFrame = movableRoots.length > 0 ? createGizmoFrame(editor, movableRoots) : null;
+  const movableRoots = yield* listMovableRoots(editor);
+  const gizmoFrame =
+    movableRoots.length > 0 ? yield* createGizmoFrameInSteps(editor, movableRoots) : null;
   if (entries.length <= MAX_OUTLINED_ELEMENT_COUNT)
     return {
       movableRoots,
@@ -46,28 +61,62 @@ function createSelectionGeometry(editor: SceneEditor): SelectionGeometry {
     };
   const hasOnlyMovableEntries = entries.every(({ isLocked }) => !isLocked);
   const outlinedFrame =
-    gizmoFrame && hasOnlyMovableEntries ? gizmoFrame : createGizmoFrame(editor, entries);
+    gizmoFrame && hasOnlyMovableEntries
+      ? gizmoFrame
+      : yield* createGizmoFrameInSteps(editor, entries);
   return { movableRoots, gizmoFrame, outlines: listFrameOutlines(outlinedFrame) };
 }
 
-/** The result is reused until the selection or the scene changes, so a camera move does not compute it. */
-export function getSelectionGeometry(editor: SceneEditor): SelectionGeometry {
+function getCurrentCache(editor: SceneEditor): GeometryCache {
   const selectedIds = editor.selection.getIds();
   const { revision } = editor.index;
-  const cache = cachesByEditor.get(editor);
-  if (cache?.selectedIds === selectedIds && cache.revision === revision) return cache.geometry;
-  const geometry = createSelectionGeometry(editor);
-  cachesByEditor.set(editor, { selectedIds, revision, geometry });
-  return geometry;
+  const previousCache = cachesByEditor.get(editor);
+  if (previousCache?.selectedIds === selectedIds && previousCache.revision === revision)
+    return previousCache;
+  const cache = { selectedIds, revision, geometry: null, hasStartedLoading: false };
+  cachesByEditor.set(editor, cache);
+  return cache;
 }
 
-/** Like `getSelectionGeometry`, and follows the drag of a large selection, which edits nothing until its release. */
+/**
+ * The result is reused until the selection or the scene changes, so a camera move does not compute
+ * it. The project must not change between two steps.
+ */
+export function* getSelectionGeometryInSteps(editor: SceneEditor): Steps<SelectionGeometry> {
+  const cache = getCurrentCache(editor);
+  cache.geometry ??= yield* createSelectionGeometry(editor);
+  return cache.geometry;
+}
+
+export function getSelectionGeometry(editor: SceneEditor): SelectionGeometry {
+  return runAllSteps(getSelectionGeometryInSteps(editor));
+}
+
+/** Fills `cache` in slices, and then emits `invalidate`. A change of the selection or the project aborts it. */
+async function loadGeometry(editor: SceneEditor, cache: GeometryCache): Promise<void> {
+  cache.hasStartedLoading = true;
+  // The index of a disposed editor no longer follows the store.
+  const { revision } = editor.store;
+  const steps = getSelectionGeometryInSteps(editor);
+  if (runSlice(steps).done) return;
+  do {
+    await yieldToEventLoop();
+    if (getCurrentCache(editor) !== cache || editor.store.revision !== revision) return;
+  } while (!cache.geometry && !runSlice(steps).done);
+  editor.events.emit('invalidate');
+}
+
+/**
+ * Like `getSelectionGeometry`, except for a large selection: its geometry is empty while it is
+ * computed in slices, and follows a drag, which edits nothing until its release.
+ */
 export function getDisplayedSelectionGeometry(editor: SceneEditor): SelectionGeometry {
-  const geometry = getSelectionGeometry(editor);
+  if (!isLargeSelection(editor.selection.getIds())) return getSelectionGeometry(editor);
+  const cache = getCurrentCache(editor);
+  if (!cache.hasStartedLoading) void loadGeometry(editor, cache);
+  const geometry = cache.geometry ?? EMPTY_GEOMETRY;
   const { dragDelta } = editor.state.getState();
-  const isDeferredDrag =
-    editor.history.isGestureActive && isLargeSelection(editor.selection.getIds());
-  if (!isDeferredDrag || !dragDelta || !geometry.gizmoFrame) return geometry;
+  if (!editor.history.isGestureActive || !dragDelta || !geometry.gizmoFrame) return geometry;
   const gizmoFrame = transformGizmoFrame(geometry.gizmoFrame, dragDelta);
   return { ...geometry, gizmoFrame, outlines: listFrameOutlines(gizmoFrame) };
 }

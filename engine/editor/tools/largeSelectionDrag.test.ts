@@ -30,6 +30,8 @@ function selectSprites(spriteCount = MIN_LARGE_SELECTION_COUNT) {
 }
 
 function listOutlineCorners(editor) {
+  // The overlay has no outline until the geometry has been computed.
+  getSelectionGeometry(editor);
   const [polyline] = buildOverlay(editor).find(({ role }) => role === 'selection').polylines;
   return new Set(polyline.map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`));
 }

@@ -1,5 +1,5 @@
 import type { Steps } from '../../tasks/steps';
-import { mapInSteps } from '../../tasks/steps';
+import { mapInSteps, runAllSteps } from '../../tasks/steps';
 import { listSubtree } from '../elementTree';
 import { findInstanceRoot } from '../prefabs/instances';
 import {
@@ -14,9 +14,14 @@ import type { ProjectStore } from '../ProjectStore';
 import type { ElementRecord } from '../records/element';
 import { convertTransform } from '../worldTransform';
 import type { DependentRecord } from './dependentRecords';
-import { listDependentRecords } from './dependentRecords';
+import { listDependentRecordsInSteps } from './dependentRecords';
 import type { TreePosition } from './hierarchyEdits';
-import { createOrderAt, findNextSiblingId, listTopmostElements } from './hierarchyEdits';
+import {
+  createOrderAt,
+  findNextSiblingId,
+  listTopmostElements,
+  listTopmostElementsInSteps,
+} from './hierarchyEdits';
 import { assignNewIdsInSteps, remapIds } from './remapIds';
 
 /** Copied subtrees. The value stays valid when the originals change or are removed. */
@@ -35,6 +40,18 @@ function findOuterInstanceRoot(
   return part && findInstanceRoot(reader, part);
 }
 
+function* readClipboard(reader: ProjectReader, roots: ElementRecord[]): Steps<ElementClipboard> {
+  const subtrees = yield* mapInSteps(roots, ({ id }) => listSubtree(reader, id));
+  return {
+    roots: yield* mapInSteps(roots, (element) => ({
+      element,
+      worldTransform: convertTransform(reader, element.transform, element.parentId, null),
+    })),
+    descendants: subtrees.flatMap((subtree) => subtree.slice(1)),
+    dependents: yield* listDependentRecordsInSteps(reader, subtrees.flat()),
+  };
+}
+
 /** A part of a prefab instance is copied as an ordinary element, with what it shared with its template. */
 export function copyElements(store: ProjectStore, elementIds: readonly string[]): ElementClipboard {
   return store.previewEdit((transaction) => {
@@ -42,18 +59,24 @@ export function copyElements(store: ProjectStore, elementIds: readonly string[])
       for (let root; (root = findOuterInstanceRoot(transaction, id));)
         unpackInstance(transaction, root.id);
     }
-    const subtrees = listTopmostElements(transaction, elementIds).map(({ id }) =>
-      listSubtree(transaction, id),
-    );
-    return {
-      roots: subtrees.map(([element]) => ({
-        element,
-        worldTransform: convertTransform(transaction, element.transform, element.parentId, null),
-      })),
-      descendants: subtrees.flatMap((subtree) => subtree.slice(1)),
-      dependents: listDependentRecords(transaction, subtrees.flat()),
-    };
+    return runAllSteps(readClipboard(transaction, listTopmostElements(transaction, elementIds)));
   }).result;
+}
+
+/**
+ * Like `copyElements`, in steps. Returns null if a part of a prefab instance is copied without the
+ * instance's root: that needs a previewed edit, which cannot be suspended.
+ */
+export function* copyElementsInSteps(
+  reader: ProjectReader,
+  elementIds: readonly string[],
+): Steps<ElementClipboard | null> {
+  const roots = yield* listTopmostElementsInSteps(reader, elementIds);
+  for (const { id } of roots) {
+    if (findOuterInstanceRoot(reader, id)) return null;
+    yield;
+  }
+  return yield* readClipboard(reader, roots);
 }
 
 type RootPlacement = TreePosition & Pick<ElementRecord, 'transform'>;

@@ -1,3 +1,5 @@
+import type { Steps } from '../../tasks/steps';
+import { mapInSteps, runAllSteps } from '../../tasks/steps';
 import type { ProjectReader } from '../ProjectReader';
 import type { EventBlockRecord } from '../records/blocks';
 import type { ElementRecord } from '../records/element';
@@ -7,16 +9,24 @@ import type { VariableRecord } from '../records/variable';
 export type DependentRecord = JointRecord | VariableRecord | EventBlockRecord;
 
 /** Lists the variables and event blocks of `elements`, and the joints that have both ends among them. */
-export function listDependentRecords(
+export function* listDependentRecordsInSteps(
   reader: ProjectReader,
   elements: readonly ElementRecord[],
-): DependentRecord[] {
+): Steps<DependentRecord[]> {
   const elementIds = new Set(elements.map(({ id }) => id));
-  return elements.flatMap(({ id }) => [
+  const recordLists = yield* mapInSteps(elements, ({ id }): DependentRecord[] => [
     ...reader.listOwnedBy('variable', id),
     ...reader.listOwnedBy('eventBlock', id),
     ...reader.listJointsOf(id).filter(({ aId, bId }) => aId === id && elementIds.has(bId)),
   ]);
+  return recordLists.flat();
+}
+
+export function listDependentRecords(
+  reader: ProjectReader,
+  elements: readonly ElementRecord[],
+): DependentRecord[] {
+  return runAllSteps(listDependentRecordsInSteps(reader, elements));
 }
 
 /** Lists the joints, variables and event blocks of a scene or a prefab. */

@@ -23,13 +23,14 @@ export interface TreePosition {
 }
 
 /** Lists, in tree order, the existing elements of `elementIds` that have no ancestor among them. */
-export function listTopmostElements(
+export function* listTopmostElementsInSteps(
   reader: ProjectReader,
   elementIds: readonly string[],
-): ElementRecord[] {
+): Steps<ElementRecord[]> {
   const idSet = new Set(elementIds);
   const elementsByTreeKey = new Map<string, ElementRecord>();
   for (const id of idSet) {
+    yield;
     const element = reader.findRecord('element', id);
     if (!element) continue;
     const ancestors = listAncestors(reader, element);
@@ -38,6 +39,13 @@ export function listTopmostElements(
     elementsByTreeKey.set(appendTreeKey(parentKey, element), element);
   }
   return [...elementsByTreeKey.keys()].sort().map((treeKey) => elementsByTreeKey.get(treeKey)!);
+}
+
+export function listTopmostElements(
+  reader: ProjectReader,
+  elementIds: readonly string[],
+): ElementRecord[] {
+  return runAllSteps(listTopmostElementsInSteps(reader, elementIds));
 }
 
 export function findNextSiblingId(reader: ProjectReader, element: ElementRecord): string | null {
@@ -91,7 +99,7 @@ export function* moveElementsInSteps(
   elementIds: readonly string[],
   position: TreePosition,
 ): Steps {
-  const elements = listTopmostElements(transaction, elementIds);
+  const elements = yield* listTopmostElementsInSteps(transaction, elementIds);
   if (elements.length === 0) return;
   yield;
   const [{ containerId }] = elements;
@@ -150,7 +158,7 @@ export function* groupElements(
   elementIds: readonly string[],
   name: string,
 ): Steps<ElementRecord | null> {
-  const elements = listTopmostElements(transaction, elementIds);
+  const elements = yield* listTopmostElementsInSteps(transaction, elementIds);
   if (elements.length === 0) return null;
   const [{ id: firstId, containerId, parentId }] = elements;
   const pos = yield* getAveragePosition(transaction, elements, parentId);

@@ -129,8 +129,8 @@ export function useElementActions(elements: readonly ElementRecord[]): GridActio
   const isVisible = elements.every(({ visible }) => visible);
   const isLocked = elements.every(({ locked }) => locked);
 
-  function copyToClipboard(): void {
-    workspace.state.setState({ clipboard: copySelection(workspace.editor) });
+  async function copyToClipboard(): Promise<void> {
+    workspace.state.setState({ clipboard: await copySelection(workspace.editor) });
     showToast({ message: translate('copied') });
   }
   function promptName(): void {
@@ -149,7 +149,11 @@ export function useElementActions(elements: readonly ElementRecord[]): GridActio
       icon: 'copy-plus',
       onPress: () => runCommand(duplicateSelection),
     },
-    { label: translateCommon('copy'), icon: 'clipboard-copy', onPress: copyToClipboard },
+    {
+      label: translateCommon('copy'),
+      icon: 'clipboard-copy',
+      onPress: () => runCommand(copyToClipboard),
+    },
     isSingle && { label: translateCommon('rename'), icon: 'pencil', onPress: promptName },
     isSingle && {
       label: translate('editLogic'),
