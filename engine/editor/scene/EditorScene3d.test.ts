@@ -158,8 +158,13 @@ describe('meshes', () => {
   const createMesh = (x) => ({ kind: 'mesh', transform: { pos: { x, y: 0, z: 0 } } });
   const openMeshes = () => openViewport([1, 2, 3].map(createMesh));
 
-  test('are added over several frames', () => {
-    expect(openMeshes().finishBuild()).toEqual(['addingElements', 'addingElements', 'complete']);
+  test('are added over several frames, and rendered in a further one', () => {
+    expect(openMeshes().finishBuild()).toEqual([
+      'addingElements',
+      'addingElements',
+      'addingElements',
+      'complete',
+    ]);
   });
 
   test('added in slices equal the immediate ones', () => expectImmediateResult(openMeshes()));

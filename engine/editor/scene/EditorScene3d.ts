@@ -22,6 +22,7 @@ export class EditorScene3d {
   /** The entries that have yet to be added. Each is read when it is added, so it includes later edits. */
   private readonly queuedIds: Set<string>;
   private readonly addedIds = new Set<string>();
+  private isAddingElements = false;
   private backdrop: SceneRecord | null = null;
 
   constructor(
@@ -54,16 +55,24 @@ export class EditorScene3d {
     if (backdrop !== this.backdrop) this.scene3d.setEnvironment((this.backdrop = backdrop));
     const deadline = Date.now() + SLICE_MILLISECONDS;
     const hasTime = (): boolean => Date.now() < deadline;
-    for (const id of this.queuedIds) {
-      if (!hasTime()) return 'addingElements';
-      this.queuedIds.delete(id);
-      this.applyEntry(id);
-    }
+    const wasAddingElements = this.isAddingElements;
+    this.addQueuedEntries(hasTime);
+    this.isAddingElements = this.queuedIds.size > 0;
+    // After the last of several slices, the first render gets its own frame, since it compiles shaders.
+    if (this.isAddingElements || wasAddingElements) return 'addingElements';
     return this.scene3d.prepareFrame(camera, hasTime) ? 'complete' : 'partial';
   }
 
   dispose(): void {
     this.scene3d.dispose();
+  }
+
+  private addQueuedEntries(hasTime: () => boolean): void {
+    for (const id of this.queuedIds) {
+      if (!hasTime()) return;
+      this.queuedIds.delete(id);
+      this.applyEntry(id);
+    }
   }
 
   private applyEntry(id: string): void {
