@@ -23,7 +23,7 @@ export function findNumberError(value: number, limits: NumberLimits): AppError |
   return null;
 }
 
-function createNumberSchema(limits: NumberLimits): z.ZodNumber {
+export function createNumberSchema(limits: NumberLimits): z.ZodNumber {
   return z.number().refine((value) => findNumberError(value, limits) === null, {
     error: (issue) => findNumberError(issue.input as number, limits)?.message,
   });

@@ -7,7 +7,7 @@ const MAX_OPERATION_COUNT = 500;
 /** What each action does, in the words that a model reads. */
 export const ACTION_DESCRIPTIONS = {
   add_scene: 'name; optional json',
-  update_scene: 'json {gravity, backgroundColor, environment}',
+  update_scene: 'json {gravity, physicsIterations, backgroundColor, environment}',
   add_element: 'name, kind; optional parent, json',
   update_element:
     'target, json {name, layer, visible, tags, transform {pos, rot, scale}, props, body, animation}; body null removes the body',

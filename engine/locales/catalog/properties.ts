@@ -819,6 +819,14 @@ export const propertyMessages = defineMessages({
     ru: 'Гравитация',
     ar: 'الجاذبية',
   },
+  'property.physicsIterations': {
+    en: 'Physics accuracy',
+    es: 'Precisión física',
+    fr: 'Précision physique',
+    pt: 'Precisão da física',
+    ru: 'Точность физики',
+    ar: 'دقة الفيزياء',
+  },
   'property.backgroundColor': {
     en: 'Background',
     es: 'Fondo',

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import { sceneProperties } from '../../catalog/elements/scene';
 import type { Steps } from '../../tasks/steps';
 import type { ChangeSet } from '../changeSet';
 import { deriveId } from '../primitives';
@@ -38,7 +39,11 @@ function storeElement(reader: ProjectReader, element: ElementRecord): StoredElem
 }
 
 function omitImpliedFields(record: AnyRecord): object {
-  return { ...record, recordType: undefined, containerId: undefined };
+  const fields = { ...record, recordType: undefined, containerId: undefined };
+  const hasDefaultIterations =
+    record.recordType === 'scene' &&
+    record.physicsIterations === sceneProperties.properties.physicsIterations.default;
+  return hasDefaultIterations ? { ...fields, physicsIterations: undefined } : fields;
 }
 
 function storeRecords(records: AnyRecord[]): object[] {

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
 import { environmentProperties } from '../../catalog/elements/environment';
-import { createValuesSchema } from '../../catalog/propertySchemas';
+import { sceneProperties } from '../../catalog/elements/scene';
+import { createNumberSchema, createValuesSchema } from '../../catalog/propertySchemas';
 import { colorSchema, idSchema, orderSchema, vector3Schema } from '../primitives';
+
+const { physicsIterations } = sceneProperties.properties;
 
 export const sceneSchema = z.strictObject({
   recordType: z.literal('scene'),
@@ -10,6 +13,7 @@ export const sceneSchema = z.strictObject({
   name: z.string().min(1),
   order: orderSchema,
   gravity: vector3Schema,
+  physicsIterations: createNumberSchema(physicsIterations).default(physicsIterations.default),
   backgroundColor: colorSchema,
   environment: createValuesSchema(environmentProperties),
 });

@@ -82,6 +82,7 @@ export class PhysicsSystem {
     return (this.physicsWorld ??= this.world.game.physicsBackend.createWorld(
       this.gravity,
       this.contacts,
+      this.world.scene.physicsIterations,
     ));
   }
 

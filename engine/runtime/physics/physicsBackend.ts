@@ -122,7 +122,8 @@ export interface PhysicsWorld {
 }
 
 export interface PhysicsBackend {
-  createWorld(gravity: Vector3, listener: ContactListener): PhysicsWorld;
+  /** Only the 3D solver takes `iterationCount`. */
+  createWorld(gravity: Vector3, listener: ContactListener, iterationCount: number): PhysicsWorld;
   /** Spends the cost of the library's first use now. It affects no world. */
   warmUp?(): void;
 }

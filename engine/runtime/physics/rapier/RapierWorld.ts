@@ -68,8 +68,10 @@ export class RapierWorld implements PhysicsWorld {
     readonly rapier: RapierModule,
     gravity: Vector3,
     private readonly listener: ContactListener,
+    iterationCount: number,
   ) {
     this.native = new rapier.World({ ...gravity });
+    this.native.numSolverIterations = iterationCount;
     this.ray = new rapier.Ray(ORIGIN, ORIGIN);
     this.ball = new rapier.Ball(0);
     this.eventQueue = new rapier.EventQueue(false);

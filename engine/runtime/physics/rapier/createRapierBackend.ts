@@ -6,7 +6,8 @@ import { warmUpRapier } from './warmUpRapier';
 /** `rapier` is the module of @dimforge/rapier3d-simd-compat, after its `init()`. */
 export function createRapierBackend(rapier: RapierModule): PhysicsBackend {
   return {
-    createWorld: (gravity, listener) => new RapierWorld(rapier, gravity, listener),
+    createWorld: (gravity, listener, iterationCount) =>
+      new RapierWorld(rapier, gravity, listener, iterationCount),
     warmUp: () => warmUpRapier(rapier),
   };
 }
