@@ -117,3 +117,14 @@ test('unticking a pair in the collision matrix is saved', async ({ page }) => {
     .poll(async () => (await readSavedProject(page)).getProject().ignoredCollisionPairs)
     .toEqual([[1, 0]]);
 });
+
+test('a 3D scene’s physics accuracy is saved', async ({ page }) => {
+  const project = createGameProject({ dimension: '3d' });
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openApp(page, { project });
+  await page.getByText('Inspector', { exact: true }).tap();
+  await enterNumber(page, 'Physics accuracy', '2');
+  await expect
+    .poll(async () => (await readSavedProject(page)).getRecord('scene', project.sceneId))
+    .toMatchObject({ physicsIterations: 2 });
+});
